@@ -1,0 +1,6 @@
+module.exports = {
+  bracketSameLine: true,
+  bracketSpacing: false,
+  singleQuote: true,
+  trailingComma: 'all',
+};

@@ -1,0 +1,33 @@
+/** Packages that are published as ES modules or with JSX. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@dr.pogodin',
+  '@gorhom',
+  '@react-navigation',
+  '@reduxjs',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'htmlparser2',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['**/*-test.js'],
+  testPathIgnorePatterns: ['<rootDir>/__tests__/reference/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest-setup.js'],
+  // A global lookup inside Jest's sandbox is slow, and the engine reads Math in every loop.
+  sandboxInjectedGlobals: ['Math'],
+  testTimeout: 60000,
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+  ],
+};

@@ -1,0 +1,51 @@
+import tinycolor from 'tinycolor2';
+
+import {interpolateLinear} from './math';
+
+/** Number of steps in a palette's gradient. */
+export const PALETTE_SIZE = 256;
+
+/** @typedef {{pos: number, color: string}} PaletteStop Position from 0 to 1, and `#rrggbb`. */
+
+/** Returns the `{r, g, b}` of the gradient at `position`. */
+function interpolateStops(stops, position) {
+  const nextIndex = stops.findIndex((stop) => stop.pos >= position);
+  if (nextIndex === -1) {
+    return stops[stops.length - 1].rgb;
+  }
+  if (nextIndex === 0) {
+    return stops[0].rgb;
+  }
+  const previous = stops[nextIndex - 1];
+  const next = stops[nextIndex];
+  const fraction = (position - previous.pos) / (next.pos - previous.pos);
+  return {
+    r: Math.round(interpolateLinear(previous.rgb.r, next.rgb.r, fraction)),
+    g: Math.round(interpolateLinear(previous.rgb.g, next.rgb.g, fraction)),
+    b: Math.round(interpolateLinear(previous.rgb.b, next.rgb.b, fraction)),
+  };
+}
+
+function parseStops(stops) {
+  return stops.map(({pos, color}) => ({pos, rgb: tinycolor(color).toRgb()}));
+}
+
+/**
+ * @param {PaletteStop[]} stops Sorted by position.
+ * @param {number} position From 0 to 1.
+ * @returns {string} The gradient's color at `position`, as `#rrggbb`.
+ */
+export function getGradientColor(stops, position) {
+  return tinycolor(interpolateStops(parseStops(stops), position)).toHexString();
+}
+
+/**
+ * @param {PaletteStop[]} stops Sorted by position.
+ * @returns {{r: number, g: number, b: number}[]} `PALETTE_SIZE` colors with channels from 0 to 255.
+ */
+export function createColorTable(stops) {
+  const parsedStops = parseStops(stops);
+  return Array.from({length: PALETTE_SIZE}, (_, index) =>
+    interpolateStops(parsedStops, index / (PALETTE_SIZE - 1)),
+  );
+}

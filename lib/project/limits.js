@@ -1,0 +1,48 @@
+/** Version of the project JSON that this release writes. */
+export const FILE_VERSION = 1;
+
+/** The `targetId` that addresses the Lens. No Move has this id. */
+export const LENS_ID = 'lens';
+
+/**
+ * Inclusive bounds of the data model. The schema and the controls both read them.
+ * @type {Record<string, import('../engine/math').Range>}
+ */
+export const LIMITS = {
+  nameLength: {min: 1, max: 60},
+  moveCount: {min: 1, max: 12},
+  bendCount: {min: 0, max: 4},
+  weight: {min: 0.01, max: 10},
+  colorIndex: {min: 0, max: 1},
+  colorSpeed: {min: 0, max: 1},
+  opacity: {min: 0, max: 1},
+  bendAmount: {min: -2, max: 2},
+  symmetry: {min: 1, max: 12},
+  stopCount: {min: 2, max: 32},
+  stopPosition: {min: 0, max: 1},
+  zoom: {min: 0.05, max: 100},
+  gamma: {min: 1, max: 5},
+  brightness: {min: 0.1, max: 10},
+  changeCount: {min: 0, max: 7},
+  clipDuration: {min: 1, max: 20},
+};
+
+/** Named levels of export quality, lowest first. */
+export const QUALITY_LEVELS = ['draft', 'good', 'fine', 'best'];
+
+/** Frame rates of a clip. */
+export const CLIP_FRAME_RATES = [15, 24, 30];
+
+/** Sizes of a clip, as `WIDTHxHEIGHT`. */
+export const CLIP_SIZES = ['480x480', '720x720', '1080x1080', '1080x1920'];
+
+/** Parameters that a clip can change. */
+export const CHANGE_PARAMS = [
+  'rotation',
+  'direction',
+  'positionX',
+  'positionY',
+  'size',
+  'weight',
+  'bendAmount',
+];

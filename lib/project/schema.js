@@ -1,0 +1,158 @@
+import tinycolor from 'tinycolor2';
+import * as z from 'zod';
+
+import {BEND_DEFINITIONS} from '../engine/bends';
+import {
+  CHANGE_PARAMS,
+  CLIP_FRAME_RATES,
+  CLIP_SIZES,
+  FILE_VERSION,
+  LIMITS,
+  QUALITY_LEVELS,
+} from './limits';
+import {deduplicateMoveIds} from './move-ids';
+import {isValidName} from './names';
+
+const createNumberSchema = ({min, max}) => z.number().min(min).max(max);
+
+const createArraySchema = (itemSchema, {min, max}) =>
+  z.array(itemSchema).min(min).max(max);
+
+/** Accepts three or six hex digits in either case, and yields `#rrggbb`. */
+export const colorSchema = z
+  .string()
+  .regex(/^#?([\da-f]{3}){1,2}$/i)
+  .transform((color) => tinycolor(color).toHexString());
+
+const affineSchema = z.object({
+  a: z.number(),
+  b: z.number(),
+  c: z.number(),
+  d: z.number(),
+  e: z.number(),
+  f: z.number(),
+});
+
+function createParameterSchema(parameter) {
+  const schema = parameter.isRangeStrict
+    ? createNumberSchema(parameter)
+    : z.number();
+  return schema.default(parameter.defaultValue);
+}
+
+function createBendSchema({type, parameters}) {
+  const paramsShape = Object.fromEntries(
+    parameters.map((parameter) => [
+      parameter.name,
+      createParameterSchema(parameter),
+    ]),
+  );
+  return z.object({
+    type: z.literal(type),
+    amount: createNumberSchema(LIMITS.bendAmount),
+    params: z.object(paramsShape).prefault({}),
+  });
+}
+
+const bendSchema = z.discriminatedUnion(
+  'type',
+  BEND_DEFINITIONS.map(createBendSchema),
+);
+
+const moveSchema = z.object({
+  id: z.string(),
+  ...affineSchema.shape,
+  weight: createNumberSchema(LIMITS.weight),
+  colorIndex: createNumberSchema(LIMITS.colorIndex),
+  colorSpeed: createNumberSchema(LIMITS.colorSpeed),
+  bends: createArraySchema(bendSchema, LIMITS.bendCount),
+  post: affineSchema.nullable().default(null),
+  opacity: createNumberSchema(LIMITS.opacity).default(1),
+});
+
+const lensSchema = z.object({
+  enabled: z.boolean(),
+  ...affineSchema.shape,
+  bend: bendSchema.nullable().default(null),
+  post: affineSchema.nullable().default(null),
+});
+
+/**
+ * Sorts `stops` and makes them start at 0 and end at 1. A missing edge stop is added, which
+ * keeps the gradient; only a full palette has its outermost stop moved instead.
+ */
+function normalizeStops(stops) {
+  const sorted = [...stops].sort((first, second) => first.pos - second.pos);
+  const isFull = () => sorted.length === LIMITS.stopCount.max;
+  if (sorted[0].pos > 0) {
+    const {color} = isFull() ? sorted.shift() : sorted[0];
+    sorted.unshift({pos: 0, color});
+  }
+  if (sorted[sorted.length - 1].pos < 1) {
+    const {color} = isFull() ? sorted.pop() : sorted[sorted.length - 1];
+    sorted.push({pos: 1, color});
+  }
+  return sorted;
+}
+
+const stopSchema = z.object({
+  pos: createNumberSchema(LIMITS.stopPosition),
+  color: colorSchema,
+});
+
+/** Validates and normalizes a `Palette`. */
+export const paletteSchema = z.object({
+  name: z.string().default(''),
+  stops: createArraySchema(stopSchema, LIMITS.stopCount).transform(
+    normalizeStops,
+  ),
+});
+
+const changeSchema = z.object({
+  targetId: z.string(),
+  param: z.enum(CHANGE_PARAMS),
+  from: z.number(),
+  to: z.number(),
+  bendType: z.string().optional(),
+});
+
+/** Validates a `Clip` and fills in its optional fields. */
+export const clipSchema = z.object({
+  changes: createArraySchema(changeSchema, LIMITS.changeCount),
+  durationSec: createNumberSchema(LIMITS.clipDuration),
+  fps: z.literal(CLIP_FRAME_RATES),
+  format: z.enum(['gif', 'mp4']),
+  size: z.enum(CLIP_SIZES).default(CLIP_SIZES[0]),
+  quality: z.enum(QUALITY_LEVELS).default('good'),
+  loopMode: z.enum(['restart', 'alternate']).default('restart'),
+});
+
+const timestampSchema = z.iso.datetime({offset: true, local: true});
+
+/** Validates a `Project`, fills in its optional fields and drops unknown keys. */
+export const projectSchema = z.object({
+  fileVersion: z.literal(FILE_VERSION),
+  id: z.string(),
+  name: z.string().trim().refine(isValidName),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  moves: createArraySchema(moveSchema, LIMITS.moveCount).transform(
+    deduplicateMoveIds,
+  ),
+  lens: lensSchema.nullable().default(null),
+  symmetry: createNumberSchema(LIMITS.symmetry).int(),
+  symmetryMode: z.enum(['iterated', 'plotted']).default('iterated'),
+  isMirrored: z.boolean().default(false),
+  palette: paletteSchema,
+  camera: z.object({
+    cx: z.number(),
+    cy: z.number(),
+    zoom: createNumberSchema(LIMITS.zoom),
+    rotation: z.number().default(0),
+  }),
+  background: colorSchema,
+  gamma: createNumberSchema(LIMITS.gamma),
+  brightness: createNumberSchema(LIMITS.brightness),
+  clip: clipSchema.nullable().default(null),
+  thumbnailPath: z.string().catch(''),
+});

@@ -1,0 +1,80 @@
+/**
+ * The data model. `LIMITS` holds the bounds of each field.
+ *
+ * @typedef {object} Project
+ * @property {number} fileVersion
+ * @property {string} id
+ * @property {string} name
+ * @property {string} createdAt ISO 8601.
+ * @property {string} updatedAt ISO 8601.
+ * @property {Move[]} moves
+ * @property {Lens | null} lens
+ * @property {number} symmetry Rotational order; 1 is off.
+ * @property {'iterated' | 'plotted'} symmetryMode Whether the rotated point feeds the next
+ *   iteration, or only the plotted point is rotated.
+ * @property {boolean} isMirrored Adds the reflection x → −x to the symmetry.
+ * @property {Palette} palette
+ * @property {import('../engine/camera').Camera} camera
+ * @property {string} background `#rrggbb`.
+ * @property {number} gamma
+ * @property {number} brightness
+ * @property {Clip | null} clip
+ * @property {string} thumbnailPath Informational; never used as a path.
+ */
+
+/**
+ * @typedef {object} Bend
+ * @property {string} type
+ * @property {number} amount
+ * @property {Record<string, number>} params
+ */
+
+/**
+ * @typedef {object} MoveFields
+ * @property {string} id
+ * @property {number} weight
+ * @property {number} colorIndex
+ * @property {number} colorSpeed
+ * @property {Bend[]} bends Empty means linear.
+ * @property {Affine | null} post Applied after the bends.
+ * @property {number} opacity Probability that a point from this Move is plotted.
+ *
+ * @typedef {Affine & MoveFields} Move
+ */
+
+/** @typedef {Affine & {enabled: boolean, bend: Bend | null, post: Affine | null}} Lens */
+
+/**
+ * @typedef {object} Palette
+ * @property {string} name
+ * @property {import('../engine/palette').PaletteStop[]} stops Sorted; the first is at 0 and the
+ *   last at 1.
+ */
+
+/**
+ * @typedef {object} Change
+ * @property {string} targetId A Move's id, or `LENS_ID`.
+ * @property {'rotation' | 'direction' | 'positionX' | 'positionY' | 'size' | 'weight' |
+ *   'bendAmount'} param
+ * @property {number} from For `rotation` and `direction`, degrees relative to the project.
+ * @property {number} to
+ * @property {string} [bendType] For `bendAmount`. Defaults to the target's first bend.
+ */
+
+/**
+ * @typedef {object} Clip
+ * @property {Change[]} changes
+ * @property {number} durationSec
+ * @property {15 | 24 | 30} fps
+ * @property {'gif' | 'mp4'} format
+ * @property {string} size One of `CLIP_SIZES`.
+ * @property {string} quality One of `QUALITY_LEVELS`.
+ * @property {'restart' | 'alternate'} loopMode `alternate` runs to the end values and back.
+ */
+
+/**
+ * Tells the user, in their words, what an import or export could not keep.
+ * @typedef {{title: string, message: string}} Warning
+ */
+
+/** @typedef {import('../engine/affine').Affine} Affine */
