@@ -55,7 +55,7 @@ module.exports = {
     // The plugin's resolver cannot read the `exports` maps of these packages.
     'import/no-unresolved': [
       'error',
-      {commonjs: true, ignore: ['^lucide-react-native/']},
+      {commonjs: true, ignore: ['^lucide-react-native/', '^@react-native/']},
     ],
     'import/prefer-default-export': 'off',
     // Render jobs and file operations are sequential by design.
