@@ -1,4 +1,7 @@
-import linear from './core/linear';
+import blurs from './blurs';
+import core from './core';
+import radial from './radial';
+import tiles from './tiles';
 
 /**
  * Coordinates of many points, in parallel arrays.
@@ -41,11 +44,13 @@ import linear from './core/linear';
  *   `end` (exclusive) to `output`.
  */
 
+/** @typedef {{label: string, bends: BendDefinition[]}} BendGroup A section of the list of bends. */
+
 /**
  * Every bend, in the order of the list of bends.
- * @type {{label: string, bends: BendDefinition[]}[]}
+ * @type {BendGroup[]}
  */
-export const BEND_GROUPS = [{label: 'Essentials', bends: [linear]}];
+export const BEND_GROUPS = [core, radial, tiles, blurs];
 
 /** @type {BendDefinition[]} */
 export const BEND_DEFINITIONS = BEND_GROUPS.flatMap((group) => group.bends);

@@ -1,0 +1,4 @@
+import splits from './splits';
+
+/** @type {import('..').BendGroup} */
+export default {label: 'Cuts and tiles', bends: [splits]};
