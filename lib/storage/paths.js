@@ -1,0 +1,15 @@
+/**
+ * @param {string} path Separated by `/`.
+ * @returns {string} The last segment of `path`.
+ */
+export function getBaseName(path) {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/**
+ * @param {string} path An absolute path.
+ * @returns {string} `path` without its last segment.
+ */
+export function getParentDirectory(path) {
+  return path.slice(0, path.lastIndexOf('/'));
+}
