@@ -1,7 +1,10 @@
 import blurs from './blurs';
 import core from './core';
+import curvilinear from './curvilinear';
+import projections from './projections';
 import radial from './radial';
 import tiles from './tiles';
+import waves from './waves';
 
 /**
  * Coordinates of many points, in parallel arrays.
@@ -50,7 +53,15 @@ import tiles from './tiles';
  * Every bend, in the order of the list of bends.
  * @type {BendGroup[]}
  */
-export const BEND_GROUPS = [core, radial, tiles, blurs];
+export const BEND_GROUPS = [
+  core,
+  radial,
+  projections,
+  curvilinear,
+  waves,
+  tiles,
+  blurs,
+];
 
 /** @type {BendDefinition[]} */
 export const BEND_DEFINITIONS = BEND_GROUPS.flatMap((group) => group.bends);

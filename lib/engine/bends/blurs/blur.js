@@ -1,3 +1,5 @@
+import {TAU} from '../../math';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'blur',
@@ -9,11 +11,10 @@ export default {
   parameters: [],
   isStochastic: true,
   applyBend(input, output, start, end, {amount, random}) {
-    const {PI, cos, sin} = Math;
+    const {cos, sin} = Math;
     const {x: outputX, y: outputY} = output;
-    const fullTurn = 2 * PI;
     for (let index = start; index < end; index++) {
-      const angle = fullTurn * random();
+      const angle = TAU * random();
       const radius = amount * random();
       outputX[index] += radius * cos(angle);
       outputY[index] += radius * sin(angle);

@@ -1,3 +1,5 @@
+import {TAU} from '../../math';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'julian',
@@ -19,18 +21,16 @@ export default {
   ],
   isStochastic: true,
   applyBend(input, output, start, end, {amount, params, random}) {
-    const {PI, abs, atan2, cos, floor, sin} = Math;
+    const {abs, atan2, cos, floor, sin} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const {power, dist} = params;
-    const fullTurn = 2 * PI;
     const rootCount = abs(power);
     const exponent = dist / power / 2;
     for (let index = start; index < end; index++) {
       const x = inputX[index];
       const y = inputY[index];
-      const angle =
-        (atan2(y, x) + fullTurn * floor(rootCount * random())) / power;
+      const angle = (atan2(y, x) + TAU * floor(rootCount * random())) / power;
       const radius = amount * (x * x + y * y) ** exponent;
       outputX[index] += radius * cos(angle);
       outputY[index] += radius * sin(angle);

@@ -1,0 +1,24 @@
+import {TAU} from '../../math';
+
+/** @type {import('..').BendDefinition} */
+export default {
+  type: 'gaussian_blur',
+  label: 'Gaussian blur',
+  summary: 'Paints a soft glow.',
+  description:
+    'Alone, it replaces the picture with a glow that fades gently at the edge. A small amount beside another bend softens that bend.',
+  defaultAmount: 0.3,
+  parameters: [],
+  isStochastic: true,
+  applyBend(input, output, start, end, {amount, random}) {
+    const {cos, sin} = Math;
+    const {x: outputX, y: outputY} = output;
+    for (let index = start; index < end; index++) {
+      const angle = TAU * random();
+      // The sum of four uniform values approximates a normal distribution.
+      const radius = amount * (random() + random() + random() + random() - 2);
+      outputX[index] += radius * cos(angle);
+      outputY[index] += radius * sin(angle);
+    }
+  },
+};

@@ -1,0 +1,23 @@
+import bubble from './bubble';
+import cylinder from './cylinder';
+import eyefish from './eyefish';
+import fisheye from './fisheye';
+import hemisphere from './hemisphere';
+import loonie from './loonie';
+import perspective from './perspective';
+import scry from './scry';
+
+/** @type {import('..').BendGroup} */
+export default {
+  label: 'Globes and glass',
+  bends: [
+    bubble,
+    hemisphere,
+    eyefish,
+    fisheye,
+    cylinder,
+    perspective,
+    loonie,
+    scry,
+  ],
+};
