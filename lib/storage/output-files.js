@@ -1,6 +1,6 @@
 import {truncateName} from '../project/names';
 import {detectFullDisk} from './free-space';
-import {getParentDirectory} from './paths';
+import {getParentDirectory, listOptionalDirectory} from './paths';
 import {createUniqueId} from './unique-id';
 
 /** A receiving app can read a shared file long after the share sheet closes. */
@@ -99,10 +99,7 @@ export async function runInTemporaryDirectory(fileSystem, task) {
  */
 export async function clearOldOutput(fileSystem) {
   const outputRoot = getOutputRoot(fileSystem);
-  if (!(await fileSystem.hasPath(outputRoot))) {
-    return;
-  }
-  const entries = await fileSystem.listDirectory(outputRoot);
+  const entries = await listOptionalDirectory(fileSystem, outputRoot);
   await Promise.all(
     entries
       .filter(({modifiedAt}) => Date.now() - modifiedAt > OUTPUT_RETENTION_MS)

@@ -13,3 +13,13 @@ export function getBaseName(path) {
 export function getParentDirectory(path) {
   return path.slice(0, path.lastIndexOf('/'));
 }
+
+/**
+ * @param {import('../service-types').FileSystem} fileSystem
+ * @param {string} directory
+ * @returns {Promise<import('../service-types').DirectoryEntry[]>} Empty if `directory` is missing.
+ */
+export async function listOptionalDirectory(fileSystem, directory) {
+  const hasDirectory = await fileSystem.hasPath(directory);
+  return hasDirectory ? fileSystem.listDirectory(directory) : [];
+}
