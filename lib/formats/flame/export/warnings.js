@@ -1,0 +1,20 @@
+/** @type {Record<string, import('../warning-log').WarningTemplate>} */
+export const EXPORT_WARNINGS = {
+  replacedBend: (bendLabels) => ({
+    title: 'A bend was changed',
+    message: `Flame files have nothing like ${bendLabels}. It became linear, so the picture will look different.`,
+  }),
+  pluginBend: (bendLabels) => ({
+    title: 'A bend isn’t in every editor',
+    message: `Apophysis, JWildfire and Fractorium have ${bendLabels}, but flam3 doesn’t and will draw a different picture.`,
+  }),
+  repeatedBend: (bendLabels) => ({
+    title: 'A repeated bend was left out',
+    message: `A flame file holds each bend once per Move, so repeats of ${bendLabels} were left out. The picture may look different.`,
+  }),
+  lensOrder: () => ({
+    title: 'The copies go through the Lens',
+    message:
+      'In a flame file the Lens always comes last, so it bends the symmetry copies too. The picture may look different.',
+  }),
+};

@@ -1,0 +1,133 @@
+import {Parser} from 'htmlparser2';
+
+import {createCodedError, ERROR_CODES} from '../../../errors';
+import {assertSizeLimit} from '../../size-limit';
+
+/** Bounds on a flame file. The parser's cost per tag grows with `nestingDepth`. */
+export const FLAME_FILE_LIMITS = {
+  textLength: 32 * 1024 * 1024,
+  flameCount: 2000,
+  nestingDepth: 1000,
+  elementCountPerFlame: 5000,
+  attributeCountPerElement: 5000,
+};
+
+/** Characters parsed in one step, which bounds how long the calling thread is busy. */
+const CHUNK_LENGTH = 32 * 1024;
+
+const FLAME_TAGS = ['flame', 'jwf-flame'];
+
+/**
+ * @typedef {object} XmlElement
+ * @property {string} tag In lower case.
+ * @property {[string, string][]} attributes Names as written, with their values.
+ * @property {string} text
+ */
+
+/**
+ * @typedef {object} FlameElement
+ * @property {[string, string][]} attributes
+ * @property {XmlElement[]} descendants In document order, without the `<edit>` history.
+ * @property {boolean} isComplete Whether the end tag is present.
+ */
+
+/**
+ * @param {string} text
+ * @returns {boolean} Whether `text` holds the start tag of a flame and is not JSON, whose
+ *   strings may hold anything.
+ */
+export function isFlameText(text) {
+  return !/^\s*[{[]/.test(text) && /<(jwf-)?flame[\s>]/i.test(text);
+}
+
+function assertLimit(name, value) {
+  assertSizeLimit(name, value, FLAME_FILE_LIMITS[name]);
+}
+
+/** Creates parser callbacks that append each flame to `state.flames` once it has ended. */
+function createParserCallbacks(state) {
+  let flame = null;
+  let element = null;
+  let flameCount = 0;
+  let editDepth = 0;
+  let namePrefix = '';
+
+  const endFlame = (isComplete) => {
+    if (flame) {
+      state.flames.push({...flame, isComplete});
+    }
+    flame = null;
+  };
+
+  return {
+    onopentagname(tag) {
+      assertLimit('nestingDepth', ++state.depth);
+      editDepth += tag === 'edit' ? 1 : 0;
+      element = editDepth === 0 ? {tag, attributes: [], text: ''} : null;
+      namePrefix = '';
+      if (element && FLAME_TAGS.includes(tag)) {
+        assertLimit('flameCount', ++flameCount);
+        endFlame(false);
+        flame = {attributes: element.attributes, descendants: []};
+      } else if (element && flame) {
+        assertLimit('elementCountPerFlame', flame.descendants.push(element));
+      }
+    },
+    onattribute(name, value, quote) {
+      // JWildfire writes names with spaces, whose first words parse as names without a value.
+      if (quote === undefined) {
+        namePrefix += `${name} `;
+      } else if (element) {
+        element.attributes.push([namePrefix + name, value]);
+        assertLimit('attributeCountPerElement', element.attributes.length);
+        namePrefix = '';
+      }
+    },
+    ontext(text) {
+      if (element) {
+        element.text += text;
+      }
+    },
+    onclosetag(tag, isImplied) {
+      state.depth--;
+      element = null;
+      if (tag === 'edit') {
+        editDepth--;
+      } else if (editDepth === 0 && FLAME_TAGS.includes(tag)) {
+        endFlame(!isImplied);
+      }
+    },
+  };
+}
+
+/**
+ * Parses a flame file in chunks. The flames may have any root element, or none.
+ * @param {string} text
+ * @param {(flames: FlameElement[]) => Promise<void>} handleFlames Receives the flames that end
+ *   in each chunk, and is awaited before the next chunk is parsed.
+ * @returns {Promise<{isTruncated: boolean}>} Whether `text` ends inside an element.
+ * @throws An error with the code `FILE_TOO_LARGE` or `MALFORMED_FILE`.
+ */
+export async function readFlameElements(text, handleFlames) {
+  assertLimit('textLength', text.length);
+  if (!isFlameText(text)) {
+    throw createCodedError(
+      ERROR_CODES.MALFORMED_FILE,
+      'text has no <flame> element',
+    );
+  }
+  const state = {flames: [], depth: 0};
+  const parser = new Parser(createParserCallbacks(state), {
+    xmlMode: true,
+    lowerCaseTags: true,
+  });
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    parser.write(text.slice(start, start + CHUNK_LENGTH));
+    await handleFlames(state.flames.splice(0));
+  }
+  const isTruncated =
+    state.depth > 0 || text.lastIndexOf('<') > text.lastIndexOf('>');
+  parser.end();
+  await handleFlames(state.flames);
+  return {isTruncated};
+}

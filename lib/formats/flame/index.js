@@ -1,0 +1,2 @@
+export {serializeFlame} from './export/serialize-flame';
+export {isFlameText, readFlameElements} from './import/read-elements';

@@ -1,0 +1,33 @@
+import {getBendDefinition} from '../../engine/bends';
+
+/** @typedef {import('../../project/types').Bend} Bend */
+
+/**
+ * @param {number} amount
+ * @returns {Bend}
+ */
+export function createLinearBend(amount) {
+  return {type: 'linear', amount, params: {}};
+}
+
+function isAdditive({type}) {
+  const {isNonlinearInAmount, isStochastic} = getBendDefinition(type);
+  return !isNonlinearInAmount && !isStochastic;
+}
+
+/**
+ * Sums the amounts of equal bends, wherever that keeps the picture.
+ * @param {Bend[]} bends
+ * @returns {Bend[]}
+ */
+export function mergeBends(bends) {
+  const bendsByKey = new Map();
+  bends.forEach((bend, index) => {
+    const key = isAdditive(bend)
+      ? JSON.stringify([bend.type, bend.params])
+      : index;
+    const amount = bend.amount + (bendsByKey.get(key)?.amount ?? 0);
+    bendsByKey.set(key, {...bend, amount});
+  });
+  return Array.from(bendsByKey.values());
+}
