@@ -1,0 +1,3 @@
+<paths>
+    <cache-path name="cache" path="." />
+</paths>

@@ -1,0 +1,38 @@
+import {
+  abortWorkletRuntime,
+  createWorkletRuntime,
+  runOnRuntimeAsync,
+} from 'react-native-worklets';
+
+import {handleRequest} from '../renderer/worker/handle-request';
+
+/**
+ * `importForwarding` in babel.config.js makes each runtime require its own instance of
+ * `handleRequest` and its imports, so those modules need no `worklet` directive.
+ */
+function handleRequestOnRuntime(request) {
+  'worklet';
+
+  return handleRequest(request);
+}
+
+/**
+ * Starts a worklet runtime on its own thread. Messages are serialized once per object identity:
+ * an object that is mutated and sent again arrives with its first contents. An error that
+ * `handleRequest` throws keeps only its `name`, `message` and `stack`.
+ * @returns {import('../service-types').WorkerHandle}
+ */
+export function createWorker() {
+  const runtime = createWorkletRuntime({
+    name: 'renderer',
+    abortable: true,
+    enableNetworking: false,
+  });
+  return {
+    sendRequest: (request) =>
+      runOnRuntimeAsync(runtime, handleRequestOnRuntime, request),
+    terminate() {
+      abortWorkletRuntime(runtime.runtimeId);
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import {errorCodes, pick} from '@react-native-documents/picker';
+import {nanoid} from '@reduxjs/toolkit';
+import {Linking, Platform} from 'react-native';
+
+import NativeContentMetadata from '../../specs/NativeContentMetadata';
+import {ERROR_CODES, createCodedError} from '../errors';
+import {getBaseName} from '../storage/paths';
+import {fileSystem} from './file-system';
+import {convertUriToPath} from './file-uri';
+
+const MAX_FILE_SIZE = 256 * 1024 ** 2;
+
+/** iOS has already copied the file into an inbox directory of this app. */
+async function moveInboxFile(uri, destinationPath) {
+  const sourcePath = convertUriToPath(uri);
+  await fileSystem.moveFile(sourcePath, destinationPath);
+  return getBaseName(sourcePath);
+}
+
+/** Android grants temporary read access to the sender's own file. */
+async function copyProviderFile(uri, destinationPath) {
+  const {name, size} = await NativeContentMetadata.getMetadata(uri);
+  if (size > MAX_FILE_SIZE) {
+    throw createCodedError(
+      ERROR_CODES.FILE_TOO_LARGE,
+      `size must be at most ${MAX_FILE_SIZE} bytes, got ${size}`,
+    );
+  }
+  // react-native-fs opens a `content:` source through the ContentResolver.
+  await fileSystem.copyFile(uri, destinationPath);
+  return name ?? '';
+}
+
+async function receiveFile(uri) {
+  const transferFile = Platform.OS === 'ios' ? moveInboxFile : copyProviderFile;
+  const directory = `${fileSystem.cachesDirectory}/incoming`;
+  const path = `${directory}/${nanoid()}`;
+  await fileSystem.makeDirectory(directory);
+  try {
+    return {path, name: await transferFile(uri, path)};
+  } catch (error) {
+    await fileSystem.deletePath(path);
+    throw error;
+  }
+}
+
+async function pickFile() {
+  try {
+    // Providers label .loci and .flame files with arbitrary types, so every type is offered.
+    const [{uri}] = await pick({mode: 'import'});
+    return await receiveFile(uri);
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** @returns {import('../service-types').FileImportSource} */
+export function createFileImportSource() {
+  let hasReadInitialUri = false;
+
+  function subscribeToFiles({onFile, onError}) {
+    let isSubscribed = true;
+    const reportFile = (uri) => receiveFile(uri).then(onFile, onError);
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      reportFile(url),
+    );
+    Linking.getInitialURL().then((uri) => {
+      if (!isSubscribed || hasReadInitialUri) {
+        return;
+      }
+      hasReadInitialUri = true;
+      if (uri) {
+        reportFile(uri);
+      }
+    }, onError);
+
+    return () => {
+      isSubscribed = false;
+      subscription.remove();
+    };
+  }
+
+  return {pickFile, subscribeToFiles};
+}

@@ -1,0 +1,36 @@
+import NativeMp4Encoder from '../../specs/NativeMp4Encoder';
+import {clampToRange} from '../engine/math';
+import {ERROR_CODES, createCodedError} from '../errors';
+
+/** Thin filaments and grain need more bits than camera footage. */
+const BITS_PER_PIXEL = 0.3;
+/** `max` is the limit of H.264 level 4, the lowest level that carries 1080 × 1920 at 30 fps. */
+const BIT_RATE_RANGE = {min: 1e6, max: 20e6};
+
+function rethrowEncoderError(error) {
+  throw error.code === 'E_ENCODER_INTERRUPTED'
+    ? createCodedError(ERROR_CODES.ENCODER_INTERRUPTED, error.message, error)
+    : error;
+}
+
+/** @type {import('../service-types').Mp4Encoder} */
+export const mp4Encoder = {
+  startEncoding({outputPath, width, height, fps}) {
+    const bitRate = clampToRange(
+      Math.round(width * height * fps * BITS_PER_PIXEL),
+      BIT_RATE_RANGE,
+    );
+    return NativeMp4Encoder.startEncoding(
+      outputPath,
+      width,
+      height,
+      fps,
+      bitRate,
+    ).catch(rethrowEncoderError);
+  },
+  appendFrame: ({pixels}) =>
+    NativeMp4Encoder.appendFrame(pixels.buffer).catch(rethrowEncoderError),
+  finishEncoding: () =>
+    NativeMp4Encoder.finishEncoding().catch(rethrowEncoderError),
+  cancelEncoding: () => NativeMp4Encoder.cancelEncoding(),
+};
