@@ -1,0 +1,88 @@
+import {DENSITY_HIT_QUOTA, measureExposure} from './exposure';
+import {addBatch, createHistogram} from './histogram';
+import {clampToRange} from './math';
+import {createFullBand} from './plotter';
+import {getSamplesPerRound, sampleBatch} from './sample-batch';
+import {createStream} from './sampler';
+import {createTone, toneMapRows} from './tone-mapping';
+import {SKIPPED_ITERATION_COUNT} from './walkers';
+
+/**
+ * Under a slowly contracting Move, walkers are still far from the picture after their skipped
+ * iterations, and hundreds of them would show as haze. A longer burn-in removes it.
+ * @type {import('./math').Range}
+ */
+export const BURN_IN_ROUND_RANGE = {min: SKIPPED_ITERATION_COUNT, max: 160};
+
+/**
+ * @param {number} roundCount Rounds that a stream will plot.
+ * @returns {number} A burn-in that costs a small share of them.
+ */
+export function getBurnInRoundCount(roundCount) {
+  return clampToRange(Math.round(roundCount / 4), BURN_IN_ROUND_RANGE);
+}
+
+/**
+ * Samples a small image in one call, on the current thread, plotting every symmetric copy.
+ * @param {import('../project/types').Project} project
+ * @param {object} options
+ * @param {number} options.width
+ * @param {number} options.height
+ * @param {number} options.sampleCount Rounded up to whole rounds.
+ * @param {import('./sampler').Stream} [options.stream] Continues instead of a new stream.
+ * @param {number} [options.densityHitQuota]
+ * @returns {{histogram: import('./histogram').Histogram, stream: import('./sampler').Stream}}
+ */
+export function sampleHistogram(project, options) {
+  const {sampleCount, densityHitQuota = DENSITY_HIT_QUOTA} = options;
+  const band = createFullBand(options);
+  const roundCount = Math.ceil(sampleCount / getSamplesPerRound(project, true));
+  const initialStream =
+    options.stream ?? createStream(0, getBurnInRoundCount(roundCount));
+  const {batch, stream} = sampleBatch({
+    project,
+    stream: initialStream,
+    band,
+    roundCount: roundCount + Math.max(0, -initialStream.roundIndex),
+    densityHitQuota,
+    isEveryCopyPlotted: true,
+  });
+  const histogram = createHistogram(band, project.palette);
+  addBatch(histogram, batch);
+  return {histogram, stream};
+}
+
+/**
+ * Renders a small image in one call, on the current thread.
+ * @param {import('../project/types').Project} project
+ * @param {object} options Those of `sampleHistogram`, and:
+ * @param {number} [options.maxCount] Replaces the estimate, which is noisy with few samples.
+ * @param {boolean} [options.isFiltered]
+ * @param {boolean} [options.isTransparent]
+ * @returns {{frame: import('../service-types').Frame, exposure: import('./exposure').Exposure,
+ *   stream: import('./sampler').Stream}}
+ */
+export function renderFrameSync(project, options) {
+  const {width, height, sampleCount, maxCount, isFiltered, isTransparent} =
+    options;
+  const {histogram, stream} = sampleHistogram(project, {
+    ...options,
+    // Given `maxCount`, the grid only has to measure the share of samples that hit it.
+    densityHitQuota: maxCount ? Math.ceil(sampleCount / 8) : DENSITY_HIT_QUOTA,
+  });
+  const exposure = measureExposure(histogram);
+  const tone = createTone(
+    project,
+    {
+      countScale: exposure.countScale,
+      maxCount: maxCount ?? exposure.maxCount,
+    },
+    isTransparent,
+  );
+  const pixels = toneMapRows(histogram, tone, {
+    startRow: 0,
+    endRow: height,
+    isFiltered,
+  });
+  return {frame: {width, height, pixels}, exposure, stream};
+}

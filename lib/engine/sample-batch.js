@@ -1,0 +1,83 @@
+import {DENSITY_GRID_SIZE} from './exposure';
+import {createFullBand, createPlotter} from './plotter';
+import {createSampler} from './sampler';
+import {createSymmetryAffines} from './symmetry';
+import {WALKER_COUNT} from './walkers';
+
+const DENSITY_BAND = createFullBand({
+  width: DENSITY_GRID_SIZE,
+  height: DENSITY_GRID_SIZE,
+});
+
+/**
+ * @typedef {object} SampleBatch
+ * @property {Int32Array} records The samples inside the band.
+ * @property {number} sampleCount All samples, inside the band or not.
+ * @property {Int32Array} densityRecords The samples inside the density grid.
+ * @property {number} densitySampleCount Samples that were tested against the density grid.
+ */
+
+/**
+ * @param {import('../project/types').Project} project
+ * @param {boolean} isEveryCopyPlotted
+ * @returns {number} The samples that one round yields.
+ */
+export function getSamplesPerRound(project, isEveryCopyPlotted) {
+  const copyCount = isEveryCopyPlotted
+    ? createSymmetryAffines(project).length
+    : 1;
+  return WALKER_COUNT * copyCount;
+}
+
+/**
+ * Continues `stream` for `roundCount` rounds. The samples do not depend on how a stream's rounds
+ * are divided into batches.
+ * @param {object} options
+ * @param {import('../project/types').Project} options.project
+ * @param {import('./sampler').Stream} options.stream
+ * @param {import('./plotter').Band} options.band
+ * @param {number} options.roundCount
+ * @param {number} options.densityHitQuota Density records after which no more are made.
+ * @param {boolean} options.isEveryCopyPlotted
+ * @returns {{batch: SampleBatch, stream: import('./sampler').Stream}}
+ */
+export function sampleBatch({
+  project,
+  stream,
+  band,
+  roundCount,
+  densityHitQuota,
+  isEveryCopyPlotted,
+}) {
+  const sampler = createSampler(project, stream, isEveryCopyPlotted);
+  const {camera} = project;
+  const {copyAffines} = sampler;
+  const capacity = roundCount * getSamplesPerRound(project, isEveryCopyPlotted);
+  const imagePlotter = createPlotter({camera, band, copyAffines, capacity});
+  const densityPlotter = createPlotter({
+    camera,
+    band: DENSITY_BAND,
+    copyAffines,
+    capacity: Math.min(capacity, densityHitQuota + WALKER_COUNT),
+  });
+
+  function plotSamples(samples, start, end, copyIndex) {
+    imagePlotter.plotSamples(samples, start, end, copyIndex);
+    if (densityPlotter.getRecordCount() < densityHitQuota) {
+      densityPlotter.plotSamples(samples, start, end, copyIndex);
+    }
+  }
+
+  for (let index = 0; index < roundCount; index++) {
+    sampler.runRound(plotSamples);
+  }
+  return {
+    batch: {
+      records: imagePlotter.getRecords(),
+      sampleCount: imagePlotter.getSampleCount(),
+      densityRecords: densityPlotter.getRecords(),
+      densitySampleCount: densityPlotter.getSampleCount(),
+    },
+    stream: sampler.getStream(),
+  };
+}

@@ -1,0 +1,19 @@
+import {composeAffines, createSimilarity, IDENTITY_AFFINE} from './affine';
+import {TAU} from './math';
+
+const MIRROR_AFFINE = {...IDENTITY_AFFINE, a: -1};
+
+/**
+ * @param {{symmetry: number, isMirrored: boolean}} project
+ * @returns {import('./affine').Affine[]} Every rotation and reflection of the project's symmetry
+ *   group, starting with the identity.
+ */
+export function createSymmetryAffines({symmetry, isMirrored}) {
+  const rotations = Array.from({length: symmetry}, (_, index) =>
+    createSimilarity({angle: (TAU * index) / symmetry}),
+  );
+  const reflections = isMirrored
+    ? rotations.map((rotation) => composeAffines(MIRROR_AFFINE, rotation))
+    : [];
+  return [...rotations, ...reflections];
+}

@@ -1,0 +1,49 @@
+/** Bounds of each side of an exported image, in pixels. */
+export const IMAGE_DIMENSION_RANGE = {min: 16, max: 8192};
+
+/** At 16 bytes for each pixel, a band's histogram takes at most 216 MB. */
+const MAX_BAND_PIXEL_COUNT = 13.5e6;
+
+/**
+ * @param {import('../engine/camera').Size} size
+ * @throws {RangeError} If a side is outside `IMAGE_DIMENSION_RANGE`.
+ */
+export function assertImageSize({width, height}) {
+  const {min, max} = IMAGE_DIMENSION_RANGE;
+  for (const [name, value] of Object.entries({width, height})) {
+    if (!Number.isInteger(value) || value < min || value > max) {
+      throw new RangeError(
+        `${name} must be an integer from ${min} to ${max}, got ${value}`,
+      );
+    }
+  }
+}
+
+/**
+ * @param {string} text Such as `1080x1350`.
+ * @returns {import('../engine/camera').Size}
+ */
+export function parseSize(text) {
+  const [width, height] = text.split('x').map(Number);
+  return {width, height};
+}
+
+/**
+ * @param {import('../engine/camera').Size} size
+ * @param {number} scale
+ * @returns {import('../engine/camera').Size} Rounded to whole pixels, at least 1 on each side.
+ */
+export function scaleSize({width, height}, scale) {
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/**
+ * @param {import('../engine/camera').Size} size
+ * @returns {number} The bands that the image needs. Each band repeats every iteration.
+ */
+export function getBandCount({width, height}) {
+  return Math.ceil((width * height) / MAX_BAND_PIXEL_COUNT);
+}

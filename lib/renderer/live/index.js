@@ -1,0 +1,143 @@
+import {createJobControl} from '../job-control';
+import {
+  adaptDraftSampleCount,
+  getDraftSize,
+  INITIAL_DRAFT_SAMPLE_COUNT,
+} from './draft';
+import {refineScene} from './refinement';
+
+/** Refinement starts after this long without an edit, so that a drag has the workers to itself. */
+const REFINEMENT_DELAY_MS = 80;
+
+/**
+ * @typedef {object} LiveScene
+ * @property {import('../../project/types').Project} project
+ * @property {import('../../engine/camera').Size} size Of the view, in physical pixels.
+ * @property {'low' | 'med' | 'high'} liveQuality
+ * @property {boolean} [isTransparent]
+ */
+
+/**
+ * @typedef {object} LiveStatus
+ * @property {'accumulating' | 'converged' | 'failed'} phase
+ * @property {'normal' | 'empty' | 'collapsed'} coverage
+ */
+
+/**
+ * @typedef {object} LiveRender
+ * @property {(scene: LiveScene) => void} start Restarts with `scene`; the latest call wins.
+ * @property {() => void} stop Ends all work until the next `start`.
+ */
+
+/** @type {LiveStatus} */
+export const INITIAL_LIVE_STATUS = {phase: 'accumulating', coverage: 'normal'};
+
+/**
+ * Keeps a view up to date with an edited project. Each scene first gets a draft, which one worker
+ * renders within a display frame, and then sharpens on all workers until it has converged.
+ * @param {import('../worker-pool').WorkerPool} workerPool
+ * @param {object} listeners
+ * @param {(frame: import('../../service-types').Frame) => void} listeners.onFrame
+ * @param {(status: LiveStatus) => void} listeners.onStatusChange
+ * @returns {LiveRender}
+ */
+export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
+  let status = INITIAL_LIVE_STATUS;
+  let latestScene = null;
+  let isDrafting = false;
+  let refinementControl = null;
+  let draftSampleCount = INITIAL_DRAFT_SAMPLE_COUNT;
+  // The drafts of one drag share their walkers, which saves each draft the burn-in.
+  let draftStream = null;
+  let refinedMaxCount = null;
+
+  function updateStatus(changes) {
+    const next = {...status, ...changes};
+    if (next.phase !== status.phase || next.coverage !== status.coverage) {
+      status = next;
+      onStatusChange(status);
+    }
+  }
+
+  async function renderDraft({project, size, isTransparent = false}) {
+    const {frame, stream, durationMs} = await workerPool.sendRequest({
+      type: 'renderFrame',
+      project,
+      options: {
+        ...getDraftSize(size, draftSampleCount),
+        sampleCount: draftSampleCount,
+        stream: draftStream,
+        maxCount: refinedMaxCount,
+        isTransparent,
+      },
+    });
+    if (draftStream) {
+      draftSampleCount = adaptDraftSampleCount(draftSampleCount, durationMs);
+    }
+    draftStream = stream;
+    return frame;
+  }
+
+  function showRefinedResult({frame, exposure}) {
+    draftStream = null;
+    refinedMaxCount = exposure.coverage === 'normal' ? exposure.maxCount : null;
+    updateStatus({coverage: exposure.coverage});
+    onFrame(frame);
+  }
+
+  async function runRefinement(scene, draftWidth) {
+    const control = createJobControl();
+    refinementControl = control;
+    try {
+      await control.waitForDuration(REFINEMENT_DELAY_MS);
+      await refineScene(workerPool, scene, {
+        draftWidth,
+        control,
+        onResult: showRefinedResult,
+      });
+      updateStatus({phase: 'converged'});
+    } catch {
+      if (!control.isCancelled()) {
+        updateStatus({phase: 'failed'});
+      }
+    }
+  }
+
+  /** Renders one draft at a time, until a draft shows the latest scene. */
+  async function runDrafts() {
+    isDrafting = true;
+    try {
+      while (latestScene) {
+        const scene = latestScene;
+        const frame = await renderDraft(scene);
+        if (latestScene) {
+          onFrame(frame);
+        }
+        if (scene === latestScene) {
+          runRefinement(scene, frame.width);
+          break;
+        }
+      }
+    } catch {
+      updateStatus({phase: 'failed'});
+    }
+    isDrafting = false;
+  }
+
+  function stop() {
+    latestScene = null;
+    refinementControl?.cancel();
+  }
+
+  return {
+    start(scene) {
+      stop();
+      latestScene = scene;
+      updateStatus({phase: 'accumulating'});
+      if (!isDrafting) {
+        runDrafts();
+      }
+    },
+    stop,
+  };
+}

@@ -1,0 +1,21 @@
+/** Idle time that later batches may make up for, in milliseconds. */
+const MAX_CREDIT_MS = 250;
+
+/**
+ * @param {number} iterationsPerSecond
+ * @param {import('../job-control').JobControl} control
+ * @returns {(iterationCount: number) => Promise<void>} Counts a finished batch, and resolves when
+ *   the next one may start.
+ */
+export function createRateLimiter(iterationsPerSecond, control) {
+  let nextBatchTime = 0;
+  return async (iterationCount) => {
+    const now = Date.now();
+    nextBatchTime =
+      Math.max(nextBatchTime, now - MAX_CREDIT_MS) +
+      (1000 * iterationCount) / iterationsPerSecond;
+    if (nextBatchTime > now) {
+      await control.waitForDuration(nextBatchTime - now);
+    }
+  };
+}

@@ -1,0 +1,83 @@
+import {createFullBand} from '../../engine/plotter';
+import {createAccumulator} from '../accumulator';
+import {scaleSize} from '../image-size';
+import {DRAFT_DENSITY} from './draft';
+import {createRateLimiter} from './rate-limiter';
+
+/** Iterations for each second, across all workers, by live quality. */
+export const LIVE_ITERATION_RATES = {low: 200e3, med: 1e6, high: 4e6};
+
+const CONVERGED_SAMPLES_PER_PIXEL = 100;
+const MIN_CONVERGENCE_MS = 5000;
+
+/** Each frame has this many times the samples for each pixel of the frame before it. */
+const DENSITY_GROWTH = 1.4;
+
+/** The resolutions below the view's own, as shares of it. Each shows one frame. */
+const INTERMEDIATE_SCALES = [1 / 6, 1 / 3, 1 / 2];
+
+/**
+ * Sharpens a picture until it has converged: first in steps of resolution, then at the view's own.
+ * No frame has fewer samples for each pixel than the one before it.
+ * @param {import('../worker-pool').WorkerPool} workerPool
+ * @param {import('.').LiveScene} scene
+ * @param {object} options
+ * @param {number} options.draftWidth Width of the frame on display.
+ * @param {import('../job-control').JobControl} options.control
+ * @param {(result: {frame: import('../../service-types').Frame,
+ *   exposure: import('../../engine/exposure').Exposure}) => void} options.onResult
+ * @returns {Promise<void>}
+ */
+export async function refineScene(
+  workerPool,
+  scene,
+  {draftWidth, control, onResult},
+) {
+  const {project, size, liveQuality, isTransparent} = scene;
+  const startTime = Date.now();
+  const convergedSampleCount =
+    CONVERGED_SAMPLES_PER_PIXEL * size.width * size.height;
+  const intermediateSizes = INTERMEDIATE_SCALES.map((scale) =>
+    scaleSize(size, scale),
+  ).filter(({width}) => width > draftWidth);
+  const accumulator = createAccumulator(workerPool, project, {
+    sampleCount: convergedSampleCount,
+    control,
+    streamCount: workerPool.workerCount + 1,
+    isEveryCopyPlotted: true,
+    onBatch: createRateLimiter(LIVE_ITERATION_RATES[liveQuality], control),
+  });
+  let density = DRAFT_DENSITY;
+
+  function getNextSampleCount({width, height}) {
+    density *= DENSITY_GROWTH;
+    return density * Math.min(width, height) ** 2;
+  }
+
+  try {
+    for (const intermediateSize of intermediateSizes) {
+      await accumulator.startBand(createFullBand(intermediateSize), {
+        isContinued: true,
+      });
+      await accumulator.sampleUntil(getNextSampleCount(intermediateSize));
+      onResult(await accumulator.readFrame({isTransparent}));
+    }
+    await accumulator.startBand(createFullBand(size), {isContinued: true});
+    let sampleCount = 0;
+    let isConverged = false;
+    while (!isConverged) {
+      const limit =
+        sampleCount < convergedSampleCount ? convergedSampleCount : Infinity;
+      sampleCount = Math.min(getNextSampleCount(size), limit);
+      await accumulator.sampleUntil(sampleCount);
+      isConverged =
+        sampleCount >= convergedSampleCount &&
+        Date.now() - startTime >= MIN_CONVERGENCE_MS;
+      onResult(
+        await accumulator.readFrame({isTransparent, isFiltered: isConverged}),
+      );
+    }
+  } finally {
+    accumulator.close();
+  }
+}

@@ -1,0 +1,36 @@
+import {createFullBand} from '../engine/plotter';
+import {createAccumulator} from './accumulator';
+
+/**
+ * Renders a small or medium picture, such as a tile or a frame of a clip, from a single stream. It
+ * keeps about one worker busy, so render several at once. Equal inputs give equal pixels.
+ * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../project/types').Project} project
+ * @param {object} options
+ * @param {number} options.width
+ * @param {number} options.height
+ * @param {number} options.passes Samples for each pixel; every symmetric copy is plotted.
+ * @param {import('./job-control').JobControl} [options.control]
+ * @returns {Promise<import('../service-types').Frame>}
+ */
+export async function renderFrame(
+  workerPool,
+  project,
+  {width, height, passes, control},
+) {
+  const sampleCount = width * height * passes;
+  const accumulator = createAccumulator(workerPool, project, {
+    sampleCount,
+    control,
+    streamCount: 1,
+    isEveryCopyPlotted: true,
+  });
+  try {
+    await accumulator.startBand(createFullBand({width, height}));
+    await accumulator.sampleUntil(sampleCount);
+    const {frame} = await accumulator.readFrame({isFiltered: true});
+    return frame;
+  } finally {
+    accumulator.close();
+  }
+}

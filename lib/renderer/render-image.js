@@ -1,0 +1,137 @@
+import {createAccumulator} from './accumulator';
+import {assertImageSize, getBandCount} from './image-size';
+
+const MAX_PREVIEW_DIMENSION = 1350;
+
+/** Shares of a band's samples after which the preview is refreshed. */
+const PREVIEW_FRACTIONS = [0.002, 0.01, 0.04, 0.12, 0.3, 0.6, 1];
+
+/** Tone mapping and compressing a pixel take about as long as this many iterations on all workers. */
+const ENCODING_COST_IN_PASSES = 4;
+
+/**
+ * @param {{width: number, height: number, passes: number}} options
+ * @returns {number} The work of `renderImage`, in iterations.
+ */
+export function getImageWorkSize({width, height, passes}) {
+  const bandCount = getBandCount({width, height});
+  return width * height * (passes * bandCount + ENCODING_COST_IN_PASSES);
+}
+
+/** Each range starts at a multiple of `stride`, so that its rows line up in the preview. */
+function splitRows(height, bandCount, stride) {
+  const rowCount = stride * Math.ceil(height / bandCount / stride);
+  return Array.from({length: Math.ceil(height / rowCount)}, (_, index) => ({
+    startRow: index * rowCount,
+    endRow: Math.min((index + 1) * rowCount, height),
+  }));
+}
+
+/**
+ * Adds the rows that the grain filter reads. The first band gets both below it, so that no later
+ * band is larger and one buffer serves them all.
+ */
+function createOverlappingBand({width, height}, rows) {
+  const startRow = Math.max(rows.startRow - 1, 0);
+  const endRow = Math.min(startRow + rows.endRow - rows.startRow + 2, height);
+  return {width, height, startRow, endRow};
+}
+
+/** Returns a function that pastes a band's frame into the preview and reports a copy of it. */
+function createPreviewUpdater({width, height, onPreview}, stride) {
+  const size = {
+    width: Math.ceil(width / stride),
+    height: Math.ceil(height / stride),
+  };
+  const pixels = new Uint8ClampedArray(4 * size.width * size.height);
+  return (bandFrame, startRow) => {
+    pixels.set(bandFrame.pixels, 4 * size.width * (startRow / stride));
+    onPreview({...size, pixels: pixels.slice()});
+  };
+}
+
+/**
+ * Renders `project` to a PNG, band by band, without holding the whole image in memory. The bytes
+ * do not depend on the number of workers.
+ * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../project/types').Project} project
+ * @param {object} options
+ * @param {number} options.width
+ * @param {number} options.height
+ * @param {number} options.passes Iterations for each pixel.
+ * @param {(bytes: Uint8Array) => unknown} options.writeBytes Awaited with each part of the file.
+ * @param {boolean} [options.isTransparent]
+ * @param {number} [options.bandCount] Defaults to the fewest that fit in memory.
+ * @param {import('./job-control').JobControl} [options.control]
+ * @param {(status: {progress: number, isEncoding: boolean}) => void} [options.onProgress]
+ *   `isEncoding` becomes true when the last band has all its samples.
+ * @param {(frame: import('../service-types').Frame) => void} [options.onPreview] Receives the
+ *   picture so far, downscaled.
+ * @returns {Promise<void>}
+ */
+export async function renderImage(workerPool, project, options) {
+  assertImageSize(options);
+  const {width, height, passes, writeBytes, control, onProgress, onPreview} =
+    options;
+  const {isTransparent = false, bandCount = getBandCount(options)} = options;
+  const sampleCount = width * height * passes;
+  const stride = Math.ceil(Math.max(width, height) / MAX_PREVIEW_DIMENSION);
+  const rowRanges = splitRows(height, bandCount, stride);
+  const updatePreview = onPreview && createPreviewUpdater(options, stride);
+  const workSize = getImageWorkSize(options);
+  let completedWorkSize = 0;
+
+  function reportWork(size, isEncoding = false) {
+    completedWorkSize += size;
+    onProgress?.({
+      progress: Math.min(completedWorkSize / workSize, 1),
+      isEncoding,
+    });
+  }
+
+  const accumulator = createAccumulator(workerPool, project, {
+    sampleCount,
+    control,
+    onBatch: reportWork,
+  });
+  const encoder = workerPool.openSession(control);
+
+  async function sampleBand(rows) {
+    await accumulator.startBand(createOverlappingBand(options, rows));
+    for (const fraction of updatePreview ? PREVIEW_FRACTIONS : []) {
+      await accumulator.sampleUntil(fraction * sampleCount);
+      const isFiltered = fraction === 1;
+      const {frame} = await accumulator.readFrame({
+        ...rows,
+        stride,
+        isFiltered,
+        isTransparent,
+      });
+      updatePreview(frame, rows.startRow);
+    }
+    await accumulator.sampleUntil(sampleCount);
+  }
+
+  async function encodeRows(pixels, isLastBand) {
+    const {bytes} = await encoder.sendRequest({type: 'encodePngRows', pixels});
+    await writeBytes(bytes);
+    reportWork((pixels.length / 4) * ENCODING_COST_IN_PASSES, isLastBand);
+  }
+
+  try {
+    await encoder.sendRequest({
+      type: 'createPngEncoder',
+      format: {width, height, hasAlpha: isTransparent},
+    });
+    for (const rows of rowRanges) {
+      await sampleBand(rows);
+      await accumulator.readRows(
+        {...rows, isFiltered: true, isTransparent},
+        (pixels) => encodeRows(pixels, rows.endRow === height),
+      );
+    }
+  } finally {
+    accumulator.close();
+    encoder.close();
+  }
+}

@@ -1,0 +1,118 @@
+/** One request runs while the next waits in the worker, so that the worker is never idle. */
+const MAX_REQUESTS_IN_FLIGHT = 2;
+
+/** @typedef {import('./job-control').JobControl} JobControl */
+
+/**
+ * Requests that share state, and therefore go to one worker, in order.
+ * @typedef {object} WorkerSession
+ * @property {(request: object) => Promise<object>} sendRequest Adds `sessionId` to the request.
+ * @property {() => void} close Frees the state in the worker.
+ */
+
+/**
+ * A request waits while its `control` is paused, and rejects with the code `CANCELLED` once it is
+ * cancelled. A request must not be modified after it is sent.
+ * @typedef {object} WorkerPool
+ * @property {number} workerCount
+ * @property {(request: object, control?: JobControl) => Promise<object>} sendRequest Uses the
+ *   least busy worker.
+ * @property {(control?: JobControl) => WorkerSession} openSession
+ * @property {() => void} terminate Stops the workers and rejects all unanswered requests.
+ */
+
+let nextSessionId = 0;
+
+/**
+ * Creates a pool whose workers start on first use. A worker that fails is replaced.
+ * @param {() => import('../service-types').WorkerHandle} createWorker
+ * @param {number} workerCount
+ * @returns {WorkerPool}
+ */
+export function createWorkerPool(createWorker, workerCount) {
+  const slots = Array.from({length: workerCount}, () => ({
+    worker: null,
+    tasks: new Set(),
+    sessionCount: 0,
+  }));
+  let queue = [];
+
+  const findLeastLoadedSlot = (getLoad) =>
+    slots.reduce((best, slot) => (getLoad(slot) < getLoad(best) ? slot : best));
+
+  function resetSlot(slot, error) {
+    slot.worker?.terminate();
+    slot.worker = null;
+    slot.tasks.forEach((task) => task.reject(error));
+    slot.tasks.clear();
+  }
+
+  async function runTask(slot, task) {
+    slot.tasks.add(task);
+    try {
+      slot.worker ??= createWorker();
+      task.resolve(await slot.worker.sendRequest(task.request));
+      slot.tasks.delete(task);
+    } catch (error) {
+      // A task of an already replaced worker must not reset its successor.
+      if (slot.tasks.has(task)) {
+        resetSlot(slot, error);
+      }
+    }
+  }
+
+  function dispatchTasks() {
+    const waitingTasks = [];
+    for (const task of queue) {
+      const slot = task.slot ?? findLeastLoadedSlot(({tasks}) => tasks.size);
+      if (task.control?.isCancelled()) {
+        task.resolve(null);
+      } else if (slot.tasks.size < MAX_REQUESTS_IN_FLIGHT) {
+        runTask(slot, task).then(dispatchTasks);
+      } else {
+        waitingTasks.push(task);
+      }
+    }
+    queue = waitingTasks;
+  }
+
+  async function enqueueRequest(request, control, slot) {
+    await control?.waitUntilRunnable();
+    const reply = await new Promise((resolve, reject) => {
+      queue.push({request, control, slot, resolve, reject});
+      dispatchTasks();
+    });
+    control?.throwIfCancelled();
+    return reply;
+  }
+
+  function openSession(control) {
+    const sessionId = nextSessionId++;
+    const slot = findLeastLoadedSlot(({sessionCount}) => sessionCount);
+    slot.sessionCount++;
+    return {
+      sendRequest: (request) =>
+        enqueueRequest({...request, sessionId}, control, slot),
+      close() {
+        slot.sessionCount--;
+        if (slot.worker) {
+          // If this request fails, the worker is replaced, which frees the state too.
+          enqueueRequest({type: 'closeSession', sessionId}, null, slot).catch(
+            () => {},
+          );
+        }
+      },
+    };
+  }
+
+  return {
+    workerCount,
+    sendRequest: (request, control) => enqueueRequest(request, control, null),
+    openSession,
+    terminate() {
+      const error = new Error('The worker pool was terminated');
+      queue.splice(0).forEach((task) => task.reject(error));
+      slots.forEach((slot) => resetSlot(slot, error));
+    },
+  };
+}

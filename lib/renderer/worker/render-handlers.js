@@ -1,0 +1,54 @@
+import {measureExposure} from '../../engine/exposure';
+import {fitCamera} from '../../engine/fit-camera';
+import {renderFrameSync} from '../../engine/frame-render';
+import {addBatch, createHistogram} from '../../engine/histogram';
+import {sampleBatch} from '../../engine/sample-batch';
+import {toneMapRows} from '../../engine/tone-mapping';
+import {createPngEncoder} from '../../formats/png';
+import {getSession, sessions} from './sessions';
+
+/** Adds `durationMs` to the reply of `handler`, so that the sender can adapt its next request. */
+function addDuration(handler) {
+  return (request) => {
+    const startTime = Date.now();
+    const reply = handler(request);
+    return {...reply, durationMs: Date.now() - startTime};
+  };
+}
+
+export default {
+  sampleBatch: addDuration(sampleBatch),
+
+  renderFrame: addDuration(({project, options}) =>
+    renderFrameSync(project, options),
+  ),
+
+  fitCamera: ({project}) => fitCamera(project),
+
+  createHistogram({sessionId, band, palette}) {
+    sessions.set(
+      sessionId,
+      createHistogram(band, palette, sessions.get(sessionId)),
+    );
+  },
+
+  addBatch: ({sessionId, batch}) => addBatch(getSession(sessionId), batch),
+
+  measureExposure: ({sessionId}) => measureExposure(getSession(sessionId)),
+
+  toneMapRows: ({sessionId, tone, rows}) => ({
+    pixels: toneMapRows(getSession(sessionId), tone, rows),
+  }),
+
+  createPngEncoder({sessionId, format}) {
+    sessions.set(sessionId, createPngEncoder(format));
+  },
+
+  encodePngRows: ({sessionId, pixels}) => ({
+    bytes: getSession(sessionId).encodeRows(pixels),
+  }),
+
+  closeSession({sessionId}) {
+    sessions.delete(sessionId);
+  },
+};
