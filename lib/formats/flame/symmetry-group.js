@@ -1,9 +1,5 @@
-import {
-  composeAffines,
-  createSimilarity,
-  IDENTITY_AFFINE,
-} from '../../engine/affine';
-import {TAU} from '../../engine/math';
+import {composeAffines, IDENTITY_AFFINE} from '../../engine/affine';
+import {createSymmetryAffines} from '../../engine/symmetry';
 
 /** @typedef {import('../../engine/affine').Affine} Affine */
 
@@ -11,20 +7,6 @@ import {TAU} from '../../engine/math';
 
 /** The reflection x → −x. */
 export const MIRROR_AFFINE = {...IDENTITY_AFFINE, a: -1};
-
-/**
- * @param {SymmetryGroup} group
- * @returns {Affine[]} The elements of `group`, the identity first.
- */
-export function listSymmetryAffines({symmetry, isMirrored}) {
-  const rotations = Array.from({length: symmetry}, (_, index) =>
-    createSimilarity({angle: (TAU * index) / symmetry}),
-  );
-  const reflections = isMirrored
-    ? rotations.map((rotation) => composeAffines(MIRROR_AFFINE, rotation))
-    : [];
-  return [...rotations, ...reflections];
-}
 
 /**
  * @template {{post: Affine | null}} Transform
@@ -44,7 +26,7 @@ export function appendPostAffine(transform, affine) {
  *   `group`. Without symmetry, they draw what `moves` draw with iterated symmetry.
  */
 export function createSymmetricCopies(moves, group) {
-  const affines = listSymmetryAffines(group);
+  const affines = createSymmetryAffines(group);
   return moves.flatMap((move) =>
     affines.map((affine) => appendPostAffine(move, affine)),
   );

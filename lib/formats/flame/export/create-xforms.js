@@ -3,8 +3,9 @@ import {
   IDENTITY_AFFINE,
   invertAffine,
 } from '../../../engine/affine';
+import {createSymmetryAffines} from '../../../engine/symmetry';
 import {createMove} from '../../../project/create-project';
-import {createSymmetricCopies, listSymmetryAffines} from '../symmetry-group';
+import {createSymmetricCopies} from '../symmetry-group';
 import {EXPORT_WARNINGS} from './warnings';
 
 /**
@@ -65,7 +66,7 @@ export function createXforms(project, addWarning) {
   const {moves, symmetry, symmetryMode, isMirrored} = project;
   const lens = project.lens?.enabled ? project.lens : null;
   const finalXform = lens && convertLens(lens);
-  const affines = listSymmetryAffines(project);
+  const affines = createSymmetryAffines(project);
   if (symmetryMode === 'iterated' || affines.length === 1) {
     return {xforms: createSymmetricCopies(moves, project), finalXform};
   }

@@ -1,6 +1,5 @@
 import {Parser} from 'htmlparser2';
 
-import {createCodedError, ERROR_CODES} from '../../../errors';
 import {assertSizeLimit} from '../../size-limit';
 
 /** Bounds on a flame file. The parser's cost per tag grows with `nestingDepth`. */
@@ -106,16 +105,10 @@ function createParserCallbacks(state) {
  * @param {(flames: FlameElement[]) => Promise<void>} handleFlames Receives the flames that end
  *   in each chunk, and is awaited before the next chunk is parsed.
  * @returns {Promise<{isTruncated: boolean}>} Whether `text` ends inside an element.
- * @throws An error with the code `FILE_TOO_LARGE` or `MALFORMED_FILE`.
+ * @throws An error with the code `FILE_TOO_LARGE`.
  */
 export async function readFlameElements(text, handleFlames) {
   assertLimit('textLength', text.length);
-  if (!isFlameText(text)) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      'text has no <flame> element',
-    );
-  }
   const state = {flames: [], depth: 0};
   const parser = new Parser(createParserCallbacks(state), {
     xmlMode: true,

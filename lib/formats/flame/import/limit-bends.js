@@ -1,0 +1,74 @@
+import {
+  composeAffines,
+  createSimilarity,
+  isIdentityAffine,
+} from '../../../engine/affine';
+import {getBendDefinition} from '../../../engine/bends';
+import {clampToRange} from '../../../engine/math';
+import {LIMITS} from '../../../project/limits';
+import {quoteName} from '../warning-log';
+import {IMPORT_WARNINGS} from './warnings';
+
+const isSummed = ({type}) => !getBendDefinition(type).isPreBend;
+
+/** A pre-bend ranks last, because it draws nothing without another bend. */
+const getStrength = (bend) => (isSummed(bend) ? Math.abs(bend.amount) : -1);
+
+/**
+ * @template Item
+ * @param {Item[]} items
+ * @param {number} maxCount
+ * @param {(item: Item) => number} getScore
+ * @returns {Item[]} The `maxCount` items with the highest scores, in their original order.
+ */
+export function selectHighest(items, maxCount, getScore) {
+  const selected = [...items]
+    .sort((first, second) => getScore(second) - getScore(first))
+    .slice(0, maxCount);
+  return items.filter((item) => selected.includes(item));
+}
+
+/** Returns the factor that can move from the amounts of `bends` into the post transform. */
+function getExcessFactor(bends) {
+  const summedBends = bends.filter(isSummed);
+  if (
+    summedBends.some(({type}) => getBendDefinition(type).isNonlinearInAmount)
+  ) {
+    return 1;
+  }
+  return Math.max(
+    1,
+    ...summedBends.map(({amount}) => Math.abs(amount) / LIMITS.bendAmount.max),
+  );
+}
+
+/**
+ * Brings the bends of `transform` within `LIMITS`. Amounts beyond the limit are folded into
+ * the post transform where that is exact, and clamped otherwise.
+ * @param {import('./read-transform').Transform} transform
+ * @param {number} maxBendCount
+ * @param {import('../warning-log').AddWarning} addWarning
+ * @returns {Pick<import('../../../project/types').Move, 'bends' | 'post'>}
+ */
+export function limitBends(transform, maxBendCount, addWarning) {
+  const keptBends = selectHighest(transform.bends, maxBendCount, getStrength);
+  transform.bends
+    .filter((bend) => !keptBends.includes(bend))
+    .forEach(({type}) =>
+      addWarning(IMPORT_WARNINGS.bendCount, quoteName(type)),
+    );
+
+  const scale = getExcessFactor(keptBends);
+  const bends = keptBends.map((bend) => {
+    const amount = isSummed(bend) ? bend.amount / scale : bend.amount;
+    if (Math.abs(amount) > LIMITS.bendAmount.max) {
+      addWarning(
+        IMPORT_WARNINGS.clampedValue,
+        `the amount of ${quoteName(bend.type)}`,
+      );
+    }
+    return {...bend, amount: clampToRange(amount, LIMITS.bendAmount)};
+  });
+  const post = composeAffines(transform.post, createSimilarity({scale}));
+  return {bends, post: isIdentityAffine(post) ? null : post};
+}

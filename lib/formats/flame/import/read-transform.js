@@ -1,0 +1,45 @@
+import {OPACITY_EXPONENT} from '../flam3-model';
+import {readBends} from './read-bends';
+import {reportTransformFeatures} from './unsupported-features';
+
+/**
+ * A Move without an id, whose values may exceed `LIMITS`.
+ * @typedef {Omit<import('../../../project/types').Move, 'id'>} Transform
+ */
+
+function readColorSpeed(reader) {
+  if (reader.getText('color_type') === 'NONE') {
+    return 0;
+  }
+  return reader.getNumber(
+    'color_speed',
+    (1 - reader.getNumber('symmetry')) / 2,
+  );
+}
+
+function readOpacity(reader, dialect) {
+  if (reader.getText('plotmode')?.toLowerCase() === 'off') {
+    return 0;
+  }
+  const opacity = Math.max(0, reader.getNumber('opacity', 1));
+  return dialect === 'flam3' ? opacity ** OPACITY_EXPONENT : opacity;
+}
+
+/**
+ * @param {import('./attribute-reader').AttributeReader} reader Of an `<xform>` or `<finalxform>`.
+ * @param {number} index Among the flame's transforms. Its parity is the default color.
+ * @param {import('./flame-source').FlameSource} source
+ * @returns {Transform}
+ */
+export function readTransform(reader, index, {dialect, addWarning}) {
+  reportTransformFeatures(reader, addWarning);
+  return {
+    ...reader.getAffine('coefs'),
+    weight: reader.getNumber('weight'),
+    colorIndex: reader.getNumber('color', index % 2),
+    colorSpeed: readColorSpeed(reader),
+    bends: readBends(reader, addWarning),
+    post: reader.getAffine('post'),
+    opacity: readOpacity(reader, dialect),
+  };
+}
