@@ -9,18 +9,16 @@ const OUTPUT_RETENTION_MS = 24 * 60 * 60 * 1000;
 const DEFAULT_FILE_STEM = 'Filigree';
 
 /**
- * Matches ASCII punctuation, control characters, direction overrides and unpaired surrogates.
- * Android finds no MIME type for a URI whose file name has other punctuation than `_-.()%`;
- * spaces and non-ASCII characters are safe because the URI percent-encodes them.
+ * Matches white space, the punctuation that file systems and URIs reserve, control characters,
+ * direction overrides and unpaired surrogates.
  */
 const UNSAFE_CHARACTERS =
-  /[^\w.()\-\u00a1-\u2027\u2030-\u205e\u2070-\ud7ff\ue000-\u{10ffff}]+/gu;
+  /[^\w!&'()+,.\-\u00a1-\u2027\u2030-\u205e\u2070-\ud7ff\ue000-\u{10ffff}]+/gu;
 
 const getOutputRoot = (fileSystem) => `${fileSystem.cachesDirectory}/output`;
 
 function createFileName(name, extension) {
   const stem = name
-    .replace(/'/g, '’')
     .replace(UNSAFE_CHARACTERS, ' ')
     .replace(/^[ .-]+|[ .]+$/g, '');
   return `${truncateName(stem) || DEFAULT_FILE_STEM}.${extension}`;
