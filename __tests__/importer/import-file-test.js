@@ -1,0 +1,215 @@
+import {describeImportError} from '../../lib/importer';
+import {buildProject} from '../../test/builders';
+import {
+  buildZip,
+  createArchiveServices,
+  importContent,
+} from '../../test/import-helpers';
+
+const MEGABYTE = 1024 ** 2;
+const PROJECT = buildProject({background: '#aabbcc'});
+const PROJECT_JSON = JSON.stringify(PROJECT, null, 2);
+const LOCI_BYTES = buildZip({
+  'project.json': PROJECT_JSON,
+  'thumbnail.png': 'PNG',
+});
+
+const buildLoci = (fields) =>
+  buildZip({'project.json': JSON.stringify({...PROJECT, ...fields})});
+
+/** Overwrites the unpacked size in the first record of the central directory. */
+function setDeclaredSize(zipBytes, size) {
+  const view = new DataView(zipBytes.slice().buffer);
+  const directoryOffset = view.getUint32(zipBytes.length - 6, true);
+  view.setUint32(directoryOffset + 24, size, true);
+  return new Uint8Array(view.buffer);
+}
+
+const describeFailure = (content, options) =>
+  importContent(content, options).catch(describeImportError);
+
+describe('a project file as people save it', () => {
+  it.each([
+    ['unchanged', LOCI_BYTES],
+    ['without a thumbnail', buildLoci()],
+    [
+      're-zipped by Finder',
+      buildZip({
+        'Fleur d’été/': '',
+        'Fleur d’été/.DS_Store': 'metadata',
+        'Fleur d’été/project.json': PROJECT_JSON,
+        '__MACOSX/Fleur d’été/._project.json': 'metadata',
+      }),
+    ],
+    [
+      're-zipped with backslashes',
+      buildZip({'piece\\Project.JSON': PROJECT_JSON}),
+    ],
+    [
+      'compressed a second time',
+      buildZip({'piece.loci': LOCI_BYTES, '__MACOSX/._piece.loci': 'metadata'}),
+    ],
+    [
+      'with a BOM and CRLF',
+      buildZip({
+        'project.json': `\ufeff${PROJECT_JSON.replace(/\n/g, '\r\n')}`,
+      }),
+    ],
+    ['with unknown keys', buildLoci({rating: 5})],
+    ['with an upper-case color', buildLoci({background: '#AABBCC'})],
+    ['with a short color', buildLoci({background: '#abc'})],
+    [
+      'with unsorted stops',
+      buildLoci({
+        palette: {
+          ...PROJECT.palette,
+          stops: [...PROJECT.palette.stops].reverse(),
+        },
+      }),
+    ],
+    ['as bare JSON', PROJECT_JSON],
+  ])('opens %s', async (_, content) => {
+    const result = await importContent(content);
+
+    expect(result).toEqual({
+      entries: [{project: PROJECT, warnings: []}],
+      palettes: [],
+      skippedFileCount: 0,
+      isLibrary: false,
+    });
+  });
+
+  it.each(['PIECE.LOCI', 'piece.zip', 'piece', ''])(
+    'opens under the name %j',
+    async (name) => {
+      const {entries} = await importContent(LOCI_BYTES, {name});
+
+      expect(entries[0].project).toEqual(PROJECT);
+    },
+  );
+
+  it('opens when its name resembles a flame file', async () => {
+    const {entries} = await importContent(
+      buildLoci({name: '<flame name="a">'}),
+    );
+
+    expect(entries[0].project.name).toBe('<flame name="a">');
+  });
+
+  it('turns an unknown bend into linear, with a warning that names it', async () => {
+    const moves = [
+      {...PROJECT.moves[0], bends: [{type: 'crackle', amount: 0.5}]},
+    ];
+
+    const {entries} = await importContent(buildLoci({moves}));
+
+    expect(entries[0].project.moves[0].bends).toEqual([
+      {type: 'linear', amount: 0.5, params: {}},
+    ]);
+    expect(entries[0].warnings[0].message).toContain('“crackle”');
+  });
+
+  it('skips and counts a damaged project among several', async () => {
+    const archive = buildZip({
+      '1.project.json': '{',
+      '2.project.json': PROJECT_JSON,
+    });
+
+    const result = await importContent(archive);
+
+    expect(result).toMatchObject({
+      entries: [{project: PROJECT}],
+      skippedFileCount: 1,
+    });
+  });
+});
+
+describe('a refused file', () => {
+  it.each([
+    ['is empty', ''],
+    ['is plain text', 'Shopping list'],
+    ['is a truncated archive', LOCI_BYTES.slice(0, 200)],
+    ['holds no project', buildZip({'thumbnail.png': 'PNG'})],
+    ['is an empty library', buildZip({'palettes.json': '[]'})],
+    [
+      'holds truncated JSON',
+      buildZip({'project.json': PROJECT_JSON.slice(0, 99)}),
+    ],
+    ['holds null', buildZip({'project.json': 'null'})],
+    ['has no Moves', buildLoci({moves: []})],
+    ['has a value out of range', buildLoci({symmetry: 13})],
+    [
+      'has its project above the root',
+      buildZip({'../project.json': PROJECT_JSON}),
+    ],
+    [
+      'has its project at an absolute path',
+      buildZip({'/project.json': PROJECT_JSON}),
+    ],
+  ])('gets the message alone if it %s', async (_, content) => {
+    expect(await describeFailure(content)).toEqual({
+      title: "This file can't be opened.",
+      detail: null,
+    });
+  });
+
+  it('names a newer version as the cause', async () => {
+    const {detail} = await describeFailure(buildLoci({fileVersion: 2}));
+
+    expect(detail).toContain('newer version');
+  });
+
+  it('names a full disk as the cause', async () => {
+    const services = createArchiveServices({capacity: LOCI_BYTES.length + 10});
+
+    const {detail} = await describeFailure(LOCI_BYTES, {services});
+
+    expect(detail).toContain('Not enough space');
+  });
+
+  it.each([
+    ['32 MB', () => new Uint8Array(32 * MEGABYTE + 1)],
+    ['128 MB unpacked', () => setDeclaredSize(LOCI_BYTES, 128 * MEGABYTE + 1)],
+    [
+      '10,000 entries',
+      () => buildZip({...Array(10001).fill(new Uint8Array(0))}),
+    ],
+  ])(
+    'is neither read nor extracted if it exceeds %s',
+    async (_, buildContent) => {
+      const services = createArchiveServices();
+      const extractEntries = jest.spyOn(services.archiver, 'extractEntries');
+      const readText = jest.spyOn(services.fileSystem, 'readText');
+
+      const {detail} = await describeFailure(buildContent(), {services});
+
+      expect(detail).toContain('too large');
+      expect(extractEntries).not.toHaveBeenCalled();
+      expect(readText).not.toHaveBeenCalled();
+    },
+  );
+
+  it('is not unpacked beyond two levels of archives', async () => {
+    const archive = buildZip({
+      'outer.loci': buildZip({'inner.loci': LOCI_BYTES}),
+    });
+
+    await expect(importContent(archive)).rejects.toThrow('archiveDepth');
+  });
+});
+
+describe('temporary files', () => {
+  it.each([
+    ['success', LOCI_BYTES],
+    ['failure', buildLoci({moves: []})],
+  ])('are deleted after a %s', async (_, content) => {
+    const services = createArchiveServices();
+    const {fileSystem} = services;
+
+    await Promise.allSettled([importContent(content, {services})]);
+
+    expect(
+      await fileSystem.listDirectory(`${fileSystem.cachesDirectory}/output`),
+    ).toEqual([]);
+  });
+});

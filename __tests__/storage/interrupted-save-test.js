@@ -1,0 +1,134 @@
+import {createProjectStore} from '../../lib/storage/project-store';
+import {buildProject} from '../../test/builders';
+import {createFaultyFileSystem} from '../../test/faulty-file-system';
+import {createMemoryFileSystem} from '../../test/memory-file-system';
+
+/** An upper bound on the file operations of a save or a recovery. */
+const OPERATION_COUNT = 10;
+
+const FAULTS = [false, true].flatMap((isCrash) =>
+  Array.from({length: OPERATION_COUNT}, (_, operationIndex) => ({
+    operationIndex,
+    isCrash,
+  })),
+);
+
+const saveVersion = (fileSystem, name) =>
+  createProjectStore(fileSystem).saveProject(buildProject({name}));
+
+/** Resolves with whether the save reported success. */
+async function saveVersionWithFault(fileSystem, name, fault) {
+  const [{status}] = await Promise.allSettled([
+    saveVersion(createFaultyFileSystem(fileSystem, fault), name),
+  ]);
+  return status === 'fulfilled';
+}
+
+async function listAfterRestart(fileSystem) {
+  const {entries, damagedFiles} =
+    await createProjectStore(fileSystem).listProjects();
+  return {names: entries.map(({project}) => project.name), damagedFiles};
+}
+
+describe.each(['ios', 'android'])('an interrupted save on %s', (platform) => {
+  let fileSystem;
+  let projectPath;
+
+  beforeEach(() => {
+    fileSystem = createMemoryFileSystem({platform});
+    projectPath = `${fileSystem.documentsDirectory}/projects/project-1.json`;
+  });
+
+  it('has no more operations than the faults cover', async () => {
+    await saveVersion(fileSystem, 'Old');
+    const countingFileSystem = createFaultyFileSystem(fileSystem, {
+      operationIndex: Infinity,
+      isCrash: false,
+    });
+
+    await saveVersion(countingFileSystem, 'New');
+
+    expect(countingFileSystem.getOperationCount()).toBeLessThanOrEqual(
+      OPERATION_COUNT,
+    );
+  });
+
+  describe.each(FAULTS)(
+    'at operation $operationIndex, isCrash $isCrash',
+    (fault) => {
+      it('leaves the last version that was reported as saved', async () => {
+        await saveVersion(fileSystem, 'Oldest');
+        await saveVersion(fileSystem, 'Old');
+
+        const isSaved = await saveVersionWithFault(fileSystem, 'New', fault);
+
+        expect(await listAfterRestart(fileSystem)).toEqual({
+          names: [isSaved ? 'New' : 'Old'],
+          damagedFiles: [],
+        });
+      });
+
+      it('leaves no damaged file if it is the first save', async () => {
+        const isSaved = await saveVersionWithFault(fileSystem, 'New', fault);
+
+        expect(await listAfterRestart(fileSystem)).toEqual({
+          names: isSaved ? ['New'] : [],
+          damagedFiles: [],
+        });
+      });
+
+      it('succeeds when retried', async () => {
+        await saveVersion(fileSystem, 'Old');
+        await saveVersionWithFault(fileSystem, 'New', fault);
+
+        await saveVersion(fileSystem, 'Retried');
+
+        expect((await listAfterRestart(fileSystem)).names).toEqual(['Retried']);
+      });
+
+      it('keeps a version that an earlier failure left only in the backup', async () => {
+        await saveVersion(fileSystem, 'Old');
+        await fileSystem.moveFile(projectPath, `${projectPath}.bak`);
+
+        const isSaved = await saveVersionWithFault(fileSystem, 'New', fault);
+
+        expect((await listAfterRestart(fileSystem)).names).toEqual([
+          isSaved ? 'New' : 'Old',
+        ]);
+      });
+
+      it('keeps the project if the recovery is interrupted too', async () => {
+        await saveVersion(fileSystem, 'Old');
+        await fileSystem.moveFile(projectPath, `${projectPath}.bak`);
+
+        await Promise.allSettled([
+          listAfterRestart(createFaultyFileSystem(fileSystem, fault)),
+        ]);
+
+        expect((await listAfterRestart(fileSystem)).names).toEqual(['Old']);
+      });
+    },
+  );
+
+  it('restores the previous version if a power loss empties the new file', async () => {
+    await saveVersion(fileSystem, 'Old');
+    await saveVersion(fileSystem, 'New');
+
+    await fileSystem.writeText(projectPath, '');
+
+    expect(await listAfterRestart(fileSystem)).toEqual({
+      names: ['Old'],
+      damagedFiles: [],
+    });
+  });
+
+  it('reports a full disk as NO_SPACE and keeps the old version', async () => {
+    await saveVersion(fileSystem, 'Old');
+    fileSystem.setCapacity((await fileSystem.getFileSize(projectPath)) + 100);
+
+    const save = saveVersion(fileSystem, 'New');
+
+    await expect(save).rejects.toMatchObject({code: 'NO_SPACE'});
+    expect((await listAfterRestart(fileSystem)).names).toEqual(['Old']);
+  });
+});

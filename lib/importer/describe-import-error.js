@@ -1,0 +1,19 @@
+import {ERROR_CODES} from '../errors';
+
+const DETAILS = {
+  [ERROR_CODES.FILE_TOO_LARGE]: 'It is too large, or holds too many pieces.',
+  [ERROR_CODES.NO_SPACE]: 'Not enough space. Free some up, then try again.',
+  [ERROR_CODES.UNSUPPORTED_VERSION]:
+    'It was made by a newer version of Filigree. Update the app, then try again.',
+};
+
+/**
+ * @param {{code?: string}} error A rejection of `importFile` or of the `FileImportSource`.
+ * @returns {{title: string, detail: string | null}} Text for the user.
+ */
+export function describeImportError(error) {
+  return {
+    title: "This file can't be opened.",
+    detail: DETAILS[error.code] ?? null,
+  };
+}

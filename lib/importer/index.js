@@ -1,0 +1,2 @@
+export {describeImportError} from './describe-import-error';
+export {importFile} from './import-file';
