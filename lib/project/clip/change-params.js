@@ -1,0 +1,109 @@
+import {
+  applyAffine,
+  createSimilarity,
+  getOrigin,
+  rotateAffine,
+  scaleAffine,
+  setOrigin,
+} from '../../engine/affine';
+import {clampToRange, convertToRadians} from '../../engine/math';
+import {getBends} from '../../engine/transform';
+import {LIMITS} from '../limits';
+
+/** One full turn, in degrees. */
+export const FULL_TURN = 360;
+
+/** @typedef {import('../types').Move | import('../types').Lens} Target */
+
+/**
+ * @typedef {object} ParamDefinition
+ * @property {import('../../engine/math').Range} range Of the controls.
+ * @property {boolean} [isAngle] The value is in degrees, relative to the project.
+ * @property {(target: Target, bendType?: string) => number | undefined} getValue `undefined` if
+ *   `target` lacks the parameter.
+ * @property {(value: number) => number} getDefaultDelta A visible difference from `value`.
+ * @property {(target: Target, value: number, bendType?: string) => Partial<Target>} createFields
+ *   The fields that give `target` the parameter value `value`.
+ */
+
+const ANGLE_DEFINITION = {
+  range: {min: -2 * FULL_TURN, max: 2 * FULL_TURN},
+  isAngle: true,
+  getValue: () => 0,
+  getDefaultDelta: () => FULL_TURN,
+};
+
+const POSITION_DEFINITION = {
+  range: {min: -3, max: 3},
+  getDefaultDelta: (position) => (position > 0 ? -0.3 : 0.3),
+};
+
+const getMeanAxisLength = ({a, b, d, e}) =>
+  (Math.hypot(a, d) + Math.hypot(b, e)) / 2;
+
+function resizeAffine(affine, size) {
+  const currentSize = getMeanAxisLength(affine);
+  return currentSize > 0
+    ? scaleAffine(affine, size / currentSize)
+    : createSimilarity({scale: size, ...getOrigin(affine)});
+}
+
+function rotateOrigin(affine, degrees) {
+  const rotation = createSimilarity({angle: convertToRadians(degrees)});
+  return setOrigin(affine, applyAffine(rotation, getOrigin(affine)));
+}
+
+const findBend = (target, bendType) =>
+  getBends(target).find(({type}) => !bendType || type === bendType);
+
+function createBendFields(target, value, bendType) {
+  const changedBend = findBend(target, bendType);
+  const amount = clampToRange(value, LIMITS.bendAmount);
+  const bends = getBends(target).map((bend) =>
+    bend === changedBend ? {...bend, amount} : bend,
+  );
+  return target.bends ? {bends} : {bend: bends[0]};
+}
+
+/**
+ * By parameter, in the order of application: `direction` swings the origin that the position
+ * changes have set.
+ * @type {Record<import('../types').Change['param'], ParamDefinition>}
+ */
+export const PARAM_DEFINITIONS = {
+  positionX: {
+    ...POSITION_DEFINITION,
+    getValue: ({c}) => c,
+    createFields: (_, c) => ({c}),
+  },
+  positionY: {
+    ...POSITION_DEFINITION,
+    getValue: ({f}) => f,
+    createFields: (_, f) => ({f}),
+  },
+  direction: {...ANGLE_DEFINITION, createFields: rotateOrigin},
+  size: {
+    range: {min: 0.01, max: 3},
+    getValue: getMeanAxisLength,
+    // A large frame shrinks, because a Move that expands can scatter the picture.
+    getDefaultDelta: (size) => (size > 0.6 ? -size / 4 : 0.15),
+    createFields: resizeAffine,
+  },
+  rotation: {
+    ...ANGLE_DEFINITION,
+    createFields: (target, degrees) =>
+      rotateAffine(target, convertToRadians(degrees)),
+  },
+  weight: {
+    range: LIMITS.weight,
+    getValue: ({weight}) => weight,
+    getDefaultDelta: (weight) => (weight > 2 ? -0.75 * weight : 2),
+    createFields: (_, value) => ({weight: clampToRange(value, LIMITS.weight)}),
+  },
+  bendAmount: {
+    range: LIMITS.bendAmount,
+    getValue: (target, bendType) => findBend(target, bendType)?.amount,
+    getDefaultDelta: (amount) => (amount > 0.5 ? -0.3 : 0.3),
+    createFields: createBendFields,
+  },
+};

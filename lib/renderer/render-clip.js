@@ -1,0 +1,103 @@
+import {getFrameCount, getFrameProject} from '../project/clip';
+import {assertImageSize, scaleSize} from './image-size';
+import {createJobControl} from './job-control';
+import {renderFrame} from './render-frame';
+
+/** A GIF's palette comes from this many small frames, spread evenly over the clip. */
+const PALETTE_FRAME_COUNT = 8;
+const PALETTE_FRAME_PIXEL_COUNT = 128 ** 2;
+
+/** Tone mapping and encoding a pixel take about as long as this many samples. */
+const ENCODING_COST_IN_PASSES = {gif: 2, mp4: 1};
+
+/**
+ * What the clip and time-lapse jobs share.
+ * @typedef {object} ClipJobOptions
+ * @property {number} width Even, for an MP4.
+ * @property {number} height
+ * @property {number} passes Samples for each pixel of a finished picture.
+ * @property {import('./clip-encoder').ClipEncoder} clipEncoder
+ * @property {string} outputPath
+ * @property {import('./job-control').JobControl} [control]
+ * @property {(status: {progress: number, isEncoding: boolean}) => void} [onProgress]
+ * @property {(frame: import('../service-types').Frame) => void} [onPreview] Receives each frame.
+ */
+
+/**
+ * @param {import('../project/types').Clip} clip
+ * @param {{width: number, height: number, passes: number}} options
+ * @returns {number} The work of `renderClip`, in samples.
+ */
+export function getClipWorkSize(clip, {width, height, passes}) {
+  const passesPerFrame = passes + ENCODING_COST_IN_PASSES[clip.format];
+  return getFrameCount(clip) * width * height * passesPerFrame;
+}
+
+/** @returns {import('./clip-encoder').FrameSource} */
+function createFrameSource(workerPool, project, options) {
+  const {width, height, passes, control} = options;
+  const frameCount = getFrameCount(project.clip);
+  const renderClipFrame = (frameIndex, size) =>
+    renderFrame(workerPool, getFrameProject(project, frameIndex), {
+      ...size,
+      passes,
+      control,
+    });
+
+  async function createPalette() {
+    const scale = Math.sqrt(PALETTE_FRAME_PIXEL_COUNT / (width * height));
+    const size = scaleSize(options, Math.min(scale, 1));
+    const frames = await Promise.all(
+      Array.from({length: PALETTE_FRAME_COUNT}, (_, index) =>
+        renderClipFrame(
+          Math.round((index * (frameCount - 1)) / (PALETTE_FRAME_COUNT - 1)),
+          size,
+        ),
+      ),
+    );
+    const samples = frames.map(({pixels}) => pixels);
+    const {palette} = await workerPool.sendRequest(
+      {type: 'createGifPalette', samples, background: project.background},
+      control,
+    );
+    return palette;
+  }
+
+  return {
+    width,
+    height,
+    fps: project.clip.fps,
+    frameCount,
+    // The extra frame fills the gaps between the requests of the others.
+    concurrency: workerPool.workerCount + 1,
+    getFrame: (frameIndex) => renderClipFrame(frameIndex, {width, height}),
+    createPalette,
+  };
+}
+
+/**
+ * Renders `project.clip` to a file in the clip's format. Every frame has the same seed and sample
+ * count, so the parts of the picture that stand still do not flicker.
+ * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../project/types').Project} project Its `clip` is not null.
+ * @param {ClipJobOptions} options
+ * @returns {Promise<void>}
+ */
+export async function renderClip(workerPool, project, options) {
+  assertImageSize(options);
+  const {clipEncoder, outputPath, onProgress, onPreview} = options;
+  const {control = createJobControl()} = options;
+  const source = createFrameSource(workerPool, project, {...options, control});
+  await clipEncoder.encodeClip(source, {
+    format: project.clip.format,
+    outputPath,
+    workerPool,
+    control,
+    onFrame(frame, frameIndex) {
+      const progress = (frameIndex + 1) / source.frameCount;
+      onPreview?.(frame);
+      onProgress?.({progress, isEncoding: false});
+    },
+    onEncoding: () => onProgress?.({progress: 1, isEncoding: true}),
+  });
+}

@@ -1,0 +1,129 @@
+import {createFullBand} from '../engine/plotter';
+import {getFrameCount} from '../project/clip';
+import {createAccumulator} from './accumulator';
+import {createJobControl} from './job-control';
+
+export const TIME_LAPSE_FPS = 30;
+
+/** In seconds. */
+export const TIME_LAPSE_DURATION_RANGE = {min: 10, max: 30};
+
+const FRAMES_PER_PASS = 2;
+
+/** Samples for each pixel at which a picture is a faint scatter of dots. Growth starts from it. */
+const BASE_DENSITY = 0.005;
+
+/** Tone mapping a pixel on one worker takes about as long as this many iterations on all. */
+const CAPTURE_COST_IN_PASSES = 2;
+
+/** What the H.264 encoders of phones accept. */
+const VIDEO_LIMITS = {minSide: 128, maxShortSide: 1080, maxLongSide: 1920};
+
+const getPassCount = (durationSec) =>
+  getFrameCount({durationSec, fps: TIME_LAPSE_FPS / FRAMES_PER_PASS});
+
+/** Frame 0 precedes the first pass. */
+const getCompletedPassCount = (frameIndex) =>
+  Math.ceil(frameIndex / FRAMES_PER_PASS);
+
+/**
+ * @param {import('../engine/camera').Size} size
+ * @returns {import('../engine/camera').Size} The nearest size that an MP4 can have: at most 1080p,
+ *   with even sides.
+ */
+export function fitVideoSize({width, height}) {
+  const {minSide, maxShortSide, maxLongSide} = VIDEO_LIMITS;
+  const scale = Math.min(
+    1,
+    maxShortSide / Math.min(width, height),
+    maxLongSide / Math.max(width, height),
+  );
+  const fitSide = (side) =>
+    Math.max(minSide, 2 * Math.round((side * scale) / 2));
+  return {width: fitSide(width), height: fitSide(height)};
+}
+
+/** The passes grow geometrically, because equal ratios of samples look like equal steps. */
+function getSampleCount(options, completedPassCount) {
+  const {width, height, passes, durationSec} = options;
+  const growth = passes / BASE_DENSITY;
+  const fraction = completedPassCount / getPassCount(durationSec);
+  return width * height * passes * ((growth ** fraction - 1) / (growth - 1));
+}
+
+function getCompletedWorkSize(options, completedPassCount) {
+  const captureCost = options.width * options.height * CAPTURE_COST_IN_PASSES;
+  return (
+    getSampleCount(options, completedPassCount) +
+    captureCost * completedPassCount
+  );
+}
+
+/**
+ * @param {{width: number, height: number, passes: number, durationSec: number}} options
+ * @returns {number} The work of `renderTimeLapse`, in iterations.
+ */
+export function getTimeLapseWorkSize(options) {
+  return getCompletedWorkSize(options, getPassCount(options.durationSec));
+}
+
+/** @returns {import('./clip-encoder').FrameSource} */
+function createFrameSource(accumulator, options) {
+  let capture = null;
+  return {
+    width: options.width,
+    height: options.height,
+    fps: TIME_LAPSE_FPS,
+    frameCount: FRAMES_PER_PASS * getPassCount(options.durationSec),
+    concurrency: 1,
+    async getFrame(frameIndex) {
+      const passCount = getCompletedPassCount(frameIndex);
+      if (capture?.passCount !== passCount) {
+        await accumulator.sampleUntil(getSampleCount(options, passCount));
+        const {frame} = await accumulator.readFrame({isFiltered: true});
+        capture = {passCount, frame};
+      }
+      return capture.frame;
+    },
+  };
+}
+
+/**
+ * Renders an MP4 in which `project` emerges from its background. The last frame has the pixels
+ * of `renderImage` at the same size and passes.
+ * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../project/types').Project} project
+ * @param {import('./render-clip').ClipJobOptions & {durationSec: number}} options The size is a
+ *   result of `fitVideoSize`.
+ * @returns {Promise<void>}
+ */
+export async function renderTimeLapse(workerPool, project, options) {
+  const {width, height, passes, clipEncoder, outputPath} = options;
+  const {control = createJobControl(), onProgress, onPreview} = options;
+  const accumulator = createAccumulator(workerPool, project, {
+    sampleCount: width * height * passes,
+    control,
+  });
+
+  function reportFrame(frame, frameIndex) {
+    const passCount = getCompletedPassCount(frameIndex);
+    const progress =
+      getCompletedWorkSize(options, passCount) / getTimeLapseWorkSize(options);
+    onPreview?.(frame);
+    onProgress?.({progress, isEncoding: false});
+  }
+
+  try {
+    await accumulator.startBand(createFullBand(options));
+    await clipEncoder.encodeClip(createFrameSource(accumulator, options), {
+      format: 'mp4',
+      outputPath,
+      workerPool,
+      control,
+      onFrame: reportFrame,
+      onEncoding: () => onProgress?.({progress: 1, isEncoding: true}),
+    });
+  } finally {
+    accumulator.close();
+  }
+}
