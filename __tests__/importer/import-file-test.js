@@ -1,3 +1,5 @@
+import {strToU8, zipSync} from 'fflate';
+
 import {describeImportError} from '../../lib/importer';
 import {buildProject} from '../../test/builders';
 import {
@@ -17,12 +19,13 @@ const LOCI_BYTES = buildZip({
 const buildLoci = (fields) =>
   buildZip({'project.json': JSON.stringify({...PROJECT, ...fields})});
 
-/** Overwrites the unpacked size in the first record of the central directory. */
-function setDeclaredSize(zipBytes, size) {
-  const view = new DataView(zipBytes.slice().buffer);
-  const directoryOffset = view.getUint32(zipBytes.length - 6, true);
+/** Builds a small archive whose central directory declares an entry of `size` bytes. */
+function buildLociWithDeclaredSize(size) {
+  const bytes = zipSync({'project.json': strToU8(PROJECT_JSON)}, {level: 0});
+  const view = new DataView(bytes.buffer);
+  const directoryOffset = view.getUint32(bytes.length - 6, true);
   view.setUint32(directoryOffset + 24, size, true);
-  return new Uint8Array(view.buffer);
+  return bytes;
 }
 
 const describeFailure = (content, options) =>
@@ -169,7 +172,7 @@ describe('a refused file', () => {
 
   it.each([
     ['32 MB', () => new Uint8Array(32 * MEGABYTE + 1)],
-    ['128 MB unpacked', () => setDeclaredSize(LOCI_BYTES, 128 * MEGABYTE + 1)],
+    ['128 MB unpacked', () => buildLociWithDeclaredSize(128 * MEGABYTE + 1)],
     [
       '10,000 entries',
       () => buildZip({...Array(10001).fill(new Uint8Array(0))}),
