@@ -1,0 +1,81 @@
+import {BUILT_IN_PALETTES} from '../built-in-palettes';
+import {createProject} from '../create-project';
+import {measurePicture} from './measure-picture';
+import {computeBrightness, frameProject} from './presentation';
+import {createRandomSource} from './random-source';
+import {RECIPES} from './recipes';
+import {selectCandidate} from './select-candidate';
+
+const MAX_ATTEMPT_COUNT = 6;
+
+/** Below these, a picture is sparse, a featureless cloud or of one color. */
+const MIN_METRICS = {coverage: 0.27, detail: 0.17, colorSpread: 0.15};
+
+/** None names a color, so each suits every palette. */
+const ADJECTIVES = [
+  'Ancient',
+  'Astral',
+  'Boreal',
+  'Celestial',
+  'Dancing',
+  'Distant',
+  'Dreaming',
+  'Drifting',
+  'Electric',
+  'Enchanted',
+  'Endless',
+  'Forgotten',
+  'Glass',
+  'Hidden',
+  'Luminous',
+  'Lunar',
+  'Midnight',
+  'Quiet',
+  'Radiant',
+  'Restless',
+  'Royal',
+  'Secret',
+  'Shimmering',
+  'Sleeping',
+  'Solstice',
+  'Starlit',
+  'Sunken',
+  'Twilight',
+  'Velvet',
+  'Wandering',
+  'Whispering',
+  'Wild',
+];
+
+function drawCandidate(recipe, randomSource) {
+  const fields = recipe.drawFields(randomSource);
+  const moves = fields.moves.map((move, index) => ({
+    ...move,
+    id: `move-${index + 1}`,
+  }));
+  const draft = createProject({...fields, moves});
+  const project = fields.camera ? draft : frameProject(draft);
+  return {project, metrics: measurePicture(project)};
+}
+
+/**
+ * Creates a framed, colored and named project from a random recipe. It iterates, so the app calls
+ * it on a worker.
+ * @param {number} seed An integer. Equal seeds give equal projects.
+ * @returns {import('../types').Project} Not stored yet, so its id is empty.
+ */
+export function generateRandomProject(seed) {
+  const randomSource = createRandomSource(seed);
+  const {drawItem} = randomSource;
+  const recipe = drawItem(RECIPES);
+  const {project, metrics} = selectCandidate(
+    () => drawCandidate(recipe, randomSource),
+    {minMetrics: MIN_METRICS, maxAttemptCount: MAX_ATTEMPT_COUNT},
+  );
+  return {
+    ...project,
+    name: `${drawItem(ADJECTIVES)} ${drawItem(recipe.nouns)}`,
+    palette: drawItem(BUILT_IN_PALETTES),
+    brightness: metrics ? computeBrightness(metrics) : project.brightness,
+  };
+}

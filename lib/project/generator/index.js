@@ -1,0 +1,2 @@
+export {generateRandomProject} from './generate-random-project';
+export {mutateProject} from './mutate-project';

@@ -1,0 +1,120 @@
+import {clampToRange, interpolateLinear} from '../../engine/math';
+import {LIMITS} from '../limits';
+import {measureDistance, measurePicture} from './measure-picture';
+import {mutateBends} from './mutations/mutate-bends';
+import {mutateColor} from './mutations/mutate-color';
+import {mutateShape} from './mutations/mutate-shape';
+import {computeBrightness, frameProject} from './presentation';
+import {createRandomSource} from './random-source';
+import {selectCandidate} from './select-candidate';
+
+/** @typedef {import('../types').Project} Project */
+
+/**
+ * Returns the fields that change. `magnitude` is above 0 and at most 1.
+ * @typedef {(project: Project, magnitude: number,
+ *   randomSource: import('./random-source').RandomSource) => Partial<Project>} Mutation
+ */
+
+const MUTATIONS_BY_ASPECT = new Map([
+  ['shape', mutateShape],
+  ['bends', mutateBends],
+  ['color', mutateColor],
+]);
+
+/** The magnitude at strength 0, which must still make a visible difference. */
+const MIN_MAGNITUDE = 0.15;
+
+const MAX_ATTEMPT_COUNT = 4;
+
+/** Above the distance that sampling noise alone gives. */
+const MIN_DISTANCE = 0.2;
+
+/** A candidate must keep this share of the original's coverage, detail and visible samples. */
+const MIN_KEPT_SHARE = 0.6;
+
+/** The bounds are relative, so that a deliberately sparse, soft or cropped picture can vary. */
+function getMinMetrics(originalMetrics) {
+  const getBound = (name, max) =>
+    clampToRange(MIN_KEPT_SHARE * (originalMetrics?.[name] ?? 1), {
+      min: 0.01,
+      max,
+    });
+  return {
+    coverage: getBound('coverage', 0.2),
+    detail: getBound('detail', 0.15),
+    visibleShare: getBound('visibleShare', 0.3),
+    distance: MIN_DISTANCE,
+  };
+}
+
+/** Detects a picture that shrank, or that has about twice as many samples outside the view. */
+function isFramingLost(metrics, originalMetrics) {
+  return (
+    !metrics ||
+    !originalMetrics ||
+    metrics.coverage < MIN_KEPT_SHARE * originalMetrics.coverage ||
+    metrics.visibleShare < 0.995 * originalMetrics.visibleShare ** 2
+  );
+}
+
+function createCandidate(draft, originalMetrics) {
+  const draftMetrics = measurePicture(draft);
+  const project = isFramingLost(draftMetrics, originalMetrics)
+    ? frameProject(draft)
+    : draft;
+  const metrics = project === draft ? draftMetrics : measurePicture(project);
+  if (!metrics) {
+    return {project: draft, metrics: null};
+  }
+  if (!originalMetrics) {
+    return {project, metrics: {...metrics, distance: 1}};
+  }
+  // Scaling, instead of replacing, keeps a deliberately dim or bright picture that way.
+  const brightness = clampToRange(
+    (project.brightness * computeBrightness(metrics)) /
+      computeBrightness(originalMetrics),
+    LIMITS.brightness,
+  );
+  return {
+    project: {...project, brightness},
+    metrics: {...metrics, distance: measureDistance(metrics, originalMetrics)},
+  };
+}
+
+/**
+ * Creates a random variation of `project` with the same id, name, Move ids and clip. A change of
+ * shape or bends also corrects the brightness, and the camera if the picture left the view. It
+ * iterates, so the app calls it on a worker.
+ * @param {Project} project Not modified.
+ * @param {object} options
+ * @param {number} options.seed An integer. Equal arguments give equal results.
+ * @param {number} options.strength From 0 (subtle) to 1.
+ * @param {'shape' | 'bends' | 'color'} options.aspect
+ * @returns {Project}
+ * @throws {RangeError} If `strength` or `aspect` is invalid.
+ */
+export function mutateProject(project, {seed, strength, aspect}) {
+  const mutateFields = MUTATIONS_BY_ASPECT.get(aspect);
+  if (!mutateFields) {
+    throw new RangeError(`aspect must be shape, bends or color, got ${aspect}`);
+  }
+  if (!(strength >= 0 && strength <= 1)) {
+    throw new RangeError(`strength must be from 0 to 1, got ${strength}`);
+  }
+  const randomSource = createRandomSource(seed);
+  const magnitude = interpolateLinear(MIN_MAGNITUDE, 1, strength);
+  const drawDraft = () => ({
+    ...project,
+    ...mutateFields(project, magnitude, randomSource),
+  });
+  if (aspect === 'color') {
+    // Colors do not affect the density, so there is nothing to measure.
+    return drawDraft();
+  }
+  const originalMetrics = measurePicture(project);
+  return selectCandidate(() => createCandidate(drawDraft(), originalMetrics), {
+    minMetrics: getMinMetrics(originalMetrics),
+    maxAttemptCount: MAX_ATTEMPT_COUNT,
+  }).project;
+}

@@ -1,0 +1,44 @@
+import {createSimilarity} from '../../../engine/affine';
+import {createBend} from '../../../engine/bends';
+import {createLens, createMove} from '../../create-project';
+
+/**
+ * @param {string} type
+ * @param {number} [amount]
+ * @param {Record<string, number>} [params] Missing parameters take their defaults.
+ * @returns {import('../../types').Bend}
+ */
+export function buildBend(type, amount = 1, params = {}) {
+  return {type, amount, params: {...createBend(type).params, ...params}};
+}
+
+/**
+ * @param {object} options The options of `createSimilarity`, and any fields of a Move.
+ * @returns {import('../../types').Move} Its id is empty.
+ */
+export function buildMove({scale, angle, x, y, ...fields}) {
+  return createMove({
+    id: '',
+    ...createSimilarity({scale, angle, x, y}),
+    ...fields,
+  });
+}
+
+/**
+ * @param {object} options The options of `createSimilarity`, and any fields of a Lens.
+ * @returns {import('../../types').Lens}
+ */
+export function buildLens({scale, angle, x, y, ...fields}) {
+  return createLens({...createSimilarity({scale, angle, x, y}), ...fields});
+}
+
+/**
+ * @param {number} radius
+ * @returns {import('../../types').Bend[]} Bends that map every point onto a circle around the origin.
+ */
+export function buildCircleBends(radius) {
+  return [
+    buildBend('pre_blur', 2),
+    buildBend('julian', radius, {power: 4, dist: 0}),
+  ];
+}

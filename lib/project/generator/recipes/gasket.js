@@ -1,0 +1,55 @@
+import {createSimilarity} from '../../../engine/affine';
+import {buildBend, buildMove} from './builders';
+
+/**
+ * Inversions in a ring of tangent circles, which repeat a central motif as a circle packing.
+ * @type {import('.').Recipe}
+ */
+export default {
+  nouns: ['Pendant', 'Geode', 'Brooch', 'Locket', 'Lantern', 'Chandelier'],
+  drawFields({drawInteger, drawItem, drawNumber}) {
+    const circleCount = drawInteger(3, 7);
+    // Each circle of the ring is orthogonal to the unit circle and touches the inner circle.
+    const distance = 1 / Math.cos(Math.PI / circleCount);
+    const ringRadius = Math.tan(Math.PI / circleCount);
+    const innerRadius = distance - ringRadius;
+    const ringInversion = buildMove({
+      x: -distance,
+      weight: 5,
+      colorSpeed: 0.2,
+      bends: [buildBend('spherical')],
+      post: createSimilarity({scale: ringRadius ** 2, x: distance}),
+    });
+    const innerInversion = buildMove({
+      weight: 2.5,
+      colorIndex: 0.5,
+      colorSpeed: 0.2,
+      bends: [buildBend('spherical', innerRadius ** 2)],
+    });
+    const gapRadius = (1 - innerRadius ** 2) / 2;
+    const motif = buildMove({
+      scale: drawNumber(1.2, 2),
+      weight: 1.2,
+      colorIndex: 1,
+      colorSpeed: 0.9,
+      bends: [
+        buildBend(drawItem(['bubble', 'disc', 'scry', 'diamond']), gapRadius),
+      ],
+      post: createSimilarity({
+        angle: Math.PI / circleCount,
+        x: (1 - gapRadius) / distance,
+        y: ((1 - gapRadius) * ringRadius) / distance,
+      }),
+    });
+    const bead = buildMove({
+      weight: 0.3,
+      colorIndex: 0.6,
+      colorSpeed: 1,
+      bends: [buildBend('blur', innerRadius ** 2 * drawNumber(0.5, 0.9))],
+    });
+    return {
+      moves: [ringInversion, innerInversion, motif, bead],
+      symmetry: circleCount,
+    };
+  },
+};
