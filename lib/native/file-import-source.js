@@ -3,12 +3,11 @@ import {nanoid} from '@reduxjs/toolkit';
 import {Linking, Platform} from 'react-native';
 
 import NativeContentMetadata from '../../specs/NativeContentMetadata';
-import {ERROR_CODES, createCodedError} from '../errors';
+import {assertSizeLimit} from '../formats/size-limit';
+import {IMPORT_LIMITS} from '../importer/limits';
 import {getBaseName} from '../storage/paths';
 import {fileSystem} from './file-system';
 import {convertUriToPath} from './file-uri';
-
-const MAX_FILE_SIZE = 256 * 1024 ** 2;
 
 /** iOS has already copied the file into an inbox directory of this app. */
 async function moveInboxFile(uri, destinationPath) {
@@ -20,12 +19,8 @@ async function moveInboxFile(uri, destinationPath) {
 /** Android grants temporary read access to the sender's own file. */
 async function copyProviderFile(uri, destinationPath) {
   const {name, size} = await NativeContentMetadata.getMetadata(uri);
-  if (size > MAX_FILE_SIZE) {
-    throw createCodedError(
-      ERROR_CODES.FILE_TOO_LARGE,
-      `size must be at most ${MAX_FILE_SIZE} bytes, got ${size}`,
-    );
-  }
+  // The importer checks the copy's size too; this avoids copying gigabytes first.
+  assertSizeLimit('size', size ?? 0, IMPORT_LIMITS.fileSize);
   // react-native-fs opens a `content:` source through the ContentResolver.
   await fileSystem.copyFile(uri, destinationPath);
   return name ?? '';
