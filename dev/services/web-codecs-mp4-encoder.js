@@ -2,7 +2,7 @@ import {
   BufferTarget,
   Mp4OutputFormat,
   Output,
-  QUALITY_VERY_HIGH,
+  Quality,
   VideoSample,
   VideoSampleSource,
 } from 'mediabunny';
@@ -22,7 +22,7 @@ export function createWebCodecsMp4Encoder(fileSystem) {
       });
       const source = new VideoSampleSource({
         codec: 'avc',
-        bitrate: QUALITY_VERY_HIGH,
+        quality: new Quality('very-high'),
       });
       output.addVideoTrack(source, {frameRate: fps});
       encoding = {output, source, outputPath, fps, frameCount: 0};

@@ -11,7 +11,7 @@ export const TIME_LAPSE_DURATION_RANGE = {min: 10, max: 30};
 const FRAMES_PER_PASS = 2;
 
 /** Samples for each pixel at which a picture is a faint scatter of dots. Growth starts from it. */
-const BASE_DENSITY = 0.005;
+const BASE_DENSITY = 0.001;
 
 /** Tone mapping a pixel on one worker takes about as long as this many iterations on all. */
 const CAPTURE_COST_IN_PASSES = 2;

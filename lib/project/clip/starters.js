@@ -1,10 +1,4 @@
-import {LENS_ID} from '../limits';
-import {
-  createChange,
-  getClipTargets,
-  hasVisibleEffect,
-  listProperties,
-} from './changes';
+import {createChange, hasVisibleEffect, listProperties} from './changes';
 
 /**
  * The clip of a project that has none yet.
@@ -33,12 +27,15 @@ const STARTER_LOOP_MODES = {
   bendAmount: 'alternate',
 };
 
-/** The heaviest Move sets the overall shape, so animating a light one keeps the picture in view. */
-function listTargetIdsByWeight(project) {
-  const moveIds = [...project.moves]
-    .sort((first, second) => first.weight - second.weight)
-    .map(({id}) => id);
-  return getClipTargets(project).has(LENS_ID) ? [...moveIds, LENS_ID] : moveIds;
+const isBent = ({bends}) => bends.some(({type}) => type !== 'linear');
+
+/**
+ * A heavy Move with a bend morphs the whole picture. A heavy linear Move comes last: it repeats
+ * many times in a row, which multiplies a small change until the clip strobes.
+ */
+function rankMoves(moves) {
+  const getScore = (move) => (isBent(move) ? move.weight : -move.weight);
+  return [...moves].sort((first, second) => getScore(second) - getScore(first));
 }
 
 /**
@@ -46,8 +43,8 @@ function listTargetIdsByWeight(project) {
  * @returns {Starter[]} At most one for each parameter, and only those that show on `project`.
  */
 export function listStarters(project) {
-  const properties = listTargetIdsByWeight(project)
-    .flatMap((targetId) => listProperties(project, targetId))
+  const properties = rankMoves(project.moves)
+    .flatMap(({id}) => listProperties(project, id))
     .filter((property) => hasVisibleEffect(project, property));
   return Object.entries(STARTER_LOOP_MODES).flatMap(([param, loopMode]) => {
     const property = properties.find((candidate) => candidate.param === param);

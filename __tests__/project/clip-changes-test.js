@@ -1,0 +1,102 @@
+import {
+  createChange,
+  createNextChange,
+  listProperties,
+  listStarters,
+  retargetChange,
+} from '../../lib/project/clip';
+import {createLens, createMove} from '../../lib/project/create-project';
+import {PRESETS} from '../../lib/project/presets';
+import {buildProject} from '../../test/builders';
+import {FULL_ROTATION} from '../../test/clip-builders';
+
+const project = buildProject({
+  moves: [
+    createMove({id: 'move-1', weight: 3}),
+    createMove({
+      id: 'move-2',
+      c: 0.2,
+      f: -0.7,
+      weight: 10,
+      bends: [{type: 'swirl', amount: 2}],
+    }),
+  ],
+  lens: createLens(),
+});
+
+describe('default changes', () => {
+  it.each([
+    ['rotation', 0],
+    ['direction', 0],
+    ['positionX', 0.2],
+    ['positionY', -0.7],
+    ['size', 0.5],
+    ['weight', 10],
+    ['bendAmount', 2],
+  ])('starts %s at its current value %d and ends elsewhere', (param, value) => {
+    const {from, to} = createChange(project, {targetId: 'move-2', param});
+
+    expect(from).toBe(value);
+    expect(Math.abs(to - from)).toBeGreaterThan(0.1);
+  });
+
+  it.each(['weight', 'bendAmount'])('lowers %s from its maximum', (param) => {
+    const {from, to} = createChange(project, {targetId: 'move-2', param});
+
+    expect(to).toBeLessThan(from);
+  });
+
+  it('skips used parameters, and the direction of a centered frame', () => {
+    expect(createNextChange(project, [FULL_ROTATION])).toMatchObject({
+      targetId: 'move-1',
+      param: 'positionX',
+    });
+  });
+
+  it('offers no weight, and no amount of a missing bend, for the Lens', () => {
+    const params = listProperties(project, 'lens').map(({param}) => param);
+
+    expect(params).toEqual([
+      'rotation',
+      'direction',
+      'positionX',
+      'positionY',
+      'size',
+    ]);
+  });
+});
+
+describe('retargeting', () => {
+  it.each([
+    ['keeps the angles of', 'rotation', {param: 'rotation', from: 2, to: 3}],
+    ['restarts', 'size', {param: 'size', from: 1}],
+    ['replaces', 'weight', {param: 'rotation', from: 0, to: 360}],
+  ])('%s a change of %s that moves to the Lens', (_, param, expected) => {
+    const change = {targetId: 'move-1', param, from: 2, to: 3};
+
+    expect(retargetChange(project, change, 'lens')).toMatchObject({
+      targetId: 'lens',
+      ...expected,
+    });
+  });
+});
+
+describe('starters', () => {
+  it('either turn a full circle or run there and back, on every preset', () => {
+    const loopKinds = PRESETS.flatMap(listStarters).map(({change, loopMode}) =>
+      loopMode === 'alternate' ? loopMode : change.to - change.from,
+    );
+
+    expect(new Set(loopKinds)).toEqual(new Set(['alternate', 360]));
+  });
+
+  it('leave out those that would not show', () => {
+    const centeredProject = buildProject({moves: [createMove({id: 'move-1'})]});
+
+    const params = listStarters(centeredProject).map(
+      ({change}) => change.param,
+    );
+
+    expect(params).toEqual(['rotation', 'size']);
+  });
+});

@@ -1,0 +1,171 @@
+import {getFrameProject} from '../../lib/project/clip';
+import {createLens, createMove} from '../../lib/project/create-project';
+import {buildClipProject, FULL_ROTATION} from '../../test/clip-builders';
+
+const MOVE = createMove({
+  id: 'move-1',
+  c: 0.3,
+  f: 0.4,
+  bends: [
+    {type: 'swirl', amount: 1},
+    {type: 'polar', amount: 0.5},
+  ],
+});
+
+const buildChange = (param, from, to, fields) => ({
+  targetId: 'move-1',
+  param,
+  from,
+  to,
+  ...fields,
+});
+
+/** Returns the project of each frame of a 1 s clip. */
+function listFrames(changes, {fps = 24, loopMode, ...projectFields} = {}) {
+  const project = buildClipProject(
+    {changes, fps, loopMode},
+    {moves: [MOVE], ...projectFields},
+  );
+  return Array.from({length: fps}, (_, index) =>
+    getFrameProject(project, index),
+  );
+}
+
+const listMoves = (...args) => listFrames(...args).map(({moves}) => moves[0]);
+
+const matchNumbers = (numbers) =>
+  Object.fromEntries(
+    Object.entries(numbers).map(([key, value]) => [
+      key,
+      expect.closeTo(value, 9),
+    ]),
+  );
+
+describe('parameters', () => {
+  it('turns the frame about its origin for rotation', () => {
+    const quarterTurn = listMoves([FULL_ROTATION])[6];
+
+    expect(quarterTurn).toMatchObject(
+      matchNumbers({a: 0, b: -0.5, c: 0.3, d: 0.5, e: 0, f: 0.4}),
+    );
+  });
+
+  it('keeps the size constant through a full rotation', () => {
+    const sizes = listMoves([FULL_ROTATION]).map(({a, d}) => Math.hypot(a, d));
+
+    expect(sizes).toEqual(Array(24).fill(expect.closeTo(0.5, 9)));
+  });
+
+  it.each([
+    ['direction', 0, 90, {a: 0.5, d: 0, c: -0.4, f: 0.3}],
+    ['positionX', 0, 2, {c: 2, f: 0.4}],
+    ['positionY', 0, -1, {c: 0.3, f: -1}],
+    ['size', 0.5, 0.8, {a: 0.8, e: 0.8, c: 0.3, f: 0.4}],
+    ['weight', 1, 7, {weight: 7}],
+  ])('ends a change of %s from %d on %d', (param, from, to, expected) => {
+    const lastMove = listMoves([buildChange(param, from, to)]).at(-1);
+
+    expect(lastMove).toMatchObject(matchNumbers(expected));
+  });
+
+  it.each([
+    ['the chosen bend', 'polar', [1, 2]],
+    ['the first bend when none is chosen', undefined, [2, 0.5]],
+  ])('changes the amount of %s', (_, bendType, expected) => {
+    const change = buildChange('bendAmount', 0, 2, {bendType});
+
+    const {bends} = listMoves([change]).at(-1);
+
+    expect(bends.map(({amount}) => amount)).toEqual(expected);
+  });
+
+  it('changes the bend of the Lens', () => {
+    const lens = createLens({bend: {type: 'julia', amount: 1}});
+    const change = buildChange('bendAmount', 1, -1, {targetId: 'lens'});
+
+    const lastFrame = listFrames([change], {lens}).at(-1);
+
+    expect(lastFrame.lens.bend).toMatchObject({type: 'julia', amount: -1});
+  });
+
+  it('gives a size to a frame whose axes have no length', () => {
+    const moves = [{...MOVE, a: 0, e: 0}];
+
+    const lastMove = listMoves([buildChange('size', 0, 1)], {moves}).at(-1);
+
+    expect(lastMove).toMatchObject({a: 1, e: 1, c: 0.3, f: 0.4});
+  });
+
+  it('keeps an out-of-range weight positive', () => {
+    const lastMove = listMoves([buildChange('weight', 1, -5)]).at(-1);
+
+    expect(lastMove.weight).toBe(0.01);
+  });
+});
+
+describe('combined changes', () => {
+  it('swings the moved origin, whatever the order of the rows', () => {
+    const changes = [
+      buildChange('direction', 0, 90),
+      buildChange('positionX', 0.3, 1),
+    ];
+
+    const lastMove = listMoves(changes).at(-1);
+
+    expect(lastMove).toMatchObject(matchNumbers({c: -0.4, f: 1}));
+  });
+
+  it('sums two changes of one parameter', () => {
+    const changes = [
+      buildChange('positionX', 0.3, 0.5),
+      buildChange('positionX', 0.3, 1.3),
+    ];
+
+    expect(listMoves(changes).at(-1).c).toBeCloseTo(1.5);
+  });
+
+  it.each([
+    ['a deleted Move', buildChange('size', 1, 2, {targetId: 'move-9'})],
+    ['a deleted bend', buildChange('bendAmount', 0, 2, {bendType: 'julia'})],
+    ['a missing Lens', buildChange('size', 1, 2, {targetId: 'lens'})],
+  ])('skips a change of %s', (_, change) => {
+    const frames = listFrames([change, FULL_ROTATION]);
+
+    expect(frames[12]).toMatchObject({
+      lens: null,
+      moves: [{...MOVE, ...matchNumbers({a: -0.5, b: 0, d: 0, e: -0.5})}],
+    });
+  });
+});
+
+describe('timing', () => {
+  it('advances by equal steps from the start to the end', () => {
+    const moves = listMoves([buildChange('positionX', 0, 14)], {fps: 15});
+
+    expect(moves.map(({c}) => c)).toEqual(
+      Array.from({length: 15}, (_, index) => expect.closeTo(index)),
+    );
+  });
+
+  it('stops a full rotation one step before its first frame', () => {
+    const {a, d} = listMoves([FULL_ROTATION]).at(-1);
+
+    expect((Math.atan2(d, a) * 180) / Math.PI).toBeCloseTo(-15);
+  });
+
+  it.each([15, 24])(
+    'runs there and back without a doubled frame at %d fps',
+    (fps) => {
+      const positions = listMoves([buildChange('positionX', 0, 1)], {
+        fps,
+        loopMode: 'alternate',
+      }).map(({c}) => c);
+
+      const steps = positions.map((position, index) =>
+        Math.abs(position - positions.at(index - 1)),
+      );
+      expect(Math.max(...positions)).toBe(1);
+      expect(steps).toEqual(Array(fps).fill(expect.closeTo(2 / fps, 1)));
+    },
+  );
+});

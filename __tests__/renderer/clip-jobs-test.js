@@ -1,0 +1,205 @@
+import {createCodedError} from '../../lib/errors';
+import {createClipEncoder} from '../../lib/renderer/clip-encoder';
+import {createJobControl} from '../../lib/renderer/job-control';
+import {runPipeline} from '../../lib/renderer/pipeline';
+import {renderClip} from '../../lib/renderer/render-clip';
+import {
+  fitVideoSize,
+  renderTimeLapse,
+} from '../../lib/renderer/render-time-lapse';
+import {buildProject} from '../../test/builders';
+import {buildClipProject, FULL_ROTATION} from '../../test/clip-builders';
+import {createInProcessPool} from '../../test/in-process-worker';
+import {createMemoryFileSystem} from '../../test/memory-file-system';
+import {createRecordingMp4Encoder} from '../../test/recording-mp4-encoder';
+import {renderProject} from '../../test/render-project';
+
+const SIZE = {width: 48, height: 48};
+
+function setUpEncoder() {
+  const fileSystem = createMemoryFileSystem();
+  const mp4Encoder = createRecordingMp4Encoder(fileSystem);
+  const options = {
+    ...SIZE,
+    passes: 4,
+    clipEncoder: createClipEncoder({fileSystem, mp4Encoder}),
+    outputPath: `${fileSystem.cachesDirectory}/clip`,
+  };
+  return {mp4Encoder, options};
+}
+
+async function recordFrames(
+  renderJob,
+  project,
+  {workerCount, ...overrides} = {},
+) {
+  const {mp4Encoder, options} = setUpEncoder();
+  await renderJob(createInProcessPool(workerCount), project, {
+    ...options,
+    ...overrides,
+  });
+  return mp4Encoder.frames;
+}
+
+const measureDifference = (first, second) =>
+  first.pixels.reduce(
+    (sum, value, index) => sum + Math.abs(value - second.pixels[index]),
+    0,
+  );
+
+/** The first step is the one from the last frame back to the first. */
+const measureSteps = (frames) =>
+  frames.map((frame, index) => measureDifference(frame, frames.at(index - 1)));
+
+describe('renderClip', () => {
+  it('loops a full rotation with no jump and no doubled frame', async () => {
+    const frames = await recordFrames(renderClip, buildClipProject());
+
+    const [loopStep, ...steps] = measureSteps(frames);
+    expect(frames).toHaveLength(15);
+    expect(loopStep).toBeGreaterThan(0.8 * Math.min(...steps));
+    expect(loopStep).toBeLessThan(1.2 * Math.max(...steps));
+  });
+
+  it('does not flicker when the start equals the end', async () => {
+    const project = buildClipProject({
+      changes: [{...FULL_ROTATION, from: 30, to: 30}],
+    });
+
+    const frames = await recordFrames(renderClip, project);
+
+    expect(measureSteps(frames)).toEqual(Array(15).fill(0));
+  });
+
+  it('gives the same frames in the same order with 1 worker and with 4', async () => {
+    const project = buildClipProject();
+
+    const serialFrames = await recordFrames(renderClip, project, {
+      workerCount: 1,
+    });
+    const parallelFrames = await recordFrames(renderClip, project, {
+      workerCount: 4,
+    });
+
+    const differences = serialFrames.map((frame, index) =>
+      measureDifference(frame, parallelFrames[index]),
+    );
+    expect(differences).toEqual(Array(15).fill(0));
+  });
+
+  it('releases the encoder and appends nothing after a cancellation', async () => {
+    const {mp4Encoder, options} = setUpEncoder();
+    const control = createJobControl();
+
+    const job = renderClip(createInProcessPool(), buildClipProject(), {
+      ...options,
+      control,
+      onPreview: control.cancel,
+    });
+
+    await expect(job).rejects.toMatchObject({code: 'CANCELLED'});
+    expect(mp4Encoder.frames).toHaveLength(1);
+    expect(mp4Encoder.cancelEncoding).toHaveBeenCalledTimes(1);
+  });
+
+  it('rejects with the error of an interrupted encoder', async () => {
+    const {mp4Encoder, options} = setUpEncoder();
+    const error = createCodedError('ENCODER_INTERRUPTED', 'Codec reclaimed');
+    mp4Encoder.appendFrame.mockRejectedValueOnce(error);
+
+    const job = renderClip(createInProcessPool(), buildClipProject(), options);
+
+    await expect(job).rejects.toBe(error);
+  });
+
+  it('starts an MP4 only after the previous one has released the encoder', async () => {
+    const {mp4Encoder, options} = setUpEncoder();
+    const workerPool = createInProcessPool();
+    const control = createJobControl();
+    const cancelledOptions = {...options, control, onPreview: control.cancel};
+
+    await Promise.allSettled([
+      renderClip(workerPool, buildClipProject(), cancelledOptions),
+      renderClip(workerPool, buildClipProject(), options),
+    ]);
+
+    const [cancelOrder] = mp4Encoder.cancelEncoding.mock.invocationCallOrder;
+    const [, startOrder] = mp4Encoder.startEncoding.mock.invocationCallOrder;
+    expect(startOrder).toBeGreaterThan(cancelOrder);
+  });
+});
+
+describe('runPipeline', () => {
+  it('holds no more than the item being consumed and `concurrency` others', async () => {
+    let producedCount = 0;
+    const heldCounts = [];
+
+    await runPipeline({
+      count: 600,
+      concurrency: 4,
+      control: createJobControl(),
+      produceItem: async () => producedCount++,
+      consumeItem: async (_, index) => heldCounts.push(producedCount - index),
+    });
+
+    expect(Math.max(...heldCounts)).toBe(5);
+  });
+});
+
+describe('renderTimeLapse', () => {
+  const project = buildProject({background: '#102030'});
+  const options = {width: 64, height: 64, passes: 60};
+  let frames;
+
+  beforeAll(async () => {
+    frames = await recordFrames(renderTimeLapse, project, {
+      ...options,
+      durationSec: 10,
+    });
+  });
+
+  it('has 30 frames for each second', () => {
+    expect(frames).toHaveLength(300);
+  });
+
+  it('starts with the bare background', () => {
+    expect(new Set(frames[0].pixels)).toEqual(new Set([0x10, 0x20, 0x30, 255]));
+  });
+
+  it('ends on the pixels of the still image', async () => {
+    const image = await renderProject(project, options);
+
+    expect(measureDifference(frames.at(-1), image)).toBe(0);
+  });
+
+  it('shows each pass for two frames', () => {
+    const hasChanged = measureSteps(frames.slice(-7))
+      .slice(1)
+      .map((step) => step > 0);
+
+    expect(hasChanged).toEqual([false, true, false, true, false, true]);
+  });
+
+  it('is still emerging halfway through', () => {
+    const totalDifference = measureDifference(frames[0], frames.at(-1));
+
+    const remainingDifference = measureDifference(frames[150], frames.at(-1));
+
+    expect(remainingDifference / totalDifference).toBeGreaterThan(0.08);
+  });
+});
+
+describe('fitVideoSize', () => {
+  it.each([
+    [1080, 1350, 1080, 1350],
+    [3840, 2160, 1920, 1080],
+    [1170, 2532, 888, 1920],
+    [1001, 777, 1002, 778],
+    [8192, 16, 1920, 128],
+  ])('turns %d×%d into %d×%d', (width, height, videoWidth, videoHeight) => {
+    expect(fitVideoSize({width, height})).toEqual({
+      width: videoWidth,
+      height: videoHeight,
+    });
+  });
+});
