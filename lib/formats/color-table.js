@@ -3,6 +3,9 @@ import {PALETTE_SIZE} from '../engine/palette';
 
 /** @typedef {[number, number, number]} Rgb Channels from 0 to 255. */
 
+/** @type {import('../engine/math').Range} */
+export const CHANNEL_RANGE = {min: 0, max: 255};
+
 /**
  * Samples a gradient that wraps around from its last color to its first.
  * @param {{index: number, color: Rgb}[]} entries At least one, in any order. Indexes wrap at

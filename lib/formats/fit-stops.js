@@ -2,6 +2,7 @@ import tinycolor from 'tinycolor2';
 
 import {clampToRange, interpolateLinear, roundToDecimals} from '../engine/math';
 import {LIMITS} from '../project/limits';
+import {CHANNEL_RANGE} from './color-table';
 
 /** @typedef {import('./color-table').Rgb} Rgb */
 
@@ -10,7 +11,6 @@ const DISTANCE_TOLERANCE = 2;
 const REFINEMENT_PASS_COUNT = 3;
 const POSITION_DECIMAL_COUNT = 6;
 const CHANNELS = [0, 1, 2];
-const CHANNEL_RANGE = {min: 0, max: 255};
 
 /** Compares `colors` with the straight line between the entries `start` and `end`. */
 function measureSegment(colors, weights, start, end) {

@@ -76,7 +76,7 @@ function formatPalette({stops}) {
   return `  <palette count="${PALETTE_SIZE}" format="RGB">\n${hexLines}  </palette>`;
 }
 
-function createFlameAttributes(project, {width, height}) {
+function createFlameAttributes(project, {width, height}, plottedShare) {
   const {cx, cy, zoom, rotation} = project.camera;
   const {r, g, b} = tinycolor(project.background).toRgb();
   return {
@@ -88,7 +88,7 @@ function createFlameAttributes(project, {width, height}) {
     rotate: rotation,
     quality: SAMPLES_PER_PIXEL,
     background: [r / 255, g / 255, b / 255],
-    ...estimateFlameTone(project),
+    ...estimateFlameTone(project, plottedShare),
     gamma_threshold: 0,
     vibrancy: 1,
     estimator_radius: 0,
@@ -104,9 +104,9 @@ function createFlameAttributes(project, {width, height}) {
  */
 export function serializeFlame(project, size = DEFAULT_SIZE) {
   const {addWarning, getWarnings} = createWarningLog();
-  const {xforms, finalXform} = createXforms(project, addWarning);
+  const {xforms, finalXform, plottedShare} = createXforms(project, addWarning);
   const lines = [
-    `<flame ${formatAttributes(createFlameAttributes(project, size))}>`,
+    `<flame ${formatAttributes(createFlameAttributes(project, size, plottedShare))}>`,
     ...xforms.map((xform) => formatXform(xform, addWarning)),
     ...(finalXform ? [formatFinalXform(finalXform, addWarning)] : []),
     formatPalette(project.palette),

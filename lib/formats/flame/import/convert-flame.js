@@ -19,9 +19,18 @@ import {reportFlameFeatures} from './unsupported-features';
 
 const MIN_FLAME_GAMMA = 0.1;
 
+/** JWildfire divides the brightness by `white_level`. At this value it matches flam3. */
+const NEUTRAL_WHITE_LEVEL = 220;
+
 function readTone(reader) {
+  const whiteLevel = Math.max(
+    1,
+    reader.getNumber('white_level', NEUTRAL_WHITE_LEVEL),
+  );
   return {
-    brightness: Math.max(0, reader.getNumber('brightness', 4)),
+    brightness:
+      (Math.max(0, reader.getNumber('brightness', 4)) * NEUTRAL_WHITE_LEVEL) /
+      whiteLevel,
     gamma: Math.max(MIN_FLAME_GAMMA, reader.getNumber('gamma', 4)),
     gammaThreshold: reader.getNumber('gamma_threshold', 0.01),
     vibrancy: clampToRange(reader.getNumber('vibrancy', 1), {min: 0, max: 1}),

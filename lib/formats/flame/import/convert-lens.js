@@ -1,7 +1,7 @@
 import {extractAffine} from '../../../engine/affine';
 import {createLens} from '../../../project/create-project';
 import {limitBends} from './limit-bends';
-import {readTransform} from './read-transform';
+import {readXform} from './read-xform';
 import {IMPORT_WARNINGS} from './warnings';
 
 /** @typedef {{colorIndex: number, colorSpeed: number}} ColorMap */
@@ -24,23 +24,23 @@ export function convertLens(source) {
   if (otherReaders.length > 0) {
     addWarning(IMPORT_WARNINGS.finalTransformCount);
   }
-  const transform = readTransform(reader, 0, source);
+  const xform = readXform(reader, 0, source);
   // The opacity of a final transform is the probability that it applies.
-  if (transform.opacity > 0 && transform.opacity < 1) {
+  if (xform.opacity < 1) {
     addWarning(IMPORT_WARNINGS.omittedSetting, 'opacity for the Lens');
   }
-  const enabled = reader.getNumber('enabled', 1) !== 0 && transform.opacity > 0;
-  const {bends, post} = limitBends(transform, 1, addWarning);
+  const enabled = reader.getNumber('enabled', 1) !== 0 && xform.opacity > 0;
+  const {bends, post} = limitBends(xform, 1, addWarning);
   // JWildfire's final transforms change the color only if they name a coloring mode.
   const changesColor =
     enabled && (dialect !== 'jwildfire' || reader.names.includes('color_type'));
   return {
     lens: createLens({
-      ...extractAffine(transform),
+      ...extractAffine(xform),
       enabled,
       bend: bends[0],
       post,
     }),
-    finalColorMap: changesColor ? transform : IDENTITY_COLOR_MAP,
+    finalColorMap: changesColor ? xform : IDENTITY_COLOR_MAP,
   };
 }

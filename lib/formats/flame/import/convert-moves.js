@@ -2,13 +2,10 @@ import {clampToRange} from '../../../engine/math';
 import {createCodedError, ERROR_CODES} from '../../../errors';
 import {createMove} from '../../../project/create-project';
 import {LIMITS} from '../../../project/limits';
-import {
-  convertPostSymmetry,
-  extractSymmetry,
-  readSymmetryTransforms,
-} from './convert-symmetry';
+import {extractSymmetry} from './extract-symmetry';
 import {limitBends, selectHighest} from './limit-bends';
-import {readTransform} from './read-transform';
+import {readPostSymmetry, readSymmetryXforms} from './read-symmetry';
+import {readXform} from './read-xform';
 import {IMPORT_WARNINGS} from './warnings';
 
 /** Clamping by less than this only removes a rounding error. */
@@ -23,51 +20,56 @@ const BOUNDED_FIELDS = {
 };
 
 /** Reads the `<xform>` elements that can be chosen, which are those with a positive weight. */
-function readActiveTransforms(source) {
+function readActiveXforms(source) {
   const readers = source.getChildren('xform');
-  const isActive = readers.map((reader) => reader.getNumber('weight') > 0);
+  const weights = readers.map((reader) => reader.getNumber('weight'));
+  if (
+    weights.some((weight) => weight < 0) ||
+    weights.every((weight) => weight === 0)
+  ) {
+    throw createCodedError(
+      ERROR_CODES.MALFORMED_FILE,
+      `<xform> weights must be non-negative with a positive sum, got [${weights}]`,
+    );
+  }
   const soloIndex = source.reader.getNumber('soloxform', -1);
   return readers.flatMap((reader, index) => {
-    if (!isActive[index]) {
+    if (weights[index] === 0) {
       return [];
     }
-    const xaosFactors = reader.getNumbers('chaos');
-    if (
-      xaosFactors.some(
-        (factor, targetIndex) => factor !== 1 && isActive[targetIndex],
-      )
-    ) {
-      source.addWarning(IMPORT_WARNINGS.xaos);
-    }
-    const transform = readTransform(reader, index, source);
-    return soloIndex < 0 || soloIndex === index
-      ? transform
-      : {...transform, opacity: 0};
+    const xform = readXform(reader, index, source);
+    return {
+      ...xform,
+      opacity: soloIndex < 0 || soloIndex === index ? xform.opacity : 0,
+      chaos: reader
+        .getNumbers('chaos')
+        .filter((_, targetIndex) => weights[targetIndex] > 0),
+    };
   });
 }
 
 /** Scales all weights by the factor nearest to 1 that brings them within `LIMITS.weight`. */
-function rescaleWeights(transforms) {
-  const weights = transforms.map((transform) => transform.weight);
+function rescaleWeights(xforms) {
+  const weights = xforms.map((xform) => xform.weight);
   const divisor = Math.max(
     Math.max(...weights) / LIMITS.weight.max,
     Math.min(1, Math.min(...weights) / LIMITS.weight.min),
   );
-  return transforms.map((transform) => ({
-    ...transform,
-    weight: transform.weight / divisor,
+  return xforms.map((xform) => ({
+    ...xform,
+    weight: xform.weight / divisor,
   }));
 }
 
-function convertToMove(transform, index, addWarning) {
+function convertToMove(xform, index, addWarning) {
   const move = createMove({
-    ...transform,
-    ...limitBends(transform, LIMITS.bendCount.max, addWarning),
+    ...xform,
+    ...limitBends(xform, LIMITS.bendCount.max, addWarning),
     id: `move-${index + 1}`,
   });
   for (const [field, description] of Object.entries(BOUNDED_FIELDS)) {
-    move[field] = clampToRange(transform[field], LIMITS[field]);
-    if (Math.abs(move[field] - transform[field]) > CLAMP_TOLERANCE) {
+    move[field] = clampToRange(xform[field], LIMITS[field]);
+    if (Math.abs(move[field] - xform[field]) > CLAMP_TOLERANCE) {
       addWarning(IMPORT_WARNINGS.clampedValue, description);
     }
   }
@@ -81,30 +83,26 @@ function convertToMove(transform, index, addWarning) {
  */
 export function convertMoves(source) {
   const {addWarning} = source;
-  const activeTransforms = readActiveTransforms(source);
-  if (activeTransforms.length === 0) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      '<flame> must have an <xform> with a positive weight',
-    );
-  }
-  const {transforms, ...group} = extractSymmetry(
-    [...activeTransforms, ...readSymmetryTransforms(source)],
+  const {xforms, ...group} = extractSymmetry(
+    [...readActiveXforms(source), ...readSymmetryXforms(source)],
     addWarning,
   );
-  if (transforms.length > LIMITS.moveCount.max) {
-    addWarning(IMPORT_WARNINGS.moveCount, String(transforms.length));
+  if (xforms.some(({chaos}) => chaos?.some((factor) => factor !== 1))) {
+    addWarning(IMPORT_WARNINGS.xaos);
   }
-  const keptTransforms = selectHighest(
-    transforms,
+  if (xforms.length > LIMITS.moveCount.max) {
+    addWarning(IMPORT_WARNINGS.moveCount, String(xforms.length));
+  }
+  const keptXforms = selectHighest(
+    xforms,
     LIMITS.moveCount.max,
     ({weight}) => weight,
   );
   return {
-    moves: rescaleWeights(keptTransforms).map((transform, index) =>
-      convertToMove(transform, index, addWarning),
+    moves: rescaleWeights(keptXforms).map((xform, index) =>
+      convertToMove(xform, index, addWarning),
     ),
     ...group,
-    ...convertPostSymmetry(source, group),
+    ...readPostSymmetry(source, group),
   };
 }

@@ -43,11 +43,7 @@ function countColorUsage(moves) {
 /** Below a vibrancy of 1, flam3 applies gamma to each channel too, which pales the color. */
 function applyVibrancy(color, {vibrancy, gamma}) {
   return color.map((value) =>
-    interpolateLinear(
-      255 * (Math.max(0, value) / 255) ** (1 / gamma),
-      value,
-      vibrancy,
-    ),
+    interpolateLinear(255 * (value / 255) ** (1 / gamma), value, vibrancy),
   );
 }
 

@@ -43,16 +43,16 @@ function getExcessFactor(bends) {
 }
 
 /**
- * Brings the bends of `transform` within `LIMITS`. Amounts beyond the limit are folded into
+ * Brings the bends of `xform` within `LIMITS`. Amounts beyond the limit are folded into
  * the post transform where that is exact, and clamped otherwise.
- * @param {import('./read-transform').Transform} transform
+ * @param {import('../symmetry-group').Xform} xform
  * @param {number} maxBendCount
  * @param {import('../warning-log').AddWarning} addWarning
  * @returns {Pick<import('../../../project/types').Move, 'bends' | 'post'>}
  */
-export function limitBends(transform, maxBendCount, addWarning) {
-  const keptBends = selectHighest(transform.bends, maxBendCount, getStrength);
-  transform.bends
+export function limitBends(xform, maxBendCount, addWarning) {
+  const keptBends = selectHighest(xform.bends, maxBendCount, getStrength);
+  xform.bends
     .filter((bend) => !keptBends.includes(bend))
     .forEach(({type}) =>
       addWarning(IMPORT_WARNINGS.bendCount, quoteName(type)),
@@ -69,6 +69,6 @@ export function limitBends(transform, maxBendCount, addWarning) {
     }
     return {...bend, amount: clampToRange(amount, LIMITS.bendAmount)};
   });
-  const post = composeAffines(transform.post, createSimilarity({scale}));
+  const post = composeAffines(xform.post, createSimilarity({scale}));
   return {bends, post: isIdentityAffine(post) ? null : post};
 }

@@ -43,12 +43,10 @@ function groupPixelCounts(histogram) {
       octaves[octaveIndex].pixelCount++;
     }
   }
-  return octaves
-    .filter(Boolean)
-    .map(({countSum, pixelCount}) => ({
-      count: countSum / pixelCount,
-      pixelCount,
-    }));
+  return octaves.filter(Boolean).map(({countSum, pixelCount}) => ({
+    count: countSum / pixelCount,
+    pixelCount,
+  }));
 }
 
 /** Solves for the brightness with the least squared error at `gamma`. */

@@ -41,7 +41,8 @@ function isKnownParameter(name, ownerName) {
 
 /** Returns the variation that the attribute `name` is a parameter of, if any. */
 function findOwnerName(name, reader) {
-  if (findDefinition(name)) {
+  // JWildfire gives every variation a priority.
+  if (findDefinition(name) || reader.isNumber(`${name}_fx_priority`)) {
     return undefined;
   }
   const words = name.split('_', MAX_NAME_WORD_COUNT + 1);
@@ -83,10 +84,7 @@ function listNamedVariations(reader, addWarning) {
     if (!ownerName) {
       return [{name, amount: reader.getNumber(name)}];
     }
-    if (
-      reader.getNumber(ownerName) !== 0 &&
-      isUnsupportedParameter(name, ownerName, reader)
-    ) {
+    if (isUnsupportedParameter(name, ownerName, reader)) {
       addWarning(
         IMPORT_WARNINGS.omittedSetting,
         quoteName(reader.getWrittenName(name)),

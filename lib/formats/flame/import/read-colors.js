@@ -1,7 +1,10 @@
+import {clampToRange} from '../../../engine/math';
 import {PALETTE_SIZE} from '../../../engine/palette';
-import {sampleCyclicGradient} from '../../color-table';
+import {CHANNEL_RANGE, sampleCyclicGradient} from '../../color-table';
 
 /** @typedef {import('../../color-table').Rgb} Rgb */
+
+const MAX_COLOR_COUNT = 65536;
 
 /** The hex digits of one color, and the offset of its red channel among them. */
 const HEX_LAYOUTS = {
@@ -15,6 +18,7 @@ function parseHexColors(text, count, {digitCount, offset}) {
   const digits = text.replace(/\s/g, '');
   if (
     count < 1 ||
+    count > MAX_COLOR_COUNT ||
     digits.length < count * digitCount ||
     /[^\da-f]/i.test(digits)
   ) {
@@ -38,7 +42,8 @@ export function readColors({getChildren}) {
     index: element.getNumber('index'),
     color: element
       .getNumbers(element.getText('rgba') ? 'rgba' : 'rgb', [0, 0, 0])
-      .slice(0, 3),
+      .slice(0, 3)
+      .map((value) => clampToRange(value, CHANNEL_RANGE)),
   }));
   if (entries.length > 0) {
     return sampleCyclicGradient(entries, PALETTE_SIZE);

@@ -47,7 +47,7 @@ const FLAME_FEATURES = {
   'post blur': (reader) => hasActiveNumber(reader, /^post_blur_radius$/),
 };
 
-const TRANSFORM_FEATURES = {
+const XFORM_FEATURES = {
   'special coloring modes': (reader) =>
     hasActiveMode(reader, 'color_type', ['DIFFUSION', 'NONE', 'UNSET']),
   'color modifiers': (reader) =>
@@ -81,11 +81,11 @@ export function reportFlameFeatures(reader, addWarning) {
  * @param {AttributeReader} reader
  * @param {import('../warning-log').AddWarning} addWarning
  */
-export function reportTransformFeatures(reader, addWarning) {
+export function reportXformFeatures(reader, addWarning) {
   if (
     AFFINE_3D_NAMES.some((name) => !isIdentityAffine(reader.getAffine(name)))
   ) {
     addWarning(IMPORT_WARNINGS.threeDimensions);
   }
-  reportFeatures(TRANSFORM_FEATURES, reader, addWarning);
+  reportFeatures(XFORM_FEATURES, reader, addWarning);
 }

@@ -68,7 +68,11 @@ export const INDEXED_VARIATION_NAMES = [
 export const NON_VARIATION_PATTERNS = [
   /^(weight|color|color_speed|symmetry|opacity|chaos|coefs|post|enabled|name|animate|var1?)$/,
   // Fractorium and Apophysis.
-  /^(var_|animate_|motion_|(re|im)_[a-d]$|oscope_|waves2_(freq|scale)z$|splits_(z|use3d)$)/,
+  /^(var_|animate_|motion_|(re|im)_[a-d]$|waves2_(freq|scale)z$|splits_(z|use3d)$)/,
+  // Parameters of flam3's other variations. Some editors write them without the variation.
+  /^(blob_(low|high|waves)|pie_(slices|rotation|thickness)|flower_(petals|holes))$/,
+  /^(auger|bent2|cell|conic|curve|flux|modulus|oscilloscope|oscope|parabola|popcorn2)_/,
+  /^(separation|split|stripes|super_shape|wedge_julia|wedge_sph)_/,
   // JWildfire's materials, color modifiers, weighting fields and animation curves.
   /^(material|mod_|wfield_)/,
   /_(enabled|view_[xy]m(in|ax)|selected_idx|locked|point_count|[xy]\d+)$/,

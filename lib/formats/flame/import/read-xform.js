@@ -1,11 +1,6 @@
 import {OPACITY_EXPONENT} from '../flam3-model';
 import {readBends} from './read-bends';
-import {reportTransformFeatures} from './unsupported-features';
-
-/**
- * A Move without an id, whose values may exceed `LIMITS`.
- * @typedef {Omit<import('../../../project/types').Move, 'id'>} Transform
- */
+import {reportXformFeatures} from './unsupported-features';
 
 function readColorSpeed(reader) {
   if (reader.getText('color_type') === 'NONE') {
@@ -29,10 +24,10 @@ function readOpacity(reader, dialect) {
  * @param {import('./attribute-reader').AttributeReader} reader Of an `<xform>` or `<finalxform>`.
  * @param {number} index Among the flame's transforms. Its parity is the default color.
  * @param {import('./flame-source').FlameSource} source
- * @returns {Transform}
+ * @returns {import('../symmetry-group').Xform}
  */
-export function readTransform(reader, index, {dialect, addWarning}) {
-  reportTransformFeatures(reader, addWarning);
+export function readXform(reader, index, {dialect, addWarning}) {
+  reportXformFeatures(reader, addWarning);
   return {
     ...reader.getAffine('coefs'),
     weight: reader.getNumber('weight'),
