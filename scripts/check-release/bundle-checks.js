@@ -1,0 +1,115 @@
+const assert = require('node:assert/strict');
+const {execFileSync} = require('node:child_process');
+const {statSync} = require('node:fs');
+const {before, describe, it} = require('node:test');
+
+const {
+  buildBundle,
+  findGlobalReferences,
+  findReachableModules,
+} = require('./bundle');
+const {resolvePath} = require('./project');
+
+const HERMESC_PATH = resolvePath(
+  'node_modules/hermes-compiler/hermesc',
+  {darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin'}[
+    process.platform
+  ],
+  'hermesc',
+);
+
+const DEVELOPMENT_PATH =
+  /^(__tests__|bench|dev|e2e|scripts|test)\/|node_modules\/(next|react-dom|react-native-web)\//;
+
+/** Globals that Hermes lacks, wholly or in part, on the main runtime or on worker runtimes. */
+const UNSUPPORTED_GLOBALS = [
+  'Atomics',
+  'Buffer',
+  'Intl',
+  'SharedArrayBuffer',
+  'TextDecoder',
+  'WebAssembly',
+  'Worker',
+  'crypto',
+  'structuredClone',
+];
+
+/** References that cannot fail on a phone, by the directory that holds them. */
+const SAFE_REFERENCES = {
+  // Web implementation; never called.
+  'node_modules/@shopify/react-native-skia/src/skia/web/': ['Buffer'],
+  // Behind a typeof check.
+  'node_modules/buffer/': ['SharedArrayBuffer'],
+  // TextDecoder is behind a typeof check. Only the asynchronous API starts a Worker.
+  'node_modules/fflate/': ['TextDecoder', 'Worker'],
+};
+
+function findUnsupportedReferences({sourcePath, code}) {
+  const safeNames = Object.entries(SAFE_REFERENCES).flatMap(
+    ([directory, names]) => (sourcePath.includes(directory) ? names : []),
+  );
+  return findGlobalReferences(code, UNSUPPORTED_GLOBALS)
+    .filter((name) => !safeNames.includes(name))
+    .map((name) => `${name} in ${sourcePath}`);
+}
+
+function findSourcePaths(modules, pattern) {
+  return modules
+    .map(({sourcePath}) => sourcePath)
+    .filter((sourcePath) => pattern.test(sourcePath));
+}
+
+for (const platform of ['android', 'ios']) {
+  describe(`${platform} release bundle`, () => {
+    let bundlePath;
+    let modules;
+
+    before(() => {
+      ({bundlePath, modules} = buildBundle(platform));
+    });
+
+    function findWorkerModules() {
+      const worklet = modules.find(({sourcePath}) =>
+        sourcePath.startsWith('lib/native/create-worker.inline-'),
+      );
+      assert.ok(worklet, 'Bundle Mode emitted no module for the worker');
+      return findReachableModules(modules, worklet);
+    }
+
+    it('compiles to Hermes bytecode', () => {
+      const bytecodePath = `${bundlePath}.hbc`;
+
+      execFileSync(HERMESC_PATH, [
+        '-O',
+        '-w',
+        '-emit-binary',
+        '-out',
+        bytecodePath,
+        bundlePath,
+      ]);
+
+      assert.notEqual(statSync(bytecodePath).size, 0);
+    });
+
+    it('contains no development module', () => {
+      assert.deepEqual(findSourcePaths(modules, DEVELOPMENT_PATH), []);
+    });
+
+    it('needs no global that Hermes lacks', () => {
+      assert.deepEqual(modules.flatMap(findUnsupportedReferences), []);
+    });
+
+    it('lets worker runtimes require the request handler', () => {
+      assert.deepEqual(findSourcePaths(findWorkerModules(), /handle-request/), [
+        'lib/renderer/worker/handle-request.js',
+      ]);
+    });
+
+    it('loads no React Native module on worker runtimes', () => {
+      assert.deepEqual(
+        findSourcePaths(findWorkerModules(), /react-native/),
+        [],
+      );
+    });
+  });
+}

@@ -1,0 +1,66 @@
+const assert = require('node:assert/strict');
+const {readdirSync} = require('node:fs');
+const {describe, it} = require('node:test');
+
+const {version} = require('../../package.json');
+const {findCaptures, readText, resolvePath} = require('./project');
+
+const XCODE_PROJECT = 'ios/Filigree.xcodeproj/project.pbxproj';
+
+function findFileNames(directory, pattern) {
+  return readdirSync(resolvePath(directory)).filter((name) =>
+    pattern.test(name),
+  );
+}
+
+/** Asserts that the distinct captures of `pattern` in a file are exactly `expectedValues`. */
+function assertCaptures(filePath, pattern, expectedValues) {
+  assert.deepEqual(
+    new Set(findCaptures(readText(filePath), pattern)),
+    new Set(expectedValues),
+  );
+}
+
+describe('iOS release', () => {
+  const fontNames = findFileNames('assets/fonts', /\.ttf$/);
+
+  it('compiles every source file', () => {
+    assertCaptures(
+      XCODE_PROJECT,
+      /(\S+) in Sources \*\/,/g,
+      findFileNames('ios/Filigree', /\.(m|mm|swift)$/),
+    );
+  });
+
+  it('bundles the fonts, the asset catalog and the privacy manifest', () => {
+    assertCaptures(XCODE_PROJECT, /(\S+) in Resources \*\/,/g, [
+      ...fontNames,
+      'Images.xcassets',
+      'PrivacyInfo.xcprivacy',
+    ]);
+  });
+
+  it('registers every font', () => {
+    assertCaptures('ios/Filigree/Info.plist', /<string>(.*\.ttf)</g, fontNames);
+  });
+
+  it('has the version of package.json', () => {
+    assertCaptures(XCODE_PROJECT, /MARKETING_VERSION = (.*);/g, [version]);
+  });
+
+  it("has the Podfile's deployment target", () => {
+    assertCaptures(
+      XCODE_PROJECT,
+      /IPHONEOS_DEPLOYMENT_TARGET = (.*);/g,
+      findCaptures(readText('ios/Podfile'), /platform :ios, '(.*)'/g),
+    );
+  });
+
+  it('excludes Documents and Application Support from backup', () => {
+    assertCaptures(
+      'ios/Filigree/AppDelegate.swift',
+      /^\s*excludeFromBackup\(\.(\w+)\)/gm,
+      ['documentDirectory', 'applicationSupportDirectory'],
+    );
+  });
+});
