@@ -121,6 +121,17 @@ describe.each(BEND_DEFINITIONS)('$type', (definition) => {
     expect(isProportional).toBe(!definition.isNonlinearInAmount);
   });
 
+  it('is a random offset around the origin if and only if needsLinearBase is set', () => {
+    const random = createRandom(1);
+
+    const radii = Array.from({length: 200}, () =>
+      Math.hypot(...applyBendToPoint(type, POINTS[2], {random})),
+    );
+
+    const isOffset = Math.min(...radii) < 0.1 * Math.max(...radii);
+    expect(isOffset).toBe(Boolean(definition.needsLinearBase));
+  });
+
   it('responds to each of its parameters', () => {
     const defaultValues = applyToPoints();
 

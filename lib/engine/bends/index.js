@@ -42,6 +42,8 @@ import waves from './waves';
  * @property {boolean} [isPreBend] Runs before the other bends, with `output` equal to `input`.
  * @property {boolean} [isNonlinearInAmount] The result is not proportional to `amount`.
  * @property {boolean} [isStochastic] The formula calls `random`.
+ * @property {boolean} [needsLinearBase] The result is only a random offset, so the picture is lost
+ *   unless another bend supplies the position.
  * @property {(input: PointBuffer, output: PointBuffer, start: number, end: number,
  *   context: BendContext) => void} applyBend Adds the result for each index from `start` to
  *   `end` (exclusive) to `output`.

@@ -53,8 +53,9 @@ function drawCandidate(recipe, randomSource) {
     ...move,
     id: `move-${index + 1}`,
   }));
-  const draft = createProject({...fields, moves});
-  const project = fields.camera ? draft : frameProject(draft);
+  const camera = {cx: 0, cy: 0, zoom: 1, ...fields.camera};
+  const draft = createProject({...fields, moves, camera});
+  const project = fields.camera?.zoom ? draft : frameProject(draft);
   return {project, metrics: measurePicture(project)};
 }
 

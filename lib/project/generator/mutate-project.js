@@ -23,18 +23,21 @@ const MUTATIONS_BY_ASPECT = new Map([
 ]);
 
 /** The magnitude at strength 0, which must still make a visible difference. */
-const MIN_MAGNITUDE = 0.15;
+const MIN_MAGNITUDE = 0.2;
+
+/** Scales the magnitude after a candidate that is too similar to the original. */
+const MAGNITUDE_GROWTH = 1.5;
 
 const MAX_ATTEMPT_COUNT = 4;
 
-/** Above the distance that sampling noise alone gives. */
-const MIN_DISTANCE = 0.2;
+/** The least distance from the original at strength 0 and 1. */
+const DISTANCE_BOUND_RANGE = {min: 0.2, max: 0.4};
 
 /** A candidate must keep this share of the original's coverage, detail and visible samples. */
 const MIN_KEPT_SHARE = 0.6;
 
 /** The bounds are relative, so that a deliberately sparse, soft or cropped picture can vary. */
-function getMinMetrics(originalMetrics) {
+function getMinMetrics(originalMetrics, strength) {
   const getBound = (name, max) =>
     clampToRange(MIN_KEPT_SHARE * (originalMetrics?.[name] ?? 1), {
       min: 0.01,
@@ -44,7 +47,11 @@ function getMinMetrics(originalMetrics) {
     coverage: getBound('coverage', 0.2),
     detail: getBound('detail', 0.15),
     visibleShare: getBound('visibleShare', 0.3),
-    distance: MIN_DISTANCE,
+    distance: interpolateLinear(
+      DISTANCE_BOUND_RANGE.min,
+      DISTANCE_BOUND_RANGE.max,
+      strength,
+    ),
   };
 }
 
@@ -54,7 +61,7 @@ function isFramingLost(metrics, originalMetrics) {
     !metrics ||
     !originalMetrics ||
     metrics.coverage < MIN_KEPT_SHARE * originalMetrics.coverage ||
-    metrics.visibleShare < 0.995 * originalMetrics.visibleShare ** 2
+    metrics.visibleShare < 0.998 * originalMetrics.visibleShare ** 2
   );
 }
 
@@ -103,7 +110,7 @@ export function mutateProject(project, {seed, strength, aspect}) {
     throw new RangeError(`strength must be from 0 to 1, got ${strength}`);
   }
   const randomSource = createRandomSource(seed);
-  const magnitude = interpolateLinear(MIN_MAGNITUDE, 1, strength);
+  let magnitude = interpolateLinear(MIN_MAGNITUDE, 1, strength);
   const drawDraft = () => ({
     ...project,
     ...mutateFields(project, magnitude, randomSource),
@@ -113,8 +120,15 @@ export function mutateProject(project, {seed, strength, aspect}) {
     return drawDraft();
   }
   const originalMetrics = measurePicture(project);
-  return selectCandidate(() => createCandidate(drawDraft(), originalMetrics), {
-    minMetrics: getMinMetrics(originalMetrics),
+  const minMetrics = getMinMetrics(originalMetrics, strength);
+  const drawCandidate = (rejected) => {
+    if (rejected?.metrics && rejected.metrics.distance < minMetrics.distance) {
+      magnitude = Math.min(1, MAGNITUDE_GROWTH * magnitude);
+    }
+    return createCandidate(drawDraft(), originalMetrics);
+  };
+  return selectCandidate(drawCandidate, {
+    minMetrics,
     maxAttemptCount: MAX_ATTEMPT_COUNT,
   }).project;
 }

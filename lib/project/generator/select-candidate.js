@@ -16,21 +16,22 @@ function scoreMetrics(metrics, minMetrics) {
 
 /**
  * Rejection sampling with a bounded number of attempts.
- * @param {() => Candidate} drawCandidate
+ * @param {(rejected?: Candidate) => Candidate} drawCandidate Receives the previous attempt.
  * @param {object} options
  * @param {Record<string, number>} options.minMetrics Positive lower bounds, by metric name.
  * @param {number} options.maxAttemptCount
  * @returns {Candidate} The first that meets every bound, or else the one that came nearest.
  */
 export function selectCandidate(drawCandidate, {minMetrics, maxAttemptCount}) {
-  let best = drawCandidate();
+  let candidate = drawCandidate();
+  let best = candidate;
   let bestScore = scoreMetrics(best.metrics, minMetrics);
   for (
     let attemptCount = 1;
     attemptCount < maxAttemptCount && bestScore < 1;
     attemptCount++
   ) {
-    const candidate = drawCandidate();
+    candidate = drawCandidate(candidate);
     const score = scoreMetrics(candidate.metrics, minMetrics);
     if (score > bestScore) {
       best = candidate;

@@ -6,10 +6,11 @@ export default {
   label: 'Blur',
   summary: 'Paints a glowing disc.',
   description:
-    'Replaces the picture with a round glow that is brightest in the middle. The other Moves then scatter it as beads of light. Amount sets its size.',
-  defaultAmount: 0.3,
+    'Beside another bend, it puts the picture out of focus. Alone, it paints a round glow that the other Moves scatter as beads of light.',
+  defaultAmount: 0.15,
   parameters: [],
   isStochastic: true,
+  needsLinearBase: true,
   applyBend(input, output, start, end, {amount, random}) {
     const {cos, sin} = Math;
     const {x: outputX, y: outputY} = output;

@@ -7,9 +7,10 @@ export default {
   summary: 'Paints a soft glow.',
   description:
     'Alone, it replaces the picture with a glow that fades gently at the edge. A small amount beside another bend softens that bend.',
-  defaultAmount: 0.3,
+  defaultAmount: 0.15,
   parameters: [],
   isStochastic: true,
+  needsLinearBase: true,
   applyBend(input, output, start, end, {amount, random}) {
     const {cos, sin} = Math;
     const {x: outputX, y: outputY} = output;

@@ -7,9 +7,10 @@ export default {
   summary: 'Scatters it into mist.',
   description:
     'Scatters the picture into a fine mist around the center. A small amount beside another bend frosts the outer parts and leaves the middle sharp.',
-  defaultAmount: 0.4,
+  defaultAmount: 0.25,
   parameters: [],
   isStochastic: true,
+  needsLinearBase: true,
   applyBend(input, output, start, end, {amount, random}) {
     const {cos, sin} = Math;
     const {x: inputX, y: inputY} = input;

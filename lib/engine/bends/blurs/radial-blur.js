@@ -11,6 +11,7 @@ export default {
   ],
   isNonlinearInAmount: true,
   isStochastic: true,
+  needsLinearBase: true,
   applyBend(input, output, start, end, {amount, params, random}) {
     const {PI, cos, sin} = Math;
     const {x: inputX, y: inputY} = input;

@@ -1,14 +1,20 @@
+import {getBendDefinition} from '../../../engine/bends';
+
 /** Keeps a Move that has all the weight from being left unchanged. */
 const MIN_DAMPING = 0.05;
 
 /**
  * A Move with share s of the weight runs 1 / (1 − s) times in a row on average, which compounds any
- * change to it.
+ * change to it. Stochastic bends discard much of their input, so they compound less.
  * @param {import('../../types').Move} move
  * @param {import('../../types').Move[]} moves All Moves of its project.
  * @returns {number} The factor, at most 1, by which to scale a change to `move`.
  */
 export function getDamping(move, moves) {
   const totalWeight = moves.reduce((sum, {weight}) => sum + weight, 0);
-  return Math.max(MIN_DAMPING, 1 - move.weight / totalWeight);
+  const damping = Math.max(MIN_DAMPING, 1 - move.weight / totalWeight);
+  const isStochastic = move.bends.some(
+    (bend) => getBendDefinition(bend.type).isStochastic,
+  );
+  return isStochastic ? Math.sqrt(damping) : damping;
 }

@@ -20,8 +20,7 @@ const SMOOTH_BEND_TYPES = [
   'handkerchief',
   'heart',
   'horseshoe',
-  'julia',
-  'julian',
+
   'mobius',
   'pdj',
   'polar',
@@ -34,7 +33,8 @@ const SMOOTH_BEND_TYPES = [
 
 /** The largest changes at magnitude 1. */
 const MAX_PARAMETER_RANGE_SHARE = 0.12;
-const MAX_NEW_BEND_SHARE = 0.6;
+const MAX_NEW_BEND_SHARE = 0.7;
+const MAX_EXTRA_MOVE_PROBABILITY = 0.6;
 const MAX_REPLACEMENT_PROBABILITY = 0.6;
 
 function mutateParameter(
@@ -116,19 +116,26 @@ function mutateMoveBends(move, clip, magnitude, randomSource) {
 }
 
 /**
- * Changes the parameters of one Move's bends, and adds or replaces one of them. A bend that the
- * clip animates is never replaced.
+ * In at least one Move, changes the parameters of the bends and adds or replaces one bend. A bend
+ * that the clip animates is never replaced.
  * @type {import('../mutate-project').Mutation}
  */
 export function mutateBends({moves, clip}, magnitude, randomSource) {
-  const target = randomSource.drawItem(moves);
-  const bends = mutateMoveBends(
-    target,
-    clip,
-    magnitude * getDamping(target, moves),
-    randomSource,
-  );
+  const {drawBoolean, drawItem} = randomSource;
+  const requiredMove = drawItem(moves);
   return {
-    moves: moves.map((move) => (move === target ? {...move, bends} : move)),
+    moves: moves.map((move) => {
+      if (
+        move !== requiredMove &&
+        !drawBoolean(magnitude * MAX_EXTRA_MOVE_PROBABILITY)
+      ) {
+        return move;
+      }
+      const dampedMagnitude = magnitude * getDamping(move, moves);
+      return {
+        ...move,
+        bends: mutateMoveBends(move, clip, dampedMagnitude, randomSource),
+      };
+    }),
   };
 }

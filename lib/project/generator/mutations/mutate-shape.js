@@ -44,15 +44,18 @@ function mutateSymmetry(symmetry, magnitude, {drawBoolean, drawItem}) {
 }
 
 /**
- * Changes the affine of every Move, and sometimes the order of an existing symmetry.
+ * Changes the affines of the Moves and the Lens, and sometimes the order of an existing symmetry.
  * @type {import('../mutate-project').Mutation}
  */
-export function mutateShape({moves, symmetry}, magnitude, randomSource) {
+export function mutateShape({moves, lens, symmetry}, magnitude, randomSource) {
   return {
     moves: moves.map((move) => ({
       ...move,
       ...mutateAffine(move, magnitude * getDamping(move, moves), randomSource),
     })),
+    lens: lens?.enabled
+      ? {...lens, ...mutateAffine(lens, magnitude, randomSource)}
+      : lens,
     symmetry: mutateSymmetry(symmetry, magnitude, randomSource),
   };
 }

@@ -31,7 +31,7 @@ export default {
         bend: buildBend('mobius', 1, {re_b: -1, re_c: 1, im_c: 0}),
         post: createSimilarity({angle: drawAngle()}),
       }),
-      camera: {cx: 0, cy: 0, zoom: 0.45},
+      camera: {zoom: 0.45},
     };
   },
 };

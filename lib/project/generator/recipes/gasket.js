@@ -2,7 +2,7 @@ import {createSimilarity} from '../../../engine/affine';
 import {buildBend, buildMove} from './builders';
 
 /**
- * Inversions in a ring of tangent circles, which repeat a central motif as a circle packing.
+ * Inversions in a ring of tangent circles, which repeat a round motif as a circle packing.
  * @type {import('.').Recipe}
  */
 export default {
@@ -41,14 +41,8 @@ export default {
         y: ((1 - gapRadius) * ringRadius) / distance,
       }),
     });
-    const bead = buildMove({
-      weight: 0.3,
-      colorIndex: 0.6,
-      colorSpeed: 1,
-      bends: [buildBend('blur', innerRadius ** 2 * drawNumber(0.5, 0.9))],
-    });
     return {
-      moves: [ringInversion, innerInversion, motif, bead],
+      moves: [ringInversion, innerInversion, motif],
       symmetry: circleCount,
     };
   },

@@ -21,8 +21,8 @@ import wings from './wings';
  * @typedef {object} Recipe
  * @property {string[]} nouns Words for the generated name that suit the family's pictures.
  * @property {(randomSource: import('../random-source').RandomSource) =>
- *   Partial<import('../../types').Project>} drawFields Returns `moves`, and optionally `lens` and
- *   the symmetry. An unbounded picture also has a `camera`, because it cannot be fitted.
+ *   Partial<import('../../types').Project>} drawFields Returns `moves`, and optionally `lens`, the
+ *   symmetry and part of `camera`. Without a `zoom`, the camera is fitted to the picture.
  */
 
 /** @type {Recipe[]} */

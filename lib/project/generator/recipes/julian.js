@@ -44,7 +44,7 @@ export default {
     });
     return {
       moves: [scatter, ring, bead],
-      camera: {cx: 0, cy: 0, zoom: drawNumber(0.55, 0.68), rotation: 90},
+      camera: {zoom: drawNumber(0.55, 0.68), rotation: 90},
     };
   },
 };

@@ -1,7 +1,7 @@
 import {buildBend, buildMove} from './builders';
 
 /**
- * An inversion in a polygon and an offset copy, with the symmetry of that polygon.
+ * A copy of the picture at each corner of a regular polygon, around a bent copy at its center.
  * @type {import('.').Recipe}
  */
 export default {
@@ -36,6 +36,6 @@ export default {
         ]),
       ],
     });
-    return {moves: [corner, center], symmetry: sides};
+    return {moves: [corner, center], symmetry: sides, camera: {rotation: -90}};
   },
 };

@@ -40,6 +40,6 @@ export default {
       ],
       post: createSimilarity({x: 1}),
     });
-    return {moves: [rotation, motif], camera: {cx: 0, cy: 0, zoom: 1.3}};
+    return {moves: [rotation, motif], camera: {zoom: 1.3}};
   },
 };

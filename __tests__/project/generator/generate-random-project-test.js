@@ -1,0 +1,159 @@
+import {generateRandomProject} from '../../../lib/project/generator';
+import {
+  measureDistance,
+  measurePicture,
+} from '../../../lib/project/generator/measure-picture';
+import {createRandomSource} from '../../../lib/project/generator/random-source';
+import {RECIPES} from '../../../lib/project/generator/recipes';
+import {selectCandidate} from '../../../lib/project/generator/select-candidate';
+import {projectSchema} from '../../../lib/project/schema';
+import generatorHandlers from '../../../lib/renderer/worker/generator-handlers';
+import {buildProject} from '../../../test/builders';
+import {measureLitShare} from '../../../test/lit-pixels';
+
+const createSeeds = (length) => Array.from({length}, (_, index) => index + 1);
+
+describe('generateRandomProject', () => {
+  let projects;
+
+  beforeAll(() => {
+    projects = createSeeds(24).map((seed) => generateRandomProject(seed));
+  });
+
+  it('returns projects that the schema leaves unchanged', () => {
+    expect(projects.map((project) => projectSchema.parse(project))).toEqual(
+      projects,
+    );
+  });
+
+  it('lights part of the view, and not all of it', () => {
+    const litShares = projects.map(measureLitShare);
+
+    expect(Math.min(...litShares)).toBeGreaterThan(0.15);
+    expect(Math.max(...litShares)).toBeLessThan(0.9);
+  });
+
+  it('returns different Moves for each seed', () => {
+    const movesAsJson = projects.map(({moves}) => JSON.stringify(moves));
+
+    expect(new Set(movesAsJson).size).toBe(projects.length);
+  });
+
+  it('varies the name and the palette', () => {
+    expect(new Set(projects.map(({name}) => name)).size).toBeGreaterThan(20);
+    expect(
+      new Set(projects.map(({palette}) => palette.name)).size,
+    ).toBeGreaterThan(10);
+  });
+
+  it('returns the same project for the same seed on a worker', () => {
+    expect(generatorHandlers.generateRandomProject({seed: 1})).toEqual(
+      projects[0],
+    );
+  });
+});
+
+describe('recipes', () => {
+  it.each(RECIPES)(
+    '$nouns.0 stays within the limits of the schema',
+    ({drawFields}) => {
+      const randomSource = createRandomSource(1);
+      const project = buildProject();
+
+      const issues = Array.from({length: 100}, () =>
+        drawFields(randomSource),
+      ).flatMap((fields) => {
+        const camera = {...project.camera, ...fields.camera};
+        return (
+          projectSchema.safeParse({...project, ...fields, camera}).error
+            ?.issues ?? []
+        );
+      });
+
+      expect(issues).toEqual([]);
+    },
+  );
+});
+
+describe('measurePicture', () => {
+  /** Fills the square from −1 to 1 uniformly. */
+  function buildSquare(camera) {
+    const {moves} = buildProject({moveCount: 4});
+    return buildProject({
+      moves: moves.map((move, index) => ({
+        ...move,
+        c: index % 2 ? 0.5 : -0.5,
+        f: index < 2 ? 0.5 : -0.5,
+        colorIndex: index % 2,
+        colorSpeed: 1,
+      })),
+      camera: {cx: 0, cy: 0, zoom: 1, ...camera},
+    });
+  }
+
+  it('finds no detail in a uniform picture', () => {
+    expect(Math.abs(measurePicture(buildSquare()).detail)).toBeLessThan(0.02);
+  });
+
+  it('finds detail in a Sierpinski triangle', () => {
+    expect(measurePicture(buildProject()).detail).toBeGreaterThan(0.3);
+  });
+
+  it('measures the coverage of a half-size square as a quarter', () => {
+    expect(measurePicture(buildSquare({zoom: 0.5})).coverage).toBeCloseTo(0.25);
+  });
+
+  it('measures the visible share of a double-size square as a quarter', () => {
+    expect(measurePicture(buildSquare({zoom: 2})).visibleShare).toBeCloseTo(
+      0.25,
+      1,
+    );
+  });
+
+  it('measures the color spread of two halves at the ends of the palette as 0.5', () => {
+    expect(measurePicture(buildSquare()).colorSpread).toBeCloseTo(0.5);
+  });
+
+  it('returns null when the picture is outside the view', () => {
+    expect(measurePicture(buildSquare({cx: 10}))).toBeNull();
+  });
+
+  it.each([
+    [-1, 0],
+    [1, 1],
+  ])(
+    'measures the distance between squares seen from x = -1 and x = %d as %d',
+    (cx, expected) => {
+      const first = measurePicture(buildSquare({cx: -1, zoom: 0.5}));
+      const second = measurePicture(buildSquare({cx, zoom: 0.5}));
+
+      expect(measureDistance(first, second)).toBeCloseTo(expected);
+    },
+  );
+});
+
+describe('selectCandidate', () => {
+  const OPTIONS = {
+    minMetrics: {coverage: 0.5, detail: 0.2},
+    maxAttemptCount: 3,
+  };
+  const EMPTY = {metrics: null};
+  const UNIFORM = {metrics: {coverage: 1, detail: 0.01}};
+  const SPARSE = {metrics: {coverage: 0.4, detail: 0.9}};
+  const ACCEPTABLE = {metrics: {coverage: 0.5, detail: 0.3}};
+
+  it('stops at the first candidate that meets every bound', () => {
+    const candidates = [UNIFORM, ACCEPTABLE, SPARSE];
+
+    const selected = selectCandidate(() => candidates.shift(), OPTIONS);
+
+    expect(selected).toBe(ACCEPTABLE);
+    expect(candidates).toEqual([SPARSE]);
+  });
+
+  it('returns the nearest candidate after maxAttemptCount attempts', () => {
+    const candidates = [EMPTY, SPARSE, UNIFORM, ACCEPTABLE];
+
+    expect(selectCandidate(() => candidates.shift(), OPTIONS)).toBe(SPARSE);
+  });
+});
