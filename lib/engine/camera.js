@@ -9,21 +9,39 @@ import {convertToRadians} from './math';
  * @property {number} rotation Degrees by which the picture turns clockwise.
  */
 
-/** @typedef {{width: number, height: number}} Size */
+/**
+ * The rows that the camera frames, as fractions of the height. The picture continues outside them,
+ * under the Editor's controls.
+ * @typedef {{top: number, bottom: number}} Viewport
+ */
+
+/** @typedef {{width: number, height: number, viewport?: Viewport}} Size */
+
+const FULL_VIEWPORT = {top: 0, bottom: 1};
+
+/**
+ * @param {Size} size
+ * @returns {{x: number, y: number, side: number}} Center and side of the square that every size
+ *   and aspect ratio shows.
+ */
+export function getCentralSquare({width, height, viewport = FULL_VIEWPORT}) {
+  return {
+    x: width / 2,
+    y: (height * (viewport.top + viewport.bottom)) / 2,
+    side: Math.min(width, height * (viewport.bottom - viewport.top)),
+  };
+}
 
 /**
  * @param {Camera} camera
  * @param {Size} size Of the image, in pixels or points.
  * @returns {import('./affine').Affine} The map from world to image coordinates.
  */
-export function createViewAffine({cx, cy, zoom, rotation}, {width, height}) {
+export function createViewAffine({cx, cy, zoom, rotation}, size) {
+  const {x, y, side} = getCentralSquare(size);
+  const angle = convertToRadians(rotation);
   return composeAffines(
-    createSimilarity({
-      scale: (zoom * Math.min(width, height)) / 2,
-      angle: convertToRadians(rotation),
-      x: width / 2,
-      y: height / 2,
-    }),
+    createSimilarity({scale: (zoom * side) / 2, angle, x, y}),
     createSimilarity({x: -cx, y: -cy}),
   );
 }

@@ -51,3 +51,14 @@ export function convertToDegrees(radians) {
 export function roundToDecimals(value, decimalCount) {
   return Number(value.toFixed(decimalCount)) + 0;
 }
+
+/**
+ * @param {number} value
+ * @param {number} interval
+ * @param {number} tolerance
+ * @returns {number} The nearest multiple of `interval` if it is within `tolerance`, else `value`.
+ */
+export function snapToMultiple(value, interval, tolerance) {
+  const multiple = interval * Math.round(value / interval) + 0;
+  return Math.abs(value - multiple) <= tolerance ? multiple : value;
+}

@@ -6,6 +6,7 @@ import {createViewAffine} from './camera';
  * @typedef {object} Band
  * @property {number} width Of the image.
  * @property {number} height Of the image.
+ * @property {import('./camera').Viewport} [viewport]
  * @property {number} startRow
  * @property {number} endRow Exclusive.
  */
@@ -14,8 +15,8 @@ import {createViewAffine} from './camera';
  * @param {import('./camera').Size} size
  * @returns {Band} The band that covers the whole image.
  */
-export function createFullBand({width, height}) {
-  return {width, height, startRow: 0, endRow: height};
+export function createFullBand({width, height, viewport}) {
+  return {width, height, viewport, startRow: 0, endRow: height};
 }
 
 /** Appends a record for each sample inside `band`, and returns the new record count. */

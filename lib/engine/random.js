@@ -51,3 +51,8 @@ export function bindRandomState(state) {
 export function createRandom(seed) {
   return bindRandomState(createRandomState(seed));
 }
+
+/** @returns {number} A seed that differs at each call. */
+export function createSeed() {
+  return Math.floor(Math.random() / WORD_SCALE);
+}

@@ -107,6 +107,8 @@ export function createSampler(project, stream, isEveryCopyPlotted = false) {
   const copies = createSymmetryAffines(project).map((symmetryAffine) =>
     compileCopy(lens, symmetryAffine, project.symmetryMode),
   );
+  // The post affine is part of each copy's affine.
+  const lensWithoutPost = {...lens, post: null};
   const scratch = createPointBuffer(WALKER_COUNT);
   let walkers = cloneWalkers(stream.walkers);
   let output = createWalkers();
@@ -155,7 +157,7 @@ export function createSampler(project, stream, isEveryCopyPlotted = false) {
       IDENTITY_PERMUTATION,
       random,
     );
-    applyBends(lens, input, output, start, end);
+    applyBends(lensWithoutPost, input, output, start, end);
     return output;
   }
 

@@ -1,7 +1,8 @@
 import {composeAffines, createSimilarity, IDENTITY_AFFINE} from './affine';
 import {TAU} from './math';
 
-const MIRROR_AFFINE = {...IDENTITY_AFFINE, a: -1};
+/** The reflection x → −x. */
+export const MIRROR_AFFINE = {...IDENTITY_AFFINE, a: -1};
 
 /**
  * @param {{symmetry: number, isMirrored: boolean}} project

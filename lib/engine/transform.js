@@ -5,7 +5,7 @@ import {
   extractAffine,
   IDENTITY_AFFINE,
 } from './affine';
-import {getBendDefinition} from './bends';
+import {createBend, getBendDefinition} from './bends';
 
 /** @typedef {import('./affine').Affine} Affine */
 /** @typedef {import('./bends').PointBuffer} PointBuffer */
@@ -19,6 +19,10 @@ import {getBendDefinition} from './bends';
  * @property {Affine | null} post Applied last.
  * @property {boolean} isAffine `affine` is the whole transform.
  */
+
+const LINEAR_BEND = createBend('linear');
+
+const isPreBend = (bend) => getBendDefinition(bend.type).isPreBend;
 
 /**
  * @param {import('../project/types').Move | import('../project/types').Lens} target
@@ -58,14 +62,15 @@ export function compileTransform(target, random) {
     return {affine, preBends: [], bends: [], post: null, isAffine: true};
   }
   const affine = extractAffine(target);
-  const steps = bends.map(({type, amount, params}) => {
-    const {applyBend, isPreBend} = getBendDefinition(type);
-    return {applyBend, isPreBend, context: {amount, params, affine, random}};
+  const bindBend = ({type, amount, params}) => ({
+    applyBend: getBendDefinition(type).applyBend,
+    context: {amount, params, affine, random},
   });
+  const summedBends = bends.filter((bend) => !isPreBend(bend));
   return {
     affine,
-    preBends: steps.filter((step) => step.isPreBend),
-    bends: steps.filter((step) => !step.isPreBend),
+    preBends: bends.filter(isPreBend).map(bindBend),
+    bends: (summedBends.length > 0 ? summedBends : [LINEAR_BEND]).map(bindBend),
     post: target.post,
     isAffine: false,
   };

@@ -33,8 +33,9 @@ export function parseSize(text) {
  * @param {number} scale
  * @returns {import('../engine/camera').Size} Rounded to whole pixels, at least 1 on each side.
  */
-export function scaleSize({width, height}, scale) {
+export function scaleSize({width, height, viewport}, scale) {
   return {
+    viewport,
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
   };

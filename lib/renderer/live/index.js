@@ -26,7 +26,9 @@ const REFINEMENT_DELAY_MS = 80;
 /**
  * @typedef {object} LiveRender
  * @property {(scene: LiveScene) => void} start Restarts with `scene`; the latest call wins.
- * @property {() => void} stop Ends all work until the next `start`.
+ * @property {() => void} pause Suspends all work. A scene that is started meanwhile waits.
+ * @property {() => void} resume
+ * @property {() => void} stop Ends all work and frees the histogram.
  */
 
 /** @type {LiveStatus} */
@@ -44,7 +46,9 @@ export const INITIAL_LIVE_STATUS = {phase: 'accumulating', coverage: 'normal'};
 export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   let status = INITIAL_LIVE_STATUS;
   let latestScene = null;
+  let draftedScene = null;
   let isDrafting = false;
+  let isPaused = false;
   let refinementControl = null;
   let draftSampleCount = INITIAL_DRAFT_SAMPLE_COUNT;
   // The drafts of one drag share their walkers, which saves each draft the burn-in.
@@ -88,6 +92,9 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   async function runRefinement(scene, draftWidth) {
     const control = createJobControl();
     refinementControl = control;
+    if (isPaused) {
+      control.pause();
+    }
     try {
       await control.waitForDuration(REFINEMENT_DELAY_MS);
       await refineScene(workerPool, scene, {
@@ -103,19 +110,24 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
     }
   }
 
+  const needsDraft = () =>
+    latestScene && latestScene !== draftedScene && !isPaused;
+
   /** Renders one draft at a time, until a draft shows the latest scene. */
   async function runDrafts() {
+    if (isDrafting) {
+      return;
+    }
     isDrafting = true;
     try {
-      while (latestScene) {
-        const scene = latestScene;
-        const frame = await renderDraft(scene);
+      while (needsDraft()) {
+        draftedScene = latestScene;
+        const frame = await renderDraft(draftedScene);
         if (latestScene) {
           onFrame(frame);
         }
-        if (scene === latestScene) {
-          runRefinement(scene, frame.width);
-          break;
+        if (latestScene === draftedScene) {
+          runRefinement(latestScene, frame.width);
         }
       }
     } catch {
@@ -132,11 +144,18 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   return {
     start(scene) {
       stop();
-      latestScene = scene;
+      latestScene = {...scene};
       updateStatus({phase: 'accumulating'});
-      if (!isDrafting) {
-        runDrafts();
-      }
+      runDrafts();
+    },
+    pause() {
+      isPaused = true;
+      refinementControl?.pause();
+    },
+    resume() {
+      isPaused = false;
+      refinementControl?.resume();
+      runDrafts();
     },
     stop,
   };

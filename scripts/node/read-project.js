@@ -1,0 +1,40 @@
+import {readFile} from 'node:fs/promises';
+import {basename} from 'node:path';
+
+import {describeImportError, importFile} from '../../lib/importer';
+import {formatCount} from '../../lib/project/describe-project';
+import {createFflateArchiver} from '../../test/fflate-archiver';
+import {createMemoryFileSystem} from '../../test/memory-file-system';
+
+async function importPath(workerPool, inputPath) {
+  const fileSystem = createMemoryFileSystem();
+  const archiver = createFflateArchiver(fileSystem);
+  const file = {path: `${fileSystem.cachesDirectory}/input`, name: basename(inputPath)};
+  await fileSystem.writeBytes(file.path, await readFile(inputPath));
+  try {
+    return await importFile({fileSystem, archiver, workerPool}, file);
+  } catch (error) {
+    const {title, detail} = describeImportError(error);
+    throw new Error(detail ? `${title}\n${detail}` : title, {cause: error});
+  }
+}
+
+/**
+ * Reads the first project of any file that the app imports.
+ * @param {import('../../lib/renderer/worker-pool').WorkerPool} workerPool
+ * @param {string} inputPath
+ * @returns {Promise<{project: import('../../lib/project/types').Project, warnings: string[]}>}
+ *   Rejects with the message that the app would show.
+ */
+export async function readProject(workerPool, inputPath) {
+  const {entries, skippedFileCount} = await importPath(workerPool, inputPath);
+  if (entries.length === 0) {
+    throw new Error('This file holds palettes, but no piece to render.');
+  }
+  const [{project, warnings}] = entries;
+  const messages = warnings.map((warning) => warning.message);
+  if (skippedFileCount > 0) {
+    messages.push(`${formatCount(skippedFileCount, 'file')} in the archive couldn’t be opened.`);
+  }
+  return {project, warnings: messages};
+}
