@@ -8,7 +8,7 @@ export default {
   summary: 'Folds it into a scalloped shell.',
   description:
     'Bends the picture into nested arcs inside a circle, like the ribs of a scallop shell. A larger frame fills more of the circle.',
-  defaultAmount: 1,
+  defaultAmount: 1.8,
   parameters: [],
   applyBend(input, output, start, end, {amount}) {
     const {acos, cos, exp, log, sin, sqrt} = Math;

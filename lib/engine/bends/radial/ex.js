@@ -2,9 +2,9 @@
 export default {
   type: 'ex',
   label: 'Ex',
-  summary: 'Pinches it into crossed petals.',
+  summary: 'Pinches it into a bow tie.',
   description:
-    'Gathers the picture into long, thin petals that cross at the center like the letter X.',
+    'Gathers the picture into long loops that cross at the center and flare out to the left and the right.',
   defaultAmount: 1,
   parameters: [],
   applyBend(input, output, start, end, {amount}) {
