@@ -28,7 +28,9 @@ function measureSegment(colors, weights, start, end) {
       squaredDistance += (colors[index][channel] - value) ** 2;
     }
     segment.error += weights[index] * squaredDistance;
-    if (squaredDistance > maxSquaredDistance) {
+    // Ties resolve toward the middle, so that regular stripes do not gather the stops at one end.
+    const winsTie = squaredDistance === maxSquaredDistance && fraction <= 0.5;
+    if (squaredDistance > maxSquaredDistance || winsTie) {
       maxSquaredDistance = squaredDistance;
       segment.splitIndex = index;
     }

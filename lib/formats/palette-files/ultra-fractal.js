@@ -13,7 +13,7 @@ const TOKEN_PATTERN = /\w+="[^"]*"|;.*|[{}]|[^\s{}]+/g;
  * @returns {boolean} Whether `text` has the gradient section of a .ugr or .gradient file.
  */
 export function isUltraFractalText(text) {
-  return /(^|[\s{])gradient:\s/i.test(text) && /\scolor=/i.test(text);
+  return /[{\r\n][ \t]*gradient:\s/i.test(text) && /\scolor=/i.test(text);
 }
 
 function assertValid(isValid, message) {
@@ -94,7 +94,9 @@ function parseBlock({name, tokens}) {
  * @throws An error with the code `MALFORMED_FILE`.
  */
 export function parseUltraFractalGradients(text) {
-  const blocks = splitBlocks(text);
+  const blocks = splitBlocks(text).filter(({tokens}) =>
+    tokens.some((token) => /^gradient:$/i.test(token)),
+  );
   assertValid(blocks.length > 0, 'text has no gradient in braces');
   return blocks.map(parseBlock);
 }

@@ -1,7 +1,11 @@
 import {createCodedError, ERROR_CODES} from '../../../errors';
+import {FLAME_FILE_LIMITS} from './read-elements';
 
 /** Keeps every product of a few attribute values finite. */
 const MAX_MAGNITUDE = 1e30;
+
+/** The longest meaningful list is `chaos`, with one value for each transform. */
+const MAX_LIST_LENGTH = FLAME_FILE_LIMITS.elementCountPerFlame;
 
 const IDENTITY_COEFFICIENTS = [1, 0, 0, 1, 0, 0];
 
@@ -40,7 +44,8 @@ export function createAttributeReader(attributes) {
 
   const getNumbers = (name, defaultValues = []) => {
     const text = getText(name);
-    const values = text?.split(/\s+/).map(parseNumber) ?? defaultValues;
+    const values =
+      text?.split(/\s+/, MAX_LIST_LENGTH).map(parseNumber) ?? defaultValues;
     if (values.length < defaultValues.length || !values.every(isValidNumber)) {
       throw createCodedError(
         ERROR_CODES.MALFORMED_FILE,

@@ -9,7 +9,7 @@ const USAGE_SAMPLE_COUNT = 2048;
 const USAGE_SEED = 1;
 
 /** The mean error of the plotted colors, in RGB units, from which the user is told. */
-const MAX_SILENT_COLOR_ERROR = 40;
+const MAX_SILENT_COLOR_ERROR = 30;
 
 function getPaletteIndex(position) {
   return clampToRange(Math.floor(position * PALETTE_SIZE), {

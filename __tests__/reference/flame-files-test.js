@@ -1,0 +1,129 @@
+import {createBend} from '../../lib/engine/bends';
+import {serializeFlame} from '../../lib/formats/flame';
+import {createLens, createMove} from '../../lib/project/create-project';
+import {PRESETS} from '../../lib/project/presets';
+import {buildProject} from '../../test/builders';
+import {importText, readFixtureText} from '../../test/flame-builders';
+import {correlateFrames} from '../../test/reference/correlation';
+import {renderWithFlam3} from '../../test/reference/flam3';
+import {renderProject} from '../../test/render-project';
+
+const SIZE = {width: 96, height: 96};
+const PASS_COUNT = 60;
+const MIN_CORRELATION = 0.95;
+
+/** Has no symmetry of its own, so that a missing or misplaced copy lowers the correlation. */
+const ASYMMETRIC_MOVES = [
+  createMove({id: 'move-1', a: 0.3, e: 0.2, c: 0.55, f: 0.2, colorIndex: 0.3}),
+  createMove({
+    id: 'move-2',
+    a: 0.2,
+    b: 0.1,
+    e: 0.3,
+    c: 0.1,
+    f: 0.35,
+    colorIndex: 0.7,
+  }),
+  createMove({
+    id: 'move-3',
+    weight: 0.5,
+    bends: [{type: 'blur', amount: 0.1}],
+    post: {a: 1, b: 0, c: 0.8, d: 0, e: 0.5, f: -0.25},
+  }),
+];
+
+async function compareWithFlam3(project, flameText, settings) {
+  const expectedFrame = renderWithFlam3(flameText, settings);
+  const {width, height} = expectedFrame;
+  const frame = await renderProject(project, {
+    width,
+    height,
+    passes: PASS_COUNT,
+  });
+  const sumChannel = ({pixels}, channel) =>
+    pixels.reduce(
+      (sum, value, index) => (index % 4 === channel ? sum + value : sum),
+      0,
+    );
+  const channelErrors = [0, 1, 2].map((channel) =>
+    Math.abs(
+      sumChannel(frame, channel) / sumChannel(expectedFrame, channel) - 1,
+    ),
+  );
+  return {
+    correlation: correlateFrames(frame, expectedFrame),
+    maxChannelError: Math.max(...channelErrors),
+  };
+}
+
+async function compareExport(project) {
+  const {text, warnings} = serializeFlame(project, SIZE);
+  return {warnings, ...(await compareWithFlam3(project, text, {qs: 0.4}))};
+}
+
+describe('flam3 draws the picture of an exported project', () => {
+  it.each(PRESETS)('preset $name', async (preset) => {
+    const {correlation, warnings} = await compareExport(preset);
+
+    expect(warnings).toEqual([]);
+    expect(correlation).toBeGreaterThan(MIN_CORRELATION);
+  });
+
+  it.each([
+    ['iterated symmetry', {symmetry: 5}],
+    ['mirrored iterated symmetry', {symmetry: 3, isMirrored: true}],
+    [
+      'plotted symmetry after a Lens',
+      {
+        symmetry: 5,
+        symmetryMode: 'plotted',
+        lens: createLens({b: 0.5, c: -0.2}),
+      },
+    ],
+    [
+      'mirrored plotted symmetry',
+      {symmetry: 3, symmetryMode: 'plotted', isMirrored: true},
+    ],
+    [
+      'a Lens with a bend',
+      {symmetry: 2, lens: createLens({c: 0.2, bend: createBend('swirl')})},
+    ],
+    ['a rotated camera', {camera: {cx: 0.5, cy: 0.1, zoom: 1.5, rotation: 50}}],
+    [
+      'opacity',
+      {
+        moves: ASYMMETRIC_MOVES.map((move, index) => ({
+          ...move,
+          opacity: 0.1 ** index,
+        })),
+      },
+    ],
+  ])('with %s', async (_, fields) => {
+    const {correlation, warnings} = await compareExport(
+      buildProject({moves: ASYMMETRIC_MOVES, ...fields}),
+    );
+
+    expect(warnings).toEqual([]);
+    expect(correlation).toBeGreaterThan(MIN_CORRELATION);
+  });
+});
+
+describe('an imported flame looks as it does in flam3', () => {
+  it.each([
+    ['apophysis-pack.flame', 0],
+    ['apophysis-pack.flame', 1],
+    ['sheep.flam3', 0],
+  ])('%s, flame %d', async (fileName, index) => {
+    const flameText =
+      readFixtureText(fileName).match(/<flame .*?<\/flame>/gs)[index];
+    const [{project}] = await importText(flameText);
+
+    const {correlation, maxChannelError} = await compareWithFlam3(
+      project,
+      flameText,
+    );
+
+    expect(correlation).toBeGreaterThan(MIN_CORRELATION);
+    expect(maxChannelError).toBeLessThan(0.15);
+  });
+});
