@@ -1,0 +1,5 @@
+export * from './history';
+export * from './project-slice';
+export * from './selection-slice';
+export * from './selectors';
+export * from './thunks';

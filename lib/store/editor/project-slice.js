@@ -1,0 +1,96 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+import {extractAffine, isIdentityAffine} from '../../engine/affine';
+import {createBend, getBendDefinition} from '../../engine/bends';
+import {getBends} from '../../engine/transform';
+import {createLens} from '../../project/create-project';
+import {LENS_ID, LIMITS} from '../../project/limits';
+import {findTarget} from '../../project/targets';
+
+function appendBend(move, type) {
+  // An empty list means linear. Some bends would erase the picture if they replaced it.
+  if (move.bends.length === 0 && getBendDefinition(type).needsLinearBase) {
+    move.bends.push(createBend('linear'));
+  }
+  if (move.bends.length < LIMITS.bendCount.max) {
+    move.bends.push(createBend(type));
+  }
+}
+
+/** The edits of the open project. Payload values are within `LIMITS`; the controls ensure it. */
+const projectSlice = createSlice({
+  name: 'project',
+  initialState: null,
+  reducers: {
+    updateProject(project, {payload: fields}) {
+      Object.assign(project, fields);
+    },
+    insertMove(project, {payload: move}) {
+      if (project.moves.length < LIMITS.moveCount.max) {
+        project.moves.push(move);
+      }
+    },
+    updateMove(project, {payload: {moveId, ...fields}}) {
+      Object.assign(findTarget(project, moveId), fields);
+    },
+    deleteMove(project, {payload: moveId}) {
+      if (project.moves.length === LIMITS.moveCount.min) {
+        return;
+      }
+      project.moves = project.moves.filter((move) => move.id !== moveId);
+      // A later Move can get the same id, and must not inherit these changes.
+      if (project.clip) {
+        project.clip.changes = project.clip.changes.filter(
+          (change) => change.targetId !== moveId,
+        );
+      }
+    },
+    setFrameAffine(project, {payload: {targetId, isPost, affine}}) {
+      const target = findTarget(project, targetId);
+      if (isPost) {
+        target.post = isIdentityAffine(affine) ? null : extractAffine(affine);
+      } else {
+        Object.assign(target, extractAffine(affine));
+      }
+    },
+    addBend(project, {payload: {targetId, type}}) {
+      if (targetId === LENS_ID) {
+        project.lens.bend = createBend(type);
+      } else {
+        appendBend(findTarget(project, targetId), type);
+      }
+    },
+    removeBend(project, {payload: {targetId, bendIndex}}) {
+      if (targetId === LENS_ID) {
+        project.lens.bend = null;
+      } else {
+        findTarget(project, targetId).bends.splice(bendIndex, 1);
+      }
+    },
+    setBendAmount(project, {payload: {targetId, bendIndex, amount}}) {
+      getBends(findTarget(project, targetId))[bendIndex].amount = amount;
+    },
+    setBendParameter(project, {payload: {targetId, bendIndex, name, value}}) {
+      getBends(findTarget(project, targetId))[bendIndex].params[name] = value;
+    },
+    setLensEnabled(project, {payload: isEnabled}) {
+      project.lens ??= createLens();
+      project.lens.enabled = isEnabled;
+    },
+  },
+});
+
+export const {
+  addBend,
+  deleteMove,
+  insertMove,
+  removeBend,
+  setBendAmount,
+  setBendParameter,
+  setFrameAffine,
+  setLensEnabled,
+  updateMove,
+  updateProject,
+} = projectSlice.actions;
+
+export const projectReducer = projectSlice.reducer;

@@ -1,0 +1,61 @@
+import {createSimilarity, translateAffine} from '../../engine/affine';
+import {TAU} from '../../engine/math';
+import {createPolarVector} from '../../engine/vector';
+import {clampZoom} from '../../project/camera-edits';
+import {createMove} from '../../project/create-project';
+import {createMoveId} from '../../project/move-ids';
+import {showNotice} from '../notice-slice';
+import {insertMove, updateProject} from './project-slice';
+import {setSelectedTarget} from './selection-slice';
+import {selectMoves, selectProject, selectTarget} from './selectors';
+
+/** Multiples of this fraction spread evenly, so each new Move gets its own position and color. */
+const GOLDEN_FRACTION = (3 - Math.sqrt(5)) / 2;
+
+/** Separates a duplicate's frame from the original's. */
+const DUPLICATE_OFFSET = {x: 0.15, y: 0.15};
+
+const insertAndSelectMove = (fields) => (dispatch, getState) => {
+  const id = createMoveId(selectMoves(getState()).map((move) => move.id));
+  dispatch(insertMove(createMove({...fields, id})));
+  dispatch(setSelectedTarget(id));
+};
+
+/** Adds a half-size linear Move and selects it. */
+export const addMove = () => (dispatch, getState) => {
+  const fraction = (selectMoves(getState()).length * GOLDEN_FRACTION) % 1;
+  const origin = createPolarVector(0.5, TAU * fraction);
+  dispatch(
+    insertAndSelectMove({
+      ...createSimilarity({scale: 0.5, ...origin}),
+      colorIndex: fraction,
+    }),
+  );
+};
+
+/** Adds a copy of the Move `moveId` beside it and selects the copy. */
+export const duplicateMove = (moveId) => (dispatch, getState) => {
+  const move = selectTarget(getState(), moveId);
+  dispatch(
+    insertAndSelectMove({...move, ...translateAffine(move, DUPLICATE_OFFSET)}),
+  );
+};
+
+/** Frames the picture, unless the project changes while the worker measures it. */
+export const fitView =
+  () =>
+  async (dispatch, getState, {workerPool}) => {
+    const project = selectProject(getState());
+    try {
+      const camera = await workerPool.sendRequest({type: 'fitCamera', project});
+      if (!camera) {
+        dispatch(
+          showNotice('There is nothing to fit. Try Undo, or shorter arrows.'),
+        );
+      } else if (project === selectProject(getState())) {
+        dispatch(updateProject({camera: clampZoom(camera)}));
+      }
+    } catch {
+      dispatch(showNotice('Fit didn’t work. Try again.'));
+    }
+  };

@@ -1,0 +1,37 @@
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+
+import {autosaveReducer, startAutosave} from './autosave';
+import {historyReducer, selectionReducer} from './editor';
+import {importReducer} from './import';
+import {libraryReducer} from './library';
+import {noticeReducer} from './notice-slice';
+import {renderJobReducer} from './render-job';
+import {settingsReducer} from './settings';
+
+/**
+ * @param {import('../app-services').AppServices} services The extra argument of thunks and listeners.
+ * @returns {import('@reduxjs/toolkit').Store}
+ */
+export function createStore(services) {
+  const listeners = createListenerMiddleware({extra: services});
+  startAutosave(listeners.startListening);
+  return configureStore({
+    reducer: {
+      autosave: autosaveReducer,
+      history: historyReducer,
+      import: importReducer,
+      library: libraryReducer,
+      notice: noticeReducer,
+      renderJob: renderJobReducer,
+      selection: selectionReducer,
+      settings: settingsReducer,
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: services},
+        // These development checks would walk the library and 100 snapshots at each touch event.
+        immutableCheck: false,
+        serializableCheck: {ignoreState: true},
+      }).prepend(listeners.middleware),
+  });
+}
