@@ -71,6 +71,13 @@ module.exports = {
     ],
     'react/jsx-filename-extension': ['error', {extensions: ['.js']}],
     'react/jsx-props-no-spreading': 'off',
+    // As for arrow functions, which the rule already allows.
+    'react/jsx-no-bind': [
+      'error',
+      {allowArrowFunctions: true, allowFunctions: true},
+    ],
+    // Palette stops and bends have no identity other than their index.
+    'react/no-array-index-key': 'off',
     // React 19 ignores propTypes and needs no import for JSX.
     'react/prop-types': 'off',
     'react/react-in-jsx-scope': 'off',

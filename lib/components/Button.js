@@ -1,0 +1,72 @@
+import {StyleSheet} from 'react-native';
+import {Button as PaperButton} from 'react-native-paper';
+
+import {
+  colors,
+  ICON_STROKE_WIDTH,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../theme';
+import {useDisabledProps} from './hooks/use-disabled-props';
+
+const styles = StyleSheet.create({
+  button: {borderRadius: radii.button},
+  content: {minHeight: sizes.button, paddingHorizontal: spacing.xs},
+  label: {...typography.bodyBold, fontSize: 16, flexShrink: 1},
+  compactButton: {borderRadius: radii.round},
+  compactContent: {minHeight: sizes.touchTarget, paddingHorizontal: 6},
+  compactLabel: {...typography.captionBold, flexShrink: 1},
+});
+
+const VARIANTS = {
+  primary: {buttonColor: colors.text, textColor: colors.background},
+  secondary: {buttonColor: colors.raised, textColor: colors.text},
+  destructive: {buttonColor: colors.destructive, textColor: colors.background},
+  text: {mode: 'text', textColor: colors.accent},
+};
+
+/** Adapts a Lucide component to the render function that Paper takes as an icon. */
+export const createIconRenderer = (LucideIcon, size) =>
+  function renderIcon({color}) {
+    return (
+      <LucideIcon color={color} size={size} strokeWidth={ICON_STROKE_WIDTH} />
+    );
+  };
+
+/**
+ * A button with a text label. `variant` is `primary` (one for each screen), `secondary`,
+ * `destructive` or `text`; `isCompact` makes it a pill of the minimum height.
+ */
+export default function Button({
+  label,
+  accessibilityLabel = label,
+  icon,
+  variant = 'secondary',
+  isCompact = false,
+  isBusy = false,
+  disabledReason,
+  onPress,
+  style,
+}) {
+  const disabledProps = useDisabledProps(disabledReason);
+  return (
+    <PaperButton
+      compact
+      mode="contained"
+      {...VARIANTS[variant]}
+      {...disabledProps}
+      accessibilityLabel={accessibilityLabel}
+      icon={icon && createIconRenderer(icon, isCompact ? 18 : sizes.icon)}
+      loading={isBusy}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      onPress={() => isBusy || onPress()}
+      style={[isCompact ? styles.compactButton : styles.button, style]}
+      contentStyle={isCompact ? styles.compactContent : styles.content}
+      labelStyle={isCompact ? styles.compactLabel : styles.label}>
+      {label}
+    </PaperButton>
+  );
+}

@@ -1,0 +1,46 @@
+import {StyleSheet} from 'react-native';
+import {IconButton as PaperIconButton} from 'react-native-paper';
+
+import {colors, radii, sizes} from '../theme';
+import {createIconRenderer} from './Button';
+import {useDisabledProps} from './hooks/use-disabled-props';
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.round,
+    margin: 0,
+  },
+});
+
+const VARIANTS = {
+  raised: {backgroundColor: colors.raised, iconColor: colors.text},
+  plain: {backgroundColor: 'transparent', iconColor: colors.text},
+  active: {backgroundColor: colors.accent, iconColor: colors.background},
+};
+
+/** A round button whose `label` is read, not shown. `variant` is `raised`, `plain` or `active`. */
+export default function IconButton({
+  label,
+  icon,
+  variant = 'raised',
+  disabledReason,
+  onPress,
+  style,
+  ...props
+}) {
+  const disabledProps = useDisabledProps(disabledReason);
+  const {backgroundColor, iconColor} = VARIANTS[variant];
+  return (
+    <PaperIconButton
+      accessibilityLabel={label}
+      icon={createIconRenderer(icon, sizes.icon)}
+      iconColor={iconColor}
+      onPress={() => onPress()}
+      style={[styles.button, {backgroundColor}, style]}
+      {...disabledProps}
+      {...props}
+    />
+  );
+}

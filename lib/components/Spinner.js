@@ -1,0 +1,10 @@
+import {ActivityIndicator} from 'react-native';
+
+import {colors} from '../theme';
+
+/** Shows that work of unknown length is under way. */
+export default function Spinner({label, style}) {
+  return (
+    <ActivityIndicator aria-label={label} color={colors.accent} style={style} />
+  );
+}

@@ -1,0 +1,63 @@
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {spacing} from '../theme';
+import {useLayoutSize} from './hooks/use-layout-size';
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  content: {
+    flexGrow: 1,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.screen,
+  },
+  row: {gap: spacing.md, paddingBottom: spacing.md},
+});
+
+function Grid({
+  width,
+  maxTileWidth = 220,
+  bottomPadding = spacing.lg,
+  renderTile,
+  ...props
+}) {
+  const insets = useSafeAreaInsets();
+  const rowWidth = width - 2 * spacing.screen + spacing.md;
+  const columnCount = Math.max(
+    2,
+    Math.ceil(rowWidth / (maxTileWidth + spacing.md)),
+  );
+  const tileWidth = rowWidth / columnCount - spacing.md;
+  return (
+    <FlatList
+      key={columnCount}
+      numColumns={columnCount}
+      initialNumToRender={5}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      columnWrapperStyle={styles.row}
+      contentContainerStyle={[
+        styles.content,
+        {paddingBottom: insets.bottom + bottomPadding},
+      ]}
+      renderItem={({item, index}) => (
+        <View style={{width: tileWidth}}>{renderTile(item, index)}</View>
+      )}
+      {...props}
+    />
+  );
+}
+
+/**
+ * A virtualized grid that fills its parent. `renderTile(item, index)` fills a cell's width; other
+ * props go to the `FlatList`.
+ */
+export default function TileGrid(props) {
+  const [size, handleLayout] = useLayoutSize();
+  return (
+    <View onLayout={handleLayout} style={styles.container}>
+      {size && <Grid width={size.width} {...props} />}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import {Pressable, StyleSheet} from 'react-native';
+
+import {sizes} from '../theme';
+import {useDisabledProps} from './hooks/use-disabled-props';
+
+const styles = StyleSheet.create({
+  target: {minWidth: sizes.touchTarget, minHeight: sizes.touchTarget},
+  pressed: {opacity: 0.6},
+});
+
+/** The base of custom controls: a labelled touch target that dims while it is pressed. */
+export default function Touchable({
+  label,
+  role = 'button',
+  disabledReason,
+  style,
+  ...props
+}) {
+  const disabledProps = useDisabledProps(disabledReason);
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
+      {...disabledProps}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+
+import {colors, radii, spacing} from '../../theme';
+import ListRow from '../ListRow';
+import Text from '../Text';
+import {useHasMounted} from './use-has-mounted';
+
+const styles = StyleSheet.create({
+  wrapper: {justifyContent: 'flex-end', padding: spacing.sm},
+  sheet: {
+    alignSelf: 'center',
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  body: {flexShrink: 1},
+  content: {padding: spacing.screen, paddingBottom: spacing.sm},
+  title: {marginBottom: spacing.sm},
+});
+
+/**
+ * A list of commands within reach of the thumb, shown while it is mounted. `actions` are the props
+ * of its `ListRow`s. Choosing one also calls `onDismiss`.
+ */
+export default function ActionSheet({title, actions, onDismiss}) {
+  const hasMounted = useHasMounted();
+  return (
+    <Portal>
+      <Modal
+        visible={hasMounted}
+        overlayAccessibilityLabel="Close"
+        onDismiss={onDismiss}
+        style={styles.wrapper}
+        contentContainerStyle={styles.sheet}>
+        <View role="dialog" aria-label={title} style={styles.body}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              style={styles.title}>
+              {title}
+            </Text>
+            {actions.map((action) => (
+              <ListRow
+                key={action.label}
+                {...action}
+                onPress={() => {
+                  onDismiss();
+                  action.onPress();
+                }}
+              />
+            ))}
+          </ScrollView>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}

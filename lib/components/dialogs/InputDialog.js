@@ -1,0 +1,53 @@
+import {useState} from 'react';
+
+import TextField from '../TextField';
+import Dialog from './Dialog';
+
+/**
+ * Asks for one value. `parseText` returns `{value}` or `{error}`; the dialog stays open until the
+ * text is valid. Other props go to the text field.
+ */
+export default function InputDialog({
+  title,
+  initialText,
+  submitLabel,
+  parseText,
+  onSubmit,
+  onDismiss,
+  ...fieldProps
+}) {
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState(null);
+
+  function submitText() {
+    const result = parseText(text.trim());
+    setError(result.error);
+    if (!result.error) {
+      onDismiss();
+      onSubmit(result.value);
+    }
+  }
+
+  return (
+    <Dialog
+      title={title}
+      isDismissable={text === initialText}
+      onDismiss={onDismiss}
+      actions={[
+        {label: 'Cancel', onPress: onDismiss},
+        {label: submitLabel, variant: 'primary', onPress: submitText},
+      ]}>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        value={text}
+        error={error}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+        {...fieldProps}
+      />
+    </Dialog>
+  );
+}

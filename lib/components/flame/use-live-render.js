@@ -1,0 +1,77 @@
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {PixelRatio} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {scaleSize} from '../../renderer/image-size';
+import {createLiveRender, INITIAL_LIVE_STATUS} from '../../renderer/live';
+import {selectSettings} from '../../store/settings';
+import {useIsScreenVisible} from '../hooks/use-is-screen-visible';
+import {useServices} from '../services-context';
+
+/** A change of name or clip leaves the picture as it is. */
+const omitMetadata = ({name, clip, ...pictureFields}) => pictureFields;
+
+const isSameScene = (
+  {project, ...view},
+  {project: otherProject, ...otherView},
+) =>
+  shallowEqual(view, otherView) &&
+  shallowEqual(omitMetadata(project), omitMetadata(otherProject));
+
+/**
+ * Runs a live render into a `PixelView` while the screen is visible. Frames bypass React.
+ * @param {import('../../engine/camera').Size} viewSize In points.
+ * @param {boolean} [isTransparent]
+ * @returns {{
+ *   pixelViewRef: React.RefObject,
+ *   status: import('../../renderer/live').LiveStatus,
+ *   showProject: (project: import('../../project/types').Project) => void,
+ *   retryRender: () => void,
+ * }} `showProject` changes identity whenever it must be called again.
+ */
+export function useLiveRender(viewSize, isTransparent = false) {
+  const {workerPool} = useServices();
+  const liveQuality = useSelector((state) => selectSettings(state).liveQuality);
+  const isVisible = useIsScreenVisible();
+  const pixelViewRef = useRef(null);
+  const sceneRef = useRef(null);
+  const size = useMemo(() => scaleSize(viewSize, PixelRatio.get()), [viewSize]);
+  const [status, setStatus] = useState(INITIAL_LIVE_STATUS);
+  const [liveRender] = useState(() =>
+    createLiveRender(workerPool, {
+      onFrame: (frame) => pixelViewRef.current?.drawFrame(frame),
+      onStatusChange: setStatus,
+    }),
+  );
+
+  useEffect(() => {
+    if (isVisible) {
+      liveRender.resume();
+    } else {
+      liveRender.pause();
+    }
+  }, [isVisible, liveRender]);
+
+  useEffect(
+    () => () => {
+      sceneRef.current = null;
+      liveRender.stop();
+    },
+    [liveRender],
+  );
+
+  const showProject = useCallback(
+    (project) => {
+      const scene = {project, size, liveQuality, isTransparent};
+      if (!sceneRef.current || !isSameScene(scene, sceneRef.current)) {
+        sceneRef.current = scene;
+        liveRender.start(scene);
+      }
+    },
+    [isTransparent, liveQuality, liveRender, size],
+  );
+
+  const retryRender = () => liveRender.start(sceneRef.current);
+
+  return {pixelViewRef, status, showProject, retryRender};
+}

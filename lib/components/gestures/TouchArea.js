@@ -1,0 +1,28 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+
+import {useStableCallback} from '../hooks/use-stable-callback';
+import {createTouchTracker} from './touch-tracker';
+
+/**
+ * A view that takes every touch that starts in it, and reports to `listeners`, a `TouchListeners`.
+ * `testID` names the gesture.
+ */
+export default function TouchArea({listeners, testID, ...props}) {
+  const getListeners = useStableCallback(() => listeners);
+  const config = useMemo(
+    () => ({
+      ...createTouchTracker(getListeners),
+      minDistance: 0,
+      disableReanimated: true,
+      testID,
+    }),
+    [getListeners, testID],
+  );
+  return (
+    <GestureDetector gesture={usePanGesture(config)}>
+      <View collapsable={false} testID={testID} {...props} />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,43 @@
+import {useRef} from 'react';
+
+import {getDistance} from '../../engine/vector';
+import {moveCamera} from '../../project/camera-edits';
+import {sizes} from '../../theme';
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
+const DOUBLE_TAP_SCALE = 2;
+
+/**
+ * Drag, pinch, twist and double tap as camera moves.
+ * @param {object} options
+ * @param {import('../../engine/camera').Size} options.size Of the view, in points.
+ * @param {() => import('../../engine/camera').Camera} options.getCamera
+ * @param {(camera: import('../../engine/camera').Camera) => void} options.onChange
+ * @returns {import('./touch-tracker').TouchListeners}
+ */
+export function useCameraListeners({size, getCamera, onChange}) {
+  const lastTapRef = useRef(null);
+  return {
+    onGrab() {
+      const startCamera = getCamera();
+      return (motion) => onChange(moveCamera(startCamera, size, motion));
+    },
+    onTap(point) {
+      const lastTap = lastTapRef.current;
+      const isDoubleTap =
+        lastTap !== null &&
+        Date.now() - lastTap.time < DOUBLE_TAP_INTERVAL_MS &&
+        getDistance(point, lastTap.point) < sizes.touchTarget;
+      lastTapRef.current = isDoubleTap ? null : {point, time: Date.now()};
+      if (isDoubleTap) {
+        const motion = {
+          from: point,
+          to: point,
+          scale: DOUBLE_TAP_SCALE,
+          angle: 0,
+        };
+        onChange(moveCamera(getCamera(), size, motion));
+      }
+    },
+  };
+}

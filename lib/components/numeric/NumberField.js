@@ -1,0 +1,116 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {clampToRange, roundToDecimals} from '../../engine/math';
+import {selectSettings} from '../../store/settings';
+import {colors, spacing} from '../../theme';
+import {useStableCallback} from '../hooks/use-stable-callback';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import {formatNumber, getIncrement} from './number-text';
+import NumberDialog from './NumberDialog';
+import Slider from './Slider';
+import StepButton from './StepButton';
+
+const styles = StyleSheet.create({
+  controls: {flexDirection: 'row', alignItems: 'center'},
+  // Lines the minus sign, not its touch target, up with the label.
+  decrement: {marginLeft: -spacing.md},
+  readoutTarget: {justifyContent: 'center'},
+  readout: {
+    minWidth: 64,
+    alignItems: 'center',
+    padding: 6,
+    borderRadius: 10,
+    backgroundColor: colors.hairline,
+  },
+});
+
+/**
+ * The control for every number: a slider, − and +, and a readout that opens a keypad.
+ * @param {object} props Others go to the `Slider`.
+ * @param {string} props.label
+ * @param {number} props.value
+ * @param {import('../../engine/math').Range} props.range Bounds every value passed to `onChange`.
+ * @param {import('../../engine/math').Range} [props.sliderRange] The part that the slider covers.
+ * @param {import('./number-text').NumberFormat} [props.format]
+ * @param {string} [props.hint] Shown after the label.
+ * @param {(value: number) => void} props.onChange
+ */
+export default function NumberField({
+  label,
+  value,
+  range,
+  sliderRange = range,
+  format = {},
+  hint,
+  onChange,
+  ...sliderProps
+}) {
+  const [isTyping, setIsTyping] = useState(false);
+  const stepSize = useSelector((state) => selectSettings(state).stepSize);
+  const valueText = formatNumber(value, format);
+  const sliderDecimalCount = format.isInteger || format.isAngle ? 0 : 2;
+
+  function changeValue(nextValue, decimalCount) {
+    const rounded = clampToRange(
+      roundToDecimals(nextValue, decimalCount),
+      range,
+    );
+    if (rounded !== value) {
+      onChange(rounded);
+    }
+  }
+
+  const stepValue = useStableCallback((direction) =>
+    changeValue(
+      value + direction * getIncrement(stepSize, format),
+      format.isInteger ? 0 : 6,
+    ),
+  );
+
+  return (
+    <View>
+      <Text variant="caption" color="secondary">
+        {hint ? `${label} · ${hint}` : label}
+      </Text>
+      <View style={styles.controls}>
+        <StepButton
+          label={label}
+          direction={-1}
+          onStep={stepValue}
+          style={styles.decrement}
+        />
+        <Slider
+          label={label}
+          value={value}
+          valueText={valueText}
+          range={sliderRange}
+          onChange={(nextValue) => changeValue(nextValue, sliderDecimalCount)}
+          onStep={stepValue}
+          {...sliderProps}
+        />
+        <StepButton label={label} direction={1} onStep={stepValue} />
+        <Touchable
+          label={`Type ${label}, ${valueText}`}
+          onPress={() => setIsTyping(true)}
+          style={styles.readoutTarget}>
+          <View style={styles.readout}>
+            <Text variant="value">{valueText}</Text>
+          </View>
+        </Touchable>
+      </View>
+      {isTyping && (
+        <NumberDialog
+          title={label}
+          value={value}
+          range={range}
+          format={format}
+          onSubmit={onChange}
+          onDismiss={() => setIsTyping(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import {roundToDecimals} from '../../engine/math';
+
+/**
+ * How a number is shown and stepped.
+ * @typedef {object} NumberFormat
+ * @property {boolean} [isInteger]
+ * @property {boolean} [isAngle] In degrees.
+ * @property {string} [unit] Appended as it is.
+ */
+
+/** Degrees for each step size, so that round angles are easy to reach. */
+const ANGLE_STEPS = {0.001: 0.1, 0.01: 1, 0.1: 5, 1: 45};
+
+/**
+ * @param {number} value
+ * @param {NumberFormat} [format]
+ * @returns {string} With two decimals, or three if the third is not 0.
+ */
+export function formatNumber(value, {isInteger, isAngle, unit = ''} = {}) {
+  if (isAngle) {
+    return `${roundToDecimals(value, 1)}°`;
+  }
+  const rounded = roundToDecimals(value, 3);
+  return `${isInteger ? rounded : rounded.toFixed(3).replace(/0$/, '')}${unit}`;
+}
+
+/**
+ * @param {number} stepSize The user's chosen step.
+ * @param {NumberFormat} format
+ * @returns {number} What − and + change a value of `format` by.
+ */
+export function getIncrement(stepSize, {isInteger, isAngle}) {
+  if (isInteger) {
+    return 1;
+  }
+  return isAngle ? ANGLE_STEPS[stepSize] : stepSize;
+}
+
+/**
+ * Reads a typed number. A decimal comma and a typographic minus are accepted.
+ * @param {string} text
+ * @param {import('../../engine/math').Range} range
+ * @param {NumberFormat} format
+ * @returns {{value: number} | {error: string}}
+ */
+export function parseNumber(text, {min, max}, {isInteger}) {
+  const normalized = text.replace(',', '.').replace('−', '-');
+  const value = /^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalized)
+    ? Number(normalized)
+    : NaN;
+  if (value >= min && value <= max && (!isInteger || Number.isInteger(value))) {
+    return {value};
+  }
+  return {
+    error: `Enter a ${isInteger ? 'whole ' : ''}number from ${min} to ${max}.`,
+  };
+}
