@@ -12,7 +12,6 @@ const TRANSFORMED_PACKAGES = [
   'entities',
   'htmlparser2',
   'immer',
-  'lucide-react-native',
   'react-redux',
 ];
 
@@ -24,6 +23,11 @@ module.exports = {
   testPathIgnorePatterns: ['<rootDir>/__tests__/reference/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.js'],
+  // Jest cannot load the package's .mjs build.
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
   // A global lookup inside Jest's sandbox is slow, and the engine reads Math in every loop.
   sandboxInjectedGlobals: ['Math'],
   testTimeout: 60000,

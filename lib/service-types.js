@@ -15,6 +15,7 @@
  * @property {WallpaperManager} wallpaperManager
  * @property {FileImportSource} fileImportSource
  * @property {DeviceCapabilities} deviceCapabilities
+ * @property {React.ComponentType} SafeAreaProvider Supplies the insets of the system bars.
  */
 
 /**

@@ -1,0 +1,15 @@
+import {BackHandler} from 'react-native';
+
+/** Makes the Escape key act as Android's back button, which react-native-web leaves out. */
+export function bindBackButton() {
+  const listeners = new Set();
+  BackHandler.addEventListener = (_, listener) => {
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
+  };
+  window.onkeyup = ({key}) => {
+    if (key === 'Escape') {
+      [...listeners].reverse().some((listener) => listener());
+    }
+  };
+}

@@ -1,0 +1,3 @@
+import dynamic from 'next/dynamic';
+
+export default dynamic(() => import('../Preview'), {ssr: false});

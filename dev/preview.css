@@ -1,0 +1,50 @@
+@font-face {
+  font-family: Fraunces-Medium;
+  src: url('../assets/fonts/Fraunces-Medium.ttf');
+}
+@font-face {
+  font-family: Manrope-Medium;
+  src: url('../assets/fonts/Manrope-Medium.ttf');
+}
+@font-face {
+  font-family: Manrope-Bold;
+  src: url('../assets/fonts/Manrope-Bold.ttf');
+}
+@font-face {
+  font-family: JetBrainsMono-Regular;
+  src: url('../assets/fonts/JetBrainsMono-Regular.ttf');
+}
+
+* {
+  scrollbar-width: none;
+}
+
+body {
+  margin: 0;
+  overflow: hidden;
+  background: #090c0e;
+  color-scheme: dark;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.app {
+  position: fixed;
+  inset: 0;
+  display: flex;
+  overflow: clip;
+}
+
+.desktop {
+  display: grid;
+  place-items: center;
+  height: 100vh;
+  background: #2a2d2e;
+}
+
+.desktop iframe {
+  width: 390px;
+  height: min(844px, 100vh - 32px);
+  border: 0;
+  border-radius: 44px;
+}

@@ -1,0 +1,3 @@
+export async function writeSampleLibrary() {
+  return null;
+}

@@ -1,0 +1,86 @@
+import {clampToRange} from '../../lib/engine/math';
+import {createCodedError, ERROR_CODES} from '../../lib/errors';
+import {createClipEncoder} from '../../lib/renderer/clip-encoder';
+import packageJson from '../../package.json';
+import {createFflateArchiver} from '../../test/fflate-archiver';
+import {writeSampleLibrary} from '../sample-library';
+import {createFailingWorker, createWebWorker} from './create-worker';
+import {createFakeClipEncoder} from './fake-clip-encoder';
+import {createBrowserFileSystem} from './file-system';
+import {createFileImportSource, downloadFile} from './file-transfer';
+import PixelView from './PixelView';
+import SafeAreaProvider from './SafeAreaProvider';
+import {createVideoPlayer} from './video-player';
+import {createWebCodecsMp4Encoder} from './web-codecs-mp4-encoder';
+
+function createPreviewClipEncoder(fileSystem, encoderOption) {
+  if (!encoderOption) {
+    return createClipEncoder({
+      fileSystem,
+      mp4Encoder: createWebCodecsMp4Encoder(fileSystem),
+    });
+  }
+  const failureCode = encoderOption === 'fake' ? null : encoderOption;
+  return createFakeClipEncoder({fileSystem, failureCode});
+}
+
+function createPhotoLibrary(fileSystem, isDenied) {
+  return {
+    async saveFile({path}) {
+      if (isDenied) {
+        throw createCodedError(
+          ERROR_CODES.PERMISSION_DENIED,
+          'The URL has photos=denied',
+        );
+      }
+      await downloadFile(fileSystem, path);
+    },
+    openPermissionSettings: async () => {},
+  };
+}
+
+/**
+ * @param {URLSearchParams} query Selects failure states; docs/testing.md lists its keys.
+ * @returns {Promise<import('../../lib/service-types').Services>}
+ */
+export async function createPreviewServices(query) {
+  const fileSystem = await createBrowserFileSystem();
+  if (query.has('samples')) {
+    await writeSampleLibrary(fileSystem, Number(query.get('samples')));
+  }
+  if (query.has('capacity')) {
+    fileSystem.setCapacity(Number(query.get('capacity')));
+  }
+  return {
+    fileSystem,
+    keyValueStorage: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+    },
+    archiver: createFflateArchiver(fileSystem),
+    createWorker:
+      query.get('worker') === 'failing' ? createFailingWorker : createWebWorker,
+    PixelView,
+    clipEncoder: createPreviewClipEncoder(fileSystem, query.get('encoder')),
+    VideoPlayer: createVideoPlayer(fileSystem),
+    shareSheet: {shareFile: ({path}) => downloadFile(fileSystem, path)},
+    photoLibrary: createPhotoLibrary(
+      fileSystem,
+      query.get('photos') === 'denied',
+    ),
+    wallpaperManager: {openChooser: (path) => downloadFile(fileSystem, path)},
+    fileImportSource: createFileImportSource(fileSystem),
+    deviceCapabilities: {
+      appVersion: packageJson.version,
+      workerCount: clampToRange(navigator.hardwareConcurrency, {
+        min: 2,
+        max: 4,
+      }),
+      isWallpaperSupported: async () =>
+        query.get('wallpaper') !== 'unsupported',
+      setKeepAwake() {},
+      triggerHapticTick() {},
+    },
+    SafeAreaProvider,
+  };
+}

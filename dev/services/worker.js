@@ -1,0 +1,3 @@
+import {handleRequest} from '../../lib/renderer/worker/handle-request';
+
+globalThis.onmessage = ({data}) => globalThis.postMessage(handleRequest(data));

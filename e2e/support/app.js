@@ -1,0 +1,26 @@
+import {getControl, tapControl} from './touch';
+
+/** Starts the preview with the query string `query`, and opens a new project in the Editor. */
+export async function openPreset(page, presetName, query = '') {
+  await page.goto(`/${query}`);
+  await tapControl(page, 'New piece');
+  await tapControl(page, presetName);
+  await getControl(page, 'Render').waitFor();
+}
+
+/** Resolves with the contents of the stored project files. */
+export function readSavedProjects(page) {
+  return page.evaluate(async () => {
+    const {fileSystem} = window.services;
+    const directory = `${fileSystem.documentsDirectory}/projects`;
+    const entries = (await fileSystem.hasPath(directory))
+      ? await fileSystem.listDirectory(directory)
+      : [];
+    const texts = await Promise.all(
+      entries
+        .filter(({name}) => name.endsWith('.json'))
+        .map(({path}) => fileSystem.readText(path)),
+    );
+    return texts.map((text) => JSON.parse(text));
+  });
+}

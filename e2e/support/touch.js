@@ -1,0 +1,46 @@
+const MOVE_STEP_COUNT = 6;
+
+/** Finds the visible control with `role` and the accessible name `name`. */
+export function getControl(page, name, role = 'button') {
+  return page.getByRole(role, {name, exact: true}).filter({visible: true});
+}
+
+export async function tapControl(page, name, role) {
+  await getControl(page, name, role).tap();
+}
+
+/** Types `text` into the keypad of the `NumberField` labelled `label`. */
+export async function typeNumber(page, label, text) {
+  await tapControl(page, new RegExp(`^Type ${label},`));
+  await getControl(page, 'Value', 'textbox').fill(text);
+  await tapControl(page, 'Set');
+}
+
+export async function getCenter(locator) {
+  const {x, y, width, height} = await locator.boundingBox();
+  return {x: x + width / 2, y: y + height / 2};
+}
+
+/**
+ * Moves fingers in straight lines, then lifts them.
+ * @param {import('@playwright/test').Page} page
+ * @param {...{from: {x: number, y: number}, to: {x: number, y: number}}} fingers
+ */
+export async function dragFingers(page, ...fingers) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouches = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  const getTouchPoints = (fraction) =>
+    fingers.map(({from, to}, id) => ({
+      id,
+      x: from.x + (to.x - from.x) * fraction,
+      y: from.y + (to.y - from.y) * fraction,
+    }));
+
+  await dispatchTouches('touchStart', getTouchPoints(0));
+  for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+    await dispatchTouches('touchMove', getTouchPoints(step / MOVE_STEP_COUNT));
+  }
+  await dispatchTouches('touchEnd', []);
+  await session.detach();
+}

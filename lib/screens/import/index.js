@@ -1,0 +1,2 @@
+export const ImportScreen = () => null;
+export const useIncomingFiles = () => null;

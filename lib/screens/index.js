@@ -1,0 +1,2 @@
+export {ErrorBoundary} from './error';
+export {default as Navigator} from './Navigator';

@@ -1,0 +1,84 @@
+import Dices from 'lucide-react-native/icons/dices';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+
+import {Header, Screen, Section, TileGrid, useServices} from '../../components';
+import {createProject} from '../../project/create-project';
+import {PRESETS} from '../../project/presets';
+import {startEditing} from '../../store/autosave';
+import {addProject} from '../../store/library';
+import {showNotice} from '../../store/notice-slice';
+import {spacing} from '../../theme';
+import {createSeed} from '../../engine/random';
+import PresetTile from './PresetTile';
+import StarterCard from './StarterCard';
+
+const styles = StyleSheet.create({
+  listHeader: {gap: spacing.screen, marginBottom: spacing.sm},
+  starters: {flexDirection: 'row', gap: spacing.md},
+});
+
+/** Starts a new project from nothing, at random or from a preset, and opens it in the Editor. */
+export default function PresetPickerScreen({navigation}) {
+  const dispatch = useDispatch();
+  const {workerPool} = useServices();
+  const [pendingSourceId, setPendingSourceId] = useState(null);
+
+  async function startProject(sourceId, getTemplate) {
+    if (pendingSourceId) {
+      return;
+    }
+    setPendingSourceId(sourceId);
+    try {
+      const project = await dispatch(addProject(await getTemplate()));
+      if (project && navigation.isFocused()) {
+        dispatch(startEditing(project));
+        navigation.replace('Editor', {presetId: sourceId});
+        return;
+      }
+    } catch {
+      dispatch(showNotice('The piece couldn’t be created. Try again.'));
+    }
+    setPendingSourceId(null);
+  }
+
+  const generateRandomProject = () =>
+    workerPool.sendRequest({type: 'generateRandomProject', seed: createSeed()});
+
+  return (
+    <Screen isWide header={<Header title="New piece" />}>
+      <TileGrid
+        data={PRESETS}
+        renderTile={(preset) => (
+          <PresetTile
+            preset={preset}
+            onPress={() => startProject(preset.id, () => preset)}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <View style={styles.starters}>
+              <StarterCard
+                label="Blank"
+                description="Start from scratch"
+                icon={SquareDashed}
+                isBusy={pendingSourceId === 'blank'}
+                onPress={() => startProject('blank', createProject)}
+              />
+              <StarterCard
+                label="Surprise me"
+                description="A new one each time"
+                icon={Dices}
+                isBusy={pendingSourceId === 'random'}
+                onPress={() => startProject('random', generateRandomProject)}
+              />
+            </View>
+            <Section title="Presets" />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

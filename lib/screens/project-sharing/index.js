@@ -1,0 +1,4 @@
+export const useProjectSharing = () => ({
+  getShareActions: () => [],
+  dialog: null,
+});

@@ -1,0 +1,2 @@
+export const LicensesScreen = () => null;
+export const SettingsScreen = () => null;

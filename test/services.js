@@ -1,0 +1,65 @@
+import {useImperativeHandle} from 'react';
+import {View} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {createFakeClipEncoder} from '../dev/services/fake-clip-encoder';
+import {createFflateArchiver} from './fflate-archiver';
+import {createInProcessWorker} from './in-process-worker';
+import {createMemoryFileSystem} from './memory-file-system';
+
+function createMemoryKeyValueStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+  };
+}
+
+/**
+ * Creates in-memory services. The calls that would leave the app are Jest mocks, and so is the
+ * additional `drawFrame`, which receives the frames of every `PixelView`.
+ * @param {Partial<import('../lib/service-types').Services>} [overrides]
+ * @returns {import('../lib/service-types').Services & {drawFrame: jest.Mock}}
+ */
+export function createTestServices({
+  fileSystem = createMemoryFileSystem(),
+  ...overrides
+} = {}) {
+  const drawFrame = jest.fn();
+  return {
+    fileSystem,
+    keyValueStorage: createMemoryKeyValueStorage(),
+    archiver: createFflateArchiver(fileSystem),
+    createWorker: createInProcessWorker,
+    drawFrame,
+    PixelView({ref}) {
+      useImperativeHandle(ref, () => ({drawFrame}));
+      return null;
+    },
+    clipEncoder: createFakeClipEncoder({
+      fileSystem,
+      failureCode: null,
+      encodingDurationMs: 0,
+    }),
+    VideoPlayer: (props) => <View testID="video-player" {...props} />,
+    shareSheet: {shareFile: jest.fn(async () => {})},
+    photoLibrary: {
+      saveFile: jest.fn(async () => {}),
+      openPermissionSettings: jest.fn(async () => {}),
+    },
+    wallpaperManager: {openChooser: jest.fn(async () => {})},
+    fileImportSource: {
+      pickFile: jest.fn(async () => null),
+      subscribeToFiles: jest.fn(() => () => {}),
+    },
+    deviceCapabilities: {
+      appVersion: '1.2.3',
+      workerCount: 2,
+      isWallpaperSupported: jest.fn(async () => true),
+      setKeepAwake: jest.fn(),
+      triggerHapticTick: jest.fn(),
+    },
+    SafeAreaProvider,
+    ...overrides,
+  };
+}
