@@ -1,5 +1,4 @@
 export {serializeFlame} from './export/serialize-flame';
-export {convertFlame} from './import/convert-flame';
 export {readFlameName} from './import/flame-source';
 export {isFlameText, readFlameElements} from './import/read-elements';
 export {createFileWarnings} from './import/warnings';

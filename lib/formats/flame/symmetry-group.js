@@ -16,9 +16,6 @@ import {createLinearBend} from './merge-bends';
  * @typedef {Omit<import('../../project/types').Move, 'id'> & {chaos?: number[]}} Xform
  */
 
-/** The reflection x → −x. */
-export const MIRROR_AFFINE = {...IDENTITY_AFFINE, a: -1};
-
 /**
  * @param {SymmetryGroup} group
  * @returns {number}

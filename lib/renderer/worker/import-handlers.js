@@ -1,5 +1,6 @@
 import {ERROR_CODES} from '../../errors';
-import {convertFlame} from '../../formats/flame';
+// The directory's index would also load the XML parser, which workers do not need.
+import {convertFlame} from '../../formats/flame/import/convert-flame';
 
 export default {
   /** Returns `{project, warnings}`, or `{errorMessage}` for a malformed flame. */

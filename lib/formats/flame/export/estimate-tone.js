@@ -1,3 +1,4 @@
+import {REFERENCE_DENSITY} from '../../../engine/exposure';
 import {getFlameIntensity} from '../flam3-model';
 
 /** Densities of a dim pixel, a bright one and a typical peak, relative to the image's mean. */
@@ -17,8 +18,8 @@ export function estimateFlameTone(project, plottedShare) {
   const [dim, bright] = [DIM_DENSITY, BRIGHT_DENSITY].map((density) => ({
     intensity: getFlameIntensity((density * plottedShare) / worldArea),
     alpha:
-      ((project.brightness * Math.log1p(8 * density)) /
-        Math.log1p(8 * PEAK_DENSITY)) **
+      ((project.brightness * Math.log1p(REFERENCE_DENSITY * density)) /
+        Math.log1p(REFERENCE_DENSITY * PEAK_DENSITY)) **
       (1 / project.gamma),
   }));
   const gamma =

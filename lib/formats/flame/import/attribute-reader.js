@@ -1,5 +1,5 @@
 import {createCodedError, ERROR_CODES} from '../../../errors';
-import {FLAME_FILE_LIMITS} from './read-elements';
+import {FLAME_FILE_LIMITS} from './file-limits';
 
 /** Keeps every product of a few attribute values finite. */
 const MAX_MAGNITUDE = 1e30;

@@ -1,13 +1,12 @@
 import {createSimilarity, extractAffine} from '../../../engine/affine';
 import {roundToDecimals, TAU} from '../../../engine/math';
-import {createSymmetryAffines} from '../../../engine/symmetry';
+import {createSymmetryAffines, MIRROR_AFFINE} from '../../../engine/symmetry';
 import {LIMITS} from '../../../project/limits';
 import {
   createSymmetricCopies,
   createSymmetryXform,
   createXaosCopies,
   getGroupSize,
-  MIRROR_AFFINE,
 } from '../symmetry-group';
 import {IMPORT_WARNINGS} from './warnings';
 

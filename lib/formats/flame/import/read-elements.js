@@ -1,15 +1,7 @@
 import {Parser} from 'htmlparser2';
 
 import {assertSizeLimit} from '../../size-limit';
-
-/** Bounds on a flame file. The parser's cost per tag grows with `nestingDepth`. */
-export const FLAME_FILE_LIMITS = {
-  textLength: 32 * 1024 * 1024,
-  flameCount: 2000,
-  nestingDepth: 1000,
-  elementCountPerFlame: 5000,
-  attributeCountPerElement: 5000,
-};
+import {FLAME_FILE_LIMITS} from './file-limits';
 
 /** Characters parsed in one step, which bounds how long the calling thread is busy. */
 const CHUNK_LENGTH = 32 * 1024;

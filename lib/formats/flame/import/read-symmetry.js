@@ -1,11 +1,7 @@
 import {clampToRange} from '../../../engine/math';
-import {createSymmetryAffines} from '../../../engine/symmetry';
+import {createSymmetryAffines, MIRROR_AFFINE} from '../../../engine/symmetry';
 import {LIMITS} from '../../../project/limits';
-import {
-  createSymmetryXform,
-  getGroupSize,
-  MIRROR_AFFINE,
-} from '../symmetry-group';
+import {createSymmetryXform, getGroupSize} from '../symmetry-group';
 import {IMPORT_WARNINGS} from './warnings';
 
 /** Bounds the transforms that `<symmetry>` adds. To flam3, 0 means a random order. */
