@@ -9,6 +9,7 @@ import {fileSystem} from './file-system';
 import {mp4Encoder} from './mp4-encoder';
 import {photoLibrary} from './photo-library';
 import PixelView from './PixelView';
+import SafeAreaProvider from './SafeAreaProvider';
 import {shareSheet} from './share-sheet';
 import VideoPlayer from './VideoPlayer';
 import {wallpaperManager} from './wallpaper-manager';
@@ -31,5 +32,6 @@ export function createNativeServices() {
     wallpaperManager,
     fileImportSource: createFileImportSource(),
     deviceCapabilities: createDeviceCapabilities(),
+    SafeAreaProvider,
   };
 }

@@ -1,0 +1,13 @@
+import {
+  SafeAreaProvider as InsetsProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+
+/** Without `initialMetrics`, the provider renders nothing until it has measured the insets. */
+export default function SafeAreaProvider({children}) {
+  return (
+    <InsetsProvider initialMetrics={initialWindowMetrics}>
+      {children}
+    </InsetsProvider>
+  );
+}
