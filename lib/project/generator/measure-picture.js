@@ -113,17 +113,22 @@ export function measurePicture(project) {
   };
 }
 
+/** Returns each cell's share of the light, on the logarithmic scale of the tone mapper. */
+function getLightShares({hitCounts}) {
+  const intensities = Array.from(hitCounts, Math.log1p);
+  const totalIntensity = sumValues(intensities);
+  return intensities.map((intensity) => intensity / totalIntensity);
+}
+
 /**
  * @param {PictureMetrics} first
  * @param {PictureMetrics} second
- * @returns {number} The total variation distance of their densities: 0 if equal, 1 if disjoint.
+ * @returns {number} The total variation distance of the two pictures: 0 if equal, 1 if disjoint.
  */
 export function measureDistance(first, second) {
-  const [firstTotal, secondTotal] = [first, second].map(({hitCounts}) =>
-    sumValues(hitCounts),
-  );
-  const differences = Array.from(first.hitCounts, (hitCount, index) =>
-    Math.abs(hitCount / firstTotal - second.hitCounts[index] / secondTotal),
+  const secondShares = getLightShares(second);
+  const differences = getLightShares(first).map((share, index) =>
+    Math.abs(share - secondShares[index]),
   );
   return sumValues(differences) / 2;
 }

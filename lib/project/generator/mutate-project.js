@@ -31,7 +31,7 @@ const MAGNITUDE_GROWTH = 1.5;
 const MAX_ATTEMPT_COUNT = 4;
 
 /** The least distance from the original at strength 0 and 1. */
-const DISTANCE_BOUND_RANGE = {min: 0.25, max: 0.4};
+const DISTANCE_BOUND_RANGE = {min: 0.15, max: 0.3};
 
 /** A candidate must keep this share of the original's coverage, detail and visible samples. */
 const MIN_KEPT_SHARE = 0.6;

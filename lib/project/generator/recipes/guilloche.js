@@ -7,7 +7,7 @@ import {buildBend, buildCircleBends, buildMove} from './builders';
  * @type {import('.').Recipe}
  */
 export default {
-  nouns: ['Silk', 'Veil', 'Ribbon', 'Gossamer', 'Ripple', 'Smoke'],
+  nouns: ['Silk', 'Veil', 'Ribbon', 'Gossamer', 'Ripple', 'Thread'],
   drawFields({drawInteger, drawNumber, drawSign}) {
     const armCount = drawInteger(1, 6);
     const flow = buildMove({

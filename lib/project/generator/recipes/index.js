@@ -12,7 +12,9 @@ import julian from './julian';
 import kaleidoscope from './kaleidoscope';
 import pearls from './pearls';
 import polygon from './polygon';
+import smoke from './smoke';
 import spiral from './spiral';
+import tree from './tree';
 import vortex from './vortex';
 import wings from './wings';
 
@@ -21,8 +23,8 @@ import wings from './wings';
  * @typedef {object} Recipe
  * @property {string[]} nouns Words for the generated name that suit the family's pictures.
  * @property {(randomSource: import('../random-source').RandomSource) =>
- *   Partial<import('../../types').Project>} drawFields Returns `moves`, and optionally `lens`, the
- *   symmetry and part of `camera`. Without a `zoom`, the camera is fitted to the picture.
+ *   Partial<import('../../types').Project>} drawFields Returns `moves`, and optionally `lens` and
+ *   the symmetry. An unbounded picture also has a `camera`, because it cannot be fitted.
  */
 
 /** @type {Recipe[]} */
@@ -41,7 +43,9 @@ export const RECIPES = [
   kaleidoscope,
   pearls,
   polygon,
+  smoke,
   spiral,
+  tree,
   vortex,
   wings,
 ];

@@ -1,0 +1,35 @@
+import {IDENTITY_AFFINE} from '../../../engine/affine';
+import {buildBend, buildMove} from './builders';
+
+/**
+ * Two branching copies of the picture on top of a filled rectangle.
+ * @type {import('.').Recipe}
+ */
+export default {
+  nouns: ['Tree', 'Willow', 'Bonsai', 'Oak', 'Acacia', 'Arbor'],
+  drawFields({drawNumber}) {
+    const branches = [-1, 1].map((side) =>
+      buildMove({
+        scale: drawNumber(0.64, 0.76),
+        angle: side * drawNumber(0.28, 0.7),
+        y: -drawNumber(0.4, 0.5),
+        weight: 3,
+        colorIndex: drawNumber(0.8, 1),
+        colorSpeed: 0.13,
+      }),
+    );
+    const trunk = buildMove({
+      scale: 3,
+      weight: 0.5,
+      colorSpeed: 1,
+      bends: [buildBend('pre_blur', 2), buildBend('sinusoidal')],
+      post: {
+        ...IDENTITY_AFFINE,
+        a: drawNumber(0.018, 0.032),
+        e: 0.25,
+        f: -0.25,
+      },
+    });
+    return {moves: [...branches, trunk]};
+  },
+};
