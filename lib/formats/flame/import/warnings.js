@@ -5,7 +5,7 @@ import {createWarningLog, quoteName} from '../warning-log';
 export const IMPORT_WARNINGS = {
   unknownVariation: (names) => ({
     title: 'Some bends became linear',
-    message: `Filigree doesn’t have ${names}, so the piece may look different.`,
+    message: `Filigree doesn’t have ${names} and used Linear instead, so the piece may look different.`,
   }),
   similarVariation: (replacements) => ({
     title: 'Some bends were swapped',
