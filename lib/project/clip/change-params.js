@@ -13,11 +13,12 @@ import {LIMITS} from '../limits';
 /** One full turn, in degrees. */
 export const FULL_TURN = 360;
 
-/** @typedef {import('../types').Move | import('../types').Lens} Target */
+/** @typedef {import('../targets').Target} Target */
 
 /**
  * @typedef {object} ParamDefinition
- * @property {import('../../engine/math').Range} range Of the controls.
+ * @property {import('../../engine/math').Range} range Of typed values.
+ * @property {import('../../engine/math').Range} [sliderRange] Defaults to `range`.
  * @property {boolean} [isAngle] The value is in degrees, relative to the project.
  * @property {(target: Target, bendType?: string) => number | undefined} getValue `undefined` if
  *   `target` lacks the parameter.
@@ -27,14 +28,16 @@ export const FULL_TURN = 360;
  */
 
 const ANGLE_DEFINITION = {
-  range: {min: -2 * FULL_TURN, max: 2 * FULL_TURN},
+  range: {min: -10 * FULL_TURN, max: 10 * FULL_TURN},
+  sliderRange: {min: -FULL_TURN, max: FULL_TURN},
   isAngle: true,
   getValue: () => 0,
   getDefaultDelta: () => FULL_TURN,
 };
 
 const POSITION_DEFINITION = {
-  range: {min: -3, max: 3},
+  range: {min: -100, max: 100},
+  sliderRange: {min: -2, max: 2},
   getDefaultDelta: (position) => (position > 0 ? -0.3 : 0.3),
 };
 
@@ -83,7 +86,8 @@ export const PARAM_DEFINITIONS = {
   },
   direction: {...ANGLE_DEFINITION, createFields: rotateOrigin},
   size: {
-    range: {min: 0.01, max: 3},
+    range: {min: 0, max: 100},
+    sliderRange: {min: 0, max: 2},
     getValue: getMeanAxisLength,
     // A large frame shrinks, because a Move that expands can scatter the picture.
     getDefaultDelta: (size) => (size > 0.6 ? -size / 4 : 0.15),

@@ -13,7 +13,7 @@ const DECIMAL_COUNT = 4;
 
 /**
  * @param {Project} project
- * @returns {Map<string, import('./change-params').Target>} The Moves, and the Lens if it is on,
+ * @returns {Map<string, import('../targets').Target>} The Moves, and the Lens if it is on,
  *   by `targetId`.
  */
 export function getClipTargets({moves, lens}) {

@@ -1,1 +1,1 @@
-export const AnimateScreen = () => null;
+export {default as AnimateScreen} from './AnimateScreen';

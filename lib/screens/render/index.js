@@ -1,1 +1,1 @@
-export const RenderScreen = () => null;
+export {default as RenderScreen} from './RenderScreen';

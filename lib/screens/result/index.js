@@ -1,1 +1,1 @@
-export const ResultScreen = () => null;
+export {default as ResultScreen} from './ResultScreen';

@@ -1,0 +1,43 @@
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+
+import {Header} from '../../components';
+import {DEFAULT_CLIP, hasProperty} from '../../project/clip';
+import {selectProject, updateProject} from '../../store/editor';
+import {ExportFooter, ExportLayout, useSampleRate} from '../export';
+import {createExportRequest} from './clip-requests';
+import ClipControls from './ClipControls';
+import ClipPreview from './ClipPreview';
+
+const selectStillProject = (state) => ({...selectProject(state), clip: null});
+
+const selectClip = (state) => selectProject(state).clip ?? DEFAULT_CLIP;
+
+/** Edits, previews and exports the clip of the open project. */
+export default function AnimateScreen() {
+  const dispatch = useDispatch();
+  // Without its clip, the project keeps its identity through the edits of this screen.
+  const project = useSelector(selectStillProject, shallowEqual);
+  const clip = useSelector(selectClip);
+  const sampleRate = useSampleRate(project, {isEveryCopyPlotted: true});
+  const request = createExportRequest(project, clip);
+  const hasMotion = clip.changes.some((change) => hasProperty(project, change));
+
+  const updateClip = (fields) =>
+    dispatch(updateProject({clip: {...clip, ...fields}}));
+
+  return (
+    <ExportLayout
+      header={<Header title="Animate" />}
+      preview={<ClipPreview project={project} clip={clip} size={request} />}
+      footer={
+        <ExportFooter
+          label="Export clip"
+          request={request}
+          sampleRate={sampleRate}
+          disabledReason={!hasMotion && 'Add a change first.'}
+        />
+      }>
+      <ClipControls project={project} clip={clip} onChange={updateClip} />
+    </ExportLayout>
+  );
+}

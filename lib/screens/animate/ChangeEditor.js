@@ -1,0 +1,74 @@
+import {StyleSheet, View} from 'react-native';
+
+import {NumberField, Row} from '../../components';
+import {
+  createChange,
+  getClipTargets,
+  listProperties,
+  PARAM_DEFINITIONS,
+  retargetChange,
+} from '../../project/clip';
+import {getTargetLabel} from '../../project/targets';
+import {spacing} from '../../theme';
+import {getNoEffectReason, getPropertyLabel, PARAM_TEXTS} from './change-text';
+import SelectButton from './SelectButton';
+
+const styles = StyleSheet.create({
+  editor: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  selectors: {marginBottom: spacing.md},
+});
+
+/** The controls of one change, whose property is present in `project`. `children` end its first row. */
+export default function ChangeEditor({project, change, onChange, children}) {
+  const {range, sliderRange, isAngle} = PARAM_DEFINITIONS[change.param];
+  const fieldProps = {
+    range,
+    sliderRange,
+    format: {isAngle},
+    isLogarithmic: change.param === 'weight',
+  };
+  const targetOptions = Array.from(getClipTargets(project).keys(), (id) => ({
+    value: id,
+    label: getTargetLabel(project, id),
+  }));
+  const propertyOptions = listProperties(project, change.targetId).map(
+    (property) => ({
+      value: property,
+      label: getPropertyLabel(property),
+      description: PARAM_TEXTS[property.param].description,
+      disabledReason: getNoEffectReason(project, property),
+    }),
+  );
+
+  return (
+    <View style={styles.editor}>
+      <Row style={styles.selectors}>
+        <SelectButton
+          label="Target"
+          selectedLabel={getTargetLabel(project, change.targetId)}
+          options={targetOptions}
+          onChange={(id) => onChange(retargetChange(project, change, id))}
+        />
+        <SelectButton
+          label="What changes"
+          selectedLabel={getPropertyLabel(change)}
+          options={propertyOptions}
+          onChange={(property) => onChange(createChange(project, property))}
+        />
+        {children}
+      </Row>
+      <NumberField
+        label="Start"
+        value={change.from}
+        onChange={(from) => onChange({...change, from})}
+        {...fieldProps}
+      />
+      <NumberField
+        label="End"
+        value={change.to}
+        onChange={(to) => onChange({...change, to})}
+        {...fieldProps}
+      />
+    </View>
+  );
+}

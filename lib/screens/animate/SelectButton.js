@@ -1,0 +1,65 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {ActionSheet, Icon, Text, Touchable} from '../../components';
+import {colors, radii, spacing} from '../../theme';
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.raised,
+  },
+  value: {flexShrink: 1},
+});
+
+/**
+ * Shows `selectedLabel`, and opens a list of `options`, each
+ * `{value, label, description?, disabledReason?}`. Choosing the selected one changes nothing.
+ */
+export default function SelectButton({
+  label,
+  selectedLabel,
+  options,
+  onChange,
+}) {
+  const [isOpen, setIsOpen] = useState(false);
+  const actions = options.map(({value, ...rowProps}) => {
+    const isSelected = rowProps.label === selectedLabel;
+    return {
+      ...rowProps,
+      role: 'radio',
+      'aria-checked': isSelected,
+      children: isSelected && <Icon icon={Check} color="accent" />,
+      onPress: () => isSelected || onChange(value),
+    };
+  });
+  return (
+    <>
+      <Touchable
+        label={`${label}, ${selectedLabel}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}>
+        <Text variant="captionBold" numberOfLines={1} style={styles.value}>
+          {selectedLabel}
+        </Text>
+        <Icon icon={ChevronsUpDown} color="secondary" size={16} />
+      </Touchable>
+      {isOpen && (
+        <ActionSheet
+          title={label}
+          actions={actions}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+
+import {Button, Text} from '../../components';
+import {planOutput} from '../../store/render-job';
+import {spacing} from '../../theme';
+import {describeFile, formatEstimate} from './output-text';
+
+const styles = StyleSheet.create({
+  summary: {marginBottom: spacing.sm, textAlign: 'center'},
+});
+
+/** Sums up `request`, with a time estimate if `sampleRate` is known, and starts it. */
+export default function ExportFooter({request, sampleRate, ...buttonProps}) {
+  const navigation = useNavigation();
+  const {frameCount, workSize} = planOutput(request);
+  const estimatedSec = sampleRate ? workSize / sampleRate : null;
+  const summaryParts = [
+    describeFile(request),
+    frameCount > 1 ? `${frameCount} frames` : `${request.passes} passes`,
+    estimatedSec && formatEstimate(estimatedSec),
+  ];
+  return (
+    <>
+      <Text variant="caption" color="secondary" style={styles.summary}>
+        {summaryParts.filter(Boolean).join(' · ')}
+      </Text>
+      <Button
+        variant="primary"
+        onPress={() => navigation.navigate('Result', {request, estimatedSec})}
+        {...buttonProps}
+      />
+    </>
+  );
+}

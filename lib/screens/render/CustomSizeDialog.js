@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {Dialog, Row, TextField} from '../../components';
+import {parseNumber} from '../../components/numeric/number-text';
+import {IMAGE_DIMENSION_RANGE} from '../../renderer/image-size';
+
+const styles = StyleSheet.create({
+  fields: {alignItems: 'flex-start'},
+  field: {flex: 1},
+});
+
+const parseSide = (text) =>
+  parseNumber(text.trim(), IMAGE_DIMENSION_RANGE, {isInteger: true});
+
+/** Asks for a width and a height in pixels, and stays open until both are valid. */
+export default function CustomSizeDialog({initialSize, onSubmit, onDismiss}) {
+  const [widthText, setWidthText] = useState(String(initialSize.width));
+  const [heightText, setHeightText] = useState(String(initialSize.height));
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const width = parseSide(widthText);
+  const height = parseSide(heightText);
+
+  const submitSize = () => {
+    setHasSubmitted(true);
+    if (!width.error && !height.error) {
+      onDismiss();
+      onSubmit({width: width.value, height: height.value});
+    }
+  };
+
+  const fieldProps = {
+    selectTextOnFocus: true,
+    keyboardType: 'number-pad',
+    onSubmitEditing: submitSize,
+    style: styles.field,
+  };
+  return (
+    <Dialog
+      title="Custom size"
+      message={`In pixels, up to ${IMAGE_DIMENSION_RANGE.max} a side.`}
+      isDismissable={false}
+      onDismiss={onDismiss}
+      actions={[
+        {label: 'Cancel', onPress: onDismiss},
+        {label: 'Set', variant: 'primary', onPress: submitSize},
+      ]}>
+      <Row style={styles.fields}>
+        <TextField
+          autoFocus
+          label="Width"
+          value={widthText}
+          error={hasSubmitted && width.error}
+          onChangeText={setWidthText}
+          {...fieldProps}
+        />
+        <TextField
+          label="Height"
+          value={heightText}
+          error={hasSubmitted && height.error}
+          onChangeText={setHeightText}
+          {...fieldProps}
+        />
+      </Row>
+    </Dialog>
+  );
+}

@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {
+  NumberField,
+  ScreenScrollView,
+  Section,
+  SegmentedControl,
+  SwitchRow,
+  Text,
+} from '../../components';
+import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
+import {updateSettings} from '../../store/settings';
+import {createQualityOptions, useIsWallpaperSupported} from '../export';
+import {getOutputSize, getPassesByQuality} from './render-sizes';
+import SizePicker from './SizePicker';
+
+const OUTPUT_OPTIONS = [
+  {value: 'image', label: 'Image'},
+  {value: 'timeLapse', label: 'Time-lapse'},
+  {value: 'wallpaper', label: 'Wallpaper'},
+  {value: 'clip', label: 'Animate'},
+];
+
+/** The controls for `options` and the remembered `sizeId`. Reframing does not re-render them. */
+function RenderControls({options, sizeId, onChange}) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isWallpaperSupported = useIsWallpaperSupported();
+  const {outputType} = options;
+  const passesByQuality = getPassesByQuality(getOutputSize(outputType, sizeId));
+
+  const chooseOutputType = (value) =>
+    value === 'clip'
+      ? navigation.navigate('Animate')
+      : onChange({...options, outputType: value});
+
+  return (
+    <ScreenScrollView hasFooter>
+      <Section title="Make">
+        <SegmentedControl
+          label="Make"
+          options={OUTPUT_OPTIONS.filter(
+            ({value}) => value !== 'wallpaper' || isWallpaperSupported,
+          )}
+          value={outputType}
+          onChange={chooseOutputType}
+        />
+      </Section>
+      <Section
+        title={outputType === 'timeLapse' ? 'Size · up to Full HD' : 'Size'}>
+        {outputType === 'wallpaper' ? (
+          <Text>Fits this screen, pixel for pixel.</Text>
+        ) : (
+          <SizePicker
+            sizeId={sizeId}
+            onChange={(lastRenderSize) =>
+              dispatch(updateSettings({lastRenderSize}))
+            }
+          />
+        )}
+      </Section>
+      <Section title="Quality">
+        <SegmentedControl
+          label="Quality"
+          options={createQualityOptions(passesByQuality)}
+          value={options.quality}
+          onChange={(quality) => onChange({...options, quality})}
+        />
+      </Section>
+      {outputType === 'image' && (
+        <SwitchRow
+          label="Transparent background"
+          value={options.isTransparent}
+          onChange={(isTransparent) => onChange({...options, isTransparent})}
+        />
+      )}
+      {outputType === 'timeLapse' && (
+        <NumberField
+          label="Length"
+          value={options.durationSec}
+          range={TIME_LAPSE_DURATION_RANGE}
+          format={{isInteger: true, unit: ' s'}}
+          onChange={(durationSec) => onChange({...options, durationSec})}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
+
+export default memo(RenderControls);

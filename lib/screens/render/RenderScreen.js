@@ -1,0 +1,76 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+
+import {Button, Header} from '../../components';
+import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
+import {selectProject} from '../../store/editor';
+import {selectSettings} from '../../store/settings';
+import {ExportFooter, ExportLayout, useSampleRate} from '../export';
+import CropPreview from './CropPreview';
+import {getOutputSize, getPassesByQuality} from './render-sizes';
+import RenderControls from './RenderControls';
+
+const DEFAULT_OPTIONS = {
+  outputType: 'image',
+  quality: 'good',
+  isTransparent: false,
+  durationSec: TIME_LAPSE_DURATION_RANGE.min,
+};
+
+const START_LABELS = {
+  image: 'Render image',
+  timeLapse: 'Render time-lapse',
+  wallpaper: 'Render wallpaper',
+};
+
+/** @returns {import('../../store/render-job/output-plan').RenderRequest} */
+function createRequest(project, options, sizeId) {
+  const {outputType, quality, durationSec} = options;
+  const size = getOutputSize(outputType, sizeId);
+  return {
+    outputType,
+    project,
+    ...size,
+    passes: getPassesByQuality(size)[quality],
+    isTransparent: outputType === 'image' && options.isTransparent,
+    durationSec,
+  };
+}
+
+/** Sets up an image, a time-lapse or a wallpaper. Reframing applies to the export alone. */
+export default function RenderScreen() {
+  const project = useSelector(selectProject);
+  const sizeId = useSelector((state) => selectSettings(state).lastRenderSize);
+  const sampleRate = useSampleRate(project, {isEveryCopyPlotted: false});
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const [camera, setCamera] = useState(null);
+  const request = createRequest(
+    camera ? {...project, camera} : project,
+    options,
+    sizeId,
+  );
+
+  const resetButton = camera && (
+    <Button
+      isCompact
+      label="Reset framing"
+      icon={RotateCcw}
+      onPress={() => setCamera(null)}
+    />
+  );
+  return (
+    <ExportLayout
+      header={<Header title="Render" actions={resetButton} />}
+      preview={<CropPreview request={request} onCameraChange={setCamera} />}
+      footer={
+        <ExportFooter
+          label={START_LABELS[options.outputType]}
+          request={request}
+          sampleRate={sampleRate}
+        />
+      }>
+      <RenderControls options={options} sizeId={sizeId} onChange={setOptions} />
+    </ExportLayout>
+  );
+}

@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+
+import {Button, Row, Text} from '../../components';
+import {colors, radii, sizes, spacing} from '../../theme';
+import {formatEstimate} from '../export';
+import {useRemainingTime} from './use-remaining-time';
+
+const styles = StyleSheet.create({
+  // As high as the button that replaces it, so that the picture stays where it is.
+  status: {minHeight: sizes.button, gap: spacing.sm},
+  labels: {justifyContent: 'space-between'},
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: colors.selected,
+  },
+  fill: {flex: 1, borderRadius: radii.round, backgroundColor: colors.accent},
+});
+
+/** The progress bar of `job`, the time left, and Cancel. */
+export default function JobProgress({job, estimatedSec, onCancel}) {
+  const remainingSec = useRemainingTime(job.progress, estimatedSec);
+  const percent = Math.round(100 * job.progress);
+  const statusParts = [
+    job.state === 'encoding' ? 'Writing the file' : 'Drawing',
+    remainingSec && `${formatEstimate(remainingSec)} left`,
+  ];
+  return (
+    <>
+      <View style={styles.status}>
+        <Row style={styles.labels}>
+          <Text variant="caption" color="secondary">
+            {statusParts.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="value">{percent}%</Text>
+        </Row>
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Render progress"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.track}>
+          <View style={[styles.fill, {width: `${percent}%`}]} />
+        </View>
+      </View>
+      <Button label="Cancel" onPress={onCancel} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {useEffect} from 'react';
+
+import {Header, Screen} from '../../components';
+import {planOutput} from '../../store/render-job';
+import {useIsWallpaperSupported} from '../export';
+import ClipPlayer from './ClipPlayer';
+import JobFailure from './JobFailure';
+import JobProgress from './JobProgress';
+import LeaveGuard from './LeaveGuard';
+import OutputActions from './OutputActions';
+import OutputPicture from './OutputPicture';
+import {useRenderJob} from './use-render-job';
+
+function listDestinations(outputType, isWallpaperSupported) {
+  if (outputType === 'wallpaper') {
+    return ['wallpaper', 'photos', 'share'];
+  }
+  return outputType === 'image' && isWallpaperSupported
+    ? ['share', 'photos', 'wallpaper']
+    : ['share', 'photos'];
+}
+
+/**
+ * Runs the `RenderRequest` of its route, and then offers the file.
+ * Route params: `{request, estimatedSec}`.
+ */
+export default function ResultScreen({navigation, route}) {
+  const {request, estimatedSec} = route.params;
+  const {job, isInProgress, pixelViewRef, cancelJob, retryJob} =
+    useRenderJob(request);
+  const isWallpaperSupported = useIsWallpaperSupported();
+  const {format, frameCount} = planOutput(request);
+  const file = job.state === 'done' && {
+    path: job.outputPath,
+    mimeType: format.mimeType,
+  };
+
+  useEffect(() => {
+    if (job.state === 'cancelled') {
+      navigation.goBack();
+    }
+  }, [job.state, navigation]);
+
+  if (job.state === 'failed') {
+    return <JobFailure error={job.error} onRetry={retryJob} />;
+  }
+  const footer = file ? (
+    <OutputActions
+      file={file}
+      destinations={listDestinations(request.outputType, isWallpaperSupported)}
+    />
+  ) : (
+    <JobProgress job={job} estimatedSec={estimatedSec} onCancel={cancelJob} />
+  );
+  return (
+    <Screen
+      header={<Header title={file ? 'Ready' : 'Rendering'} />}
+      footer={footer}>
+      <OutputPicture
+        request={request}
+        fileSize={job.fileSize}
+        pixelViewRef={pixelViewRef}>
+        {file && frameCount > 1 && <ClipPlayer file={file} />}
+      </OutputPicture>
+      {isInProgress && <LeaveGuard />}
+    </Screen>
+  );
+}

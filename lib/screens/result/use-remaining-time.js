@@ -1,0 +1,36 @@
+import {useEffect, useRef, useState} from 'react';
+
+import {useIsAppActive} from '../../components';
+
+/** The estimate from before the start counts as much as this share of measured progress. */
+const INITIAL_ESTIMATE_WEIGHT = 0.03;
+
+/**
+ * Estimates from the job's own rate, measured since the app last became active.
+ * @param {number} progress From 0 to 1.
+ * @param {number | null} estimatedSec The whole duration, as estimated before the start.
+ * @returns {number | null} In seconds.
+ */
+export function useRemainingTime(progress, estimatedSec) {
+  const isAppActive = useIsAppActive();
+  const startRef = useRef(null);
+  const [totalSec, setTotalSec] = useState(estimatedSec);
+
+  useEffect(() => {
+    if (!isAppActive) {
+      startRef.current = null;
+      return;
+    }
+    startRef.current ??= {progress, time: Date.now()};
+    const measuredProgress = progress - startRef.current.progress;
+    const elapsedSec = (Date.now() - startRef.current.time) / 1000;
+    const weight = estimatedSec ? INITIAL_ESTIMATE_WEIGHT : 0;
+    if (measuredProgress > 0) {
+      setTotalSec(
+        (elapsedSec + weight * estimatedSec) / (measuredProgress + weight),
+      );
+    }
+  }, [estimatedSec, isAppActive, progress]);
+
+  return totalSec && totalSec * (1 - progress);
+}

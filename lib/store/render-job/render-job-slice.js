@@ -1,0 +1,101 @@
+import {createAction, createAsyncThunk, createSlice} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+
+import {ERROR_CODES} from '../../errors';
+import {writeOutput} from './write-output';
+
+/** The values of a failed job's `error`. */
+export const RENDER_ERRORS = {
+  [ERROR_CODES.NO_SPACE]: 'Not enough space',
+  [ERROR_CODES.ENCODER_INTERRUPTED]: 'The video was interrupted',
+  UNKNOWN: 'The render didn’t finish',
+};
+
+/**
+ * @typedef {object} RenderJob
+ * @property {'idle' | 'running' | 'encoding' | 'done' | 'failed' | 'cancelled'} state
+ * @property {number} progress From 0 to 1, in steps of 0.01.
+ * @property {string | null} outputPath
+ * @property {number | null} fileSize In bytes.
+ * @property {string | null} error One of `RENDER_ERRORS`.
+ */
+
+/** @type {RenderJob} */
+const IDLE_JOB = {
+  state: 'idle',
+  progress: 0,
+  outputPath: null,
+  fileSize: null,
+  error: null,
+};
+
+/** @returns {RenderJob} */
+export const selectRenderJob = (state) => state.renderJob;
+
+const updateProgress = createAction('renderJob/updateProgress');
+
+/** A job reports after every batch, so only a change of state or of a whole percent is stored. */
+const reportProgress =
+  ({progress, isEncoding}) =>
+  (dispatch, getState) => {
+    const job = selectRenderJob(getState());
+    const fields = {
+      state: isEncoding ? 'encoding' : 'running',
+      progress: Math.floor(100 * progress) / 100,
+    };
+    if (!shallowEqual(job, {...job, ...fields})) {
+      dispatch(updateProgress(fields));
+    }
+  };
+
+/**
+ * Takes `{request, control, onPreview}`. `control` pauses the job. The result's `abort` cancels it
+ * at once, without waiting for the workers.
+ */
+export const runRenderJob = createAsyncThunk(
+  'renderJob/run',
+  ({request, control, onPreview}, {dispatch, extra: services, signal}) => {
+    signal.addEventListener('abort', control.cancel);
+    return writeOutput(services, request, {
+      control,
+      onPreview,
+      onProgress(status) {
+        if (!signal.aborted) {
+          dispatch(reportProgress(status));
+        }
+      },
+    });
+  },
+);
+
+function createStoppedJob({error, meta}) {
+  if (meta.aborted) {
+    return {...IDLE_JOB, state: 'cancelled'};
+  }
+  return {
+    ...IDLE_JOB,
+    state: 'failed',
+    error: RENDER_ERRORS[error.code] ?? RENDER_ERRORS.UNKNOWN,
+  };
+}
+
+const renderJobSlice = createSlice({
+  name: 'renderJob',
+  initialState: IDLE_JOB,
+  reducers: {resetRenderJob: () => IDLE_JOB},
+  extraReducers: (builder) =>
+    builder
+      .addCase(runRenderJob.pending, () => ({...IDLE_JOB, state: 'running'}))
+      .addCase(updateProgress, (job, {payload}) => ({...job, ...payload}))
+      .addCase(runRenderJob.fulfilled, (job, {payload: output}) => ({
+        ...job,
+        ...output,
+        state: 'done',
+        progress: 1,
+      }))
+      .addCase(runRenderJob.rejected, (_, action) => createStoppedJob(action)),
+});
+
+export const {resetRenderJob} = renderJobSlice.actions;
+
+export const renderJobReducer = renderJobSlice.reducer;
