@@ -1,6 +1,6 @@
 import {truncateName} from '../project/names';
 import {detectFullDisk} from './free-space';
-import {getParentDirectory, listOptionalDirectory} from './paths';
+import {getParentDirectory} from './paths';
 import {createUniqueId} from './unique-id';
 
 /** A receiving app can read a shared file long after the share sheet closes. */
@@ -93,11 +93,11 @@ export async function runInTemporaryDirectory(fileSystem, task) {
 /**
  * Deletes output files and abandoned temporary directories that are more than a day old.
  * @param {import('../service-types').FileSystem} fileSystem
- * @returns {Promise<void>}
+ * @returns {Promise<void>} Never rejects.
  */
 export async function clearOldOutput(fileSystem) {
   const outputRoot = getOutputRoot(fileSystem);
-  const entries = await listOptionalDirectory(fileSystem, outputRoot);
+  const entries = await fileSystem.listDirectory(outputRoot).catch(() => []);
   await Promise.all(
     entries
       .filter(({modifiedAt}) => Date.now() - modifiedAt > OUTPUT_RETENTION_MS)

@@ -1,2 +1,2 @@
-export const ImportScreen = () => null;
-export const useIncomingFiles = () => null;
+export {default as ImportScreen} from './ImportScreen';
+export {useFilePicker, useIncomingFiles} from './use-file-sources';

@@ -1,15 +1,1 @@
-import {Button, Screen} from '../../components';
-
-export function MenuScreen({navigation}) {
-  return (
-    <Screen
-      footer={
-        <Button
-          variant="primary"
-          label="New piece"
-          onPress={() => navigation.navigate('PresetPicker')}
-        />
-      }
-    />
-  );
-}
+export {default as MenuScreen} from './MenuScreen';

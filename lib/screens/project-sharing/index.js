@@ -1,4 +1,1 @@
-export const useProjectSharing = () => ({
-  getShareActions: () => [],
-  dialog: null,
-});
+export {useProjectSharing} from './use-project-sharing';

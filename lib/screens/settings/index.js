@@ -1,2 +1,2 @@
-export const LicensesScreen = () => null;
-export const SettingsScreen = () => null;
+export {default as LicensesScreen} from './LicensesScreen';
+export {default as SettingsScreen} from './SettingsScreen';

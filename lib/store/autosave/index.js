@@ -1,8 +1,109 @@
-import {openProject} from '../editor';
+import {createSlice} from '@reduxjs/toolkit';
 
-export const autosaveReducer = () => 'saved';
-export const selectSaveStatus = (state) => state.autosave;
-export const startAutosave = () => {};
-export const flushAutosave = () => async () => true;
-export const startEditing = (project) => openProject(project);
-export const stopEditing = () => async () => true;
+import {openProject, selectProject} from '../editor';
+import {storeEditedProject} from '../library';
+
+const DEBOUNCE_MS = 1000;
+
+/** `projectId` is `null` unless a project is being edited. */
+const initialState = {projectId: null, status: 'saved'};
+
+const autosaveSlice = createSlice({
+  name: 'autosave',
+  initialState,
+  reducers: {
+    trackProject: (_, {payload: projectId}) => ({...initialState, projectId}),
+    setSaveStatus(autosave, {payload: {projectId, status}}) {
+      // A save can finish after its project was closed.
+      if (projectId === autosave.projectId) {
+        autosave.status = status;
+      }
+    },
+  },
+});
+
+const {setSaveStatus, trackProject} = autosaveSlice.actions;
+
+export const autosaveReducer = autosaveSlice.reducer;
+
+/** @returns {'saved' | 'pending' | 'failed'} `failed` lasts until a save succeeds. */
+export const selectSaveStatus = (state) => state.autosave.status;
+
+/** Saves the open project if it has unsaved edits. Resolves with `false` if the save failed. */
+const saveEdits = () => async (dispatch, getState) => {
+  if (selectSaveStatus(getState()) === 'saved') {
+    return true;
+  }
+  const {projectId} = getState().autosave;
+  const project = selectProject(getState());
+  try {
+    await dispatch(storeEditedProject(project));
+  } catch {
+    dispatch(setSaveStatus({projectId, status: 'failed'}));
+    return false;
+  }
+  const status = selectProject(getState()) === project ? 'saved' : 'pending';
+  dispatch(setSaveStatus({projectId, status}));
+  return true;
+};
+
+/** Saves at once, including edits made meanwhile. Resolves with whether nothing is unsaved. */
+export const flushAutosave = () => async (dispatch, getState) => {
+  while (selectSaveStatus(getState()) !== 'saved') {
+    if (!(await dispatch(saveEdits()))) {
+      return false;
+    }
+  }
+  return true;
+};
+
+const setOpenProjectId =
+  (id) =>
+  (dispatch, _, {projectStore}) => {
+    dispatch(trackProject(id));
+    // The record only chooses the first screen of the next launch, so no edit depends on it.
+    return projectStore.setOpenProjectId(id).catch(() => {});
+  };
+
+/** Opens a stored project for editing, and records it so that it reopens after a crash. */
+export const startEditing = (project) => (dispatch) => {
+  dispatch(saveEdits());
+  dispatch(openProject(project));
+  return dispatch(setOpenProjectId(project.id));
+};
+
+/**
+ * Saves and closes the open project, if any. Resolves with `false`, and keeps it open, if the
+ * save failed.
+ */
+export const stopEditing =
+  ({shouldDiscardEdits = false} = {}) =>
+  async (dispatch) => {
+    if (!shouldDiscardEdits && !(await dispatch(flushAutosave()))) {
+      return false;
+    }
+    await dispatch(setOpenProjectId(null));
+    return true;
+  };
+
+/**
+ * Saves the open project one second after its last edit.
+ * @param {Function} startListening Of the store's listener middleware.
+ */
+export function startAutosave(startListening) {
+  startListening({
+    predicate: (action, state, previousState) =>
+      state.autosave.projectId !== null &&
+      !openProject.match(action) &&
+      selectProject(state) !== selectProject(previousState),
+    async effect(_, {cancelActiveListeners, delay, dispatch, getState}) {
+      cancelActiveListeners();
+      const {projectId, status} = getState().autosave;
+      if (status === 'saved') {
+        dispatch(setSaveStatus({projectId, status: 'pending'}));
+      }
+      await delay(DEBOUNCE_MS);
+      await dispatch(saveEdits());
+    },
+  });
+}

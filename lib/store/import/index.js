@@ -1,1 +1,41 @@
+import {importFile} from '../../importer';
+import {createUniqueName, truncateName} from '../../project/names';
+import {discardPath} from '../../storage/output-files';
+import {waitForLibrary} from '../library';
+import {selectSettings, updateSettings} from '../settings';
+
 export const importReducer = () => null;
+
+/**
+ * Reads an `IncomingFile` and deletes it. Resolves with its `ImportResult` once the library has
+ * loaded, so that the preview can compare the two.
+ */
+export const readIncomingFile = (file) => async (dispatch, _, services) => {
+  try {
+    const result = await importFile(services, file);
+    await dispatch(waitForLibrary());
+    return result;
+  } finally {
+    await discardPath(services.fileSystem, file.path);
+  }
+};
+
+/**
+ * Adds `palettes` to the saved palettes under unique names, except for those that are already
+ * saved. Resolves with whether they were stored.
+ */
+export const addPalettes = (palettes) => (dispatch, getState) => {
+  const savedPalettes = [...selectSettings(getState()).savedPalettes];
+  const getKey = ({name, stops}) => JSON.stringify([name, stops]);
+  const savedKeys = new Set(savedPalettes.map(getKey));
+  for (const palette of palettes) {
+    if (!savedKeys.has(getKey(palette))) {
+      const name = createUniqueName(
+        truncateName(palette.name) || 'Untitled',
+        savedPalettes.map((savedPalette) => savedPalette.name),
+      );
+      savedPalettes.push({...palette, name});
+    }
+  }
+  return dispatch(updateSettings({savedPalettes}));
+};

@@ -1,3 +1,3 @@
-export const libraryReducer = () => null;
-export const addProject = (project) => async () => project;
-export const selectThumbnailPath = () => null;
+export * from './failure-notice';
+export * from './library-slice';
+export * from './thunks';

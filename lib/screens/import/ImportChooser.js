@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button, Header, Screen, Text, TileGrid} from '../../components';
+import {sizes, spacing} from '../../theme';
+import EntryOverlay from './EntryOverlay';
+import {describeItems} from './import-items';
+import ImportTile from './ImportTile';
+import SkippedFilesCallout from './SkippedFilesCallout';
+import {useImportSelection} from './use-import-selection';
+
+const styles = StyleSheet.create({
+  chooser: {flex: 1},
+  listHeader: {gap: spacing.md, marginBottom: spacing.lg},
+  saveButton: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+  },
+});
+
+/** Lets the user choose which projects and palettes of a file to save. */
+export default function ImportChooser({result, fileName}) {
+  const {
+    items,
+    selection,
+    isAllSelected,
+    isSaving,
+    toggleItem,
+    toggleAll,
+    saveSelection,
+  } = useImportSelection(result);
+  const [previewedItem, setPreviewedItem] = useState(null);
+  const hasSelection = selection.size > 0;
+
+  const toggleAllButton = items.length > 1 && (
+    <Button
+      isCompact
+      label={isAllSelected ? 'Select none' : 'Select all'}
+      onPress={toggleAll}
+    />
+  );
+  const saveButton = (
+    <Button
+      variant="primary"
+      label={
+        hasSelection
+          ? `Save ${describeItems([...selection])}`
+          : 'Choose what to save'
+      }
+      disabledReason={!hasSelection && 'Tap the ones you want to keep.'}
+      isBusy={isSaving}
+      onPress={saveSelection}
+      style={styles.saveButton}
+    />
+  );
+
+  return (
+    <>
+      <View aria-hidden={previewedItem !== null} style={styles.chooser}>
+        <Screen
+          isWide
+          header={<Header title="Import" actions={toggleAllButton} />}
+          footer={saveButton}>
+          <TileGrid
+            data={items}
+            windowSize={3}
+            renderTile={(item) => (
+              <ImportTile
+                item={item}
+                isSelected={selection.has(item)}
+                onToggle={toggleItem}
+                onPreview={setPreviewedItem}
+              />
+            )}
+            ListHeaderComponent={
+              <View style={styles.listHeader}>
+                <Text color="secondary" numberOfLines={2}>
+                  {`${describeItems(items)} in ${fileName || 'this file'}`}
+                </Text>
+                <SkippedFilesCallout count={result.skippedFileCount} />
+              </View>
+            }
+          />
+        </Screen>
+      </View>
+      {previewedItem && (
+        <EntryOverlay
+          entry={previewedItem.entry}
+          isSelected={selection.has(previewedItem)}
+          onToggle={() => toggleItem(previewedItem)}
+          onClose={() => setPreviewedItem(null)}
+        />
+      )}
+    </>
+  );
+}

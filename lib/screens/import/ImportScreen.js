@@ -1,0 +1,69 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import {useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+
+import {Button, Header, Screen, Spinner, StatusMessage} from '../../components';
+import {describeImportError} from '../../importer';
+import {readIncomingFile} from '../../store/import';
+import {spacing} from '../../theme';
+import ImportChooser from './ImportChooser';
+import SingleImport from './SingleImport';
+
+const styles = StyleSheet.create({
+  spinner: {marginTop: spacing.md},
+});
+
+/**
+ * Validates and previews a file before anything is stored. The route has either the param `file`,
+ * an `IncomingFile`, or `failure`, the description of why none could be received.
+ */
+export default function ImportScreen({navigation, route}) {
+  const {file} = route.params;
+  const dispatch = useDispatch();
+  const [result, setResult] = useState(null);
+  const [failure, setFailure] = useState(route.params.failure);
+
+  useEffect(() => {
+    if (file) {
+      dispatch(readIncomingFile(file)).then(setResult, (error) =>
+        setFailure(describeImportError(error)),
+      );
+    }
+  }, [dispatch, file]);
+
+  const header = <Header title="Import" />;
+  if (failure) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <Button variant="primary" label="Close" onPress={navigation.goBack} />
+        }>
+        <StatusMessage
+          icon={FileX}
+          color="warning"
+          title={failure.title}
+          message={failure.detail}
+        />
+      </Screen>
+    );
+  }
+  if (!result) {
+    return (
+      <Screen
+        header={header}
+        footer={<Button label="Cancel" onPress={navigation.goBack} />}>
+        <StatusMessage title="Opening the file…" message={file.name || null}>
+          <Spinner label="Opening the file" style={styles.spinner} />
+        </StatusMessage>
+      </Screen>
+    );
+  }
+  const isSingleProject =
+    result.entries.length === 1 &&
+    result.palettes.length === 0 &&
+    !result.isLibrary;
+  const Content = isSingleProject ? SingleImport : ImportChooser;
+  return <Content result={result} fileName={file.name} />;
+}

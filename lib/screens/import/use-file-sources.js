@@ -1,0 +1,53 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
+import {Keyboard} from 'react-native';
+
+import {useServices} from '../../components';
+import {describeImportError} from '../../importer';
+
+/** Creates the listeners that open the Import screen over the current one. */
+function createFileListeners(navigation) {
+  function pushImportScreen(params) {
+    Keyboard.dismiss();
+    navigation.dispatch(StackActions.push('Import', params));
+  }
+  return {
+    onFile: (file) => pushImportScreen({file}),
+    onError: (error) => pushImportScreen({failure: describeImportError(error)}),
+  };
+}
+
+/**
+ * Imports the files that other apps open with this one.
+ * @param {object | null} navigationRef `null` until the navigator is ready.
+ */
+export function useIncomingFiles(navigationRef) {
+  const {fileImportSource} = useServices();
+  useEffect(
+    () =>
+      navigationRef
+        ? fileImportSource.subscribeToFiles(createFileListeners(navigationRef))
+        : undefined,
+    [fileImportSource, navigationRef],
+  );
+}
+
+/** @returns {() => Promise<void>} Opens the system's file picker and imports the chosen file. */
+export function useFilePicker() {
+  const {fileImportSource} = useServices();
+  const navigation = useNavigation();
+  // The native picker rejects a second call while it is open.
+  const isPickingRef = useRef(false);
+
+  return async function pickFile() {
+    if (isPickingRef.current) {
+      return;
+    }
+    isPickingRef.current = true;
+    const {onFile, onError} = createFileListeners(navigation);
+    await fileImportSource
+      .pickFile()
+      .then((file) => file && onFile(file), onError);
+    isPickingRef.current = false;
+  };
+}

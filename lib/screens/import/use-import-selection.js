@@ -1,0 +1,70 @@
+import {useCallback, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {addPalettes} from '../../store/import';
+import {addProjects, selectStoredProjects} from '../../store/library';
+import {createImportItems, describeItems} from './import-items';
+import {useFinishImport} from './use-finish-import';
+
+/**
+ * Holds which items of `result` are selected, and saves them. A pack starts with none selected; a
+ * library archive or a single palette with all that are not stored yet.
+ * @param {import('../../importer/import-file').ImportResult} result
+ */
+export function useImportSelection(result) {
+  const dispatch = useDispatch();
+  const finishImport = useFinishImport();
+  const storedProjects = useSelector(selectStoredProjects);
+  const [items] = useState(() => createImportItems(result, storedProjects));
+  const isPack = !result.isLibrary && items.length > 1;
+  const [selection, setSelection] = useState(
+    () => new Set(isPack ? [] : items.filter((item) => !item.isStored)),
+  );
+  const [isSaving, setIsSaving] = useState(false);
+  const selectedItems = items.filter((item) => selection.has(item));
+  const isAllSelected = selection.size === items.length;
+
+  const toggleItem = useCallback((item) => {
+    setSelection((previousSelection) => {
+      const nextSelection = new Set(previousSelection);
+      if (!nextSelection.delete(item)) {
+        nextSelection.add(item);
+      }
+      return nextSelection;
+    });
+  }, []);
+
+  const toggleAll = () => setSelection(new Set(isAllSelected ? [] : items));
+
+  async function saveSelection() {
+    const templates = selectedItems.flatMap(({entry}) => entry?.project ?? []);
+    const palettes = selectedItems.flatMap(({palette}) => palette ?? []);
+    setIsSaving(true);
+    const projects = await dispatch(
+      addProjects(templates, {shouldKeepDates: result.isLibrary}),
+    );
+    const isComplete =
+      projects.length === templates.length &&
+      (palettes.length === 0 || (await dispatch(addPalettes(palettes))));
+    if (isComplete) {
+      await finishImport({
+        notice: `Saved ${describeItems(selectedItems)}`,
+        projects,
+      });
+    } else {
+      // A retry must not store the saved projects again.
+      setSelection(new Set(selectedItems.slice(projects.length)));
+      setIsSaving(false);
+    }
+  }
+
+  return {
+    items,
+    selection,
+    isAllSelected,
+    isSaving,
+    toggleItem,
+    toggleAll,
+    saveSelection,
+  };
+}

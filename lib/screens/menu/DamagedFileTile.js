@@ -1,0 +1,23 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {StyleSheet} from 'react-native';
+
+import {Icon} from '../../components';
+import {colors} from '../../theme';
+import {Tile} from '../tile';
+
+const styles = StyleSheet.create({
+  picture: {backgroundColor: colors.surface},
+});
+
+/** Stands for a project file that could not be read. */
+export default function DamagedFileTile({file, onPress}) {
+  return (
+    <Tile
+      title={file.isNewerVersion ? 'Newer piece' : 'Damaged piece'}
+      caption="Can’t be opened"
+      pictureStyle={styles.picture}
+      onPress={onPress}>
+      <Icon icon={TriangleAlert} color="warning" size={28} />
+    </Tile>
+  );
+}

@@ -1,0 +1,19 @@
+import {useDispatch} from 'react-redux';
+
+import {ConfirmDialog} from '../../components';
+import {deleteProject} from '../../store/library';
+
+/** Asks before it deletes the project or the damaged file `projectId`. */
+export default function DeleteDialog({projectId, title, onDismiss}) {
+  const dispatch = useDispatch();
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={title}
+      message="It will be removed from this device. This can’t be undone."
+      confirmLabel="Delete"
+      onConfirm={() => dispatch(deleteProject(projectId))}
+      onDismiss={onDismiss}
+    />
+  );
+}

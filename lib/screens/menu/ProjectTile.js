@@ -1,0 +1,28 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import {memo} from 'react';
+
+import {Tile} from '../tile';
+import {formatEditDate} from './format-edit-date';
+import ProjectThumbnail from './ProjectThumbnail';
+
+/** A stored project's thumbnail, name and edit date. */
+function ProjectTile({entry, now, requestThumbnail, onOpen, onShowActions}) {
+  const {project} = entry;
+  const showActions = () => onShowActions(project);
+  return (
+    <Tile
+      title={project.name}
+      caption={formatEditDate(project.updatedAt, now)}
+      action={{
+        label: `Actions for ${project.name}`,
+        icon: Ellipsis,
+        onPress: showActions,
+      }}
+      onPress={() => onOpen(project)}
+      onLongPress={showActions}>
+      <ProjectThumbnail entry={entry} requestThumbnail={requestThumbnail} />
+    </Tile>
+  );
+}
+
+export default memo(ProjectTile);

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet} from 'react-native';
+
+import {Icon, ListRow, Row, Text, useServices} from '../../components';
+import {sizes} from '../../theme';
+import SettingsGroup from './SettingsGroup';
+
+const styles = StyleSheet.create({
+  version: {minHeight: sizes.button, justifyContent: 'space-between'},
+});
+
+/** The app's version and the way to its licenses. */
+export default function AboutSection() {
+  const navigation = useNavigation();
+  const {deviceCapabilities} = useServices();
+  return (
+    <SettingsGroup title="About">
+      <Row accessible style={styles.version}>
+        <Text>Version</Text>
+        <Text variant="value" color="secondary">
+          {deviceCapabilities.appVersion}
+        </Text>
+      </Row>
+      <ListRow label="Licenses" onPress={() => navigation.navigate('Licenses')}>
+        <Icon icon={ChevronRight} color="secondary" />
+      </ListRow>
+    </SettingsGroup>
+  );
+}

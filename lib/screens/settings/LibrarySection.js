@@ -1,0 +1,66 @@
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {Icon, ListRow, Row, Spinner, Text} from '../../components';
+import {formatCount} from '../../project/describe-project';
+import {selectLibraryEntries} from '../../store/library';
+import {selectSettings} from '../../store/settings';
+import {shareLibrary} from '../../store/sharing';
+import {spacing} from '../../theme';
+import SettingsGroup from './SettingsGroup';
+
+const styles = StyleSheet.create({
+  statement: {gap: spacing.xs, paddingVertical: spacing.md},
+  statementTitle: {flex: 1},
+});
+
+/** The privacy statement, and the export that serves as a backup. */
+export default function LibrarySection() {
+  const dispatch = useDispatch();
+  const projectCount = useSelector(selectLibraryEntries).length;
+  const paletteCount = useSelector(selectSettings).savedPalettes.length;
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function exportLibrary() {
+    if (!isExporting) {
+      setIsExporting(true);
+      await dispatch(shareLibrary());
+      setIsExporting(false);
+    }
+  }
+
+  return (
+    <SettingsGroup title="Your pieces">
+      <View style={styles.statement}>
+        <Row>
+          <Icon icon={ShieldCheck} color="accent" />
+          <Text variant="bodyBold" style={styles.statementTitle}>
+            Everything stays on this device
+          </Text>
+        </Row>
+        <Text variant="caption" color="secondary">
+          Nothing leaves it unless you share it. There are no accounts, ads or
+          tracking, and no cloud backup: deleting the app deletes your pieces,
+          so export them now and then.
+        </Text>
+      </View>
+      <ListRow
+        label="Export all pieces"
+        description={`${formatCount(projectCount, 'piece')} and your saved palettes, in one file that Import restores.`}
+        disabledReason={
+          projectCount + paletteCount === 0 && 'There is nothing to export yet.'
+        }
+        aria-busy={isExporting}
+        onPress={exportLibrary}>
+        {isExporting ? (
+          <Spinner label="Exporting" />
+        ) : (
+          <Icon icon={Share} color="secondary" />
+        )}
+      </ListRow>
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+
+import {cardStyles, IconButton, Text, Touchable} from '../../components';
+import {colors, spacing} from '../../theme';
+
+const styles = StyleSheet.create({
+  picture: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+  },
+  textsBesideAction: {marginRight: spacing.xxl},
+  action: {position: 'absolute', right: -spacing.md, bottom: 0},
+});
+
+/**
+ * A cell of a `TileGrid`: a picture (`children`) over a title and a caption. `action`, which is
+ * `{label, icon, onPress}`, adds a second button. Other props go to the `Touchable`.
+ */
+export default function Tile({
+  title,
+  caption,
+  captionColor = 'secondary',
+  action,
+  pictureStyle,
+  children,
+  ...props
+}) {
+  return (
+    <View>
+      <Touchable label={title} accessibilityHint={caption} {...props}>
+        <View style={[cardStyles.picture, styles.picture, pictureStyle]}>
+          {children}
+        </View>
+        <View style={action && styles.textsBesideAction}>
+          <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle">
+            {title}
+          </Text>
+          <Text variant="caption" color={captionColor} numberOfLines={1}>
+            {caption}
+          </Text>
+        </View>
+      </Touchable>
+      {action && (
+        <IconButton
+          variant="plain"
+          iconColor={colors[captionColor]}
+          style={styles.action}
+          {...action}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  createEntityAdapter,
+  createSelector,
+  createSlice,
+} from '@reduxjs/toolkit';
+
+/** Orders by the latest edit, then by name. */
+function compareEntries({project: first}, {project: second}) {
+  const timeDifference =
+    Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
+  return timeDifference || (first.name < second.name ? -1 : 1);
+}
+
+const entryAdapter = createEntityAdapter({
+  selectId: (entry) => entry.project.id,
+  sortComparer: compareEntries,
+});
+
+/**
+ * Mirrors the `ProjectStore`. `status` is `loading`, `ready` or `failed`; a large library has its
+ * first entries while it is still loading.
+ */
+const librarySlice = createSlice({
+  name: 'library',
+  initialState: entryAdapter.getInitialState({
+    status: 'loading',
+    damagedFiles: [],
+  }),
+  reducers: {
+    setLibraryStatus(library, {payload: status}) {
+      library.status = status;
+    },
+    setListing(library, {payload: {entries, damagedFiles}}) {
+      entryAdapter.setAll(library, entries);
+      library.damagedFiles = damagedFiles;
+    },
+    upsertProjects(library, {payload: projects}) {
+      const entries = projects.map((project) => ({
+        project,
+        thumbnail: library.entities[project.id]?.thumbnail ?? null,
+      }));
+      entryAdapter.setMany(library, entries);
+    },
+    setThumbnail(library, {payload: {id, thumbnail}}) {
+      entryAdapter.updateOne(library, {id, changes: {thumbnail}});
+    },
+    removeEntry(library, {payload: id}) {
+      entryAdapter.removeOne(library, id);
+      library.damagedFiles = library.damagedFiles.filter(
+        (file) => file.id !== id,
+      );
+    },
+  },
+});
+
+export const {
+  removeEntry,
+  setLibraryStatus,
+  setListing,
+  setThumbnail,
+  upsertProjects,
+} = librarySlice.actions;
+
+export const libraryReducer = librarySlice.reducer;
+
+export const {selectAll: selectLibraryEntries, selectById: selectLibraryEntry} =
+  entryAdapter.getSelectors((state) => state.library);
+
+export const selectLibraryStatus = (state) => state.library.status;
+
+export const selectDamagedFiles = (state) => state.library.damagedFiles;
+
+/** The stored projects, the latest edit first. */
+export const selectStoredProjects = createSelector(
+  [selectLibraryEntries],
+  (entries) => entries.map(({project}) => project),
+);
+
+export const selectProjectNames = createSelector(
+  [selectStoredProjects],
+  (projects) => projects.map(({name}) => name),
+);
+
+/** The path of the project's thumbnail, which can be stale, or `null`. */
+export const selectThumbnailPath = (state, id) =>
+  selectLibraryEntry(state, id)?.thumbnail?.path ?? null;

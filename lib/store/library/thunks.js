@@ -1,0 +1,173 @@
+import {addListener} from '@reduxjs/toolkit';
+
+import {createUniqueName} from '../../project/names';
+import {renderThumbnail} from '../../renderer/render-thumbnail';
+import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
+import {createUniqueId} from '../../storage/unique-id';
+import {showFailureNotice} from './failure-notice';
+import {
+  removeEntry,
+  selectLibraryEntry,
+  selectLibraryStatus,
+  selectProjectNames,
+  setLibraryStatus,
+  setListing,
+  setThumbnail,
+  upsertProjects,
+} from './library-slice';
+
+/** Reads the stored projects. Never rejects. */
+export const loadLibrary =
+  () =>
+  async (dispatch, _, {projectStore}) => {
+    const showListing = (listing) => dispatch(setListing(listing));
+    dispatch(setLibraryStatus('loading'));
+    try {
+      showListing(await projectStore.listProjects({onFirstBatch: showListing}));
+      dispatch(setLibraryStatus('ready'));
+    } catch {
+      dispatch(setLibraryStatus('failed'));
+    }
+  };
+
+/** Resolves when the whole library is in the store, and rejects if it failed to load. */
+export const waitForLibrary = () => async (dispatch, getState) => {
+  const getStatus = () => selectLibraryStatus(getState());
+  if (getStatus() === 'loading') {
+    await new Promise((resolve) => {
+      dispatch(
+        addListener({
+          predicate: () => getStatus() !== 'loading',
+          effect(_, {unsubscribe}) {
+            unsubscribe();
+            resolve();
+          },
+        }),
+      );
+    });
+  }
+  if (getStatus() !== 'ready') {
+    throw new Error(`Library status must be ready, got ${getStatus()}`);
+  }
+};
+
+/** Stores a new version of a project, dated now. Rejects if the save fails. */
+export const storeEditedProject =
+  (project) =>
+  async (dispatch, _, {projectStore}) => {
+    const updatedAt = new Date().toISOString();
+    const storedProject = await projectStore.saveProject({
+      ...project,
+      updatedAt,
+    });
+    dispatch(upsertProjects([storedProject]));
+  };
+
+/**
+ * Stores each of `templates` under a new id and a unique name, dated now unless `shouldKeepDates`.
+ * Stops with a notice at the first failure. Resolves with the projects that were stored.
+ */
+export const addProjects =
+  (templates, {shouldKeepDates = false} = {}) =>
+  async (dispatch, getState, {projectStore}) => {
+    const now = new Date().toISOString();
+    const dates = shouldKeepDates ? {} : {createdAt: now, updatedAt: now};
+    const projects = [];
+    try {
+      await dispatch(waitForLibrary());
+      const usedNames = [...selectProjectNames(getState())];
+      for (const template of templates) {
+        const id = createUniqueId();
+        const name = createUniqueName(template.name, usedNames);
+        projects.push(
+          await projectStore.saveProject({...template, ...dates, id, name}),
+        );
+        usedNames.push(name);
+      }
+    } catch (error) {
+      const subject = templates.length === 1 ? 'The piece' : 'Some pieces';
+      dispatch(showFailureNotice(`${subject} couldn’t be saved.`, error));
+    }
+    dispatch(upsertProjects(projects));
+    return projects;
+  };
+
+/** Stores `template` as `addProjects` does. Resolves with the stored project, or `null`. */
+export const addProject = (template) => async (dispatch) => {
+  const [project = null] = await dispatch(addProjects([template]));
+  return project;
+};
+
+/** Stores a copy of the project `id`. */
+export const duplicateProject =
+  (id) =>
+  async (dispatch, getState, {projectStore}) => {
+    const entry = selectLibraryEntry(getState(), id);
+    const copy = await dispatch(addProject(entry.project));
+    if (copy && hasCurrentThumbnail(entry)) {
+      // A thumbnail that fails to copy is rendered instead.
+      const thumbnail = await projectStore
+        .copyThumbnail(copy, entry.thumbnail)
+        .catch(() => null);
+      dispatch(setThumbnail({id: copy.id, thumbnail}));
+    }
+  };
+
+/** Gives the project `id` a valid `name`. */
+export const renameProject = (id, name) => async (dispatch, getState) => {
+  const {project} = selectLibraryEntry(getState(), id);
+  if (name === project.name) {
+    return;
+  }
+  try {
+    await dispatch(storeEditedProject({...project, name}));
+  } catch (error) {
+    dispatch(showFailureNotice('The piece couldn’t be renamed.', error));
+  }
+};
+
+/** Deletes the project or the damaged file `id`. */
+export const deleteProject =
+  (id) =>
+  async (dispatch, _, {projectStore}) => {
+    try {
+      await projectStore.deleteProject(id);
+      dispatch(removeEntry(id));
+    } catch (error) {
+      dispatch(showFailureNotice('The piece couldn’t be deleted.', error));
+    }
+  };
+
+/**
+ * Renders and stores the thumbnail of the project `id` if it is missing or stale.
+ * Resolves with the current thumbnail, or `null` if the render failed or was cancelled.
+ * @param {string} id
+ * @param {import('../../renderer/job-control').JobControl} [control]
+ */
+export const refreshThumbnail =
+  (id, control) =>
+  async (dispatch, getState, {projectStore, workerPool}) => {
+    const entry = selectLibraryEntry(getState(), id);
+    if (!entry || hasCurrentThumbnail(entry)) {
+      return entry?.thumbnail ?? null;
+    }
+    try {
+      control?.throwIfCancelled();
+      const pngBytes = await renderThumbnail(
+        workerPool,
+        entry.project,
+        control,
+      );
+      if (selectLibraryEntry(getState(), id)?.project !== entry.project) {
+        return null;
+      }
+      const thumbnail = await projectStore.saveThumbnail(
+        entry.project,
+        pngBytes,
+      );
+      dispatch(setThumbnail({id, thumbnail}));
+      return thumbnail;
+    } catch {
+      return null;
+    }
+  };

@@ -1,0 +1,77 @@
+import {format} from 'date-fns/format';
+
+import {packLibrary, packProject} from '../../storage/loci-file';
+import {writeOutputFile} from '../../storage/output-files';
+import {flushAutosave} from '../autosave';
+import {
+  refreshThumbnail,
+  selectLibraryEntry,
+  selectStoredProjects,
+  showFailureNotice,
+  waitForLibrary,
+} from '../library';
+import {dismissNotice, showNotice} from '../notice-slice';
+import {selectSettings} from '../settings';
+
+/** Under a more specific type, some Android apps append that type's extension to `.flame`. */
+const FLAME_MIME_TYPE = 'application/octet-stream';
+
+/** Opens the share sheet with the `OutputFile` that the thunk `writeFile` resolves with. */
+const shareWrittenFile =
+  (writeFile) =>
+  async (dispatch, _, {shareSheet}) => {
+    dispatch(showNotice('Preparing the file…'));
+    try {
+      const file = await dispatch(writeFile);
+      dispatch(dismissNotice());
+      await shareSheet.shareFile(file);
+    } catch (error) {
+      dispatch(showFailureNotice('The file couldn’t be shared.', error));
+    }
+  };
+
+/** Shares a stored project, or the open one with its edits, as a `.loci` file. */
+export const shareProjectFile = (project) =>
+  shareWrittenFile(async (dispatch, getState, services) => {
+    if (!(await dispatch(flushAutosave()))) {
+      return packProject(services, {project, thumbnail: null});
+    }
+    await dispatch(waitForLibrary());
+    const thumbnail = await dispatch(refreshThumbnail(project.id));
+    const entry = selectLibraryEntry(getState(), project.id);
+    return packProject(services, {...entry, thumbnail});
+  });
+
+/** Shares `text` as the file `name.flame`. */
+export const shareFlameFile = ({name, text}) =>
+  shareWrittenFile(async (_dispatch, _getState, {fileSystem}) => ({
+    path: await writeOutputFile(
+      fileSystem,
+      {name, extension: 'flame'},
+      (path) => fileSystem.writeText(path, text),
+    ),
+    mimeType: FLAME_MIME_TYPE,
+  }));
+
+/** Shares an unchanged copy of a `DamagedFile`, so that it can be repaired elsewhere. */
+export const shareDamagedFile = (damagedFile) =>
+  shareWrittenFile(async (_dispatch, _getState, {fileSystem}) => ({
+    path: await writeOutputFile(
+      fileSystem,
+      {name: damagedFile.id, extension: 'json'},
+      (path) => fileSystem.copyFile(damagedFile.path, path),
+    ),
+    mimeType: 'application/json',
+  }));
+
+/** Shares every project and saved palette as one archive. */
+export const shareLibrary = () =>
+  shareWrittenFile(async (dispatch, getState, services) => {
+    await dispatch(waitForLibrary());
+    return packLibrary(services, {
+      name: `Filigree pieces ${format(Date.now(), 'yyyy-MM-dd')}`,
+      // A restore then writes the latest edit last, and a listing reads the last write first.
+      projects: [...selectStoredProjects(getState())].reverse(),
+      palettes: selectSettings(getState()).savedPalettes,
+    });
+  });
