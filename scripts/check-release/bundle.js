@@ -16,8 +16,8 @@ const {
  * @property {number[]} dependencyIds
  */
 
-/** Metro ends each module with `},id,[dependencyIds]);`. */
-const MODULE_FOOTER = /^\},(-?\d+,\[[-\d,]*\])\);$/m;
+/** Metro ends each module with `},id);` or `},id,[dependencyIds]);`. */
+const MODULE_FOOTER = /^\},(-?\d+(,\[.*\])?)\);$/m;
 
 /**
  * Builds an unminified release bundle, as the Xcode and Gradle builds do.
@@ -50,7 +50,13 @@ function buildBundle(platform) {
     const sourcePath = path
       .relative(resolvePath(), absolutePath)
       .replaceAll(path.sep, '/');
-    return {sourcePath, code, id, dependencyIds};
+    return {
+      sourcePath,
+      code,
+      id,
+      // An optional dependency that is not installed has the id null.
+      dependencyIds: dependencyIds.filter(Number.isInteger),
+    };
   });
   return {bundlePath, modules};
 }
