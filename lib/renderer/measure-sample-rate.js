@@ -13,8 +13,7 @@ const SAMPLING_SHARE = 0.5;
 async function measureWorkerRate(workerPool, project, options) {
   let stream = createStream(0, 0);
   let roundCount = INITIAL_ROUND_COUNT;
-  let sampleCount = 0;
-  let durationMs = 0;
+  const rates = [];
   for (let index = 0; index < REQUEST_COUNT; index++) {
     const reply = await workerPool.sendRequest(
       {
@@ -30,10 +29,12 @@ async function measureWorkerRate(workerPool, project, options) {
     );
     stream = reply.stream;
     roundCount = adaptWorkSize(roundCount, reply.durationMs, TARGET_REQUEST_MS);
-    sampleCount += reply.batch.sampleCount;
-    durationMs += reply.durationMs;
+    rates.push(
+      (1000 * reply.batch.sampleCount) / Math.max(reply.durationMs, 1),
+    );
   }
-  return (1000 * sampleCount) / Math.max(durationMs, 1);
+  // The median ignores a request that a garbage collection or a screen transition slowed down.
+  return rates.sort((first, second) => first - second)[REQUEST_COUNT / 2];
 }
 
 /**

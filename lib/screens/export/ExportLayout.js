@@ -1,7 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Screen} from '../../components';
-import {spacing} from '../../theme';
+import {colors, spacing} from '../../theme';
 
 /** What a portrait window needs besides the preview, to show the controls without scrolling. */
 const CONTROLS_HEIGHT = 590;
@@ -16,6 +16,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
     marginBottom: spacing.sm,
   },
+  controls: {borderBottomWidth: 1, borderColor: colors.hairline},
   sidebar: {width: SIDEBAR_WIDTH},
   sidebarFooter: {
     width: SIDEBAR_WIDTH - 2 * spacing.screen,
@@ -39,7 +40,11 @@ export default function ExportLayout({header, preview, footer, children}) {
       }>
       <View style={isLandscape ? styles.row : styles.column}>
         <View style={[styles.preview, previewStyle]}>{preview}</View>
-        <View style={isLandscape ? styles.sidebar : styles.column}>
+        <View
+          style={[
+            styles.controls,
+            isLandscape ? styles.sidebar : styles.column,
+          ]}>
           {children}
         </View>
       </View>

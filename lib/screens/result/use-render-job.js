@@ -34,18 +34,13 @@ export function useRenderJob(request) {
   useEffect(() => {
     const control = createJobControl();
     const onPreview = (frame) => pixelViewRef.current?.drawFrame(frame);
-    const promise = dispatch(runRenderJob({request, control, onPreview}));
-    attemptRef.current = {control, promise};
-    return promise.abort;
+    const {abort} = dispatch(runRenderJob({request, control, onPreview}));
+    attemptRef.current = {control, abort};
+    return () => {
+      abort();
+      dispatch(resetRenderJob());
+    };
   }, [attemptIndex, dispatch, request]);
-
-  // The next Result screen must not start with the outcome of this one.
-  useEffect(
-    () => () => {
-      attemptRef.current.promise.then(() => dispatch(resetRenderJob()));
-    },
-    [dispatch],
-  );
 
   useEffect(() => {
     const {control} = attemptRef.current;
@@ -64,7 +59,7 @@ export function useRenderJob(request) {
     job,
     isInProgress,
     pixelViewRef,
-    cancelJob: () => attemptRef.current.promise.abort(),
+    cancelJob: () => attemptRef.current.abort(),
     retryJob: () => setAttemptIndex(attemptIndex + 1),
   };
 }

@@ -18,6 +18,7 @@ export const RENDER_ERRORS = {
  * @property {string | null} outputPath
  * @property {number | null} fileSize In bytes.
  * @property {string | null} error One of `RENDER_ERRORS`.
+ * @property {string | null} requestId Of the call of `runRenderJob` that the job belongs to.
  */
 
 /** @type {RenderJob} */
@@ -27,6 +28,7 @@ const IDLE_JOB = {
   outputPath: null,
   fileSize: null,
   error: null,
+  requestId: null,
 };
 
 /** @returns {RenderJob} */
@@ -68,15 +70,17 @@ export const runRenderJob = createAsyncThunk(
   },
 );
 
-function createStoppedJob({error, meta}) {
+function getOutcome({payload: output, error, meta}) {
   if (meta.aborted) {
-    return {...IDLE_JOB, state: 'cancelled'};
+    return {state: 'cancelled'};
   }
-  return {
-    ...IDLE_JOB,
-    state: 'failed',
-    error: RENDER_ERRORS[error.code] ?? RENDER_ERRORS.UNKNOWN,
-  };
+  if (error) {
+    return {
+      state: 'failed',
+      error: RENDER_ERRORS[error.code] ?? RENDER_ERRORS.UNKNOWN,
+    };
+  }
+  return {state: 'done', progress: 1, ...output};
 }
 
 const renderJobSlice = createSlice({
@@ -85,15 +89,17 @@ const renderJobSlice = createSlice({
   reducers: {resetRenderJob: () => IDLE_JOB},
   extraReducers: (builder) =>
     builder
-      .addCase(runRenderJob.pending, () => ({...IDLE_JOB, state: 'running'}))
-      .addCase(updateProgress, (job, {payload}) => ({...job, ...payload}))
-      .addCase(runRenderJob.fulfilled, (job, {payload: output}) => ({
-        ...job,
-        ...output,
-        state: 'done',
-        progress: 1,
+      .addCase(runRenderJob.pending, (_, {meta}) => ({
+        ...IDLE_JOB,
+        state: 'running',
+        requestId: meta.requestId,
       }))
-      .addCase(runRenderJob.rejected, (_, action) => createStoppedJob(action)),
+      .addCase(updateProgress, (job, {payload}) => ({...job, ...payload}))
+      .addMatcher(runRenderJob.settled, (job, action) =>
+        action.meta.requestId === job.requestId
+          ? {...job, ...getOutcome(action)}
+          : job,
+      ),
 });
 
 export const {resetRenderJob} = renderJobSlice.actions;
