@@ -1,9 +1,10 @@
 import {
   applyAffine,
   createSimilarity,
+  getMeanAxisLength,
   getOrigin,
+  resizeAffine,
   rotateAffine,
-  scaleAffine,
   setOrigin,
 } from '../../engine/affine';
 import {clampToRange, convertToRadians} from '../../engine/math';
@@ -40,16 +41,6 @@ const POSITION_DEFINITION = {
   sliderRange: {min: -2, max: 2},
   getDefaultDelta: (position) => (position > 0 ? -0.3 : 0.3),
 };
-
-const getMeanAxisLength = ({a, b, d, e}) =>
-  (Math.hypot(a, d) + Math.hypot(b, e)) / 2;
-
-function resizeAffine(affine, size) {
-  const currentSize = getMeanAxisLength(affine);
-  return currentSize > 0
-    ? scaleAffine(affine, size / currentSize)
-    : createSimilarity({scale: size, ...getOrigin(affine)});
-}
 
 function rotateOrigin(affine, degrees) {
   const rotation = createSimilarity({angle: convertToRadians(degrees)});

@@ -1,0 +1,138 @@
+import {createFakeClipEncoder} from '../../dev/services/fake-clip-encoder';
+import {createJobControl} from '../../lib/renderer/job-control';
+import {createStore} from '../../lib/store';
+import {runRenderJob, selectRenderJob, writeOutput} from '../../lib/store/render-job';
+import {buildClipProject} from '../../test/clip-builders';
+import {createInProcessPool} from '../../test/in-process-worker';
+import {createMemoryFileSystem} from '../../test/memory-file-system';
+import {countOutputFiles} from '../../test/output-files';
+
+const IMAGE_REQUEST = {
+  outputType: 'image',
+  project: buildClipProject({}, {name: 'Dawn/dusk'}),
+  width: 64,
+  height: 48,
+  passes: 4,
+};
+const CLIP_REQUEST = {...IMAGE_REQUEST, outputType: 'clip'};
+
+function createServices({capacity, failureCode} = {}) {
+  const fileSystem = createMemoryFileSystem({capacity});
+  return {
+    fileSystem,
+    workerPool: createInProcessPool(),
+    clipEncoder: createFakeClipEncoder({fileSystem, failureCode, encodingDurationMs: 0}),
+  };
+}
+
+const startJob = (store, request, onPreview) =>
+  store.dispatch(runRenderJob({request, control: createJobControl(), onPreview}));
+
+const getJob = (store) => selectRenderJob(store.getState());
+
+describe('a successful job', () => {
+  it.each([IMAGE_REQUEST, CLIP_REQUEST])('is idle, running, encoding and done for the type $outputType', async (request) => {
+    const store = createStore(createServices());
+    const states = new Set([getJob(store).state]);
+    store.subscribe(() => states.add(getJob(store).state));
+
+    await startJob(store, request);
+
+    expect([...states]).toEqual(['idle', 'running', 'encoding', 'done']);
+  });
+
+  it('reports progress that rises from 0 to 1', async () => {
+    const store = createStore(createServices());
+    const values = [];
+    store.subscribe(() => values.push(getJob(store).progress));
+
+    await startJob(store, IMAGE_REQUEST);
+
+    expect(values).toEqual([0, ...values.slice(1, -1).sort(), 1]);
+    expect(new Set(values).size).toBeGreaterThan(5);
+  });
+
+  it.each([
+    ['image', 'Dawn dusk.png'],
+    ['wallpaper', 'Dawn dusk.png'],
+    ['timeLapse', 'Dawn dusk.mp4'],
+    ['clip', 'Dawn dusk.mp4'],
+  ])('names the file of the type %s "%s"', async (outputType, fileName) => {
+    const store = createStore(createServices());
+
+    await startJob(store, {...IMAGE_REQUEST, outputType, durationSec: 10});
+
+    expect(getJob(store).outputPath.split('/').at(-1)).toBe(fileName);
+  });
+});
+
+describe('a failing job', () => {
+  const NO_SPACE_JOB = {state: 'failed', error: 'Not enough space', outputPath: null};
+
+  it('does not start when the file would not fit', async () => {
+    const store = createStore(createServices({capacity: 50e6}));
+    const onPreview = jest.fn();
+
+    await startJob(store, {...IMAGE_REQUEST, width: 8192, height: 8192}, onPreview);
+
+    expect(getJob(store)).toMatchObject(NO_SPACE_JOB);
+    expect(onPreview).not.toHaveBeenCalled();
+  });
+
+  it('leaves no file when the disk fills part-way', async () => {
+    const services = createServices();
+    const store = createStore(services);
+
+    await startJob(store, IMAGE_REQUEST, () => services.fileSystem.setCapacity(100));
+
+    expect(getJob(store)).toMatchObject(NO_SPACE_JOB);
+    expect(await countOutputFiles(services)).toBe(0);
+  });
+
+  it.each([
+    ['NO_SPACE', 'Not enough space'],
+    ['ENCODER_INTERRUPTED', 'The video was interrupted'],
+    ['E_ENCODER_FAILED', 'The render didn’t finish'],
+  ])('reports the encoder error %s as "%s"', async (failureCode, error) => {
+    const store = createStore(createServices({failureCode}));
+
+    await startJob(store, CLIP_REQUEST);
+
+    expect(getJob(store)).toMatchObject({state: 'failed', error});
+  });
+});
+
+describe('a cancelled job', () => {
+  it('is cancelled without waiting for a reply', async () => {
+    const clipEncoder = {encodeClip: () => new Promise(() => {})};
+    const store = createStore({...createServices(), clipEncoder});
+    const promise = startJob(store, CLIP_REQUEST);
+
+    promise.abort();
+    await promise;
+
+    expect(getJob(store)).toMatchObject({state: 'cancelled', error: null});
+  });
+
+  it('does not affect the job that replaces it', async () => {
+    const store = createStore(createServices());
+    const states = new Set();
+    store.subscribe(() => states.add(getJob(store).state));
+
+    startJob(store, IMAGE_REQUEST).abort();
+    await startJob(store, IMAGE_REQUEST);
+
+    expect([...states]).toEqual(['running', 'encoding', 'done']);
+  });
+
+  it('leaves no file, even when the last bytes were already written', async () => {
+    const services = createServices();
+    const control = createJobControl();
+    const onProgress = ({progress}) => progress === 1 && control.cancel();
+
+    const promise = writeOutput(services, IMAGE_REQUEST, {control, onProgress});
+
+    await expect(promise).rejects.toMatchObject({code: 'CANCELLED'});
+    expect(await countOutputFiles(services)).toBe(0);
+  });
+});
