@@ -1,0 +1,213 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {createCodedError} from '../../lib/errors';
+import {createLens} from '../../lib/project/create-project';
+import {buildProject} from '../../test/builders';
+import {buildClipProject, FULL_ROTATION} from '../../test/clip-builders';
+import {countOutputFiles} from '../../test/output-files';
+import {readSavedProject, renderApp} from '../../test/render-app';
+import {pressControl, typeNumber} from '../../test/touch-driver';
+
+const ROTATION_ROW = 'Rotation, Move 1, 0° to 360°';
+
+async function openAnimateScreen(openProject = buildClipProject()) {
+  const services = await renderApp({openProject});
+  await pressControl('Render');
+  await pressControl('Animate', 'radio');
+  return services;
+}
+
+const getButton = (name) => screen.getByRole('button', {name});
+
+/** The fake encoder writes the parameters of its clip as JSON. */
+const readStubFile = async ({fileSystem}, path) =>
+  JSON.parse(await fileSystem.readText(path));
+
+async function exportClip(services) {
+  await pressControl('Export clip');
+  await pressControl('Share');
+  const [{path, mimeType}] = services.shareSheet.shareFile.mock.lastCall;
+  return {mimeType, ...(await readStubFile(services, path))};
+}
+
+describe('changes', () => {
+  it('are required for an export', async () => {
+    await openAnimateScreen(buildProject());
+
+    expect(getButton('Export clip')).toBeDisabled();
+  });
+
+  it('start from a starter, which also sets the loop mode', async () => {
+    await openAnimateScreen(buildProject());
+
+    await pressControl('Breathe');
+
+    expect(getButton('Size, Move 1, 0.50 to 0.65')).toBeOnTheScreen();
+    expect(screen.getByRole('switch', {name: 'There and back'})).toBeChecked();
+  });
+
+  it('disable the add button at 7', async () => {
+    await openAnimateScreen(
+      buildClipProject({changes: Array(6).fill(FULL_ROTATION)}),
+    );
+
+    await pressControl('Add change');
+
+    expect(screen.getByText('Changes · 7 of 7')).toBeOnTheScreen();
+    expect(getButton('Add change')).toBeDisabled();
+  });
+
+  it('are saved in the project with their target, parameter and values', async () => {
+    const lens = createLens({bend: {type: 'swirl', amount: 0.8}});
+    const services = await openAnimateScreen(buildProject({lens}));
+
+    await pressControl('Add change');
+    await pressControl('Target, Move 1');
+    await pressControl('Lens', 'radio');
+    await pressControl('What changes, Rotation');
+    await pressControl('Swirl amount', 'radio');
+    await typeNumber('End', '-1,5');
+
+    await waitFor(async () =>
+      expect((await readSavedProject(services)).clip.changes).toEqual([
+        {
+          targetId: 'lens',
+          param: 'bendAmount',
+          bendType: 'swirl',
+          from: 0.8,
+          to: -1.5,
+        },
+      ]),
+    );
+  });
+
+  it('can be removed', async () => {
+    await openAnimateScreen();
+    await pressControl(ROTATION_ROW);
+
+    await pressControl('Remove change');
+
+    expect(screen.getByText('Changes · 0 of 7')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Its Move was deleted', {targetId: 'move-9'}],
+    ['The Lens is off', {targetId: 'lens'}],
+    ['Its bend was removed', {param: 'bendAmount', bendType: 'unknown'}],
+  ])('say "%s" when they are skipped', async (reason, fields) => {
+    await openAnimateScreen(
+      buildClipProject({changes: [{...FULL_ROTATION, ...fields}]}),
+    );
+
+    expect(
+      screen.getByText(`${reason}, so the clip skips this change.`),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the preview', () => {
+  const findPlayer = () => screen.findByTestId('video-player');
+
+  it('is a small MP4 with the length and shape of the clip', async () => {
+    const services = await openAnimateScreen(
+      buildClipProject({durationSec: 3, fps: 30, size: '1080x1920'}),
+    );
+
+    await waitFor(async () => {
+      const {path} = screen.getByTestId('video-player').props;
+      expect(await readStubFile(services, path)).toEqual({
+        format: 'mp4',
+        width: 288,
+        height: 512,
+        fps: 15,
+        frameCount: 45,
+      });
+    });
+  });
+
+  it('pauses', async () => {
+    await openAnimateScreen();
+
+    await pressControl('Pause');
+
+    expect(await findPlayer()).toHaveProp('isPaused', true);
+  });
+
+  it('recovers from a playback error by Retry', async () => {
+    const services = await openAnimateScreen();
+    await waitFor(async () => {
+      const {path} = screen.getByTestId('video-player').props;
+      expect(await readStubFile(services, path)).toMatchObject({width: 384});
+    });
+    await fireEvent(await findPlayer(), 'error');
+
+    await pressControl('Retry');
+
+    expect(await findPlayer()).toBeOnTheScreen();
+  });
+
+  it('leaves no file behind', async () => {
+    const services = await openAnimateScreen();
+    await findPlayer();
+
+    await pressControl('Back');
+
+    await waitFor(async () => expect(await countOutputFiles(services)).toBe(0));
+  });
+});
+
+describe('the export', () => {
+  it('has the chosen length, frame rate and size', async () => {
+    const services = await openAnimateScreen();
+
+    await typeNumber('Length', '20');
+    await pressControl('24 fps', 'radio');
+    await pressControl('Story, 1080×1920', 'radio');
+
+    expect(await exportClip(services)).toEqual({
+      mimeType: 'video/mp4',
+      format: 'mp4',
+      width: 1080,
+      height: 1920,
+      fps: 24,
+      frameCount: 480,
+    });
+  });
+
+  it('falls back to a size that a GIF can carry', async () => {
+    const services = await openAnimateScreen(
+      buildClipProject({size: '1080x1920'}),
+    );
+
+    await pressControl('GIF', 'radio');
+
+    expect(await exportClip(services)).toMatchObject({
+      mimeType: 'image/gif',
+      width: 720,
+      height: 720,
+    });
+  });
+
+  it('says that switching apps interrupted it, and offers Retry', async () => {
+    const {clipEncoder} = await openAnimateScreen();
+    jest
+      .spyOn(clipEncoder, 'encodeClip')
+      .mockRejectedValue(createCodedError('ENCODER_INTERRUPTED', 'Reclaimed'));
+
+    await pressControl('Export clip');
+
+    expect(
+      await screen.findByText(/^Switching apps stopped/),
+    ).toBeOnTheScreen();
+    expect(getButton('Retry')).toBeEnabled();
+  });
+
+  it('can still be shared when it cannot be played', async () => {
+    await exportClip(await openAnimateScreen());
+
+    await fireEvent(screen.getByTestId('video-player'), 'error');
+
+    expect(screen.getByText(/^The clip can’t play here/)).toBeOnTheScreen();
+    expect(getButton('Share')).toBeEnabled();
+  });
+});
