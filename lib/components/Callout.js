@@ -10,15 +10,17 @@ import Text from './Text';
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: spacing.md},
   content: {flex: 1},
+  action: {alignSelf: 'center'},
   actions: {flexWrap: 'wrap', marginTop: spacing.sm},
 });
 
-/** A warning or a hint in a card. `children` are its buttons. */
+/** A warning or a hint in a card. One button goes beside the text, as `action`; more go below it, as `children`. */
 export default function Callout({
   title,
   message,
   icon = TriangleAlert,
   color = 'warning',
+  action,
   style,
   children,
 }) {
@@ -32,6 +34,7 @@ export default function Callout({
         </Text>
         {children && <Row style={styles.actions}>{children}</Row>}
       </View>
+      {action && <View style={styles.action}>{action}</View>}
     </Card>
   );
 }

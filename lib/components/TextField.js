@@ -39,16 +39,9 @@ const styles = StyleSheet.create({
 
 /**
  * A text input with its label above and its `error` below. With an `icon`, as for a search, the
- * label becomes the placeholder. Other props go to `InputComponent`.
+ * label becomes the placeholder. Other props go to `TextInput`.
  */
-export default function TextField({
-  label,
-  error,
-  icon,
-  InputComponent = TextInput,
-  style,
-  ...props
-}) {
+export default function TextField({label, error, icon, style, ...props}) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
@@ -64,7 +57,7 @@ export default function TextField({
           error && styles.invalidBox,
         ]}>
         {icon && <Icon icon={icon} color="secondary" size={18} />}
-        <InputComponent
+        <TextInput
           aria-label={label}
           placeholder={icon ? label : undefined}
           placeholderTextColor={colors.secondary}

@@ -45,3 +45,17 @@ export function createViewAffine({cx, cy, zoom, rotation}, size) {
     createSimilarity({x: -cx, y: -cy}),
   );
 }
+
+/**
+ * @param {Size} size
+ * @param {number} topInset
+ * @param {number} bottomInset
+ * @returns {Size} With a viewport that leaves out the insets.
+ */
+export function insetViewport({width, height}, topInset, bottomInset) {
+  return {
+    width,
+    height,
+    viewport: {top: topInset / height, bottom: 1 - bottomInset / height},
+  };
+}

@@ -1,9 +1,6 @@
 import {applyAffine, createSimilarity, invertAffine} from './affine';
 import {convertToRadians} from './math';
-import {createSampler, createStream} from './sampler';
-
-const BURN_IN_ROUND_COUNT = 28;
-const SAMPLED_ROUND_COUNT = 8;
+import {samplePoints} from './sample-points';
 
 /** Share of the points ignored at each end of each axis, since many bends throw far outliers. */
 const OUTLIER_FRACTION = 0.02;
@@ -14,23 +11,6 @@ const MAX_MARGIN = 1.4;
 
 /** An extent below this many world units is a dot. */
 const MIN_RADIUS = 1e-6;
-
-function samplePoints(project) {
-  const sampler = createSampler(project, createStream(0, BURN_IN_ROUND_COUNT));
-  const points = [];
-  const collectPoints = ({x, y, color}, start, end, copyIndex) => {
-    const affine = sampler.copyAffines[copyIndex];
-    for (let index = start; index < end; index++) {
-      if (color[index] > 0 && Number.isFinite(x[index] + y[index])) {
-        points.push(applyAffine(affine, {x: x[index], y: y[index]}));
-      }
-    }
-  };
-  while (sampler.getStream().roundIndex < SAMPLED_ROUND_COUNT) {
-    sampler.runRound(collectPoints);
-  }
-  return points;
-}
 
 /** Frames the inliers, and also the outliers that are near them, such as the tips of petals. */
 function fitAxis(coordinates) {

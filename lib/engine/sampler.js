@@ -1,7 +1,12 @@
 import {composeAffines, IDENTITY_AFFINE} from './affine';
 import {bindRandomState, createRandomState} from './random';
 import {createSymmetryAffines} from './symmetry';
-import {applyBends, compileTransform, createPointBuffer} from './transform';
+import {
+  applyBends,
+  compileTransform,
+  createPointBuffer,
+  getTotalWeight,
+} from './transform';
 import {
   cloneWalkers,
   createPermutation,
@@ -60,7 +65,7 @@ function compileMoves(project, random) {
     project.symmetryMode === 'iterated'
       ? createSymmetryAffines(project)
       : [IDENTITY_AFFINE];
-  const totalWeight = project.moves.reduce((sum, move) => sum + move.weight, 0);
+  const totalWeight = getTotalWeight(project.moves);
   return project.moves.map((move) => {
     const transform = compileTransform(move, random);
     const steps = symmetryAffines.map((symmetryAffine) =>

@@ -33,6 +33,14 @@ export function getBends(target) {
 }
 
 /**
+ * @param {import('../project/types').Move[]} moves
+ * @returns {number}
+ */
+export function getTotalWeight(moves) {
+  return moves.reduce((sum, move) => sum + move.weight, 0);
+}
+
+/**
  * @param {number} length
  * @returns {PointBuffer}
  */

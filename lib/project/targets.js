@@ -1,4 +1,5 @@
 import {extractAffine, IDENTITY_AFFINE} from '../engine/affine';
+import {getTotalWeight} from '../engine/transform';
 import {LENS_ID} from './limits';
 
 /** @typedef {import('./types').Move | import('./types').Lens} Target */
@@ -34,6 +35,15 @@ export function getTargetLabel(project, targetId) {
   return targetId === LENS_ID
     ? 'Lens'
     : `Move ${getMoveNumber(project, targetId)}`;
+}
+
+/**
+ * @param {import('./types').Project} project
+ * @param {string} moveId
+ * @returns {number} The probability that an iteration picks the Move.
+ */
+export function getMoveShare(project, moveId) {
+  return findTarget(project, moveId).weight / getTotalWeight(project.moves);
 }
 
 /**

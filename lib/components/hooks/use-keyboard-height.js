@@ -1,8 +1,10 @@
 import {useEffect, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 /** @returns {number} In points. The window is edge to edge, so the keyboard does not resize it. */
 export function useKeyboardHeight() {
+  const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   useEffect(() => {
     const subscriptions = [
@@ -13,5 +15,8 @@ export function useKeyboardHeight() {
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
-  return height;
+  // Android reports the height above its navigation bar.
+  return height > 0 && Platform.OS === 'android'
+    ? height + insets.bottom
+    : height;
 }

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
  * @param {import('../../engine/math').Range} [props.sliderRange] The part that the slider covers.
  * @param {import('./number-text').NumberFormat} [props.format]
  * @param {string} [props.hint] Shown after the label.
+ * @param {boolean} [props.isLabelHidden] The label is only read by screen readers.
  * @param {(value: number) => void} props.onChange
  */
 export default function NumberField({
@@ -45,6 +46,7 @@ export default function NumberField({
   sliderRange = range,
   format = {},
   hint,
+  isLabelHidden = false,
   onChange,
   ...sliderProps
 }) {
@@ -72,9 +74,12 @@ export default function NumberField({
 
   return (
     <View>
-      <Text variant="caption" color="secondary">
-        {hint ? `${label} · ${hint}` : label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="caption" color="secondary">
+          <Text variant="caption">{label}</Text>
+          {hint && ` · ${hint}`}
+        </Text>
+      )}
       <View style={styles.controls}>
         <StepButton
           label={label}

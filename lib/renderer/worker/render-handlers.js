@@ -4,6 +4,7 @@ import {renderFrameSync} from '../../engine/frame-render';
 import {addBatch, createHistogram} from '../../engine/histogram';
 import {sampleBatch} from '../../engine/sample-batch';
 import {toneMapRows} from '../../engine/tone-mapping';
+import {traceOrbit} from '../../engine/trace-orbit';
 import {createPngEncoder} from '../../formats/png';
 import {getSession, sessions} from './sessions';
 
@@ -24,6 +25,8 @@ export default {
   ),
 
   fitCamera: ({project}) => fitCamera(project),
+
+  traceOrbit: ({project}) => traceOrbit(project),
 
   createHistogram({sessionId, band, palette}) {
     sessions.set(

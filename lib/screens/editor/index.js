@@ -1,11 +1,1 @@
-import {Button, Screen} from '../../components';
-
-export function EditorScreen({navigation}) {
-  return (
-    <Screen
-      footer={
-        <Button label="Render" onPress={() => navigation.navigate('Render')} />
-      }
-    />
-  );
-}
+export {default as EditorScreen} from './EditorScreen';

@@ -4,7 +4,10 @@ import {openProject} from './history';
 
 const initialState = {
   targetId: null,
-  isPost: false,
+  /** The target whose post affine is edited instead of its main one. */
+  postTargetId: null,
+  /** `moves`, `bends`, `color`, `symmetry`, `lens`, `camera` or `null`. */
+  openSheet: null,
   /** The Move whose points alone are shown, while its button is held. */
   soloMoveId: null,
   /** The type of the bend last opened on each target, by target id. */
@@ -18,10 +21,12 @@ const selectionSlice = createSlice({
   reducers: {
     setSelectedTarget(selection, {payload: targetId}) {
       selection.targetId = targetId;
-      selection.isPost = false;
     },
-    setPostSelected(selection, {payload: isPost}) {
-      selection.isPost = isPost;
+    setPostTarget(selection, {payload: targetId}) {
+      selection.postTargetId = targetId;
+    },
+    setOpenSheet(selection, {payload: sheetName}) {
+      selection.openSheet = sheetName;
     },
     setSoloMove(selection, {payload: moveId}) {
       selection.soloMoveId = moveId;
@@ -33,7 +38,12 @@ const selectionSlice = createSlice({
   extraReducers: (builder) => builder.addCase(openProject, () => initialState),
 });
 
-export const {setCurrentBend, setPostSelected, setSelectedTarget, setSoloMove} =
-  selectionSlice.actions;
+export const {
+  setCurrentBend,
+  setOpenSheet,
+  setPostTarget,
+  setSelectedTarget,
+  setSoloMove,
+} = selectionSlice.actions;
 
 export const selectionReducer = selectionSlice.reducer;

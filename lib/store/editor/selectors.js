@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {getBends} from '../../engine/transform';
 import {LENS_ID} from '../../project/limits';
-import {findTarget} from '../../project/targets';
+import {findTarget, getFrameAffine} from '../../project/targets';
 
 /** The project last opened, with its edits; `null` before the first. */
 export const selectProject = (state) => state.history.snapshots.present;
@@ -20,28 +20,51 @@ export const selectCanRedo = (state) =>
 export const selectIsLensEnabled = (state) =>
   Boolean(selectProject(state).lens?.enabled);
 
-/** The ids of the Moves, then of the Lens if it is on. Compare the result with `shallowEqual`. */
+export const selectOpenSheet = (state) => state.selection.openSheet;
+
+/** The Moves and the Lens that the open sheet can edit. Compare the result with `shallowEqual`. */
 export function selectTargetIds(state) {
   const moveIds = selectMoves(state).map((move) => move.id);
-  return selectIsLensEnabled(state) ? [...moveIds, LENS_ID] : moveIds;
+  const lensIds = selectIsLensEnabled(state) ? [LENS_ID] : [];
+  switch (selectOpenSheet(state)) {
+    case 'moves':
+    case 'color':
+      return moveIds;
+    case 'lens':
+      return lensIds;
+    default:
+      return [...moveIds, ...lensIds];
+  }
 }
 
-/** Falls back to the first Move if the selected target was deleted, undone or switched off. */
+/** Falls back to the first of `selectTargetIds`, if there is one. */
 export function selectSelectedTargetId(state) {
   const targetIds = selectTargetIds(state);
   const {targetId} = state.selection;
   return targetIds.includes(targetId) ? targetId : targetIds[0];
 }
 
-export const selectIsPostSelected = (state) => state.selection.isPost;
+export const selectIsPostEdited = (state, targetId) =>
+  state.selection.postTargetId === targetId;
 
 export const selectTarget = (state, targetId) =>
   findTarget(selectProject(state), targetId);
 
+/** The affine that the target's frame shows. Compare the result with `shallowEqual`. */
+export const selectFrameAffine = (state, targetId) =>
+  getFrameAffine(
+    selectTarget(state, targetId),
+    selectIsPostEdited(state, targetId),
+  );
+
+/** Compare the result with `shallowEqual`. */
+export const selectBends = (state, targetId) =>
+  getBends(selectTarget(state, targetId));
+
 /** The index of the bend last opened on the target, else 0. */
 export function selectCurrentBendIndex(state, targetId) {
   const type = state.selection.currentBendTypes[targetId];
-  const bends = getBends(selectTarget(state, targetId));
+  const bends = selectBends(state, targetId);
   return Math.max(
     0,
     bends.findIndex((bend) => bend.type === type),

@@ -5,9 +5,14 @@ import {clampZoom} from '../../project/camera-edits';
 import {createMove} from '../../project/create-project';
 import {createMoveId} from '../../project/move-ids';
 import {showNotice} from '../notice-slice';
-import {insertMove, updateProject} from './project-slice';
+import {insertMove, setFrameAffine, updateProject} from './project-slice';
 import {setSelectedTarget} from './selection-slice';
-import {selectMoves, selectProject, selectTarget} from './selectors';
+import {
+  selectIsPostEdited,
+  selectMoves,
+  selectProject,
+  selectTarget,
+} from './selectors';
 
 /** Multiples of this fraction spread evenly, so each new Move gets its own position and color. */
 const GOLDEN_FRACTION = (3 - Math.sqrt(5)) / 2;
@@ -39,6 +44,12 @@ export const duplicateMove = (moveId) => (dispatch, getState) => {
   dispatch(
     insertAndSelectMove({...move, ...translateAffine(move, DUPLICATE_OFFSET)}),
   );
+};
+
+/** Sets the affine that the target's frame shows: its main one, or its post affine. */
+export const updateFrame = (targetId, affine) => (dispatch, getState) => {
+  const isPost = selectIsPostEdited(getState(), targetId);
+  dispatch(setFrameAffine({targetId, isPost, affine}));
 };
 
 /** Frames the picture, unless the project changes while the worker measures it. */

@@ -1,0 +1,55 @@
+import {StyleSheet} from 'react-native';
+
+import {Row, Slider, Text} from '../components';
+import {clampToRange} from '../engine/math';
+import {convertToHex} from './hsl';
+
+/** `stopCount` is the number of evenly spaced colors between which the channel is linear. */
+const CHANNELS = {
+  h: {label: 'Hue', range: {min: 0, max: 360}, unit: '°', stopCount: 7},
+  s: {label: 'Saturation', range: {min: 0, max: 100}, unit: '%', stopCount: 2},
+  l: {label: 'Lightness', range: {min: 0, max: 100}, unit: '%', stopCount: 3},
+};
+
+const SCREEN_READER_INCREMENT = 5;
+
+const styles = StyleSheet.create({
+  label: {width: 86},
+});
+
+/** Edits one channel of `hsl`, on a track that shows the colors it leads to. */
+export default function ChannelSlider({channel, hsl, onChange, onRelease}) {
+  const {label, range, unit, stopCount} = CHANNELS[channel];
+  const value = hsl[channel];
+  const changeValue = (nextValue) =>
+    onChange({...hsl, [channel]: clampToRange(nextValue, range)});
+  const gradientStops = Array.from({length: stopCount}, (_, index) => {
+    const pos = index / (stopCount - 1);
+    return {pos, color: convertToHex({...hsl, [channel]: pos * range.max})};
+  });
+  return (
+    <Row>
+      <Text
+        variant="caption"
+        color="secondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}>
+        {label}
+      </Text>
+      <Slider
+        label={label}
+        value={value}
+        valueText={`${Math.round(value)}${unit}`}
+        range={range}
+        gradientStops={gradientStops}
+        thumbColor={convertToHex(hsl)}
+        onChange={changeValue}
+        onStep={(direction) =>
+          changeValue(value + direction * SCREEN_READER_INCREMENT)
+        }
+        onRelease={onRelease}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,84 @@
+import {useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {Card, Section} from '../components';
+import {selectSettings, updateSettings} from '../store/settings';
+import {spacing} from '../theme';
+import ChannelSlider from './ChannelSlider';
+import ColorValue from './ColorValue';
+import {convertToHex, convertToHsl} from './hsl';
+import Swatches from './Swatches';
+
+const MAX_RECENT_COLOR_COUNT = 6;
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: 14,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+});
+
+/** Edits `color`, a `#rrggbb` string, with HSL sliders, a typed value and the recent colors. */
+export default function ColorPicker({color, onChange}) {
+  const dispatch = useDispatch();
+  const recentColors = useSelector(
+    (state) => selectSettings(state).recentColors,
+  );
+  // A gray has no hue, so the sliders keep their own values while these still give `color`.
+  const [sliderHsl, setSliderHsl] = useState(() => convertToHsl(color));
+  const hsl =
+    convertToHex(sliderHsl) === color ? sliderHsl : convertToHsl(color);
+  // A slider reports its release before the last change has been rendered.
+  const slidColorRef = useRef(color);
+
+  function addRecentColor(recentColor) {
+    const uniqueColors = Array.from(new Set([recentColor, ...recentColors]));
+    dispatch(
+      updateSettings({
+        recentColors: uniqueColors.slice(0, MAX_RECENT_COLOR_COUNT),
+      }),
+    );
+  }
+
+  function changeHsl(nextHsl) {
+    slidColorRef.current = convertToHex(nextHsl);
+    setSliderHsl(nextHsl);
+    onChange(slidColorRef.current);
+  }
+
+  function submitTypedColor(typedColor) {
+    onChange(typedColor);
+    addRecentColor(typedColor);
+  }
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <ColorValue color={color} onChange={submitTypedColor} />
+        {['h', 's', 'l'].map((channel) => (
+          <ChannelSlider
+            key={channel}
+            channel={channel}
+            hsl={hsl}
+            onChange={changeHsl}
+            onRelease={() => addRecentColor(slidColorRef.current)}
+          />
+        ))}
+      </Card>
+      {recentColors.length > 0 && (
+        <Section title="Recent">
+          <Swatches
+            swatches={recentColors.map((recentColor) => ({
+              color: recentColor,
+              label: `Recent color ${recentColor}`,
+            }))}
+            value={color}
+            onChange={onChange}
+          />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export {default as ColorPicker} from './ColorPicker';
+export {default as Swatches} from './Swatches';

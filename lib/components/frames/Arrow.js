@@ -1,0 +1,64 @@
+import {Circle, Path} from 'react-native-svg';
+
+import {applyAffine, createSimilarity} from '../../engine/affine';
+import {getAngle, subtractVectors} from '../../engine/vector';
+import {colors} from '../../theme';
+import OutlinedPath from './OutlinedPath';
+import OutlinedText from './OutlinedText';
+import {formatPolyline} from './svg-path';
+
+/** Relative to the tip, for an arrow that points along x. */
+const HEAD_POINTS = [
+  {x: 9, y: 0},
+  {x: -7, y: 7},
+  {x: -3.5, y: 0},
+  {x: -7, y: -7},
+];
+const LABEL_POSITION = {x: 26, y: 0};
+
+const AXIS_COLORS = {x: colors.xAxis, y: colors.yAxis};
+
+/** One axis of a frame. A selected arrow has its axis's color, a handle and a letter. */
+export default function Arrow({axis, origin, tip, isSelected, isDashed}) {
+  const tipAffine = createSimilarity({
+    ...tip,
+    scale: isSelected ? 1 : 0.7,
+    angle: getAngle(subtractVectors(tip, origin)),
+  });
+  const color = isSelected ? AXIS_COLORS[axis] : colors.text;
+  const headPath = `${formatPolyline(HEAD_POINTS.map((point) => applyAffine(tipAffine, point)))}Z`;
+  return (
+    <>
+      <OutlinedPath
+        d={formatPolyline([origin, tip])}
+        color={color}
+        width={isSelected ? 2.5 : 1.25}
+        strokeDasharray={isDashed ? '5 7' : undefined}
+      />
+      {isSelected && (
+        <>
+          <Circle
+            testID={`handle-${axis}`}
+            cx={tip.x}
+            cy={tip.y}
+            r={17}
+            fill={colors.scrim}
+            stroke={color}
+            strokeOpacity={0.7}
+          />
+          <OutlinedText
+            position={applyAffine(tipAffine, LABEL_POSITION)}
+            color={color}>
+            {axis}
+          </OutlinedText>
+        </>
+      )}
+      <Path
+        d={headPath}
+        fill={color}
+        stroke={colors.scrim}
+        strokeWidth={isSelected ? 0 : 1}
+      />
+    </>
+  );
+}

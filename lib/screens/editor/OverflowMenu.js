@@ -1,0 +1,86 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import History from 'lucide-react-native/icons/history';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import {useState} from 'react';
+import {shallowEqual, useStore} from 'react-redux';
+
+import {ActionSheet, IconButton, NameDialog} from '../../components';
+import {
+  selectOpenedProject,
+  selectProject,
+  setOpenSheet,
+  updateProject,
+} from '../../store/editor';
+import {addProject} from '../../store/library';
+import {showNotice} from '../../store/notice-slice';
+import {useProjectSharing} from '../project-sharing';
+
+/** The button for the less frequent commands, and their dialogs. */
+export default function OverflowMenu({name}) {
+  const {dispatch, getState} = useStore();
+  const {getShareActions, dialog: sharingDialog} = useProjectSharing();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  async function saveCopy(project) {
+    const copy = await dispatch(addProject(project));
+    if (copy) {
+      dispatch(showNotice(`Saved as “${copy.name}”`));
+    }
+  }
+
+  function revertProject(openedProject) {
+    dispatch(updateProject(openedProject));
+    dispatch(showNotice('Reverted. Undo brings your changes back.'));
+  }
+
+  function createActions() {
+    const project = selectProject(getState());
+    const openedProject = selectOpenedProject(getState());
+    return [
+      {label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true)},
+      {label: 'Save a copy', icon: Copy, onPress: () => saveCopy(project)},
+      {
+        label: 'Zoom and position',
+        icon: ZoomIn,
+        onPress: () => dispatch(setOpenSheet('camera')),
+      },
+      {
+        label: 'Revert to when opened',
+        icon: History,
+        disabledReason:
+          shallowEqual(project, openedProject) && 'Nothing has changed yet.',
+        onPress: () => revertProject(openedProject),
+      },
+      ...getShareActions(project),
+    ];
+  }
+
+  return (
+    <>
+      <IconButton
+        label="More"
+        icon={Ellipsis}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <ActionSheet
+          title={name}
+          actions={createActions()}
+          onDismiss={() => setIsMenuOpen(false)}
+        />
+      )}
+      {isRenaming && (
+        <NameDialog
+          title="Rename piece"
+          initialName={name}
+          onSubmit={(nextName) => dispatch(updateProject({name: nextName}))}
+          onDismiss={() => setIsRenaming(false)}
+        />
+      )}
+      {sharingDialog}
+    </>
+  );
+}

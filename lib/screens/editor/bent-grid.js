@@ -1,0 +1,81 @@
+import {formatDots, formatPoint} from '../../components/frames';
+import {applyAffine, IDENTITY_AFFINE} from '../../engine/affine';
+import {getBendDefinition} from '../../engine/bends';
+import {createRandom} from '../../engine/random';
+import {compileTransform, transformPoints} from '../../engine/transform';
+import {getDistance, getLength} from '../../engine/vector';
+
+const LINE_COUNT = 8;
+const POINTS_PER_LINE = 24;
+
+/** In units of the frame. Farther points are dropped, and a longer segment is a discontinuity. */
+const MAX_RADIUS = 2.2;
+const MAX_SEGMENT_LENGTH = 0.6;
+
+const createCoordinates = (count) =>
+  Array.from({length: count}, (_, index) => (2 * index) / (count - 1) - 1);
+
+/** The lines of a grid over the square from −1 to 1. None passes through the singular origin. */
+const GRID_POINTS = createCoordinates(LINE_COUNT).flatMap((offset) => [
+  ...createCoordinates(POINTS_PER_LINE).map((x) => ({x, y: offset})),
+  ...createCoordinates(POINTS_PER_LINE).map((y) => ({x: offset, y})),
+]);
+
+const isVisible = (point) => getLength(point) < MAX_RADIUS;
+
+/**
+ * A grid bent by the real formulas. Stochastic bends scatter it, so it is then drawn as dots.
+ * @typedef {{points: import('../../engine/affine').Point[], isDotted: boolean}} BentGrid
+ */
+
+/**
+ * @param {import('../../project/types').Bend[]} bends
+ * @param {import('../../engine/affine').Affine} affine Not applied to the grid; some bends read it.
+ * @returns {BentGrid}
+ */
+export function createBentGrid(bends, affine) {
+  const transform = compileTransform(
+    {...affine, bends, post: null},
+    createRandom(0),
+  );
+  return {
+    points: transformPoints(
+      {...transform, affine: IDENTITY_AFFINE},
+      GRID_POINTS,
+    ),
+    isDotted: bends.some(({type}) => getBendDefinition(type).isStochastic),
+  };
+}
+
+/**
+ * @param {BentGrid} grid
+ * @returns {number} Half the side of the centered square that holds the drawn points.
+ */
+export function getGridExtent({points}) {
+  return Math.max(
+    ...points.filter(isVisible).flatMap(({x, y}) => [Math.abs(x), Math.abs(y)]),
+  );
+}
+
+/**
+ * @param {BentGrid} grid
+ * @param {import('../../engine/affine').Affine} displayAffine Maps the grid to the screen.
+ * @returns {string} SVG path data.
+ */
+export function formatGridPath({points, isDotted}, displayAffine) {
+  const convertToScreen = (point) => applyAffine(displayAffine, point);
+  if (isDotted) {
+    return formatDots(points.filter(isVisible).map(convertToScreen));
+  }
+  const commands = points.map((point, index) => {
+    if (!isVisible(point)) {
+      return '';
+    }
+    const isConnected =
+      index % POINTS_PER_LINE > 0 &&
+      isVisible(points[index - 1]) &&
+      getDistance(points[index - 1], point) < MAX_SEGMENT_LENGTH;
+    return `${isConnected ? 'L' : 'M'}${formatPoint(convertToScreen(point))}`;
+  });
+  return commands.join('');
+}

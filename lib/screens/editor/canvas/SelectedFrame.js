@@ -1,0 +1,92 @@
+import {useSelector} from 'react-redux';
+
+import {
+  ArrowFrame,
+  formatPolyline,
+  OutlinedPath,
+  OutlinedText,
+  Overlay,
+} from '../../../components/frames';
+import {addVectors} from '../../../engine/vector';
+import {LENS_ID} from '../../../project/limits';
+import {
+  selectCurrentBendIndex,
+  selectIsPostEdited,
+} from '../../../store/editor';
+import {colors} from '../../../theme';
+import {createBentGrid, formatGridPath} from '../bent-grid';
+import {useBends, useFrameAffine, useTargetAppearance} from '../use-target';
+import BendHandle from './BendHandle';
+import {resolveFrameGeometry} from './frame-geometry';
+
+const POST_LABEL_OFFSET = {x: 0, y: -28};
+
+/** Returns the affine that maps the unit vectors to the arrows of `layout`. */
+function getDisplayAffine({origin, x, y}) {
+  return {
+    a: x.x - origin.x,
+    b: y.x - origin.x,
+    c: origin.x,
+    d: x.y - origin.y,
+    e: y.y - origin.y,
+    f: origin.y,
+  };
+}
+
+/** The selected frame with its handles and its bent grid, in a layer of its own. */
+export default function SelectedFrame({
+  targetId,
+  view,
+  heldProjection,
+  cornerOffset,
+}) {
+  const affine = useFrameAffine(targetId);
+  const bends = useBends(targetId);
+  const appearance = useTargetAppearance(targetId);
+  const isPost = useSelector((state) => selectIsPostEdited(state, targetId));
+  const bendIndex = useSelector((state) =>
+    selectCurrentBendIndex(state, targetId),
+  );
+  const {layout} = resolveFrameGeometry(
+    {targetId, affine},
+    view,
+    heldProjection,
+  );
+  const corner = cornerOffset
+    ? addVectors(layout.corner, cornerOffset)
+    : layout.corner;
+  const grid = createBentGrid(bends, affine);
+
+  return (
+    <Overlay>
+      <OutlinedPath
+        d={formatGridPath(grid, getDisplayAffine(layout))}
+        color={colors.text}
+        width={grid.isDotted ? 2 : 1}
+        strokeOpacity={cornerOffset ? 0.55 : 0.16}
+      />
+      <OutlinedPath
+        d={formatPolyline([layout.x, corner, layout.y])}
+        color={colors.text}
+        width={1}
+        strokeDasharray="3 6"
+        strokeOpacity={0.5}
+      />
+      <ArrowFrame
+        isSelected
+        layout={layout}
+        appearance={appearance}
+        isLens={targetId === LENS_ID}
+      />
+      {isPost && (
+        <OutlinedText position={addVectors(layout.origin, POST_LABEL_OFFSET)}>
+          after bends
+        </OutlinedText>
+      )}
+      <BendHandle
+        position={corner}
+        draggedBend={cornerOffset && bends[bendIndex]}
+      />
+    </Overlay>
+  );
+}

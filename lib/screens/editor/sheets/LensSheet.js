@@ -1,0 +1,64 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {Icon, ListRow, SwitchRow, Text} from '../../../components';
+import {getBendDefinition} from '../../../engine/bends';
+import {LENS_ID} from '../../../project/limits';
+import {
+  selectIsLensEnabled,
+  selectProject,
+  setLensEnabled,
+  setOpenSheet,
+  setSelectedTarget,
+} from '../../../store/editor';
+import AdvancedControls from './AdvancedControls';
+import BendPicture from './bends/BendPicture';
+import FrameControls from './FrameControls';
+import SheetScrollView from './SheetScrollView';
+
+/** Switches the Lens on or off, and edits its frame. */
+export default function LensSheet() {
+  const dispatch = useDispatch();
+  const isEnabled = useSelector(selectIsLensEnabled);
+  const bendType = useSelector(
+    (state) => selectProject(state).lens?.bend?.type,
+  );
+
+  function openLensBends() {
+    dispatch(setSelectedTarget(LENS_ID));
+    dispatch(setOpenSheet('bends'));
+  }
+
+  return (
+    <SheetScrollView>
+      <SwitchRow
+        label="Use the Lens"
+        description="Reshapes the finished picture"
+        value={isEnabled}
+        onChange={(value) => dispatch(setLensEnabled(value))}
+      />
+      {isEnabled ? (
+        <>
+          <ListRow
+            label="Lens bend"
+            description={
+              bendType
+                ? getBendDefinition(bendType).label
+                : 'None yet. Try Julia or Spherical.'
+            }
+            onPress={openLensBends}>
+            {bendType && <BendPicture type={bendType} />}
+            <Icon icon={ChevronRight} color="secondary" />
+          </ListRow>
+          <FrameControls targetId={LENS_ID} />
+          <AdvancedControls targetId={LENS_ID} />
+        </>
+      ) : (
+        <Text variant="caption" color="secondary">
+          The Lens is like curved glass in front of the piece. It has its own
+          frame and one bend, and it keeps them while it is off.
+        </Text>
+      )}
+    </SheetScrollView>
+  );
+}

@@ -1,0 +1,114 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {useKeyboardHeight} from '../../../components';
+import {selectOpenSheet, setOpenSheet} from '../../../store/editor';
+import {colors, radii, sizes, spacing, TRANSITION_MS} from '../../../theme';
+import BendsSheet from './bends/BendsSheet';
+import CameraSheet from './CameraSheet';
+import ColorSheet from './ColorSheet';
+import LensSheet from './LensSheet';
+import MovesSheet from './MovesSheet';
+import SymmetrySheet from './SymmetrySheet';
+
+const SHEETS = {
+  moves: MovesSheet,
+  bends: BendsSheet,
+  color: ColorSheet,
+  symmetry: SymmetrySheet,
+  lens: LensSheet,
+  camera: CameraSheet,
+};
+
+const ANIMATION_CONFIG = {duration: TRANSITION_MS};
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    pointerEvents: 'box-none',
+  },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: {alignItems: 'center', padding: spacing.sm},
+  indicator: {
+    width: 36,
+    height: 4,
+    borderRadius: radii.round,
+    backgroundColor: colors.selected,
+  },
+});
+
+// The library's own background and handle announce themselves as sliders.
+function SheetBackground({style}) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.indicator} />
+    </View>
+  );
+}
+
+/** Shows the open sheet above `bottom`, or above the keyboard. */
+export default function SheetHost({height, bottom}) {
+  const dispatch = useDispatch();
+  const openSheet = useSelector(selectOpenSheet);
+  const keyboardHeight = useKeyboardHeight();
+  const sheetRef = useRef(null);
+  // The content stays mounted until the sheet has slid away.
+  const [mountedSheet, setMountedSheet] = useState(null);
+  if (openSheet !== null && openSheet !== mountedSheet) {
+    setMountedSheet(openSheet);
+  }
+
+  useEffect(() => {
+    if (openSheet === null) {
+      sheetRef.current?.close();
+    } else {
+      sheetRef.current?.expand();
+    }
+  }, [openSheet]);
+
+  function unmountSheet() {
+    dispatch(setOpenSheet(null));
+    setMountedSheet(null);
+  }
+
+  if (mountedSheet === null) {
+    return null;
+  }
+  const SheetContent = SHEETS[mountedSheet];
+  return (
+    <View
+      style={[
+        styles.container,
+        {height, bottom: Math.max(bottom, keyboardHeight)},
+      ]}>
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={[height]}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        enablePanDownToClose
+        animationConfigs={ANIMATION_CONFIG}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={unmountSheet}>
+        <SheetContent />
+      </BottomSheet>
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {ScrollView} from 'react-native-gesture-handler';
+import {useReducedMotion} from 'react-native-reanimated';
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {Row} from '../../../components';
+import {selectSelectedTargetId, selectTargetIds} from '../../../store/editor';
+import {spacing} from '../../../theme';
+import TargetChip from './TargetChip';
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.sm,
+  },
+  scroller: {flexGrow: 0, flexShrink: 1},
+  chips: {gap: 6},
+});
+
+/** The top row of a sheet: a chip for each target, then `children`. */
+export default function TargetPicker({hasShares = false, children}) {
+  const targetIds = useSelector(selectTargetIds, shallowEqual);
+  const selectedTargetId = useSelector(selectSelectedTargetId);
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  // Half of the previous chip stays in view, to show that the row scrolls.
+  const scrollOffset =
+    (contentWidth * Math.max(0, targetIds.indexOf(selectedTargetId) - 0.5)) /
+    targetIds.length;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: scrollOffset,
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, scrollOffset]);
+
+  return (
+    <Row style={styles.header}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        style={styles.scroller}>
+        <Row role="radiogroup" aria-label="Selected Move" style={styles.chips}>
+          {targetIds.map((targetId) => (
+            <TargetChip
+              key={targetId}
+              targetId={targetId}
+              isSelected={targetId === selectedTargetId}
+              hasShare={hasShares}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,93 @@
+import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
+import {useRef, useState} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useDispatch} from 'react-redux';
+
+import {Section, Text, useStableCallback} from '../../../../components';
+import {addBend, removeBend, setCurrentBend} from '../../../../store/editor';
+import {spacing} from '../../../../theme';
+import {useBends} from '../../use-target';
+import {createBendListItems, getAddRefusal} from './bend-list';
+import BendRow from './BendRow';
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.sm, paddingBottom: 120},
+  heading: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
+  empty: {padding: spacing.screen, textAlign: 'center'},
+});
+
+/** The bends that match `query`, with at most one panel open. Opening a panel edits nothing. */
+export default function BendList({targetId, query}) {
+  const dispatch = useDispatch();
+  const bends = useBends(targetId);
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef(null);
+  const [openKey, setOpenKey] = useState(null);
+  const items = createBendListItems(bends, query);
+
+  const togglePanel = useStableCallback((key) => {
+    Keyboard.dismiss();
+    setOpenKey(key === openKey ? null : key);
+    if (key !== openKey) {
+      const index = items.findIndex((item) => item.key === key);
+      const {definition, bendIndex} = items[index];
+      if (bendIndex !== undefined) {
+        dispatch(setCurrentBend({targetId, type: definition.type}));
+      }
+      listRef.current.scrollToIndex({index, animated: !isMotionReduced});
+    }
+  });
+
+  const addBendOfType = useStableCallback((type) => {
+    dispatch(addBend({targetId, type}));
+    dispatch(setCurrentBend({targetId, type}));
+    // The bend moves up, to follow the target's other bends.
+    listRef.current.scrollToIndex({
+      index: query === '' ? bends.length : 0,
+      animated: false,
+    });
+  });
+
+  const removeBendAt = useStableCallback((bendIndex) => {
+    setOpenKey(null);
+    dispatch(removeBend({targetId, bendIndex}));
+  });
+
+  const renderItem = ({item}) =>
+    item.heading ? (
+      <Section title={item.heading} style={styles.heading} />
+    ) : (
+      <BendRow
+        itemKey={item.key}
+        targetId={targetId}
+        definition={item.definition}
+        bendIndex={item.bendIndex}
+        isOpen={item.key === openKey}
+        addRefusal={getAddRefusal(targetId, bends.length, item.definition)}
+        onToggle={togglePanel}
+        onAdd={addBendOfType}
+        onRemove={removeBendAt}
+      />
+    );
+
+  return (
+    <BottomSheetFlatList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      initialNumToRender={12}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      onScrollToIndexFailed={({index, averageItemLength}) =>
+        listRef.current.scrollToOffset({offset: index * averageItemLength})
+      }
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        <Text color="secondary" style={styles.empty}>
+          No bend matches “{query.trim()}”.
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import {createSimilarity} from '../../../../engine/affine';
+import {createBend} from '../../../../engine/bends';
+import {colors} from '../../../../theme';
+import {createBentGrid, formatGridPath, getGridExtent} from '../../bent-grid';
+
+const SIDE = 44;
+const GRID_RADIUS = 17;
+
+/** Some bends read the frame, and have no effect when it is the identity. */
+const SAMPLE_AFFINE = {a: 1, b: 0.15, c: 0.5, d: 0, e: 0.15, f: 0.5};
+
+const styles = StyleSheet.create({
+  picture: {
+    overflow: 'hidden',
+    borderRadius: 10,
+    backgroundColor: colors.background,
+  },
+});
+
+/** A grid bent by the default settings of the bend `type`. */
+function BendPicture({type}) {
+  const grid = createBentGrid([createBend(type)], SAMPLE_AFFINE);
+  const scale = GRID_RADIUS / getGridExtent(grid);
+  const path = formatGridPath(
+    grid,
+    createSimilarity({scale, x: SIDE / 2, y: SIDE / 2}),
+  );
+  return (
+    <View aria-hidden style={styles.picture}>
+      <Svg width={SIDE} height={SIDE}>
+        <Path
+          d={path}
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={grid.isDotted ? 1 : 0.7}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+export default memo(BendPicture);

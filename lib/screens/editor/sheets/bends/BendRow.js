@@ -1,0 +1,94 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button, Icon, Text, Touchable} from '../../../../components';
+import {colors, radii, spacing} from '../../../../theme';
+import BendFields from './BendFields';
+import BendPicture from './BendPicture';
+
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: spacing.md, borderRadius: radii.card},
+  openRow: {marginBottom: spacing.xs, backgroundColor: colors.raised},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  titles: {flex: 1},
+  // Leaves room for the action, which lies over the header so that the two are separate controls.
+  openTitles: {marginRight: 84},
+  action: {position: 'absolute', top: spacing.sm, right: 36},
+  panel: {gap: spacing.xs, paddingBottom: spacing.xs},
+  description: {marginBottom: spacing.xs},
+});
+
+/** One bend of the list. Its open panel holds the guide and, if it is in use, its fields. */
+function BendRow({
+  itemKey,
+  targetId,
+  definition,
+  bendIndex,
+  isOpen,
+  addRefusal,
+  onToggle,
+  onAdd,
+  onRemove,
+}) {
+  const {type, label, summary, description} = definition;
+  const isInUse = bendIndex !== undefined;
+  const action = isInUse
+    ? {label: 'Remove', onPress: () => onRemove(bendIndex)}
+    : {label: 'Add', disabledReason: addRefusal, onPress: () => onAdd(type)};
+  return (
+    <View style={[styles.row, isOpen && styles.openRow]}>
+      <Touchable
+        label={label}
+        accessibilityHint={summary}
+        aria-expanded={isOpen}
+        onPress={() => onToggle(itemKey)}
+        style={styles.header}>
+        <BendPicture type={type} />
+        <View style={[styles.titles, isOpen && styles.openTitles]}>
+          <Text variant="bodyBold">{label}</Text>
+          {!isOpen && (
+            <Text variant="caption" color="secondary">
+              {summary}
+            </Text>
+          )}
+        </View>
+        <Icon icon={isOpen ? ChevronUp : ChevronDown} color="secondary" />
+      </Touchable>
+      {isOpen && (
+        <>
+          <Button
+            isCompact
+            variant="text"
+            {...action}
+            accessibilityLabel={`${action.label} ${label}`}
+            style={styles.action}
+          />
+          <View style={styles.panel}>
+            <Text
+              variant="caption"
+              color="secondary"
+              style={styles.description}>
+              {description}
+            </Text>
+            {isInUse && (
+              <BendFields
+                targetId={targetId}
+                bendIndex={bendIndex}
+                definition={definition}
+              />
+            )}
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+export default memo(BendRow);

@@ -1,0 +1,71 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {IconButton, Row, Text, TextField} from '../../../../components';
+import {LENS_ID, LIMITS} from '../../../../project/limits';
+import {selectBends, selectSelectedTargetId} from '../../../../store/editor';
+import {spacing} from '../../../../theme';
+import TargetPicker from '../TargetPicker';
+import BendList from './BendList';
+
+const styles = StyleSheet.create({
+  count: {flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.sm},
+  searchButton: {marginRight: -spacing.md},
+  searchRow: {
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.sm,
+    paddingBottom: 6,
+  },
+  searchField: {flex: 1},
+});
+
+/** Chooses and tunes the bends of the selected Move or the Lens. */
+export default function BendsSheet() {
+  const targetId = useSelector(selectSelectedTargetId);
+  const bendCount = useSelector((state) => selectBends(state, targetId).length);
+  const [query, setQuery] = useState(null);
+  const countText =
+    targetId === LENS_ID
+      ? `${bendCount} of 1 bend`
+      : `${bendCount} of ${LIMITS.bendCount.max} bends`;
+  return (
+    <>
+      {query === null ? (
+        <TargetPicker>
+          <Text variant="caption" color="secondary" style={styles.count}>
+            {countText}
+          </Text>
+          <IconButton
+            label="Search bends"
+            icon={Search}
+            variant="plain"
+            onPress={() => setQuery('')}
+            style={styles.searchButton}
+          />
+        </TargetPicker>
+      ) : (
+        <Row style={styles.searchRow}>
+          <TextField
+            autoFocus
+            label="Search bends"
+            icon={Search}
+            returnKeyType="search"
+            value={query}
+            onChangeText={setQuery}
+            style={styles.searchField}
+          />
+          <IconButton
+            label="Close search"
+            icon={X}
+            variant="plain"
+            onPress={() => setQuery(null)}
+          />
+        </Row>
+      )}
+      <BendList key={targetId} targetId={targetId} query={query ?? ''} />
+    </>
+  );
+}

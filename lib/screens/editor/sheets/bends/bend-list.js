@@ -1,0 +1,60 @@
+import {BEND_GROUPS, getBendDefinition} from '../../../../engine/bends';
+import {LENS_ID, LIMITS} from '../../../../project/limits';
+
+/**
+ * A heading, or a bend. `bendIndex` is set for the target's own bends.
+ * @typedef {{key: string, heading: string} |
+ *   {key: string, definition: import('../../../../engine/bends').BendDefinition, bendIndex?: number}} BendListItem
+ */
+
+/**
+ * @param {import('../../../../project/types').Bend[]} bends The target's own, which come first.
+ * @param {string} query
+ * @returns {BendListItem[]} A bend keeps its key when it is added, so that its panel stays open.
+ */
+export function createBendListItems(bends, query) {
+  const usedTypes = bends.map((bend) => bend.type);
+  const usedItems = usedTypes.map((type, bendIndex) => ({
+    // An imported Move can hold a type twice.
+    key: usedTypes.indexOf(type) === bendIndex ? type : `${type} ${bendIndex}`,
+    definition: getBendDefinition(type),
+    bendIndex,
+  }));
+  const sections = [
+    {heading: 'In use', items: usedItems},
+    ...BEND_GROUPS.map((group) => ({
+      heading: group.label,
+      items: group.bends
+        .filter(({type}) => !usedTypes.includes(type))
+        .map((definition) => ({key: definition.type, definition})),
+    })),
+  ];
+  const searchText = query.trim().toLowerCase();
+  const isMatch = ({definition: {type, label, summary}}) =>
+    `${type} ${label} ${summary}`.toLowerCase().includes(searchText);
+  return sections.flatMap(({heading, items}) => {
+    const matches = items.filter(isMatch);
+    return matches.length > 0 ? [{key: heading, heading}, ...matches] : [];
+  });
+}
+
+/**
+ * @param {string} targetId
+ * @param {number} bendCount Of the target.
+ * @param {import('../../../../engine/bends').BendDefinition} definition
+ * @returns {string | false} Why the bend cannot be added, in the user's words.
+ */
+export function getAddRefusal(targetId, bendCount, definition) {
+  if (targetId === LENS_ID) {
+    const wouldErasePicture =
+      definition.needsLinearBase && !definition.isPreBend;
+    return (
+      wouldErasePicture &&
+      'On the Lens this bend would erase the picture. Use it on a Move.'
+    );
+  }
+  const {max} = LIMITS.bendCount;
+  return (
+    bendCount === max && `A Move can have up to ${max} bends. Remove one first.`
+  );
+}

@@ -1,0 +1,29 @@
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {getTargetAppearance} from '../../components';
+import {
+  selectBends,
+  selectFrameAffine,
+  selectProject,
+} from '../../store/editor';
+
+/** @returns {import('../../engine/affine').Affine} The affine that the target's frame shows. */
+export function useFrameAffine(targetId) {
+  return useSelector(
+    (state) => selectFrameAffine(state, targetId),
+    shallowEqual,
+  );
+}
+
+/** @returns {import('../../project/types').Bend[]} */
+export function useBends(targetId) {
+  return useSelector((state) => selectBends(state, targetId), shallowEqual);
+}
+
+/** @returns {{text: string, color: string}} The target's mark. */
+export function useTargetAppearance(targetId) {
+  return useSelector(
+    (state) => getTargetAppearance(selectProject(state), targetId),
+    shallowEqual,
+  );
+}
