@@ -1,1 +1,1 @@
-export const PaletteScreen = () => null;
+export {default as PaletteScreen} from './PaletteScreen';

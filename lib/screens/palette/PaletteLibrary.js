@@ -1,0 +1,135 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {SectionList, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+
+import {
+  Button,
+  ConfirmDialog,
+  IconButton,
+  NameDialog,
+  Section,
+  Text,
+} from '../../components';
+import {BUILT_IN_PALETTES} from '../../project/built-in-palettes';
+import {createUniqueName} from '../../project/names';
+import {selectSettings, updateSettings} from '../../store/settings';
+import {spacing} from '../../theme';
+import PaletteRow from './PaletteRow';
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm, paddingHorizontal: spacing.screen},
+});
+
+const isSamePalette = (first, second) =>
+  first.name === second.name &&
+  first.stops.length === second.stops.length &&
+  first.stops.every((stop, index) => shallowEqual(stop, second.stops[index]));
+
+/** The user's saved palettes and the built-in ones. `palette` is the project's. */
+export default function PaletteLibrary({palette, onChange}) {
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const savedPalettes = useSelector(
+    (state) => selectSettings(state).savedPalettes,
+  );
+  const [isNaming, setIsNaming] = useState(false);
+  const [paletteToDelete, setPaletteToDelete] = useState(null);
+
+  function savePalette(name) {
+    const usedNames = savedPalettes.map((saved) => saved.name);
+    const namedPalette = {
+      name: createUniqueName(name, usedNames),
+      stops: palette.stops,
+    };
+    dispatch(updateSettings({savedPalettes: [namedPalette, ...savedPalettes]}));
+    onChange(namedPalette);
+  }
+
+  function deletePalette() {
+    dispatch(
+      updateSettings({
+        savedPalettes: savedPalettes.filter(
+          (saved) => saved !== paletteToDelete,
+        ),
+      }),
+    );
+  }
+
+  const savedHeader = (
+    <Section
+      title="Yours"
+      action={
+        <Button
+          isCompact
+          variant="text"
+          label="Save this palette"
+          icon={Plus}
+          onPress={() => setIsNaming(true)}
+        />
+      }>
+      {savedPalettes.length === 0 && (
+        <Text variant="caption" color="secondary">
+          Palettes that you save or import can be used in any piece.
+        </Text>
+      )}
+    </Section>
+  );
+  const sections = [
+    {key: 'saved', header: savedHeader, data: savedPalettes},
+    {
+      key: 'built-in',
+      header: <Section title="Built in" />,
+      data: BUILT_IN_PALETTES,
+    },
+  ];
+
+  return (
+    <>
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={[
+          styles.content,
+          {paddingBottom: insets.bottom + spacing.lg},
+        ]}
+        renderSectionHeader={({section}) => section.header}
+        renderItem={({item, section}) => (
+          <PaletteRow
+            palette={item}
+            isSelected={isSamePalette(item, palette)}
+            onPress={() => onChange(item)}>
+            {section.key === 'saved' && (
+              <IconButton
+                label={`Delete ${item.name}`}
+                icon={Trash}
+                variant="plain"
+                onPress={() => setPaletteToDelete(item)}
+              />
+            )}
+          </PaletteRow>
+        )}
+      />
+      {isNaming && (
+        <NameDialog
+          title="Save palette"
+          initialName={palette.name}
+          onSubmit={savePalette}
+          onDismiss={() => setIsNaming(false)}
+        />
+      )}
+      {paletteToDelete && (
+        <ConfirmDialog
+          isDestructive
+          title="Delete this palette?"
+          message={`Pieces that use “${paletteToDelete.name}” keep their colors.`}
+          confirmLabel="Delete"
+          onConfirm={deletePalette}
+          onDismiss={() => setPaletteToDelete(null)}
+        />
+      )}
+    </>
+  );
+}

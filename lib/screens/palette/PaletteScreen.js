@@ -1,0 +1,69 @@
+import Library from 'lucide-react-native/icons/library';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {
+  Button,
+  cardStyles,
+  Header,
+  LiveFlame,
+  Screen,
+  UndoButton,
+  useBackButton,
+} from '../../components';
+import {selectProject, updateProject} from '../../store/editor';
+import {spacing} from '../../theme';
+import PaletteLibrary from './PaletteLibrary';
+import StopEditor from './StopEditor';
+
+const styles = StyleSheet.create({
+  preview: {
+    height: '27%',
+    marginTop: spacing.xs,
+    marginBottom: spacing.lg,
+    marginHorizontal: spacing.screen,
+  },
+});
+
+/** Edits the open project's palette, or chooses another, under a live preview. */
+export default function PaletteScreen() {
+  const dispatch = useDispatch();
+  const project = useSelector(selectProject);
+  const [isLibraryOpen, setIsLibraryOpen] = useState(false);
+  const {palette} = project;
+  const setPalette = (nextPalette) =>
+    dispatch(updateProject({palette: nextPalette}));
+
+  useBackButton(() => setIsLibraryOpen(false), isLibraryOpen);
+
+  const actions = (
+    <>
+      <UndoButton />
+      <Button
+        isCompact
+        label={isLibraryOpen ? 'Edit' : 'Library'}
+        icon={isLibraryOpen ? SlidersHorizontal : Library}
+        onPress={() => setIsLibraryOpen(!isLibraryOpen)}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title="Palette" actions={actions} />}>
+      <LiveFlame
+        project={project}
+        style={[cardStyles.picture, styles.preview]}
+      />
+      {isLibraryOpen ? (
+        <PaletteLibrary palette={palette} onChange={setPalette} />
+      ) : (
+        <StopEditor
+          stops={palette.stops}
+          onChange={(stops) => setPalette({...palette, stops})}
+        />
+      )}
+    </Screen>
+  );
+}

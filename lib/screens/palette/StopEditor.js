@@ -1,0 +1,117 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+
+import {ColorPicker} from '../../color-picker';
+import {
+  IconButton,
+  NumberField,
+  Row,
+  ScreenScrollView,
+  Text,
+} from '../../components';
+import {LIMITS} from '../../project/limits';
+import {
+  deleteStop,
+  findWidestGapCenter,
+  INNER_STOP_RANGE,
+  insertStop,
+  isEdgeStop,
+  moveStop,
+  reverseStops,
+} from '../../project/stop-edits';
+import {showNotice} from '../../store/notice-slice';
+import {spacing} from '../../theme';
+import StopBar from './StopBar';
+
+const styles = StyleSheet.create({
+  actions: {gap: 0, paddingLeft: spacing.screen, paddingRight: spacing.md},
+  hint: {flex: 1},
+});
+
+/** Adds, moves, deletes and recolors `stops`. */
+export default function StopEditor({stops, onChange}) {
+  const dispatch = useDispatch();
+  const [requestedIndex, setRequestedIndex] = useState(0);
+  // Undo can remove the selected stop.
+  const stopIndex = Math.min(requestedIndex, stops.length - 1);
+  const {pos, color} = stops[stopIndex];
+  const isEdge = isEdgeStop(stops, stopIndex);
+  const limitReason =
+    stops.length === LIMITS.stopCount.max &&
+    `A palette can have up to ${LIMITS.stopCount.max} stops.`;
+
+  function applyEdit(edit) {
+    setRequestedIndex(edit.stopIndex);
+    onChange(edit.stops);
+  }
+
+  function addStop(position) {
+    if (limitReason) {
+      dispatch(showNotice(limitReason));
+    } else {
+      applyEdit(insertStop(stops, position));
+    }
+  }
+
+  function recolorStop(nextColor) {
+    onChange(
+      stops.map((stop, index) =>
+        index === stopIndex ? {pos, color: nextColor} : stop,
+      ),
+    );
+  }
+
+  return (
+    <>
+      <StopBar
+        stops={stops}
+        selectedIndex={stopIndex}
+        onSelect={setRequestedIndex}
+        onAdd={addStop}
+        onEdit={applyEdit}
+      />
+      <Row style={styles.actions}>
+        <Text variant="caption" color="secondary" style={styles.hint}>
+          Tap the bar to add a stop
+        </Text>
+        <IconButton
+          label="Add stop"
+          icon={Plus}
+          variant="plain"
+          disabledReason={limitReason}
+          onPress={() => addStop(findWidestGapCenter(stops))}
+        />
+        <IconButton
+          label="Reverse palette"
+          icon={ArrowLeftRight}
+          variant="plain"
+          onPress={() => applyEdit(reverseStops(stops, stopIndex))}
+        />
+        <IconButton
+          label="Delete stop"
+          icon={Trash}
+          variant="plain"
+          disabledReason={isEdge && 'The two end stops always stay.'}
+          onPress={() => applyEdit(deleteStop(stops, stopIndex))}
+        />
+      </Row>
+      <ScreenScrollView>
+        <ColorPicker color={color} onChange={recolorStop} />
+        {!isEdge && (
+          <NumberField
+            label="Position"
+            value={pos}
+            range={INNER_STOP_RANGE}
+            onChange={(position) =>
+              applyEdit(moveStop(stops, stopIndex, position))
+            }
+          />
+        )}
+      </ScreenScrollView>
+    </>
+  );
+}
