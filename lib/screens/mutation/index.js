@@ -1,1 +1,1 @@
-export const MutationScreen = () => null;
+export {default as MutationScreen} from './MutationScreen';

@@ -1,1 +1,1 @@
-export const TraceOverlay = () => null;
+export {default as TraceOverlay} from './TraceOverlay';

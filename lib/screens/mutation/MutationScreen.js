@@ -1,0 +1,120 @@
+import Dices from 'lucide-react-native/icons/dices';
+import Undo from 'lucide-react-native/icons/undo-2';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {
+  Button,
+  Header,
+  IconButton,
+  LabelledChoice,
+  Screen,
+  Text,
+} from '../../components';
+import {createSeed} from '../../engine/random';
+import {selectProject, updateProject} from '../../store/editor';
+import {spacing} from '../../theme';
+import MutationGrid from './MutationGrid';
+
+const ASPECT_OPTIONS = [
+  {value: 'shape', label: 'Shape'},
+  {value: 'bends', label: 'Bends'},
+  {value: 'color', label: 'Color'},
+];
+
+const STRENGTH_OPTIONS = [
+  {value: 0, label: 'Subtle'},
+  {value: 0.35, label: 'Medium'},
+  {value: 0.7, label: 'Bold'},
+  {value: 1, label: 'Wild'},
+];
+
+const styles = StyleSheet.create({
+  body: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.sm,
+  },
+  hint: {textAlign: 'center', marginBottom: spacing.xs},
+});
+
+/** Explores mutations of the open project. Only Keep edits it, as one undo step. */
+export default function MutationScreen({navigation}) {
+  const dispatch = useDispatch();
+  const openProject = useSelector(selectProject);
+  const [chosenProjects, setChosenProjects] = useState([]);
+  const [seed, setSeed] = useState(createSeed);
+  const [aspect, setAspect] = useState('shape');
+  const [strength, setStrength] = useState(STRENGTH_OPTIONS[1].value);
+  const [project = openProject, ...earlierProjects] = chosenProjects;
+  const noChoiceReason =
+    chosenProjects.length === 0 && 'Tap a variation first.';
+
+  function chooseCandidate(candidate) {
+    setChosenProjects([candidate, ...chosenProjects]);
+    setSeed(createSeed());
+  }
+
+  function keepProject() {
+    dispatch(updateProject(project));
+    navigation.goBack();
+  }
+
+  const actions = (
+    <>
+      <IconButton
+        label="Previous version"
+        icon={Undo}
+        disabledReason={noChoiceReason}
+        onPress={() => setChosenProjects(earlierProjects)}
+      />
+      <IconButton
+        label="New variations"
+        icon={Dices}
+        onPress={() => setSeed(createSeed())}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<Header title="Explore" actions={actions} />}
+      footer={
+        <Button
+          variant="primary"
+          label="Keep the middle one"
+          disabledReason={noChoiceReason}
+          onPress={keepProject}
+        />
+      }>
+      <View style={styles.body}>
+        <MutationGrid
+          project={project}
+          seed={seed}
+          aspect={aspect}
+          strength={strength}
+          onChoose={chooseCandidate}
+        />
+        <Text variant="caption" color="secondary" style={styles.hint}>
+          Tap a variation to go on from it.
+        </Text>
+        <LabelledChoice
+          label="Change"
+          labelWidth={64}
+          options={ASPECT_OPTIONS}
+          value={aspect}
+          onChange={setAspect}
+        />
+        <LabelledChoice
+          label="Strength"
+          labelWidth={64}
+          options={STRENGTH_OPTIONS}
+          value={strength}
+          onChange={setStrength}
+        />
+      </View>
+    </Screen>
+  );
+}

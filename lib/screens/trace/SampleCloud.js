@@ -1,0 +1,59 @@
+import {useMemo} from 'react';
+import {G, Path} from 'react-native-svg';
+
+import {formatDots} from '../../components/frames';
+import {applyAffine} from '../../engine/affine';
+import {getGradientColor} from '../../engine/palette';
+
+/** Dots appear in this many groups, each drawn as one path for each color. */
+const GROUP_COUNT = 24;
+const COLOR_COUNT = 6;
+
+function createDotGroup(samples, stops, viewAffine) {
+  return Array.from({length: COLOR_COUNT}, (_, index) => {
+    const points = samples
+      .filter(({colorIndex}) => Math.floor(colorIndex * COLOR_COUNT) === index)
+      .map((point) => applyAffine(viewAffine, point));
+    const color = getGradientColor(stops, (index + 0.5) / COLOR_COUNT);
+    return (
+      points.length > 0 && (
+        <Path
+          key={index}
+          d={formatDots(points)}
+          stroke={color}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
+      )
+    );
+  });
+}
+
+/** Draws more of `samples` as `progress` goes from 0 to 1. */
+export default function SampleCloud({
+  samples,
+  stops,
+  viewAffine,
+  progress,
+  opacity,
+}) {
+  const groups = useMemo(
+    () =>
+      Array.from({length: GROUP_COUNT}, (_, groupIndex) => {
+        const groupSamples = samples.filter(
+          (sample, index) => index % GROUP_COUNT === groupIndex,
+        );
+        return (
+          <G key={groupIndex}>
+            {createDotGroup(groupSamples, stops, viewAffine)}
+          </G>
+        );
+      }),
+    [samples, stops, viewAffine],
+  );
+  return (
+    <G opacity={opacity}>
+      {groups.slice(0, Math.ceil(progress * GROUP_COUNT))}
+    </G>
+  );
+}

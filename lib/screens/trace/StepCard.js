@@ -1,0 +1,76 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import {StyleSheet, View} from 'react-native';
+
+import {Button, Card, IconButton, Row, Text} from '../../components';
+import {colors, radii, spacing} from '../../theme';
+
+const styles = StyleSheet.create({
+  card: {alignSelf: 'center', width: '100%', maxWidth: 520, gap: spacing.md},
+  texts: {gap: spacing.xs},
+  dots: {flex: 1, justifyContent: 'center', gap: spacing.xs},
+  dot: {
+    flexShrink: 1,
+    width: 6,
+    height: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.disabled,
+  },
+  currentDot: {width: 18, backgroundColor: colors.accent},
+  nextButton: {minWidth: 76, borderRadius: radii.button},
+});
+
+/** Explains `steps[stepIndex]`, with the controls that move between the steps. */
+export default function StepCard({
+  steps,
+  stepIndex,
+  isPlaying,
+  onStepChange,
+  onPlayingChange,
+  onFinish,
+}) {
+  const {title, message} = steps[stepIndex];
+  const isLast = stepIndex === steps.length - 1;
+  return (
+    <Card style={styles.card}>
+      <View aria-live="polite" style={styles.texts}>
+        <Text variant="overline" color="secondary">
+          Step {stepIndex + 1} of {steps.length}
+        </Text>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="secondary">{message}</Text>
+      </View>
+      <Row>
+        <IconButton
+          label="Previous step"
+          icon={ChevronLeft}
+          disabledReason={stepIndex === 0 && 'This is the first step.'}
+          onPress={() => onStepChange(stepIndex - 1)}
+        />
+        <IconButton
+          label={isPlaying ? 'Pause' : 'Play'}
+          icon={isPlaying ? Pause : Play}
+          onPress={() => onPlayingChange(!isPlaying)}
+        />
+        <Row style={styles.dots}>
+          {steps.map((step, index) => (
+            <View
+              key={step.title}
+              style={[styles.dot, index === stepIndex && styles.currentDot]}
+            />
+          ))}
+        </Row>
+        <Button
+          isCompact
+          variant="primary"
+          label={isLast ? 'Done' : 'Next'}
+          onPress={isLast ? onFinish : () => onStepChange(stepIndex + 1)}
+          style={styles.nextButton}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import X from 'lucide-react-native/icons/x';
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {
+  Header,
+  LivePixels,
+  RenderFailure,
+  Spinner,
+  TopScrim,
+  useLayoutSize,
+  useWorkerResult,
+} from '../../components';
+import {insetViewport} from '../../engine/camera';
+import {colors, sizes} from '../../theme';
+import TracePlayer from './TracePlayer';
+
+/** Room for the card. It is constant, so that the picture does not move between steps. */
+const CARD_HEIGHT = 230;
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.canvas},
+});
+
+/** Explains how `route.params.project` is built, by tracing real points through it. */
+export default function TraceOverlay({navigation, route}) {
+  const {project} = route.params;
+  const insets = useSafeAreaInsets();
+  const [screenSize, handleLayout] = useLayoutSize();
+  const request = useMemo(() => ({type: 'traceOrbit', project}), [project]);
+  const {
+    result: trace,
+    isPending,
+    hasFailed,
+    retryRequest,
+  } = useWorkerResult(request);
+  const size = useMemo(
+    () =>
+      screenSize &&
+      insetViewport(
+        screenSize,
+        insets.top + sizes.header,
+        insets.bottom + CARD_HEIGHT,
+      ),
+    [insets.bottom, insets.top, screenSize],
+  );
+
+  return (
+    <View
+      onLayout={handleLayout}
+      style={[styles.screen, {paddingTop: insets.top}]}>
+      {size && <LivePixels project={project} size={size} />}
+      {size && trace && (
+        <TracePlayer
+          project={project}
+          trace={trace}
+          size={size}
+          onFinish={navigation.goBack}
+        />
+      )}
+      {isPending && (
+        <Spinner label="Tracing the piece" style={StyleSheet.absoluteFill} />
+      )}
+      {hasFailed && <RenderFailure onRetry={retryRequest} />}
+      <TopScrim />
+      <Header title="See how" backIcon={X} backLabel="Close" />
+    </View>
+  );
+}
