@@ -84,7 +84,8 @@ async function importPath(context, {path, name}, archiveDepth) {
  * @param {object} services
  * @param {import('../service-types').FileSystem} services.fileSystem
  * @param {import('../service-types').Archiver} services.archiver
- * @param {object} services.workerPool Used for flame files only.
+ * @param {Pick<import('../renderer/worker-pool').WorkerPool, 'sendRequest'>} services.workerPool
+ *   Used for flame files only.
  * @param {import('../service-types').IncomingFile} file
  * @returns {Promise<ImportResult>} Holds at least one entry or palette. Pass a rejection to
  *   `describeImportError`.

@@ -1,13 +1,14 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {Button, Header, Screen, Spinner, StatusMessage} from '../../components';
 import {describeImportError} from '../../importer';
+import {createJobControl} from '../../renderer/job-control';
 import {readIncomingFile} from '../../store/import';
 import {spacing} from '../../theme';
 import ImportChooser from './ImportChooser';
+import ImportFailure from './ImportFailure';
 import SingleImport from './SingleImport';
 
 const styles = StyleSheet.create({
@@ -25,34 +26,23 @@ export default function ImportScreen({navigation, route}) {
   const [failure, setFailure] = useState(route.params.failure);
 
   useEffect(() => {
-    if (file) {
-      dispatch(readIncomingFile(file)).then(setResult, (error) =>
-        setFailure(describeImportError(error)),
-      );
+    if (!file) {
+      return undefined;
     }
+    const control = createJobControl();
+    dispatch(readIncomingFile(file, control)).then(setResult, (error) =>
+      setFailure(describeImportError(error)),
+    );
+    return control.cancel;
   }, [dispatch, file]);
 
-  const header = <Header title="Import" />;
   if (failure) {
-    return (
-      <Screen
-        header={header}
-        footer={
-          <Button variant="primary" label="Close" onPress={navigation.goBack} />
-        }>
-        <StatusMessage
-          icon={FileX}
-          color="warning"
-          title={failure.title}
-          message={failure.detail}
-        />
-      </Screen>
-    );
+    return <ImportFailure {...failure} />;
   }
   if (!result) {
     return (
       <Screen
-        header={header}
+        header={<Header title="Import" />}
         footer={<Button label="Cancel" onPress={navigation.goBack} />}>
         <StatusMessage title="Opening the file…" message={file.name || null}>
           <Spinner label="Opening the file" style={styles.spinner} />

@@ -5,15 +5,15 @@ import {Keyboard} from 'react-native';
 import {useServices} from '../../components';
 import {describeImportError} from '../../importer';
 
-/** Creates the listeners that open the Import screen over the current one. */
-function createFileListeners(navigation) {
-  function pushImportScreen(params) {
+/** Creates the listeners that open the Import screen with the stack action `actionName`. */
+function createFileListeners(navigation, actionName = 'push') {
+  function openImportScreen(params) {
     Keyboard.dismiss();
-    navigation.dispatch(StackActions.push('Import', params));
+    navigation.dispatch(StackActions[actionName]('Import', params));
   }
   return {
-    onFile: (file) => pushImportScreen({file}),
-    onError: (error) => pushImportScreen({failure: describeImportError(error)}),
+    onFile: (file) => openImportScreen({file}),
+    onError: (error) => openImportScreen({failure: describeImportError(error)}),
   };
 }
 
@@ -32,8 +32,11 @@ export function useIncomingFiles(navigationRef) {
   );
 }
 
-/** @returns {() => Promise<void>} Opens the system's file picker and imports the chosen file. */
-export function useFilePicker() {
+/**
+ * @param {'push' | 'replace'} [actionName] How the Import screen joins the stack.
+ * @returns {() => Promise<void>} Opens the system's file picker and imports the chosen file.
+ */
+export function useFilePicker(actionName) {
   const {fileImportSource} = useServices();
   const navigation = useNavigation();
   // The native picker rejects a second call while it is open.
@@ -44,7 +47,7 @@ export function useFilePicker() {
       return;
     }
     isPickingRef.current = true;
-    const {onFile, onError} = createFileListeners(navigation);
+    const {onFile, onError} = createFileListeners(navigation, actionName);
     await fileImportSource
       .pickFile()
       .then((file) => file && onFile(file), onError);

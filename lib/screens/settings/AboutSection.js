@@ -7,7 +7,7 @@ import {sizes} from '../../theme';
 import SettingsGroup from './SettingsGroup';
 
 const styles = StyleSheet.create({
-  version: {minHeight: sizes.button, justifyContent: 'space-between'},
+  row: {minHeight: sizes.touchTarget, justifyContent: 'space-between'},
 });
 
 /** The app's version and the way to its licenses. */
@@ -16,13 +16,16 @@ export default function AboutSection() {
   const {deviceCapabilities} = useServices();
   return (
     <SettingsGroup title="About">
-      <Row accessible style={styles.version}>
+      <Row accessible style={styles.row}>
         <Text>Version</Text>
         <Text variant="value" color="secondary">
           {deviceCapabilities.appVersion}
         </Text>
       </Row>
-      <ListRow label="Licenses" onPress={() => navigation.navigate('Licenses')}>
+      <ListRow
+        label="Licenses"
+        style={styles.row}
+        onPress={() => navigation.navigate('Licenses')}>
         <Icon icon={ChevronRight} color="secondary" />
       </ListRow>
     </SettingsGroup>

@@ -13,7 +13,7 @@ const LIVE_QUALITY_OPTIONS = [
 ];
 
 const styles = StyleSheet.create({
-  quality: {paddingVertical: spacing.md},
+  quality: {paddingVertical: spacing.sm},
   qualityControl: {marginTop: spacing.md},
 });
 

@@ -13,7 +13,7 @@ import {spacing} from '../../theme';
 import SettingsGroup from './SettingsGroup';
 
 const styles = StyleSheet.create({
-  statement: {gap: spacing.xs, paddingVertical: spacing.md},
+  statement: {gap: spacing.xs, paddingVertical: spacing.sm},
   statementTitle: {flex: 1},
 });
 

@@ -6,7 +6,7 @@ import {colors, spacing} from '../../theme';
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 0},
-  row: {paddingVertical: spacing.xs},
+  row: {paddingVertical: spacing.sm},
   dividedRow: {borderTopWidth: 1, borderColor: colors.hairline},
 });
 

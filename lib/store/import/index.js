@@ -8,17 +8,22 @@ export const importReducer = () => null;
 
 /**
  * Reads an `IncomingFile` and deletes it. Resolves with its `ImportResult` once the library has
- * loaded, so that the preview can compare the two.
+ * loaded, so that the preview can compare the two. `control` cancels the conversion of flames.
  */
-export const readIncomingFile = (file) => async (dispatch, _, services) => {
-  try {
-    const result = await importFile(services, file);
-    await dispatch(waitForLibrary());
-    return result;
-  } finally {
-    await discardPath(services.fileSystem, file.path);
-  }
-};
+export const readIncomingFile =
+  (file, control) => async (dispatch, _, services) => {
+    const workerPool = {
+      sendRequest: (request) =>
+        services.workerPool.sendRequest(request, control),
+    };
+    try {
+      const result = await importFile({...services, workerPool}, file);
+      await dispatch(waitForLibrary());
+      return result;
+    } finally {
+      await discardPath(services.fileSystem, file.path);
+    }
+  };
 
 /**
  * Adds `palettes` to the saved palettes under unique names, except for those that are already
