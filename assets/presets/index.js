@@ -11,6 +11,25 @@ import orrery from './orrery.png';
 import medallions from './medallions.png';
 import crossing from './crossing.png';
 import coronet from './coronet.png';
+import roseWindow from './rose-window.png';
+import cherryTree from './cherry-tree.png';
+import cathedral from './cathedral.png';
+import moth from './moth.png';
+import sunburst from './sunburst.png';
+import paisley from './paisley.png';
+import fern from './fern.png';
+import seaStar from './sea-star.png';
+import bauble from './bauble.png';
+import silk from './silk.png';
+import pearlStrand from './pearl-strand.png';
+import mosaic from './mosaic.png';
+import eclipse from './eclipse.png';
+import chrysanthemum from './chrysanthemum.png';
+import locket from './locket.png';
+import dragonfly from './dragonfly.png';
+import valentine from './valentine.png';
+import rangoli from './rangoli.png';
+import genie from './genie.png';
 
 /** The image source of each preset, by id. */
 export const PRESET_THUMBNAILS = new Map([
@@ -26,4 +45,23 @@ export const PRESET_THUMBNAILS = new Map([
   ['medallions', medallions],
   ['crossing', crossing],
   ['coronet', coronet],
+  ['rose-window', roseWindow],
+  ['cherry-tree', cherryTree],
+  ['cathedral', cathedral],
+  ['moth', moth],
+  ['sunburst', sunburst],
+  ['paisley', paisley],
+  ['fern', fern],
+  ['sea-star', seaStar],
+  ['bauble', bauble],
+  ['silk', silk],
+  ['pearl-strand', pearlStrand],
+  ['mosaic', mosaic],
+  ['eclipse', eclipse],
+  ['chrysanthemum', chrysanthemum],
+  ['locket', locket],
+  ['dragonfly', dragonfly],
+  ['valentine', valentine],
+  ['rangoli', rangoli],
+  ['genie', genie],
 ]);

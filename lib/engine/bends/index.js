@@ -46,7 +46,8 @@ import waves from './waves';
  *   unless another bend supplies the position.
  * @property {(input: PointBuffer, output: PointBuffer, start: number, end: number,
  *   context: BendContext) => void} applyBend Adds the result for each index from `start` to
- *   `end` (exclusive) to `output`.
+ *   `end` (exclusive) to `output`. Each formula has its own loop, because a function call for each
+ *   point is much slower on Hermes. A result may be non-finite; the sampler then reseeds the point.
  */
 
 /** @typedef {{label: string, bends: BendDefinition[]}} BendGroup A section of the list of bends. */

@@ -1,4 +1,4 @@
-import {TAU} from '../../math';
+import {createRootFormula} from './complex-root';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -20,20 +20,5 @@ export default {
     {name: 'dist', label: 'Spread', min: -4, max: 4, defaultValue: 1},
   ],
   isStochastic: true,
-  applyBend(input, output, start, end, {amount, params, random}) {
-    const {abs, atan2, cos, floor, sin} = Math;
-    const {x: inputX, y: inputY} = input;
-    const {x: outputX, y: outputY} = output;
-    const {power, dist} = params;
-    const rootCount = abs(power);
-    const exponent = dist / power / 2;
-    for (let index = start; index < end; index++) {
-      const x = inputX[index];
-      const y = inputY[index];
-      const angle = (atan2(y, x) + TAU * floor(rootCount * random())) / power;
-      const radius = amount * (x * x + y * y) ** exponent;
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
-    }
-  },
+  applyBend: createRootFormula({isOddRootMirrored: false}),
 };

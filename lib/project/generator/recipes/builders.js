@@ -34,11 +34,12 @@ export function buildLens({scale, angle, x, y, ...fields}) {
 
 /**
  * @param {number} radius
- * @returns {import('../../types').Bend[]} Bends that map every point onto a circle around the origin.
+ * @returns {import('../../types').Bend[]} Bends that map every point near a circle around the
+ *   origin. The line has a small width, because an exact circle fades at high resolution.
  */
 export function buildCircleBends(radius) {
   return [
     buildBend('pre_blur', 2),
-    buildBend('julian', radius, {power: 4, dist: 0}),
+    buildBend('julian', radius, {power: 4, dist: 0.08}),
   ];
 }

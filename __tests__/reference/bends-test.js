@@ -1,0 +1,178 @@
+import {createSimilarity} from '../../lib/engine/affine';
+import {BEND_DEFINITIONS, getBendDefinition} from '../../lib/engine/bends';
+import {swapAxes} from '../../lib/engine/bends/swap-axes';
+import {serializeFlame} from '../../lib/formats/flame';
+import {createLens, createMove} from '../../lib/project/create-project';
+import {buildProject} from '../../test/builders';
+import {correlateFrames} from '../../test/reference/correlation';
+import {renderWithFlam3} from '../../test/reference/flam3';
+import {renderProject} from '../../test/render-project';
+
+const MIN_CORRELATION = 0.99;
+const SIZE = {width: 96, height: 96};
+const GRID_SIZE = 48;
+const PASSES = 50;
+
+/** Exported flames have a quality of 200 samples for each pixel. */
+const FLAM3_QUALITY_SCALE = PASSES / 200;
+
+/** flam3 has no hemisphere, and its split is a different function. */
+const FLAM3_TYPES = BEND_DEFINITIONS.map(({type}) => type).filter(
+  (type) => type !== 'hemisphere' && type !== 'split',
+);
+
+/** At this zoom the view's area is 1/8, where both tone mappers take the same logarithm. */
+const ZOOM = 2 * Math.sqrt(8);
+
+/** The bend's results are in view up to this distance from the origin, on each axis. */
+const VIEW_RADIUS = 1.5;
+
+/** A sparse attractor without any symmetry, so that every misplaced part shows. */
+const MOVES = [
+  {scale: 0.42, angle: 0.3, x: -0.7, y: -0.55},
+  {scale: 0.36, angle: -0.9, x: 0.8, y: -0.4},
+  {scale: 0.4, angle: 2.1, x: -0.25, y: 0.75},
+  {scale: 0.3, angle: 1.2, x: 0.3, y: 0.15},
+].map((similarity, index) =>
+  createMove({id: `move-${index + 1}`, ...createSimilarity(similarity)}),
+);
+
+/** Every coefficient is distinct, for the bends that read the affine. */
+const LENS_AFFINE = {a: 1.15, b: 0.25, c: 0.45, d: -0.15, e: 1.05, f: -0.35};
+
+const GRAY_PALETTE = {
+  name: 'Gray',
+  stops: [0, 1].map((pos) => ({pos, color: '#808080'})),
+};
+
+/** Moves each parameter off its default by a different step, since 0, 1 and ties hide errors. */
+function buildBend(type, {amount = 0.85, ...params} = {}) {
+  const entries = getBendDefinition(type).parameters.map(
+    ({name, defaultValue, isInteger}, index) => [
+      name,
+      defaultValue + (isInteger ? 0 : 0.17 + 0.06 * index),
+    ],
+  );
+  return {type, amount, params: {...Object.fromEntries(entries), ...params}};
+}
+
+/**
+ * Shows the attractor through a Lens with `bend`. Two formulas run only beside another bend, so
+ * they go on the Moves: pre_blur, and linear, which the sampler otherwise folds into the affine.
+ */
+function buildScene(bend) {
+  const isOnMove = bend.type === 'pre_blur' || bend.type === 'linear';
+  return buildProject({
+    moves: MOVES.map((move) => ({
+      ...move,
+      bends: isOnMove ? [bend, buildBend('polar')] : [],
+    })),
+    lens: createLens({
+      ...LENS_AFFINE,
+      bend: isOnMove ? null : bend,
+      post: createSimilarity({scale: 1 / (ZOOM * VIEW_RADIUS)}),
+    }),
+    palette: GRAY_PALETTE,
+    camera: {cx: 0, cy: 0, zoom: ZOOM},
+    brightness: 1,
+  });
+}
+
+async function correlateWithFlam3(bend) {
+  const project = buildScene(bend);
+  const expectedFrame = renderWithFlam3(serializeFlame(project, SIZE).text, {
+    qs: FLAM3_QUALITY_SCALE,
+  });
+  const frame = await renderProject(project, {...SIZE, passes: PASSES});
+  return correlateFrames(frame, expectedFrame, GRID_SIZE);
+}
+
+describe('a bend matches flam3', () => {
+  it.each(FLAM3_TYPES)('%s', async (type) => {
+    const correlation = await correlateWithFlam3(buildBend(type));
+
+    expect(correlation).toBeGreaterThanOrEqual(MIN_CORRELATION);
+  });
+
+  it.each([
+    ['julian', {power: -3, dist: 2}],
+    ['julian', {power: 2.5}],
+    ['juliascope', {power: -3}],
+    ['cpow', {power: -2}],
+    ['disc2', {twist: 7}],
+    ['disc2', {twist: -8}],
+    ['bipolar', {shift: -2.6}],
+    ['fan2', {y: -0.4}],
+    ['ngon', {sides: -7}],
+    ['rectangles', {x: 0}],
+    ['wedge', {count: -3}],
+    ['lazysusan', {amount: -0.7}],
+    ['loonie', {amount: -0.7}],
+    ['scry', {amount: -0.7}],
+    ['whorl', {amount: -0.7}],
+  ])('%s with %j', async (type, values) => {
+    const correlation = await correlateWithFlam3(buildBend(type, values));
+
+    expect(correlation).toBeGreaterThanOrEqual(MIN_CORRELATION);
+  });
+});
+
+describe('a wrong formula does not match flam3', () => {
+  /** Replaces the formula of `type` with `createFormula(originalFormula)` for one test. */
+  function replaceFormula(type, createFormula) {
+    const definition = getBendDefinition(type);
+    const formula = createFormula(definition.applyBend);
+    jest.spyOn(definition, 'applyBend').mockImplementation(formula);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each(FLAM3_TYPES)(
+    '%s with an amount that is 30%% too large',
+    async (type) => {
+      replaceFormula(
+        type,
+        (applyBend) => (input, output, start, end, context) =>
+          applyBend(input, output, start, end, {
+            ...context,
+            amount: 1.3 * context.amount,
+          }),
+      );
+
+      const correlation = await correlateWithFlam3(buildBend(type));
+
+      expect(correlation).toBeLessThan(MIN_CORRELATION);
+    },
+  );
+
+  it.each(['polar', 'julia', 'julian', 'elliptic', 'disc', 'noise'])(
+    '%s with x and y exchanged',
+    async (type) => {
+      replaceFormula(
+        type,
+        (applyBend) =>
+          (input, ...rest) =>
+            applyBend(swapAxes(input), ...rest),
+      );
+
+      const correlation = await correlateWithFlam3(buildBend(type));
+
+      expect(correlation).toBeLessThan(MIN_CORRELATION);
+    },
+  );
+
+  it.each([
+    ['julian', 'juliascope'],
+    ['bubble', 'hemisphere'],
+    ['polar', 'polar2'],
+    ['fisheye', 'eyefish'],
+    ['sinusoidal', 'cylinder'],
+    ['blur', 'gaussian_blur'],
+  ])('%s computed as %s', async (type, similarType) => {
+    replaceFormula(type, () => getBendDefinition(similarType).applyBend);
+
+    const correlation = await correlateWithFlam3(buildBend(type));
+
+    expect(correlation).toBeLessThan(MIN_CORRELATION);
+  });
+});
