@@ -40,6 +40,6 @@ export function buildLens({scale, angle, x, y, ...fields}) {
 export function buildCircleBends(radius) {
   return [
     buildBend('pre_blur', 2),
-    buildBend('julian', radius, {power: 4, dist: 0.08}),
+    buildBend('julian', radius, {power: 4, dist: 0.05}),
   ];
 }
