@@ -2,8 +2,9 @@ const assert = require('node:assert/strict');
 const {readdirSync} = require('node:fs');
 const {describe, it} = require('node:test');
 
-const {getAutolinkedLibraries, readText} = require('./project');
+const {findCaptures, getAutolinkedLibraries, readText} = require('./project');
 
+const BUILD_SCRIPT = 'android/app/build.gradle';
 const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const RELEASE_MANIFEST = 'android/app/src/release/AndroidManifest.xml';
 const BACKUP_RULES = 'android/app/src/main/res/xml/data_extraction_rules.xml';
@@ -66,8 +67,19 @@ describe('Android release', () => {
 
   it('excludes the install referrer library', () => {
     assert.match(
-      readText('android/app/build.gradle'),
+      readText(BUILD_SCRIPT),
       /^\s*exclude group: "com\.android\.installreferrer"/m,
+    );
+  });
+
+  it("has the GIF decoder of React Native's Fresco version", () => {
+    const catalog = readText(
+      'node_modules/react-native/gradle/libs.versions.toml',
+    );
+
+    assert.deepEqual(
+      findCaptures(readText(BUILD_SCRIPT), /fresco:animated-gif:(.*)"/g),
+      findCaptures(catalog, /^fresco = "(.*)"/gm),
     );
   });
 
