@@ -19,6 +19,7 @@ export {default as SwitchRow} from './SwitchRow';
 export {default as TargetBadge} from './TargetBadge';
 export {default as Text} from './Text';
 export {default as TextField} from './TextField';
+export {default as Tile} from './Tile';
 export {default as TileGrid} from './TileGrid';
 export {default as TopScrim} from './TopScrim';
 export {default as Touchable} from './Touchable';

@@ -7,13 +7,24 @@ const DETAILS = {
     'It was made by a newer version of Filigree. Update the app, then try again.',
 };
 
+/** Locates a schema violation, for a user who edited the project's JSON. */
+function describeInvalidField(error) {
+  const [fieldName, index] = error.cause?.issues?.[0].path ?? [];
+  if (fieldName === undefined) {
+    return null;
+  }
+  return fieldName === 'moves' && index !== undefined
+    ? `Move ${index + 1} has a value that is missing or not allowed.`
+    : `The value of “${fieldName}” is missing or not allowed.`;
+}
+
 /**
- * @param {{code?: string}} error A rejection of `importFile` or of the `FileImportSource`.
+ * @param {Error & {code?: string}} error A rejection of `importFile` or of the `FileImportSource`.
  * @returns {{title: string, detail: string | null}} Text for the user.
  */
 export function describeImportError(error) {
   return {
     title: "This file can't be opened.",
-    detail: DETAILS[error.code] ?? null,
+    detail: DETAILS[error.code] ?? describeInvalidField(error),
   };
 }

@@ -19,7 +19,6 @@ export const STEP_SIZES = [0.001, 0.01, 0.1, 1];
  * @property {boolean} hasSeenEditorHints
  * @property {string[]} recentColors `#rrggbb`, the most recent first.
  * @property {import('../project/types').Palette[]} savedPalettes
- * @property {number | null} iterationRate Measured iterations per second of an export.
  */
 
 /** Drops invalid items, so that one does not invalidate the array. */
@@ -39,7 +38,6 @@ const settingsSchema = z.object({
   hasSeenEditorHints: z.boolean().catch(false),
   recentColors: createFilteredArraySchema(colorSchema),
   savedPalettes: createFilteredArraySchema(paletteSchema),
-  iterationRate: z.number().positive().nullable().catch(null),
 });
 
 const fileSchema = settingsSchema.omit({stepSize: true});

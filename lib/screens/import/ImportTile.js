@@ -3,9 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {FlameTile, Gradient} from '../../components';
+import {FlameTile, Gradient, Tile} from '../../components';
 import {describeProject, formatCount} from '../../project/describe-project';
-import {Tile} from '../tile';
 import SelectionMark from './SelectionMark';
 
 const styles = StyleSheet.create({

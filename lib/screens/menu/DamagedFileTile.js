@@ -1,9 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {StyleSheet} from 'react-native';
 
-import {Icon} from '../../components';
+import {Icon, Tile} from '../../components';
 import {colors} from '../../theme';
-import {Tile} from '../tile';
 
 const styles = StyleSheet.create({
   picture: {backgroundColor: colors.surface},

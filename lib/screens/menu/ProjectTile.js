@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {memo} from 'react';
 
-import {Tile} from '../tile';
+import {Tile} from '../../components';
 import {formatEditDate} from './format-edit-date';
 import ProjectThumbnail from './ProjectThumbnail';
 

@@ -37,8 +37,8 @@ export default function EditorSection() {
         />
       </View>
       <SwitchRow
-        label="Snapping"
-        description="Arrows settle on neat angles and lengths as you drag."
+        label="Snap arrows"
+        description="To every 15° and to size 1"
         value={settings.isSnappingEnabled}
         onChange={(isSnappingEnabled) =>
           dispatch(updateSettings({isSnappingEnabled}))

@@ -1,7 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
-import {cardStyles, IconButton, Text, Touchable} from '../../components';
-import {colors, spacing} from '../../theme';
+import {colors, spacing} from '../theme';
+import {cardStyles} from './Card';
+import IconButton from './IconButton';
+import Text from './Text';
+import Touchable from './Touchable';
 
 const styles = StyleSheet.create({
   picture: {

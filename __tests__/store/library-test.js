@@ -1,0 +1,175 @@
+import {strFromU8, unzipSync} from 'fflate';
+
+import {hasCurrentThumbnail} from '../../lib/storage/thumbnail-files';
+import {startEditing, stopEditing} from '../../lib/store/autosave';
+import {selectProject, updateProject} from '../../lib/store/editor';
+import {addPalettes} from '../../lib/store/import';
+import {
+  addProject,
+  addProjects,
+  deleteProject,
+  duplicateProject,
+  loadLibrary,
+  refreshThumbnail,
+  renameProject,
+  selectLibraryEntries,
+  selectProjectNames,
+} from '../../lib/store/library';
+import {selectNotice} from '../../lib/store/notice-slice';
+import {selectSettings} from '../../lib/store/settings';
+import {shareProjectFile} from '../../lib/store/sharing';
+import {buildProject} from '../../test/builders';
+import {
+  launchStore,
+  listStoredNames,
+  readSharedFile,
+} from '../../test/library-helpers';
+import {createTestServices} from '../../test/services';
+
+const PROJECT = buildProject({name: 'Fern'});
+
+let services;
+let store;
+
+beforeEach(async () => {
+  services = createTestServices();
+  store = await launchStore(services, [PROJECT]);
+});
+
+describe('addProjects', () => {
+  it('numbers names that clash', async () => {
+    await store.dispatch(addProjects([PROJECT, PROJECT]));
+
+    expect(await listStoredNames(services)).toEqual([
+      'Fern',
+      'Fern (2)',
+      'Fern (3)',
+    ]);
+  });
+
+  it('keeps a numbered name within 60 characters', async () => {
+    const template = buildProject({name: 'x'.repeat(60)});
+
+    const projects = await store.dispatch(addProjects([template, template]));
+
+    expect(projects[1].name).toBe(`${'x'.repeat(56)} (2)`);
+  });
+
+  it('waits for a library that is still loading', async () => {
+    await launchStore(services, [
+      buildProject({id: 'project-2', name: 'Moss'}),
+    ]);
+    store.dispatch(loadLibrary());
+
+    const project = await store.dispatch(
+      addProject(buildProject({name: 'Moss'})),
+    );
+
+    expect(project.name).toBe('Moss (2)');
+  });
+
+  it('uses no id, name or thumbnailPath of a template as a path', async () => {
+    const writeText = jest.spyOn(services.fileSystem, 'writeText');
+    const path = '../outside';
+
+    const project = await store.dispatch(
+      addProject(buildProject({id: path, name: path, thumbnailPath: path})),
+    );
+
+    expect(writeText.mock.calls).toEqual([
+      [
+        expect.stringMatching(/\/projects\/[a-z\d]+\.json\.tmp$/),
+        expect.any(String),
+      ],
+    ]);
+    expect(project.thumbnailPath).not.toContain('outside');
+  });
+});
+
+describe('on a full disk', () => {
+  it.each([
+    ['addProject', () => addProject(PROJECT)],
+    ['duplicateProject', () => duplicateProject(PROJECT.id)],
+    ['renameProject', () => renameProject(PROJECT.id, 'Moss')],
+    ['shareProjectFile', () => shareProjectFile(PROJECT)],
+  ])('%s names the cause and changes nothing', async (_, createThunk) => {
+    services.fileSystem.setCapacity(0);
+
+    await store.dispatch(createThunk());
+
+    expect(selectNotice(store.getState())).toContain('Not enough space');
+    expect(selectProjectNames(store.getState())).toEqual(['Fern']);
+  });
+});
+
+describe('thumbnails', () => {
+  it('copies the thumbnail to a duplicate', async () => {
+    await store.dispatch(refreshThumbnail(PROJECT.id));
+
+    await store.dispatch(duplicateProject(PROJECT.id));
+
+    const entries = selectLibraryEntries(store.getState());
+    expect(entries.map(hasCurrentThumbnail)).toEqual([true, true]);
+  });
+
+  it('stores none for a project that is deleted during the render', async () => {
+    const refresh = store.dispatch(refreshThumbnail(PROJECT.id));
+
+    await store.dispatch(deleteProject(PROJECT.id));
+
+    expect(await refresh).toBeNull();
+  });
+});
+
+describe('sharing the open project', () => {
+  beforeEach(async () => {
+    await store.dispatch(startEditing(PROJECT));
+    store.dispatch(updateProject({symmetry: 5}));
+  });
+
+  afterEach(() => store.dispatch(stopEditing()));
+
+  async function shareAndUnzip() {
+    await store.dispatch(shareProjectFile(selectProject(store.getState())));
+    return unzipSync(await readSharedFile(services));
+  }
+
+  it('includes pending edits and a thumbnail', async () => {
+    const files = await shareAndUnzip();
+
+    expect(JSON.parse(strFromU8(files['project.json'])).symmetry).toBe(5);
+    expect(strFromU8(files['thumbnail.png'].subarray(1, 4))).toBe('PNG');
+  });
+
+  it('includes edits that could not be saved', async () => {
+    jest
+      .spyOn(services.fileSystem, 'moveFile')
+      .mockRejectedValue(new Error('I/O error'));
+
+    const files = await shareAndUnzip();
+
+    expect(JSON.parse(strFromU8(files['project.json'])).symmetry).toBe(5);
+  });
+});
+
+describe('addPalettes', () => {
+  const palette = {...PROJECT.palette, name: 'Ember'};
+  const getPaletteNames = () =>
+    selectSettings(store.getState()).savedPalettes.map(({name}) => name);
+
+  beforeEach(() => store.dispatch(addPalettes([palette])));
+
+  it('skips a palette that is already saved', async () => {
+    await store.dispatch(addPalettes([palette]));
+
+    expect(getPaletteNames()).toEqual(['Ember']);
+  });
+
+  it('numbers a different palette of the same name', async () => {
+    const stops = palette.stops.map((stop) => ({...stop, color: '#ffffff'}));
+
+    await store.dispatch(addPalettes([{...palette, stops}]));
+
+    expect(getPaletteNames()).toEqual(['Ember', 'Ember (2)']);
+  });
+});

@@ -1,0 +1,110 @@
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
+import {PNG} from 'pngjs';
+
+import {openPreset, readSavedProjects} from './support/app';
+import {importLoci, receiveSharedFile} from './support/files';
+import {expect, test} from './support/fixtures';
+import {getControl, tapControl, typeNumber} from './support/touch';
+
+/** Ends the app, erases all of its storage and starts it again. */
+async function reinstallApp(page) {
+  const {origin} = new URL(page.url());
+  await page.goto('about:blank');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin,
+    storageTypes: 'all',
+  });
+  await page.goto('/');
+}
+
+async function openEditedPreset(page) {
+  await openPreset(page, 'Elliptic Flower');
+  await tapControl(page, 'Symmetry');
+  await typeNumber(page, 'Symmetry', '3');
+}
+
+const decodePixels = (pngBytes) => PNG.sync.read(Buffer.from(pngBytes)).data;
+
+test('a shared project has identical pixels in a second, empty install', async ({
+  page,
+}) => {
+  async function shareFromMenu() {
+    await tapControl(page, 'Save and exit');
+    await tapControl(page, 'Actions for Elliptic Flower');
+    return unzipSync(await receiveSharedFile(page, 'Share project file'));
+  }
+  await openEditedPreset(page);
+  const sentFiles = await shareFromMenu();
+  await reinstallApp(page);
+
+  // Without the sender's thumbnail, the pixels can only come from the project's data.
+  await importLoci(page, zipSync({...sentFiles, 'thumbnail.png': strToU8('')}));
+  await getControl(page, 'Preview of Elliptic Flower', 'img').waitFor();
+  await tapControl(page, 'Save as a new piece');
+  const receivedFiles = await shareFromMenu();
+
+  const [sent, received] = [sentFiles, receivedFiles].map((files) => ({
+    project: JSON.parse(strFromU8(files['project.json'])),
+    pixels: decodePixels(files['thumbnail.png']),
+  }));
+  expect(received.project.id).not.toBe(sent.project.id);
+  expect(received.project.symmetry).toBe(3);
+  expect(new Set(sent.pixels).size).toBeGreaterThan(100);
+  expect(received.pixels.equals(sent.pixels)).toBe(true);
+});
+
+test('a corrupt file is refused and creates no project', async ({page}) => {
+  const archive = zipSync({'project.json': strToU8('{"fileVersion": 1}')});
+  await page.goto('/');
+
+  await importLoci(page, archive.slice(0, 60));
+
+  await expect(
+    getControl(page, "This file can't be opened.", 'heading'),
+  ).toBeVisible();
+  expect(await readSavedProjects(page)).toEqual([]);
+});
+
+test('a crash reopens the piece at its last autosave', async ({page}) => {
+  await openEditedPreset(page);
+  await expect
+    .poll(() => readSavedProjects(page))
+    .toMatchObject([{symmetry: 3}]);
+
+  await page.reload();
+
+  await tapControl(page, 'Symmetry');
+  await expect(getControl(page, 'Type Symmetry, 3')).toBeVisible();
+});
+
+test('the archive of all pieces restores them in an empty install', async ({
+  page,
+}) => {
+  await page.goto('/?samples=3');
+  await tapControl(page, 'Settings');
+  const archive = await receiveSharedFile(page, 'Export all pieces');
+  await reinstallApp(page);
+
+  await importLoci(page, archive);
+  await tapControl(page, 'Save 3 pieces');
+
+  await expect(getControl(page, /^(Elliptic|Spiral)/)).toHaveText([
+    /^Elliptic Flower/,
+    /^Elliptic Bloom/,
+    /^Spiral/,
+  ]);
+});
+
+test('a large library mounts only the tiles near the viewport', async ({
+  page,
+}) => {
+  await page.goto('/?samples=200');
+  await getControl(page, 'Search by name', 'textbox').fill('spiral 6');
+  await getControl(page, 'Spiral 6').waitFor();
+
+  await getControl(page, 'Search by name', 'textbox').fill('');
+
+  await expect(getControl(page, 'Elliptic Flower')).toBeVisible();
+  expect(await getControl(page, /^Actions for/).count()).toBeLessThan(50);
+});
