@@ -7,6 +7,9 @@ import {PictureFrame, VideoLoop} from '../export';
 import {createPreviewRequests} from './clip-requests';
 import {useClipPreview} from './use-clip-preview';
 
+/** A tall frame would be too narrow for the message. */
+const FAILURE_FRAME_SIZE = {width: 1, height: 1};
+
 const styles = StyleSheet.create({
   spinner: {
     position: 'absolute',
@@ -34,7 +37,7 @@ export default function ClipPreview({project, clip, size}) {
     useClipPreview(requests);
 
   return (
-    <PictureFrame size={size}>
+    <PictureFrame size={phase === 'failed' ? FAILURE_FRAME_SIZE : size}>
       <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
       {phase === 'idle' && (
         <LiveFlame project={project} style={StyleSheet.absoluteFill} />

@@ -3,8 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Screen} from '../../components';
 import {colors, spacing} from '../../theme';
 
-/** What a portrait window needs besides the preview, to show the controls without scrolling. */
-const CONTROLS_HEIGHT = 590;
+const DEFAULT_RESERVED_HEIGHT = 590;
 const MIN_PREVIEW_SHARE = 0.26;
 const SIDEBAR_WIDTH = 420;
 
@@ -24,13 +23,22 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A screen whose `preview` stays in view above `children`, or beside them in landscape. */
-export default function ExportLayout({header, preview, footer, children}) {
+/**
+ * A screen whose `preview` stays in view above `children`, or beside them in landscape.
+ * `reservedHeight` is what a portrait window needs besides the preview, so that nothing scrolls.
+ */
+export default function ExportLayout({
+  header,
+  preview,
+  footer,
+  reservedHeight = DEFAULT_RESERVED_HEIGHT,
+  children,
+}) {
   const {width, height} = useWindowDimensions();
   const isLandscape = width > height;
   const previewStyle = isLandscape
     ? styles.column
-    : {height: Math.max(height * MIN_PREVIEW_SHARE, height - CONTROLS_HEIGHT)};
+    : {height: Math.max(height * MIN_PREVIEW_SHARE, height - reservedHeight)};
   return (
     <Screen
       isWide={isLandscape}

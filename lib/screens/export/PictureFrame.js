@@ -10,7 +10,8 @@ const styles = StyleSheet.create({
   frame: {position: 'absolute', boxSizing: 'content-box'},
 });
 
-function fitSize(size, bounds) {
+/** Returns the largest size within `bounds` that has the aspect ratio of `size`. */
+export function fitSize(size, bounds) {
   const scale = Math.min(
     bounds.width / size.width,
     bounds.height / size.height,

@@ -1,7 +1,7 @@
 // The parts that the Render, Animate and Result screens share.
 export {default as ExportFooter} from './ExportFooter';
 export {default as ExportLayout} from './ExportLayout';
-export {default as PictureFrame} from './PictureFrame';
+export {default as PictureFrame, fitSize} from './PictureFrame';
 export {default as VideoLoop} from './VideoLoop';
 export {describeFile, formatEstimate} from './output-text';
 export {createQualityOptions} from './quality-options';

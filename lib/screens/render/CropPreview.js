@@ -7,37 +7,65 @@ import {
   useCameraListeners,
   useLayoutSize,
 } from '../../components';
+import {subtractVectors} from '../../engine/vector';
 import {spacing} from '../../theme';
-import {PictureFrame} from '../export';
+import {fitSize, PictureFrame} from '../export';
 
 const styles = StyleSheet.create({
+  area: {flex: 1},
   hint: {marginTop: spacing.sm, textAlign: 'center'},
 });
 
-/** Shows the exact crop of `request`, and turns touches on it into camera changes. */
+/** Gives the listeners their points relative to `origin`. */
+function translateListeners({onGrab, onTap}, origin) {
+  const translatePoint = (point) => subtractVectors(point, origin);
+  return {
+    onGrab() {
+      const handleMotion = onGrab();
+      return ({from, to, ...motion}) =>
+        handleMotion({
+          ...motion,
+          from: translatePoint(from),
+          to: translatePoint(to),
+        });
+    },
+    onTap: (point) => onTap(translatePoint(point)),
+  };
+}
+
+/**
+ * Shows the exact crop of `request`, and turns touches into camera changes. The space around the
+ * crop takes touches too, because two fingers do not fit on a narrow one.
+ */
 export default function CropPreview({request, onCameraChange}) {
   const {project, isTransparent} = request;
-  const [size, handleLayout] = useLayoutSize();
+  const [layoutSize, handleLayout] = useLayoutSize();
+  const areaSize = layoutSize ?? request;
+  const cropSize = fitSize(request, areaSize);
+  const cropOrigin = {
+    x: (areaSize.width - cropSize.width) / 2,
+    y: (areaSize.height - cropSize.height) / 2,
+  };
   const listeners = useCameraListeners({
-    size,
+    size: cropSize,
     getCamera: () => project.camera,
     onChange: onCameraChange,
   });
   return (
     <>
-      <PictureFrame size={request} isTransparent={isTransparent}>
-        <TouchArea
-          testID="crop-preview"
-          listeners={listeners}
-          onLayout={handleLayout}
-          style={StyleSheet.absoluteFill}>
+      <TouchArea
+        testID="crop-preview"
+        listeners={translateListeners(listeners, cropOrigin)}
+        onLayout={handleLayout}
+        style={styles.area}>
+        <PictureFrame size={request} isTransparent={isTransparent}>
           <LiveFlame
             project={project}
             isTransparent={isTransparent}
             style={StyleSheet.absoluteFill}
           />
-        </TouchArea>
-      </PictureFrame>
+        </PictureFrame>
+      </TouchArea>
       <Text variant="label" color="secondary" style={styles.hint}>
         Drag or pinch to reframe
       </Text>

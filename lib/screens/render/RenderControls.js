@@ -8,7 +8,6 @@ import {
   Section,
   SegmentedControl,
   SwitchRow,
-  Text,
 } from '../../components';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
 import {updateSettings} from '../../store/settings';
@@ -48,19 +47,17 @@ function RenderControls({options, sizeId, onChange}) {
           onChange={chooseOutputType}
         />
       </Section>
-      <Section
-        title={outputType === 'timeLapse' ? 'Size · up to Full HD' : 'Size'}>
-        {outputType === 'wallpaper' ? (
-          <Text>Fits this screen, pixel for pixel.</Text>
-        ) : (
+      {outputType !== 'wallpaper' && (
+        <Section
+          title={outputType === 'timeLapse' ? 'Size · up to Full HD' : 'Size'}>
           <SizePicker
             sizeId={sizeId}
             onChange={(lastRenderSize) =>
               dispatch(updateSettings({lastRenderSize}))
             }
           />
-        )}
-      </Section>
+        </Section>
+      )}
       <Section title="Quality">
         <SegmentedControl
           label="Quality"

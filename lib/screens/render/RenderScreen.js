@@ -18,6 +18,9 @@ const DEFAULT_OPTIONS = {
   durationSec: TIME_LAPSE_DURATION_RANGE.min,
 };
 
+/** A wallpaper has fewer controls, which leaves more height for its tall preview. */
+const RESERVED_HEIGHTS = {wallpaper: 410};
+
 const START_LABELS = {
   image: 'Render image',
   timeLapse: 'Render time-lapse',
@@ -61,6 +64,7 @@ export default function RenderScreen() {
   );
   return (
     <ExportLayout
+      reservedHeight={RESERVED_HEIGHTS[options.outputType]}
       header={<Header title="Render" actions={resetButton} />}
       preview={<CropPreview request={request} onCameraChange={setCamera} />}
       footer={

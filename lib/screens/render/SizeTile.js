@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
   },
   outlineBounds: {height: 38, justifyContent: 'center'},
   outline: {borderRadius: 4, borderWidth: 1.5, borderColor: colors.secondary},
+  label: {fontSize: 12},
   dashed: {borderStyle: 'dashed'},
   selected: {borderColor: colors.accent},
 });
@@ -42,7 +43,11 @@ export default function SizeTile({label, size, isDashed, isSelected, onPress}) {
           ]}
         />
       </View>
-      <Text variant="captionBold" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="captionBold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}>
         {label}
       </Text>
     </Touchable>

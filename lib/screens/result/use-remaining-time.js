@@ -2,8 +2,8 @@ import {useEffect, useRef, useState} from 'react';
 
 import {useIsAppActive} from '../../components';
 
-/** The estimate from before the start counts as much as this share of measured progress. */
-const INITIAL_ESTIMATE_WEIGHT = 0.03;
+/** The estimate from before the start counts as much as this many seconds of measurement. */
+const INITIAL_ESTIMATE_WEIGHT_SEC = 5;
 
 /**
  * Estimates from the job's own rate, measured since the app last became active.
@@ -24,7 +24,9 @@ export function useRemainingTime(progress, estimatedSec) {
     startRef.current ??= {progress, time: Date.now()};
     const measuredProgress = progress - startRef.current.progress;
     const elapsedSec = (Date.now() - startRef.current.time) / 1000;
-    const weight = estimatedSec ? INITIAL_ESTIMATE_WEIGHT : 0;
+    const weight = estimatedSec
+      ? INITIAL_ESTIMATE_WEIGHT_SEC / estimatedSec
+      : 0;
     if (measuredProgress > 0) {
       setTotalSec(
         (elapsedSec + weight * estimatedSec) / (measuredProgress + weight),
