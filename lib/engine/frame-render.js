@@ -5,7 +5,7 @@ import {createFullBand} from './plotter';
 import {getSamplesPerRound, sampleBatch} from './sample-batch';
 import {createStream} from './sampler';
 import {createTone, toneMapRows} from './tone-mapping';
-import {SKIPPED_ITERATION_COUNT} from './walkers';
+import {SKIPPED_ITERATION_COUNT, WALKER_COUNT} from './walkers';
 
 /**
  * Under a slowly contracting Move, walkers are still far from the picture after their skipped
@@ -15,11 +15,14 @@ import {SKIPPED_ITERATION_COUNT} from './walkers';
 export const BURN_IN_ROUND_RANGE = {min: SKIPPED_ITERATION_COUNT, max: 160};
 
 /**
- * @param {number} roundCount Rounds that a stream will plot.
+ * @param {number} sampleCount Samples that a stream will plot.
  * @returns {number} A burn-in that costs a small share of them.
  */
-export function getBurnInRoundCount(roundCount) {
-  return clampToRange(Math.round(roundCount / 4), BURN_IN_ROUND_RANGE);
+export function getBurnInRoundCount(sampleCount) {
+  return clampToRange(
+    Math.round(sampleCount / WALKER_COUNT / 4),
+    BURN_IN_ROUND_RANGE,
+  );
 }
 
 /**
@@ -38,7 +41,7 @@ export function sampleHistogram(project, options) {
   const band = createFullBand(options);
   const roundCount = Math.ceil(sampleCount / getSamplesPerRound(project, true));
   const initialStream =
-    options.stream ?? createStream(0, getBurnInRoundCount(roundCount));
+    options.stream ?? createStream(0, getBurnInRoundCount(sampleCount));
   const {batch, stream} = sampleBatch({
     project,
     stream: initialStream,

@@ -1,17 +1,16 @@
 import {DENSITY_HIT_QUOTA} from '../engine/exposure';
-import {getBurnInRoundCount} from '../engine/frame-render';
+import {BURN_IN_ROUND_RANGE} from '../engine/frame-render';
 import {getSamplesPerRound} from '../engine/sample-batch';
 import {createStream} from '../engine/sampler';
 import {createTone} from '../engine/tone-mapping';
 import {WALKER_COUNT} from '../engine/walkers';
-import {adaptWorkSize} from './request-size';
+import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
 /** Fixed, so that the image does not depend on the number of workers. */
 const DEFAULT_STREAM_COUNT = 12;
 
 /** A running request cannot be interrupted, so each one is kept about this short. */
 const TARGET_REQUEST_MS = 20;
-const INITIAL_SAMPLES_PER_REQUEST = 2 ** 14;
 const PIXELS_PER_REQUEST = 2 ** 16;
 
 /**
@@ -44,7 +43,7 @@ const PIXELS_PER_REQUEST = 2 ** 16;
  * @param {import('./worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
- * @param {number} options.sampleCount Expected total, which sets the length of the burn-in.
+ * @param {number} [options.burnInRoundCount]
  * @param {import('./job-control').JobControl} [options.control]
  * @param {number} [options.streamCount] At most this many workers sample at once.
  * @param {boolean} [options.isEveryCopyPlotted] Otherwise each iteration yields one sample.
@@ -57,16 +56,13 @@ export function createAccumulator(workerPool, project, options) {
     control,
     onBatch,
     streamCount = DEFAULT_STREAM_COUNT,
+    burnInRoundCount = BURN_IN_ROUND_RANGE.max,
     isEveryCopyPlotted = false,
   } = options;
   const session = workerPool.openSession(control);
   const samplesPerRound = getSamplesPerRound(project, isEveryCopyPlotted);
-  const burnInRoundCount = getBurnInRoundCount(
-    options.sampleCount / samplesPerRound / streamCount,
-  );
-  let roundsPerRequest = Math.ceil(
-    INITIAL_SAMPLES_PER_REQUEST / samplesPerRound,
-  );
+
+  let samplesPerRequest = INITIAL_SAMPLE_COUNT;
   let band;
   let streams;
   let densityHitQuotas;
@@ -95,8 +91,8 @@ export function createAccumulator(workerPool, project, options) {
 
   async function sampleNextBatch(streamIndex, endRoundIndex) {
     const {roundIndex} = streams[streamIndex];
+    const roundsPerRequest = Math.ceil(samplesPerRequest / samplesPerRound);
     const roundCount = Math.min(roundsPerRequest, endRoundIndex - roundIndex);
-    const isFullSize = roundCount === roundsPerRequest;
     const {batch, stream, durationMs} = await workerPool.sendRequest(
       {
         type: 'sampleBatch',
@@ -111,9 +107,9 @@ export function createAccumulator(workerPool, project, options) {
     );
     streams[streamIndex] = stream;
     densityHitQuotas[streamIndex] -= batch.densityRecords.length;
-    if (isFullSize) {
-      roundsPerRequest = adaptWorkSize(
-        roundCount,
+    if (roundCount === roundsPerRequest && roundIndex >= 0) {
+      samplesPerRequest = adaptSampleCount(
+        batch.sampleCount,
         durationMs,
         TARGET_REQUEST_MS,
       );

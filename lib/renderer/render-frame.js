@@ -1,3 +1,4 @@
+import {getBurnInRoundCount} from '../engine/frame-render';
 import {createFullBand} from '../engine/plotter';
 import {createAccumulator} from './accumulator';
 
@@ -20,7 +21,7 @@ export async function renderFrame(
 ) {
   const sampleCount = width * height * passes;
   const accumulator = createAccumulator(workerPool, project, {
-    sampleCount,
+    burnInRoundCount: getBurnInRoundCount(sampleCount),
     control,
     streamCount: 1,
     isEveryCopyPlotted: true,

@@ -90,7 +90,6 @@ export async function renderImage(workerPool, project, options) {
   }
 
   const accumulator = createAccumulator(workerPool, project, {
-    sampleCount,
     control,
     onBatch: reportWork,
   });

@@ -3,13 +3,25 @@ import {clampToRange} from '../engine/math';
 /** Bounds each adjustment, so that one outlier, such as a garbage collection, has little effect. */
 const ADJUSTMENT_RANGE = {min: 0.7, max: 1.6};
 
+/** Fewer samples make no picture, and more make a reply of over a megabyte. */
+const SAMPLE_COUNT_RANGE = {min: 12000, max: 2 ** 18};
+
+/** The samples of a first request, before any duration is known. */
+export const INITIAL_SAMPLE_COUNT = 24000;
+
 /**
- * Scales the amount of work in a request toward the amount that takes `targetMs`.
- * @param {number} workSize Of the last request.
+ * Scales the samples of a request toward the number that takes `targetMs`.
+ * @param {number} sampleCount Of the last request.
  * @param {number} durationMs Of the last request.
  * @param {number} targetMs
- * @returns {number} A positive integer.
+ * @returns {number}
  */
+export function adaptSampleCount(sampleCount, durationMs, targetMs) {
+  const factor = clampToRange(targetMs / durationMs, ADJUSTMENT_RANGE);
+  return clampToRange(Math.round(sampleCount * factor), SAMPLE_COUNT_RANGE);
+}
+
+/** The same for a number of rounds. */
 export function adaptWorkSize(workSize, durationMs, targetMs) {
   const factor = clampToRange(targetMs / durationMs, ADJUSTMENT_RANGE);
   return Math.max(1, Math.round(workSize * factor));

@@ -2,7 +2,6 @@ import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 
 import {autosaveReducer, startAutosave} from './autosave';
 import {historyReducer, selectionReducer} from './editor';
-import {importReducer} from './import';
 import {libraryReducer} from './library';
 import {noticeReducer} from './notice-slice';
 import {renderJobReducer} from './render-job';
@@ -19,7 +18,6 @@ export function createStore(services) {
     reducer: {
       autosave: autosaveReducer,
       history: historyReducer,
-      import: importReducer,
       library: libraryReducer,
       notice: noticeReducer,
       renderJob: renderJobReducer,

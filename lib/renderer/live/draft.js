@@ -1,14 +1,8 @@
-import {adaptWorkSize} from '../request-size';
+import {adaptSampleCount} from '../request-size';
 import {scaleSize} from '../image-size';
 
 /** Leaves room for the transfer within one display frame at 60 Hz. */
 const TARGET_DRAFT_MS = 14;
-
-/** Below this a draft is not a picture, so a slow device takes longer instead. */
-const MIN_SAMPLE_COUNT = 12000;
-
-/** The first draft's samples, before any frame time is known. */
-export const INITIAL_DRAFT_SAMPLE_COUNT = 30000;
 
 /** Samples for each pixel of the central square. The resolution follows from it. */
 export const DRAFT_DENSITY = 2;
@@ -30,8 +24,5 @@ export function getDraftSize(viewSize, sampleCount) {
  * @returns {number} The samples of the next draft.
  */
 export function adaptDraftSampleCount(sampleCount, durationMs) {
-  return Math.max(
-    MIN_SAMPLE_COUNT,
-    adaptWorkSize(sampleCount, durationMs, TARGET_DRAFT_MS),
-  );
+  return adaptSampleCount(sampleCount, durationMs, TARGET_DRAFT_MS);
 }

@@ -1,9 +1,6 @@
 import {createJobControl} from '../job-control';
-import {
-  adaptDraftSampleCount,
-  getDraftSize,
-  INITIAL_DRAFT_SAMPLE_COUNT,
-} from './draft';
+import {INITIAL_SAMPLE_COUNT} from '../request-size';
+import {adaptDraftSampleCount, getDraftSize} from './draft';
 import {refineScene} from './refinement';
 
 /** Refinement starts after this long without an edit, so that a drag has the workers to itself. */
@@ -50,7 +47,7 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   let isDrafting = false;
   let isPaused = false;
   let refinementControl = null;
-  let draftSampleCount = INITIAL_DRAFT_SAMPLE_COUNT;
+  let draftSampleCount = INITIAL_SAMPLE_COUNT;
   // The drafts of one drag share their walkers, which saves each draft the burn-in.
   let draftStream = null;
   let refinedMaxCount = null;

@@ -41,7 +41,6 @@ export async function refineScene(
     scaleSize(size, scale),
   ).filter(({width}) => width > draftWidth);
   const accumulator = createAccumulator(workerPool, project, {
-    sampleCount: convergedSampleCount,
     control,
     streamCount: workerPool.workerCount + 1,
     isEveryCopyPlotted: true,
