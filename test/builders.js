@@ -33,3 +33,29 @@ export function buildProject({moveCount = 3, ...fields} = {}) {
     ...fields,
   });
 }
+
+/**
+ * Builds a Move that sends every point to (x, y).
+ * @param {{x: number, y: number} & Partial<import('../lib/project/types').Move>} fields
+ * @returns {import('../lib/project/types').Move}
+ */
+export function buildDotMove({x, y, ...fields}) {
+  return createMove({
+    id: `dot ${x} ${y}`,
+    ...createSimilarity({scale: 0, x, y}),
+    colorSpeed: 1,
+    ...fields,
+  });
+}
+
+/**
+ * @param {...string} colors Spaced evenly.
+ * @returns {import('../lib/project/types').Palette}
+ */
+export function buildPalette(...colors) {
+  const stops = colors.map((color, index) => ({
+    pos: index / (colors.length - 1),
+    color,
+  }));
+  return {name: 'Test palette', stops};
+}

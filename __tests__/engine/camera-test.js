@@ -1,0 +1,108 @@
+import {applyAffine, createSimilarity} from '../../lib/engine/affine';
+import {createViewAffine, insetViewport} from '../../lib/engine/camera';
+import {fitCamera} from '../../lib/engine/fit-camera';
+import {moveCamera} from '../../lib/project/camera-edits';
+import {createMove} from '../../lib/project/create-project';
+import {buildDotMove, buildProject} from '../../test/builders';
+import {matchApproximately} from '../../test/matchers';
+
+const CAMERA = {cx: 0, cy: 0, zoom: 1, rotation: 0};
+const SIZE = {width: 200, height: 400};
+const CENTER = {x: 100, y: 200};
+
+describe('createViewAffine', () => {
+  it.each([
+    [
+      'spans 2 world units along the shorter side, with y down',
+      {},
+      {x: 200, y: 250},
+    ],
+    ['centers on (cx, cy)', {cx: 1, cy: 0.5}, CENTER],
+    ['magnifies by the zoom', {zoom: 0.5}, {x: 150, y: 225}],
+    ['turns the picture clockwise', {rotation: 90}, {x: 50, y: 300}],
+  ])('%s', (_, fields, expectedPoint) => {
+    const viewAffine = createViewAffine({...CAMERA, ...fields}, SIZE);
+
+    expect(applyAffine(viewAffine, {x: 1, y: 0.5})).toEqual(
+      matchApproximately(expectedPoint),
+    );
+  });
+
+  it('fits the picture between the insets of a viewport', () => {
+    const viewAffine = createViewAffine(CAMERA, insetViewport(SIZE, 50, 250));
+
+    expect(applyAffine(viewAffine, {x: 1, y: 1})).toEqual({x: 150, y: 150});
+  });
+});
+
+describe('moveCamera', () => {
+  const PINCH = {from: CENTER, to: CENTER, scale: 1, angle: 0};
+
+  it('keeps the grabbed point of the picture under the fingers', () => {
+    const to = {x: 30, y: 70};
+
+    const camera = moveCamera(CAMERA, SIZE, {
+      from: {x: 200, y: 200},
+      to,
+      scale: 3,
+      angle: 1,
+    });
+
+    expect(applyAffine(createViewAffine(camera, SIZE), {x: 1, y: 0})).toEqual(
+      matchApproximately(to),
+    );
+  });
+
+  it.each([
+    [1000, 100],
+    [0.001, 0.05],
+  ])('limits a pinch by %p to the zoom %p', (scale, expectedZoom) => {
+    expect(moveCamera(CAMERA, SIZE, {...PINCH, scale}).zoom).toBe(expectedZoom);
+  });
+
+  it('ignores the slight twist of a pinch', () => {
+    expect(moveCamera(CAMERA, SIZE, {...PINCH, angle: 0.05}).rotation).toBe(0);
+  });
+});
+
+describe('fitCamera', () => {
+  const TWO_DOTS = buildProject({
+    moves: [buildDotMove({x: 10, y: 3}), buildDotMove({x: 14, y: 4})],
+  });
+
+  it('centers on the picture', () => {
+    expect(fitCamera(TWO_DOTS)).toMatchObject({cx: 12, cy: 3.5});
+  });
+
+  it('zooms until the longer extent nearly fills the view', () => {
+    const visibleWidth = 2 / fitCamera(TWO_DOTS).zoom;
+
+    expect(visibleWidth).toBeCloseTo(4.5, 0);
+  });
+
+  it('ignores rare, far outliers', () => {
+    const moves = [
+      ...TWO_DOTS.moves,
+      buildDotMove({x: 9000, y: 0, weight: 0.01}),
+    ];
+
+    expect(fitCamera(buildProject({moves})).zoom).toBeGreaterThan(0.3);
+  });
+
+  it('keeps the zoom for a single dot', () => {
+    const project = buildProject({
+      moves: [buildDotMove({x: 5, y: 0})],
+      camera: {...CAMERA, zoom: 2},
+    });
+
+    expect(fitCamera(project)).toMatchObject({cx: 5, zoom: 2});
+  });
+
+  it('returns null if every point escapes', () => {
+    const moves = [
+      createMove({id: 'move-1', ...createSimilarity({scale: 100})}),
+    ];
+
+    expect(fitCamera(buildProject({moves}))).toBeNull();
+  });
+});

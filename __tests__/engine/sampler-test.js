@@ -1,0 +1,187 @@
+import {createSimilarity} from '../../lib/engine/affine';
+import {sampleHistogram} from '../../lib/engine/frame-render';
+import {readPixelSums} from '../../lib/engine/histogram';
+import {createFullBand} from '../../lib/engine/plotter';
+import {sampleBatch} from '../../lib/engine/sample-batch';
+import {createStream} from '../../lib/engine/sampler';
+import {WALKER_COUNT} from '../../lib/engine/walkers';
+import {createLens, createMove} from '../../lib/project/create-project';
+import {PRESETS} from '../../lib/project/presets';
+import {buildDotMove, buildPalette, buildProject} from '../../test/builders';
+import {runLiteralLoop} from '../../test/literal-loop';
+
+const SIDE = 16;
+const ITERATION_COUNT = 400 * WALKER_COUNT;
+
+const MOVES = [
+  createMove({
+    id: 'move-1',
+    ...createSimilarity({scale: 0.45, angle: 0.7, x: 0.4}),
+    weight: 3,
+  }),
+  createMove({
+    id: 'move-2',
+    ...createSimilarity({scale: 0.4, x: -0.3, y: 0.6}),
+    colorIndex: 1,
+    colorSpeed: 0.8,
+    bends: [
+      {type: 'sinusoidal', amount: 0.8},
+      {type: 'spherical', amount: 0.05},
+    ],
+  }),
+];
+const POST = createSimilarity({scale: 0.8, angle: 1, y: 0.1});
+const LENS = createLens({c: 0.4, bend: {type: 'sinusoidal', amount: 1}});
+
+function sampleProject(project) {
+  const {histogram} = sampleHistogram(project, {
+    width: SIDE,
+    height: SIDE,
+    sampleCount: ITERATION_COUNT,
+  });
+  const sums = Array.from({length: SIDE * SIDE}, (_, index) =>
+    readPixelSums(histogram, 2 * index),
+  );
+  return {
+    counts: sums.map(({count}) => count),
+    colorSums: sums.map(({red}) => red / 255),
+  };
+}
+
+/** Returns the share of the samples that would have to move for the two to be equal. */
+function measureDifference(first, second) {
+  const sum = first.reduce(
+    (total, value, index) => total + Math.abs(value - second[index]),
+    0,
+  );
+  return sum / (2 * ITERATION_COUNT);
+}
+
+function buildScene(fields) {
+  return buildProject({
+    moves: MOVES,
+    palette: buildPalette('#000000', '#ffffff'),
+    camera: {cx: 0, cy: 0, zoom: 1},
+    ...fields,
+  });
+}
+
+function runRounds(
+  roundCount,
+  {
+    project = buildProject(),
+    stream = createStream(0, 0),
+    isEveryCopyPlotted = false,
+  } = {},
+) {
+  const band = createFullBand({width: SIDE, height: SIDE});
+  return sampleBatch({
+    project,
+    stream,
+    band,
+    roundCount,
+    densityHitQuota: 0,
+    isEveryCopyPlotted,
+  });
+}
+
+describe.each([
+  ['weighted Moves with summed bends', {}],
+  [
+    'a slowly contracting Move',
+    {moves: PRESETS.find(({id}) => id === 'spiral').moves},
+  ],
+  [
+    'all weights at their minimum',
+    {moves: MOVES.map((move) => ({...move, weight: 0.01}))},
+  ],
+  ['post affines', {moves: MOVES.map((move) => ({...move, post: POST}))}],
+  [
+    'a translucent Move',
+    {moves: [{...MOVES[0], opacity: 0.3}, MOVES[1]], symmetry: 2},
+  ],
+  ['iterated symmetry', {symmetry: 3}],
+  [
+    'iterated symmetry with a mirror and a Lens',
+    {symmetry: 3, isMirrored: true, lens: LENS},
+  ],
+  [
+    'plotted symmetry with a Lens',
+    {symmetry: 3, symmetryMode: 'plotted', lens: LENS},
+  ],
+  ['a Lens with a post affine', {lens: {...LENS, post: POST}}],
+  ['a Lens without a bend', {lens: {...LENS, bend: null}}],
+  ['a disabled Lens', {lens: {...LENS, enabled: false}}],
+])('with %s', (_, fields) => {
+  const project = buildScene(fields);
+  let expected;
+  beforeAll(() => {
+    expected = runLiteralLoop(project, {
+      side: SIDE,
+      iterationCount: ITERATION_COUNT,
+    });
+  });
+
+  it('has the density of the literal loop', () => {
+    expect(
+      measureDifference(sampleProject(project).counts, expected.counts),
+    ).toBeLessThan(0.025);
+  });
+
+  it('has the colors of the literal loop', () => {
+    expect(
+      measureDifference(sampleProject(project).colorSums, expected.colorSums),
+    ).toBeLessThan(0.015);
+  });
+});
+
+it('gives a Move its share even if that is less than one walker', () => {
+  const moves = [
+    buildDotMove({x: -0.99, y: -0.99, weight: 0.01}),
+    buildDotMove({x: 0, y: 0, weight: 9.99}),
+  ];
+
+  const {counts} = sampleProject(buildScene({moves}));
+
+  expect((1000 * counts[0]) / ITERATION_COUNT).toBeCloseTo(1, 0.5);
+});
+
+it('plots nothing during the first 20 iterations', () => {
+  expect(runRounds(20).batch.records).toHaveLength(0);
+});
+
+it('plots every walker at the 21st iteration', () => {
+  expect(runRounds(21).batch.records).toHaveLength(WALKER_COUNT);
+});
+
+it.each([NaN, Infinity, -2e10])(
+  'seeds a walker at %p again, and skips 20 of its iterations',
+  (x) => {
+    const {stream} = runRounds(30);
+    stream.walkers.x[0] = x;
+
+    const {batch} = runRounds(25, {stream});
+
+    expect(batch.records).toHaveLength(25 * WALKER_COUNT - 20);
+  },
+);
+
+it('yields the same samples however the rounds are divided into batches', () => {
+  const first = runRounds(22);
+  const second = runRounds(3, {stream: first.stream});
+
+  const {batch} = runRounds(25);
+
+  expect([...batch.records]).toEqual([
+    ...first.batch.records,
+    ...second.batch.records,
+  ]);
+});
+
+it('yields one sample for each symmetric copy on request', () => {
+  const project = buildProject({symmetry: 5, isMirrored: true});
+
+  const {batch} = runRounds(21, {project, isEveryCopyPlotted: true});
+
+  expect(batch.records).toHaveLength(10 * WALKER_COUNT);
+});

@@ -1,0 +1,185 @@
+import {createLiveRender} from '../../lib/renderer/live';
+import {adaptDraftSampleCount} from '../../lib/renderer/live/draft';
+import {handleRequest} from '../../lib/renderer/worker/handle-request';
+import {sessions} from '../../lib/renderer/worker/sessions';
+import {createWorkerPool} from '../../lib/renderer/worker-pool';
+import {buildProject} from '../../test/builders';
+import {getPixel} from '../../test/frame-metrics';
+import {transferMessage} from '../../test/in-process-worker';
+
+const SMALL_SCENE = {
+  project: buildProject(),
+  size: {width: 40, height: 60},
+  liveQuality: 'low',
+};
+const LARGE_SCENE = {
+  ...SMALL_SCENE,
+  size: {width: 600, height: 800},
+  liveQuality: 'high',
+};
+
+let liveRender;
+
+/** Starts a live render on workers that take no time on the fake clock. */
+function startLiveRender(scene) {
+  const frames = [];
+  const onStatusChange = jest.fn();
+  const sendRequest = jest.fn(async (request) =>
+    transferMessage(handleRequest(transferMessage(request))),
+  );
+  const workerPool = createWorkerPool(() => ({sendRequest, terminate() {}}), 2);
+  const getRequests = (type) =>
+    sendRequest.mock.calls.flat().filter((request) => request.type === type);
+  liveRender = createLiveRender(workerPool, {
+    onFrame: (frame) => frames.push(frame),
+    onStatusChange,
+  });
+  liveRender.start(scene);
+  return {frames, onStatusChange, sendRequest, getRequests};
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(async () => {
+  liveRender?.stop();
+  await jest.advanceTimersByTimeAsync(0);
+  jest.useRealTimers();
+});
+
+it('first shows a draft at a reduced resolution', async () => {
+  const {frames} = startLiveRender(LARGE_SCENE);
+
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(frames[0].width).toBeLessThan(200);
+});
+
+it('raises the resolution in steps to that of the view', async () => {
+  const {frames} = startLiveRender(LARGE_SCENE);
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(frames.slice(1, 4).map((frame) => frame.width)).toEqual([
+    200, 300, 600,
+  ]);
+});
+
+it('skips the edits that a later one replaced', async () => {
+  const {frames} = startLiveRender(SMALL_SCENE);
+
+  for (const background of ['#010000', '#020000', '#030000']) {
+    liveRender.start({...SMALL_SCENE, project: buildProject({background})});
+  }
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(frames.map((frame) => getPixel(frame, 0, 0)[0])).toEqual([0, 3]);
+});
+
+it.each([
+  ['low', 200e3],
+  ['med', 1e6],
+  ['high', 4e6],
+])('runs at the rate of the quality %s', async (liveQuality, expectedRate) => {
+  const {sendRequest, getRequests} = startLiveRender({
+    ...LARGE_SCENE,
+    liveQuality,
+  });
+  await jest.advanceTimersByTimeAsync(500);
+  sendRequest.mockClear();
+
+  await jest.advanceTimersByTimeAsync((1000 * 5e6) / expectedRate);
+
+  const sampleCount = getRequests('addBatch').reduce(
+    (sum, {batch}) => sum + batch.sampleCount,
+    0,
+  );
+  expect(Math.abs(sampleCount / 5e6 - 1)).toBeLessThan(0.25);
+});
+
+it('does not converge within 5 s of an edit', async () => {
+  const {onStatusChange} = startLiveRender(SMALL_SCENE);
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(onStatusChange).not.toHaveBeenCalled();
+});
+
+it('reports convergence', async () => {
+  const {onStatusChange} = startLiveRender(SMALL_SCENE);
+
+  await jest.advanceTimersByTimeAsync(10000);
+
+  expect(onStatusChange).toHaveBeenLastCalledWith({
+    phase: 'converged',
+    coverage: 'normal',
+  });
+});
+
+it('sends no request once it has converged', async () => {
+  const {sendRequest} = startLiveRender(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(10000);
+  sendRequest.mockClear();
+
+  await jest.advanceTimersByTimeAsync(60000);
+
+  expect(sendRequest).not.toHaveBeenCalled();
+});
+
+it('renders nothing while it is paused, even after an edit', async () => {
+  const {sendRequest} = startLiveRender(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(1000);
+  liveRender.pause();
+  sendRequest.mockClear();
+
+  await jest.advanceTimersByTimeAsync(10000);
+  liveRender.start(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(10000);
+
+  expect(sendRequest.mock.calls.map(([{type}]) => type)).toEqual([
+    'closeSession',
+  ]);
+});
+
+it('continues without a new draft when it is resumed', async () => {
+  const {getRequests} = startLiveRender(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(1000);
+  liveRender.pause();
+
+  liveRender.resume();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(getRequests('renderFrame')).toHaveLength(1);
+});
+
+it('frees its histogram when it is stopped', async () => {
+  startLiveRender(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  liveRender.stop();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sessions.size).toBe(0);
+});
+
+it('reports a failed worker', async () => {
+  const {onStatusChange, sendRequest} = startLiveRender(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  sendRequest.mockRejectedValueOnce(new Error('Out of memory'));
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(onStatusChange).toHaveBeenLastCalledWith({
+    phase: 'failed',
+    coverage: 'normal',
+  });
+});
+
+describe('adaptDraftSampleCount', () => {
+  it('lowers the samples after a slow frame', () => {
+    expect(adaptDraftSampleCount(100000, 50)).toBeLessThan(100000);
+  });
+
+  it('raises the samples after a fast frame', () => {
+    expect(adaptDraftSampleCount(100000, 2)).toBeGreaterThan(100000);
+  });
+});

@@ -1,0 +1,119 @@
+import {ERROR_CODES} from '../../lib/errors';
+import {PRESETS} from '../../lib/project/presets';
+import {createJobControl} from '../../lib/renderer/job-control';
+import {buildProject} from '../../test/builders';
+import {getMeanBrightness, getPixel} from '../../test/frame-metrics';
+import {renderPng, renderProject} from '../../test/render-project';
+
+const SMALL_IMAGE = {width: 96, height: 80, passes: 10};
+
+const getPreset = (id) => PRESETS.find((preset) => preset.id === id);
+
+it.each([
+  [16, 16],
+  [8192, 16],
+  [16, 8192],
+  [1001, 777],
+])('writes a PNG of exactly %i × %i', async (width, height) => {
+  const frame = await renderProject(buildProject(), {width, height, passes: 1});
+
+  expect([frame.width, frame.height]).toEqual([width, height]);
+});
+
+it.each([15, 8193, 100.5])('rejects the width %p', async (width) => {
+  await expect(
+    renderPng(buildProject(), {...SMALL_IMAGE, width}),
+  ).rejects.toThrow(`width must be an integer from 16 to 8192, got ${width}`);
+});
+
+it('writes the same bytes with 1 worker and with 4', async () => {
+  const expected = await renderPng(getPreset('orrery'), {
+    ...SMALL_IMAGE,
+    workerCount: 1,
+  });
+
+  const actual = await renderPng(getPreset('orrery'), {
+    ...SMALL_IMAGE,
+    workerCount: 4,
+  });
+
+  expect(actual.equals(expected)).toBe(true);
+});
+
+it('writes the same bytes for a project with another id', async () => {
+  const expected = await renderPng(buildProject({id: 'first'}), SMALL_IMAGE);
+
+  const actual = await renderPng(buildProject({id: 'second'}), SMALL_IMAGE);
+
+  expect(actual.equals(expected)).toBe(true);
+});
+
+it('gives the same pixels in three bands as in one, so there is no seam', async () => {
+  const expected = await renderProject(getPreset('crossing'), {
+    ...SMALL_IMAGE,
+    bandCount: 1,
+  });
+
+  const actual = await renderProject(getPreset('crossing'), {
+    ...SMALL_IMAGE,
+    bandCount: 3,
+  });
+
+  expect(actual).toEqual(expected);
+});
+
+it.each(['elliptic-flower', 'spiral', 'orrery', 'crossing'])(
+  'keeps the mean brightness of %s within 12%% from 10 to 300 passes',
+  async (id) => {
+    const renderBrightness = async (passes) =>
+      getMeanBrightness(
+        await renderProject(getPreset(id), {width: 160, height: 160, passes}),
+      );
+
+    const ratio = (await renderBrightness(10)) / (await renderBrightness(300));
+
+    expect(Math.abs(ratio - 1)).toBeLessThan(0.12);
+  },
+);
+
+it('leaves the background transparent on request', async () => {
+  const frame = await renderProject(buildProject({background: '#ffffff'}), {
+    ...SMALL_IMAGE,
+    isTransparent: true,
+  });
+
+  expect(getPixel(frame, 0, 0)).toEqual([0, 0, 0, 0]);
+});
+
+it('ends with a preview that equals the file', async () => {
+  const onPreview = jest.fn();
+
+  const frame = await renderProject(buildProject(), {
+    ...SMALL_IMAGE,
+    bandCount: 2,
+    onPreview,
+  });
+
+  expect(onPreview).toHaveBeenLastCalledWith(frame);
+});
+
+it('ends with a progress of 1', async () => {
+  const onProgress = jest.fn();
+
+  await renderPng(buildProject(), {...SMALL_IMAGE, onProgress});
+
+  expect(onProgress).toHaveBeenLastCalledWith({progress: 1, isEncoding: true});
+});
+
+it('rejects with CANCELLED once it is cancelled', async () => {
+  const control = createJobControl();
+
+  const job = renderPng(buildProject(), {
+    ...SMALL_IMAGE,
+    passes: 1e6,
+    control,
+    onProgress: control.cancel,
+  });
+
+  await expect(job).rejects.toMatchObject({code: ERROR_CODES.CANCELLED});
+});

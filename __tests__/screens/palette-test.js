@@ -1,0 +1,179 @@
+import {screen} from '@testing-library/react-native';
+
+import {BUILT_IN_PALETTES} from '../../lib/project/built-in-palettes';
+import {buildPalette} from '../../test/builders';
+import {expectSavedProject, renderEditor} from '../../test/editor-driver';
+import {
+  dragHorizontally,
+  emitGestureEvent,
+  enterText,
+  pressControl,
+} from '../../test/touch-driver';
+
+const PALETTE = buildPalette('#ff0000', '#00c800', '#0000c8');
+const SAVED_PALETTE = {...buildPalette('#111111', '#eeeeee'), name: 'Ash'};
+
+/** The gradient runs from x = 36 to x = 354. */
+const getBarX = (position) => 36 + 318 * position;
+
+async function renderPalette({palette = PALETTE, ...settings} = {}) {
+  const services = await renderEditor({palette}, {settings});
+  await pressControl('Color');
+  await pressControl('Palette');
+  return services;
+}
+
+async function typeColor(text) {
+  await pressControl(/^Type color/);
+  await enterText('Value', text);
+  await pressControl('Set');
+}
+
+const tapBar = (position) =>
+  emitGestureEvent('stop-bar-tap', 'onActivate', {x: getBarX(position)});
+
+const expectSavedStops = (services, stops) =>
+  expectSavedProject(services, {palette: {stops}});
+
+describe('stops', () => {
+  it('adds a stop where the bar is tapped', async () => {
+    const services = await renderPalette();
+
+    await tapBar(0.75);
+
+    await expectSavedStops(services, [
+      {},
+      {},
+      {pos: 0.75, color: '#006464'},
+      {},
+    ]);
+  });
+
+  it('says why a 33rd stop cannot be added', async () => {
+    await renderPalette({palette: buildPalette(...Array(32).fill('#ffffff'))});
+
+    expect(
+      screen.getByHintText('A palette can have up to 32 stops.'),
+    ).toBeDisabled();
+  });
+
+  it('drags an inner stop', async () => {
+    const services = await renderPalette();
+
+    await dragHorizontally('stop-bar', getBarX(0.5), getBarX(0.2));
+
+    await expectSavedStops(services, [{pos: 0}, {pos: 0.2}, {pos: 1}]);
+  });
+
+  it('does not drag an edge stop', async () => {
+    await renderPalette();
+
+    await dragHorizontally('stop-bar', getBarX(1), getBarX(0.7));
+
+    expect(screen.getByRole('button', {name: 'Undo'})).toBeDisabled();
+  });
+
+  it('gives the edge stops enlarged touch targets', async () => {
+    await renderPalette();
+
+    expect(screen.getByRole('radio', {name: 'End stop'})).toHaveStyle({
+      width: 56,
+      height: 56,
+    });
+  });
+
+  it('deletes an inner stop', async () => {
+    const services = await renderPalette();
+    await tapBar(0.5);
+
+    await pressControl('Delete stop');
+
+    await expectSavedStops(services, [{pos: 0}, {pos: 1}]);
+  });
+
+  it('does not delete an edge stop', async () => {
+    await renderPalette();
+
+    expect(screen.getByRole('button', {name: 'Delete stop'})).toBeDisabled();
+  });
+});
+
+describe('the color picker', () => {
+  it.each(['#0FF', '00ffff', 'rgb(0, 255, 255)', 'hsl(180, 100%, 50%)'])(
+    'recolors the stop to the typed %s',
+    async (text) => {
+      const services = await renderPalette();
+
+      await typeColor(text);
+
+      await expectSavedStops(services, [{pos: 0, color: '#00ffff'}, {}, {}]);
+    },
+  );
+
+  it('shows the value in the chosen format', async () => {
+    await renderPalette();
+
+    await pressControl('RGB', 'radio');
+
+    expect(screen.getByText('rgb(255, 0, 0)')).toBeOnTheScreen();
+  });
+
+  it('keeps the hue while the color is black', async () => {
+    await renderPalette();
+    await tapBar(0.5);
+
+    await dragHorizontally('slider-Lightness', 20, 0);
+
+    expect(screen.getByRole('slider', {name: 'Hue'})).toHaveAccessibilityValue({
+      text: '120°',
+    });
+  });
+
+  it('offers a slid color as a recent one', async () => {
+    await renderPalette();
+
+    await dragHorizontally('slider-Lightness', 370, 390);
+
+    expect(
+      screen.getByRole('radio', {name: 'Recent color #ffffff'}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the library', () => {
+  async function renderLibrary() {
+    const services = await renderPalette({savedPalettes: [SAVED_PALETTE]});
+    await pressControl('Library');
+    return services;
+  }
+
+  it.each([BUILT_IN_PALETTES[1], SAVED_PALETTE])(
+    'applies $name',
+    async (palette) => {
+      const services = await renderLibrary();
+
+      await pressControl(palette.name, 'radio');
+
+      await expectSavedProject(services, {palette});
+    },
+  );
+
+  it('saves the palette without replacing one of the same name', async () => {
+    await renderLibrary();
+    await pressControl('Save this palette');
+    await enterText('Name', 'Ash');
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('radio', {name: 'Ash (2)'})).toBeChecked();
+  });
+
+  it('deletes a saved palette after a confirmation', async () => {
+    await renderLibrary();
+    await pressControl('Delete Ash');
+
+    await pressControl('Delete');
+
+    expect(screen.queryByRole('radio', {name: 'Ash'})).toBeNull();
+  });
+});

@@ -1,0 +1,113 @@
+import {screen} from '@testing-library/react-native';
+
+import {createSimilarity} from '../../lib/engine/affine';
+import {traceOrbit} from '../../lib/engine/trace-orbit';
+import {createLens, createMove} from '../../lib/project/create-project';
+import {
+  describeFrequency,
+  describeTarget,
+} from '../../lib/screens/trace/describe-target';
+import {createTraceSteps} from '../../lib/screens/trace/trace-steps';
+import {buildProject} from '../../test/builders';
+import {renderEditor} from '../../test/editor-driver';
+import {matchApproximately} from '../../test/matchers';
+import {pressControl} from '../../test/touch-driver';
+
+describe('traceOrbit', () => {
+  it('gives segments that the Move really makes', () => {
+    const [{from, to}] = traceOrbit(buildProject()).moveSegments[0];
+
+    expect(to).toEqual(
+      matchApproximately({x: 0.5 * from.x + 0.4, y: 0.5 * from.y}),
+    );
+  });
+
+  it('gives no segments if every point escapes', () => {
+    const moves = [
+      createMove({id: 'move-1', ...createSimilarity({scale: 100})}),
+    ];
+
+    expect(traceOrbit(buildProject({moves})).moveSegments).toEqual([[]]);
+  });
+});
+
+describe('the text', () => {
+  it.each([
+    [
+      createSimilarity({scale: 0.9, angle: Math.PI / 6}),
+      'It turns the picture 30° clockwise and shrinks it to 90%.',
+    ],
+    [createSimilarity({x: -1, y: -1}), 'It slides the picture up and left.'],
+    [
+      {a: -1, e: 1, bends: [{type: 'swirl', amount: 1}]},
+      'It flips the picture over and bends it with Swirl.',
+    ],
+    [createSimilarity({}), 'It leaves every point where it is.'],
+  ])('describes %j', (fields, expectedSentence) => {
+    expect(describeTarget(createMove(fields)).sentence).toBe(expectedSentence);
+  });
+
+  it.each([
+    [1, 'every time'],
+    [0.88, 'about 9 times in 10'],
+    [0.5, 'about 5 times in 10'],
+    [0.01, 'about 1 time in 100'],
+  ])('describes the probability %p', (probability, expectedText) => {
+    expect(describeFrequency(probability)).toBe(expectedText);
+  });
+
+  it('covers each Move, the symmetry and the Lens, and ends with the dots', () => {
+    const project = buildProject({
+      moveCount: 2,
+      symmetry: 6,
+      lens: createLens({a: 2, e: 2}),
+    });
+
+    const steps = createTraceSteps(project, traceOrbit(project));
+
+    expect(steps.map((step) => step.title)).toEqual([
+      'One point draws it all',
+      'Move 1 shrinks and slides',
+      'Move 2 shrinks and slides',
+      'Symmetry makes 6 copies',
+      'The Lens grows',
+      'The dots pile up',
+    ]);
+  });
+});
+
+describe('the overlay', () => {
+  beforeEach(async () => {
+    await renderEditor({moveCount: 2});
+    await pressControl('See how');
+    await pressControl('Next');
+  });
+
+  it('steps forward to the first Move', () => {
+    expect(screen.getByText('Move 1 shrinks and slides')).toBeOnTheScreen();
+  });
+
+  it('steps back', async () => {
+    await pressControl('Previous step');
+
+    expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
+  });
+
+  it('starts paused under Reduce Motion, and plays on request', async () => {
+    // An endless animation would keep `act` from returning.
+    jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
+
+    await pressControl('Play');
+
+    expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
+  });
+
+  it('returns to an unchanged project', async () => {
+    await pressControl('Next');
+    await pressControl('Next');
+
+    await pressControl('Done');
+
+    expect(await screen.findByRole('button', {name: 'Undo'})).toBeDisabled();
+  });
+});

@@ -1,0 +1,83 @@
+import {spawnSync} from 'node:child_process';
+import {
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {buildProject} from '../../test/builders';
+import {renderPng} from '../../test/render-project';
+
+let directory;
+
+beforeEach(() => {
+  directory = mkdtempSync(path.join(tmpdir(), 'filigree-render-'));
+});
+
+afterEach(() => rmSync(directory, {recursive: true}));
+
+function runRender(inputText, outputName = 'output.png') {
+  const inputPath = path.join(directory, 'input.json');
+  const outputPath = path.join(directory, outputName);
+  writeFileSync(inputPath, inputText);
+  const options = '--size 40x30 --passes 5 --workers 2'.split(' ');
+  const result = spawnSync(
+    process.execPath,
+    [
+      'scripts/run-bundled.js',
+      'scripts/render.js',
+      inputPath,
+      '--output',
+      outputPath,
+      ...options,
+    ],
+    {encoding: 'utf8'},
+  );
+  return {...result, outputPath};
+}
+
+it("writes the same PNG on threads as the app's job does in process", async () => {
+  const project = buildProject();
+  const expected = await renderPng(project, {width: 40, height: 30, passes: 5});
+
+  const {outputPath} = runRender(JSON.stringify(project));
+
+  expect(readFileSync(outputPath)).toEqual(expected);
+});
+
+it("writes the project's clip as a GIF", () => {
+  const changes = [{targetId: 'move-1', param: 'rotation', from: 0, to: 360}];
+  const project = buildProject({
+    clip: {changes, durationSec: 1, fps: 15, format: 'mp4'},
+  });
+
+  const {outputPath} = runRender(JSON.stringify(project), 'output.gif');
+
+  expect(readFileSync(outputPath, 'latin1')).toMatch(/^GIF89a/);
+});
+
+it('prints import warnings to standard error', () => {
+  const project = buildProject();
+  project.moves[0].bends = [{type: 'crackle', amount: 1}];
+
+  const {stderr} = runRender(JSON.stringify(project));
+
+  expect(stderr).toMatch(/^warning: Move 1 uses “crackle”/);
+});
+
+it("exits with 1 and the app's message for a refused input", () => {
+  expect(runRender('{')).toMatchObject({
+    status: 1,
+    stderr: "This file can't be opened.\n",
+  });
+});
+
+it('writes nothing for a refused input', () => {
+  runRender('{');
+
+  expect(readdirSync(directory)).toEqual(['input.json']);
+});

@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+
+import {BEND_DEFINITIONS} from '../lib/engine/bends';
+import {FRAME_PROPERTIES} from '../lib/project/frame-edits';
+import {LIMITS} from '../lib/project/limits';
+import {insertStop, reverseStops} from '../lib/project/stop-edits';
+import {
+  addBend,
+  addMove,
+  deleteMove,
+  duplicateMove,
+  removeBend,
+  selectBends,
+  selectFrameAffine,
+  selectMoves,
+  selectProject,
+  selectTargetIds,
+  setBendAmount,
+  setLensEnabled,
+  setPostTarget,
+  updateFrame,
+  updateMove,
+  updateProject,
+} from '../lib/store/editor';
+
+const createRangeArbitrary = (range) => fc.double({...range, noNaN: true});
+
+const createFieldsArbitrary = (...names) =>
+  fc.record(
+    Object.fromEntries(
+      names.map((name) => [name, createRangeArbitrary(LIMITS[name])]),
+    ),
+  );
+
+/** Generates thunks that pick one of `selectSubjects(state)` and dispatch `createAction` for it. */
+function createEditArbitrary(selectSubjects, valueArbitrary, createAction) {
+  return fc
+    .tuple(fc.nat(), valueArbitrary)
+    .map(([index, value]) => (dispatch, getState) => {
+      const subjects = selectSubjects(getState());
+      if (subjects.length > 0) {
+        dispatch(
+          createAction(subjects[index % subjects.length], value, getState()),
+        );
+      }
+    });
+}
+
+const selectMoveIds = (state) => selectMoves(state).map((move) => move.id);
+
+const selectBendAddresses = (state) =>
+  selectTargetIds(state).flatMap((targetId) =>
+    selectBends(state, targetId).map((_, bendIndex) => ({targetId, bendIndex})),
+  );
+
+const selectPalettes = (state) => [selectProject(state).palette];
+
+const noValue = fc.constant(null);
+
+const frameValueArbitrary = fc.record({
+  property: fc.constantFrom(
+    ...Object.values(FRAME_PROPERTIES).flatMap(Object.values),
+  ),
+  value: createRangeArbitrary({min: 0, max: 10}),
+});
+
+const bendTypeArbitrary = fc.constantFrom(
+  ...BEND_DEFINITIONS.map(({type}) => type),
+);
+
+/** Generates actions and thunks such as the Editor's controls dispatch. */
+export const editArbitrary = fc.oneof(
+  fc.constant(addMove()),
+  fc.boolean().map(setLensEnabled),
+  createFieldsArbitrary('gamma', 'brightness').map(updateProject),
+  fc
+    .record({
+      symmetry: fc.integer(LIMITS.symmetry),
+      symmetryMode: fc.constantFrom('iterated', 'plotted'),
+      isMirrored: fc.boolean(),
+    })
+    .map(updateProject),
+  createEditArbitrary(selectMoveIds, noValue, duplicateMove),
+  createEditArbitrary(selectMoveIds, noValue, deleteMove),
+  createEditArbitrary(
+    selectMoveIds,
+    createFieldsArbitrary('weight', 'colorIndex', 'colorSpeed', 'opacity'),
+    (moveId, fields) => updateMove({moveId, ...fields}),
+  ),
+  createEditArbitrary(selectTargetIds, noValue, setPostTarget),
+  createEditArbitrary(
+    selectTargetIds,
+    frameValueArbitrary,
+    (targetId, {property, value}, state) =>
+      updateFrame(
+        targetId,
+        property.setValue(selectFrameAffine(state, targetId), value),
+      ),
+  ),
+  createEditArbitrary(selectTargetIds, bendTypeArbitrary, (targetId, type) =>
+    addBend({targetId, type}),
+  ),
+  createEditArbitrary(selectBendAddresses, noValue, removeBend),
+  createEditArbitrary(
+    selectBendAddresses,
+    createRangeArbitrary(LIMITS.bendAmount),
+    (address, amount) => setBendAmount({...address, amount}),
+  ),
+  createEditArbitrary(
+    selectPalettes,
+    createRangeArbitrary(LIMITS.stopPosition),
+    ({name, stops}, position) =>
+      updateProject({
+        palette: {
+          name,
+          stops: reverseStops(insertStop(stops, position).stops, 0).stops,
+        },
+      }),
+  ),
+);
