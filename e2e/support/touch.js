@@ -1,4 +1,5 @@
-const MOVE_STEP_COUNT = 6;
+/** Touch events between the start and the end of a drag. */
+export const MOVE_STEP_COUNT = 16;
 
 /** Finds the visible control with `role` and the accessible name `name`. */
 export function getControl(page, name, role = 'button') {

@@ -1,0 +1,205 @@
+import {extractDisc} from '../test/frame-metrics';
+import {correlateFrames} from '../test/reference/correlation';
+import {openPreset, readSavedProjects} from './support/app';
+import {readCanvasFrame, waitForConvergence} from './support/canvas';
+import {expect, test} from './support/fixtures';
+import {
+  dragFingers,
+  getCenter,
+  getControl,
+  tapControl,
+  typeNumber,
+} from './support/touch';
+
+const expectSavedProject = (page, expected) =>
+  expect.poll(() => readSavedProjects(page)).toMatchObject([expected]);
+
+const getOriginCenter = (page) => getCenter(page.getByTestId('handle-origin'));
+
+async function dragOrigin(page) {
+  const from = await getOriginCenter(page);
+  const to = {x: from.x + 70, y: from.y - 50};
+  await dragFingers(page, {from, to});
+  return to;
+}
+
+async function waitForFullResolution(page) {
+  await expect(page.locator('canvas')).toHaveAttribute('width', '390');
+  return readCanvasFrame(page);
+}
+
+const pollSimilarity = (page, frame) =>
+  expect.poll(async () => correlateFrames(frame, await readCanvasFrame(page)));
+
+test('acceptance 2: a preset opens in the Editor and sharpens', async ({
+  page,
+}) => {
+  await openPreset(page, 'Elliptic Flower');
+  const earlyFrame = await waitForFullResolution(page);
+
+  await waitForConvergence(page);
+
+  const measureGrain = ({pixels}) =>
+    pixels
+      .subarray(4)
+      .reduce((sum, value, index) => sum + Math.abs(value - pixels[index]), 0);
+  expect(measureGrain(await readCanvasFrame(page))).toBeLessThan(
+    0.9 * measureGrain(earlyFrame),
+  );
+});
+
+test.describe('acceptance 3: dragging the origin of a Move', () => {
+  test.beforeEach(({page}) => openPreset(page, 'Elliptic Flower'));
+
+  test('keeps the handle under the finger', async ({page}) => {
+    const fingerPosition = await dragOrigin(page);
+
+    await expect
+      .poll(() => getOriginCenter(page))
+      .toEqual({
+        x: expect.closeTo(fingerPosition.x, 0),
+        y: expect.closeTo(fingerPosition.y, 0),
+      });
+  });
+
+  test('changes the picture until Undo restores it', async ({page}) => {
+    const originalFrame = await waitForFullResolution(page);
+    await dragOrigin(page);
+    await pollSimilarity(page, originalFrame).toBeLessThan(0.9);
+
+    await tapControl(page, 'Undo');
+
+    await pollSimilarity(page, originalFrame).toBeGreaterThan(0.99);
+  });
+});
+
+test('two fingers rotate and scale the selected frame', async ({page}) => {
+  await openPreset(page, 'Blank');
+
+  await dragFingers(
+    page,
+    {from: {x: 160, y: 520}, to: {x: 200, y: 460}},
+    {from: {x: 240, y: 520}, to: {x: 200, y: 580}},
+  );
+
+  await expectSavedProject(page, {
+    moves: [{a: expect.closeTo(0), d: expect.closeTo(0.75)}, {}, {}],
+  });
+});
+
+test('a pinch in View mode zooms the camera', async ({page}) => {
+  await openPreset(page, 'Elliptic Flower');
+  await tapControl(page, 'View', 'radio');
+
+  await dragFingers(
+    page,
+    {from: {x: 160, y: 400}, to: {x: 120, y: 400}},
+    {from: {x: 240, y: 400}, to: {x: 280, y: 400}},
+  );
+
+  await expectSavedProject(page, {camera: {zoom: expect.closeTo(2 * 0.858)}});
+});
+
+test('acceptance 4: a tap opens the panel of a bend, and a second tap closes it', async ({
+  page,
+}) => {
+  const description = page.getByText('Bends the picture around two points');
+  await openPreset(page, 'Elliptic Flower');
+  await tapControl(page, 'Bends');
+  await tapControl(page, 'Elliptic');
+  await expect(description).toBeInViewport();
+
+  await tapControl(page, 'Elliptic');
+
+  await expect(description).toBeHidden();
+});
+
+test('acceptance 5: splitX is saved', async ({page}) => {
+  await openPreset(page, 'Elliptic Flower');
+  await tapControl(page, 'Bends');
+  await tapControl(page, 'Split');
+  await tapControl(page, 'Add Split');
+
+  await typeNumber(page, 'Split x', '2');
+
+  await expectSavedProject(page, {
+    moves: [
+      {bends: [{type: 'elliptic'}, {type: 'split', params: {splitX: 2}}]},
+      {},
+    ],
+  });
+});
+
+test('acceptance 6: at symmetry 6 the picture equals itself turned by 60°', async ({
+  page,
+}) => {
+  await openPreset(page, 'Elliptic Flower');
+  await tapControl(page, 'Symmetry');
+
+  await typeNumber(page, 'Symmetry', '6');
+
+  await waitForConvergence(page);
+  const frame = await readCanvasFrame(page);
+  // The first Move's origin is the center of this preset.
+  const {y: centerY} = await getOriginCenter(page);
+  const correlateTurned = (degrees) =>
+    correlateFrames(
+      extractDisc(frame, {centerY}),
+      extractDisc(frame, {centerY, degrees}),
+      96,
+    );
+  expect(correlateTurned(60)).toBeGreaterThan(0.98);
+  expect(correlateTurned(45)).toBeLessThan(0.9);
+});
+
+test('acceptance 7: the step survives a relaunch', async ({page}) => {
+  await openPreset(page, 'Elliptic Flower');
+  await tapControl(page, 'Moves');
+  await tapControl(page, '0.1', 'radio');
+
+  await page.reload();
+
+  await tapControl(page, 'Moves');
+  await expect(getControl(page, '0.1', 'radio')).toBeChecked();
+});
+
+test('acceptance 8: recoloring the stop at 0 changes the start of the gradient', async ({
+  page,
+}) => {
+  await openPreset(page, 'Elliptic Flower');
+  await tapControl(page, 'Color');
+  await tapControl(page, 'Palette');
+  await tapControl(page, 'Start stop', 'radio');
+  const from = await getCenter(getControl(page, 'Lightness', 'slider'));
+
+  await dragFingers(page, {from, to: {x: 389, y: from.y}});
+
+  await expect(
+    page.getByTestId('stop-bar').locator('stop').first(),
+  ).toHaveAttribute('stop-color', '#ffffff');
+});
+
+test('a slider in a sheet follows a drag', async ({page}) => {
+  await openPreset(page, 'Spiral');
+  await tapControl(page, 'Symmetry');
+  await tapControl(page, 'Symmetry', 'slider');
+  const from = await getCenter(getControl(page, 'Symmetry', 'slider'));
+
+  await dragFingers(page, {from, to: {x: 380, y: from.y + 12}});
+
+  await expectSavedProject(page, {symmetry: 12});
+});
+
+test('the back button closes the open sheet before it leaves the Editor', async ({
+  page,
+}) => {
+  await openPreset(page, 'Spiral');
+  await tapControl(page, 'Moves');
+
+  await page.keyboard.press('Escape');
+
+  await expect(getControl(page, 'Moves')).toHaveAttribute(
+    'aria-expanded',
+    'false',
+  );
+});
