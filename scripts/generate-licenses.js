@@ -13,9 +13,10 @@ const FONT_LICENSE_SUFFIX = '-OFL.txt';
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)\b/i;
 
-/** Joins the lines of each paragraph, so that the text wraps to a phone's width. */
+/** Drops horizontal rules and joins each paragraph's lines, so that the text wraps on a phone. */
 function unwrapText(text) {
   return text
+    .replace(/^[-=]{3,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))

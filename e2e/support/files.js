@@ -1,12 +1,12 @@
 import {readFile} from 'node:fs/promises';
 
+import {tapForDownload} from './output';
 import {tapControl} from './touch';
 
 /** Taps the control `label`, and resolves with the content of the file that it shares. */
 export async function receiveSharedFile(page, label) {
-  const download = page.waitForEvent('download');
-  await tapControl(page, label);
-  return readFile(await (await download).path());
+  const download = await tapForDownload(page, label);
+  return readFile(await download.path());
 }
 
 /** Taps Import in the Menu, and picks a `.loci` file with the content `bytes`. */
