@@ -9,7 +9,7 @@ const HOUR_MS = 3600000;
  * @returns {import('../lib/project/types').Project[]} Numbered copies of the presets, the oldest
  *   first.
  */
-export function createSampleProjects(projectCount) {
+function createSampleProjects(projectCount) {
   return Array.from({length: projectCount}, (_, index) => {
     const preset = PRESETS[index % PRESETS.length];
     const copyNumber = Math.floor(index / PRESETS.length) + 1;

@@ -1,3 +1,4 @@
+import {concatenateBytes} from '../lib/formats/bytes';
 import {getBaseName, getParentDirectory} from '../lib/storage/paths';
 
 const DEFAULT_CAPACITY = 16 * 1024 ** 3;
@@ -24,16 +25,6 @@ const PLATFORMS = {
 
 function createFileError(code, message) {
   return Object.assign(new Error(message), {code});
-}
-
-function concatenateChunks({chunks, size}) {
-  const bytes = new Uint8Array(size);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /**
@@ -108,7 +99,7 @@ export function createMemoryFileSystem({
     }
   }
 
-  const readFile = (path) => concatenateChunks(getFile(path));
+  const readFile = (path) => concatenateBytes(getFile(path).chunks);
 
   Object.values(rootDirectories).forEach(addDirectory);
 

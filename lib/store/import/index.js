@@ -4,8 +4,6 @@ import {discardPath} from '../../storage/output-files';
 import {waitForLibrary} from '../library';
 import {selectSettings, updateSettings} from '../settings';
 
-export const importReducer = () => null;
-
 /**
  * Reads an `IncomingFile` and deletes it. Resolves with its `ImportResult` once the library has
  * loaded, so that the preview can compare the two. `control` cancels the conversion of flames.
