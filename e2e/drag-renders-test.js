@@ -16,10 +16,8 @@ function installRenderCounter() {
   /** Counts the topmost components that rendered; their descendants are not visited. */
   function visitFiber(fiber) {
     // eslint-disable-next-line no-bitwise -- React stores its flags as a bit set.
-    if (
-      FUNCTION_COMPONENT_TAGS.includes(fiber.tag) &&
-      fiber.flags & PERFORMED_WORK_FLAG
-    ) {
+    const hasRendered = fiber.flags & PERFORMED_WORK_FLAG;
+    if (hasRendered && FUNCTION_COMPONENT_TAGS.includes(fiber.tag)) {
       window.renderCounts[fiber.type.name] =
         (window.renderCounts[fiber.type.name] ?? 0) + 1;
     } else if (fiber.child !== fiber.alternate?.child) {

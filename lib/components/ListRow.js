@@ -11,7 +11,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     minHeight: sizes.button,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   texts: {flex: 1},
 });
