@@ -1,6 +1,7 @@
 import {getFrameProject} from '../../lib/project/clip';
 import {createLens, createMove} from '../../lib/project/create-project';
 import {buildClipProject, FULL_ROTATION} from '../../test/clip-builders';
+import {matchApproximately} from '../../test/matchers';
 
 const MOVE = createMove({
   id: 'move-1',
@@ -33,20 +34,12 @@ function listFrames(changes, {fps = 24, loopMode, ...projectFields} = {}) {
 
 const listMoves = (...args) => listFrames(...args).map(({moves}) => moves[0]);
 
-const matchNumbers = (numbers) =>
-  Object.fromEntries(
-    Object.entries(numbers).map(([key, value]) => [
-      key,
-      expect.closeTo(value, 9),
-    ]),
-  );
-
 describe('parameters', () => {
   it('turns the frame about its origin for rotation', () => {
     const quarterTurn = listMoves([FULL_ROTATION])[6];
 
     expect(quarterTurn).toMatchObject(
-      matchNumbers({a: 0, b: -0.5, c: 0.3, d: 0.5, e: 0, f: 0.4}),
+      matchApproximately({a: 0, b: -0.5, c: 0.3, d: 0.5, e: 0, f: 0.4}),
     );
   });
 
@@ -65,7 +58,7 @@ describe('parameters', () => {
   ])('ends a change of %s from %d on %d', (param, from, to, expected) => {
     const lastMove = listMoves([buildChange(param, from, to)]).at(-1);
 
-    expect(lastMove).toMatchObject(matchNumbers(expected));
+    expect(lastMove).toMatchObject(matchApproximately(expected));
   });
 
   it.each([
@@ -112,7 +105,7 @@ describe('combined changes', () => {
 
     const lastMove = listMoves(changes).at(-1);
 
-    expect(lastMove).toMatchObject(matchNumbers({c: -0.4, f: 1}));
+    expect(lastMove).toMatchObject(matchApproximately({c: -0.4, f: 1}));
   });
 
   it('sums two changes of one parameter', () => {
@@ -133,7 +126,7 @@ describe('combined changes', () => {
 
     expect(frames[12]).toMatchObject({
       lens: null,
-      moves: [{...MOVE, ...matchNumbers({a: -0.5, b: 0, d: 0, e: -0.5})}],
+      moves: [{...MOVE, ...matchApproximately({a: -0.5, b: 0, d: 0, e: -0.5})}],
     });
   });
 });

@@ -1,36 +1,38 @@
 import {createFullBand} from '../engine/plotter';
 import {createStream} from '../engine/sampler';
-import {adaptWorkSize} from './request-size';
+import {WALKER_COUNT} from '../engine/walkers';
+import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
 const BAND = createFullBand({width: 1080, height: 1080});
 const REQUEST_COUNT = 6;
-const INITIAL_ROUND_COUNT = 32;
 const TARGET_REQUEST_MS = 20;
 
 /** The share of a job's time that goes to sampling; the rest is accumulation and transport. */
-const SAMPLING_SHARE = 0.5;
+const SAMPLING_SHARE = 0.4;
 
-async function measureWorkerRate(workerPool, project, options) {
-  let stream = createStream(0, 0);
-  let roundCount = INITIAL_ROUND_COUNT;
+async function measureWorkerRate(workerPool, project, control) {
   const rates = [];
-  for (let index = 0; index < REQUEST_COUNT; index++) {
+  let stream = createStream(0, 0);
+  let sampleCount = INITIAL_SAMPLE_COUNT;
+  while (rates.length < REQUEST_COUNT) {
     const reply = await workerPool.sendRequest(
       {
         type: 'sampleBatch',
         project,
         stream,
         band: BAND,
-        roundCount,
+        roundCount: Math.ceil(sampleCount / WALKER_COUNT),
         densityHitQuota: 0,
-        isEveryCopyPlotted: options.isEveryCopyPlotted,
+        isEveryCopyPlotted: false,
       },
-      options.control,
+      control,
     );
+    rates.push((1000 * sampleCount) / Math.max(reply.durationMs, 1));
     stream = reply.stream;
-    roundCount = adaptWorkSize(roundCount, reply.durationMs, TARGET_REQUEST_MS);
-    rates.push(
-      (1000 * reply.batch.sampleCount) / Math.max(reply.durationMs, 1),
+    sampleCount = adaptSampleCount(
+      sampleCount,
+      reply.durationMs,
+      TARGET_REQUEST_MS,
     );
   }
   // The median ignores a request that a garbage collection or a screen transition slowed down.
@@ -42,15 +44,13 @@ async function measureWorkerRate(workerPool, project, options) {
  * for each project, because it varies several times over with the bends.
  * @param {import('./worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
- * @param {object} options
- * @param {boolean} options.isEveryCopyPlotted True for the frames of a clip.
- * @param {import('./job-control').JobControl} [options.control]
+ * @param {import('./job-control').JobControl} [control]
  * @returns {Promise<number>} The work that a job does in a second on this device, in samples.
  */
-export async function measureSampleRate(workerPool, project, options) {
+export async function measureSampleRate(workerPool, project, control) {
   const rates = await Promise.all(
     Array.from({length: workerPool.workerCount}, () =>
-      measureWorkerRate(workerPool, project, options),
+      measureWorkerRate(workerPool, project, control),
     ),
   );
   return SAMPLING_SHARE * rates.reduce((sum, rate) => sum + rate, 0);

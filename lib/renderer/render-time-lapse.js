@@ -14,7 +14,7 @@ const FRAMES_PER_PASS = 2;
 const BASE_DENSITY = 0.001;
 
 /** Tone mapping a pixel on one worker takes about as long as this many iterations on all. */
-const CAPTURE_COST_IN_PASSES = 2;
+const CAPTURE_COST_IN_PASSES = 1;
 
 /** What the H.264 encoders of phones accept. */
 const VIDEO_LIMITS = {minSide: 128, maxShortSide: 1080, maxLongSide: 1920};
@@ -98,12 +98,9 @@ function createFrameSource(accumulator, options) {
  * @returns {Promise<void>}
  */
 export async function renderTimeLapse(workerPool, project, options) {
-  const {width, height, passes, clipEncoder, outputPath} = options;
+  const {clipEncoder, outputPath} = options;
   const {control = createJobControl(), onProgress, onPreview} = options;
-  const accumulator = createAccumulator(workerPool, project, {
-    sampleCount: width * height * passes,
-    control,
-  });
+  const accumulator = createAccumulator(workerPool, project, {control});
 
   function reportFrame(frame, frameIndex) {
     const passCount = getCompletedPassCount(frameIndex);

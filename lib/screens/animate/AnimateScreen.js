@@ -18,7 +18,7 @@ export default function AnimateScreen() {
   // Without its clip, the project keeps its identity through the edits of this screen.
   const project = useSelector(selectStillProject, shallowEqual);
   const clip = useSelector(selectClip);
-  const sampleRate = useSampleRate(project, {isEveryCopyPlotted: true});
+  const sampleRate = useSampleRate(project);
   const request = createExportRequest(project, clip);
   const hasMotion = clip.changes.some((change) => hasProperty(project, change));
 

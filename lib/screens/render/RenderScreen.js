@@ -45,7 +45,7 @@ function createRequest(project, options, sizeId) {
 export default function RenderScreen() {
   const project = useSelector(selectProject);
   const sizeId = useSelector((state) => selectSettings(state).lastRenderSize);
-  const sampleRate = useSampleRate(project, {isEveryCopyPlotted: false});
+  const sampleRate = useSampleRate(project);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [camera, setCamera] = useState(null);
   const request = createRequest(
