@@ -4,11 +4,12 @@ import {strFromU8} from 'fflate';
 import {renderThumbnail} from '../../lib/renderer/render-thumbnail';
 import {formatEditDate} from '../../lib/screens/menu/format-edit-date';
 import {createSettingsStore} from '../../lib/storage/settings-store';
+import {setAppState} from '../../test/app-state';
 import {buildProject} from '../../test/builders';
 import {listStoredNames, readSharedFile} from '../../test/library-helpers';
-import {renderApp} from '../../test/render-app';
+import {readSavedProject, renderApp} from '../../test/render-app';
 import {createTestServices} from '../../test/services';
-import {enterText, pressControl} from '../../test/touch-driver';
+import {enterText, pressControl, typeNumber} from '../../test/touch-driver';
 
 jest.mock('../../lib/renderer/render-thumbnail');
 
@@ -165,6 +166,37 @@ it('warns before it exports a bend that flame files lack', async () => {
 
   await waitForShare(services);
   expect(strFromU8(await readSharedFile(services))).toContain('name="Fern"');
+});
+
+describe('an edit of a project opened from the grid', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await renderApp({projects: [FERN]});
+    await screen.findByTestId('project-thumbnail');
+    await pressControl('Fern');
+    await pressControl('Symmetry');
+    // The autosave's timer then never fires.
+    jest.useFakeTimers();
+    await typeNumber('Symmetry', '3');
+    jest.useRealTimers();
+  });
+
+  afterEach(() => setAppState('active'));
+
+  it('is saved when the app goes to the background', async () => {
+    await setAppState('background');
+
+    expect(await readSavedProject(services)).toMatchObject({symmetry: 3});
+  });
+
+  it('is in the thumbnail after the Editor closes', async () => {
+    await pressControl('Save and exit');
+
+    await waitFor(() =>
+      expect(renderThumbnail.mock.lastCall[1].symmetry).toBe(3),
+    );
+  });
 });
 
 describe('a damaged file', () => {
