@@ -7,7 +7,8 @@ import {createTouchTracker} from './touch-tracker';
 
 /**
  * A view that takes every touch that starts in it, and reports to `listeners`, a `TouchListeners`.
- * `testID` names the gesture.
+ * `testID` names the gesture. A control that overlaps the view needs a background color: on
+ * Android, gesture-handler's hit test passes through a view that has none.
  */
 export default function TouchArea({listeners, testID, ...props}) {
   const getListeners = useStableCallback(() => listeners);
