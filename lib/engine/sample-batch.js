@@ -14,6 +14,7 @@ const DENSITY_BAND = createFullBand({
  * @property {Int32Array} records The samples inside the band.
  * @property {number} sampleCount All samples, inside the band or not.
  * @property {Int32Array} densityRecords The samples inside the density grid.
+ * @property {number} densityHitCount The length of `densityRecords`.
  * @property {number} densitySampleCount Samples that were tested against the density grid.
  */
 
@@ -76,6 +77,7 @@ export function sampleBatch({
       records: imagePlotter.getRecords(),
       sampleCount: imagePlotter.getSampleCount(),
       densityRecords: densityPlotter.getRecords(),
+      densityHitCount: densityPlotter.getRecordCount(),
       densitySampleCount: densityPlotter.getSampleCount(),
     },
     stream: sampler.getStream(),

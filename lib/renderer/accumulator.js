@@ -89,35 +89,45 @@ export function createAccumulator(workerPool, project, options) {
     });
   }
 
-  async function sampleNextBatch(streamIndex, endRoundIndex) {
-    const {roundIndex} = streams[streamIndex];
-    const roundsPerRequest = Math.ceil(samplesPerRequest / samplesPerRound);
-    const roundCount = Math.min(roundsPerRequest, endRoundIndex - roundIndex);
-    const {batch, stream, durationMs} = await workerPool.sendRequest(
-      {
-        type: 'sampleBatch',
-        project,
-        stream: streams[streamIndex],
-        band,
-        roundCount,
-        densityHitQuota: densityHitQuotas[streamIndex],
-        isEveryCopyPlotted,
-      },
+  /** A single stream gains nothing from other workers, so its records stay in one. */
+  async function accumulateBatch(request) {
+    if (streamCount === 1) {
+      return session.sendRequest({...request, type: 'sampleIntoHistogram'});
+    }
+    const reply = await workerPool.sendRequest(
+      {...request, type: 'sampleBatch'},
       control,
     );
+    await session.sendRequest({type: 'addBatch', batch: reply.batch});
+    return reply;
+  }
+
+  async function sampleNextBatch(streamIndex, endRoundIndex) {
+    const {roundIndex} = streams[streamIndex];
+    // A round of the burn-in plots no copies.
+    const roundCost = roundIndex < 0 ? WALKER_COUNT : samplesPerRound;
+    const lastRoundIndex = roundIndex < 0 ? 0 : endRoundIndex;
+    const {batch, stream, durationMs} = await accumulateBatch({
+      project,
+      stream: streams[streamIndex],
+      band,
+      roundCount: Math.min(
+        Math.ceil(samplesPerRequest / roundCost),
+        lastRoundIndex - roundIndex,
+      ),
+      densityHitQuota: densityHitQuotas[streamIndex],
+      isEveryCopyPlotted,
+    });
     streams[streamIndex] = stream;
-    densityHitQuotas[streamIndex] -= batch.densityRecords.length;
-    if (roundCount === roundsPerRequest && roundIndex >= 0) {
+    densityHitQuotas[streamIndex] -= batch.densityHitCount;
+    if (batch.sampleCount >= samplesPerRequest) {
       samplesPerRequest = adaptSampleCount(
         batch.sampleCount,
         durationMs,
         TARGET_REQUEST_MS,
       );
     }
-    if (batch.sampleCount > 0 && !failure) {
-      await session.sendRequest({type: 'addBatch', batch});
-      await onBatch?.((batch.sampleCount / samplesPerRound) * WALKER_COUNT);
-    }
+    await onBatch?.((batch.sampleCount / samplesPerRound) * WALKER_COUNT);
   }
 
   async function sampleUntil(sampleCount) {

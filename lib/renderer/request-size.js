@@ -20,9 +20,3 @@ export function adaptSampleCount(sampleCount, durationMs, targetMs) {
   const factor = clampToRange(targetMs / durationMs, ADJUSTMENT_RANGE);
   return clampToRange(Math.round(sampleCount * factor), SAMPLE_COUNT_RANGE);
 }
-
-/** The same for a number of rounds. */
-export function adaptWorkSize(workSize, durationMs, targetMs) {
-  const factor = clampToRange(targetMs / durationMs, ADJUSTMENT_RANGE);
-  return Math.max(1, Math.round(workSize * factor));
-}

@@ -20,6 +20,13 @@ function addDuration(handler) {
 export default {
   sampleBatch: addDuration(sampleBatch),
 
+  sampleIntoHistogram: addDuration((request) => {
+    const {batch, stream} = sampleBatch(request);
+    addBatch(getSession(request.sessionId), batch);
+    const {records, densityRecords, ...counts} = batch;
+    return {batch: counts, stream};
+  }),
+
   renderFrame: addDuration(({project, options}) =>
     renderFrameSync(project, options),
   ),
