@@ -45,9 +45,14 @@ export async function dragFingers(testID, ...steps) {
 }
 
 /** Drags across the `HorizontalDragArea` `testID`. A slider's is `slider-` and its label. */
-export async function dragHorizontally(testID, startX, endX) {
+export async function dragHorizontally(
+  testID,
+  startX,
+  endX,
+  middleX = (startX + endX) / 2,
+) {
   await emitGestureEvent(testID, 'onBegin', {x: startX});
-  await emitGestureEvent(testID, 'onActivate', {x: (startX + endX) / 2});
+  await emitGestureEvent(testID, 'onActivate', {x: middleX});
   await emitGestureEvent(testID, 'onUpdate', {x: endX});
   await emitGestureEvent(testID, 'onDeactivate', {x: endX});
 }

@@ -216,6 +216,16 @@ describe('Color', () => {
 });
 
 describe('Symmetry', () => {
+  it('follows a drag that returns to its start', async () => {
+    await renderSheet('Symmetry');
+
+    await dragHorizontally('slider-Symmetry', 12, 12, 200);
+
+    expect(
+      screen.getByRole('slider', {name: 'Symmetry'}),
+    ).toHaveAccessibilityValue({text: '1'});
+  });
+
   it.each([
     ['Increase Symmetry', 'button', {symmetry: 2}],
     ['Copies', 'radio', {symmetryMode: 'plotted'}],

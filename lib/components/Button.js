@@ -3,7 +3,6 @@ import {Button as PaperButton} from 'react-native-paper';
 
 import {
   colors,
-  ICON_STROKE_WIDTH,
   MAX_FONT_SCALE,
   radii,
   sizes,
@@ -11,6 +10,7 @@ import {
   typography,
 } from '../theme';
 import {useDisabledProps} from './hooks/use-disabled-props';
+import {createIconRenderer} from './icon-renderer';
 
 const styles = StyleSheet.create({
   button: {borderRadius: radii.button},
@@ -27,14 +27,6 @@ const VARIANTS = {
   destructive: {buttonColor: colors.destructive, textColor: colors.background},
   text: {mode: 'text', textColor: colors.accent},
 };
-
-/** Adapts a Lucide component to the render function that Paper takes as an icon. */
-export const createIconRenderer = (LucideIcon, size) =>
-  function renderIcon({color}) {
-    return (
-      <LucideIcon color={color} size={size} strokeWidth={ICON_STROKE_WIDTH} />
-    );
-  };
 
 /**
  * A button with a text label. `variant` is `primary` (one for each screen), `secondary`,

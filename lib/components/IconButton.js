@@ -2,8 +2,11 @@ import {StyleSheet} from 'react-native';
 import {IconButton as PaperIconButton} from 'react-native-paper';
 
 import {colors, radii, sizes} from '../theme';
-import {createIconRenderer} from './Button';
 import {useDisabledProps} from './hooks/use-disabled-props';
+import {createIconRenderer} from './icon-renderer';
+
+/** The icon's view fills the button, so that all of a disabled button receives touches. */
+const ICON_PADDING = (sizes.touchTarget - sizes.icon) / 2;
 
 const styles = StyleSheet.create({
   button: {
@@ -35,7 +38,7 @@ export default function IconButton({
   return (
     <PaperIconButton
       accessibilityLabel={label}
-      icon={createIconRenderer(icon, sizes.icon)}
+      icon={createIconRenderer(icon, sizes.icon, ICON_PADDING)}
       iconColor={iconColor}
       onPress={() => onPress()}
       style={[styles.button, {backgroundColor}, style]}

@@ -12,6 +12,7 @@ export default function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      minimumFontScale={0.7}
       style={[typography[variant], {color: colors[color]}, style]}
       {...props}
     />

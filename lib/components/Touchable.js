@@ -1,4 +1,4 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 
 import {sizes} from '../theme';
 import {useDisabledProps} from './hooks/use-disabled-props';
@@ -14,6 +14,7 @@ export default function Touchable({
   role = 'button',
   disabledReason,
   style,
+  children,
   ...props
 }) {
   const disabledProps = useDisabledProps(disabledReason);
@@ -23,7 +24,11 @@ export default function Touchable({
       aria-label={label}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
       {...disabledProps}
-      {...props}
-    />
+      {...props}>
+      {children}
+      {disabledProps.disabled && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </Pressable>
   );
 }

@@ -5,14 +5,13 @@ import {colors, radii, spacing} from '../../theme';
 import ListRow from '../ListRow';
 import Text from '../Text';
 import {useHasMounted} from './use-has-mounted';
+import {useModalWidth} from './use-modal-width';
 
 const styles = StyleSheet.create({
   wrapper: {justifyContent: 'flex-end', padding: spacing.sm},
   sheet: {
     alignSelf: 'center',
     flexShrink: 1,
-    width: '100%',
-    maxWidth: 440,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.hairline,
@@ -29,6 +28,7 @@ const styles = StyleSheet.create({
  */
 export default function ActionSheet({title, actions, onDismiss}) {
   const hasMounted = useHasMounted();
+  const width = useModalWidth(spacing.sm);
   return (
     <Portal>
       <Modal
@@ -36,7 +36,7 @@ export default function ActionSheet({title, actions, onDismiss}) {
         overlayAccessibilityLabel="Close"
         onDismiss={onDismiss}
         style={styles.wrapper}
-        contentContainerStyle={styles.sheet}>
+        contentContainerStyle={[styles.sheet, {width}]}>
         <View role="dialog" aria-label={title} style={styles.body}>
           <ScrollView
             alwaysBounceVertical={false}

@@ -6,18 +6,22 @@ import Button from '../Button';
 import {useKeyboardHeight} from '../hooks/use-keyboard-height';
 import Text from '../Text';
 import {useHasMounted} from './use-has-mounted';
+import {useModalWidth} from './use-modal-width';
 
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
     flexShrink: 1,
-    width: '88%',
-    maxWidth: 400,
     marginHorizontal: 0,
     marginTop: spacing.sm,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.hairline,
+  },
+  // On Android, gestures pass through Paper's disabled backdrop and any view without a color.
+  gestureBlocker: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: 'rgba(0, 0, 0, 0.01)',
   },
   body: {flexShrink: 1, marginTop: 0},
   content: {gap: spacing.md, padding: spacing.screen},
@@ -43,15 +47,17 @@ export default function Dialog({
   children,
 }) {
   const hasMounted = useHasMounted();
+  const width = useModalWidth(spacing.screen);
   const marginBottom = useKeyboardHeight() + spacing.sm;
   return (
     <Portal>
+      <View style={styles.gestureBlocker} />
       <PaperDialog
         visible={hasMounted}
         dismissable={isDismissable}
         dismissableBackButton
         onDismiss={onDismiss}
-        style={[styles.dialog, {marginBottom}]}>
+        style={[styles.dialog, {width, marginBottom}]}>
         <View role="dialog" aria-label={title} style={styles.body}>
           <ScrollView
             keyboardShouldPersistTaps="always"
@@ -64,7 +70,9 @@ export default function Dialog({
             {children}
             <View style={styles.actions}>
               {actions.map((action) => (
-                <Button key={action.label} style={styles.action} {...action} />
+                <View key={action.label} style={styles.action}>
+                  <Button {...action} />
+                </View>
               ))}
             </View>
           </ScrollView>

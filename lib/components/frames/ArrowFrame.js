@@ -26,9 +26,11 @@ export default function ArrowFrame({
 }) {
   const {origin} = layout;
   const radius = isSelected ? 14 : 11;
+  // A group's own `opacity` would allocate a full-screen bitmap on Android.
+  const opacity = isSelected ? 1 : 0.65;
   return (
     <>
-      <G opacity={isSelected ? 1 : 0.65}>
+      <G fillOpacity={opacity} strokeOpacity={opacity}>
         {['x', 'y'].map((axis) => (
           <Arrow
             key={axis}

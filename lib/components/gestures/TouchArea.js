@@ -16,6 +16,9 @@ export default function TouchArea({listeners, testID, ...props}) {
     () => ({
       ...createTouchTracker(getListeners),
       minDistance: 0,
+      // A button inside the view must still receive its tap.
+      cancelsJSResponder: false,
+      cancelsTouchesInView: false,
       disableReanimated: true,
       testID,
     }),

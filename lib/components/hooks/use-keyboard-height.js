@@ -2,16 +2,21 @@ import {useEffect, useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+const [SHOW_EVENT, HIDE_EVENT] = Platform.select({
+  ios: ['keyboardWillShow', 'keyboardWillHide'],
+  default: ['keyboardDidShow', 'keyboardDidHide'],
+});
+
 /** @returns {number} In points. The window is edge to edge, so the keyboard does not resize it. */
 export function useKeyboardHeight() {
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', ({endCoordinates}) =>
+      Keyboard.addListener(SHOW_EVENT, ({endCoordinates}) =>
         setHeight(endCoordinates.height),
       ),
-      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+      Keyboard.addListener(HIDE_EVENT, () => setHeight(0)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);

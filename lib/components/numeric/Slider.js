@@ -4,6 +4,7 @@ import {colors, radii, sizes} from '../../theme';
 import HorizontalDragArea from '../gestures/HorizontalDragArea';
 import Gradient from '../Gradient';
 import {useLayoutSize} from '../hooks/use-layout-size';
+import {useStableCallback} from '../hooks/use-stable-callback';
 import {createSliderScale} from './slider-scale';
 
 const THUMB_SIZE = 24;
@@ -74,8 +75,9 @@ export default function Slider({
   const {getFraction, getValue} = createSliderScale(range, isLogarithmic);
   const fraction = getFraction(value);
   const getTrackWidth = () => size.width - THUMB_SIZE;
-  const moveThumb = (x) =>
-    onChange(getValue((x - THUMB_SIZE / 2) / getTrackWidth()));
+  const moveThumb = useStableCallback((x) =>
+    onChange(getValue((x - THUMB_SIZE / 2) / getTrackWidth())),
+  );
 
   function grabThumb(startX) {
     const offset = startX - THUMB_SIZE / 2 - fraction * getTrackWidth();

@@ -52,7 +52,7 @@ export default function SampleCloud({
     [samples, stops, viewAffine],
   );
   return (
-    <G opacity={opacity}>
+    <G strokeOpacity={opacity}>
       {groups.slice(0, Math.ceil(progress * GROUP_COUNT))}
     </G>
   );

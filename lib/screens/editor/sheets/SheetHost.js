@@ -24,6 +24,9 @@ const SHEETS = {
 
 const ANIMATION_CONFIG = {duration: TRANSITION_MS};
 
+/** The sheet takes only vertical drags, so that its row of Moves can scroll. */
+const DRAG_THRESHOLDS = [-10, 10];
+
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
@@ -79,6 +82,13 @@ export default function SheetHost({height, bottom}) {
     }
   }, [openSheet]);
 
+  /** The sheet ignores `close` before its first layout. */
+  function repeatIgnoredClose(snapIndex) {
+    if (snapIndex === 0 && openSheet === null) {
+      sheetRef.current.close();
+    }
+  }
+
   function unmountSheet() {
     dispatch(setOpenSheet(null));
     setMountedSheet(null);
@@ -106,6 +116,8 @@ export default function SheetHost({height, bottom}) {
         accessibilityLabel={null}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        activeOffsetY={DRAG_THRESHOLDS}
+        onChange={repeatIgnoredClose}
         onClose={unmountSheet}>
         <SheetContent />
       </BottomSheet>
