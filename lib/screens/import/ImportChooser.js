@@ -41,18 +41,19 @@ export default function ImportChooser({result, fileName}) {
     />
   );
   const saveButton = (
-    <Button
-      variant="primary"
-      label={
-        hasSelection
-          ? `Save ${describeItems([...selection])}`
-          : 'Choose what to save'
-      }
-      disabledReason={!hasSelection && 'Tap the ones you want to keep.'}
-      isBusy={isSaving}
-      onPress={saveSelection}
-      style={styles.saveButton}
-    />
+    <View style={styles.saveButton}>
+      <Button
+        variant="primary"
+        label={
+          hasSelection
+            ? `Save ${describeItems([...selection])}`
+            : 'Choose what to save'
+        }
+        disabledReason={!hasSelection && 'Tap the ones you want to keep.'}
+        isBusy={isSaving}
+        onPress={saveSelection}
+      />
+    </View>
   );
 
   return (
