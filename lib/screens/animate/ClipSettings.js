@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import {CLIP_FRAME_RATES, CLIP_SIZES, LIMITS} from '../../project/limits';
 import {spacing} from '../../theme';
-import {createQualityOptions} from '../export';
+import {QualityPicker} from '../export';
 import {CLIP_PASSES, getSupportedSize, SIZES_BY_FORMAT} from './clip-requests';
 
 const styles = StyleSheet.create({
@@ -88,14 +88,11 @@ export default function ClipSettings({clip, onChange}) {
           onChange={(size) => onChange({size})}
         />
       </Section>
-      <Section title="Quality">
-        <SegmentedControl
-          label="Quality"
-          options={createQualityOptions(CLIP_PASSES)}
-          value={clip.quality}
-          onChange={(quality) => onChange({quality})}
-        />
-      </Section>
+      <QualityPicker
+        passesByQuality={CLIP_PASSES}
+        value={clip.quality}
+        onChange={(quality) => onChange({quality})}
+      />
     </View>
   );
 }

@@ -2,23 +2,11 @@ import Orbit from 'lucide-react-native/icons/orbit';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scaling from 'lucide-react-native/icons/scaling';
 import Spline from 'lucide-react-native/icons/spline';
-import {StyleSheet} from 'react-native';
 
-import {cardStyles, Icon, Row, Text, Touchable} from '../../components';
+import {Icon, Row, Text} from '../../components';
 import {listStarters} from '../../project/clip';
-import {radii, spacing} from '../../theme';
+import {OptionTile} from '../export';
 import {PARAM_TEXTS} from './change-text';
-
-const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 0,
-    paddingVertical: spacing.md,
-    borderRadius: radii.control,
-  },
-});
 
 const STARTER_TILES = {
   rotation: {label: 'Spin', icon: RotateCw},
@@ -35,15 +23,13 @@ export default function StarterPicker({project, onChoose}) {
         {listStarters(project).map(({change, loopMode}) => {
           const {label, icon} = STARTER_TILES[change.param];
           return (
-            <Touchable
+            <OptionTile
               key={label}
               label={label}
               accessibilityHint={PARAM_TEXTS[change.param].description}
-              onPress={() => onChoose({changes: [change], loopMode})}
-              style={[cardStyles.card, styles.tile]}>
+              onPress={() => onChoose({changes: [change], loopMode})}>
               <Icon icon={icon} color="accent" size={24} />
-              <Text variant="captionBold">{label}</Text>
-            </Touchable>
+            </OptionTile>
           );
         })}
       </Row>

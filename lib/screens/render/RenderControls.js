@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
 import {updateSettings} from '../../store/settings';
-import {createQualityOptions, useIsWallpaperSupported} from '../export';
+import {QualityPicker, useIsWallpaperSupported} from '../export';
 import {getOutputSize, getPassesByQuality} from './render-sizes';
 import SizePicker from './SizePicker';
 
@@ -58,14 +58,11 @@ function RenderControls({options, sizeId, onChange}) {
           />
         </Section>
       )}
-      <Section title="Quality">
-        <SegmentedControl
-          label="Quality"
-          options={createQualityOptions(passesByQuality)}
-          value={options.quality}
-          onChange={(quality) => onChange({...options, quality})}
-        />
-      </Section>
+      <QualityPicker
+        passesByQuality={passesByQuality}
+        value={options.quality}
+        onChange={(quality) => onChange({...options, quality})}
+      />
       {outputType === 'image' && (
         <SwitchRow
           label="Transparent background"

@@ -1,24 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 
-import {cardStyles, Text, Touchable} from '../../components';
 import {scaleSize} from '../../renderer/image-size';
-import {colors, radii, spacing} from '../../theme';
+import {colors} from '../../theme';
+import {OptionTile} from '../export';
 
 /** Outlines of equal area look equally large. */
 const OUTLINE_AREA = 24 ** 2;
 
 const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 0,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.control,
-  },
   outlineBounds: {height: 38, justifyContent: 'center'},
   outline: {borderRadius: 4, borderWidth: 1.5, borderColor: colors.secondary},
-  label: {fontSize: 12},
   dashed: {borderStyle: 'dashed'},
   selected: {borderColor: colors.accent},
 });
@@ -27,12 +18,12 @@ const styles = StyleSheet.create({
 export default function SizeTile({label, size, isDashed, isSelected, onPress}) {
   const outlineScale = Math.sqrt(OUTLINE_AREA / (size.width * size.height));
   return (
-    <Touchable
+    <OptionTile
       role="radio"
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[cardStyles.card, styles.tile, isSelected && styles.selected]}>
+      style={isSelected && styles.selected}>
       <View style={styles.outlineBounds}>
         <View
           style={[
@@ -43,13 +34,6 @@ export default function SizeTile({label, size, isDashed, isSelected, onPress}) {
           ]}
         />
       </View>
-      <Text
-        variant="captionBold"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.label}>
-        {label}
-      </Text>
-    </Touchable>
+    </OptionTile>
   );
 }
