@@ -8,14 +8,15 @@ import {
   FILE_VERSION,
   LENS_ID,
   LIMITS,
+  MAX_MAGNITUDE,
   QUALITY_LEVELS,
 } from '../lib/project/limits';
 
 /** Adding 0 turns -0, which JSON cannot represent, into 0. */
-const createNumberArbitrary = ({min, max} = {}) =>
-  fc
-    .double({min, max, noNaN: true, noDefaultInfinity: true})
-    .map((value) => value + 0);
+const createNumberArbitrary = ({
+  min = -MAX_MAGNITUDE,
+  max = MAX_MAGNITUDE,
+} = {}) => fc.double({min, max, noNaN: true}).map((value) => value + 0);
 
 const createArrayArbitrary = (itemArbitrary, {min, max}) =>
   fc.array(itemArbitrary, {minLength: min, maxLength: max, size: 'max'});

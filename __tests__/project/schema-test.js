@@ -66,6 +66,16 @@ it('fills in the optional fields', () => {
   });
 });
 
+it('clamps coordinates that would overflow on screen', () => {
+  const {project} = parseProject({
+    ...PROJECT,
+    ...createMoveFields({a: 1e308}),
+    camera: {cx: -1e308, cy: 0, zoom: 100},
+  });
+
+  expect(project).toMatchObject({moves: [{a: 1e30}], camera: {cx: -1e30}});
+});
+
 it('gives a repeated Move id a new one', () => {
   const {project} = parseProject({...PROJECT, moves: [MOVE, MOVE]});
 

@@ -1,19 +1,8 @@
 import {createSimilarity, IDENTITY_AFFINE} from '../engine/affine';
-import {FILE_VERSION} from './limits';
+import {BUILT_IN_PALETTES} from './built-in-palettes';
+import {FILE_VERSION, UNKNOWN_TIMESTAMP} from './limits';
+import {DEFAULT_NAME} from './names';
 import {projectSchema} from './schema';
-
-/** Stands in `createdAt` and `updatedAt` until the project is first stored. */
-const UNSAVED_TIMESTAMP = new Date(0).toISOString();
-
-const DEFAULT_PALETTE = {
-  name: 'Lagoon',
-  stops: [
-    {pos: 0, color: '#247ba0'},
-    {pos: 0.333, color: '#70c1b3'},
-    {pos: 0.667, color: '#f3ffbd'},
-    {pos: 1, color: '#ff1654'},
-  ],
-};
 
 /**
  * @param {Partial<import('./types').Move> & {id: string}} fields
@@ -51,16 +40,16 @@ export function createProject(fields) {
   return projectSchema.parse({
     fileVersion: FILE_VERSION,
     id: '',
-    name: 'Untitled',
-    createdAt: UNSAVED_TIMESTAMP,
-    updatedAt: UNSAVED_TIMESTAMP,
+    name: DEFAULT_NAME,
+    createdAt: UNKNOWN_TIMESTAMP,
+    updatedAt: UNKNOWN_TIMESTAMP,
     moves: [
       createMove({id: 'move-1', c: 0, f: -0.5, colorIndex: 0}),
       createMove({id: 'move-2', c: -0.433, f: 0.25, colorIndex: 0.5}),
       createMove({id: 'move-3', c: 0.433, f: 0.25, colorIndex: 1}),
     ],
     symmetry: 1,
-    palette: DEFAULT_PALETTE,
+    palette: BUILT_IN_PALETTES[0],
     camera: {cx: 0, cy: 0, zoom: 0.85},
     background: '#000000',
     gamma: 1,

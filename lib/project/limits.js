@@ -4,6 +4,9 @@ export const FILE_VERSION = 1;
 /** The `targetId` that addresses the Lens. No Move has this id. */
 export const LENS_ID = 'lens';
 
+/** The `createdAt` and `updatedAt` of a project that is not stored yet, or whose file has none. */
+export const UNKNOWN_TIMESTAMP = new Date(0).toISOString();
+
 /**
  * Inclusive bounds of the data model. The schema and the controls both read them.
  * @type {Record<string, import('../engine/math').Range>}
@@ -26,6 +29,12 @@ export const LIMITS = {
   changeCount: {min: 0, max: 7},
   clipDuration: {min: 1, max: 20},
 };
+
+/**
+ * Bounds the numbers that `LIMITS` leaves open, such as coefficients, so that a product of a few
+ * of them is finite.
+ */
+export const MAX_MAGNITUDE = 1e30;
 
 /** Named levels of export quality, lowest first. */
 export const QUALITY_LEVELS = ['draft', 'good', 'fine', 'best'];

@@ -1,19 +1,14 @@
 import {LIMITS} from './limits';
 
-/**
- * @param {string} name
- * @returns {number} The length in code points, so that an emoji counts once.
- */
-export function getNameLength(name) {
-  return Array.from(name).length;
-}
+/** The name of a project or palette that has none. */
+export const DEFAULT_NAME = 'Untitled';
 
 /**
  * @param {string} name Already trimmed.
- * @returns {boolean}
+ * @returns {boolean} Whether its length is within `LIMITS`, in code points.
  */
 export function isValidName(name) {
-  const length = getNameLength(name);
+  const {length} = Array.from(name);
   return length >= LIMITS.nameLength.min && length <= LIMITS.nameLength.max;
 }
 
@@ -25,6 +20,14 @@ export function isValidName(name) {
  */
 export function truncateName(name, maxLength = LIMITS.nameLength.max) {
   return Array.from(name.trim()).slice(0, maxLength).join('').trimEnd();
+}
+
+/**
+ * @param {string} text Of any length.
+ * @returns {string} The start of `text`, or `DEFAULT_NAME` if it is blank.
+ */
+export function createValidName(text) {
+  return truncateName(text) || DEFAULT_NAME;
 }
 
 /**

@@ -2,13 +2,16 @@ import tinycolor from 'tinycolor2';
 import * as z from 'zod';
 
 import {BEND_DEFINITIONS} from '../engine/bends';
+import {clampToRange} from '../engine/math';
 import {
   CHANGE_PARAMS,
   CLIP_FRAME_RATES,
   CLIP_SIZES,
   FILE_VERSION,
   LIMITS,
+  MAX_MAGNITUDE,
   QUALITY_LEVELS,
+  UNKNOWN_TIMESTAMP,
 } from './limits';
 import {deduplicateMoveIds} from './move-ids';
 import {isValidName} from './names';
@@ -18,6 +21,13 @@ const createNumberSchema = ({min, max}) => z.number().min(min).max(max);
 const createArraySchema = (itemSchema, {min, max}) =>
   z.array(itemSchema).min(min).max(max);
 
+/** Clamps instead of rejecting, so that no sequence of edits makes a project unsavable. */
+const clampedNumberSchema = z
+  .number()
+  .overwrite((value) =>
+    clampToRange(value, {min: -MAX_MAGNITUDE, max: MAX_MAGNITUDE}),
+  );
+
 /** Accepts three or six hex digits in either case, and yields `#rrggbb`. */
 export const colorSchema = z
   .string()
@@ -25,12 +35,12 @@ export const colorSchema = z
   .transform((color) => tinycolor(color).toHexString());
 
 const affineSchema = z.object({
-  a: z.number(),
-  b: z.number(),
-  c: z.number(),
-  d: z.number(),
-  e: z.number(),
-  f: z.number(),
+  a: clampedNumberSchema,
+  b: clampedNumberSchema,
+  c: clampedNumberSchema,
+  d: clampedNumberSchema,
+  e: clampedNumberSchema,
+  f: clampedNumberSchema,
 });
 
 function createParameterSchema(parameter) {
@@ -111,13 +121,12 @@ export const paletteSchema = z.object({
 const changeSchema = z.object({
   targetId: z.string(),
   param: z.enum(CHANGE_PARAMS),
-  from: z.number(),
-  to: z.number(),
+  from: clampedNumberSchema,
+  to: clampedNumberSchema,
   bendType: z.string().optional(),
 });
 
-/** Validates a `Clip` and fills in its optional fields. */
-export const clipSchema = z.object({
+const clipSchema = z.object({
   changes: createArraySchema(changeSchema, LIMITS.changeCount),
   durationSec: createNumberSchema(LIMITS.clipDuration),
   fps: z.literal(CLIP_FRAME_RATES),
@@ -127,12 +136,14 @@ export const clipSchema = z.object({
   loopMode: z.enum(['restart', 'alternate']).default('restart'),
 });
 
-const timestampSchema = z.iso.datetime({offset: true, local: true});
+const timestampSchema = z.iso
+  .datetime({offset: true, local: true})
+  .catch(UNKNOWN_TIMESTAMP);
 
 /** Validates a `Project`, fills in its optional fields and drops unknown keys. */
 export const projectSchema = z.object({
   fileVersion: z.literal(FILE_VERSION),
-  id: z.string(),
+  id: z.string().catch(''),
   name: z.string().trim().refine(isValidName),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -145,10 +156,10 @@ export const projectSchema = z.object({
   isMirrored: z.boolean().default(false),
   palette: paletteSchema,
   camera: z.object({
-    cx: z.number(),
-    cy: z.number(),
+    cx: clampedNumberSchema,
+    cy: clampedNumberSchema,
     zoom: createNumberSchema(LIMITS.zoom),
-    rotation: z.number().default(0),
+    rotation: clampedNumberSchema.default(0),
   }),
   background: colorSchema,
   gamma: createNumberSchema(LIMITS.gamma),

@@ -1,6 +1,7 @@
 import {createBend, getBendDefinition} from '../../../engine/bends';
 import {clampToRange} from '../../../engine/math';
 import {LIMITS} from '../../limits';
+import {isSummedBend} from '../../targets';
 import {getDamping} from './damping';
 
 /** Bends that distort a picture smoothly. The others mostly blur or shatter it when mixed in. */
@@ -20,7 +21,6 @@ const SMOOTH_BEND_TYPES = [
   'handkerchief',
   'heart',
   'horseshoe',
-
   'mobius',
   'pdj',
   'polar',
@@ -69,14 +69,13 @@ function mutateParameters(bend, magnitude, randomSource) {
 
 /** Gives a new bend `share` of the total amount, so that the Move keeps about its size. */
 function mixInBend(bends, type, share) {
-  const isSummed = (bend) => !getBendDefinition(bend.type).isPreBend;
   const totalAmount = bends
-    .filter(isSummed)
+    .filter(isSummedBend)
     .reduce((sum, bend) => sum + Math.abs(bend.amount), 0);
   const amount = clampToRange(share * (totalAmount || 1), LIMITS.bendAmount);
   return [
     ...bends.map((bend) =>
-      isSummed(bend) ? {...bend, amount: (1 - share) * bend.amount} : bend,
+      isSummedBend(bend) ? {...bend, amount: (1 - share) * bend.amount} : bend,
     ),
     {...createBend(type), amount},
   ];
