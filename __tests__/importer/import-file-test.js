@@ -1,7 +1,7 @@
 import {strToU8, zipSync} from 'fflate';
 
 import {describeImportError} from '../../lib/importer';
-import {buildProject} from '../../test/builders';
+import {buildPalette, buildProject} from '../../test/builders';
 import {buildFlame, readFixtureText} from '../../test/flame-builders';
 import {
   buildZip,
@@ -73,6 +73,7 @@ describe('a project file as people save it', () => {
       }),
     ],
     ['as bare JSON', PROJECT_JSON],
+    ['zipped under another entry name', buildZip({'Fern.json': PROJECT_JSON})],
   ])('opens %s', async (_, content) => {
     const result = await importContent(content);
 
@@ -80,6 +81,7 @@ describe('a project file as people save it', () => {
       entries: [{project: PROJECT, warnings: []}],
       palettes: [],
       skippedFileCount: 0,
+      skippedPaletteCount: 0,
       isLibrary: false,
     });
   });
@@ -92,6 +94,16 @@ describe('a project file as people save it', () => {
       expect(entries[0].project).toEqual(PROJECT);
     },
   );
+
+  it.each([
+    ['no id', {id: undefined}],
+    ['no timestamps', {createdAt: undefined, updatedAt: undefined}],
+    ['a timestamp that is not ISO 8601', {updatedAt: '9 Jan 2027'}],
+  ])('opens with %s', async (_, fields) => {
+    const {entries} = await importContent(buildLoci(fields));
+
+    expect(entries[0].project.moves).toEqual(PROJECT.moves);
+  });
 
   it('opens when its name resembles a flame file', async () => {
     const {entries} = await importContent(
@@ -129,6 +141,21 @@ describe('a project file as people save it', () => {
   });
 });
 
+it('keeps the valid palettes of a library archive that has an invalid one', async () => {
+  const archive = buildZip({
+    '1.project.json': PROJECT_JSON,
+    'palettes.json': JSON.stringify([{stops: []}, PROJECT.palette]),
+  });
+
+  const result = await importContent(archive);
+
+  expect(result).toMatchObject({
+    palettes: [PROJECT.palette],
+    skippedPaletteCount: 1,
+    isLibrary: true,
+  });
+});
+
 describe('a file from a desktop editor', () => {
   const importWithWorkers = (content, name) =>
     importContent(content, {
@@ -143,6 +170,37 @@ describe('a file from a desktop editor', () => {
     const {entries} = await importWithWorkers(buildFlame(), fileName);
 
     expect(entries).toMatchObject([{project: {name: expectedName}}]);
+  });
+
+  it.each([
+    ['an invalid color', 'b {\ngradient:\n index=0 color=red\n}'],
+    ['no colors', 'b {\ngradient:\n smooth=no\n}'],
+    ['no closing brace', 'b {\ngradient:\n index=0 color=1'],
+  ])('skips and counts a gradient with %s', async (_, damagedText) => {
+    const buildGradient = (name) => `${name} {\ngradient:\n index=0 color=1\n}`;
+    const text = [buildGradient('a'), damagedText, buildGradient('c')].join(
+      '\n',
+    );
+
+    const result = await importWithWorkers(text, 'pack.ugr');
+
+    expect(result).toMatchObject({
+      palettes: [{name: 'a'}, {name: 'c'}],
+      skippedPaletteCount: 1,
+    });
+  });
+
+  it('reads no further file of an archive after a cancellation', async () => {
+    const sendRequest = jest.fn().mockRejectedValue({code: 'CANCELLED'});
+    const services = {...createArchiveServices(), workerPool: {sendRequest}};
+    const archive = buildZip({
+      'a.flame': buildFlame(),
+      'b.flame': buildFlame(),
+    });
+
+    await Promise.allSettled([importContent(archive, {services})]);
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
   });
 
   it('opens a zipped pack of flames and palettes', async () => {
@@ -192,7 +250,11 @@ describe('a refused file', () => {
   it.each([
     ['“moves”', {moves: []}],
     ['“symmetry”', {symmetry: 13}],
-    ['Move 2', {moves: [PROJECT.moves[0], {...PROJECT.moves[1], weight: '1'}]}],
+    ['“zoom”', {camera: {cx: 0, cy: 0}}],
+    [
+      '“weight” in Move 2',
+      {moves: [PROJECT.moves[0], {...PROJECT.moves[1], weight: '1'}]},
+    ],
   ])(
     'names %s as the location of an invalid value',
     async (expectedText, fields) => {
@@ -237,6 +299,18 @@ describe('a refused file', () => {
       expect(readText).not.toHaveBeenCalled();
     },
   );
+
+  it('holds more than 10,000 projects and palettes in all', async () => {
+    const text = JSON.stringify(Array(5001).fill(buildPalette('#000', '#fff')));
+    const archive = buildZip({
+      'a/palettes.json': text,
+      'b/palettes.json': text,
+    });
+
+    const {detail} = await describeFailure(archive);
+
+    expect(detail).toContain('too many');
+  });
 
   it('is not unpacked beyond two levels of archives', async () => {
     const archive = buildZip({

@@ -88,6 +88,7 @@ describe('a library archive', () => {
       entries: projects.map((project) => ({project, warnings: []})),
       palettes,
       skippedFileCount: 0,
+      skippedPaletteCount: 0,
       isLibrary: true,
     });
   });

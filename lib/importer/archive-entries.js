@@ -1,11 +1,7 @@
-import {createCodedError, ERROR_CODES} from '../errors';
-import {assertSizeLimit} from '../formats/size-limit';
-import {PALETTES_ENTRY_NAME, PROJECT_ENTRY_NAME} from '../storage/loci-file';
-import {IMPORT_LIMITS} from './limits';
+import {assertWellFormed} from '../formats/well-formed';
 
-const IMPORTABLE_SUFFIXES = [
-  PROJECT_ENTRY_NAME,
-  PALETTES_ENTRY_NAME,
+const IMPORTABLE_EXTENSIONS = [
+  '.json',
   '.loci',
   '.flame',
   '.flam3',
@@ -13,8 +9,6 @@ const IMPORTABLE_SUFFIXES = [
   '.gradient',
   '.map',
 ];
-
-/** @typedef {{entryCount: number, unpackedSize: number}} ArchiveTotals */
 
 function isImportableEntry({path, isDirectory}) {
   // Some Windows tools separate segments with a backslash.
@@ -26,34 +20,22 @@ function isImportableEntry({path, isDirectory}) {
     !isDirectory &&
     !isFinderMetadata &&
     isInsideArchive &&
-    IMPORTABLE_SUFFIXES.some((suffix) => name.endsWith(suffix))
+    IMPORTABLE_EXTENSIONS.some((extension) => name.endsWith(extension))
   );
 }
 
 /**
- * Adds `entries` to `totals`, and chooses the entries to extract.
+ * Chooses the entries to extract.
  * @param {import('../service-types').ArchiveEntry[]} entries
- * @param {ArchiveTotals} totals Updated in place.
  * @returns {string[]} At least one entry path.
- * @throws An error with the code `FILE_TOO_LARGE` or `MALFORMED_FILE`.
+ * @throws An error with the code `MALFORMED_FILE`.
  */
-export function selectEntryPaths(entries, totals) {
-  totals.entryCount += entries.length;
-  totals.unpackedSize += entries.reduce((sum, {size}) => sum + size, 0);
-  assertSizeLimit('entryCount', totals.entryCount, IMPORT_LIMITS.entryCount);
-  assertSizeLimit(
-    'unpackedSize',
-    totals.unpackedSize,
-    IMPORT_LIMITS.unpackedSize,
-  );
-
+export function selectEntryPaths(entries) {
   const entryPaths = entries.filter(isImportableEntry).map(({path}) => path);
-  if (entryPaths.length === 0) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      `None of the ${entries.length} entries is importable`,
-    );
-  }
+  assertWellFormed(
+    entryPaths.length > 0,
+    `None of the ${entries.length} entries is importable`,
+  );
   return entryPaths;
 }
 

@@ -9,13 +9,17 @@ const DETAILS = {
 
 /** Locates a schema violation, for a user who edited the project's JSON. */
 function describeInvalidField(error) {
-  const [fieldName, index] = error.cause?.issues?.[0].path ?? [];
+  const path = error.cause?.issues?.[0].path ?? [];
+  const fieldName = path.filter((key) => typeof key === 'string').pop();
   if (fieldName === undefined) {
     return null;
   }
-  return fieldName === 'moves' && index !== undefined
-    ? `Move ${index + 1} has a value that is missing or not allowed.`
-    : `The value of “${fieldName}” is missing or not allowed.`;
+  const [rootName, moveIndex] = path;
+  const location =
+    rootName === 'moves' && moveIndex !== undefined
+      ? ` in Move ${moveIndex + 1}`
+      : '';
+  return `The value of “${fieldName}”${location} is missing or not allowed.`;
 }
 
 /**

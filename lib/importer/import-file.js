@@ -1,12 +1,10 @@
-import {createCodedError, ERROR_CODES} from '../errors';
+import {ERROR_CODES} from '../errors';
 import {assertSizeLimit} from '../formats/size-limit';
+import {assertWellFormed} from '../formats/well-formed';
 import {runInTemporaryDirectory} from '../storage/output-files';
 import {listExtractedFiles, selectEntryPaths} from './archive-entries';
 import {importText} from './import-text';
 import {IMPORT_LIMITS} from './limits';
-
-/** Allows a zip archive of `.loci` files. */
-const MAX_ARCHIVE_DEPTH = 2;
 
 /**
  * @typedef {object} ImportEntry
@@ -17,62 +15,83 @@ const MAX_ARCHIVE_DEPTH = 2;
  * @property {ImportEntry[]} entries
  * @property {import('../project/types').Palette[]} palettes
  * @property {number} skippedFileCount Files in an archive that could not be opened.
+ * @property {number} skippedPaletteCount Damaged palettes in a file whose others opened.
  * @property {boolean} isLibrary Whether the file is an archive from `packLibrary`.
  */
+
+const assertLimit = (name, value) =>
+  assertSizeLimit(name, value, IMPORT_LIMITS[name]);
+
+function assertTotals(totals) {
+  Object.entries(totals).forEach(([name, total]) => assertLimit(name, total));
+}
+
+const countItems = ({entries = [], palettes = []}) =>
+  entries.length + palettes.length;
+
+const sumField = (items, name) =>
+  items.reduce((sum, item) => sum + (item[name] ?? 0), 0);
 
 function mergeResults(results) {
   return {
     entries: results.flatMap(({entries = []}) => entries),
     palettes: results.flatMap(({palettes = []}) => palettes),
-    skippedFileCount: results.reduce(
-      (sum, {skippedFileCount = 0}) => sum + skippedFileCount,
-      0,
-    ),
+    skippedFileCount: sumField(results, 'skippedFileCount'),
+    skippedPaletteCount: sumField(results, 'skippedPaletteCount'),
     isLibrary: results.some(({isLibrary}) => isLibrary),
   };
 }
 
-/** Skips the files that fail; rejects with the first error only if nothing was imported. */
-async function importEachFile(files, importOneFile) {
+/**
+ * Skips the files that fail, and rejects with the first error if nothing was imported. A
+ * cancellation or an exceeded total stops it at once.
+ */
+async function importEachFile(files, totals, importOneFile) {
   const results = [];
   const errors = [];
   for (const file of files) {
     try {
       results.push(await importOneFile(file));
     } catch (error) {
+      if (error.code === ERROR_CODES.CANCELLED) {
+        throw error;
+      }
       errors.push(error);
     }
+    assertTotals(totals);
   }
   const result = mergeResults([...results, {skippedFileCount: errors.length}]);
-  if (result.entries.length + result.palettes.length === 0) {
-    throw (
-      errors[0] ??
-      createCodedError(
-        ERROR_CODES.MALFORMED_FILE,
-        'The file has no project and no palette',
-      )
-    );
+  if (countItems(result) === 0 && errors.length > 0) {
+    throw errors[0];
   }
+  assertWellFormed(
+    countItems(result) > 0,
+    'The file has no project and no palette',
+  );
   return result;
 }
 
 async function importPath(context, {path, name}, archiveDepth) {
   const {fileSystem, archiver, workerPool, totals} = context;
-  const fileSize = await fileSystem.getFileSize(path);
-  assertSizeLimit('fileSize', fileSize, IMPORT_LIMITS.fileSize);
+  assertLimit('fileSize', await fileSystem.getFileSize(path));
 
   const archiveEntries = await archiver.listEntries(path).catch(() => null);
   if (archiveEntries === null) {
     const text = await fileSystem.readText(path);
-    return importText(text, {fileName: name, workerPool});
+    const result = await importText(text, {fileName: name, workerPool});
+    totals.itemCount += countItems(result);
+    return result;
   }
 
-  assertSizeLimit('archiveDepth', archiveDepth, MAX_ARCHIVE_DEPTH);
-  const entryPaths = selectEntryPaths(archiveEntries, totals);
+  assertLimit('archiveDepth', archiveDepth);
+  totals.entryCount += archiveEntries.length;
+  totals.unpackedSize += sumField(archiveEntries, 'size');
+  assertTotals(totals);
+  const entryPaths = selectEntryPaths(archiveEntries);
   return runInTemporaryDirectory(fileSystem, async (directory) => {
     await archiver.extractEntries(path, directory, entryPaths);
     const files = await listExtractedFiles(fileSystem, directory);
-    return importEachFile(files, (file) =>
+    return importEachFile(files, totals, (file) =>
       importPath(context, file, archiveDepth + 1),
     );
   });
@@ -85,12 +104,14 @@ async function importPath(context, {path, name}, archiveDepth) {
  * @param {import('../service-types').FileSystem} services.fileSystem
  * @param {import('../service-types').Archiver} services.archiver
  * @param {Pick<import('../renderer/worker-pool').WorkerPool, 'sendRequest'>} services.workerPool
- *   Used for flame files only.
+ *   Converts flames and gradients.
  * @param {import('../service-types').IncomingFile} file
  * @returns {Promise<ImportResult>} Holds at least one entry or palette. Pass a rejection to
  *   `describeImportError`.
  */
 export function importFile(services, file) {
-  const context = {...services, totals: {entryCount: 0, unpackedSize: 0}};
-  return importEachFile([file], () => importPath(context, file, 1));
+  const totals = {entryCount: 0, unpackedSize: 0, itemCount: 0};
+  return importEachFile([file], totals, () =>
+    importPath({...services, totals}, file, 1),
+  );
 }

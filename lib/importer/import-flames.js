@@ -1,26 +1,22 @@
-import {createCodedError, ERROR_CODES} from '../errors';
 import {
   createFileWarnings,
   readFlameElements,
   readFlameName,
 } from '../formats/flame';
-import {truncateName} from '../project/names';
+import {assertWellFormed} from '../formats/well-formed';
+import {createValidName} from '../project/names';
 
 /**
  * Opens a .flame or .flam3 file. The workers convert the flames.
  * @param {string} text
- * @param {object} options
- * @param {import('../renderer/worker-pool').WorkerPool} options.workerPool
- * @param {string} options.defaultName The name of a flame that has none.
- * @returns {Promise<{project: import('../project/types').Project,
- *   warnings: import('../project/types').Warning[]}[]>} One item for each flame that opens. The
+ * @param {import('./import-text').ConversionOptions} options
+ * @returns {Promise<import('./import-file').ImportEntry[]>} One for each flame that opens. The
  *   user may keep any of them, so each one's warnings name the flames that did not open.
  * @throws An error with the code `MALFORMED_FILE` if no flame opens, or `FILE_TOO_LARGE`.
  */
 export async function importFlames(text, {workerPool, defaultName}) {
   async function requestConversion(flame) {
-    const name =
-      truncateName(readFlameName(flame) ?? defaultName) || 'Untitled';
+    const name = createValidName(readFlameName(flame) ?? defaultName);
     const reply = await workerPool.sendRequest({
       type: 'convertFlame',
       flame,
@@ -36,12 +32,10 @@ export async function importFlames(text, {workerPool, defaultName}) {
 
   const conversions = results.filter((result) => result.project);
   const failures = results.filter((result) => !result.project);
-  if (conversions.length === 0) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      failures[0]?.errorMessage ?? 'text has no <flame> element',
-    );
-  }
+  assertWellFormed(
+    conversions.length > 0,
+    failures[0]?.errorMessage ?? 'text has no <flame> element',
+  );
   const fileWarnings = createFileWarnings({
     damagedNames: failures.map((failure) => failure.name),
     isTruncated,

@@ -70,6 +70,14 @@ describe('serializeFlame', () => {
     expect(findAttributes(text, 'finalxform')).toEqual([]);
   });
 
+  it('adds the linear bend that a lone pre-bend implies', () => {
+    const {text} = serializeMove({bends: [{type: 'pre_blur', amount: 0.5}]});
+
+    expect(findAttributes(text, 'xform')).toMatchObject([
+      {pre_blur: '0.5', linear: '1'},
+    ]);
+  });
+
   it('sums a bend that is repeated with equal parameters', () => {
     const bend = {type: 'swirl', amount: 1.5};
 

@@ -1,10 +1,14 @@
-import {createCodedError, ERROR_CODES} from '../../errors';
+import {CHANNEL_RANGE} from '../color-table';
+import {assertWellFormed} from '../well-formed';
 
 /** Red, green and blue. The rest of the line is a comment. */
 const COLOR_LINE_PATTERN =
   /^(\d{1,3})[\s,]+(\d{1,3})[\s,]+(\d{1,3})(?![.,]?\d)/;
 
 const MIN_COLOR_COUNT = 2;
+
+/** The characters that `isMapText` examines, which bounds its time on a large file. */
+const DETECTION_LENGTH = 64 * 1024;
 
 /** Returns the lines that start like a number. Any other line is a comment. */
 function listDataLines(text) {
@@ -19,7 +23,10 @@ function listDataLines(text) {
  * @returns {boolean} Whether the first data lines of `text` are colors of a .map file.
  */
 export function isMapText(text) {
-  const lines = listDataLines(text).slice(0, MIN_COLOR_COUNT);
+  const lines = listDataLines(text.slice(0, DETECTION_LENGTH)).slice(
+    0,
+    MIN_COLOR_COUNT,
+  );
   return (
     lines.length === MIN_COLOR_COUNT &&
     lines.every((line) => COLOR_LINE_PATTERN.test(line))
@@ -28,21 +35,19 @@ export function isMapText(text) {
 
 function parseColorLine(line, index) {
   const color = line.match(COLOR_LINE_PATTERN)?.slice(1).map(Number);
-  if (!color?.every((value) => value <= 255)) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      `color ${index} must be three integers from 0 to 255, got "${line}"`,
-    );
-  }
+  assertWellFormed(
+    color?.every((value) => value <= CHANNEL_RANGE.max),
+    `color ${index} must be three integers from 0 to 255, got "${line}"`,
+  );
   return {index, color};
 }
 
 /**
- * @param {string} text For which `isMapText` is true.
+ * @param {import('.').GradientSource} source For whose text `isMapText` is true.
  * @returns {import('.').Gradient}
  * @throws An error with the code `MALFORMED_FILE`.
  */
-export function parseMapGradient(text) {
+export function parseMapGradient({text}) {
   const entries = listDataLines(text).map(parseColorLine);
   return {name: '', entries, period: entries.length};
 }

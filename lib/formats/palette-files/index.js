@@ -1,13 +1,27 @@
-import {createCodedError, ERROR_CODES} from '../../errors';
-import {truncateName} from '../../project/names';
+import {createValidName} from '../../project/names';
 import {sampleCyclicGradient} from '../color-table';
 import {fitStops} from '../fit-stops';
 import {assertSizeLimit} from '../size-limit';
 import {isMapText, parseMapGradient} from './fractint-map';
-import {isUltraFractalText, parseUltraFractalGradients} from './ultra-fractal';
+import {
+  isUltraFractalText,
+  parseUltraFractalGradient,
+  splitUltraFractalText,
+} from './ultra-fractal';
 
 const MAX_TEXT_LENGTH = 8 * 1024 * 1024;
 const MAX_GRADIENT_COUNT = 1000;
+
+const PARSERS = {map: parseMapGradient, ugr: parseUltraFractalGradient};
+
+/**
+ * The part of a palette file that holds one gradient.
+ * @typedef {object} GradientSource
+ * @property {'map' | 'ugr'} format
+ * @property {string} text
+ * @property {string} [name] Of the .ugr block.
+ * @property {boolean} [isComplete] Whether the .ugr block has its closing brace.
+ */
 
 /**
  * @typedef {object} Gradient
@@ -25,25 +39,30 @@ export function isPaletteText(text) {
 }
 
 /**
- * @param {string} text Of a .ugr, .gradient or .map file.
- * @param {{defaultName: string}} options The name of a palette that the file does not name.
- * @returns {import('../../project/types').Palette[]} At least one.
+ * @param {string} text For which `isPaletteText` is true.
+ * @returns {GradientSource[]} At least one.
  * @throws An error with the code `MALFORMED_FILE` or `FILE_TOO_LARGE`.
  */
-export function parsePaletteFile(text, {defaultName}) {
+export function splitPaletteFile(text) {
   assertSizeLimit('textLength', text.length, MAX_TEXT_LENGTH);
-  if (!isPaletteText(text)) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      'text is not a .ugr, .gradient or .map file',
-    );
-  }
-  const gradients = isUltraFractalText(text)
-    ? parseUltraFractalGradients(text)
-    : [parseMapGradient(text)];
-  assertSizeLimit('gradientCount', gradients.length, MAX_GRADIENT_COUNT);
-  return gradients.map(({name, entries, period}) => ({
-    name: truncateName(name || defaultName),
+  const sources = isUltraFractalText(text)
+    ? splitUltraFractalText(text)
+    : [{format: 'map', text}];
+  assertSizeLimit('gradientCount', sources.length, MAX_GRADIENT_COUNT);
+  return sources;
+}
+
+/**
+ * Converts one gradient to a palette. Fitting the stops is slow, so call it in a worker.
+ * @param {GradientSource} source
+ * @param {string} defaultName The name of a gradient that has none.
+ * @returns {import('../../project/types').Palette}
+ * @throws An error with the code `MALFORMED_FILE`.
+ */
+export function convertGradient(source, defaultName) {
+  const {name, entries, period} = PARSERS[source.format](source);
+  return {
+    name: createValidName(name || defaultName),
     stops: fitStops(sampleCyclicGradient(entries, period)),
-  }));
+  };
 }

@@ -1,12 +1,15 @@
-import {createCodedError, ERROR_CODES} from '../../errors';
+import {assertWellFormed} from '../well-formed';
 
 /** The number of indexes in an Ultra Fractal gradient. */
 const INDEX_COUNT = 400;
 
 const MAX_PACKED_COLOR = 0xffffffff;
 
-/** A `key=value` pair whose value may be quoted, a comment, a brace, or any other word. */
-const TOKEN_PATTERN = /\w+="[^"]*"|;.*|[{}]|[^\s{}]+/g;
+/** A brace, or a quoted value or comment, inside which a brace is only text. */
+const BRACE_PATTERN = /[{}]|="[^"\r\n]*"|(?:^|\s);.*/g;
+
+/** A comment, a `key=value` pair whose value may be quoted, or any other word. */
+const TOKEN_PATTERN = /;.*|(\w+)=(?:"([^"\r\n]*)"|(\S*))|\S+/g;
 
 /**
  * @param {string} text
@@ -16,87 +19,87 @@ export function isUltraFractalText(text) {
   return /[{\r\n][ \t]*gradient:\s/i.test(text) && /\scolor=/i.test(text);
 }
 
-function assertValid(isValid, message) {
-  if (!isValid) {
-    throw createCodedError(ERROR_CODES.MALFORMED_FILE, message);
-  }
+/**
+ * Finds the `name { … }` blocks that hold a gradient. The name is on the opening brace's line.
+ * @param {string} text Of a .ugr or .gradient file.
+ * @returns {import('.').GradientSource[]} At least one.
+ * @throws An error with the code `MALFORMED_FILE`.
+ */
+export function splitUltraFractalText(text) {
+  const braceIndexes = Array.from(
+    text.matchAll(BRACE_PATTERN),
+    (match) => match.index,
+  ).filter((index) => '{}'.includes(text[index]));
+  // Each segment but the first starts with a brace.
+  const segments = [0, ...braceIndexes].map((start, index) =>
+    text.slice(start, braceIndexes[index]),
+  );
+  const sources = segments.flatMap((segment, index) => {
+    if (!segment.startsWith('{') || !/[{\s]gradient:\s/i.test(segment)) {
+      return [];
+    }
+    return {
+      format: 'ugr',
+      text: segment.slice(1),
+      name: segments[index - 1]
+        .split(/[\r\n}]/)
+        .pop()
+        .trim(),
+      isComplete: text[braceIndexes[index]] === '}',
+    };
+  });
+  assertWellFormed(sources.length > 0, 'text has no gradient in braces');
+  return sources;
 }
 
 function parseInteger(key, text) {
   const value = Number(text);
-  assertValid(
+  assertWellFormed(
     /^-?\d+$/.test(text) && Math.abs(value) <= MAX_PACKED_COLOR,
     `${key} must be a 32-bit integer, got "${text}"`,
   );
   return value;
 }
 
-/** Splits `text` into `name { … }` blocks. The name is on the line of the opening brace. */
-function splitBlocks(text) {
-  const blocks = [];
-  let block = null;
-  for (const line of text.split(/[\r\n]+/)) {
-    const nameWords = [];
-    for (const token of line.match(TOKEN_PATTERN) ?? []) {
-      if (token === '{') {
-        assertValid(!block, `gradient "${block?.name}" has no closing brace`);
-        block = {name: nameWords.splice(0).join(' '), tokens: []};
-        blocks.push(block);
-      } else if (token === '}') {
-        block = null;
-      } else {
-        (block?.tokens ?? nameWords).push(token);
-      }
-    }
-  }
-  assertValid(!block, `gradient "${block?.name}" has no closing brace`);
-  return blocks;
-}
+/** Red is the lowest byte. */
+const unpackColor = (packed) =>
+  [0, 8, 16].map((shift) => (packed >> shift) & 0xff);
 
-function parseBlock({name, tokens}) {
+/**
+ * @param {import('.').GradientSource} source
+ * @returns {import('.').Gradient}
+ * @throws An error with the code `MALFORMED_FILE`.
+ */
+export function parseUltraFractalGradient({text, name, isComplete}) {
+  assertWellFormed(isComplete, `gradient "${name}" has no closing brace`);
   const gradient = {name, entries: [], period: INDEX_COUNT};
   let index = null;
-  for (const token of tokens) {
-    const [, key = '', value] = token.match(/^(\w+)="?([^"]*)/) ?? [];
-    switch (key.toLowerCase()) {
+  for (const [, key, quotedValue, plainValue] of text.matchAll(TOKEN_PATTERN)) {
+    const value = quotedValue ?? plainValue;
+    switch (key?.toLowerCase()) {
       case 'title':
         gradient.name = value.trim() || name;
         break;
       case 'index':
         index = parseInteger(key, value);
         break;
-      case 'color': {
-        assertValid(
+      case 'color':
+        assertWellFormed(
           index !== null,
           `color ${value} of gradient "${name}" has no index`,
         );
-        // Red is the lowest byte.
-        const packed = parseInteger(key, value);
-        const color = [
-          packed & 0xff,
-          (packed >> 8) & 0xff,
-          (packed >> 16) & 0xff,
-        ];
-        gradient.entries.push({index, color});
+        gradient.entries.push({
+          index,
+          color: unpackColor(parseInteger(key, value)),
+        });
         index = null;
         break;
-      }
       default:
     }
   }
-  assertValid(gradient.entries.length > 0, `gradient "${name}" has no colors`);
-  return gradient;
-}
-
-/**
- * @param {string} text Of a .ugr or .gradient file.
- * @returns {import('.').Gradient[]}
- * @throws An error with the code `MALFORMED_FILE`.
- */
-export function parseUltraFractalGradients(text) {
-  const blocks = splitBlocks(text).filter(({tokens}) =>
-    tokens.some((token) => /^gradient:$/i.test(token)),
+  assertWellFormed(
+    gradient.entries.length > 0,
+    `gradient "${name}" has no colors`,
   );
-  assertValid(blocks.length > 0, 'text has no gradient in braces');
-  return blocks.map(parseBlock);
+  return gradient;
 }

@@ -1,4 +1,5 @@
 import {getBendDefinition} from '../../../engine/bends';
+import {isSummedBend} from '../../../project/targets';
 import {createLinearBend, mergeBends} from '../merge-bends';
 import {quoteName} from '../warning-log';
 import {EXPORT_WARNINGS} from './warnings';
@@ -23,10 +24,9 @@ function convertBend(bend, addWarning) {
  * @returns {Record<string, number>} The amounts and parameters, as attributes of an `<xform>`.
  */
 export function createVariationAttributes(bends, addWarning) {
-  if (bends.length === 0) {
-    return {linear: 1};
-  }
-  const activeBends = bends
+  // Without a summed bend a Move is linear, whereas flam3's empty sum is the origin.
+  const impliedBends = bends.some(isSummedBend) ? [] : [createLinearBend(1)];
+  const activeBends = [...bends, ...impliedBends]
     .filter((bend) => bend.amount !== 0)
     .map((bend) => convertBend(bend, addWarning));
   const attributes = {};

@@ -1,8 +1,6 @@
-import {createCodedError, ERROR_CODES} from '../../../errors';
+import {MAX_MAGNITUDE} from '../../../project/limits';
+import {assertWellFormed} from '../../well-formed';
 import {FLAME_FILE_LIMITS} from './file-limits';
-
-/** Keeps every product of a few attribute values finite. */
-const MAX_MAGNITUDE = 1e30;
 
 /** The longest meaningful list is `chaos`, with one value for each transform. */
 const MAX_LIST_LENGTH = FLAME_FILE_LIMITS.elementCountPerFlame;
@@ -46,12 +44,10 @@ export function createAttributeReader(attributes) {
     const text = getText(name);
     const values =
       text?.split(/\s+/, MAX_LIST_LENGTH).map(parseNumber) ?? defaultValues;
-    if (values.length < defaultValues.length || !values.every(isValidNumber)) {
-      throw createCodedError(
-        ERROR_CODES.MALFORMED_FILE,
-        `attribute ${name} must hold ${defaultValues.length} or more numbers, got "${text}"`,
-      );
-    }
+    assertWellFormed(
+      values.length >= defaultValues.length && values.every(isValidNumber),
+      `attribute ${name} must hold ${defaultValues.length} or more numbers, got "${text}"`,
+    );
     return values;
   };
 

@@ -1,8 +1,8 @@
 import {createSimilarity} from '../../../engine/affine';
 import {clampToRange, convertToDegrees} from '../../../engine/math';
-import {createCodedError, ERROR_CODES} from '../../../errors';
 import {createLens} from '../../../project/create-project';
 import {LIMITS} from '../../../project/limits';
+import {assertWellFormed} from '../../well-formed';
 import {appendPostAffine} from '../symmetry-group';
 
 const DEFAULT_SIZE = [100, 100];
@@ -18,12 +18,10 @@ function readZoom(reader) {
     2 ** reader.getNumber('zoom') *
     reader.getNumber('cam_zoom', 1);
   const zoom = (2 * pixelsPerUnit) / Math.min(width, height);
-  if (zoom !== clampToRange(zoom, VALID_ZOOM_RANGE)) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      `size, scale and zoom must give a zoom from ${VALID_ZOOM_RANGE.min} to ${VALID_ZOOM_RANGE.max}, got ${zoom}`,
-    );
-  }
+  assertWellFormed(
+    zoom >= VALID_ZOOM_RANGE.min && zoom <= VALID_ZOOM_RANGE.max,
+    `size, scale and zoom must give a zoom from ${VALID_ZOOM_RANGE.min} to ${VALID_ZOOM_RANGE.max}, got ${zoom}`,
+  );
   return zoom;
 }
 

@@ -1,8 +1,8 @@
 import tinycolor from 'tinycolor2';
 
 import {clampToRange} from '../../../engine/math';
-import {createCodedError, ERROR_CODES} from '../../../errors';
 import {createProject} from '../../../project/create-project';
+import {assertWellFormed} from '../../well-formed';
 import {createWarningLog} from '../warning-log';
 import {convertCamera} from './convert-camera';
 import {convertLens} from './convert-lens';
@@ -57,12 +57,7 @@ function readBackground(reader) {
  * @throws An error with the code `MALFORMED_FILE`.
  */
 export function convertFlame(flame, name) {
-  if (!flame.isComplete) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      '<flame> has no end tag',
-    );
-  }
+  assertWellFormed(flame.isComplete, '<flame> has no end tag');
   const {addWarning, getWarnings} = createWarningLog();
   const source = createFlameSource(flame, addWarning);
   const {moves, ...symmetryFields} = convertMoves(source);

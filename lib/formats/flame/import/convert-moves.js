@@ -1,7 +1,7 @@
 import {clampToRange} from '../../../engine/math';
-import {createCodedError, ERROR_CODES} from '../../../errors';
 import {createMove} from '../../../project/create-project';
 import {LIMITS} from '../../../project/limits';
+import {assertWellFormed} from '../../well-formed';
 import {extractSymmetry} from './extract-symmetry';
 import {limitBends, selectHighest} from './limit-bends';
 import {readPostSymmetry, readSymmetryXforms} from './read-symmetry';
@@ -23,15 +23,11 @@ const BOUNDED_FIELDS = {
 function readActiveXforms(source) {
   const readers = source.getChildren('xform');
   const weights = readers.map((reader) => reader.getNumber('weight'));
-  if (
-    weights.some((weight) => weight < 0) ||
-    weights.every((weight) => weight === 0)
-  ) {
-    throw createCodedError(
-      ERROR_CODES.MALFORMED_FILE,
-      `<xform> weights must be non-negative with a positive sum, got [${weights}]`,
-    );
-  }
+  assertWellFormed(
+    weights.every((weight) => weight >= 0) &&
+      weights.some((weight) => weight > 0),
+    `<xform> weights must be non-negative with a positive sum, got [${weights}]`,
+  );
   const soloIndex = source.reader.getNumber('soloxform', -1);
   return readers.flatMap((reader, index) => {
     if (weights[index] === 0) {

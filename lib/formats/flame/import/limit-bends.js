@@ -6,13 +6,12 @@ import {
 import {getBendDefinition} from '../../../engine/bends';
 import {clampToRange} from '../../../engine/math';
 import {LIMITS} from '../../../project/limits';
+import {isSummedBend} from '../../../project/targets';
 import {quoteName} from '../warning-log';
 import {IMPORT_WARNINGS} from './warnings';
 
-const isSummed = ({type}) => !getBendDefinition(type).isPreBend;
-
 /** A pre-bend ranks last, because it draws nothing without another bend. */
-const getStrength = (bend) => (isSummed(bend) ? Math.abs(bend.amount) : -1);
+const getStrength = (bend) => (isSummedBend(bend) ? Math.abs(bend.amount) : -1);
 
 /**
  * @template Item
@@ -30,7 +29,7 @@ export function selectHighest(items, maxCount, getScore) {
 
 /** Returns the factor that can move from the amounts of `bends` into the post transform. */
 function getExcessFactor(bends) {
-  const summedBends = bends.filter(isSummed);
+  const summedBends = bends.filter(isSummedBend);
   if (
     summedBends.some(({type}) => getBendDefinition(type).isNonlinearInAmount)
   ) {
@@ -60,7 +59,7 @@ export function limitBends(xform, maxBendCount, addWarning) {
 
   const scale = getExcessFactor(keptBends);
   const bends = keptBends.map((bend) => {
-    const amount = isSummed(bend) ? bend.amount / scale : bend.amount;
+    const amount = isSummedBend(bend) ? bend.amount / scale : bend.amount;
     if (Math.abs(amount) > LIMITS.bendAmount.max) {
       addWarning(
         IMPORT_WARNINGS.clampedValue,

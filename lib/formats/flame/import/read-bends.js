@@ -1,4 +1,5 @@
 import {getBendDefinition} from '../../../engine/bends';
+import {isSummedBend} from '../../../project/targets';
 import {createLinearBend, mergeBends} from '../merge-bends';
 import {quoteName} from '../warning-log';
 import {
@@ -164,6 +165,6 @@ export function readBends(reader, addWarning) {
     )
     .flatMap((variation) => convertVariation(variation, reader, addWarning));
   // An empty sum of variations is the origin, whereas an empty list of bends is linear.
-  const isSumEmpty = bends.every(({type}) => getBendDefinition(type).isPreBend);
+  const isSumEmpty = !bends.some(isSummedBend);
   return mergeBends(isSumEmpty ? [...bends, createLinearBend(0)] : bends);
 }
