@@ -141,7 +141,7 @@ describe('deleteProject', () => {
   });
 });
 
-describe('thumbnails', () => {
+describe('a thumbnail', () => {
   let thumbnail;
 
   beforeEach(async () => {
@@ -183,11 +183,19 @@ describe('thumbnails', () => {
     ]);
   });
 
+  it('is not stored for a project whose deletion is queued', async () => {
+    await Promise.allSettled([
+      projectStore.deleteProject('project-1'),
+      projectStore.saveThumbnail(buildProject(), PNG_BYTES),
+    ]);
+
+    expect(await listFileNames('thumbnails')).toEqual([]);
+  });
+
   it('can be copied to another project', async () => {
-    const copy = await projectStore.copyThumbnail(
-      buildProject({id: 'copy'}),
-      thumbnail,
-    );
+    const project = await projectStore.saveProject(buildProject({id: 'copy'}));
+
+    const copy = await projectStore.copyThumbnail(project, thumbnail);
 
     expect(await fileSystem.readBytes(copy.path)).toEqual(PNG_BYTES);
   });

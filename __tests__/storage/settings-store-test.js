@@ -47,6 +47,17 @@ it('keeps the step size in key-value storage only', async () => {
   expect((await readDirectoryTexts()).join()).not.toContain('stepSize');
 });
 
+it('loads the other settings if the key-value storage is unreadable', async () => {
+  await settingsStore.saveSettings({savedPalettes: [PALETTE]});
+  jest
+    .spyOn(services.keyValueStorage, 'getItem')
+    .mockRejectedValue(new Error('Corrupt database'));
+
+  const settings = await settingsStore.loadSettings();
+
+  expect(settings).toMatchObject({stepSize: 0.01, savedPalettes: [PALETTE]});
+});
+
 it('restores concurrent changes after a restart', async () => {
   await Promise.all([
     settingsStore.saveSettings({savedPalettes: [PALETTE]}),

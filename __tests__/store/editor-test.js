@@ -21,6 +21,7 @@ import {
   selectCanRedo,
   selectCanUndo,
   selectDisplayedProject,
+  selectIsPostEdited,
   selectMoves,
   selectProject,
   selectSelectedTargetId,
@@ -138,6 +139,16 @@ describe('Moves', () => {
     store.dispatch(updateFrame('move-1', post));
 
     expect(selectMoves(store.getState())[0]).toMatchObject({a: 0.5, post});
+  });
+
+  it("edits the main affine of a new Move that reuses a deleted Move's id", () => {
+    const store = createStoreWithProject();
+    store.dispatch(setPostTarget('move-3'));
+    store.dispatch(deleteMove('move-3'));
+
+    store.dispatch(addMove());
+
+    expect(selectIsPostEdited(store.getState(), 'move-3')).toBe(false);
   });
 });
 

@@ -36,6 +36,17 @@ beforeEach(async () => {
   store = await launchStore(services, [PROJECT]);
 });
 
+it('deletes at launch a received file whose import was interrupted', async () => {
+  const {fileSystem} = services;
+  const directory = `${fileSystem.cachesDirectory}/incoming`;
+  await fileSystem.makeDirectory(directory);
+  await fileSystem.writeText(`${directory}/file`, '{}');
+
+  await launchStore(services);
+
+  expect(await fileSystem.hasPath(`${directory}/file`)).toBe(false);
+});
+
 describe('addProjects', () => {
   it('numbers names that clash', async () => {
     await store.dispatch(addProjects([PROJECT, PROJECT]));

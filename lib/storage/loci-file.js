@@ -5,7 +5,7 @@ const LOCI_MIME_TYPE = 'application/vnd.filigree.loci+zip';
 const THUMBNAIL_ENTRY_NAME = 'thumbnail.png';
 
 /** The entry that holds a project. In a library archive it follows a number and a dot. */
-export const PROJECT_ENTRY_NAME = 'project.json';
+const PROJECT_ENTRY_NAME = 'project.json';
 
 /** The entry that holds the saved palettes. Only a library archive has it. */
 export const PALETTES_ENTRY_NAME = 'palettes.json';

@@ -23,3 +23,11 @@ export async function listOptionalDirectory(fileSystem, directory) {
   const hasDirectory = await fileSystem.hasPath(directory);
   return hasDirectory ? fileSystem.listDirectory(directory) : [];
 }
+
+/**
+ * @param {import('../service-types').FileSystem} fileSystem
+ * @returns {string} The directory of each `IncomingFile`. It is deleted at launch.
+ */
+export function getIncomingDirectory(fileSystem) {
+  return `${fileSystem.cachesDirectory}/incoming`;
+}

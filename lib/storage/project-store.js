@@ -109,17 +109,19 @@ export function createProjectStore(fileSystem) {
     await deleteJsonFile(fileSystem, getProjectPath(id));
   }
 
-  function saveThumbnail(project, pngBytes) {
-    return replaceThumbnail(fileSystem, project, (path) =>
-      fileSystem.writeBytes(path, pngBytes),
-    );
+  /** Rejects for a deleted project, whose thumbnail nothing would delete. */
+  async function writeThumbnail(project, writePng) {
+    if (!(await fileSystem.hasPath(getProjectPath(project.id)))) {
+      throw new Error(`No stored project has the id ${project.id}`);
+    }
+    return replaceThumbnail(fileSystem, project, writePng);
   }
 
-  function copyThumbnail(project, source) {
-    return replaceThumbnail(fileSystem, project, (path) =>
-      fileSystem.copyFile(source.path, path),
-    );
-  }
+  const saveThumbnail = (project, pngBytes) =>
+    writeThumbnail(project, (path) => fileSystem.writeBytes(path, pngBytes));
+
+  const copyThumbnail = (project, source) =>
+    writeThumbnail(project, (path) => fileSystem.copyFile(source.path, path));
 
   function setOpenProjectId(id) {
     return id === null

@@ -85,7 +85,8 @@ export function createSettingsStore({fileSystem, keyValueStorage}) {
   async function loadSettings() {
     const [storedValues, stepSize] = await Promise.all([
       readFile(),
-      keyValueStorage.getItem(STEP_SIZE_KEY),
+      // An unreadable step size must not keep the app from starting.
+      keyValueStorage.getItem(STEP_SIZE_KEY).catch(() => null),
     ]);
     return settingsSchema.parse({...storedValues, stepSize: Number(stepSize)});
   }

@@ -1,4 +1,5 @@
-import {clearOldOutput} from '../storage/output-files';
+import {clearOldOutput, discardPath} from '../storage/output-files';
+import {getIncomingDirectory} from '../storage/paths';
 import {startEditing} from './autosave';
 import {loadLibrary, setLibraryStatus} from './library';
 import {loadSettings} from './settings';
@@ -17,7 +18,11 @@ export const startApp =
       dispatch(setLibraryStatus('failed'));
       return {hasRestoredProject: false};
     }
-    const project = await projectStore.loadOpenProject();
+    const [project] = await Promise.all([
+      projectStore.loadOpenProject(),
+      // Files are received only after this thunk resolves, so these are from an interrupted import.
+      discardPath(fileSystem, getIncomingDirectory(fileSystem)),
+    ]);
     if (project) {
       dispatch(startEditing(project));
     }

@@ -1,6 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 import {openProject} from './history';
+import {insertMove} from './project-slice';
 
 const initialState = {
   targetId: null,
@@ -35,7 +36,15 @@ const selectionSlice = createSlice({
       selection.currentBendTypes[targetId] = type;
     },
   },
-  extraReducers: (builder) => builder.addCase(openProject, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(openProject, () => initialState)
+      .addCase(insertMove, (selection, {payload: {id}}) => {
+        // A new Move can have the id of a deleted one, and must not inherit its state.
+        selection.targetId = id;
+        selection.postTargetId = null;
+        delete selection.currentBendTypes[id];
+      }),
 });
 
 export const {

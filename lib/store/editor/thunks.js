@@ -6,7 +6,6 @@ import {createMove} from '../../project/create-project';
 import {createMoveId} from '../../project/move-ids';
 import {showNotice} from '../notice-slice';
 import {insertMove, setFrameAffine, updateProject} from './project-slice';
-import {setSelectedTarget} from './selection-slice';
 import {
   selectIsPostEdited,
   selectMoves,
@@ -20,10 +19,9 @@ const GOLDEN_FRACTION = (3 - Math.sqrt(5)) / 2;
 /** Separates a duplicate's frame from the original's. */
 const DUPLICATE_OFFSET = {x: 0.15, y: 0.15};
 
-const insertAndSelectMove = (fields) => (dispatch, getState) => {
+const insertMoveWithNewId = (fields) => (dispatch, getState) => {
   const id = createMoveId(selectMoves(getState()).map((move) => move.id));
   dispatch(insertMove(createMove({...fields, id})));
-  dispatch(setSelectedTarget(id));
 };
 
 /** Adds a half-size linear Move and selects it. */
@@ -31,7 +29,7 @@ export const addMove = () => (dispatch, getState) => {
   const fraction = (selectMoves(getState()).length * GOLDEN_FRACTION) % 1;
   const origin = createPolarVector(0.5, TAU * fraction);
   dispatch(
-    insertAndSelectMove({
+    insertMoveWithNewId({
       ...createSimilarity({scale: 0.5, ...origin}),
       colorIndex: fraction,
     }),
@@ -42,7 +40,7 @@ export const addMove = () => (dispatch, getState) => {
 export const duplicateMove = (moveId) => (dispatch, getState) => {
   const move = selectTarget(getState(), moveId);
   dispatch(
-    insertAndSelectMove({...move, ...translateAffine(move, DUPLICATE_OFFSET)}),
+    insertMoveWithNewId({...move, ...translateAffine(move, DUPLICATE_OFFSET)}),
   );
 };
 

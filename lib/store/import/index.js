@@ -1,5 +1,5 @@
 import {importFile} from '../../importer';
-import {createUniqueName, truncateName} from '../../project/names';
+import {createUniqueName, createValidName} from '../../project/names';
 import {discardPath} from '../../storage/output-files';
 import {waitForLibrary} from '../library';
 import {selectSettings, updateSettings} from '../settings';
@@ -34,7 +34,7 @@ export const addPalettes = (palettes) => (dispatch, getState) => {
   for (const palette of palettes) {
     if (!savedKeys.has(getKey(palette))) {
       const name = createUniqueName(
-        truncateName(palette.name) || 'Untitled',
+        createValidName(palette.name),
         savedPalettes.map((savedPalette) => savedPalette.name),
       );
       savedPalettes.push({...palette, name});
