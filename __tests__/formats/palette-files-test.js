@@ -99,6 +99,7 @@ describe('gradient conversion', () => {
     it.each([
       ['a BOM and CRLF', (text) => `\ufeff${text.replace(/\n/g, '\r\n')}`],
       ['a comment with a brace', (text) => `; {\n${text}`],
+      ['a title that starts with a number', (text) => `256 colors\n${text}`],
       ['CR line ends', (text) => text.replace(/\n/g, '\r')],
       ['a DOS end-of-file mark', (text) => `${text}\u001a`],
     ])('gives the same result with %s', (_, changeText) => {

@@ -29,8 +29,8 @@ describe('isFlameText', () => {
   it.each([
     ['\ufeff<?xml version="1.0"?><Flames><FLAME\r\nname="a">', true],
     ['<jwf-flame>', true],
+    ['[code]<flame name="From a forum">', true],
     ['<flames></flames>', false],
-    ['{"name": "<flame >"}', false],
     ['', false],
   ])('classifies %j as %s', (text, expected) => {
     expect(isFlameText(text)).toBe(expected);

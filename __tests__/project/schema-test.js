@@ -76,8 +76,12 @@ it('clamps coordinates that would overflow on screen', () => {
   expect(project).toMatchObject({moves: [{a: 1e30}], camera: {cx: -1e30}});
 });
 
-it('gives a repeated Move id a new one', () => {
-  const {project} = parseProject({...PROJECT, moves: [MOVE, MOVE]});
+it.each([
+  ['repeated', 'move-1'],
+  ['reserved', 'lens'],
+  ['missing', undefined],
+])('replaces a %s Move id', (_, id) => {
+  const {project} = parseProject({...PROJECT, moves: [MOVE, {...MOVE, id}]});
 
   expect(project.moves.map((move) => move.id)).toEqual(['move-1', 'move-2']);
 });

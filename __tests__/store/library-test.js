@@ -18,7 +18,7 @@ import {
 import {selectNotice} from '../../lib/store/notice-slice';
 import {selectSettings} from '../../lib/store/settings';
 import {shareProjectFile} from '../../lib/store/sharing';
-import {buildProject} from '../../test/builders';
+import {buildPalette, buildProject} from '../../test/builders';
 import {
   launchStore,
   listStoredNames,
@@ -165,6 +165,7 @@ describe('sharing the open project', () => {
 
 describe('addPalettes', () => {
   const palette = {...PROJECT.palette, name: 'Ember'};
+  const otherPalette = {...buildPalette('#000000', '#ffffff'), name: 'Ember'};
   const getPaletteNames = () =>
     selectSettings(store.getState()).savedPalettes.map(({name}) => name);
 
@@ -177,9 +178,15 @@ describe('addPalettes', () => {
   });
 
   it('numbers a different palette of the same name', async () => {
-    const stops = palette.stops.map((stop) => ({...stop, color: '#ffffff'}));
+    await store.dispatch(addPalettes([otherPalette]));
 
-    await store.dispatch(addPalettes([{...palette, stops}]));
+    expect(getPaletteNames()).toEqual(['Ember', 'Ember (2)']);
+  });
+
+  it('skips a palette that is already saved under a numbered name', async () => {
+    await store.dispatch(addPalettes([otherPalette]));
+
+    await store.dispatch(addPalettes([otherPalette]));
 
     expect(getPaletteNames()).toEqual(['Ember', 'Ember (2)']);
   });

@@ -5,11 +5,12 @@ import {DEFAULT_NAME} from './names';
 import {projectSchema} from './schema';
 
 /**
- * @param {Partial<import('./types').Move> & {id: string}} fields
+ * @param {Partial<import('./types').Move>} fields `createProject` assigns a missing `id`.
  * @returns {import('./types').Move} A half-size linear Move with `fields` applied.
  */
 export function createMove(fields) {
   return {
+    id: '',
     ...createSimilarity({scale: 0.5}),
     weight: 1,
     colorIndex: 0,

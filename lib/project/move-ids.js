@@ -14,12 +14,16 @@ export function createMoveId(usedIds) {
 
 /**
  * @param {import('./types').Move[]} moves
- * @returns {import('./types').Move[]} The Moves, with each repeated or reserved id replaced.
+ * @returns {import('./types').Move[]} The Moves, with each empty, repeated or reserved id replaced.
  */
-export function deduplicateMoveIds(moves) {
+export function assignUniqueMoveIds(moves) {
   const usedIds = moves.map((move) => move.id);
   return moves.map((move, index) => {
-    if (move.id !== LENS_ID && usedIds.indexOf(move.id) === index) {
+    if (
+      move.id !== '' &&
+      move.id !== LENS_ID &&
+      usedIds.indexOf(move.id) === index
+    ) {
       return move;
     }
     const id = createMoveId(usedIds);

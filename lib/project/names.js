@@ -46,3 +46,11 @@ export function createUniqueName(name, usedNames) {
   }
   return candidate;
 }
+
+/**
+ * @param {string} name
+ * @returns {string} `name` without the number that `createUniqueName` appends.
+ */
+export function removeNumberSuffix(name) {
+  return name.replace(/ \(\d+\)$/, '');
+}

@@ -13,7 +13,7 @@ import {
   QUALITY_LEVELS,
   UNKNOWN_TIMESTAMP,
 } from './limits';
-import {deduplicateMoveIds} from './move-ids';
+import {assignUniqueMoveIds} from './move-ids';
 import {isValidName} from './names';
 
 const createNumberSchema = ({min, max}) => z.number().min(min).max(max);
@@ -70,7 +70,7 @@ const bendSchema = z.discriminatedUnion(
 );
 
 const moveSchema = z.object({
-  id: z.string(),
+  id: z.string().catch(''),
   ...affineSchema.shape,
   weight: createNumberSchema(LIMITS.weight),
   colorIndex: createNumberSchema(LIMITS.colorIndex),
@@ -148,7 +148,7 @@ export const projectSchema = z.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   moves: createArraySchema(moveSchema, LIMITS.moveCount).transform(
-    deduplicateMoveIds,
+    assignUniqueMoveIds,
   ),
   lens: lensSchema.nullable().default(null),
   symmetry: createNumberSchema(LIMITS.symmetry).int(),

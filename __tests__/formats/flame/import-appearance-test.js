@@ -176,6 +176,7 @@ describe('unsupported features', () => {
   it.each([
     ['cam_pitch="0.5"', '3D'],
     ['curves="0 0 1 0.25 0.4 1"', 'color curves'],
+    ['overall_curve="0 0 0.25 0.4 1 1 "', 'color curves'],
     ['balancing_red="1.2" saturation="2"', 'color balance and saturation'],
     ['background_ul="0 0 0" background_lr="1 0 0"', 'background gradients'],
     ['mixer_mode="RGB"', 'channel mixer'],
@@ -185,6 +186,15 @@ describe('unsupported features', () => {
 
     expect(warningText).toContain(expectedText);
   });
+
+  it.each(['curves="0 0 1 0.5 0.5 NAN"', 'red_curve="0 0 0.25 0.25 1 1 "'])(
+    'opens the neutral %s without a warning',
+    async (attributes) => {
+      const {warningText} = await importBuiltFlame({attributes});
+
+      expect(warningText).toBe('');
+    },
+  );
 
   it('keeps the first visible layer', async () => {
     const {project, warningText} = await importBuiltFlame({

@@ -5,17 +5,20 @@ import {assertWellFormed} from '../well-formed';
 const COLOR_LINE_PATTERN =
   /^(\d{1,3})[\s,]+(\d{1,3})[\s,]+(\d{1,3})(?![.,]?\d)/;
 
+/** A number that no word follows, unlike the number in a title such as "256 colors". */
+const DATA_LINE_PATTERN = /^-?\d+\b(?!\s*[a-z])/i;
+
 const MIN_COLOR_COUNT = 2;
 
 /** The characters that `isMapText` examines, which bounds its time on a large file. */
 const DETECTION_LENGTH = 64 * 1024;
 
-/** Returns the lines that start like a number. Any other line is a comment. */
+/** Returns the lines that are not comments. */
 function listDataLines(text) {
   return text
     .split(/[\r\n]+/)
     .map((line) => line.trim())
-    .filter((line) => /^-?\d/.test(line));
+    .filter((line) => DATA_LINE_PATTERN.test(line));
 }
 
 /**

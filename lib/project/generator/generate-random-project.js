@@ -49,12 +49,8 @@ const ADJECTIVES = [
 
 function drawCandidate(recipe, randomSource) {
   const fields = recipe.drawFields(randomSource);
-  const moves = fields.moves.map((move, index) => ({
-    ...move,
-    id: `move-${index + 1}`,
-  }));
   const camera = {cx: 0, cy: 0, zoom: 1, ...fields.camera};
-  const draft = createProject({...fields, moves, camera});
+  const draft = createProject({...fields, camera});
   const project = fields.camera?.zoom ? draft : frameProject(draft);
   return {project, metrics: measurePicture(project)};
 }

@@ -1,5 +1,9 @@
 import {importFile} from '../../importer';
-import {createUniqueName, createValidName} from '../../project/names';
+import {
+  createUniqueName,
+  createValidName,
+  removeNumberSuffix,
+} from '../../project/names';
 import {discardPath} from '../../storage/output-files';
 import {waitForLibrary} from '../library';
 import {selectSettings, updateSettings} from '../settings';
@@ -23,20 +27,21 @@ export const readIncomingFile =
     }
   };
 
+/** Equal for an imported palette and its saved copy, which can have a numbered name. */
+const getPaletteKey = ({name, stops}) =>
+  JSON.stringify([removeNumberSuffix(createValidName(name)), stops]);
+
 /**
  * Adds `palettes` to the saved palettes under unique names, except for those that are already
  * saved. Resolves with whether they were stored.
  */
 export const addPalettes = (palettes) => (dispatch, getState) => {
   const savedPalettes = [...selectSettings(getState()).savedPalettes];
-  const getKey = ({name, stops}) => JSON.stringify([name, stops]);
-  const savedKeys = new Set(savedPalettes.map(getKey));
+  const savedKeys = new Set(savedPalettes.map(getPaletteKey));
   for (const palette of palettes) {
-    if (!savedKeys.has(getKey(palette))) {
-      const name = createUniqueName(
-        createValidName(palette.name),
-        savedPalettes.map((savedPalette) => savedPalette.name),
-      );
+    if (!savedKeys.has(getPaletteKey(palette))) {
+      const usedNames = savedPalettes.map(({name}) => name);
+      const name = createUniqueName(createValidName(palette.name), usedNames);
       savedPalettes.push({...palette, name});
     }
   }

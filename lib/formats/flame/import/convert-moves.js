@@ -57,11 +57,10 @@ function rescaleWeights(xforms) {
   }));
 }
 
-function convertToMove(xform, index, addWarning) {
+function convertToMove(xform, addWarning) {
   const move = createMove({
     ...xform,
     ...limitBends(xform, LIMITS.bendCount.max, addWarning),
-    id: `move-${index + 1}`,
   });
   for (const [field, description] of Object.entries(BOUNDED_FIELDS)) {
     move[field] = clampToRange(xform[field], LIMITS[field]);
@@ -95,8 +94,8 @@ export function convertMoves(source) {
     ({weight}) => weight,
   );
   return {
-    moves: rescaleWeights(keptXforms).map((xform, index) =>
-      convertToMove(xform, index, addWarning),
+    moves: rescaleWeights(keptXforms).map((xform) =>
+      convertToMove(xform, addWarning),
     ),
     ...group,
     ...readPostSymmetry(source, group),

@@ -24,11 +24,10 @@ const FLAME_TAGS = ['flame', 'jwf-flame'];
 
 /**
  * @param {string} text
- * @returns {boolean} Whether `text` holds the start tag of a flame and is not JSON, whose
- *   strings may hold anything.
+ * @returns {boolean} Whether `text` holds the start tag of a flame.
  */
 export function isFlameText(text) {
-  return !/^\s*[{[]/.test(text) && /<(jwf-)?flame[\s>]/i.test(text);
+  return /<(jwf-)?flame[\s>]/i.test(text);
 }
 
 function assertLimit(name, value) {

@@ -7,6 +7,15 @@ const FLAME_3D_PATTERN =
   /^(cam_(pitch|yaw|roll|persp|perspective|dof|pos_[xyz]|zdimish)|sld_render_enabled)$/;
 const AFFINE_3D_NAMES = ['yzcoefs', 'yzpost', 'zxcoefs', 'zxpost'];
 
+/** The values per control point in each curve attribute: x, y and, in Apophysis, a weight. */
+const CURVE_STRIDES = {
+  curves: 3,
+  overall_curve: 2,
+  red_curve: 2,
+  green_curve: 2,
+  blue_curve: 2,
+};
+
 /** Whether an attribute whose name matches `pattern` has a value other than `neutralValue`. */
 function hasActiveNumber(reader, pattern, neutralValue = 0) {
   return reader.names.some(
@@ -19,12 +28,14 @@ function hasActiveMode(reader, name, neutralModes) {
   return mode !== undefined && !neutralModes.includes(mode);
 }
 
-/** `curves` lists control points as x, y and weight. Neutral ones lie on the diagonal. */
+/** A neutral curve has x = y. Comparing the text keeps an invalid number from failing the flame. */
 function hasColorCurves(reader) {
-  const values = reader.getNumbers('curves');
-  return values.some(
-    (value, index) => index % 3 === 1 && value !== values[index - 1],
-  );
+  return Object.entries(CURVE_STRIDES).some(([name, stride]) => {
+    const values = reader.getText(name)?.split(/\s+/) ?? [];
+    return values.some(
+      (value, index) => index % stride === 1 && value !== values[index - 1],
+    );
+  });
 }
 
 function hasBackgroundGradient(reader) {

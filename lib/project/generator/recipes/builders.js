@@ -18,7 +18,6 @@ export function buildBend(type, amount = 1, params = {}) {
  */
 export function buildMove({scale, angle, x, y, ...fields}) {
   return createMove({
-    id: '',
     ...createSimilarity({scale, angle, x, y}),
     ...fields,
   });
