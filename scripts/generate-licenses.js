@@ -6,7 +6,7 @@ const {readdirSync, writeFileSync} = require('node:fs');
 
 const {dependencies} = require('../package.json');
 const {buildBundle} = require('./check-release/bundle');
-const {readText, resolvePath} = require('./check-release/project');
+const {readText, resolvePath} = require('./check-release/repository');
 
 const FONT_DIRECTORY = 'assets/fonts';
 const FONT_LICENSE_SUFFIX = '-OFL.txt';

@@ -39,7 +39,7 @@ export function buildFlame({
  * @param {string} text
  * @returns {ReturnType<typeof importFlames>} Unnamed flames are named "File name".
  */
-export function importText(text) {
+export function importFlameText(text) {
   return importFlames(text, {
     workerPool: createInProcessPool(),
     defaultName: 'File name',
@@ -52,6 +52,6 @@ export function importText(text) {
  *   imported flame, with the titles and messages of its warnings joined.
  */
 export async function importBuiltFlame(parts) {
-  const [{project, warnings}] = await importText(buildFlame(parts));
+  const [{project, warnings}] = await importFlameText(buildFlame(parts));
   return {project, warningText: warnings.flatMap(Object.values).join('\n')};
 }

@@ -1,6 +1,7 @@
 import {strToU8, zipSync} from 'fflate';
 
 import {importFile} from '../lib/importer';
+import {buildProject} from './builders';
 import {createFflateArchiver} from './fflate-archiver';
 import {createMemoryFileSystem} from './memory-file-system';
 
@@ -26,6 +27,16 @@ export function buildZip(files) {
     encodeContent(content),
   ]);
   return zipSync(Object.fromEntries(entries), {mtime: '2027-01-01'});
+}
+
+/**
+ * @param {object} [fields] They replace those of `buildProject()`, and are not validated.
+ * @returns {Uint8Array} A `.loci` file without a thumbnail.
+ */
+export function buildLoci(fields) {
+  return buildZip({
+    'project.json': JSON.stringify({...buildProject(), ...fields}),
+  });
 }
 
 /**

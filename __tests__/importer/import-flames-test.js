@@ -5,7 +5,7 @@ import {projectSchema} from '../../lib/project/schema';
 import {
   buildFlame,
   buildXform,
-  importText,
+  importFlameText,
   readFixtureText,
 } from '../../test/flame-builders';
 
@@ -20,7 +20,7 @@ const getNames = (results) => results.map(({project}) => project.name);
 
 /** Resolves to no results for a malformed file, and fails the test on any other error. */
 const importOrReject = (text) =>
-  importText(text).catch((error) => {
+  importFlameText(text).catch((error) => {
     expect(error).toMatchObject({code: 'MALFORMED_FILE'});
     return [];
   });
@@ -45,7 +45,7 @@ describe('importFlames', () => {
   ])(
     'opens a file in the style of %s without a warning',
     async (_, text, expectedNames) => {
-      const results = await importText(text);
+      const results = await importFlameText(text);
 
       expect(getNames(results)).toEqual(expectedNames);
       expect(results.flatMap(({warnings}) => warnings)).toEqual([]);
@@ -53,7 +53,7 @@ describe('importFlames', () => {
   );
 
   it('follows the conventions of JWildfire', async () => {
-    const [{project}] = await importText(JWILDFIRE_TEXT);
+    const [{project}] = await importFlameText(JWILDFIRE_TEXT);
 
     expect(project).toMatchObject({
       moves: [
@@ -88,9 +88,9 @@ describe('importFlames', () => {
       (text) => text.replace('"RGB">', `"RGB">${' '.repeat(31500)}`),
     ],
   ])('gives the same result with %s', async (_, changeText) => {
-    const expectedResults = await importText(PACK_TEXT);
+    const expectedResults = await importFlameText(PACK_TEXT);
 
-    const results = await importText(changeText(PACK_TEXT));
+    const results = await importFlameText(changeText(PACK_TEXT));
 
     expect(results).toEqual(expectedResults);
   });
@@ -100,7 +100,7 @@ describe('importFlames', () => {
     ['x'.repeat(100), 'x'.repeat(60)],
     ['Two\r\nlines', 'Two lines'],
   ])('makes a valid name of %j', async (name, expectedName) => {
-    const results = await importText(buildNamedFlame(name));
+    const results = await importFlameText(buildNamedFlame(name));
 
     expect(getNames(results)).toEqual([expectedName]);
   });
@@ -118,7 +118,7 @@ describe('importFlames', () => {
   ])('names a flame with %s and opens the rest', async (_, brokenFlame) => {
     const text = `<flames>${buildNamedFlame('First')}${brokenFlame}${buildNamedFlame('Last')}</flames>`;
 
-    const results = await importText(text);
+    const results = await importFlameText(text);
 
     const warnings = [{message: expect.stringContaining('“Broken”')}];
     expect(results).toMatchObject([
@@ -130,7 +130,7 @@ describe('importFlames', () => {
   it.each(['', 'Hello', '<flames/>', '<flame/>'])(
     'rejects %j',
     async (text) => {
-      await expect(importText(text)).rejects.toMatchObject({
+      await expect(importFlameText(text)).rejects.toMatchObject({
         code: 'MALFORMED_FILE',
       });
     },
@@ -149,14 +149,14 @@ describe('importFlames', () => {
       () => buildFlame({attributes: 'a="1" '.repeat(5001)}),
     ],
   ])('enforces the limit on %s', async (limitName, buildText) => {
-    await expect(importText(buildText())).rejects.toMatchObject({
+    await expect(importFlameText(buildText())).rejects.toMatchObject({
       code: 'FILE_TOO_LARGE',
       message: expect.stringContaining(limitName),
     });
   });
 
   it('opens only whole flames of a truncated pack, and warns', async () => {
-    const wholeResults = await importText(PACK_TEXT);
+    const wholeResults = await importFlameText(PACK_TEXT);
     const property = fc.asyncProperty(
       fc.nat(PACK_TEXT.trimEnd().length - 1),
       async (length) => {

@@ -3,7 +3,7 @@ import {serializeFlame} from '../../lib/formats/flame';
 import {createLens, createMove} from '../../lib/project/create-project';
 import {PRESETS} from '../../lib/project/presets';
 import {buildProject} from '../../test/builders';
-import {importText, readFixtureText} from '../../test/flame-builders';
+import {importFlameText, readFixtureText} from '../../test/flame-builders';
 import {correlateFrames} from '../../test/reference/correlation';
 import {renderWithFlam3} from '../../test/reference/flam3';
 import {renderProject} from '../../test/render-project';
@@ -116,7 +116,7 @@ describe('an imported flame looks as it does in flam3', () => {
   ])('%s, flame %d', async (fileName, index) => {
     const flameText =
       readFixtureText(fileName).match(/<flame .*?<\/flame>/gs)[index];
-    const [{project}] = await importText(flameText);
+    const [{project}] = await importFlameText(flameText);
 
     const {correlation, maxChannelError} = await compareWithFlam3(
       project,

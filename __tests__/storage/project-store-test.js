@@ -41,17 +41,27 @@ describe('listProjects', () => {
     expect(await listFileNames('projects')).toEqual(['project-1.json']);
   });
 
-  it('reports and keeps a damaged file, and lists the other projects', async () => {
-    await projectStore.saveProject(buildProject());
-    await fileSystem.writeText(getPath('projects/damaged.json'), '{"moves": [');
-
-    const listing = await projectStore.listProjects();
-
-    expect(listing).toMatchObject({
-      entries: [{project: {id: 'project-1'}}],
-      damagedFiles: [{id: 'damaged', isNewerVersion: false}],
+  describe('with a damaged file', () => {
+    beforeEach(async () => {
+      await projectStore.saveProject(buildProject());
+      await fileSystem.writeText(
+        getPath('projects/damaged.json'),
+        '{"moves": [',
+      );
     });
-    expect(await listFileNames('projects')).toContain('damaged.json');
+
+    it('lists it separately from the projects', async () => {
+      expect(await projectStore.listProjects()).toMatchObject({
+        entries: [{project: {id: 'project-1'}}],
+        damagedFiles: [{id: 'damaged', isNewerVersion: false}],
+      });
+    });
+
+    it('does not delete it', async () => {
+      await projectStore.listProjects();
+
+      expect(await listFileNames('projects')).toContain('damaged.json');
+    });
   });
 
   it('identifies a file from a newer version', async () => {

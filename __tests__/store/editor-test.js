@@ -1,55 +1,32 @@
-import fc from 'fast-check';
-
-import {createAppServices} from '../../lib/app-services';
-import {createSimilarity, IDENTITY_AFFINE} from '../../lib/engine/affine';
+import {IDENTITY_AFFINE} from '../../lib/engine/affine';
 import {BEND_DEFINITIONS} from '../../lib/engine/bends';
 import {renderFrameSync} from '../../lib/engine/frame-render';
 import {LENS_ID} from '../../lib/project/limits';
 import {projectSchema} from '../../lib/project/schema';
-import {createStore} from '../../lib/store';
 import {
   addBend,
   addMove,
-  beginGesture,
   deleteMove,
   duplicateMove,
-  endGesture,
   fitView,
-  openProject,
-  redoEdit,
   selectBends,
-  selectCanRedo,
-  selectCanUndo,
   selectDisplayedProject,
   selectIsPostEdited,
   selectMoves,
   selectProject,
   selectSelectedTargetId,
   setLensEnabled,
-  setOpenSheet,
   setPostTarget,
-  setSelectedTarget,
   setSoloMove,
   undoEdit,
   updateFrame,
   updateMove,
-  updateProject,
 } from '../../lib/store/editor';
 import {buildDotMove, buildProject} from '../../test/builders';
-import {editArbitrary} from '../../test/edit-arbitrary';
-import {createTestServices} from '../../test/services';
-
-function createStoreWithProject(project = buildProject()) {
-  const store = createStore(createAppServices(createTestServices()));
-  store.dispatch(openProject(project));
-  return store;
-}
-
-function dispatchWhile({dispatch, getState}, selectCondition, createAction) {
-  while (selectCondition(getState())) {
-    dispatch(createAction());
-  }
-}
+import {
+  assertAfterEdits,
+  createStoreWithProject,
+} from '../../test/editor-store';
 
 const renderSmallFrame = (project) =>
   renderFrameSync(project, {width: 24, height: 24, sampleCount: 2000});
@@ -226,69 +203,7 @@ it('fits the view within the limits of the zoom', async () => {
   });
 });
 
-describe('undo', () => {
-  function dragGamma({dispatch}, values) {
-    dispatch(beginGesture());
-    values.forEach((gamma) => dispatch(updateProject({gamma})));
-    dispatch(endGesture());
-  }
-
-  it('treats each gesture as one step', () => {
-    const store = createStoreWithProject();
-    dragGamma(store, [2, 3]);
-    dragGamma(store, [4, 5]);
-
-    store.dispatch(undoEdit());
-
-    expect(selectProject(store.getState()).gamma).toBe(3);
-  });
-
-  it('keeps 100 snapshots', () => {
-    const store = createStoreWithProject();
-    for (let x = 1; x <= 130; x++) {
-      store.dispatch(updateFrame('move-1', createSimilarity({x})));
-    }
-
-    dispatchWhile(store, selectCanUndo, undoEdit);
-
-    expect(selectMoves(store.getState())[0].c).toBe(30);
-  });
-
-  it.each([
-    ['a selection', setSelectedTarget('move-2')],
-    ['an opened sheet', setOpenSheet('bends')],
-    ['an edit that changes nothing', updateProject({gamma: 1})],
-  ])('has no step for %s', (_, action) => {
-    const store = createStoreWithProject();
-
-    store.dispatch(action);
-
-    expect(selectCanUndo(store.getState())).toBe(false);
-  });
-
-  it("does not reach into the previous project's history", () => {
-    const store = createStoreWithProject();
-    store.dispatch(addMove());
-
-    store.dispatch(openProject(buildProject({id: 'project-2'})));
-
-    expect(selectCanUndo(store.getState())).toBe(false);
-  });
-});
-
 describe('after any sequence of edits', () => {
-  function assertAfterEdits(assertStore) {
-    const property = fc.property(
-      fc.array(editArbitrary, {maxLength: 60, size: 'max'}),
-      (edits) => {
-        const store = createStoreWithProject();
-        edits.forEach((edit) => store.dispatch(edit));
-        assertStore(store);
-      },
-    );
-    fc.assert(property, {seed: 1, numRuns: 60});
-  }
-
   it('the project is valid', () => {
     assertAfterEdits((store) => {
       expect(
@@ -302,25 +217,6 @@ describe('after any sequence of edits', () => {
       expect(
         renderSmallFrame(selectProject(store.getState())).exposure.countScale,
       ).toBeGreaterThan(0);
-    });
-  });
-
-  it('undo restores the original project', () => {
-    assertAfterEdits((store) => {
-      dispatchWhile(store, selectCanUndo, undoEdit);
-
-      expect(selectProject(store.getState())).toEqual(buildProject());
-    });
-  });
-
-  it('redo restores the edited project', () => {
-    assertAfterEdits((store) => {
-      const editedProject = selectProject(store.getState());
-      dispatchWhile(store, selectCanUndo, undoEdit);
-
-      dispatchWhile(store, selectCanRedo, redoEdit);
-
-      expect(selectProject(store.getState())).toBe(editedProject);
     });
   });
 });

@@ -29,8 +29,9 @@ function measureSegment(colors, weights, start, end) {
     }
     segment.error += weights[index] * squaredDistance;
     // Ties resolve toward the middle, so that regular stripes do not gather the stops at one end.
-    const winsTie = squaredDistance === maxSquaredDistance && fraction <= 0.5;
-    if (squaredDistance > maxSquaredDistance || winsTie) {
+    const isPreferredTie =
+      squaredDistance === maxSquaredDistance && fraction <= 0.5;
+    if (squaredDistance > maxSquaredDistance || isPreferredTie) {
       maxSquaredDistance = squaredDistance;
       segment.splitIndex = index;
     }
@@ -40,7 +41,7 @@ function measureSegment(colors, weights, start, end) {
     : {...segment, error: 0};
 }
 
-/** Splits the segment with the largest error at its farthest color, until the stops run out. */
+/** Splits the segment with the largest error at its farthest color, up to the stop limit. */
 function chooseStopIndexes(colors, weights) {
   const segments = [measureSegment(colors, weights, 0, colors.length - 1)];
   while (segments.length + 1 < LIMITS.stopCount.max) {

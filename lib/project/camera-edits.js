@@ -3,7 +3,7 @@ import {createViewAffine} from '../engine/camera';
 import {clampToRange, convertToDegrees, snapToMultiple} from '../engine/math';
 import {LIMITS} from './limits';
 
-/** A pinch always twists a little; within this many degrees the picture stays upright. */
+/** A pinch always rotates slightly, so a rotation snaps to a right angle within this many degrees. */
 const ROTATION_SNAP_TOLERANCE = 5;
 
 const convertToWorld = (camera, size, point) =>
@@ -18,7 +18,7 @@ export function clampZoom(camera) {
 }
 
 /**
- * Zooms and turns the picture, and moves the part of it that was at `from` to `to`.
+ * Zooms and rotates the picture, and moves the part of it that was at `from` to `to`.
  * @param {import('../engine/camera').Camera} camera
  * @param {import('../engine/camera').Size} size Of the view.
  * @param {object} motion
@@ -37,15 +37,15 @@ export function moveCamera(camera, size, {from, to, scale, angle}) {
           90,
           ROTATION_SNAP_TOLERANCE,
         ) % 360;
-  const turnedCamera = clampZoom({
+  const rotatedCamera = clampZoom({
     ...camera,
     zoom: camera.zoom * scale,
     rotation,
   });
   const anchor = convertToWorld(camera, size, from);
-  const displacedAnchor = convertToWorld(turnedCamera, size, to);
+  const displacedAnchor = convertToWorld(rotatedCamera, size, to);
   return {
-    ...turnedCamera,
+    ...rotatedCamera,
     cx: camera.cx + anchor.x - displacedAnchor.x,
     cy: camera.cy + anchor.y - displacedAnchor.y,
   };

@@ -53,7 +53,7 @@ export function deleteStop(stops, stopIndex) {
 }
 
 /**
- * Moves a stop, past its neighbors if need be.
+ * Moves a stop, and keeps the stops sorted.
  * @param {PaletteStop[]} stops
  * @param {number} stopIndex Not an edge stop.
  * @param {number} position

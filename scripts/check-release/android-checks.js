@@ -2,7 +2,11 @@ const assert = require('node:assert/strict');
 const {readdirSync} = require('node:fs');
 const {describe, it} = require('node:test');
 
-const {findCaptures, getAutolinkedLibraries, readText} = require('./project');
+const {
+  findCaptures,
+  getAutolinkedLibraries,
+  readText,
+} = require('./repository');
 
 const BUILD_SCRIPT = 'android/app/build.gradle';
 const MAIN_MANIFEST = 'android/app/src/main/AndroidManifest.xml';

@@ -8,7 +8,7 @@ const {
   findGlobalReferences,
   findReachableModules,
 } = require('./bundle');
-const {resolvePath} = require('./project');
+const {resolvePath} = require('./repository');
 
 const HERMESC_PATH = resolvePath(
   'node_modules/hermes-compiler/hermesc',

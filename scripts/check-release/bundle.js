@@ -6,11 +6,11 @@ const {
   readText,
   resolvePath,
   runReactNative,
-} = require('./project');
+} = require('./repository');
 
 /**
  * @typedef {object} BundledModule
- * @property {string} sourcePath Relative to the project's root.
+ * @property {string} sourcePath Relative to the repository's root.
  * @property {string} code After transformation.
  * @property {number | undefined} id Metro's module id; a polyfill has none.
  * @property {number[]} dependencyIds

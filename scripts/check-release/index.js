@@ -1,7 +1,7 @@
 /** Checks what can be known about a release build without Xcode or the Android SDK. */
 const {mkdirSync, rmSync} = require('node:fs');
 
-const {OUTPUT_DIRECTORY} = require('./project');
+const {OUTPUT_DIRECTORY} = require('./repository');
 
 rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
 mkdirSync(OUTPUT_DIRECTORY, {recursive: true});

@@ -3,7 +3,7 @@ const {readdirSync} = require('node:fs');
 const {describe, it} = require('node:test');
 
 const {version} = require('../../package.json');
-const {findCaptures, readText, resolvePath} = require('./project');
+const {findCaptures, readText, resolvePath} = require('./repository');
 
 const XCODE_PROJECT = 'ios/Filigree.xcodeproj/project.pbxproj';
 

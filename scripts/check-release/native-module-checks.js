@@ -11,7 +11,7 @@ const {
   readText,
   resolvePath,
   runReactNative,
-} = require('./project');
+} = require('./repository');
 
 const CODEGEN_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'codegen');
 // The CLI always uses this Java package; Gradle uses the one in `codegenConfig`.

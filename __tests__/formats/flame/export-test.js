@@ -5,7 +5,7 @@ import {BEND_DEFINITIONS, createBend} from '../../../lib/engine/bends';
 import {serializeFlame} from '../../../lib/formats/flame';
 import {createLens, createMove} from '../../../lib/project/create-project';
 import {buildProject} from '../../../test/builders';
-import {importText} from '../../../test/flame-builders';
+import {importFlameText} from '../../../test/flame-builders';
 
 function findAttributes(text, tag) {
   const document = parseDocument(text, {xmlMode: true});
@@ -56,10 +56,13 @@ describe('serializeFlame', () => {
     ]);
   });
 
-  it('escapes the name and replaces what XML cannot hold', () => {
-    const {text} = serializeFlame(buildProject({name: '"/><a>&\u0001🌸'}));
+  it.each([
+    ['escapes markup', '"/><a>&', '&quot;/&gt;&lt;a&gt;&amp;'],
+    ['replaces what XML cannot hold', 'a\u0001🌸', 'a 🌸'],
+  ])('%s in the name', (_, name, expectedValue) => {
+    const {text} = serializeFlame(buildProject({name}));
 
-    expect(text).toContain('name="&quot;/&gt;&lt;a&gt;&amp; 🌸"');
+    expect(text).toContain(`name="${expectedValue}"`);
   });
 
   it('omits a disabled Lens', () => {
@@ -151,7 +154,7 @@ describe('export followed by import', () => {
 
   it('restores the Moves, the symmetry and the camera', async () => {
     const property = fc.asyncProperty(projectArbitrary, async (original) => {
-      const [{project, warnings}] = await importText(
+      const [{project, warnings}] = await importFlameText(
         serializeFlame(original).text,
       );
 

@@ -39,8 +39,11 @@ describe('generateRandomProject', () => {
     expect(new Set(movesAsJson).size).toBe(projects.length);
   });
 
-  it('varies the name and the palette', () => {
+  it('varies the name', () => {
     expect(new Set(projects.map(({name}) => name)).size).toBeGreaterThan(20);
+  });
+
+  it('varies the palette', () => {
     expect(
       new Set(projects.map(({palette}) => palette.name)).size,
     ).toBeGreaterThan(10);

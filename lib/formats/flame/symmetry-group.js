@@ -4,6 +4,7 @@ import {
   invertAffine,
 } from '../../engine/affine';
 import {createSymmetryAffines} from '../../engine/symmetry';
+import {getTotalWeight} from '../../engine/transform';
 import {createLinearBend} from './merge-bends';
 
 /** @typedef {import('../../engine/affine').Affine} Affine */
@@ -73,7 +74,7 @@ export function createSymmetricCopies(xforms, group) {
  */
 export function createXaosCopies(xforms, group) {
   const affines = createSymmetryAffines(group);
-  const totalWeight = xforms.reduce((sum, xform) => sum + xform.weight, 0);
+  const totalWeight = getTotalWeight(xforms);
   const createChaos = ({xformShare = 0, elementShare = 0, inverseIndex}) => [
     ...xforms.map(() => xformShare / totalWeight),
     ...affines.map(() => elementShare / affines.length),

@@ -1,7 +1,7 @@
 import {BUILT_IN_PALETTES} from '../built-in-palettes';
 import {createProject} from '../create-project';
+import {computeBrightness, fitProjectCamera} from './fit-view';
 import {measurePicture} from './measure-picture';
-import {computeBrightness, frameProject} from './presentation';
 import {createRandomSource} from './random-source';
 import {RECIPES} from './recipes';
 import {selectCandidate} from './select-candidate';
@@ -51,7 +51,7 @@ function drawCandidate(recipe, randomSource) {
   const fields = recipe.drawFields(randomSource);
   const camera = {cx: 0, cy: 0, zoom: 1, ...fields.camera};
   const draft = createProject({...fields, camera});
-  const project = fields.camera?.zoom ? draft : frameProject(draft);
+  const project = fields.camera?.zoom ? draft : fitProjectCamera(draft);
   return {project, metrics: measurePicture(project)};
 }
 

@@ -1,10 +1,10 @@
 import {clampToRange, interpolateLinear} from '../../engine/math';
 import {LIMITS} from '../limits';
+import {computeBrightness, fitProjectCamera} from './fit-view';
 import {measureDistance, measurePicture} from './measure-picture';
 import {mutateBends} from './mutations/mutate-bends';
 import {mutateColor} from './mutations/mutate-color';
 import {mutateShape} from './mutations/mutate-shape';
-import {computeBrightness, frameProject} from './presentation';
 import {createRandomSource} from './random-source';
 import {selectCandidate} from './select-candidate';
 
@@ -68,7 +68,7 @@ function isFramingLost(metrics, originalMetrics) {
 function createCandidate(draft, originalMetrics) {
   const draftMetrics = measurePicture(draft);
   const project = isFramingLost(draftMetrics, originalMetrics)
-    ? frameProject(draft)
+    ? fitProjectCamera(draft)
     : draft;
   const metrics = project === draft ? draftMetrics : measurePicture(project);
   if (!metrics) {

@@ -23,20 +23,16 @@ function scoreMetrics(metrics, minMetrics) {
  * @returns {Candidate} The first that meets every bound, or else the one that came nearest.
  */
 export function selectCandidate(drawCandidate, {minMetrics, maxAttemptCount}) {
+  const getScore = ({metrics}) => scoreMetrics(metrics, minMetrics);
   let candidate = drawCandidate();
-  let best = candidate;
-  let bestScore = scoreMetrics(best.metrics, minMetrics);
-  for (
-    let attemptCount = 1;
-    attemptCount < maxAttemptCount && bestScore < 1;
-    attemptCount++
-  ) {
+  let bestCandidate = candidate;
+  let attemptCount = 1;
+  while (attemptCount < maxAttemptCount && getScore(bestCandidate) < 1) {
     candidate = drawCandidate(candidate);
-    const score = scoreMetrics(candidate.metrics, minMetrics);
-    if (score > bestScore) {
-      best = candidate;
-      bestScore = score;
+    attemptCount++;
+    if (getScore(candidate) > getScore(bestCandidate)) {
+      bestCandidate = candidate;
     }
   }
-  return best;
+  return bestCandidate;
 }

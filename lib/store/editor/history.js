@@ -10,8 +10,11 @@ export const openProject = createAction('history/openProject');
 
 /** The edits between `beginGesture` and `endGesture` form one undo step. */
 export const beginGesture = createAction('history/beginGesture');
+
+/** Makes each following edit its own undo step again. */
 export const endGesture = createAction('history/endGesture');
 
+/** Restore the previous and the next snapshot. */
 export const {undo: undoEdit, redo: redoEdit} = ActionCreators;
 
 const snapshotsReducer = undoable(projectReducer, {

@@ -17,7 +17,6 @@ function appendBend(move, type) {
   }
 }
 
-/** The edits of the open project. Payload values are within `LIMITS`; the controls ensure it. */
 const projectSlice = createSlice({
   name: 'project',
   initialState: null,
@@ -80,6 +79,7 @@ const projectSlice = createSlice({
   },
 });
 
+/** The edits of the open project. Payload values are within `LIMITS`; the controls ensure it. */
 export const {
   addBend,
   deleteMove,
@@ -93,4 +93,5 @@ export const {
   updateProject,
 } = projectSlice.actions;
 
+/** Applies an edit to one snapshot; `historyReducer` wraps it. */
 export const projectReducer = projectSlice.reducer;

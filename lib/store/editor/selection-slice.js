@@ -15,7 +15,6 @@ const initialState = {
   currentBendTypes: {},
 };
 
-/** What the Editor's controls act on. It is not part of the project or the undo history. */
 const selectionSlice = createSlice({
   name: 'selection',
   initialState,
@@ -47,6 +46,7 @@ const selectionSlice = createSlice({
       }),
 });
 
+/** Each sets one field of the selection. */
 export const {
   setCurrentBend,
   setOpenSheet,
@@ -55,4 +55,5 @@ export const {
   setSoloMove,
 } = selectionSlice.actions;
 
+/** Holds what the Editor's controls act on. It is not part of the project or the undo history. */
 export const selectionReducer = selectionSlice.reducer;

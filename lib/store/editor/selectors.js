@@ -10,16 +10,21 @@ export const selectProject = (state) => state.history.snapshots.present;
 /** The project as it was when it was opened. */
 export const selectOpenedProject = (state) => state.history.openedProject;
 
+/** The Moves of the open project. */
 export const selectMoves = (state) => selectProject(state).moves;
 
+/** Whether an earlier snapshot exists. */
 export const selectCanUndo = (state) => state.history.snapshots.past.length > 0;
 
+/** Whether an undone snapshot exists. */
 export const selectCanRedo = (state) =>
   state.history.snapshots.future.length > 0;
 
+/** False if the project has no Lens, or its Lens is off. */
 export const selectIsLensEnabled = (state) =>
   Boolean(selectProject(state).lens?.enabled);
 
+/** The name of the open bottom sheet, or `null`. */
 export const selectOpenSheet = (state) => state.selection.openSheet;
 
 /** The Moves and the Lens that the open sheet can edit. Compare the result with `shallowEqual`. */
@@ -44,9 +49,11 @@ export function selectSelectedTargetId(state) {
   return targetIds.includes(targetId) ? targetId : targetIds[0];
 }
 
+/** Whether the target's frame shows its post affine. */
 export const selectIsPostEdited = (state, targetId) =>
   state.selection.postTargetId === targetId;
 
+/** The Move or the Lens that `targetId` addresses. */
 export const selectTarget = (state, targetId) =>
   findTarget(selectProject(state), targetId);
 

@@ -1,3 +1,2 @@
-export * from './failure-notice';
 export * from './library-slice';
 export * from './thunks';

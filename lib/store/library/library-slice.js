@@ -16,10 +16,6 @@ const entryAdapter = createEntityAdapter({
   sortComparer: compareEntries,
 });
 
-/**
- * Mirrors the `ProjectStore`. `status` is `loading`, `ready` or `failed`; a large library has its
- * first entries while it is still loading.
- */
 const librarySlice = createSlice({
   name: 'library',
   initialState: entryAdapter.getInitialState({
@@ -53,6 +49,7 @@ const librarySlice = createSlice({
   },
 });
 
+/** These change only the state. The thunks dispatch them after the `ProjectStore` has finished. */
 export const {
   removeEntry,
   setLibraryStatus,
@@ -61,13 +58,17 @@ export const {
   upsertProjects,
 } = librarySlice.actions;
 
+/** Mirrors the `ProjectStore`. */
 export const libraryReducer = librarySlice.reducer;
 
+/** Every `LibraryEntry`, the latest edit first, and the entry of one project id. */
 export const {selectAll: selectLibraryEntries, selectById: selectLibraryEntry} =
   entryAdapter.getSelectors((state) => state.library);
 
+/** `loading`, `ready` or `failed`. A large library has its first entries while it is loading. */
 export const selectLibraryStatus = (state) => state.library.status;
 
+/** The project files that could not be read. */
 export const selectDamagedFiles = (state) => state.library.damagedFiles;
 
 /** The stored projects, the latest edit first. */
@@ -76,6 +77,7 @@ export const selectStoredProjects = createSelector(
   (entries) => entries.map(({project}) => project),
 );
 
+/** The names of the stored projects. */
 export const selectProjectNames = createSelector(
   [selectStoredProjects],
   (projects) => projects.map(({name}) => name),

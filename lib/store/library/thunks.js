@@ -4,7 +4,7 @@ import {createUniqueName} from '../../project/names';
 import {renderThumbnail} from '../../renderer/render-thumbnail';
 import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
 import {createUniqueId} from '../../storage/unique-id';
-import {showFailureNotice} from './failure-notice';
+import {showFailureNotice} from '../notice-slice';
 import {
   removeEntry,
   selectLibraryEntry,

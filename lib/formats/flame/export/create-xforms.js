@@ -8,14 +8,14 @@ import {
 } from '../symmetry-group';
 import {EXPORT_WARNINGS} from './warnings';
 
-function convertLens(lens) {
+function createFinalXform(lens) {
   return createMove({...lens, colorSpeed: 0, bends: getBends(lens)});
 }
 
 /** With `r` equal to `power`, cpow rotates by a random multiple of 2π / `power`. */
 function createRotatingFinalXform(affine, symmetry) {
   const params = {r: symmetry, i: 0, power: symmetry};
-  return convertLens({...affine, bend: {type: 'cpow', amount: 1, params}});
+  return createFinalXform({...affine, bend: {type: 'cpow', amount: 1, params}});
 }
 
 /**
@@ -30,7 +30,7 @@ function createRotatingFinalXform(affine, symmetry) {
 export function createXforms(project, addWarning) {
   const {moves, symmetry, symmetryMode, isMirrored} = project;
   const lens = project.lens?.enabled ? project.lens : null;
-  const finalXform = lens && convertLens(lens);
+  const finalXform = lens && createFinalXform(lens);
   if (symmetryMode === 'iterated' || getGroupSize(project) === 1) {
     return {
       xforms: createSymmetricCopies(moves, project),

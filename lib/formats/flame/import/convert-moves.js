@@ -3,9 +3,10 @@ import {createMove} from '../../../project/create-project';
 import {LIMITS} from '../../../project/limits';
 import {assertWellFormed} from '../../well-formed';
 import {extractSymmetry} from './extract-symmetry';
-import {limitBends, selectHighest} from './limit-bends';
+import {limitBends} from './limit-bends';
 import {readPostSymmetry, readSymmetryXforms} from './read-symmetry';
 import {readXform} from './read-xform';
+import {selectTopItems} from './select-top-items';
 import {IMPORT_WARNINGS} from './warnings';
 
 /** Clamping by less than this only removes a rounding error. */
@@ -88,7 +89,7 @@ export function convertMoves(source) {
   if (xforms.length > LIMITS.moveCount.max) {
     addWarning(IMPORT_WARNINGS.moveCount, String(xforms.length));
   }
-  const keptXforms = selectHighest(
+  const keptXforms = selectTopItems(
     xforms,
     LIMITS.moveCount.max,
     ({weight}) => weight,

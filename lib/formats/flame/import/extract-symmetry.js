@@ -1,6 +1,7 @@
 import {createSimilarity, extractAffine} from '../../../engine/affine';
 import {roundToDecimals, TAU} from '../../../engine/math';
 import {createSymmetryAffines, MIRROR_AFFINE} from '../../../engine/symmetry';
+import {getTotalWeight} from '../../../engine/transform';
 import {LIMITS} from '../../../project/limits';
 import {
   createSymmetricCopies,
@@ -100,12 +101,17 @@ function isSymmetryXform(xform, affine) {
 
 /** Returns the rotations among `xforms`, by angle, if they are all those of one order. */
 function findRotationGroup(xforms) {
-  const getAngle = ({a, d}) => (Math.atan2(d, a) + TAU) % TAU;
+  const getRotationAngle = ({a, d}) => (Math.atan2(d, a) + TAU) % TAU;
   const rotations = xforms
     .filter((xform) =>
-      isSymmetryXform(xform, createSimilarity({angle: getAngle(xform)})),
+      isSymmetryXform(
+        xform,
+        createSimilarity({angle: getRotationAngle(xform)}),
+      ),
     )
-    .sort((first, second) => getAngle(first) - getAngle(second));
+    .sort(
+      (first, second) => getRotationAngle(first) - getRotationAngle(second),
+    );
   const affines = createSymmetryAffines({
     symmetry: rotations.length + 1,
     isMirrored: false,
@@ -130,9 +136,8 @@ function replaceSymmetryXforms(xforms) {
     return {xforms: others, symmetry: rotations.length + 1, isMirrored};
   }
   // Repeating the smallest rotation reaches all the others.
-  const weight = rotations.reduce((sum, rotation) => sum + rotation.weight, 0);
   return {
-    xforms: [...others, {...rotations[0], weight}],
+    xforms: [...others, {...rotations[0], weight: getTotalWeight(rotations)}],
     symmetry: 1,
     isMirrored,
   };

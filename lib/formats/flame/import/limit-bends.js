@@ -8,24 +8,11 @@ import {clampToRange} from '../../../engine/math';
 import {LIMITS} from '../../../project/limits';
 import {isSummedBend} from '../../../project/targets';
 import {quoteName} from '../warning-log';
+import {selectTopItems} from './select-top-items';
 import {IMPORT_WARNINGS} from './warnings';
 
 /** A pre-bend ranks last, because it draws nothing without another bend. */
 const getStrength = (bend) => (isSummedBend(bend) ? Math.abs(bend.amount) : -1);
-
-/**
- * @template Item
- * @param {Item[]} items
- * @param {number} maxCount
- * @param {(item: Item) => number} getScore
- * @returns {Item[]} The `maxCount` items with the highest scores, in their original order.
- */
-export function selectHighest(items, maxCount, getScore) {
-  const selected = [...items]
-    .sort((first, second) => getScore(second) - getScore(first))
-    .slice(0, maxCount);
-  return items.filter((item) => selected.includes(item));
-}
 
 /** Returns the factor that can move from the amounts of `bends` into the post transform. */
 function getExcessFactor(bends) {
@@ -50,7 +37,7 @@ function getExcessFactor(bends) {
  * @returns {Pick<import('../../../project/types').Move, 'bends' | 'post'>}
  */
 export function limitBends(xform, maxBendCount, addWarning) {
-  const keptBends = selectHighest(xform.bends, maxBendCount, getStrength);
+  const keptBends = selectTopItems(xform.bends, maxBendCount, getStrength);
   xform.bends
     .filter((bend) => !keptBends.includes(bend))
     .forEach(({type}) =>

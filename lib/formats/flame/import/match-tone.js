@@ -74,9 +74,9 @@ function fitBrightness(levels, gamma) {
 
 /**
  * Chooses the brightness and gamma that come closest to flam3's alpha at the densities that
- * `project` has. Those take a short render, since only our tone mapping divides by the peak.
+ * `project` has. They come from a short render, because only our tone mapping divides by the peak.
  * @param {import('../../../project/types').Project} project
- * @param {import('./convert-flame').FlameTone} flameTone
+ * @param {import('./read-tone').FlameTone} flameTone
  * @returns {{brightness: number, gamma: number} | null} `null` if no sample lands in the view.
  */
 export function matchTone(project, flameTone) {

@@ -54,7 +54,7 @@ function findOwnerName(name, reader) {
     );
 }
 
-/** Whether the parameter `name` gives a variation that we have a behavior that we lack. */
+/** Whether the parameter `name` enables an unsupported option of a supported variation. */
 function isUnsupportedParameter(name, ownerName, reader) {
   const definition = findDefinition(ownerName);
   if (
@@ -137,7 +137,7 @@ function convertVariation({name, amount}, reader, addWarning) {
       },
     ];
   }
-  // These run before or after the sum of the others, so linear cannot stand in for them.
+  // These run before or after the sum of the others, so linear cannot replace them.
   if (/^(pre|post)_/.test(name)) {
     addWarning(IMPORT_WARNINGS.omittedSetting, quotedName);
     return [];

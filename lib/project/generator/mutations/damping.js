@@ -1,4 +1,5 @@
 import {getBendDefinition} from '../../../engine/bends';
+import {getTotalWeight} from '../../../engine/transform';
 
 /** Keeps a Move that has all the weight from being left unchanged. */
 const MIN_DAMPING = 0.05;
@@ -11,8 +12,10 @@ const MIN_DAMPING = 0.05;
  * @returns {number} The factor, at most 1, by which to scale a change to `move`.
  */
 export function getDamping(move, moves) {
-  const totalWeight = moves.reduce((sum, {weight}) => sum + weight, 0);
-  const damping = Math.max(MIN_DAMPING, 1 - move.weight / totalWeight);
+  const damping = Math.max(
+    MIN_DAMPING,
+    1 - move.weight / getTotalWeight(moves),
+  );
   const isStochastic = move.bends.some(
     (bend) => getBendDefinition(bend.type).isStochastic,
   );

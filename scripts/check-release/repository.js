@@ -5,7 +5,7 @@ const path = require('node:path');
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/release');
 
-/** Resolves path segments against the project's root. */
+/** Resolves path segments against the repository's root. */
 function resolvePath(...segments) {
   return path.resolve(ROOT_DIRECTORY, ...segments);
 }

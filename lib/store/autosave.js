@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-import {openProject, selectProject} from '../editor';
-import {storeEditedProject} from '../library';
+import {openProject, selectProject} from './editor';
+import {storeEditedProject} from './library';
 
 const DEBOUNCE_MS = 1000;
 
@@ -24,6 +24,7 @@ const autosaveSlice = createSlice({
 
 const {setSaveStatus, trackProject} = autosaveSlice.actions;
 
+/** Holds the id and the save status of the project that is being edited. */
 export const autosaveReducer = autosaveSlice.reducer;
 
 /** @returns {'saved' | 'pending' | 'failed'} `failed` lasts until a save succeeds. */

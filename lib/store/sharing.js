@@ -1,17 +1,16 @@
 import {format} from 'date-fns/format';
 
-import {packLibrary, packProject} from '../../storage/loci-file';
-import {writeOutputFile} from '../../storage/output-files';
-import {flushAutosave} from '../autosave';
+import {packLibrary, packProject} from '../storage/loci-file';
+import {writeOutputFile} from '../storage/output-files';
+import {flushAutosave} from './autosave';
 import {
   refreshThumbnail,
   selectLibraryEntry,
   selectStoredProjects,
-  showFailureNotice,
   waitForLibrary,
-} from '../library';
-import {dismissNotice, showNotice} from '../notice-slice';
-import {selectSettings} from '../settings';
+} from './library';
+import {dismissNotice, showFailureNotice, showNotice} from './notice-slice';
+import {selectSettings} from './settings';
 
 /** Under a more specific type, some Android apps append that type's extension to `.flame`. */
 const FLAME_MIME_TYPE = 'application/octet-stream';
@@ -42,27 +41,28 @@ export const shareProjectFile = (project) =>
     return packProject(services, {...entry, thumbnail});
   });
 
+/** Shares the file that `writeContent(fileSystem, path)` creates. */
+const shareNewFile = ({mimeType, ...file}, writeContent) =>
+  shareWrittenFile(async (_dispatch, _getState, {fileSystem}) => ({
+    path: await writeOutputFile(fileSystem, file, (path) =>
+      writeContent(fileSystem, path),
+    ),
+    mimeType,
+  }));
+
 /** Shares `text` as the file `name.flame`. */
 export const shareFlameFile = ({name, text}) =>
-  shareWrittenFile(async (_dispatch, _getState, {fileSystem}) => ({
-    path: await writeOutputFile(
-      fileSystem,
-      {name, extension: 'flame'},
-      (path) => fileSystem.writeText(path, text),
-    ),
-    mimeType: FLAME_MIME_TYPE,
-  }));
+  shareNewFile(
+    {name, extension: 'flame', mimeType: FLAME_MIME_TYPE},
+    (fileSystem, path) => fileSystem.writeText(path, text),
+  );
 
 /** Shares an unchanged copy of a `DamagedFile`, so that it can be repaired elsewhere. */
 export const shareDamagedFile = (damagedFile) =>
-  shareWrittenFile(async (_dispatch, _getState, {fileSystem}) => ({
-    path: await writeOutputFile(
-      fileSystem,
-      {name: damagedFile.id, extension: 'json'},
-      (path) => fileSystem.copyFile(damagedFile.path, path),
-    ),
-    mimeType: 'application/json',
-  }));
+  shareNewFile(
+    {name: damagedFile.id, extension: 'json', mimeType: 'application/json'},
+    (fileSystem, path) => fileSystem.copyFile(damagedFile.path, path),
+  );
 
 /** Shares every project and saved palette as one archive. */
 export const shareLibrary = () =>

@@ -1,12 +1,12 @@
-import {importFile} from '../../importer';
+import {importFile} from '../importer';
 import {
   createUniqueName,
   createValidName,
   removeNumberSuffix,
-} from '../../project/names';
-import {discardPath} from '../../storage/output-files';
-import {waitForLibrary} from '../library';
-import {selectSettings, updateSettings} from '../settings';
+} from '../project/names';
+import {discardPath} from '../storage/output-files';
+import {waitForLibrary} from './library';
+import {selectSettings, updateSettings} from './settings';
 
 /**
  * Reads an `IncomingFile` and deletes it. Resolves with its `ImportResult` once the library has

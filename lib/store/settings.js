@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-import {DEFAULT_SETTINGS} from '../../storage/settings-store';
-import {showNotice} from '../notice-slice';
+import {DEFAULT_SETTINGS} from '../storage/settings-store';
+import {showFailureNotice} from './notice-slice';
 
 const settingsSlice = createSlice({
   name: 'settings',
@@ -16,9 +16,10 @@ const settingsSlice = createSlice({
 
 const {mergeSettings} = settingsSlice.actions;
 
+/** Holds the `Settings`. */
 export const settingsReducer = settingsSlice.reducer;
 
-/** @returns {import('../../storage/settings-store').Settings} */
+/** @returns {import('../storage/settings-store').Settings} */
 export const selectSettings = (state) => state.settings;
 
 /** Reads the stored settings. */
@@ -36,10 +37,8 @@ export const updateSettings =
     try {
       await settingsStore.saveSettings(changes);
       return true;
-    } catch {
-      dispatch(
-        showNotice('That couldn’t be saved. Free up some space and try again.'),
-      );
+    } catch (error) {
+      dispatch(showFailureNotice('That couldn’t be saved.', error));
       return false;
     }
   };

@@ -1,6 +1,7 @@
 import {REFERENCE_DENSITY} from '../../engine/exposure';
 import {fitCamera} from '../../engine/fit-camera';
 import {clampToRange} from '../../engine/math';
+import {clampZoom} from '../camera-edits';
 import {LIMITS} from '../limits';
 
 /** Slightly above 1, so that the brightest areas glow. */
@@ -10,10 +11,8 @@ const HIGHLIGHT_ALPHA = 1.05;
  * @param {import('../types').Project} project
  * @returns {import('../types').Project} With its camera fitted, unless nothing is plotted.
  */
-export function frameProject(project) {
-  const camera = fitCamera(project) ?? project.camera;
-  const zoom = clampToRange(camera.zoom, LIMITS.zoom);
-  return {...project, camera: {...camera, zoom}};
+export function fitProjectCamera(project) {
+  return {...project, camera: clampZoom(fitCamera(project) ?? project.camera)};
 }
 
 /**

@@ -1,0 +1,99 @@
+import {createSimilarity} from '../../lib/engine/affine';
+import {
+  addMove,
+  beginGesture,
+  endGesture,
+  openProject,
+  redoEdit,
+  selectCanRedo,
+  selectCanUndo,
+  selectMoves,
+  selectProject,
+  setOpenSheet,
+  setSelectedTarget,
+  undoEdit,
+  updateFrame,
+  updateProject,
+} from '../../lib/store/editor';
+import {buildProject} from '../../test/builders';
+import {
+  assertAfterEdits,
+  createStoreWithProject,
+} from '../../test/editor-store';
+
+function dispatchWhile({dispatch, getState}, selectCondition, createAction) {
+  while (selectCondition(getState())) {
+    dispatch(createAction());
+  }
+}
+
+describe('undo', () => {
+  function dragGamma({dispatch}, values) {
+    dispatch(beginGesture());
+    values.forEach((gamma) => dispatch(updateProject({gamma})));
+    dispatch(endGesture());
+  }
+
+  it('treats each gesture as one step', () => {
+    const store = createStoreWithProject();
+    dragGamma(store, [2, 3]);
+    dragGamma(store, [4, 5]);
+
+    store.dispatch(undoEdit());
+
+    expect(selectProject(store.getState()).gamma).toBe(3);
+  });
+
+  it('keeps 100 snapshots', () => {
+    const store = createStoreWithProject();
+    for (let x = 1; x <= 130; x++) {
+      store.dispatch(updateFrame('move-1', createSimilarity({x})));
+    }
+
+    dispatchWhile(store, selectCanUndo, undoEdit);
+
+    expect(selectMoves(store.getState())[0].c).toBe(30);
+  });
+
+  it.each([
+    ['a selection', setSelectedTarget('move-2')],
+    ['an opened sheet', setOpenSheet('bends')],
+    ['an edit that changes nothing', updateProject({gamma: 1})],
+  ])('has no step for %s', (_, action) => {
+    const store = createStoreWithProject();
+
+    store.dispatch(action);
+
+    expect(selectCanUndo(store.getState())).toBe(false);
+  });
+
+  it("does not reach into the previous project's history", () => {
+    const store = createStoreWithProject();
+    store.dispatch(addMove());
+
+    store.dispatch(openProject(buildProject({id: 'project-2'})));
+
+    expect(selectCanUndo(store.getState())).toBe(false);
+  });
+});
+
+describe('after any sequence of edits', () => {
+  it('undo restores the original project', () => {
+    assertAfterEdits((store) => {
+      dispatchWhile(store, selectCanUndo, undoEdit);
+
+      expect(selectProject(store.getState())).toEqual(buildProject());
+    });
+  });
+
+  it('redo restores the edited project', () => {
+    assertAfterEdits((store) => {
+      const editedProject = selectProject(store.getState());
+      dispatchWhile(store, selectCanUndo, undoEdit);
+
+      dispatchWhile(store, selectCanRedo, redoEdit);
+
+      expect(selectProject(store.getState())).toBe(editedProject);
+    });
+  });
+});
