@@ -10,13 +10,16 @@ import {runWithWorkerPool} from './node/worker-pool';
 import {writeClip} from './node/write-clip';
 import {writeImage} from './node/write-image';
 
-const USAGE = 'Usage: npm run render -- INPUT --output FILE.png|FILE.gif [--size WxH] [--passes N] [--workers N]';
+const USAGE =
+  'Usage: npm run render -- INPUT --output FILE.png|FILE.gif [--size WxH] [--passes N] [--workers N]';
 
 const WRITERS = {'.png': writeImage, '.gif': writeClip};
 
 function parsePositiveInteger(optionName, text) {
   if (!/^[1-9]\d*$/.test(text)) {
-    throw new RangeError(`--${optionName} must be a positive integer, got ${text}`);
+    throw new RangeError(
+      `--${optionName} must be a positive integer, got ${text}`,
+    );
   }
   return Number(text);
 }
@@ -32,7 +35,11 @@ function parseOptions() {
     },
   });
   const writeOutput = WRITERS[extname(values.output).toLowerCase()];
-  if (positionals.length !== 1 || !writeOutput || !/^\d+x\d+$/.test(values.size)) {
+  if (
+    positionals.length !== 1 ||
+    !writeOutput ||
+    !/^\d+x\d+$/.test(values.size)
+  ) {
     throw new Error(USAGE);
   }
   const size = parseSize(values.size);
@@ -47,7 +54,10 @@ function parseOptions() {
   };
 }
 
-async function renderFile(workerPool, {inputPath, outputPath, writeOutput, size, passes}) {
+async function renderFile(
+  workerPool,
+  {inputPath, outputPath, writeOutput, size, passes},
+) {
   const {project, warnings} = await readProject(workerPool, inputPath);
   warnings.forEach((message) => console.error(`warning: ${message}`));
   if (writeOutput === writeClip && !project.clip) {
@@ -56,7 +66,11 @@ async function renderFile(workerPool, {inputPath, outputPath, writeOutput, size,
   // A failed render leaves no partial file, and keeps an existing one.
   const temporaryPath = `${outputPath}.${process.pid}.tmp`;
   try {
-    await writeOutput(workerPool, project, {...size, passes, outputPath: temporaryPath});
+    await writeOutput(workerPool, project, {
+      ...size,
+      passes,
+      outputPath: temporaryPath,
+    });
     await rename(temporaryPath, outputPath);
   } finally {
     await rm(temporaryPath, {force: true});
@@ -65,7 +79,10 @@ async function renderFile(workerPool, {inputPath, outputPath, writeOutput, size,
 
 async function runCommand() {
   const options = parseOptions();
-  await runWithWorkerPool((workerPool) => renderFile(workerPool, options), options.workerCount);
+  await runWithWorkerPool(
+    (workerPool) => renderFile(workerPool, options),
+    options.workerCount,
+  );
 }
 
 runCommand().catch((error) => {

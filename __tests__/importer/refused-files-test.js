@@ -33,10 +33,6 @@ describe('a refused file', () => {
     ['is a truncated archive', LOCI_BYTES.slice(0, 200)],
     ['holds no project', buildZip({'thumbnail.png': 'PNG'})],
     ['is an empty library', buildZip({'palettes.json': '[]'})],
-    [
-      'holds truncated JSON',
-      buildZip({'project.json': PROJECT_JSON.slice(0, 99)}),
-    ],
     ['holds null', buildZip({'project.json': 'null'})],
     [
       'has its project above the root',
@@ -69,6 +65,15 @@ describe('a refused file', () => {
       expect(detail).toContain(expectedText);
     },
   );
+
+  it.each([
+    ['is truncated', PROJECT_JSON.slice(0, 99)],
+    ['has a trailing comma', PROJECT_JSON.replace(/}$/, ',}')],
+  ])('names the JSON as the cause if that %s', async (_, text) => {
+    const {detail} = await describeFailure(buildZip({'project.json': text}));
+
+    expect(detail).toContain('JSON');
+  });
 
   it('names a newer version as the cause', async () => {
     const {detail} = await describeFailure(buildLoci({fileVersion: 2}));

@@ -82,7 +82,7 @@ describe('retargeting', () => {
 });
 
 describe('starters', () => {
-  it('either turn a full circle or run there and back, on every preset', () => {
+  it('either rotate by 360° or alternate, on every preset', () => {
     const loopKinds = PRESETS.flatMap(listStarters).map(({change, loopMode}) =>
       loopMode === 'alternate' ? loopMode : change.to - change.from,
     );
@@ -90,7 +90,7 @@ describe('starters', () => {
     expect(new Set(loopKinds)).toEqual(new Set(['alternate', 360]));
   });
 
-  it('leave out those that would not show', () => {
+  it('omit those without a visible effect', () => {
     const centeredProject = buildProject({moves: [createMove({id: 'move-1'})]});
 
     const params = listStarters(centeredProject).map(

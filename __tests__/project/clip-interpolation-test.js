@@ -35,7 +35,7 @@ function listFrames(changes, {fps = 24, loopMode, ...projectFields} = {}) {
 const listMoves = (...args) => listFrames(...args).map(({moves}) => moves[0]);
 
 describe('parameters', () => {
-  it('turns the frame about its origin for rotation', () => {
+  it('rotates the frame about its origin for rotation', () => {
     const quarterTurn = listMoves([FULL_ROTATION])[6];
 
     expect(quarterTurn).toMatchObject(
@@ -97,7 +97,7 @@ describe('parameters', () => {
 });
 
 describe('combined changes', () => {
-  it('swings the moved origin, whatever the order of the rows', () => {
+  it('rotates the translated origin, whatever the order of the changes', () => {
     const changes = [
       buildChange('direction', 0, 90),
       buildChange('positionX', 0.3, 1),
@@ -146,19 +146,16 @@ describe('timing', () => {
     expect((Math.atan2(d, a) * 180) / Math.PI).toBeCloseTo(-15);
   });
 
-  it.each([15, 24])(
-    'runs there and back without a doubled frame at %d fps',
-    (fps) => {
-      const positions = listMoves([buildChange('positionX', 0, 1)], {
-        fps,
-        loopMode: 'alternate',
-      }).map(({c}) => c);
+  it.each([15, 24])('alternates without a repeated frame at %d fps', (fps) => {
+    const positions = listMoves([buildChange('positionX', 0, 1)], {
+      fps,
+      loopMode: 'alternate',
+    }).map(({c}) => c);
 
-      const steps = positions.map((position, index) =>
-        Math.abs(position - positions.at(index - 1)),
-      );
-      expect(Math.max(...positions)).toBe(1);
-      expect(steps).toEqual(Array(fps).fill(expect.closeTo(2 / fps, 1)));
-    },
-  );
+    const steps = positions.map((position, index) =>
+      Math.abs(position - positions.at(index - 1)),
+    );
+    expect(Math.max(...positions)).toBe(1);
+    expect(steps).toEqual(Array(fps).fill(expect.closeTo(2 / fps, 1)));
+  });
 });

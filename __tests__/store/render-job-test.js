@@ -1,7 +1,11 @@
 import {createFakeClipEncoder} from '../../dev/services/fake-clip-encoder';
 import {createJobControl} from '../../lib/renderer/job-control';
 import {createStore} from '../../lib/store';
-import {runRenderJob, selectRenderJob, writeOutput} from '../../lib/store/render-job';
+import {
+  runRenderJob,
+  selectRenderJob,
+  writeOutput,
+} from '../../lib/store/render-job';
 import {buildClipProject} from '../../test/clip-builders';
 import {createInProcessPool} from '../../test/in-process-worker';
 import {createMemoryFileSystem} from '../../test/memory-file-system';
@@ -21,25 +25,34 @@ function createServices({capacity, failureCode} = {}) {
   return {
     fileSystem,
     workerPool: createInProcessPool(),
-    clipEncoder: createFakeClipEncoder({fileSystem, failureCode, encodingDurationMs: 0}),
+    clipEncoder: createFakeClipEncoder({
+      fileSystem,
+      failureCode,
+      encodingDurationMs: 0,
+    }),
   };
 }
 
 const startJob = (store, request, onPreview) =>
-  store.dispatch(runRenderJob({request, control: createJobControl(), onPreview}));
+  store.dispatch(
+    runRenderJob({request, control: createJobControl(), onPreview}),
+  );
 
 const getJob = (store) => selectRenderJob(store.getState());
 
 describe('a successful job', () => {
-  it.each([IMAGE_REQUEST, CLIP_REQUEST])('is idle, running, encoding and done for the type $outputType', async (request) => {
-    const store = createStore(createServices());
-    const states = new Set([getJob(store).state]);
-    store.subscribe(() => states.add(getJob(store).state));
+  it.each([IMAGE_REQUEST, CLIP_REQUEST])(
+    'is idle, running, encoding and done for the type $outputType',
+    async (request) => {
+      const store = createStore(createServices());
+      const states = new Set([getJob(store).state]);
+      store.subscribe(() => states.add(getJob(store).state));
 
-    await startJob(store, request);
+      await startJob(store, request);
 
-    expect([...states]).toEqual(['idle', 'running', 'encoding', 'done']);
-  });
+      expect([...states]).toEqual(['idle', 'running', 'encoding', 'done']);
+    },
+  );
 
   it('reports progress that rises from 0 to 1', async () => {
     const store = createStore(createServices());
@@ -67,13 +80,21 @@ describe('a successful job', () => {
 });
 
 describe('a failing job', () => {
-  const NO_SPACE_JOB = {state: 'failed', error: 'Not enough space', outputPath: null};
+  const NO_SPACE_JOB = {
+    state: 'failed',
+    error: 'Not enough space',
+    outputPath: null,
+  };
 
   it('does not start when the file would not fit', async () => {
     const store = createStore(createServices({capacity: 50e6}));
     const onPreview = jest.fn();
 
-    await startJob(store, {...IMAGE_REQUEST, width: 8192, height: 8192}, onPreview);
+    await startJob(
+      store,
+      {...IMAGE_REQUEST, width: 8192, height: 8192},
+      onPreview,
+    );
 
     expect(getJob(store)).toMatchObject(NO_SPACE_JOB);
     expect(onPreview).not.toHaveBeenCalled();
@@ -83,7 +104,9 @@ describe('a failing job', () => {
     const services = createServices();
     const store = createStore(services);
 
-    await startJob(store, IMAGE_REQUEST, () => services.fileSystem.setCapacity(100));
+    await startJob(store, IMAGE_REQUEST, () =>
+      services.fileSystem.setCapacity(100),
+    );
 
     expect(getJob(store)).toMatchObject(NO_SPACE_JOB);
     expect(await countOutputFiles(services)).toBe(0);

@@ -3,7 +3,7 @@ import tinycolor from 'tinycolor2';
 
 import {concatenateBytes} from './bytes';
 
-const PALETTE_SIZE = 256;
+const MAX_COLOR_COUNT = 256;
 
 /** The time of `quantize` grows with the square of the number of distinct colors. */
 const MAX_QUANTIZED_PIXEL_COUNT = 2048;
@@ -29,7 +29,7 @@ export function createGifPalette(samples, background) {
   const words = litWords.filter((_, index) => index % stride === 0);
   const colors =
     words.length > 0
-      ? quantize(new Uint8Array(words.buffer), PALETTE_SIZE - 1)
+      ? quantize(new Uint8Array(words.buffer), MAX_COLOR_COUNT - 1)
       : [];
   return [[r, g, b], ...colors];
 }
@@ -40,7 +40,7 @@ export function createGifPalette(samples, background) {
  * @returns {Uint8Array} The palette index of each pixel.
  */
 export function mapToGifPalette(pixels, palette) {
-  // `applyPalette` gives similar colors the index of the first one that it meets. A leading
+  // `applyPalette` gives similar colors the index of the first of them. A leading
   // background pixel keeps the background from changing between frames.
   const input = concatenateBytes([Uint8Array.of(...palette[0], 255), pixels]);
   return applyPalette(input, palette).slice(1);

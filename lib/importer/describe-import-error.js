@@ -7,8 +7,11 @@ const DETAILS = {
     'It was made by a newer version of Filigree. Update the app, then try again.',
 };
 
-/** Locates a schema violation, for a user who edited the project's JSON. */
-function describeInvalidField(error) {
+/** Names a syntax error or locates a schema violation, for a user who edited the project's JSON. */
+function describeJsonError(error) {
+  if (error.isJsonSyntaxError) {
+    return 'Its JSON is cut short or has a typo, such as an extra comma.';
+  }
   const path = error.cause?.issues?.[0].path ?? [];
   const fieldName = path.filter((key) => typeof key === 'string').pop();
   if (fieldName === undefined) {
@@ -29,6 +32,6 @@ function describeInvalidField(error) {
 export function describeImportError(error) {
   return {
     title: "This file can't be opened.",
-    detail: DETAILS[error.code] ?? describeInvalidField(error),
+    detail: DETAILS[error.code] ?? describeJsonError(error),
   };
 }

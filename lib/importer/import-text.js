@@ -1,6 +1,6 @@
+import {createCodedError, ERROR_CODES} from '../errors';
 import {isFlameText} from '../formats/flame';
 import {isPaletteText} from '../formats/palette-files';
-import {assertWellFormed} from '../formats/well-formed';
 import {parseProject} from '../project/parse-project';
 import {parseJson} from '../storage/json-file';
 import {PALETTES_ENTRY_NAME} from '../storage/loci-file';
@@ -32,9 +32,13 @@ export async function importText(text, {fileName, workerPool}) {
   if (isFlameText(text)) {
     return {entries: await importFlames(text, options)};
   }
-  assertWellFormed(
-    isPaletteText(text),
+  if (isPaletteText(text)) {
+    return importPaletteFile(text, options);
+  }
+  const error = createCodedError(
+    ERROR_CODES.MALFORMED_FILE,
     'text is not JSON, a flame file or a palette file',
   );
-  return importPaletteFile(text, options);
+  error.isJsonSyntaxError = text.includes('"fileVersion"');
+  throw error;
 }

@@ -9,7 +9,10 @@ import {createMemoryFileSystem} from '../../test/memory-file-system';
 async function importPath(workerPool, inputPath) {
   const fileSystem = createMemoryFileSystem();
   const archiver = createFflateArchiver(fileSystem);
-  const file = {path: `${fileSystem.cachesDirectory}/input`, name: basename(inputPath)};
+  const file = {
+    path: `${fileSystem.cachesDirectory}/input`,
+    name: basename(inputPath),
+  };
   await fileSystem.writeBytes(file.path, await readFile(inputPath));
   try {
     return await importFile({fileSystem, archiver, workerPool}, file);
@@ -34,7 +37,9 @@ export async function readProject(workerPool, inputPath) {
   const [{project, warnings}] = entries;
   const messages = warnings.map((warning) => warning.message);
   if (skippedFileCount > 0) {
-    messages.push(`${formatCount(skippedFileCount, 'file')} in the archive couldn’t be opened.`);
+    messages.push(
+      `${formatCount(skippedFileCount, 'file')} in the archive couldn’t be opened.`,
+    );
   }
   return {project, warnings: messages};
 }

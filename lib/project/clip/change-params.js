@@ -60,7 +60,7 @@ function createBendFields(target, value, bendType) {
 }
 
 /**
- * By parameter, in the order of application: `direction` swings the origin that the position
+ * By parameter, in the order of application: `direction` rotates the origin that the position
  * changes have set.
  * @type {Record<import('../types').Change['param'], ParamDefinition>}
  */

@@ -27,14 +27,15 @@ const STARTER_LOOP_MODES = {
   bendAmount: 'alternate',
 };
 
-const isBent = ({bends}) => bends.some(({type}) => type !== 'linear');
+const hasNonlinearBend = ({bends}) => bends.some(({type}) => type !== 'linear');
 
 /**
  * A heavy Move with a bend morphs the whole picture. A heavy linear Move comes last: it repeats
- * many times in a row, which multiplies a small change until the clip strobes.
+ * many times in a row, which multiplies a small change until the clip flickers.
  */
 function rankMoves(moves) {
-  const getScore = (move) => (isBent(move) ? move.weight : -move.weight);
+  const getScore = (move) =>
+    hasNonlinearBend(move) ? move.weight : -move.weight;
   return [...moves].sort((first, second) => getScore(second) - getScore(first));
 }
 

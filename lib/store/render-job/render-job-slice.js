@@ -102,6 +102,8 @@ const renderJobSlice = createSlice({
       ),
 });
 
+/** Returns the job to `idle`, and ignores the result of a job that is still running. */
 export const {resetRenderJob} = renderJobSlice.actions;
 
+/** Holds the one `RenderJob`. */
 export const renderJobReducer = renderJobSlice.reducer;
