@@ -94,7 +94,7 @@ describe('a refused file', () => {
     ['128 MB unpacked', () => buildLociWithDeclaredSize(128 * MEGABYTE + 1)],
     [
       '10,000 entries',
-      () => buildZip({...Array(10001).fill(new Uint8Array(0))}),
+      () => zipSync({...Array(10001).fill(new Uint8Array(0))}, {level: 0}),
     ],
   ])(
     'is neither read nor extracted if it exceeds %s',

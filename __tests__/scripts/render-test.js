@@ -12,15 +12,12 @@ import path from 'node:path';
 import {buildProject} from '../../test/builders';
 import {renderPng} from '../../test/render-project';
 
-let directory;
+const rootDirectory = mkdtempSync(path.join(tmpdir(), 'filigree-render-'));
 
-beforeEach(() => {
-  directory = mkdtempSync(path.join(tmpdir(), 'filigree-render-'));
-});
-
-afterEach(() => rmSync(directory, {recursive: true}));
+afterAll(() => rmSync(rootDirectory, {recursive: true}));
 
 function runRender(inputText, outputName = 'output.png') {
+  const directory = mkdtempSync(path.join(rootDirectory, 'run-'));
   const inputPath = path.join(directory, 'input.json');
   const outputPath = path.join(directory, outputName);
   writeFileSync(inputPath, inputText);
@@ -37,7 +34,7 @@ function runRender(inputText, outputName = 'output.png') {
     ],
     {encoding: 'utf8'},
   );
-  return {...result, outputPath};
+  return {...result, directory, outputPath};
 }
 
 it("writes the same PNG on threads as the app's job does in process", async () => {
@@ -69,15 +66,21 @@ it('prints import warnings to standard error', () => {
   expect(stderr).toMatch(/^warning: Move 1 uses “crackle”/);
 });
 
-it("exits with 1 and the app's message for a refused input", () => {
-  expect(runRender('{')).toMatchObject({
-    status: 1,
-    stderr: "This file can't be opened.\n",
+describe('for a refused input', () => {
+  let result;
+
+  beforeAll(() => {
+    result = runRender('{');
   });
-});
 
-it('writes nothing for a refused input', () => {
-  runRender('{');
+  it("exits with 1 and the app's message", () => {
+    expect(result).toMatchObject({
+      status: 1,
+      stderr: "This file can't be opened.\n",
+    });
+  });
 
-  expect(readdirSync(directory)).toEqual(['input.json']);
+  it('writes nothing', () => {
+    expect(readdirSync(result.directory)).toEqual(['input.json']);
+  });
 });
