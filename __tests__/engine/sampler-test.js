@@ -40,7 +40,7 @@ function sampleProject(project) {
     sampleCount: ITERATION_COUNT,
   });
   const sums = Array.from({length: SIDE * SIDE}, (_, index) =>
-    readPixelSums(histogram, 2 * index),
+    readPixelSums(histogram.levels, index),
   );
   return {
     counts: sums.map(({count}) => count),

@@ -1,31 +1,23 @@
-import {FIELD_SCALE} from './histogram';
-
 /** Share of the blur that the densest pixels keep, to soften their edges. */
 const MIN_STRENGTH = 0.3;
 
 /** Samples in a 3 × 3 neighborhood at which the strength is halfway from 1 to its minimum. */
 const HALF_STRENGTH_COUNT = 120;
 
-/** Fills `strengths` for `row`. It is 0 where a neighborhood is empty, so blurring has no effect. */
-function computeStrengths({band, sums}, [rowAbove, row, rowBelow], strengths) {
-  const {width} = band;
-  const [above, center, below] = [rowAbove, row, rowBelow].map(
-    (imageRow) => 2 * width * (imageRow - band.startRow),
-  );
-  // The packed sums stand in for the counts: red adds at most 4 parts in a million.
-  const halfStrengthSum = HALF_STRENGTH_COUNT * FIELD_SCALE;
-  const numerator = (1 - MIN_STRENGTH) * halfStrengthSum;
-  let current = sums[above] + sums[center] + sums[below];
+/** Fills `strengths` for one row. It is 0 where a neighborhood is empty, so blurring has no effect. */
+function computeStrengths([above, center, below], strengths) {
+  const lastColumn = strengths.length - 1;
+  const numerator = (1 - MIN_STRENGTH) * HALF_STRENGTH_COUNT;
+  let current = above[0] + center[0] + below[0];
   let previous = current;
-  for (let column = 0; column < width; column++) {
-    const offset = 2 * column + 2;
-    const next =
-      column + 1 < width
-        ? sums[above + offset] + sums[center + offset] + sums[below + offset]
-        : current;
-    const total = previous + current + next;
+  for (let column = 0; column <= lastColumn; column++) {
+    const nextColumn = column < lastColumn ? column + 1 : column;
+    const next = above[nextColumn] + center[nextColumn] + below[nextColumn];
+    const count = previous + current + next;
     strengths[column] =
-      total === 0 ? 0 : MIN_STRENGTH + numerator / (halfStrengthSum + total);
+      count === 0
+        ? 0
+        : MIN_STRENGTH + numerator / (HALF_STRENGTH_COUNT + count);
     previous = current;
     current = next;
   }
@@ -54,40 +46,31 @@ function blurChannel([above, center, below], strengths, channel, output) {
 
 /**
  * Softens edges and grain with a 3 × 3 blur that is strongest where samples are few.
- * @param {import('./histogram').Histogram} histogram
- * @param {object} source Tone-mapped rows: those to filter, and their neighbors in the image.
- * @param {Uint8ClampedArray} source.pixels Premultiplied RGBA.
- * @param {number} source.startRow
- * @param {number} source.endRow Exclusive.
- * @param {{startRow: number, endRow: number, channelCount: number}} options The rows to filter,
- *   and 3 or 4 channels.
+ * @param {import('./tone-mapping').ShadedRows} source The rows to filter, and their neighbors in
+ *   the image.
+ * @param {{startRow: number, endRow: number, channelCount: number}} options The rows of `source`
+ *   to filter, and 3 or 4 channels.
  * @returns {Uint8ClampedArray} The filtered rows.
  */
 export function filterGrain(
-  histogram,
-  source,
+  {width, pixels, counts},
   {startRow, endRow, channelCount},
 ) {
-  const rowLength = 4 * histogram.band.width;
-  const getSourceOffset = (row) => rowLength * (row - source.startRow);
-  const output = source.pixels.slice(
-    getSourceOffset(startRow),
-    getSourceOffset(endRow),
-  );
-  const strengths = new Float64Array(histogram.band.width);
+  const lastRow = counts.length / width - 1;
+  const output = pixels.slice(4 * width * startRow, 4 * width * endRow);
+  const strengths = new Float64Array(width);
   for (let row = startRow; row < endRow; row++) {
-    const rows = [
-      Math.max(row - 1, source.startRow),
-      row,
-      Math.min(row + 1, source.endRow - 1),
-    ];
-    const sourceRows = rows.map((sourceRow) =>
-      source.pixels.subarray(getSourceOffset(sourceRow)),
+    const offsets = [Math.max(row - 1, 0), row, Math.min(row + 1, lastRow)].map(
+      (sourceRow) => width * sourceRow,
     );
-    const outputRow = output.subarray(rowLength * (row - startRow));
-    computeStrengths(histogram, rows, strengths);
+    const pixelRows = offsets.map((offset) => pixels.subarray(4 * offset));
+    const outputRow = output.subarray(4 * width * (row - startRow));
+    computeStrengths(
+      offsets.map((offset) => counts.subarray(offset)),
+      strengths,
+    );
     for (let channel = 0; channel < channelCount; channel++) {
-      blurChannel(sourceRows, strengths, channel, outputRow);
+      blurChannel(pixelRows, strengths, channel, outputRow);
     }
   }
   return output;

@@ -1,33 +1,38 @@
 import {addDensityRecords, createDensityGrid} from './exposure';
 import {createColorTable} from './palette';
 
-/** A packed double holds `high · FIELD_SCALE + low`. */
-export const FIELD_SCALE = 2 ** 26;
-
-/** A pixel spills at this count, before a channel sum can exceed its 26 bits. */
-const SPILL_COUNT = 2 ** 18;
-
-/** The bit above green. It marks a spilled pixel, so that no other is looked up in `spills`. */
-export const SPILL_FLAG = 2 ** 52;
+/**
+ * A word is one double that packs a count and three 15-bit color sums:
+ * `count · COUNT_UNIT + red · RED_UNIT + green · GREEN_UNIT + blue`. A hit is then one addition to
+ * 8 bytes, which matters because nearly every hit is a cache miss.
+ */
+const COUNT_UNIT = 2 ** 45;
+const RED_UNIT = 2 ** 30;
+const GREEN_UNIT = 2 ** 15;
+const FIELD_MASK = GREEN_UNIT - 1;
 
 /**
- * The count and the summed color of each pixel of a band. Every sum is an exact integer, so the
+ * Before its sums overflow, a word carries into the next level, where each unit stands for this
+ * many. Its count is then 1, so a word of 0 has nothing above it.
+ */
+const LEVEL_BASE = 127;
+
+const CARRY_THRESHOLD = (LEVEL_BASE + 1) * COUNT_UNIT;
+
+/** Few pixels reach a higher level, so its pages stay untouched and cost no memory. */
+const DENSE_LEVEL_COUNT = 2;
+
+/**
+ * The count and the summed color of each pixel of a band. Every total is an exact integer, so the
  * order of the batches does not matter.
  * @typedef {object} Histogram
  * @property {import('./plotter').Band} band
- * @property {Float64Array} sums Two packed doubles for each pixel: (count, red), (green, blue).
- *   Packing halves the memory and the array accesses of four separate sums.
- * @property {Map<number, PixelSums>} spills What was removed from `sums`, by index into `sums`.
- * @property {Float64Array} countRedTable What one hit adds to (count, red), by palette index.
- * @property {Float64Array} greenBlueTable What one hit adds to (green, blue).
+ * @property {Float64Array[]} levels One word for each pixel. A level is added when first needed.
+ * @property {Float64Array} hitWords What one hit adds, by palette index.
  * @property {import('./exposure').DensityGrid} densityGrid
  * @property {number} sampleCount Samples taken, inside the band or not.
  * @property {number} recordCount Samples inside the band.
  */
-
-/** @typedef {{count: number, red: number, green: number, blue: number}} PixelSums */
-
-const ZERO_SUMS = {count: 0, red: 0, green: 0, blue: 0};
 
 /**
  * @param {import('./plotter').Band} band
@@ -36,62 +41,69 @@ const ZERO_SUMS = {count: 0, red: 0, green: 0, blue: 0};
  * @returns {Histogram}
  */
 export function createHistogram(band, palette, previous) {
-  const length = 2 * band.width * (band.endRow - band.startRow);
-  const colors = createColorTable(palette.stops);
+  const pixelCount = band.width * (band.endRow - band.startRow);
+  const hitWords = createColorTable(palette.stops).map(
+    ({r, g, b}) => COUNT_UNIT + r * RED_UNIT + g * GREEN_UNIT + b,
+  );
   return {
     band,
-    sums:
-      previous?.sums.length >= length
-        ? previous.sums.fill(0, 0, length)
-        : new Float64Array(length),
-    spills: new Map(),
-    countRedTable: new Float64Array(colors.map(({r}) => FIELD_SCALE + r)),
-    greenBlueTable: new Float64Array(
-      colors.map(({g, b}) => g * FIELD_SCALE + b),
-    ),
+    levels:
+      previous?.levels[0].length >= pixelCount
+        ? previous.levels
+            .slice(0, DENSE_LEVEL_COUNT)
+            .map((words) => words.fill(0))
+        : [new Float64Array(pixelCount)],
+    hitWords: new Float64Array(hitWords),
     densityGrid: createDensityGrid(),
     sampleCount: 0,
     recordCount: 0,
   };
 }
 
+/** Moves the quotients of the word's fields by `LEVEL_BASE` up one level, and keeps the remainders. */
+function carryWord(levels, levelIndex, pixelIndex) {
+  const words = levels[levelIndex];
+  const word = words[pixelIndex];
+  const divideField = (unit) =>
+    ((((word / unit) & FIELD_MASK) / LEVEL_BASE) | 0) * unit;
+  const carry =
+    COUNT_UNIT +
+    divideField(RED_UNIT) +
+    divideField(GREEN_UNIT) +
+    divideField(1);
+  words[pixelIndex] = word - carry * LEVEL_BASE;
+
+  levels[levelIndex + 1] ??= new Float64Array(words.length);
+  levels[levelIndex + 1][pixelIndex] += carry;
+  if (levels[levelIndex + 1][pixelIndex] >= CARRY_THRESHOLD) {
+    carryWord(levels, levelIndex + 1, pixelIndex);
+  }
+}
+
 /**
- * @param {Histogram} histogram
- * @param {number} sumIndex Twice the pixel's index within the band.
- * @returns {PixelSums} The totals, including what was spilled.
+ * Adds the records from `start` on, and returns the index of the first whose word must carry. The
+ * loop holds no call, so that the processor can overlap more of its cache misses.
  */
-export function readPixelSums({sums, spills}, sumIndex) {
-  const spill = spills.get(sumIndex) ?? ZERO_SUMS;
-  const countRed = sums[sumIndex];
-  const greenBlue = sums[sumIndex + 1] % SPILL_FLAG;
-  return {
-    count: spill.count + Math.floor(countRed / FIELD_SCALE),
-    red: spill.red + (countRed % FIELD_SCALE),
-    green: spill.green + Math.floor(greenBlue / FIELD_SCALE),
-    blue: spill.blue + (greenBlue % FIELD_SCALE),
-  };
-}
-
-function spillPixel(histogram, sumIndex) {
-  histogram.spills.set(sumIndex, readPixelSums(histogram, sumIndex));
-  histogram.sums[sumIndex] = 0;
-  histogram.sums[sumIndex + 1] = SPILL_FLAG;
-}
-
-function addRecords(histogram, records) {
-  const {sums, countRedTable, greenBlueTable} = histogram;
+function addRecordsUntilCarry(words, hitWords, records, start) {
   const recordCount = records.length;
-  const spillThreshold = SPILL_COUNT * FIELD_SCALE;
-  for (let index = 0; index < recordCount; index++) {
+  const carryThreshold = CARRY_THRESHOLD;
+  for (let index = start; index < recordCount; index++) {
     const record = records[index];
-    const sumIndex = (record >>> 8) * 2;
-    const paletteIndex = record & 0xff;
-    const countRed = sums[sumIndex] + countRedTable[paletteIndex];
-    sums[sumIndex] = countRed;
-    sums[sumIndex + 1] += greenBlueTable[paletteIndex];
-    if (countRed >= spillThreshold) {
-      spillPixel(histogram, sumIndex);
+    const pixelIndex = record >>> 8;
+    const word = words[pixelIndex] + hitWords[record & 0xff];
+    words[pixelIndex] = word;
+    if (word >= carryThreshold) {
+      return index;
     }
+  }
+  return recordCount;
+}
+
+function addRecords({levels, hitWords}, records) {
+  let index = addRecordsUntilCarry(levels[0], hitWords, records, 0);
+  while (index < records.length) {
+    carryWord(levels, 0, records[index] >>> 8);
+    index = addRecordsUntilCarry(levels[0], hitWords, records, index + 1);
   }
 }
 
@@ -104,4 +116,34 @@ export function addBatch(histogram, batch) {
   addDensityRecords(histogram.densityGrid, batch);
   histogram.sampleCount += batch.sampleCount;
   histogram.recordCount += batch.records.length;
+}
+
+/**
+ * Unpacks a pixel's totals into `sums`. The caller reuses that object, because allocating one for
+ * each pixel is slow on Hermes.
+ * @param {Histogram['levels']} levels
+ * @param {number} pixelIndex Within the band.
+ * @param {object} [sums]
+ * @returns {{count: number, red: number, green: number, blue: number}} `sums`.
+ */
+export function readPixelSums(levels, pixelIndex, sums = {}) {
+  let count = 0;
+  let red = 0;
+  let green = 0;
+  let blue = 0;
+  let scale = 1;
+  let word = levels[0][pixelIndex];
+  for (let levelIndex = 1; word > 0; levelIndex++) {
+    count += scale * ((word / COUNT_UNIT) | 0);
+    red += scale * ((word / RED_UNIT) & FIELD_MASK);
+    green += scale * ((word / GREEN_UNIT) & FIELD_MASK);
+    blue += scale * (word & FIELD_MASK);
+    scale *= LEVEL_BASE;
+    word = levelIndex < levels.length ? levels[levelIndex][pixelIndex] : 0;
+  }
+  sums.count = count;
+  sums.red = red;
+  sums.green = green;
+  sums.blue = blue;
+  return sums;
 }

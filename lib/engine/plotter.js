@@ -49,16 +49,15 @@ function writeRecords(samples, start, end, affine, band, records, recordCount) {
  * @param {import('./camera').Camera} options.camera
  * @param {Band} options.band
  * @param {import('./affine').Affine[]} options.copyAffines From the sampler.
- * @param {number} options.capacity The largest number of records.
+ * @param {Int32Array} options.records Scratch memory for the largest number of records.
  * @returns {{plotSamples: import('./sampler').SampleVisitor, getSampleCount: () => number,
  *   getRecordCount: () => number, getRecords: () => Int32Array}}
  */
-export function createPlotter({camera, band, copyAffines, capacity}) {
+export function createPlotter({camera, band, copyAffines, records}) {
   const viewAffine = createViewAffine(camera, band);
   const affines = copyAffines.map((affine) =>
     composeAffines(viewAffine, affine),
   );
-  const records = new Int32Array(capacity);
   let recordCount = 0;
   let sampleCount = 0;
   return {

@@ -9,6 +9,9 @@ const DENSITY_BAND = createFullBand({
   height: DENSITY_GRID_SIZE,
 });
 
+/** Shared by the batches of a worker, because fresh memory costs a page fault for every 4 KB. */
+let scratchRecords = new Int32Array(0);
+
 /**
  * @typedef {object} SampleBatch
  * @property {Int32Array} records The samples inside the band.
@@ -54,12 +57,20 @@ export function sampleBatch({
   const {camera} = project;
   const {copyAffines} = sampler;
   const capacity = roundCount * getSamplesPerRound(project, isEveryCopyPlotted);
-  const imagePlotter = createPlotter({camera, band, copyAffines, capacity});
+  if (scratchRecords.length < 2 * capacity) {
+    scratchRecords = new Int32Array(4 * capacity);
+  }
+  const imagePlotter = createPlotter({
+    camera,
+    band,
+    copyAffines,
+    records: scratchRecords,
+  });
   const densityPlotter = createPlotter({
     camera,
     band: DENSITY_BAND,
     copyAffines,
-    capacity: Math.min(capacity, densityHitQuota + WALKER_COUNT),
+    records: scratchRecords.subarray(capacity),
   });
 
   function plotSamples(samples, start, end, copyIndex) {

@@ -1,7 +1,7 @@
 import tinycolor from 'tinycolor2';
 
 import {filterGrain} from './grain-filter';
-import {FIELD_SCALE, readPixelSums, SPILL_FLAG} from './histogram';
+import {readPixelSums} from './histogram';
 
 /** Counts below this have their alpha cached, because `log` and `pow` are slow on Hermes. */
 const ALPHA_CACHE_SIZE = 4096;
@@ -15,6 +15,13 @@ const TRANSPARENT_BACKGROUND = {r: 0, g: 0, b: 0, a: 0};
  * @property {number} brightness
  * @property {number} gamma
  * @property {{r: number, g: number, b: number, a: 0 | 1}} background
+ */
+
+/**
+ * @typedef {object} ShadedRows
+ * @property {number} width
+ * @property {Uint8ClampedArray} pixels Premultiplied RGBA.
+ * @property {Uint8ClampedArray} counts The samples of each pixel, up to 255.
  */
 
 /**
@@ -44,38 +51,33 @@ function createBackgroundPixels(pixelCount, {r, g, b, a}) {
   return new Uint8ClampedArray(new Uint32Array(pixelCount).fill(word).buffer);
 }
 
-/** Returns premultiplied RGBA for every `stride`th column of every `stride`th row. */
-function shadePixels(histogram, tone, {startRow, endRow, stride}) {
-  const {band, sums} = histogram;
+/** @returns {ShadedRows} Every `stride`th column of every `stride`th row. */
+function shadeRows(histogram, tone, {startRow, endRow, stride}) {
+  const {band, levels} = histogram;
   const {countScale, maxCount, brightness, gamma, background} = tone;
   const {r: backgroundRed, g: backgroundGreen, b: backgroundBlue} = background;
   const isTransparent = background.a === 0;
   const columnCount = Math.ceil(band.width / stride);
   const rowCount = Math.ceil((endRow - startRow) / stride);
   const pixels = createBackgroundPixels(columnCount * rowCount, background);
+  const counts = new Uint8ClampedArray(columnCount * rowCount);
   const logScale = brightness / Math.log(1 + maxCount);
   const alphaCache = new Float64Array(ALPHA_CACHE_SIZE);
-  // Hermes keeps locals in registers, but loads an imported constant at each use.
-  const fieldScale = FIELD_SCALE;
-  const spillFlag = SPILL_FLAG;
-  const sumStride = 2 * stride;
+  const [words] = levels;
+  const sums = {};
 
   let pixelOffset = 0;
   for (let row = startRow; row < endRow; row += stride) {
-    const rowStart = 2 * band.width * (row - band.startRow);
-    const rowEnd = rowStart + 2 * band.width;
-    for (let sumIndex = rowStart; sumIndex < rowEnd; sumIndex += sumStride) {
-      const countRed = sums[sumIndex];
-      const greenBlue = sums[sumIndex + 1];
-      if (countRed + greenBlue > 0) {
-        // Unpacked here because a call and an object for each pixel would triple the time.
-        let count = (countRed / fieldScale) | 0;
-        let red = countRed - count * fieldScale;
-        let green = (greenBlue / fieldScale) | 0;
-        let blue = greenBlue - green * fieldScale;
-        if (greenBlue >= spillFlag) {
-          ({count, red, green, blue} = readPixelSums(histogram, sumIndex));
-        }
+    const rowStart = band.width * (row - band.startRow);
+    const rowEnd = rowStart + band.width;
+    for (let pixelIndex = rowStart; pixelIndex < rowEnd; pixelIndex += stride) {
+      if (words[pixelIndex] > 0) {
+        const {count, red, green, blue} = readPixelSums(
+          levels,
+          pixelIndex,
+          sums,
+        );
+        counts[pixelOffset / 4] = count;
         let alpha = count < ALPHA_CACHE_SIZE ? alphaCache[count] : 0;
         if (alpha === 0) {
           alpha = (Math.log(1 + count * countScale) * logScale) ** (1 / gamma);
@@ -98,21 +100,21 @@ function shadePixels(histogram, tone, {startRow, endRow, stride}) {
       pixelOffset += 4;
     }
   }
-  return pixels;
+  return {width: columnCount, pixels, counts};
 }
 
 function shadeFilteredPixels(histogram, tone, {startRow, endRow}) {
-  const sourceRows = {
-    startRow: Math.max(startRow - 1, 0),
+  const sourceStartRow = Math.max(startRow - 1, 0);
+  const source = shadeRows(histogram, tone, {
+    startRow: sourceStartRow,
     endRow: Math.min(endRow + 1, histogram.band.height),
-  };
-  const pixels = shadePixels(histogram, tone, {...sourceRows, stride: 1});
-  const channelCount = tone.background.a === 0 ? 4 : 3;
-  return filterGrain(
-    histogram,
-    {...sourceRows, pixels},
-    {startRow, endRow, channelCount},
-  );
+    stride: 1,
+  });
+  return filterGrain(source, {
+    startRow: startRow - sourceStartRow,
+    endRow: endRow - sourceStartRow,
+    channelCount: tone.background.a === 0 ? 4 : 3,
+  });
 }
 
 function unpremultiplyPixels(pixels) {
@@ -149,7 +151,7 @@ export function toneMapRows(
   const pixels =
     isFiltered && stride === 1
       ? shadeFilteredPixels(histogram, tone, {startRow, endRow})
-      : shadePixels(histogram, tone, {startRow, endRow, stride});
+      : shadeRows(histogram, tone, {startRow, endRow, stride}).pixels;
   if (tone.background.a === 0) {
     unpremultiplyPixels(pixels);
   }

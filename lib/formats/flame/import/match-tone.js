@@ -35,7 +35,7 @@ function getFlameAlpha(density, {brightness, gamma, gammaThreshold}) {
 function groupPixelCounts(histogram) {
   const octaves = [];
   for (let pixelIndex = 0; pixelIndex < IMAGE_SIZE ** 2; pixelIndex++) {
-    const {count} = readPixelSums(histogram, 2 * pixelIndex);
+    const {count} = readPixelSums(histogram.levels, pixelIndex);
     if (count > 0) {
       const octaveIndex = Math.floor(Math.log2(count));
       octaves[octaveIndex] ??= {countSum: 0, pixelCount: 0};
