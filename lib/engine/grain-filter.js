@@ -46,16 +46,12 @@ function blurChannel([above, center, below], strengths, channel, output) {
 
 /**
  * Softens edges and grain with a 3 × 3 blur that is strongest where samples are few.
- * @param {import('./tone-mapping').ShadedRows} source The rows to filter, and their neighbors in
- *   the image.
- * @param {{startRow: number, endRow: number, channelCount: number}} options The rows of `source`
- *   to filter, and 3 or 4 channels.
- * @returns {Uint8ClampedArray} The filtered rows.
+ * @param {import('./tone-mapping').ShadedRows} shadedRows
+ * @returns {Uint8ClampedArray} The selected rows, filtered.
  */
-export function filterGrain(
-  {width, pixels, counts},
-  {startRow, endRow, channelCount},
-) {
+export function filterGrain(shadedRows) {
+  const {width, pixels, counts, startRow, endRow} = shadedRows;
+  const channelCount = shadedRows.isTransparent ? 4 : 3;
   const lastRow = counts.length / width - 1;
   const output = pixels.slice(4 * width * startRow, 4 * width * endRow);
   const strengths = new Float64Array(width);

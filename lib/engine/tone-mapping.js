@@ -18,10 +18,24 @@ const TRANSPARENT_BACKGROUND = {r: 0, g: 0, b: 0, a: 0};
  */
 
 /**
+ * @typedef {object} RowSelection
+ * @property {number} startRow A row of the image, inside the histogram's band.
+ * @property {number} endRow Exclusive.
+ * @property {number} [stride] Takes every `stride`th row and column.
+ * @property {boolean} [isFiltered] Applies the grain filter. `stride` must then be 1, and the band
+ *   must also hold the image's rows next to the selected ones.
+ */
+
+/**
  * @typedef {object} ShadedRows
  * @property {number} width
  * @property {Uint8ClampedArray} pixels Premultiplied RGBA.
  * @property {Uint8ClampedArray} counts The samples of each pixel, up to 255.
+ * @property {number} startRow Of the selected rows within `pixels`, which also holds the
+ *   neighbors that the filter reads.
+ * @property {number} endRow Exclusive.
+ * @property {boolean} isFiltered
+ * @property {boolean} isTransparent
  */
 
 /**
@@ -51,8 +65,8 @@ function createBackgroundPixels(pixelCount, {r, g, b, a}) {
   return new Uint8ClampedArray(new Uint32Array(pixelCount).fill(word).buffer);
 }
 
-/** @returns {ShadedRows} Every `stride`th column of every `stride`th row. */
-function shadeRows(histogram, tone, {startRow, endRow, stride}) {
+/** Returns the `width`, `pixels` and `counts` of `ShadedRows`. */
+function shadePixels(histogram, tone, {startRow, endRow, stride}) {
   const {band, levels} = histogram;
   const {countScale, maxCount, brightness, gamma, background} = tone;
   const {r: backgroundRed, g: backgroundGreen, b: backgroundBlue} = background;
@@ -103,18 +117,32 @@ function shadeRows(histogram, tone, {startRow, endRow, stride}) {
   return {width: columnCount, pixels, counts};
 }
 
-function shadeFilteredPixels(histogram, tone, {startRow, endRow}) {
-  const sourceStartRow = Math.max(startRow - 1, 0);
-  const source = shadeRows(histogram, tone, {
-    startRow: sourceStartRow,
-    endRow: Math.min(endRow + 1, histogram.band.height),
-    stride: 1,
-  });
-  return filterGrain(source, {
-    startRow: startRow - sourceStartRow,
-    endRow: endRow - sourceStartRow,
-    channelCount: tone.background.a === 0 ? 4 : 3,
-  });
+/**
+ * The first half of `toneMapRows`, which reads the histogram.
+ * @param {import('./histogram').Histogram} histogram
+ * @param {Tone} tone
+ * @param {RowSelection} rows
+ * @returns {ShadedRows}
+ */
+export function shadeRows(
+  histogram,
+  tone,
+  {startRow, endRow, stride = 1, isFiltered = false},
+) {
+  const margin = isFiltered ? 1 : 0;
+  const firstRow = Math.max(startRow - margin, 0);
+  const sourceRows = {
+    startRow: firstRow,
+    endRow: Math.min(endRow + margin, histogram.band.height),
+    stride,
+  };
+  return {
+    ...shadePixels(histogram, tone, sourceRows),
+    startRow: startRow - firstRow,
+    endRow: endRow - firstRow,
+    isFiltered,
+    isTransparent: tone.background.a === 0,
+  };
 }
 
 function unpremultiplyPixels(pixels) {
@@ -131,29 +159,28 @@ function unpremultiplyPixels(pixels) {
 }
 
 /**
+ * The second half of `toneMapRows`, which any worker can run.
+ * @param {ShadedRows} shadedRows
+ * @returns {Uint8ClampedArray} RGBA with straight alpha.
+ */
+export function finishRows(shadedRows) {
+  const pixels = shadedRows.isFiltered
+    ? filterGrain(shadedRows)
+    : shadedRows.pixels;
+  if (shadedRows.isTransparent) {
+    unpremultiplyPixels(pixels);
+  }
+  return pixels;
+}
+
+/**
  * Converts rows of `histogram` to colors, with
  * alpha = (log(1 + count) · brightness / log(1 + maxCount)) ^ (1 / gamma).
  * @param {import('./histogram').Histogram} histogram
  * @param {Tone} tone
- * @param {object} options
- * @param {number} options.startRow A row of the image, inside the histogram's band.
- * @param {number} options.endRow Exclusive.
- * @param {number} [options.stride] Takes every `stride`th row and column, unfiltered.
- * @param {boolean} [options.isFiltered] Applies the grain filter. The band must then also hold the
- *   image's rows next to the requested ones.
+ * @param {RowSelection} rows
  * @returns {Uint8ClampedArray} RGBA with straight alpha.
  */
-export function toneMapRows(
-  histogram,
-  tone,
-  {startRow, endRow, stride = 1, isFiltered = false},
-) {
-  const pixels =
-    isFiltered && stride === 1
-      ? shadeFilteredPixels(histogram, tone, {startRow, endRow})
-      : shadeRows(histogram, tone, {startRow, endRow, stride}).pixels;
-  if (tone.background.a === 0) {
-    unpremultiplyPixels(pixels);
-  }
-  return pixels;
+export function toneMapRows(histogram, tone, rows) {
+  return finishRows(shadeRows(histogram, tone, rows));
 }

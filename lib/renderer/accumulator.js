@@ -2,8 +2,8 @@ import {DENSITY_HIT_QUOTA} from '../engine/exposure';
 import {BURN_IN_ROUND_RANGE} from '../engine/frame-render';
 import {getSamplesPerRound} from '../engine/sample-batch';
 import {createStream} from '../engine/sampler';
-import {createTone} from '../engine/tone-mapping';
 import {WALKER_COUNT} from '../engine/walkers';
+import {createHistogramReader} from './histogram-reader';
 import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
 /** Fixed, so that the image does not depend on the number of workers. */
@@ -11,7 +11,6 @@ const DEFAULT_STREAM_COUNT = 12;
 
 /** A running request cannot be interrupted, so each one is kept about this short. */
 const TARGET_REQUEST_MS = 20;
-const PIXELS_PER_REQUEST = 2 ** 16;
 
 /**
  * Drives one histogram. All workers sample, and the worker that holds the histogram adds their
@@ -22,22 +21,12 @@ const PIXELS_PER_REQUEST = 2 ** 16;
  *   sees the same samples, unless `isContinued`.
  * @property {(sampleCount: number) => Promise<void>} sampleUntil Samples until the band has seen
  *   `sampleCount` samples in all, rounded up to whole rounds.
- * @property {(options: ReadOptions, onRows: (pixels: Uint8ClampedArray) => unknown) =>
- *   Promise<import('../engine/exposure').Exposure>} readRows Tone maps a few rows at a time, and
- *   awaits `onRows` for each group.
- * @property {(options?: ReadOptions) => Promise<{frame: import('../service-types').Frame,
- *   exposure: import('../engine/exposure').Exposure}>} readFrame
+ * @property {HistogramReader['readRows']} readRows Its options default to the band's.
+ * @property {HistogramReader['readFrame']} readFrame Its options default to the band's.
  * @property {() => void} close Frees the histogram.
  */
 
-/**
- * @typedef {object} ReadOptions
- * @property {number} [startRow] Defaults to the band's.
- * @property {number} [endRow] Exclusive. Defaults to the band's.
- * @property {number} [stride] Takes every `stride`th row and column.
- * @property {boolean} [isFiltered]
- * @property {boolean} [isTransparent]
- */
+/** @typedef {import('./histogram-reader').HistogramReader} HistogramReader */
 
 /**
  * @param {import('./worker-pool').WorkerPool} workerPool
@@ -60,6 +49,7 @@ export function createAccumulator(workerPool, project, options) {
     isEveryCopyPlotted = false,
   } = options;
   const session = workerPool.openSession(control);
+  const reader = createHistogramReader(workerPool, project, {session, control});
   const samplesPerRound = getSamplesPerRound(project, isEveryCopyPlotted);
 
   let samplesPerRequest = INITIAL_SAMPLE_COUNT;
@@ -149,47 +139,12 @@ export function createAccumulator(workerPool, project, options) {
     }
   }
 
-  async function readRows(readOptions, onRows) {
-    const {
-      startRow,
-      endRow,
-      stride = 1,
-      isFiltered = false,
-      isTransparent,
-    } = {...band, ...readOptions};
-    const exposure = await session.sendRequest({type: 'measureExposure'});
-    const tone = createTone(project, exposure, isTransparent);
-    const rowsPerRequest =
-      stride * Math.ceil((stride * PIXELS_PER_REQUEST) / band.width);
-    for (let row = startRow; row < endRow; row += rowsPerRequest) {
-      const rows = {
-        startRow: row,
-        endRow: Math.min(row + rowsPerRequest, endRow),
-        stride,
-        isFiltered,
-      };
-      const {pixels} = await session.sendRequest({
-        type: 'toneMapRows',
-        tone,
-        rows,
-      });
-      await onRows(pixels);
-    }
-    return exposure;
-  }
-
-  async function readFrame(readOptions) {
-    const {startRow, endRow, stride = 1} = {...band, ...readOptions};
-    const width = Math.ceil(band.width / stride);
-    const height = Math.ceil((endRow - startRow) / stride);
-    const pixels = new Uint8ClampedArray(4 * width * height);
-    let offset = 0;
-    const exposure = await readRows(readOptions, (rowPixels) => {
-      pixels.set(rowPixels, offset);
-      offset += rowPixels.length;
-    });
-    return {frame: {width, height, pixels}, exposure};
-  }
-
-  return {startBand, sampleUntil, readRows, readFrame, close: session.close};
+  return {
+    startBand,
+    sampleUntil,
+    readRows: (readOptions, onRows) =>
+      reader.readRows({...band, ...readOptions}, onRows),
+    readFrame: (readOptions) => reader.readFrame({...band, ...readOptions}),
+    close: session.close,
+  };
 }

@@ -1,66 +1,73 @@
 import {createCodedError, ERROR_CODES} from '../errors';
 
 /**
- * Cancels or pauses a job. The worker pool consults it before it sends each request of the job.
+ * Cancels or pauses a job. Once it is cancelled, every wait rejects at once with the code
+ * `CANCELLED`.
  * @typedef {object} JobControl
  * @property {() => void} cancel
  * @property {() => void} pause
  * @property {() => void} resume
  * @property {() => boolean} isCancelled
- * @property {() => void} throwIfCancelled Throws an error with the code `CANCELLED`.
- * @property {() => Promise<void>} waitUntilRunnable Waits while paused; rejects once cancelled.
- * @property {(durationMs: number) => Promise<void>} waitForDuration Rejects as soon as cancelled.
+ * @property {() => void} throwIfCancelled
+ * @property {<T>(promise: Promise<T>) => Promise<T>} waitForResult
+ * @property {() => Promise<void>} waitUntilRunnable Waits while the job is paused.
+ * @property {(durationMs: number) => Promise<void>} waitForDuration
  */
 
 /** @returns {JobControl} */
 export function createJobControl() {
-  let isCancelled = false;
+  const pendingRejectors = new Set();
+  let cancellation = null;
   let pausePromise = null;
   let resolvePause = null;
-  const timerCallbacks = new Set();
-
-  function resume() {
-    resolvePause?.();
-    pausePromise = null;
-  }
 
   function throwIfCancelled() {
-    if (isCancelled) {
-      throw createCodedError(ERROR_CODES.CANCELLED, 'The job was cancelled');
+    if (cancellation) {
+      throw cancellation;
     }
+  }
+
+  async function waitForResult(promise) {
+    const result = await new Promise((resolve, reject) => {
+      pendingRejectors.add(reject);
+      promise
+        .then(resolve, reject)
+        .finally(() => pendingRejectors.delete(reject));
+      throwIfCancelled();
+    });
+    throwIfCancelled();
+    return result;
+  }
+
+  async function waitForDuration(durationMs) {
+    let timer;
+    const timeout = new Promise((resolve) => {
+      timer = setTimeout(resolve, durationMs);
+    });
+    await waitForResult(timeout).finally(() => clearTimeout(timer));
   }
 
   return {
     cancel() {
-      isCancelled = true;
-      resume();
-      timerCallbacks.forEach((endTimer) => endTimer());
+      cancellation = createCodedError(
+        ERROR_CODES.CANCELLED,
+        'The job was cancelled',
+      );
+      pendingRejectors.forEach((reject) => reject(cancellation));
     },
     pause() {
       pausePromise ??= new Promise((resolve) => {
         resolvePause = resolve;
       });
     },
-    resume,
-    isCancelled: () => isCancelled,
+    resume() {
+      resolvePause?.();
+      pausePromise = null;
+    },
+    isCancelled: () => cancellation !== null,
     throwIfCancelled,
-    async waitUntilRunnable() {
-      await pausePromise;
-      throwIfCancelled();
-    },
-    async waitForDuration(durationMs) {
-      throwIfCancelled();
-      await new Promise((resolve) => {
-        let timer;
-        const endTimer = () => {
-          clearTimeout(timer);
-          timerCallbacks.delete(endTimer);
-          resolve();
-        };
-        timer = setTimeout(endTimer, durationMs);
-        timerCallbacks.add(endTimer);
-      });
-      throwIfCancelled();
-    },
+    waitForResult,
+    waitUntilRunnable: () => waitForResult(Promise.resolve(pausePromise)),
+    waitForDuration,
   };
 }

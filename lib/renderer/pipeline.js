@@ -8,7 +8,7 @@
  * @param {number} options.concurrency
  * @param {(index: number) => Promise<T>} options.produceItem
  * @param {(item: T, index: number) => Promise<void>} options.consumeItem
- * @param {import('./job-control').JobControl} options.control
+ * @param {import('./job-control').JobControl} [options.control]
  * @returns {Promise<void>}
  */
 export async function runPipeline(options) {
@@ -30,11 +30,11 @@ export async function runPipeline(options) {
     for (let index = 0; index < count; index++) {
       const item = await pendingItems.shift();
       startProducers();
-      await control.waitUntilRunnable();
+      await control?.waitUntilRunnable();
       await consumeItem(item, index);
     }
   } catch (error) {
-    control.cancel();
+    control?.cancel();
     await Promise.allSettled(pendingItems);
     throw error;
   }

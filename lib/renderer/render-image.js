@@ -99,7 +99,7 @@ export async function renderImage(workerPool, project, options) {
     await accumulator.startBand(createOverlappingBand(options, rows));
     for (const fraction of updatePreview ? PREVIEW_FRACTIONS : []) {
       await accumulator.sampleUntil(fraction * sampleCount);
-      const isFiltered = fraction === 1;
+      const isFiltered = fraction === 1 && stride === 1;
       const {frame} = await accumulator.readFrame({
         ...rows,
         stride,

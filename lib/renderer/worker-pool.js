@@ -63,11 +63,9 @@ export function createWorkerPool(createWorker, workerCount) {
 
   function dispatchTasks() {
     const waitingTasks = [];
-    for (const task of queue) {
+    for (const task of queue.filter(({control}) => !control?.isCancelled())) {
       const slot = task.slot ?? findLeastLoadedSlot(({tasks}) => tasks.size);
-      if (task.control?.isCancelled()) {
-        task.resolve(null);
-      } else if (slot.tasks.size < MAX_REQUESTS_IN_FLIGHT) {
+      if (slot.tasks.size < MAX_REQUESTS_IN_FLIGHT) {
         runTask(slot, task).then(dispatchTasks);
       } else {
         waitingTasks.push(task);
@@ -78,12 +76,11 @@ export function createWorkerPool(createWorker, workerCount) {
 
   async function enqueueRequest(request, control, slot) {
     await control?.waitUntilRunnable();
-    const reply = await new Promise((resolve, reject) => {
+    const reply = new Promise((resolve, reject) => {
       queue.push({request, control, slot, resolve, reject});
       dispatchTasks();
     });
-    control?.throwIfCancelled();
-    return reply;
+    return control ? control.waitForResult(reply) : reply;
   }
 
   function openSession(control) {

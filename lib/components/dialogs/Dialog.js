@@ -12,6 +12,7 @@ const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
     flexShrink: 1,
+    overflow: 'hidden',
     marginHorizontal: 0,
     marginTop: spacing.sm,
     borderRadius: radii.sheet,

@@ -3,7 +3,7 @@ import {fitCamera} from '../../engine/fit-camera';
 import {renderFrameSync} from '../../engine/frame-render';
 import {addBatch, createHistogram} from '../../engine/histogram';
 import {sampleBatch} from '../../engine/sample-batch';
-import {toneMapRows} from '../../engine/tone-mapping';
+import {finishRows, shadeRows, toneMapRows} from '../../engine/tone-mapping';
 import {traceOrbit} from '../../engine/trace-orbit';
 import {createPngEncoder} from '../../formats/png';
 import {getSession, sessions} from './sessions';
@@ -49,6 +49,11 @@ export default {
   toneMapRows: ({sessionId, tone, rows}) => ({
     pixels: toneMapRows(getSession(sessionId), tone, rows),
   }),
+
+  shadeRows: ({sessionId, tone, rows}) =>
+    shadeRows(getSession(sessionId), tone, rows),
+
+  finishRows: ({shadedRows}) => ({pixels: finishRows(shadedRows)}),
 
   createPngEncoder({sessionId, format}) {
     sessions.set(sessionId, createPngEncoder(format));

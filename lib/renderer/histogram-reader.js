@@ -1,0 +1,83 @@
+import {createTone} from '../engine/tone-mapping';
+import {runPipeline} from './pipeline';
+
+/** Keeps each request short, because a running request cannot be interrupted. */
+const PIXELS_PER_REQUEST = 2 ** 16;
+
+/**
+ * @typedef {object} ReadOptions
+ * @property {number} width Of the image.
+ * @property {number} startRow
+ * @property {number} endRow Exclusive.
+ * @property {number} [stride] Takes every `stride`th row and column.
+ * @property {boolean} [isFiltered] Needs a `stride` of 1.
+ * @property {boolean} [isTransparent]
+ */
+
+/**
+ * @typedef {object} HistogramReader
+ * @property {(options: ReadOptions, onRows: (pixels: Uint8ClampedArray, startRow: number) =>
+ *   unknown) => Promise<import('../engine/exposure').Exposure>} readRows Tone maps a few rows at a
+ *   time, and awaits `onRows` for each group in order.
+ * @property {(options: ReadOptions) => Promise<{frame: import('../service-types').Frame,
+ *   exposure: import('../engine/exposure').Exposure}>} readFrame
+ */
+
+/**
+ * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../project/types').Project} project
+ * @param {object} options
+ * @param {import('./worker-pool').WorkerSession} options.session Holds the histogram.
+ * @param {import('./job-control').JobControl} [options.control]
+ * @returns {HistogramReader}
+ */
+export function createHistogramReader(workerPool, project, {session, control}) {
+  /** The filter takes most of the time and needs no histogram, so any worker can apply it. */
+  async function toneMapRows(tone, rows) {
+    if (!rows.isFiltered) {
+      return session.sendRequest({type: 'toneMapRows', tone, rows});
+    }
+    const shadedRows = await session.sendRequest({
+      type: 'shadeRows',
+      tone,
+      rows,
+    });
+    return workerPool.sendRequest({type: 'finishRows', shadedRows}, control);
+  }
+
+  async function readRows(options, onRows) {
+    const {width, startRow, endRow, stride = 1, isFiltered = false} = options;
+    const exposure = await session.sendRequest({type: 'measureExposure'});
+    const tone = createTone(project, exposure, options.isTransparent);
+    const rowsPerGroup =
+      stride * Math.ceil((stride * PIXELS_PER_REQUEST) / width);
+    const getGroupStart = (index) =>
+      Math.min(startRow + index * rowsPerGroup, endRow);
+    await runPipeline({
+      count: Math.ceil((endRow - startRow) / rowsPerGroup),
+      concurrency: workerPool.workerCount + 1,
+      produceItem: (index) =>
+        toneMapRows(tone, {
+          startRow: getGroupStart(index),
+          endRow: getGroupStart(index + 1),
+          stride,
+          isFiltered,
+        }),
+      consumeItem: ({pixels}, index) => onRows(pixels, getGroupStart(index)),
+    });
+    return exposure;
+  }
+
+  async function readFrame(options) {
+    const {startRow, endRow, stride = 1} = options;
+    const width = Math.ceil(options.width / stride);
+    const height = Math.ceil((endRow - startRow) / stride);
+    const pixels = new Uint8ClampedArray(4 * width * height);
+    const exposure = await readRows(options, (rowPixels, row) =>
+      pixels.set(rowPixels, (4 * width * (row - startRow)) / stride),
+    );
+    return {frame: {width, height, pixels}, exposure};
+  }
+
+  return {readRows, readFrame};
+}
