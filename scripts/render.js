@@ -1,12 +1,11 @@
 /** Renders a file through the app's own importer, worker pool and jobs. */
 import {rename, rm} from 'node:fs/promises';
-import {availableParallelism} from 'node:os';
 import {extname} from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {assertImageSize, parseSize} from '../lib/renderer/image-size';
 import {readProject} from './node/read-project';
-import {runWithWorkerPool} from './node/worker-pool';
+import {DEFAULT_WORKER_COUNT, runWithWorkerPool} from './node/worker-pool';
 import {writeClip} from './node/write-clip';
 import {writeImage} from './node/write-image';
 
@@ -31,7 +30,7 @@ function parseOptions() {
       output: {type: 'string', default: ''},
       size: {type: 'string', default: '1080x1080'},
       passes: {type: 'string', default: '60'},
-      workers: {type: 'string', default: String(availableParallelism())},
+      workers: {type: 'string', default: String(DEFAULT_WORKER_COUNT)},
     },
   });
   const writeOutput = WRITERS[extname(values.output).toLowerCase()];

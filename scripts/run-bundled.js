@@ -17,15 +17,9 @@ mkdirSync(buildDirectory, {recursive: true});
 const outputDirectory = mkdtempSync(path.join(buildDirectory, 'script-'));
 process.on('exit', () => rmSync(outputDirectory, {recursive: true}));
 
-buildSync({
-  entryPoints: {
-    main: entryPath,
-    worker: path.join(__dirname, 'node/worker.js'),
-  },
-  bundle: true,
-  platform: 'node',
-  packages: 'external',
-  outdir: outputDirectory,
-});
+const options = {bundle: true, platform: 'node', outdir: outputDirectory};
+buildSync({...options, entryPoints: {main: entryPath}, packages: 'external'});
+// The worker's bundle includes its packages, less their unused parts, so that threads start fast.
+buildSync({...options, entryPoints: [path.join(__dirname, 'node/worker.js')]});
 
 import(pathToFileURL(path.join(outputDirectory, 'main.js')));

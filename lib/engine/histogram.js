@@ -19,9 +19,6 @@ const LEVEL_BASE = 127;
 
 const CARRY_THRESHOLD = (LEVEL_BASE + 1) * COUNT_UNIT;
 
-/** Few pixels reach a higher level, so its pages stay untouched and cost no memory. */
-const DENSE_LEVEL_COUNT = 2;
-
 /**
  * The count and the summed color of each pixel of a band. Every total is an exact integer, so the
  * order of the batches does not matter.
@@ -42,17 +39,17 @@ const DENSE_LEVEL_COUNT = 2;
  */
 export function createHistogram(band, palette, previous) {
   const pixelCount = band.width * (band.endRow - band.startRow);
+  const previousWords = previous?.levels[0];
   const hitWords = createColorTable(palette.stops).map(
     ({r, g, b}) => COUNT_UNIT + r * RED_UNIT + g * GREEN_UNIT + b,
   );
   return {
     band,
-    levels:
-      previous?.levels[0].length >= pixelCount
-        ? previous.levels
-            .slice(0, DENSE_LEVEL_COUNT)
-            .map((words) => words.fill(0))
-        : [new Float64Array(pixelCount)],
+    levels: [
+      previousWords?.length >= pixelCount
+        ? previousWords.fill(0)
+        : new Float64Array(pixelCount),
+    ],
     hitWords: new Float64Array(hitWords),
     densityGrid: createDensityGrid(),
     sampleCount: 0,

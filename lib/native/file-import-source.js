@@ -5,7 +5,7 @@ import {Linking, Platform} from 'react-native';
 import NativeContentMetadata from '../../specs/NativeContentMetadata';
 import {assertSizeLimit} from '../formats/size-limit';
 import {IMPORT_LIMITS} from '../importer/limits';
-import {getBaseName} from '../storage/paths';
+import {getBaseName, getIncomingDirectory} from '../storage/paths';
 import {fileSystem} from './file-system';
 import {convertUriToPath} from './file-uri';
 
@@ -28,7 +28,7 @@ async function copyProviderFile(uri, destinationPath) {
 
 async function receiveFile(uri) {
   const transferFile = Platform.OS === 'ios' ? moveInboxFile : copyProviderFile;
-  const directory = `${fileSystem.cachesDirectory}/incoming`;
+  const directory = getIncomingDirectory(fileSystem);
   const path = `${directory}/${nanoid()}`;
   await fileSystem.makeDirectory(directory);
   try {

@@ -1,8 +1,8 @@
 /** Bounds of each side of an exported image, in pixels. */
 export const IMAGE_DIMENSION_RANGE = {min: 16, max: 8192};
 
-/** At 16 bytes for each pixel, a band's histogram takes at most 216 MB. */
-const MAX_BAND_PIXEL_COUNT = 13.5e6;
+/** Each level of a band's histogram takes at most 90 MB, and few pixels reach the third. */
+const MAX_BAND_PIXEL_COUNT = 11.3e6;
 
 /**
  * @param {import('../engine/camera').Size} size

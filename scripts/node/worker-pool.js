@@ -3,10 +3,19 @@ import path from 'node:path';
 import {Worker} from 'node:worker_threads';
 
 import {createWorkerPool} from '../../lib/renderer/worker-pool';
+import {getTransferList} from './transfer-list';
+
+/** One worker adds up all samples, so more than this would cost memory and gain nothing. */
+export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 6);
+
+/** A small young generation is collected often, which frees the buffers of past requests. */
+const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 2};
 
 function createThreadWorker() {
   // run-bundled.js writes the worker's bundle beside the script's.
-  const thread = new Worker(path.join(__dirname, 'worker.js'));
+  const thread = new Worker(path.join(__dirname, 'worker.js'), {
+    resourceLimits: RESOURCE_LIMITS,
+  });
   const pendingRequests = [];
   thread.on('message', (reply) => pendingRequests.shift().resolve(reply));
   thread.on('error', (error) =>
@@ -16,7 +25,7 @@ function createThreadWorker() {
     sendRequest: (request) =>
       new Promise((resolve, reject) => {
         pendingRequests.push({resolve, reject});
-        thread.postMessage(request);
+        thread.postMessage(request, getTransferList(request));
       }),
     terminate: () => thread.terminate(),
   };
@@ -31,7 +40,7 @@ function createThreadWorker() {
  */
 export async function runWithWorkerPool(
   task,
-  workerCount = availableParallelism(),
+  workerCount = DEFAULT_WORKER_COUNT,
 ) {
   const workerPool = createWorkerPool(createThreadWorker, workerCount);
   try {

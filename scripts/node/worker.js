@@ -1,7 +1,9 @@
 import {parentPort} from 'node:worker_threads';
 
 import {handleRequest} from '../../lib/renderer/worker/handle-request';
+import {getTransferList} from './transfer-list';
 
 parentPort.on('message', (request) => {
-  parentPort.postMessage(handleRequest(request));
+  const reply = handleRequest(request);
+  parentPort.postMessage(reply, getTransferList(reply));
 });
