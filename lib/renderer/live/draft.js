@@ -5,7 +5,7 @@ import {scaleSize} from '../image-size';
 const TARGET_DRAFT_MS = 14;
 
 /** Samples for each pixel of the central square. The resolution follows from it. */
-export const DRAFT_DENSITY = 2;
+export const DRAFT_DENSITY = 1;
 
 /**
  * @param {import('../../engine/camera').Size} viewSize In physical pixels.
