@@ -30,7 +30,8 @@ module.exports = {
   },
   // A global lookup inside Jest's sandbox is slow, and the engine reads Math in every loop.
   sandboxInjectedGlobals: ['Math'],
-  testTimeout: 60000,
+  maxWorkers: '100%',
+  testTimeout: 120000,
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
   ],

@@ -1,3 +1,5 @@
+import './app-environment';
+
 import {render} from '@testing-library/react-native';
 
 import App from '../App';
