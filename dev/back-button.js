@@ -8,7 +8,14 @@ export function bindBackButton() {
     return {remove: () => listeners.delete(listener)};
   };
   window.onkeyup = ({key}) => {
-    if (key === 'Escape') {
+    if (key !== 'Escape') {
+      return;
+    }
+    // Paper's modals subscribe to the back button only on a phone.
+    const backdrop = document.querySelector('[data-testid$="-backdrop"]');
+    if (backdrop) {
+      backdrop.click();
+    } else {
       [...listeners].reverse().some((listener) => listener());
     }
   };

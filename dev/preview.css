@@ -35,6 +35,13 @@ body {
   overflow: clip;
 }
 
+.app:empty::after {
+  content: 'Loading…';
+  margin: auto;
+  font-family: Manrope-Medium;
+  color: #9aa8ad;
+}
+
 .desktop {
   display: grid;
   place-items: center;

@@ -67,8 +67,11 @@ export const sizes = {
   header: 60,
   icon: 20,
   maxContentWidth: 600,
+  sidebar: 400,
 };
 
 export const ICON_STROKE_WIDTH = 1.75;
 
 export const TRANSITION_MS = 220;
+
+export const DOUBLE_TAP_INTERVAL_MS = 350;

@@ -1,4 +1,4 @@
-import {getBaseName} from '../../lib/storage/paths';
+import {getBaseName, getIncomingDirectory} from '../../lib/storage/paths';
 import {createUniqueId} from '../../lib/storage/unique-id';
 
 /**
@@ -21,7 +21,9 @@ export async function downloadFile(fileSystem, path) {
  */
 export function createFileImportSource(fileSystem) {
   async function copyToCaches(file) {
-    const path = `${fileSystem.cachesDirectory}/${createUniqueId()}`;
+    const directory = getIncomingDirectory(fileSystem);
+    const path = `${directory}/${createUniqueId()}`;
+    await fileSystem.makeDirectory(directory);
     await fileSystem.writeBytes(path, new Uint8Array(await file.arrayBuffer()));
     return {path, name: file.name};
   }

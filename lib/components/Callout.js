@@ -8,7 +8,7 @@ import Row from './Row';
 import Text from './Text';
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: spacing.md},
+  card: {flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md},
   content: {flex: 1},
   action: {alignSelf: 'center'},
   actions: {flexWrap: 'wrap', marginTop: spacing.sm},
@@ -26,7 +26,7 @@ export default function Callout({
 }) {
   return (
     <Card aria-live="polite" style={[styles.card, style]}>
-      <Icon icon={icon} color={color} />
+      {icon && <Icon icon={icon} color={color} />}
       <View style={styles.content}>
         <Text variant="bodyBold">{title}</Text>
         <Text variant="caption" color="secondary">

@@ -32,6 +32,7 @@ export default function Header({
         role="heading"
         variant="title"
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.title}>
         {title}
       </Text>

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import {useFontScale} from './hooks/use-font-scale';
 import Row from './Row';
 import SegmentedControl from './SegmentedControl';
 import Text from './Text';
@@ -9,10 +10,11 @@ const styles = StyleSheet.create({
 });
 
 /** A `SegmentedControl` after its visible label. Equal `labelWidth`s line several rows up. */
-export default function LabelledChoice({label, labelWidth = 42, ...props}) {
+export default function LabelledChoice({label, labelWidth = 36, ...props}) {
+  const minWidth = labelWidth * useFontScale();
   return (
     <Row>
-      <Text variant="caption" color="secondary" style={{minWidth: labelWidth}}>
+      <Text variant="caption" color="secondary" style={{minWidth}}>
         {label}
       </Text>
       <SegmentedControl label={label} style={styles.control} {...props} />

@@ -18,7 +18,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radii.control - INSET,
   },

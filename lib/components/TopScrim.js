@@ -1,22 +1,39 @@
-import {StyleSheet} from 'react-native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import tinycolor from 'tinycolor2';
 
 import {colors, sizes, spacing} from '../theme';
 import Gradient from './Gradient';
 
-const STOPS = [
-  {pos: 0, color: colors.canvas, opacity: 0.9},
-  {pos: 0.66, color: colors.canvas, opacity: 0.78},
-  {pos: 0.84, color: colors.canvas, opacity: 0.26},
-  {pos: 1, color: colors.canvas, opacity: 0},
+const OPACITY_STOPS = [
+  {pos: 0, opacity: 0.9},
+  {pos: 0.66, opacity: 0.78},
+  {pos: 0.84, opacity: 0.26},
+  {pos: 1, opacity: 0},
 ];
 
 const styles = StyleSheet.create({
   scrim: {position: 'absolute', top: 0, left: 0, right: 0},
+  bar: {backgroundColor: colors.surface},
 });
 
-/** Keeps the status bar and a header legible over bright, full-bleed art. */
-export default function TopScrim() {
-  const height = useSafeAreaInsets().top + sizes.header + spacing.xxl;
-  return <Gradient isVertical stops={STOPS} style={[styles.scrim, {height}]} />;
+/**
+ * Keeps the status bar and a header legible over full-bleed art. The art fades into its
+ * `background`; where that is too light for the header's text, a solid bar covers it.
+ */
+function TopScrim({background}) {
+  const height = useSafeAreaInsets().top + sizes.header;
+  if (!tinycolor.isReadable(background, colors.secondary)) {
+    return <View style={[styles.scrim, styles.bar, {height}]} />;
+  }
+  return (
+    <Gradient
+      isVertical
+      stops={OPACITY_STOPS.map((stop) => ({...stop, color: background}))}
+      style={[styles.scrim, {height: height + spacing.xxl}]}
+    />
+  );
 }
+
+export default memo(TopScrim);

@@ -13,6 +13,7 @@ import {flushAutosave} from '../store/autosave';
 import {startApp} from '../store/start-app';
 import {AnimateScreen} from './animate';
 import {EditorScreen} from './editor';
+import GuardedScreen from './GuardedScreen';
 import {ImportScreen, useIncomingFiles} from './import';
 import {MenuScreen} from './menu';
 import {MutationScreen} from './mutation';
@@ -29,6 +30,10 @@ const RESTORED_EDITOR_STATE = {routes: [{name: 'Menu'}, {name: 'Editor'}]};
 
 /** The iOS back swipe would take over a drag that starts near the left edge. */
 const NO_BACK_SWIPE = {gestureEnabled: false};
+
+const renderScreenLayout = ({children}) => (
+  <GuardedScreen>{children}</GuardedScreen>
+);
 
 /** Loads the stored state, then shows the Menu, or the Editor if the app last ended in it. */
 export default function Navigator() {
@@ -65,6 +70,7 @@ export default function Navigator() {
       }
       onReady={() => setIsNavigationReady(true)}>
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           fullScreenGestureEnabled: false,

@@ -1,14 +1,20 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 
-import {colors, radii, spacing} from '../../theme';
+import {colors, radii, sizes, spacing} from '../../theme';
+import DoubleTapGuard from '../gestures/DoubleTapGuard';
 import ListRow from '../ListRow';
 import Text from '../Text';
-import {useHasMounted} from './use-has-mounted';
+import {useIsModalVisible} from './use-is-modal-visible';
 import {useModalWidth} from './use-modal-width';
 
 const styles = StyleSheet.create({
-  wrapper: {justifyContent: 'flex-end', padding: spacing.sm},
+  // The top padding leaves some backdrop to tap above a long list.
+  wrapper: {
+    justifyContent: 'flex-end',
+    padding: spacing.sm,
+    paddingTop: sizes.header,
+  },
   sheet: {
     alignSelf: 'center',
     flexShrink: 1,
@@ -27,12 +33,12 @@ const styles = StyleSheet.create({
  * of its `ListRow`s. Choosing one also calls `onDismiss`.
  */
 export default function ActionSheet({title, actions, onDismiss}) {
-  const hasMounted = useHasMounted();
+  const isVisible = useIsModalVisible();
   const width = useModalWidth(spacing.sm);
   return (
     <Portal>
       <Modal
-        visible={hasMounted}
+        visible={isVisible}
         overlayAccessibilityLabel="Close"
         onDismiss={onDismiss}
         style={styles.wrapper}
@@ -61,6 +67,7 @@ export default function ActionSheet({title, actions, onDismiss}) {
           </ScrollView>
         </View>
       </Modal>
+      <DoubleTapGuard />
     </Portal>
   );
 }

@@ -3,28 +3,29 @@ import {Dialog as PaperDialog, Portal} from 'react-native-paper';
 
 import {colors, radii, spacing} from '../../theme';
 import Button from '../Button';
+import DoubleTapGuard from '../gestures/DoubleTapGuard';
+import TouchBlocker from '../gestures/TouchBlocker';
 import {useKeyboardHeight} from '../hooks/use-keyboard-height';
 import Text from '../Text';
-import {useHasMounted} from './use-has-mounted';
+import {useIsModalVisible} from './use-is-modal-visible';
 import {useModalWidth} from './use-modal-width';
 
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
     flexShrink: 1,
-    overflow: 'hidden',
     marginHorizontal: 0,
     marginTop: spacing.sm,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.hairline,
   },
-  // On Android, gestures pass through Paper's disabled backdrop and any view without a color.
-  gestureBlocker: {
-    ...StyleSheet.absoluteFill,
-    backgroundColor: 'rgba(0, 0, 0, 0.01)',
+  body: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    marginTop: 0,
+    borderRadius: radii.sheet,
   },
-  body: {flexShrink: 1, marginTop: 0},
   content: {gap: spacing.md, padding: spacing.screen},
   actions: {
     flexDirection: 'row',
@@ -47,14 +48,15 @@ export default function Dialog({
   onDismiss,
   children,
 }) {
-  const hasMounted = useHasMounted();
+  const isVisible = useIsModalVisible();
   const width = useModalWidth(spacing.screen);
   const marginBottom = useKeyboardHeight() + spacing.sm;
   return (
     <Portal>
-      <View style={styles.gestureBlocker} />
+      {/* On Android, gestures pass through Paper's disabled backdrop. */}
+      <TouchBlocker />
       <PaperDialog
-        visible={hasMounted}
+        visible={isVisible}
         dismissable={isDismissable}
         dismissableBackButton
         onDismiss={onDismiss}
@@ -79,6 +81,7 @@ export default function Dialog({
           </ScrollView>
         </View>
       </PaperDialog>
+      <DoubleTapGuard />
     </Portal>
   );
 }

@@ -14,7 +14,9 @@ const HEAD_POINTS = [
   {x: -3.5, y: 0},
   {x: -7, y: -7},
 ];
-const LABEL_POSITION = {x: 26, y: 0};
+
+/** Beside the tip, so that a letter stays in view when its handle is at the edge of the canvas. */
+const LABEL_POSITIONS = {x: {x: 11, y: -24}, y: {x: 11, y: 24}};
 
 const AXIS_COLORS = {x: colors.xAxis, y: colors.yAxis};
 
@@ -47,7 +49,7 @@ export default function Arrow({axis, origin, tip, isSelected, isDashed}) {
             strokeOpacity={0.7}
           />
           <OutlinedText
-            position={applyAffine(tipAffine, LABEL_POSITION)}
+            position={applyAffine(tipAffine, LABEL_POSITIONS[axis])}
             color={color}>
             {axis}
           </OutlinedText>

@@ -2,9 +2,8 @@ import {useRef} from 'react';
 
 import {getDistance} from '../../engine/vector';
 import {moveCamera} from '../../project/camera-edits';
-import {sizes} from '../../theme';
+import {DOUBLE_TAP_INTERVAL_MS, sizes} from '../../theme';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
 const DOUBLE_TAP_SCALE = 2;
 
 /**

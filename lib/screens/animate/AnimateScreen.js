@@ -1,9 +1,9 @@
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
-import {Header} from '../../components';
+import {Header, PreviewScreen} from '../../components';
 import {DEFAULT_CLIP, hasProperty} from '../../project/clip';
 import {selectProject, updateProject} from '../../store/editor';
-import {ExportFooter, ExportLayout, useSampleRate} from '../export';
+import {ExportFooter, useSampleRate} from '../export';
 import {createExportRequest} from './clip-requests';
 import ClipControls from './ClipControls';
 import ClipPreview from './ClipPreview';
@@ -26,7 +26,7 @@ export default function AnimateScreen() {
     dispatch(updateProject({clip: {...clip, ...fields}}));
 
   return (
-    <ExportLayout
+    <PreviewScreen
       header={<Header title="Animate" />}
       preview={<ClipPreview project={project} clip={clip} size={request} />}
       footer={
@@ -38,6 +38,6 @@ export default function AnimateScreen() {
         />
       }>
       <ClipControls project={project} clip={clip} onChange={updateClip} />
-    </ExportLayout>
+    </PreviewScreen>
   );
 }

@@ -6,13 +6,10 @@ import {useBackButton, useLayoutSize} from '../../components';
 import {selectOpenSheet, setOpenSheet} from '../../store/editor';
 import {colors} from '../../theme';
 import EditorCanvas from './EditorCanvas';
+import {getSheetLayout} from './sheets/sheet-layout';
 import SheetHost from './sheets/SheetHost';
 import TabBar, {TAB_BAR_HEIGHT} from './TabBar';
 import {useEditorExit} from './use-editor-exit';
-
-/** The share of the screen that a sheet and the tab bar may cover together. */
-const MAX_COVERED_FRACTION = 0.495;
-const MAX_SHEET_HEIGHT = 420;
 
 const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.canvas},
@@ -25,13 +22,12 @@ export default function EditorScreen() {
   const [size, handleLayout] = useLayoutSize();
   const isSheetOpen = useSelector(selectOpenSheet) !== null;
   const {exitEditor, exitDialog} = useEditorExit();
-  const tabBarHeight = TAB_BAR_HEIGHT + insets.bottom;
-  const sheetHeight =
+  const sheetLayout =
     size &&
-    Math.min(
-      Math.floor(size.height * MAX_COVERED_FRACTION) - tabBarHeight,
-      MAX_SHEET_HEIGHT,
-    );
+    getSheetLayout(size, {
+      topInset: insets.top,
+      tabBarHeight: TAB_BAR_HEIGHT + insets.bottom,
+    });
 
   useBackButton(isSheetOpen ? () => dispatch(setOpenSheet(null)) : exitEditor);
 
@@ -41,11 +37,11 @@ export default function EditorScreen() {
         <>
           <EditorCanvas
             screenSize={size}
-            coveredHeight={tabBarHeight + (isSheetOpen ? sheetHeight : 0)}
+            sheetLayout={sheetLayout}
             isSheetOpen={isSheetOpen}
             onExit={exitEditor}
           />
-          <SheetHost height={sheetHeight} bottom={tabBarHeight} />
+          <SheetHost {...sheetLayout} />
           <TabBar />
         </>
       )}

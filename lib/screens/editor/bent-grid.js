@@ -49,12 +49,19 @@ export function createBentGrid(bends, affine) {
 
 /**
  * @param {BentGrid} grid
- * @returns {number} Half the side of the centered square that holds the drawn points.
+ * @returns {{x: number, y: number, side: number}} Center and side of the smallest square that
+ *   holds the drawn points.
  */
-export function getGridExtent({points}) {
-  return Math.max(
-    ...points.filter(isVisible).flatMap(({x, y}) => [Math.abs(x), Math.abs(y)]),
-  );
+export function getGridBounds({points}) {
+  const [xRange, yRange] = ['x', 'y'].map((axis) => {
+    const coordinates = points.filter(isVisible).map((point) => point[axis]);
+    return {min: Math.min(...coordinates), max: Math.max(...coordinates)};
+  });
+  return {
+    x: (xRange.min + xRange.max) / 2,
+    y: (yRange.min + yRange.max) / 2,
+    side: Math.max(xRange.max - xRange.min, yRange.max - yRange.min),
+  };
 }
 
 /**

@@ -10,6 +10,8 @@ const styles = StyleSheet.create({
   summary: {marginBottom: spacing.sm, textAlign: 'center'},
 });
 
+const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
+
 /** Sums up `request`, with a time estimate if `sampleRate` is known, and starts it. */
 export default function ExportFooter({request, sampleRate, ...buttonProps}) {
   const navigation = useNavigation();
@@ -23,7 +25,7 @@ export default function ExportFooter({request, sampleRate, ...buttonProps}) {
   return (
     <>
       <Text variant="caption" color="secondary" style={styles.summary}>
-        {summaryParts.filter(Boolean).join(' · ')}
+        {summaryParts.filter(Boolean).map(preventLineBreaks).join(' · ')}
       </Text>
       <Button
         variant="primary"

@@ -7,12 +7,13 @@ import {
   LiveFlame,
   ScreenScrollView,
   Text,
+  useFontScale,
 } from '../../components';
 import {describeProject} from '../../project/describe-project';
 import {radii, spacing} from '../../theme';
 
-/** The picture's largest share of the window's height, which keeps a warning in view. */
-const MAX_PICTURE_SHARE = 0.42;
+/** The picture's share of the window's height, which keeps a warning in view. */
+const PICTURE_SHARE = 0.42;
 
 const styles = StyleSheet.create({
   summary: {gap: spacing.xs},
@@ -27,6 +28,7 @@ export default function EntryPreview({
   children,
 }) {
   const {height} = useWindowDimensions();
+  const pictureHeight = Math.round((height * PICTURE_SHARE) / useFontScale());
   const warningsByMessage = new Map(
     warnings.map((warning) => [warning.message, warning]),
   );
@@ -34,13 +36,14 @@ export default function EntryPreview({
     <ScreenScrollView hasFooter tabIndex={0}>
       <LiveFlame
         project={project}
-        style={[
-          cardStyles.picture,
-          {height: Math.round(height * MAX_PICTURE_SHARE)},
-        ]}
+        style={[cardStyles.picture, {height: pictureHeight}]}
       />
       <View style={styles.summary}>
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          adjustsFontSizeToFit>
           {name}
         </Text>
         <Text variant="caption" color="secondary" numberOfLines={2}>

@@ -6,7 +6,7 @@ import {sizes, spacing} from '../../theme';
 import EntryOverlay from './EntryOverlay';
 import {describeItems} from './import-items';
 import ImportTile from './ImportTile';
-import SkippedFilesCallout from './SkippedFilesCallout';
+import SkippedItemsCallout from './SkippedItemsCallout';
 import {useImportSelection} from './use-import-selection';
 
 const styles = StyleSheet.create({
@@ -79,7 +79,7 @@ export default function ImportChooser({result, fileName}) {
                 <Text color="secondary" numberOfLines={2}>
                   {`${describeItems(items)} in ${fileName || 'this file'}`}
                 </Text>
-                <SkippedFilesCallout count={result.skippedFileCount} />
+                <SkippedItemsCallout result={result} />
               </View>
             }
           />

@@ -20,9 +20,8 @@ export default function ImportFailure({title, detail}) {
       footer={
         <>
           <Text variant="caption" color="secondary" style={styles.hint}>
-            {
-              'Filigree opens .loci, .flame and .flam3 files,\nand .ugr, .gradient and .map palettes.'
-            }
+            Filigree opens .loci, .flame and .flam3 files, and .ugr, .gradient
+            and .map palettes.
           </Text>
           <Button
             variant="primary"

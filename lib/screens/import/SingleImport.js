@@ -7,7 +7,7 @@ import {Button, Header, Screen} from '../../components';
 import {createUniqueName} from '../../project/names';
 import {addProject, selectProjectNames} from '../../store/library';
 import EntryPreview from './EntryPreview';
-import SkippedFilesCallout from './SkippedFilesCallout';
+import SkippedItemsCallout from './SkippedItemsCallout';
 import {useFinishImport} from './use-finish-import';
 
 /** Previews the only project of a file, and saves it as a new one. */
@@ -57,7 +57,7 @@ export default function SingleImport({result, fileName}) {
         />
       }>
       <EntryPreview entry={entry} name={name} fileName={fileName}>
-        <SkippedFilesCallout count={result.skippedFileCount} />
+        <SkippedItemsCallout result={result} />
       </EntryPreview>
     </Screen>
   );

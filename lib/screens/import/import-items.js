@@ -31,16 +31,24 @@ export function createImportItems({entries, palettes}, storedProjects) {
 }
 
 /**
+ * @param {Record<string, number>} countsByNoun
+ * @returns {string} Such as "3 pieces and 1 palette"; empty if every count is 0.
+ */
+export function describeCounts(countsByNoun) {
+  return Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun))
+    .join(' and ');
+}
+
+/**
  * @param {ImportItem[]} items
- * @returns {string} Such as "3 pieces and 1 palette"; empty if there are no items.
+ * @returns {string} How many are pieces and how many are palettes.
  */
 export function describeItems(items) {
   const entryCount = items.filter((item) => item.entry).length;
-  const paletteCount = items.length - entryCount;
-  return [
-    entryCount > 0 && formatCount(entryCount, 'piece'),
-    paletteCount > 0 && formatCount(paletteCount, 'palette'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
+  return describeCounts({
+    piece: entryCount,
+    palette: items.length - entryCount,
+  });
 }

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   picture: {flexShrink: 1, width: '100%', aspectRatio: 1, alignSelf: 'center'},
   image: {position: 'absolute', width: '100%', height: '100%'},
   title: {fontSize: 28, lineHeight: 34, textAlign: 'center'},
-  message: {textAlign: 'center'},
+  message: {alignSelf: 'center', maxWidth: 340, textAlign: 'center'},
 });
 
 /** The Menu before the first project exists. */
@@ -45,9 +45,8 @@ export default function EmptyLibrary() {
           Shape light by hand
         </Text>
         <Text color="secondary" style={styles.message}>
-          {
-            'Drag a few arrows and watch a fractal grow.\nEverything you make stays on this device.'
-          }
+          Drag a few arrows and watch a fractal grow. Everything you make stays
+          on this device.
         </Text>
       </View>
     </Screen>

@@ -7,6 +7,7 @@ import {
   FlameTile,
   Icon,
   Spinner,
+  Text,
   Touchable,
   useWorkerResult,
 } from '../../components';
@@ -49,7 +50,14 @@ export default function CandidateTile({
         />
       )}
       {isPending && !candidate && <Spinner label="Making a variation" />}
-      {hasFailed && <Icon icon={RefreshCw} color="secondary" />}
+      {hasFailed && (
+        <>
+          <Icon icon={RefreshCw} color="secondary" />
+          <Text variant="caption" color="secondary">
+            Retry
+          </Text>
+        </>
+      )}
     </Touchable>
   );
 }

@@ -1,6 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import {cardStyles, FlameTile, Row, useLayoutSize} from '../../components';
+import {
+  cardStyles,
+  FlameTile,
+  Row,
+  Text,
+  useLayoutSize,
+} from '../../components';
 import {colors, spacing} from '../../theme';
 import CandidateTile from './CandidateTile';
 
@@ -10,6 +16,9 @@ const GRID_ROWS = [
   [4, null, 5],
   [6, 7, 8],
 ];
+
+/** Holds the hint at the largest text size. */
+const HINT_HEIGHT = 34;
 
 const styles = StyleSheet.create({
   grid: {
@@ -26,7 +35,8 @@ export default function MutationGrid({project, seed, ...candidateProps}) {
   const [size, handleLayout] = useLayoutSize();
   const side =
     size &&
-    (Math.min(size.width, size.height) - 2 * spacing.sm) / GRID_ROWS.length;
+    (Math.min(size.width, size.height - HINT_HEIGHT) - 2 * spacing.sm) /
+      GRID_ROWS.length;
   const tileSize = {width: side, height: side};
 
   const renderTile = (number) =>
@@ -56,6 +66,9 @@ export default function MutationGrid({project, seed, ...candidateProps}) {
         GRID_ROWS.map((numbers) => (
           <Row key={numbers[0]}>{numbers.map(renderTile)}</Row>
         ))}
+      <Text variant="caption" color="secondary">
+        Tap a variation to go on from it.
+      </Text>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import Dices from 'lucide-react-native/icons/dices';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {
@@ -9,8 +9,8 @@ import {
   Header,
   IconButton,
   LabelledChoice,
-  Screen,
-  Text,
+  PreviewScreen,
+  ScreenScrollView,
 } from '../../components';
 import {createSeed} from '../../engine/random';
 import {selectProject, updateProject} from '../../store/editor';
@@ -30,14 +30,10 @@ const STRENGTH_OPTIONS = [
   {value: 1, label: 'Wild'},
 ];
 
+const RESERVED_HEIGHT = 266;
+
 const styles = StyleSheet.create({
-  body: {
-    flex: 1,
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.sm,
-  },
-  hint: {textAlign: 'center', marginBottom: spacing.xs},
+  controls: {gap: spacing.sm},
 });
 
 /** Explores mutations of the open project. Only Keep edits it, as one undo step. */
@@ -79,8 +75,18 @@ export default function MutationScreen({navigation}) {
   );
 
   return (
-    <Screen
+    <PreviewScreen
+      reservedHeight={RESERVED_HEIGHT}
       header={<Header title="Explore" actions={actions} />}
+      preview={
+        <MutationGrid
+          project={project}
+          seed={seed}
+          aspect={aspect}
+          strength={strength}
+          onChoose={chooseCandidate}
+        />
+      }
       footer={
         <Button
           variant="primary"
@@ -89,32 +95,22 @@ export default function MutationScreen({navigation}) {
           onPress={keepProject}
         />
       }>
-      <View style={styles.body}>
-        <MutationGrid
-          project={project}
-          seed={seed}
-          aspect={aspect}
-          strength={strength}
-          onChoose={chooseCandidate}
-        />
-        <Text variant="caption" color="secondary" style={styles.hint}>
-          Tap a variation to go on from it.
-        </Text>
+      <ScreenScrollView hasFooter contentContainerStyle={styles.controls}>
         <LabelledChoice
           label="Change"
-          labelWidth={64}
+          labelWidth={58}
           options={ASPECT_OPTIONS}
           value={aspect}
           onChange={setAspect}
         />
         <LabelledChoice
           label="Strength"
-          labelWidth={64}
+          labelWidth={58}
           options={STRENGTH_OPTIONS}
           value={strength}
           onChange={setStrength}
         />
-      </View>
-    </Screen>
+      </ScreenScrollView>
+    </PreviewScreen>
   );
 }

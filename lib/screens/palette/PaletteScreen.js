@@ -9,7 +9,7 @@ import {
   cardStyles,
   Header,
   LiveFlame,
-  Screen,
+  PreviewScreen,
   UndoButton,
   useBackButton,
 } from '../../components';
@@ -18,13 +18,10 @@ import {spacing} from '../../theme';
 import PaletteLibrary from './PaletteLibrary';
 import StopEditor from './StopEditor';
 
+const RESERVED_HEIGHT = 484;
+
 const styles = StyleSheet.create({
-  preview: {
-    height: '27%',
-    marginTop: spacing.xs,
-    marginBottom: spacing.lg,
-    marginHorizontal: spacing.screen,
-  },
+  preview: {flex: 1, marginBottom: spacing.sm},
 });
 
 /** Edits the open project's palette, or chooses another, under a live preview. */
@@ -51,11 +48,15 @@ export default function PaletteScreen() {
   );
 
   return (
-    <Screen header={<Header title="Palette" actions={actions} />}>
-      <LiveFlame
-        project={project}
-        style={[cardStyles.picture, styles.preview]}
-      />
+    <PreviewScreen
+      reservedHeight={RESERVED_HEIGHT}
+      header={<Header title="Palette" actions={actions} />}
+      preview={
+        <LiveFlame
+          project={project}
+          style={[cardStyles.picture, styles.preview]}
+        />
+      }>
       {isLibraryOpen ? (
         <PaletteLibrary palette={palette} onChange={setPalette} />
       ) : (
@@ -64,6 +65,6 @@ export default function PaletteScreen() {
           onChange={(stops) => setPalette({...palette, stops})}
         />
       )}
-    </Screen>
+    </PreviewScreen>
   );
 }

@@ -2,11 +2,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {Button, Header} from '../../components';
+import {Button, Header, PreviewScreen} from '../../components';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
 import {selectProject} from '../../store/editor';
 import {selectSettings} from '../../store/settings';
-import {ExportFooter, ExportLayout, useSampleRate} from '../export';
+import {ExportFooter, useSampleRate} from '../export';
 import CropPreview from './CropPreview';
 import {getOutputSize, getPassesByQuality} from './render-sizes';
 import RenderControls from './RenderControls';
@@ -19,7 +19,7 @@ const DEFAULT_OPTIONS = {
 };
 
 /** A wallpaper has fewer controls, which leaves more height for its tall preview. */
-const RESERVED_HEIGHTS = {wallpaper: 410};
+const RESERVED_HEIGHTS = {wallpaper: 334};
 
 const START_LABELS = {
   image: 'Render image',
@@ -63,7 +63,7 @@ export default function RenderScreen() {
     />
   );
   return (
-    <ExportLayout
+    <PreviewScreen
       reservedHeight={RESERVED_HEIGHTS[options.outputType]}
       header={<Header title="Render" actions={resetButton} />}
       preview={<CropPreview request={request} onCameraChange={setCamera} />}
@@ -75,6 +75,6 @@ export default function RenderScreen() {
         />
       }>
       <RenderControls options={options} sizeId={sizeId} onChange={setOptions} />
-    </ExportLayout>
+    </PreviewScreen>
   );
 }

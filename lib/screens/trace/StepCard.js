@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Button, Card, IconButton, Row, Text} from '../../components';
 import {colors, radii, spacing} from '../../theme';
@@ -9,15 +9,17 @@ import {colors, radii, spacing} from '../../theme';
 const styles = StyleSheet.create({
   card: {alignSelf: 'center', width: '100%', maxWidth: 520, gap: spacing.md},
   texts: {gap: spacing.xs},
-  dots: {flex: 1, justifyContent: 'center', gap: spacing.xs},
+  // A longer message scrolls, so that the card leaves the picture in view.
+  message: {maxHeight: 126},
+  dots: {flex: 1, justifyContent: 'center', gap: 3},
   dot: {
     flexShrink: 1,
-    width: 6,
-    height: 6,
+    width: 12,
+    height: 4,
     borderRadius: radii.round,
     backgroundColor: colors.disabled,
   },
-  currentDot: {width: 18, backgroundColor: colors.accent},
+  currentDot: {flexShrink: 0, backgroundColor: colors.accent},
   nextButton: {minWidth: 76, borderRadius: radii.button},
 });
 
@@ -41,7 +43,13 @@ export default function StepCard({
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="secondary">{message}</Text>
+        <ScrollView
+          key={title}
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          style={styles.message}>
+          <Text color="secondary">{message}</Text>
+        </ScrollView>
       </View>
       <Row>
         <IconButton

@@ -9,6 +9,7 @@ import {
   RenderFailure,
   Spinner,
   TopScrim,
+  useFontScale,
   useLayoutSize,
   useWorkerResult,
 } from '../../components';
@@ -28,6 +29,7 @@ export default function TraceOverlay({navigation, route}) {
   const {project} = route.params;
   const insets = useSafeAreaInsets();
   const [screenSize, handleLayout] = useLayoutSize();
+  const cardHeight = CARD_HEIGHT * useFontScale();
   const request = useMemo(() => ({type: 'traceOrbit', project}), [project]);
   const {
     result: trace,
@@ -41,9 +43,9 @@ export default function TraceOverlay({navigation, route}) {
       insetViewport(
         screenSize,
         insets.top + sizes.header,
-        insets.bottom + CARD_HEIGHT,
+        insets.bottom + cardHeight,
       ),
-    [insets.bottom, insets.top, screenSize],
+    [cardHeight, insets.bottom, insets.top, screenSize],
   );
 
   return (
@@ -63,7 +65,7 @@ export default function TraceOverlay({navigation, route}) {
         <Spinner label="Tracing the piece" style={StyleSheet.absoluteFill} />
       )}
       {hasFailed && <RenderFailure onRetry={retryRequest} />}
-      <TopScrim />
+      <TopScrim background={project.background} />
       <Header title="See how" backIcon={X} backLabel="Close" />
     </View>
   );

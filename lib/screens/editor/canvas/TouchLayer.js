@@ -16,11 +16,14 @@ import {useShapeListeners} from './use-shape-listeners';
 const selectCamera = (state) => selectProject(state).camera;
 
 /** Takes the canvas's touches: for the frames, which it draws, or in View mode for the camera. */
-function TouchLayer({size, isViewMode}) {
+function TouchLayer({size, handleInsets, isViewMode}) {
   const store = useStore();
   const camera = useSelector(selectCamera);
   const selectedTargetId = useSelector(selectSelectedTargetId);
-  const view = useMemo(() => createFrameView(camera, size), [camera, size]);
+  const view = useMemo(
+    () => createFrameView(camera, size, handleInsets),
+    [camera, handleInsets, size],
+  );
   const {beginUndoStep, endUndoStep} = useUndoStep();
   const {listeners: shapeListeners, ...dragProps} = useShapeListeners(view);
   const cameraListeners = useCameraListeners({

@@ -34,9 +34,12 @@ const GRAB_RADIUS = 28;
 export function resolveFrameGeometry({targetId, affine}, view, held) {
   const isHeld =
     held?.targetId === targetId &&
-    held.view === view &&
     (held.isDragging ||
-      isLayoutUsable(layoutFrame(affine, view, held.projection), view.bounds));
+      (held.view === view &&
+        isLayoutUsable(
+          layoutFrame(affine, view, held.projection),
+          view.bounds,
+        )));
   const projection = isHeld ? held.projection : createProjection(affine, view);
   return {
     targetId,

@@ -5,6 +5,7 @@ import {useServices} from '../../../components';
 import {
   selectBends,
   selectFrameAffine,
+  selectProject,
   selectSelectedTargetId,
   selectTargetIds,
   setOpenSheet,
@@ -12,6 +13,17 @@ import {
 } from '../../../store/editor';
 import {DRAG_FACTORIES} from './frame-drags';
 import {findHandlesAt, resolveFrameGeometry} from './frame-geometry';
+
+/** An edit from elsewhere, such as an undo by a second finger, may remove what is being dragged. */
+function stopAfterOtherEdit(store, handleMotion) {
+  let expectedProject = selectProject(store.getState());
+  return (motion) => {
+    if (selectProject(store.getState()) === expectedProject) {
+      handleMotion(motion);
+      expectedProject = selectProject(store.getState());
+    }
+  };
+}
 
 /**
  * The touches of Shape mode. It reads the store without subscribing, so that a drag does not
@@ -80,10 +92,10 @@ export function useShapeListeners(view) {
       }
       // Until the finger moves, the touch can still be a tap or the start of a pinch.
       let handleMotion = null;
-      return (motion) => {
+      return stopAfterOtherEdit(store, (motion) => {
         handleMotion ??= startDrag(hit);
         handleMotion(motion);
-      };
+      });
     },
     onTap(point) {
       const {hits, selectedHit, nearestHit} = hitTestFrames(point);

@@ -9,6 +9,7 @@ import {
   selectTarget,
   setPostTarget,
 } from '../../../store/editor';
+import ExpandedContent from './ExpandedContent';
 
 /** A collapsed section with the switch to the target's post affine, followed by `children`. */
 export default function AdvancedControls({targetId, children}) {
@@ -30,7 +31,7 @@ export default function AdvancedControls({targetId, children}) {
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondary" />
       </ListRow>
       {isExpanded && (
-        <>
+        <ExpandedContent>
           <SwitchRow
             label="Edit the frame after the bends"
             description="A second frame that places the bent result, also called the post transform"
@@ -40,7 +41,7 @@ export default function AdvancedControls({targetId, children}) {
             }
           />
           {children}
-        </>
+        </ExpandedContent>
       )}
     </>
   );

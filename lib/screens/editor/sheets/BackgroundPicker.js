@@ -3,6 +3,7 @@ import {useState} from 'react';
 
 import {ColorPicker, Swatches} from '../../../color-picker';
 import {IconButton, Section} from '../../../components';
+import ExpandedContent from './ExpandedContent';
 import {useProjectField} from './use-project-field';
 
 const BACKGROUND_SWATCHES = [
@@ -18,22 +19,26 @@ export default function BackgroundPicker() {
   const [background, setBackground] = useProjectField('background');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <Section title="Background">
+    <>
+      <Section title="Background">
+        <Swatches
+          swatches={BACKGROUND_SWATCHES}
+          value={background}
+          onChange={setBackground}>
+          <IconButton
+            label="Custom background"
+            icon={Pipette}
+            variant={isPickerOpen ? 'active' : 'raised'}
+            aria-expanded={isPickerOpen}
+            onPress={() => setIsPickerOpen(!isPickerOpen)}
+          />
+        </Swatches>
+      </Section>
       {isPickerOpen && (
-        <ColorPicker color={background} onChange={setBackground} />
+        <ExpandedContent>
+          <ColorPicker color={background} onChange={setBackground} />
+        </ExpandedContent>
       )}
-      <Swatches
-        swatches={BACKGROUND_SWATCHES}
-        value={background}
-        onChange={setBackground}>
-        <IconButton
-          label="Custom background"
-          icon={Pipette}
-          variant={isPickerOpen ? 'active' : 'raised'}
-          aria-expanded={isPickerOpen}
-          onPress={() => setIsPickerOpen(!isPickerOpen)}
-        />
-      </Swatches>
-    </Section>
+    </>
   );
 }

@@ -1,5 +1,5 @@
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical from 'lucide-react-native/icons/flip-vertical-2';
+import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import FlipVertical from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {StyleSheet} from 'react-native';
 import {useSelector, useStore} from 'react-redux';

@@ -22,6 +22,9 @@ const SHEETS = {
   camera: CameraSheet,
 };
 
+/** With a height in points, the sheet can be left part open when the window is resized. */
+const SNAP_POINTS = ['100%'];
+
 const ANIMATION_CONFIG = {duration: TRANSITION_MS};
 
 /** The sheet takes only vertical drags, so that its row of Moves can scroll. */
@@ -35,6 +38,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     pointerEvents: 'box-none',
   },
+  sidebar: {right: spacing.lg, width: sizes.sidebar - spacing.lg},
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
@@ -62,8 +66,8 @@ function SheetHandle() {
   );
 }
 
-/** Shows the open sheet above `bottom`, or above the keyboard. */
-export default function SheetHost({height, bottom}) {
+/** Shows the open sheet in its `SheetLayout`. A sheet below the picture rises with the keyboard. */
+export default function SheetHost({isSidebar, bottom, height}) {
   const dispatch = useDispatch();
   const openSheet = useSelector(selectOpenSheet);
   const keyboardHeight = useKeyboardHeight();
@@ -102,11 +106,12 @@ export default function SheetHost({height, bottom}) {
     <View
       style={[
         styles.container,
-        {height, bottom: Math.max(bottom, keyboardHeight)},
+        isSidebar && styles.sidebar,
+        {height, bottom: isSidebar ? bottom : Math.max(bottom, keyboardHeight)},
       ]}>
       <BottomSheet
         ref={sheetRef}
-        snapPoints={[height]}
+        snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
         enableOverDrag={false}
         enablePanDownToClose

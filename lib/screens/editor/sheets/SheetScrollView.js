@@ -1,7 +1,11 @@
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {createContext, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {spacing} from '../../../theme';
+
+/** Holds the ref of the enclosing `SheetScrollView`. */
+export const SheetScrollContext = createContext(null);
 
 const styles = StyleSheet.create({
   content: {
@@ -14,9 +18,12 @@ const styles = StyleSheet.create({
 
 /** The scrolling body of a sheet. */
 export default function SheetScrollView({children}) {
+  const scrollViewRef = useRef(null);
   return (
-    <BottomSheetScrollView contentContainerStyle={styles.content}>
-      {children}
+    <BottomSheetScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={styles.content}>
+      <SheetScrollContext value={scrollViewRef}>{children}</SheetScrollContext>
     </BottomSheetScrollView>
   );
 }

@@ -6,7 +6,7 @@ import {shallowEqual, useSelector} from 'react-redux';
 
 import {Row} from '../../../components';
 import {selectSelectedTargetId, selectTargetIds} from '../../../store/editor';
-import {spacing} from '../../../theme';
+import {sizes, spacing} from '../../../theme';
 import TargetChip from './TargetChip';
 
 const styles = StyleSheet.create({
@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.sm,
   },
-  scroller: {flexGrow: 0, flexShrink: 1},
+  scroller: {flexGrow: 0, flexShrink: 1, borderRadius: sizes.touchTarget / 2},
   chips: {gap: 6},
 });
 

@@ -5,10 +5,10 @@ import Svg, {Path} from 'react-native-svg';
 import {createSimilarity} from '../../../../engine/affine';
 import {createBend} from '../../../../engine/bends';
 import {colors} from '../../../../theme';
-import {createBentGrid, formatGridPath, getGridExtent} from '../../bent-grid';
+import {createBentGrid, formatGridPath, getGridBounds} from '../../bent-grid';
 
 const SIDE = 44;
-const GRID_RADIUS = 17;
+const GRID_SIDE = 34;
 
 /** Some bends read the frame, and have no effect when it is the identity. */
 const SAMPLE_AFFINE = {a: 1, b: 0.15, c: 0.5, d: 0, e: 0.15, f: 0.5};
@@ -24,10 +24,11 @@ const styles = StyleSheet.create({
 /** A grid bent by the default settings of the bend `type`. */
 function BendPicture({type}) {
   const grid = createBentGrid([createBend(type)], SAMPLE_AFFINE);
-  const scale = GRID_RADIUS / getGridExtent(grid);
+  const {x, y, side} = getGridBounds(grid);
+  const scale = GRID_SIDE / side;
   const path = formatGridPath(
     grid,
-    createSimilarity({scale, x: SIDE / 2, y: SIDE / 2}),
+    createSimilarity({scale, x: SIDE / 2 - scale * x, y: SIDE / 2 - scale * y}),
   );
   return (
     <View aria-hidden style={styles.picture}>

@@ -1,0 +1,66 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {colors, sizes, spacing} from '../theme';
+import Screen from './Screen';
+import {hasRoomForSidebar} from './sidebar';
+
+const DEFAULT_RESERVED_HEIGHT = 514;
+const MIN_PREVIEW_SHARE = 0.26;
+
+const styles = StyleSheet.create({
+  column: {flex: 1},
+  row: {flex: 1, flexDirection: 'row'},
+  preview: {
+    marginHorizontal: spacing.screen,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
+  footerDivider: {borderBottomWidth: 1, borderColor: colors.hairline},
+  sidebar: {width: sizes.sidebar},
+  sidebarFooter: {
+    width: sizes.sidebar - 2 * spacing.screen,
+    alignSelf: 'flex-end',
+  },
+});
+
+/**
+ * A screen whose `preview` stays in view above `children`, or beside them in landscape.
+ * `reservedHeight` is what a portrait safe area needs besides the preview, so that nothing scrolls.
+ */
+export default function PreviewScreen({
+  header,
+  preview,
+  footer,
+  reservedHeight = DEFAULT_RESERVED_HEIGHT,
+  children,
+}) {
+  const {width, height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const hasSidebar = hasRoomForSidebar({width, height});
+  const freeHeight = height - insets.top - insets.bottom - reservedHeight;
+  const previewStyle = hasSidebar
+    ? [styles.column, !footer && {marginBottom: insets.bottom + spacing.md}]
+    : {height: Math.max(height * MIN_PREVIEW_SHARE, freeHeight)};
+  return (
+    <Screen
+      isWide={hasSidebar}
+      header={header}
+      footer={
+        footer && (
+          <View style={hasSidebar && styles.sidebarFooter}>{footer}</View>
+        )
+      }>
+      <View style={hasSidebar ? styles.row : styles.column}>
+        <View style={[styles.preview, previewStyle]}>{preview}</View>
+        <View
+          style={[
+            footer && styles.footerDivider,
+            hasSidebar ? styles.sidebar : styles.column,
+          ]}>
+          {children}
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import {sizes} from '../theme';
+
+/**
+ * @param {import('../engine/camera').Size} windowSize
+ * @returns {boolean} Whether controls go beside the picture instead of below it.
+ */
+export function hasRoomForSidebar({width, height}) {
+  return width > height && width >= 2 * sizes.sidebar;
+}
