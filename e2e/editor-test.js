@@ -1,27 +1,20 @@
 import {extractDisc} from '../test/frame-metrics';
 import {correlateFrames} from '../test/reference/correlation';
-import {openPreset, readSavedProjects} from './support/app';
+import {expectSavedProject, openPreset} from './support/app';
 import {readCanvasFrame, waitForConvergence} from './support/canvas';
 import {expect, test} from './support/fixtures';
 import {
   dragFingers,
+  dragHandle,
   getCenter,
   getControl,
   tapControl,
   typeNumber,
 } from './support/touch';
 
-const expectSavedProject = (page, expected) =>
-  expect.poll(() => readSavedProjects(page)).toMatchObject([expected]);
-
 const getOriginCenter = (page) => getCenter(page.getByTestId('handle-origin'));
 
-async function dragOrigin(page) {
-  const from = await getOriginCenter(page);
-  const to = {x: from.x + 70, y: from.y - 50};
-  await dragFingers(page, {from, to});
-  return to;
-}
+const dragOrigin = (page) => dragHandle(page, 'handle-origin', {x: 70, y: -50});
 
 async function waitForFullResolution(page) {
   await expect(page.locator('canvas')).toHaveAttribute('width', '390');

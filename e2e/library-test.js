@@ -1,8 +1,8 @@
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {PNG} from 'pngjs';
 
-import {openPreset, readSavedProjects} from './support/app';
-import {importLoci, receiveSharedFile} from './support/files';
+import {expectSavedProject, openPreset, readSavedProjects} from './support/app';
+import {importFile, receiveSharedFile} from './support/files';
 import {expect, test} from './support/fixtures';
 import {getControl, tapControl, typeNumber} from './support/touch';
 
@@ -26,7 +26,29 @@ async function openEditedPreset(page) {
 
 const decodePixels = (pngBytes) => PNG.sync.read(Buffer.from(pngBytes)).data;
 
-test('a shared project has identical pixels in a second, empty install', async ({
+test('acceptance 1: a fresh install in airplane mode shows "New piece" and no error', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  // The preview's own files stand for the installed app, so they bypass the offline network.
+  await context.route(`${baseURL}/**`, async (route) =>
+    route.fulfill({response: await route.fetch()}),
+  );
+  await context.routeWebSocket(/_next/, () => {});
+  await context.setOffline(true);
+
+  await page.goto('/');
+
+  await expect(
+    getControl(page, 'Shape light by hand', 'heading'),
+  ).toBeVisible();
+  await expect(getControl(page, 'New piece')).toBeEnabled();
+  await expect(page.getByRole('status')).toHaveCount(0);
+  expect(await page.evaluate(() => navigator.onLine)).toBe(false);
+});
+
+test('acceptance 11: a shared project has identical pixels in a second, empty install', async ({
   page,
 }) => {
   async function shareFromMenu() {
@@ -39,7 +61,7 @@ test('a shared project has identical pixels in a second, empty install', async (
   await reinstallApp(page);
 
   // Without the sender's thumbnail, the pixels can only come from the project's data.
-  await importLoci(page, zipSync({...sentFiles, 'thumbnail.png': strToU8('')}));
+  await importFile(page, zipSync({...sentFiles, 'thumbnail.png': strToU8('')}));
   await getControl(page, 'Preview of Elliptic Flower', 'img').waitFor();
   await tapControl(page, 'Save as a new piece');
   const receivedFiles = await shareFromMenu();
@@ -54,11 +76,13 @@ test('a shared project has identical pixels in a second, empty install', async (
   expect(received.pixels.equals(sent.pixels)).toBe(true);
 });
 
-test('a corrupt file is refused and creates no project', async ({page}) => {
+test('acceptance 12: a corrupt file is refused and creates no project', async ({
+  page,
+}) => {
   const archive = zipSync({'project.json': strToU8('{"fileVersion": 1}')});
   await page.goto('/');
 
-  await importLoci(page, archive.slice(0, 60));
+  await importFile(page, archive.slice(0, 60));
 
   await expect(
     getControl(page, "This file can't be opened.", 'heading'),
@@ -68,9 +92,7 @@ test('a corrupt file is refused and creates no project', async ({page}) => {
 
 test('a crash reopens the piece at its last autosave', async ({page}) => {
   await openEditedPreset(page);
-  await expect
-    .poll(() => readSavedProjects(page))
-    .toMatchObject([{symmetry: 3}]);
+  await expectSavedProject(page, {symmetry: 3});
 
   await page.reload();
 
@@ -86,7 +108,7 @@ test('the archive of all pieces restores them in an empty install', async ({
   const archive = await receiveSharedFile(page, 'Export all pieces');
   await reinstallApp(page);
 
-  await importLoci(page, archive);
+  await importFile(page, archive);
   await tapControl(page, 'Save 3 pieces');
 
   await expect(getControl(page, /^(Elliptic|Spiral)/)).toHaveText([

@@ -1,3 +1,4 @@
+import {expect} from './fixtures';
 import {getControl, tapControl} from './touch';
 
 /** Starts the preview with the query string `query`, and opens a new project in the Editor. */
@@ -23,4 +24,9 @@ export function readSavedProjects(page) {
     );
     return texts.map((text) => JSON.parse(text));
   });
+}
+
+/** Waits until the only stored project matches `expected`. */
+export function expectSavedProject(page, expected) {
+  return expect.poll(() => readSavedProjects(page)).toMatchObject([expected]);
 }

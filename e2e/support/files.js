@@ -9,13 +9,13 @@ export async function receiveSharedFile(page, label) {
   return readFile(await download.path());
 }
 
-/** Taps Import in the Menu, and picks a `.loci` file with the content `bytes`. */
-export async function importLoci(page, bytes) {
+/** Taps Import in the Menu, and picks the file `name` with the content `bytes`. */
+export async function importFile(page, bytes, name = 'received.loci') {
   const fileChooserEvent = page.waitForEvent('filechooser');
   await tapControl(page, 'Import');
   const fileChooser = await fileChooserEvent;
   await fileChooser.setFiles({
-    name: 'received.loci',
+    name,
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(bytes),
   });

@@ -22,15 +22,29 @@ export async function getCenter(locator) {
   return {x: x + width / 2, y: y + height / 2};
 }
 
+/** A screen or a dialog ignores touches just after it appears. */
+export function waitForTouchInput(page) {
+  return page
+    .getByTestId('double-tap-guard')
+    .first()
+    .waitFor({state: 'detached'});
+}
+
+/** Resolves with a function that sends one raw touch event. */
+export async function openTouchSession(page) {
+  const session = await page.context().newCDPSession(page);
+  return (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+}
+
 /**
  * Moves fingers in straight lines, then lifts them.
  * @param {import('@playwright/test').Page} page
  * @param {...{from: {x: number, y: number}, to: {x: number, y: number}}} fingers
  */
 export async function dragFingers(page, ...fingers) {
-  const session = await page.context().newCDPSession(page);
-  const dispatchTouches = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  await waitForTouchInput(page);
+  const dispatchTouches = await openTouchSession(page);
   const getTouchPoints = (fraction) =>
     fingers.map(({from, to}, id) => ({
       id,
@@ -43,5 +57,12 @@ export async function dragFingers(page, ...fingers) {
     await dispatchTouches('touchMove', getTouchPoints(step / MOVE_STEP_COUNT));
   }
   await dispatchTouches('touchEnd', []);
-  await session.detach();
+}
+
+/** Drags the frame handle `testId` by `offset`, and resolves with where the finger was lifted. */
+export async function dragHandle(page, testId, offset) {
+  const from = await getCenter(page.getByTestId(testId));
+  const to = {x: from.x + offset.x, y: from.y + offset.y};
+  await dragFingers(page, {from, to});
+  return to;
 }
