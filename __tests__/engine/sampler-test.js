@@ -71,6 +71,7 @@ function runRounds(
   {
     project = buildProject(),
     stream = createStream(0, 0),
+    densityHitQuota = 0,
     isEveryCopyPlotted = false,
   } = {},
 ) {
@@ -80,7 +81,7 @@ function runRounds(
     stream,
     band,
     roundCount,
-    densityHitQuota: 0,
+    densityHitQuota,
     isEveryCopyPlotted,
   });
 }
@@ -100,6 +101,10 @@ describe.each([
     'a translucent Move',
     {moves: [{...MOVES[0], opacity: 0.3}, MOVES[1]], symmetry: 2},
   ],
+  [
+    'a translucent Move and a Lens',
+    {moves: [{...MOVES[0], opacity: 0.3}, MOVES[1]], lens: LENS},
+  ],
   ['iterated symmetry', {symmetry: 3}],
   [
     'iterated symmetry with a mirror and a Lens',
@@ -114,8 +119,10 @@ describe.each([
   ['a disabled Lens', {lens: {...LENS, enabled: false}}],
 ])('with %s', (_, fields) => {
   const project = buildScene(fields);
+  let actual;
   let expected;
   beforeAll(() => {
+    actual = sampleProject(project);
     expected = runLiteralLoop(project, {
       side: SIDE,
       iterationCount: ITERATION_COUNT,
@@ -123,14 +130,14 @@ describe.each([
   });
 
   it('has the density of the literal loop', () => {
-    expect(
-      measureDifference(sampleProject(project).counts, expected.counts),
-    ).toBeLessThan(0.025);
+    expect(measureDifference(actual.counts, expected.counts)).toBeLessThan(
+      0.025,
+    );
   });
 
   it('has the colors of the literal loop', () => {
     expect(
-      measureDifference(sampleProject(project).colorSums, expected.colorSums),
+      measureDifference(actual.colorSums, expected.colorSums),
     ).toBeLessThan(0.015);
   });
 });
@@ -146,8 +153,13 @@ it('gives a Move its share even if that is less than one walker', () => {
   expect((1000 * counts[0]) / ITERATION_COUNT).toBeCloseTo(1, 0.5);
 });
 
-it('plots nothing during the first 20 iterations', () => {
-  expect(runRounds(20).batch.records).toHaveLength(0);
+it.each([
+  ['without', null],
+  ['with', LENS],
+])('plots nothing during the first 20 iterations %s a Lens', (_, lens) => {
+  const {batch} = runRounds(20, {project: buildProject({lens})});
+
+  expect(batch.records).toHaveLength(0);
 });
 
 it('plots every walker at the 21st iteration', () => {
@@ -184,4 +196,41 @@ it('yields one sample for each symmetric copy on request', () => {
   const {batch} = runRounds(21, {project, isEveryCopyPlotted: true});
 
   expect(batch.records).toHaveLength(10 * WALKER_COUNT);
+});
+
+it('does not plot an escaped point that the Lens would bring back into view', () => {
+  const {stream} = runRounds(30);
+  const project = buildScene({
+    moves: [buildDotMove({x: 2e10, y: 0})],
+    lens: LENS,
+  });
+
+  const {batch} = runRounds(1, {project, stream});
+
+  expect(batch.records).toHaveLength(0);
+});
+
+it('plots a point just inside the right edge in the last column', () => {
+  const moves = [buildDotMove({x: 1 - 1e-15, y: 0})];
+
+  const {counts} = sampleProject(buildScene({moves}));
+
+  expect(counts.findIndex((count) => count > 0) % SIDE).toBe(SIDE - 1);
+});
+
+it('tests all symmetric copies equally often against the density grid', () => {
+  const project = buildScene({
+    moves: [buildDotMove({x: 5, y: 0})],
+    symmetry: 4,
+    camera: {cx: 5, cy: 0, zoom: 1},
+  });
+
+  const {batch} = runRounds(30, {
+    project,
+    stream: createStream(0),
+    densityHitQuota: 1,
+    isEveryCopyPlotted: true,
+  });
+
+  expect(batch.densityHitCount / batch.densitySampleCount).toBe(1 / 4);
 });

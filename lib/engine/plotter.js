@@ -33,9 +33,9 @@ function writeRecords(samples, start, end, affine, band, records, recordCount) {
       const column = a * x + b * y + c;
       const color = samplesColor[index];
       if (column >= 0 && column < width && color > 0) {
-        // The bitwise operators also truncate `column` and `color`.
-        records[recordIndex++] =
-          ((((row | 0) - startRow) * width + column) << 8) | color;
+        // Without its own truncation, `column` could round up to the next pixel in the sum.
+        const pixelIndex = ((row | 0) - startRow) * width + (column | 0);
+        records[recordIndex++] = (pixelIndex << 8) | color;
       }
     }
   }

@@ -12,6 +12,14 @@ const DENSITY_BAND = createFullBand({
 /** Shared by the batches of a worker, because fresh memory costs a page fault for every 4 KB. */
 let scratchRecords = new Int32Array(0);
 
+function reserveScratchRecords(length) {
+  if (scratchRecords.length < length) {
+    // The headroom saves an allocation each time that the adaptive batch size grows.
+    scratchRecords = new Int32Array(2 * length);
+  }
+  return scratchRecords;
+}
+
 /**
  * @typedef {object} SampleBatch
  * @property {Int32Array} records The samples inside the band.
@@ -41,7 +49,7 @@ export function getSamplesPerRound(project, isEveryCopyPlotted) {
  * @param {import('./sampler').Stream} options.stream
  * @param {import('./plotter').Band} options.band
  * @param {number} options.roundCount
- * @param {number} options.densityHitQuota Density records after which no more are made.
+ * @param {number} options.densityHitQuota Density records after which no further round makes any.
  * @param {boolean} options.isEveryCopyPlotted
  * @returns {{batch: SampleBatch, stream: import('./sampler').Stream}}
  */
@@ -57,31 +65,31 @@ export function sampleBatch({
   const {camera} = project;
   const {copyAffines} = sampler;
   const capacity = roundCount * getSamplesPerRound(project, isEveryCopyPlotted);
-  if (scratchRecords.length < 2 * capacity) {
-    scratchRecords = new Int32Array(4 * capacity);
-  }
+  const records = reserveScratchRecords(2 * capacity);
   const imagePlotter = createPlotter({
     camera,
     band,
     copyAffines,
-    records: scratchRecords,
+    records: records.subarray(0, capacity),
   });
   const densityPlotter = createPlotter({
     camera,
     band: DENSITY_BAND,
     copyAffines,
-    records: scratchRecords.subarray(capacity),
+    records: records.subarray(capacity),
   });
 
-  function plotSamples(samples, start, end, copyIndex) {
+  function plotSamplesAndDensity(samples, start, end, copyIndex) {
     imagePlotter.plotSamples(samples, start, end, copyIndex);
-    if (densityPlotter.getRecordCount() < densityHitQuota) {
-      densityPlotter.plotSamples(samples, start, end, copyIndex);
-    }
+    densityPlotter.plotSamples(samples, start, end, copyIndex);
   }
 
   for (let index = 0; index < roundCount; index++) {
-    sampler.runRound(plotSamples);
+    // The grid takes whole rounds, because a part of one holds only some of the symmetric copies.
+    const isQuotaMet = densityPlotter.getRecordCount() >= densityHitQuota;
+    sampler.runRound(
+      isQuotaMet ? imagePlotter.plotSamples : plotSamplesAndDensity,
+    );
   }
   return {
     batch: {

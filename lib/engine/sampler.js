@@ -12,10 +12,10 @@ import {
   createPermutation,
   createWalkers,
   createWalkerStep,
-  IDENTITY_PERMUTATION,
   SKIPPED_ITERATION_COUNT,
   skipNextPlot,
   stepWalkers,
+  transformWalkers,
   WALKER_COUNT,
 } from './walkers';
 
@@ -77,7 +77,10 @@ function compileMoves(project, random) {
   });
 }
 
-/** Splits the way from a walker to one symmetric copy into the affines around the Lens's bends. */
+/**
+ * Splits the map from a walker to one symmetric copy into `lensAffine`, which precedes the Lens's
+ * bends, and `affine`, which follows them. Without bends, `affine` is the whole map.
+ */
 function compileCopy(lens, symmetryAffine, symmetryMode) {
   const post = lens.post ?? IDENTITY_AFFINE;
   const [inner, outer] =
@@ -85,8 +88,8 @@ function compileCopy(lens, symmetryAffine, symmetryMode) {
       ? [composeAffines(lens.affine, symmetryAffine), post]
       : [lens.affine, composeAffines(symmetryAffine, post)];
   return lens.isAffine
-    ? {lensStep: null, affine: composeAffines(outer, inner)}
-    : {lensStep: createWalkerStep(inner), affine: outer};
+    ? {lensAffine: null, affine: composeAffines(outer, inner)}
+    : {lensAffine: inner, affine: outer};
 }
 
 /**
@@ -151,17 +154,9 @@ export function createSampler(project, stream, isEveryCopyPlotted = false) {
     [walkers, output] = [output, walkers];
   }
 
-  function applyLens(lensStep, start, end) {
+  function applyLens(lensAffine, start, end) {
     const input = getBendInput();
-    stepWalkers(
-      walkers,
-      input,
-      start,
-      end,
-      lensStep,
-      IDENTITY_PERMUTATION,
-      random,
-    );
+    transformWalkers(walkers, input, start, end, lensAffine);
     applyBends(lensWithoutPost, input, output, start, end);
     return output;
   }
@@ -169,11 +164,11 @@ export function createSampler(project, stream, isEveryCopyPlotted = false) {
   function visitCopies(visitSamples) {
     const sliceCount = isEveryCopyPlotted ? 1 : copies.length;
     const firstSliceIndex = (random() * sliceCount) | 0;
-    copies.forEach(({lensStep}, copyIndex) => {
+    copies.forEach(({lensAffine}, copyIndex) => {
       const sliceIndex = (firstSliceIndex + copyIndex) % sliceCount;
       const start = ((sliceIndex * WALKER_COUNT) / sliceCount) | 0;
       const end = (((sliceIndex + 1) * WALKER_COUNT) / sliceCount) | 0;
-      const samples = lensStep ? applyLens(lensStep, start, end) : walkers;
+      const samples = lensAffine ? applyLens(lensAffine, start, end) : walkers;
       visitSamples(samples, start, end, copyIndex);
     });
   }

@@ -8,7 +8,7 @@ export const WALKER_COUNT = 512;
 export const SKIPPED_ITERATION_COUNT = 20;
 
 /** A walker with a coordinate beyond this magnitude is seeded again. */
-export const MAX_COORDINATE = 1e10;
+const MAX_COORDINATE = 1e10;
 
 /**
  * `color` holds a palette index plus 0.5, so that truncation rounds it, minus `PALETTE_SIZE` for
@@ -26,9 +26,6 @@ export const MAX_COORDINATE = 1e10;
  */
 
 /** @typedef {{stride: number, offset: number}} Permutation Maps an output index to a walker. */
-
-/** @type {Permutation} */
-export const IDENTITY_PERMUTATION = {stride: 1, offset: 0};
 
 /** @returns {Walkers} Non-finite walkers, which their first step seeds. */
 export function createWalkers() {
@@ -57,13 +54,10 @@ export function createPermutation(random) {
 
 /**
  * @param {import('./affine').Affine} affine
- * @param {{colorIndex?: number, colorSpeed?: number}} colorRule Without one, colors are kept.
+ * @param {{colorIndex: number, colorSpeed: number}} move
  * @returns {WalkerStep}
  */
-export function createWalkerStep(
-  affine,
-  {colorIndex = 0, colorSpeed = 0} = {},
-) {
+export function createWalkerStep(affine, {colorIndex, colorSpeed}) {
   return {
     affine,
     colorScale: 1 - colorSpeed,
@@ -122,6 +116,33 @@ export function stepWalkers(
       color += skipOffset + PALETTE_SIZE;
       outputColor[index] = color * colorScale + colorOffset - skipOffset;
     }
+  }
+}
+
+/**
+ * Writes the results of `affine` for the walkers from `start` to `end` to `output`. Unlike
+ * `stepWalkers`, this is not an iteration: a skipped plot stays skipped, and a walker that escaped
+ * is skipped instead of seeded.
+ * @param {Walkers} walkers
+ * @param {Walkers} output
+ * @param {number} start
+ * @param {number} end Exclusive.
+ * @param {import('./affine').Affine} affine
+ */
+export function transformWalkers(walkers, output, start, end, affine) {
+  const {x: inputX, y: inputY, color: inputColor} = walkers;
+  const {x: outputX, y: outputY, color: outputColor} = output;
+  const {a, b, c, d, e, f} = affine;
+  const max = MAX_COORDINATE;
+  const min = -MAX_COORDINATE;
+
+  for (let index = start; index < end; index++) {
+    const x = inputX[index];
+    const y = inputY[index];
+    outputX[index] = a * x + b * y + c;
+    outputY[index] = d * x + e * y + f;
+    outputColor[index] =
+      x <= max && x >= min && y <= max && y >= min ? inputColor[index] : -1;
   }
 }
 
