@@ -30,12 +30,18 @@ function startLiveRender(scene) {
   const workerPool = createWorkerPool(() => ({sendRequest, terminate() {}}), 2);
   const getRequests = (type) =>
     sendRequest.mock.calls.flat().filter((request) => request.type === type);
+  const countAddedSamples = () =>
+    getRequests('addBatch').reduce(
+      (sum, {batch}) => sum + batch.sampleCount,
+      0,
+    );
   liveRender = createLiveRender(workerPool, {
-    onFrame: (frame) => frames.push(frame),
+    onFrame: (frame) =>
+      frames.push({...frame, addedSampleCount: countAddedSamples()}),
     onStatusChange,
   });
   liveRender.start(scene);
-  return {frames, onStatusChange, sendRequest, getRequests};
+  return {frames, onStatusChange, sendRequest, getRequests, countAddedSamples};
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -64,6 +70,19 @@ it('raises the resolution in steps to that of the view', async () => {
   ]);
 });
 
+it('does not follow a draft at full resolution with a grainier frame', async () => {
+  const {frames, getRequests} = startLiveRender(SMALL_SCENE);
+
+  while (frames.length < 2) {
+    await jest.advanceTimersByTimeAsync(10);
+  }
+
+  const [draftRequest] = getRequests('renderFrame');
+  expect(frames[1].addedSampleCount).toBeGreaterThan(
+    draftRequest.options.sampleCount,
+  );
+});
+
 it('skips the edits that a later one replaced', async () => {
   const {frames} = startLiveRender(SMALL_SCENE);
 
@@ -80,7 +99,7 @@ it.each([
   ['med', 1e6],
   ['high', 4e6],
 ])('runs at the rate of the quality %s', async (liveQuality, expectedRate) => {
-  const {sendRequest, getRequests} = startLiveRender({
+  const {sendRequest, countAddedSamples} = startLiveRender({
     ...LARGE_SCENE,
     liveQuality,
   });
@@ -89,11 +108,7 @@ it.each([
 
   await jest.advanceTimersByTimeAsync((1000 * 5e6) / expectedRate);
 
-  const sampleCount = getRequests('addBatch').reduce(
-    (sum, {batch}) => sum + batch.sampleCount,
-    0,
-  );
-  expect(Math.abs(sampleCount / 5e6 - 1)).toBeLessThan(0.25);
+  expect(Math.abs(countAddedSamples() / 5e6 - 1)).toBeLessThan(0.25);
 });
 
 it('does not converge within 5 s of an edit', async () => {
@@ -107,6 +122,19 @@ it('does not converge within 5 s of an edit', async () => {
 it('reports convergence', async () => {
   const {onStatusChange} = startLiveRender(SMALL_SCENE);
 
+  await jest.advanceTimersByTimeAsync(10000);
+
+  expect(onStatusChange).toHaveBeenLastCalledWith({
+    phase: 'converged',
+    coverage: 'normal',
+  });
+});
+
+it('converges although the system clock is set back', async () => {
+  const {onStatusChange} = startLiveRender(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  jest.setSystemTime(Date.now() - 3600e3);
   await jest.advanceTimersByTimeAsync(10000);
 
   expect(onStatusChange).toHaveBeenLastCalledWith({

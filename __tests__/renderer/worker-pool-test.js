@@ -73,6 +73,19 @@ describe('createWorkerPool', () => {
     expect(workers).toEqual([]);
   });
 
+  it('holds the requests of a job that is paused again at once', async () => {
+    const {pool, workers} = createManualPool(1);
+    const control = createJobControl();
+    control.pause();
+    await sendRequests(pool, 1, control);
+
+    control.resume();
+    control.pause();
+    await setImmediate();
+
+    expect(workers).toEqual([]);
+  });
+
   it('sends the requests of a resumed job', async () => {
     const {pool, workers} = createManualPool(1);
     const control = createJobControl();
@@ -119,6 +132,30 @@ describe('createWorkerPool', () => {
     await sendRequests(pool, 1);
 
     expect(countCalls(workers)).toEqual([1, 1]);
+  });
+
+  it("keeps the requests of a failed worker's session from its replacement", async () => {
+    const {pool, workers} = createManualPool(1);
+    const session = pool.openSession();
+    await sendRequests(session, 3);
+
+    workers[0].calls[0].reject(new Error('Out of memory'));
+    await setImmediate();
+    await sendRequests(session, 1);
+
+    expect(countCalls(workers)).toEqual([2]);
+  });
+
+  it('starts no worker after it is terminated', async () => {
+    const {pool, workers} = createManualPool(1);
+    const session = pool.openSession();
+    await sendRequests(session, 1);
+
+    session.close();
+    pool.terminate();
+    await sendRequests(pool, 1);
+
+    expect(workers).toHaveLength(1);
   });
 });
 

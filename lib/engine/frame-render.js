@@ -1,29 +1,13 @@
+import {getBurnInRoundCount} from './burn-in';
 import {DENSITY_HIT_QUOTA, measureExposure} from './exposure';
 import {addBatch, createHistogram} from './histogram';
-import {clampToRange} from './math';
 import {createFullBand} from './plotter';
 import {getSamplesPerRound, sampleBatch} from './sample-batch';
 import {createStream} from './sampler';
 import {createTone, toneMapRows} from './tone-mapping';
-import {SKIPPED_ITERATION_COUNT, WALKER_COUNT} from './walkers';
 
-/**
- * Under a slowly contracting Move, walkers are still far from the picture after their skipped
- * iterations, and hundreds of them would show as haze. A longer burn-in removes it.
- * @type {import('./math').Range}
- */
-export const BURN_IN_ROUND_RANGE = {min: SKIPPED_ITERATION_COUNT, max: 160};
-
-/**
- * @param {number} sampleCount Samples that a stream will plot.
- * @returns {number} A burn-in that costs a small share of them.
- */
-export function getBurnInRoundCount(sampleCount) {
-  return clampToRange(
-    Math.round(sampleCount / WALKER_COUNT / 4),
-    BURN_IN_ROUND_RANGE,
-  );
-}
+/** Given `maxCount`, the grid only measures the share of samples that hit it, and needs few hits. */
+const REDUCED_DENSITY_SHARE = 1 / 8;
 
 /**
  * Samples a small image in one call, on the current thread, plotting every symmetric copy.
@@ -31,6 +15,7 @@ export function getBurnInRoundCount(sampleCount) {
  * @param {object} options
  * @param {number} options.width
  * @param {number} options.height
+ * @param {import('./camera').Viewport} [options.viewport]
  * @param {number} options.sampleCount Rounded up to whole rounds.
  * @param {import('./sampler').Stream} [options.stream] Continues instead of a new stream.
  * @param {number} [options.densityHitQuota]
@@ -70,8 +55,9 @@ export function renderFrameSync(project, options) {
     options;
   const {histogram, stream} = sampleHistogram(project, {
     ...options,
-    // Given `maxCount`, the grid only has to measure the share of samples that hit it.
-    densityHitQuota: maxCount ? Math.ceil(sampleCount / 8) : DENSITY_HIT_QUOTA,
+    densityHitQuota: maxCount
+      ? Math.ceil(REDUCED_DENSITY_SHARE * sampleCount)
+      : DENSITY_HIT_QUOTA,
   });
   const exposure = measureExposure(histogram);
   const tone = createTone(

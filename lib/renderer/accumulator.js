@@ -1,5 +1,5 @@
+import {BURN_IN_ROUND_RANGE} from '../engine/burn-in';
 import {DENSITY_HIT_QUOTA} from '../engine/exposure';
-import {BURN_IN_ROUND_RANGE} from '../engine/frame-render';
 import {getSamplesPerRound} from '../engine/sample-batch';
 import {createStream} from '../engine/sampler';
 import {WALKER_COUNT} from '../engine/walkers';
@@ -8,9 +8,6 @@ import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
 /** Fixed, so that the image does not depend on the number of workers. */
 const DEFAULT_STREAM_COUNT = 12;
-
-/** A running request cannot be interrupted, so each one is kept about this short. */
-const TARGET_REQUEST_MS = 20;
 
 /**
  * Drives one histogram. All workers sample, and the worker that holds the histogram adds their
@@ -27,6 +24,12 @@ const TARGET_REQUEST_MS = 20;
  */
 
 /** @typedef {import('./histogram-reader').HistogramReader} HistogramReader */
+
+/** Counts the stream's rounds from 0 again, but keeps its walkers and any remaining burn-in. */
+const resetRoundIndex = (stream) => ({
+  ...stream,
+  roundIndex: Math.min(stream.roundIndex, 0),
+});
 
 /**
  * @param {import('./worker-pool').WorkerPool} workerPool
@@ -60,18 +63,15 @@ export function createAccumulator(workerPool, project, options) {
 
   async function startBand(nextBand, {isContinued = false} = {}) {
     band = nextBand;
-    if (!streams || !isContinued) {
-      streams = Array.from({length: streamCount}, (_, seed) =>
-        createStream(seed, burnInRoundCount),
-      );
-    }
+    streams =
+      isContinued && streams
+        ? streams.map(resetRoundIndex)
+        : Array.from({length: streamCount}, (_, seed) =>
+            createStream(seed, burnInRoundCount),
+          );
     densityHitQuotas = streams.map(() =>
       Math.ceil(DENSITY_HIT_QUOTA / streamCount),
     );
-    streams = streams.map((stream) => ({
-      ...stream,
-      roundIndex: Math.min(stream.roundIndex, 0),
-    }));
     await session.sendRequest({
       type: 'createHistogram',
       band,
@@ -110,12 +110,9 @@ export function createAccumulator(workerPool, project, options) {
     });
     streams[streamIndex] = stream;
     densityHitQuotas[streamIndex] -= batch.densityHitCount;
+    // The burn-in and a shortened last batch say little about the time of a full one.
     if (batch.sampleCount >= samplesPerRequest) {
-      samplesPerRequest = adaptSampleCount(
-        batch.sampleCount,
-        durationMs,
-        TARGET_REQUEST_MS,
-      );
+      samplesPerRequest = adaptSampleCount(batch.sampleCount, durationMs);
     }
     await onBatch?.((batch.sampleCount / samplesPerRound) * WALKER_COUNT);
   }
@@ -124,6 +121,7 @@ export function createAccumulator(workerPool, project, options) {
     const roundCount = Math.ceil(sampleCount / samplesPerRound);
     // Every stream stops before an error is thrown, so that none outlives the session.
     const runStream = async (_, streamIndex) => {
+      // Round i of the band belongs to the stream i % streamCount.
       const endRoundIndex = Math.ceil((roundCount - streamIndex) / streamCount);
       try {
         while (!failure && streams[streamIndex].roundIndex < endRoundIndex) {

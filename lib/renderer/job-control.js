@@ -39,6 +39,14 @@ export function createJobControl() {
     return result;
   }
 
+  async function waitUntilRunnable() {
+    throwIfCancelled();
+    // The job can be paused again between `resume` and this continuation.
+    while (pausePromise) {
+      await waitForResult(pausePromise);
+    }
+  }
+
   async function waitForDuration(durationMs) {
     let timer;
     const timeout = new Promise((resolve) => {
@@ -67,7 +75,7 @@ export function createJobControl() {
     isCancelled: () => cancellation !== null,
     throwIfCancelled,
     waitForResult,
-    waitUntilRunnable: () => waitForResult(Promise.resolve(pausePromise)),
+    waitUntilRunnable,
     waitForDuration,
   };
 }

@@ -5,7 +5,6 @@ import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
 const BAND = createFullBand({width: 1080, height: 1080});
 const REQUEST_COUNT = 6;
-const TARGET_REQUEST_MS = 20;
 
 /** The share of a job's time that goes to sampling; the rest is accumulation and transport. */
 const SAMPLING_SHARE = 0.4;
@@ -29,11 +28,7 @@ async function measureWorkerRate(workerPool, project, control) {
     );
     rates.push((1000 * sampleCount) / Math.max(reply.durationMs, 1));
     stream = reply.stream;
-    sampleCount = adaptSampleCount(
-      sampleCount,
-      reply.durationMs,
-      TARGET_REQUEST_MS,
-    );
+    sampleCount = adaptSampleCount(sampleCount, reply.durationMs);
   }
   // The median ignores a request that a garbage collection or a screen transition slowed down.
   return rates.sort((first, second) => first - second)[REQUEST_COUNT / 2];

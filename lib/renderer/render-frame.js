@@ -1,4 +1,4 @@
-import {getBurnInRoundCount} from '../engine/frame-render';
+import {getBurnInRoundCount} from '../engine/burn-in';
 import {createFullBand} from '../engine/plotter';
 import {createAccumulator} from './accumulator';
 

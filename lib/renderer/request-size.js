@@ -1,5 +1,8 @@
 import {clampToRange} from '../engine/math';
 
+/** A running request cannot be interrupted, so each one is kept about this short. */
+const TARGET_REQUEST_MS = 20;
+
 /** Bounds each adjustment, so that one outlier, such as a garbage collection, has little effect. */
 const ADJUSTMENT_RANGE = {min: 0.7, max: 1.6};
 
@@ -13,10 +16,14 @@ export const INITIAL_SAMPLE_COUNT = 24000;
  * Scales the samples of a request toward the number that takes `targetMs`.
  * @param {number} sampleCount Of the last request.
  * @param {number} durationMs Of the last request.
- * @param {number} targetMs
+ * @param {number} [targetMs]
  * @returns {number}
  */
-export function adaptSampleCount(sampleCount, durationMs, targetMs) {
+export function adaptSampleCount(
+  sampleCount,
+  durationMs,
+  targetMs = TARGET_REQUEST_MS,
+) {
   const factor = clampToRange(targetMs / durationMs, ADJUSTMENT_RANGE);
   return clampToRange(Math.round(sampleCount * factor), SAMPLE_COUNT_RANGE);
 }

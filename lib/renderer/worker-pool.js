@@ -4,7 +4,8 @@ const MAX_REQUESTS_IN_FLIGHT = 2;
 /** @typedef {import('./job-control').JobControl} JobControl */
 
 /**
- * Requests that share state, and therefore go to one worker, in order.
+ * Requests that share state, and therefore go to one worker, in order. If that worker fails, the
+ * state is lost and all further requests reject.
  * @typedef {object} WorkerSession
  * @property {(request: object) => Promise<object>} sendRequest Adds `sessionId` to the request.
  * @property {() => void} close Frees the state in the worker.
@@ -18,7 +19,7 @@ const MAX_REQUESTS_IN_FLIGHT = 2;
  * @property {(request: object, control?: JobControl) => Promise<object>} sendRequest Uses the
  *   least busy worker.
  * @property {(control?: JobControl) => WorkerSession} openSession
- * @property {() => void} terminate Stops the workers and rejects all unanswered requests.
+ * @property {() => void} terminate Stops the workers, and rejects all unanswered and later requests.
  */
 
 let nextSessionId = 0;
@@ -33,9 +34,10 @@ export function createWorkerPool(createWorker, workerCount) {
   const slots = Array.from({length: workerCount}, () => ({
     worker: null,
     tasks: new Set(),
-    sessionCount: 0,
+    sessions: new Set(),
   }));
   let queue = [];
+  let terminationError = null;
 
   const findLeastLoadedSlot = (getLoad) =>
     slots.reduce((best, slot) => (getLoad(slot) < getLoad(best) ? slot : best));
@@ -45,6 +47,10 @@ export function createWorkerPool(createWorker, workerCount) {
     slot.worker = null;
     slot.tasks.forEach((task) => task.reject(error));
     slot.tasks.clear();
+    slot.sessions.forEach((session) => {
+      session.error = error;
+    });
+    slot.sessions.clear();
   }
 
   async function runTask(slot, task) {
@@ -64,8 +70,12 @@ export function createWorkerPool(createWorker, workerCount) {
   function dispatchTasks() {
     const waitingTasks = [];
     for (const task of queue.filter(({control}) => !control?.isCancelled())) {
-      const slot = task.slot ?? findLeastLoadedSlot(({tasks}) => tasks.size);
-      if (slot.tasks.size < MAX_REQUESTS_IN_FLIGHT) {
+      const error = terminationError ?? task.session?.error;
+      const slot =
+        task.session?.slot ?? findLeastLoadedSlot(({tasks}) => tasks.size);
+      if (error) {
+        task.reject(error);
+      } else if (slot.tasks.size < MAX_REQUESTS_IN_FLIGHT) {
         runTask(slot, task).then(dispatchTasks);
       } else {
         waitingTasks.push(task);
@@ -74,10 +84,10 @@ export function createWorkerPool(createWorker, workerCount) {
     queue = waitingTasks;
   }
 
-  async function enqueueRequest(request, control, slot) {
+  async function enqueueRequest(request, control, session) {
     await control?.waitUntilRunnable();
     const reply = new Promise((resolve, reject) => {
-      queue.push({request, control, slot, resolve, reject});
+      queue.push({request, control, session, resolve, reject});
       dispatchTasks();
     });
     return control ? control.waitForResult(reply) : reply;
@@ -85,18 +95,21 @@ export function createWorkerPool(createWorker, workerCount) {
 
   function openSession(control) {
     const sessionId = nextSessionId++;
-    const slot = findLeastLoadedSlot(({sessionCount}) => sessionCount);
-    slot.sessionCount++;
+    const slot = findLeastLoadedSlot(({sessions}) => sessions.size);
+    const session = {slot, error: null};
+    slot.sessions.add(session);
     return {
       sendRequest: (request) =>
-        enqueueRequest({...request, sessionId}, control, slot),
+        enqueueRequest({...request, sessionId}, control, session),
       close() {
-        slot.sessionCount--;
+        slot.sessions.delete(session);
         if (slot.worker) {
-          // If this request fails, the worker is replaced, which frees the state too.
-          enqueueRequest({type: 'closeSession', sessionId}, null, slot).catch(
-            () => {},
-          );
+          // A rejection means that the worker was stopped, which frees the state too.
+          enqueueRequest(
+            {type: 'closeSession', sessionId},
+            null,
+            session,
+          ).catch(() => {});
         }
       },
     };
@@ -107,9 +120,9 @@ export function createWorkerPool(createWorker, workerCount) {
     sendRequest: (request, control) => enqueueRequest(request, control, null),
     openSession,
     terminate() {
-      const error = new Error('The worker pool was terminated');
-      queue.splice(0).forEach((task) => task.reject(error));
-      slots.forEach((slot) => resetSlot(slot, error));
+      terminationError = new Error('The worker pool was terminated');
+      slots.forEach((slot) => resetSlot(slot, terminationError));
+      dispatchTasks();
     },
   };
 }

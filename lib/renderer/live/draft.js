@@ -1,11 +1,20 @@
-import {adaptSampleCount} from '../request-size';
 import {scaleSize} from '../image-size';
+import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from '../request-size';
 
 /** Leaves room for the transfer within one display frame at 60 Hz. */
 const TARGET_DRAFT_MS = 14;
 
 /** Samples for each pixel of the central square. The resolution follows from it. */
-export const DRAFT_DENSITY = 1;
+const DRAFT_DENSITY = 1;
+
+/** @typedef {{frame: import('../../service-types').Frame, sampleCount: number}} Draft */
+
+/**
+ * @typedef {object} DraftRenderer
+ * @property {(scene: import('.').LiveScene) => Promise<Draft>} renderDraft One call at a time.
+ * @property {(exposure: import('../../engine/exposure').Exposure) => void} resetDrafts Ends a run
+ *   of drafts. The next run has new walkers, and the `maxCount` of this refined `exposure`.
+ */
 
 /**
  * @param {import('../../engine/camera').Size} viewSize In physical pixels.
@@ -25,4 +34,43 @@ export function getDraftSize(viewSize, sampleCount) {
  */
 export function adaptDraftSampleCount(sampleCount, durationMs) {
   return adaptSampleCount(sampleCount, durationMs, TARGET_DRAFT_MS);
+}
+
+/**
+ * Renders each draft in one request, with as many samples and pixels as fit in a display frame.
+ * @param {import('../worker-pool').WorkerPool} workerPool
+ * @returns {DraftRenderer}
+ */
+export function createDraftRenderer(workerPool) {
+  let sampleCount = INITIAL_SAMPLE_COUNT;
+  // The drafts of one drag share their walkers, which saves each draft the burn-in.
+  let stream = null;
+  let maxCount = null;
+
+  return {
+    async renderDraft({project, size, isTransparent = false}) {
+      const reply = await workerPool.sendRequest({
+        type: 'renderFrame',
+        project,
+        options: {
+          ...getDraftSize(size, sampleCount),
+          sampleCount,
+          stream,
+          maxCount,
+          isTransparent,
+        },
+      });
+      const draft = {frame: reply.frame, sampleCount};
+      // The duration of a new stream includes its burn-in, which the next draft does not repeat.
+      if (stream) {
+        sampleCount = adaptDraftSampleCount(sampleCount, reply.durationMs);
+      }
+      stream = reply.stream;
+      return draft;
+    },
+    resetDrafts(exposure) {
+      stream = null;
+      maxCount = exposure.coverage === 'normal' ? exposure.maxCount : null;
+    },
+  };
 }

@@ -1,6 +1,5 @@
 import {createJobControl} from '../job-control';
-import {INITIAL_SAMPLE_COUNT} from '../request-size';
-import {adaptDraftSampleCount, getDraftSize} from './draft';
+import {createDraftRenderer} from './draft';
 import {refineScene} from './refinement';
 
 /** Refinement starts after this long without an edit, so that a drag has the workers to itself. */
@@ -41,16 +40,13 @@ export const INITIAL_LIVE_STATUS = {phase: 'accumulating', coverage: 'normal'};
  * @returns {LiveRender}
  */
 export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
+  const {renderDraft, resetDrafts} = createDraftRenderer(workerPool);
   let status = INITIAL_LIVE_STATUS;
   let latestScene = null;
   let draftedScene = null;
   let isDrafting = false;
   let isPaused = false;
   let refinementControl = null;
-  let draftSampleCount = INITIAL_SAMPLE_COUNT;
-  // The drafts of one drag share their walkers, which saves each draft the burn-in.
-  let draftStream = null;
-  let refinedMaxCount = null;
 
   function updateStatus(changes) {
     const next = {...status, ...changes};
@@ -60,33 +56,13 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
     }
   }
 
-  async function renderDraft({project, size, isTransparent = false}) {
-    const {frame, stream, durationMs} = await workerPool.sendRequest({
-      type: 'renderFrame',
-      project,
-      options: {
-        ...getDraftSize(size, draftSampleCount),
-        sampleCount: draftSampleCount,
-        stream: draftStream,
-        maxCount: refinedMaxCount,
-        isTransparent,
-      },
-    });
-    if (draftStream) {
-      draftSampleCount = adaptDraftSampleCount(draftSampleCount, durationMs);
-    }
-    draftStream = stream;
-    return frame;
-  }
-
   function showRefinedResult({frame, exposure}) {
-    draftStream = null;
-    refinedMaxCount = exposure.coverage === 'normal' ? exposure.maxCount : null;
+    resetDrafts(exposure);
     updateStatus({coverage: exposure.coverage});
     onFrame(frame);
   }
 
-  async function runRefinement(scene, draftWidth) {
+  async function runRefinement(scene, draft) {
     const control = createJobControl();
     refinementControl = control;
     if (isPaused) {
@@ -95,7 +71,7 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
     try {
       await control.waitForDuration(REFINEMENT_DELAY_MS);
       await refineScene(workerPool, scene, {
-        draftWidth,
+        draft,
         control,
         onResult: showRefinedResult,
       });
@@ -119,12 +95,12 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
     try {
       while (needsDraft()) {
         draftedScene = latestScene;
-        const frame = await renderDraft(draftedScene);
+        const draft = await renderDraft(draftedScene);
         if (latestScene) {
-          onFrame(frame);
+          onFrame(draft.frame);
         }
         if (latestScene === draftedScene) {
-          runRefinement(latestScene, frame.width);
+          runRefinement(latestScene, draft);
         }
       }
     } catch {

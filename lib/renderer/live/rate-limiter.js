@@ -8,9 +8,9 @@ const MAX_CREDIT_MS = 250;
  *   the next one may start.
  */
 export function createRateLimiter(iterationsPerSecond, control) {
-  let nextBatchTime = 0;
+  let nextBatchTime = -Infinity;
   return async (iterationCount) => {
-    const now = Date.now();
+    const now = performance.now();
     nextBatchTime =
       Math.max(nextBatchTime, now - MAX_CREDIT_MS) +
       (1000 * iterationCount) / iterationsPerSecond;

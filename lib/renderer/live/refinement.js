@@ -1,11 +1,10 @@
 import {createFullBand} from '../../engine/plotter';
 import {createAccumulator} from '../accumulator';
 import {scaleSize} from '../image-size';
-import {DRAFT_DENSITY} from './draft';
 import {createRateLimiter} from './rate-limiter';
 
 /** Iterations for each second, across all workers, by live quality. */
-export const LIVE_ITERATION_RATES = {low: 200e3, med: 1e6, high: 4e6};
+const LIVE_ITERATION_RATES = {low: 200e3, med: 1e6, high: 4e6};
 
 const CONVERGED_SAMPLES_PER_PIXEL = 100;
 const MIN_CONVERGENCE_MS = 5000;
@@ -16,13 +15,16 @@ const DENSITY_GROWTH = 1.4;
 /** The resolutions below the view's own, as shares of it. Each shows one frame. */
 const INTERMEDIATE_SCALES = [1 / 6, 1 / 3, 1 / 2];
 
+/** A density is the samples for each pixel of the largest square that fits in the frame. */
+const getSquareArea = ({width, height}) => Math.min(width, height) ** 2;
+
 /**
  * Sharpens a picture until it has converged: first in steps of resolution, then at the view's own.
  * No frame has fewer samples for each pixel than the one before it.
  * @param {import('../worker-pool').WorkerPool} workerPool
  * @param {import('.').LiveScene} scene
  * @param {object} options
- * @param {number} options.draftWidth Width of the frame on display.
+ * @param {import('./draft').Draft} options.draft The frame on display.
  * @param {import('../job-control').JobControl} options.control
  * @param {(result: {frame: import('../../service-types').Frame,
  *   exposure: import('../../engine/exposure').Exposure}) => void} options.onResult
@@ -31,26 +33,26 @@ const INTERMEDIATE_SCALES = [1 / 6, 1 / 3, 1 / 2];
 export async function refineScene(
   workerPool,
   scene,
-  {draftWidth, control, onResult},
+  {draft, control, onResult},
 ) {
   const {project, size, liveQuality, isTransparent} = scene;
-  const startTime = Date.now();
+  const startTime = performance.now();
   const convergedSampleCount =
     CONVERGED_SAMPLES_PER_PIXEL * size.width * size.height;
   const intermediateSizes = INTERMEDIATE_SCALES.map((scale) =>
     scaleSize(size, scale),
-  ).filter(({width}) => width > draftWidth);
+  ).filter(({width}) => width > draft.frame.width);
   const accumulator = createAccumulator(workerPool, project, {
     control,
     streamCount: workerPool.workerCount + 1,
     isEveryCopyPlotted: true,
     onBatch: createRateLimiter(LIVE_ITERATION_RATES[liveQuality], control),
   });
-  let density = DRAFT_DENSITY;
+  let density = draft.sampleCount / getSquareArea(draft.frame);
 
-  function getNextSampleCount({width, height}) {
+  function getNextSampleCount(frameSize) {
     density *= DENSITY_GROWTH;
-    return density * Math.min(width, height) ** 2;
+    return density * getSquareArea(frameSize);
   }
 
   try {
@@ -71,7 +73,7 @@ export async function refineScene(
       await accumulator.sampleUntil(sampleCount);
       isConverged =
         sampleCount >= convergedSampleCount &&
-        Date.now() - startTime >= MIN_CONVERGENCE_MS;
+        performance.now() - startTime >= MIN_CONVERGENCE_MS;
       onResult(
         await accumulator.readFrame({isTransparent, isFiltered: isConverged}),
       );
