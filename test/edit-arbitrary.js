@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {BEND_DEFINITIONS} from '../lib/engine/bends';
+import {BEND_DEFINITIONS, getBendDefinition} from '../lib/engine/bends';
 import {FRAME_PROPERTIES} from '../lib/project/frame-edits';
 import {LIMITS} from '../lib/project/limits';
 import {insertStop, reverseStops} from '../lib/project/stop-edits';
@@ -16,6 +16,7 @@ import {
   selectProject,
   selectTargetIds,
   setBendAmount,
+  setBendParameter,
   setLensEnabled,
   setPostTarget,
   updateFrame,
@@ -52,6 +53,15 @@ const selectBendAddresses = (state) =>
   selectTargetIds(state).flatMap((targetId) =>
     selectBends(state, targetId).map((_, bendIndex) => ({targetId, bendIndex})),
   );
+
+const selectParameterAddresses = (state) =>
+  selectBendAddresses(state).flatMap((address) => {
+    const {type} = selectBends(state, address.targetId)[address.bendIndex];
+    return getBendDefinition(type).parameters.map(({name}) => ({
+      ...address,
+      name,
+    }));
+  });
 
 const selectPalettes = (state) => [selectProject(state).palette];
 
@@ -105,6 +115,11 @@ export const editArbitrary = fc.oneof(
     selectBendAddresses,
     createRangeArbitrary(LIMITS.bendAmount),
     (address, amount) => setBendAmount({...address, amount}),
+  ),
+  createEditArbitrary(
+    selectParameterAddresses,
+    createRangeArbitrary({min: -5, max: 5}),
+    (address, value) => setBendParameter({...address, value}),
   ),
   createEditArbitrary(
     selectPalettes,

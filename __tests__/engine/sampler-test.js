@@ -2,6 +2,7 @@ import {createSimilarity} from '../../lib/engine/affine';
 import {sampleHistogram} from '../../lib/engine/frame-render';
 import {readPixelSums} from '../../lib/engine/histogram';
 import {createFullBand} from '../../lib/engine/plotter';
+import {bindRandomState} from '../../lib/engine/random';
 import {sampleBatch} from '../../lib/engine/sample-batch';
 import {createStream} from '../../lib/engine/sampler';
 import {WALKER_COUNT} from '../../lib/engine/walkers';
@@ -233,4 +234,22 @@ it('tests all symmetric copies equally often against the density grid', () => {
   });
 
   expect(batch.densityHitCount / batch.densitySampleCount).toBe(1 / 4);
+});
+
+it('keeps the generator exact, as multiply-with-carry in integers is', () => {
+  const base = BigInt(2 ** 32);
+  const state = {fraction: 1 - 2 ** -32, carry: 2095531};
+  const random = bindRandomState(state);
+  let expectedProduct = 2095531n * base + (base - 1n);
+
+  for (let index = 0; index < 10000; index++) {
+    random();
+    expectedProduct =
+      2095533n * (expectedProduct % base) + expectedProduct / base;
+  }
+
+  expect(state).toEqual({
+    fraction: Number(expectedProduct % base) / 2 ** 32,
+    carry: Number(expectedProduct / base),
+  });
 });

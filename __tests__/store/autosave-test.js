@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {
   flushAutosave,
   selectSaveStatus,
@@ -6,6 +8,7 @@ import {
 } from '../../lib/store/autosave';
 import {selectProject, undoEdit, updateProject} from '../../lib/store/editor';
 import {buildProject} from '../../test/builders';
+import {editArbitrary} from '../../test/edit-arbitrary';
 import {launchStore, listStoredProjects} from '../../test/library-helpers';
 import {createTestServices} from '../../test/services';
 
@@ -54,6 +57,21 @@ describe('an edit', () => {
       updatedAt: '2027-03-01T00:00:01.000Z',
     });
     expect(getSaveStatus()).toBe('saved');
+  });
+
+  it('of any kind is saved', async () => {
+    const edits = fc.sample(editArbitrary, {seed: 1, numRuns: 80});
+    const serializeContent = ({updatedAt, thumbnailPath, ...content}) =>
+      JSON.parse(JSON.stringify(content));
+
+    for (const edit of edits) {
+      store.dispatch(edit);
+      await jest.advanceTimersByTimeAsync(1000);
+
+      expect(serializeContent(await readProject())).toEqual(
+        serializeContent(selectProject(store.getState())),
+      );
+    }
   });
 
   it('is saved at once when editing stops', async () => {

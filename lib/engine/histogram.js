@@ -57,17 +57,21 @@ export function createHistogram(band, palette, previous) {
   };
 }
 
+/** Returns the quotient by `LEVEL_BASE` of the color field at `unit`, in the same field. */
+function divideField(word, unit) {
+  const sum = (word / unit) & FIELD_MASK;
+  return ((sum / LEVEL_BASE) | 0) * unit;
+}
+
 /** Moves the quotients of the word's fields by `LEVEL_BASE` up one level, and keeps the remainders. */
 function carryWord(levels, levelIndex, pixelIndex) {
   const words = levels[levelIndex];
   const word = words[pixelIndex];
-  const divideField = (unit) =>
-    ((((word / unit) & FIELD_MASK) / LEVEL_BASE) | 0) * unit;
   const carry =
     COUNT_UNIT +
-    divideField(RED_UNIT) +
-    divideField(GREEN_UNIT) +
-    divideField(1);
+    divideField(word, RED_UNIT) +
+    divideField(word, GREEN_UNIT) +
+    divideField(word, 1);
   words[pixelIndex] = word - carry * LEVEL_BASE;
 
   levels[levelIndex + 1] ??= new Float64Array(words.length);

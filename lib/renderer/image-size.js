@@ -5,13 +5,22 @@ export const IMAGE_DIMENSION_RANGE = {min: 16, max: 8192};
 const MAX_BAND_PIXEL_COUNT = 11.3e6;
 
 /**
+ * @param {number} dimension
+ * @returns {boolean} Whether an exported image can have this width or height.
+ */
+export function isValidDimension(dimension) {
+  const {min, max} = IMAGE_DIMENSION_RANGE;
+  return Number.isInteger(dimension) && dimension >= min && dimension <= max;
+}
+
+/**
  * @param {import('../engine/camera').Size} size
  * @throws {RangeError} If a side is outside `IMAGE_DIMENSION_RANGE`.
  */
 export function assertImageSize({width, height}) {
   const {min, max} = IMAGE_DIMENSION_RANGE;
   for (const [name, value] of Object.entries({width, height})) {
-    if (!Number.isInteger(value) || value < min || value > max) {
+    if (!isValidDimension(value)) {
       throw new RangeError(
         `${name} must be an integer from ${min} to ${max}, got ${value}`,
       );

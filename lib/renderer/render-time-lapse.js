@@ -3,6 +3,7 @@ import {getFrameCount} from '../project/clip';
 import {createAccumulator} from './accumulator';
 import {createJobControl} from './job-control';
 
+/** The frame rate of every time-lapse. */
 export const TIME_LAPSE_FPS = 30;
 
 /** In seconds. */
