@@ -11,6 +11,9 @@ const CHANNELS = {
   l: {label: 'Lightness', range: {min: 0, max: 100}, unit: '%', stopCount: 3},
 };
 
+/** The hue track shows pure hues; those of black or a gray would all look alike. */
+const PURE_HUE = {s: 100, l: 50};
+
 const SCREEN_READER_INCREMENT = 5;
 
 const styles = StyleSheet.create({
@@ -23,9 +26,13 @@ export default function ChannelSlider({channel, hsl, onChange, onRelease}) {
   const value = hsl[channel];
   const changeValue = (nextValue) =>
     onChange({...hsl, [channel]: clampToRange(nextValue, range)});
+  const trackHsl = channel === 'h' ? PURE_HUE : hsl;
   const gradientStops = Array.from({length: stopCount}, (_, index) => {
     const pos = index / (stopCount - 1);
-    return {pos, color: convertToHex({...hsl, [channel]: pos * range.max})};
+    return {
+      pos,
+      color: convertToHex({...trackHsl, [channel]: pos * range.max}),
+    };
   });
   return (
     <Row>

@@ -18,6 +18,7 @@ const FORMAT_OPTIONS = [
 
 const styles = StyleSheet.create({
   value: {flex: 1, justifyContent: 'center'},
+  formats: {width: 148},
 });
 
 function parseColor(text) {
@@ -46,6 +47,7 @@ export default function ColorValue({color, onChange}) {
         options={FORMAT_OPTIONS}
         value={format}
         onChange={setFormat}
+        style={styles.formats}
       />
       {isTyping && (
         <InputDialog
