@@ -154,6 +154,7 @@ export function createSampler(project, stream, isEveryCopyPlotted = false) {
     [walkers, output] = [output, walkers];
   }
 
+  /** Writes to `output`, which is unused between two calls of `applyMoves`. */
   function applyLens(lensAffine, start, end) {
     const input = getBendInput();
     transformWalkers(walkers, input, start, end, lensAffine);
@@ -161,6 +162,7 @@ export function createSampler(project, stream, isEveryCopyPlotted = false) {
     return output;
   }
 
+  /** Gives each symmetric copy all walkers if `isEveryCopyPlotted`, and otherwise a random slice. */
   function visitCopies(visitSamples) {
     const sliceCount = isEveryCopyPlotted ? 1 : copies.length;
     const firstSliceIndex = (random() * sliceCount) | 0;

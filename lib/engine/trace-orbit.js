@@ -3,7 +3,7 @@ import {createViewAffine} from './camera';
 import {createRandom} from './random';
 import {samplePoints} from './sample-points';
 import {createSymmetryAffines} from './symmetry';
-import {compileTransform, getTotalWeight, transformPoints} from './transform';
+import {compileTransform, pickMove, transformPoints} from './transform';
 import {getDistance} from './vector';
 
 /** Segments that each trace aims for, and start points that it may try. */
@@ -57,14 +57,6 @@ function traceSegments(mapPoint, startPoints, {isVisible, isRepeated}) {
     .slice(0, SEGMENT_COUNT)
     .map(createSegment)
     .filter(({to}) => Number.isFinite(to.x + to.y));
-}
-
-function pickMove(moves, random) {
-  let remainingWeight = random() * getTotalWeight(moves);
-  return moves.find((move) => {
-    remainingWeight -= move.weight;
-    return remainingWeight <= 0;
-  });
 }
 
 function traceSymmetry(project, startPoints, isVisible) {

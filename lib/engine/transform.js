@@ -22,7 +22,13 @@ import {createBend, getBendDefinition} from './bends';
 
 const LINEAR_BEND = createBend('linear');
 
-const isPreBend = (bend) => getBendDefinition(bend.type).isPreBend;
+/**
+ * @param {import('../project/types').Bend} bend
+ * @returns {boolean} Whether its result is a term of its target's sum, unlike a pre-bend's.
+ */
+export function isSummedBend({type}) {
+  return !getBendDefinition(type).isPreBend;
+}
 
 /**
  * @param {import('../project/types').Move | import('../project/types').Lens} target
@@ -38,6 +44,19 @@ export function getBends(target) {
  */
 export function getTotalWeight(moves) {
   return moves.reduce((sum, move) => sum + move.weight, 0);
+}
+
+/**
+ * @param {import('../project/types').Move[]} moves
+ * @param {import('./random').Random} random
+ * @returns {import('../project/types').Move} Each with a probability in proportion to its weight.
+ */
+export function pickMove(moves, random) {
+  let remainingWeight = random() * getTotalWeight(moves);
+  return moves.find((move) => {
+    remainingWeight -= move.weight;
+    return remainingWeight <= 0;
+  });
 }
 
 /**
@@ -60,7 +79,7 @@ function foldLinearBends(target, bends) {
 
 /**
  * @param {import('../project/types').Move | import('../project/types').Lens} target
- * @param {import('./random').Random} random For stochastic bends.
+ * @param {import('./random').Random} [random] Needed to apply stochastic bends.
  * @returns {Transform}
  */
 export function compileTransform(target, random) {
@@ -74,10 +93,10 @@ export function compileTransform(target, random) {
     applyBend: getBendDefinition(type).applyBend,
     context: {amount, params, affine, random},
   });
-  const summedBends = bends.filter((bend) => !isPreBend(bend));
+  const summedBends = bends.filter(isSummedBend);
   return {
     affine,
-    preBends: bends.filter(isPreBend).map(bindBend),
+    preBends: bends.filter((bend) => !isSummedBend(bend)).map(bindBend),
     bends: (summedBends.length > 0 ? summedBends : [LINEAR_BEND]).map(bindBend),
     post: target.post,
     isAffine: false,

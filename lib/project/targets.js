@@ -1,5 +1,4 @@
 import {extractAffine, IDENTITY_AFFINE} from '../engine/affine';
-import {getBendDefinition} from '../engine/bends';
 import {getTotalWeight} from '../engine/transform';
 import {LENS_ID} from './limits';
 
@@ -54,12 +53,4 @@ export function getMoveShare(project, moveId) {
  */
 export function getFrameAffine(target, isPost) {
   return isPost ? (target.post ?? IDENTITY_AFFINE) : extractAffine(target);
-}
-
-/**
- * @param {import('./types').Bend} bend
- * @returns {boolean} Whether its result is a term of its target's sum, unlike a pre-bend's.
- */
-export function isSummedBend({type}) {
-  return !getBendDefinition(type).isPreBend;
 }

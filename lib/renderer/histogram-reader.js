@@ -49,6 +49,7 @@ export function createHistogramReader(workerPool, project, {session, control}) {
     const {width, startRow, endRow, stride = 1, isFiltered = false} = options;
     const exposure = await session.sendRequest({type: 'measureExposure'});
     const tone = createTone(project, exposure, options.isTransparent);
+    // A multiple of `stride`, with about `PIXELS_PER_REQUEST` pixels left after the striding.
     const rowsPerGroup =
       stride * Math.ceil((stride * PIXELS_PER_REQUEST) / width);
     const getGroupStart = (index) =>

@@ -81,8 +81,8 @@ export async function renderImage(workerPool, project, options) {
   const workSize = getImageWorkSize(options);
   let completedWorkSize = 0;
 
-  function reportWork(size, isEncoding = false) {
-    completedWorkSize += size;
+  function reportWork(addedWorkSize, isEncoding = false) {
+    completedWorkSize += addedWorkSize;
     onProgress?.({
       progress: Math.min(completedWorkSize / workSize, 1),
       isEncoding,
@@ -93,7 +93,7 @@ export async function renderImage(workerPool, project, options) {
     control,
     onBatch: reportWork,
   });
-  const encoder = workerPool.openSession(control);
+  const encoderSession = workerPool.openSession(control);
 
   async function sampleBand(rows) {
     await accumulator.startBand(createOverlappingBand(options, rows));
@@ -112,13 +112,16 @@ export async function renderImage(workerPool, project, options) {
   }
 
   async function encodeRows(pixels, isLastBand) {
-    const {bytes} = await encoder.sendRequest({type: 'encodePngRows', pixels});
+    const {bytes} = await encoderSession.sendRequest({
+      type: 'encodePngRows',
+      pixels,
+    });
     await writeBytes(bytes);
     reportWork((pixels.length / 4) * ENCODING_COST_IN_PASSES, isLastBand);
   }
 
   try {
-    await encoder.sendRequest({
+    await encoderSession.sendRequest({
       type: 'createPngEncoder',
       format: {width, height, hasAlpha: isTransparent},
     });
@@ -131,6 +134,6 @@ export async function renderImage(workerPool, project, options) {
     }
   } finally {
     accumulator.close();
-    encoder.close();
+    encoderSession.close();
   }
 }

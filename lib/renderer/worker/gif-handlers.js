@@ -4,6 +4,7 @@ import {
   mapToGifPalette,
 } from '../../formats/gif';
 
+/** Worker requests that encode a GIF. They keep no state, so any worker can answer each. */
 export default {
   createGifPalette: ({samples, background}) => ({
     palette: createGifPalette(samples, background),

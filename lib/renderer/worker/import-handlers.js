@@ -15,6 +15,7 @@ function catchMalformedFile(convertItem) {
   }
 }
 
+/** Worker requests that convert one item of an imported file. */
 export default {
   /** Returns `{project, warnings}`, or `{errorMessage}` for a malformed flame. */
   convertFlame: ({flame, name}) =>

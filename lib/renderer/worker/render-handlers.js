@@ -17,9 +17,11 @@ function addDuration(handler) {
   };
 }
 
+/** Worker requests that sample, tone map and encode. Those with a `sessionId` share its state. */
 export default {
   sampleBatch: addDuration(sampleBatch),
 
+  /** Like `sampleBatch` followed by `addBatch`, but the reply's `batch` holds no records. */
   sampleIntoHistogram: addDuration((request) => {
     const {batch, stream} = sampleBatch(request);
     addBatch(getSession(request.sessionId), batch);

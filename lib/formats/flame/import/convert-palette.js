@@ -1,7 +1,7 @@
 import {clampToRange, interpolateLinear} from '../../../engine/math';
 import {createColorTable, PALETTE_SIZE} from '../../../engine/palette';
 import {createRandom} from '../../../engine/random';
-import {getTotalWeight} from '../../../engine/transform';
+import {pickMove} from '../../../engine/transform';
 import {fitStops} from '../../fit-stops';
 import {readColors} from './read-colors';
 import {IMPORT_WARNINGS} from './warnings';
@@ -26,17 +26,12 @@ function applyColorMap(position, {colorIndex, colorSpeed}) {
 /** Returns 1 plus the number of samples at each palette index, which the geometry does not affect. */
 function countColorUsage(moves) {
   const random = createRandom(USAGE_SEED);
-  const totalWeight = getTotalWeight(moves);
   const counts = new Array(PALETTE_SIZE).fill(1);
   let position = random();
-  for (let sample = 0; sample < USAGE_SAMPLE_COUNT; sample++) {
-    let remainingWeight = random() * totalWeight;
-    let moveIndex = 0;
-    while (remainingWeight > moves[moveIndex].weight) {
-      remainingWeight -= moves[moveIndex++].weight;
-    }
-    position = applyColorMap(position, moves[moveIndex]);
-    counts[getPaletteIndex(position)] += moves[moveIndex].opacity;
+  for (let index = 0; index < USAGE_SAMPLE_COUNT; index++) {
+    const move = pickMove(moves, random);
+    position = applyColorMap(position, move);
+    counts[getPaletteIndex(position)] += move.opacity;
   }
   return counts;
 }

@@ -5,8 +5,8 @@ import {
 } from '../../../engine/affine';
 import {getBendDefinition} from '../../../engine/bends';
 import {clampToRange} from '../../../engine/math';
+import {isSummedBend} from '../../../engine/transform';
 import {LIMITS} from '../../../project/limits';
-import {isSummedBend} from '../../../project/targets';
 import {quoteName} from '../warning-log';
 import {selectTopItems} from './select-top-items';
 import {IMPORT_WARNINGS} from './warnings';

@@ -1,5 +1,5 @@
 import {getBendDefinition} from '../../../engine/bends';
-import {isSummedBend} from '../../../project/targets';
+import {isSummedBend} from '../../../engine/transform';
 import {createLinearBend, mergeBends} from '../merge-bends';
 import {quoteName} from '../warning-log';
 import {

@@ -1,7 +1,7 @@
 import {createBend, getBendDefinition} from '../../../engine/bends';
 import {clampToRange} from '../../../engine/math';
+import {isSummedBend} from '../../../engine/transform';
 import {LIMITS} from '../../limits';
-import {isSummedBend} from '../../targets';
 import {getDamping} from './damping';
 
 /** Bends that distort a picture smoothly. The others mostly blur or shatter it when mixed in. */
