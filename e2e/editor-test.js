@@ -8,6 +8,7 @@ import {
   dragHandle,
   getCenter,
   getControl,
+  openTouchSession,
   tapControl,
   typeNumber,
 } from './support/touch';
@@ -121,6 +122,48 @@ test('acceptance 5: splitX is saved', async ({page}) => {
       {},
     ],
   });
+});
+
+test.describe('dragging the amount of an unused bend', () => {
+  test.use({contextOptions: {reducedMotion: 'reduce'}});
+
+  test.beforeEach(async ({page}) => {
+    await openPreset(page, 'Blank');
+    await tapControl(page, 'Bends');
+    await tapControl(page, 'Swirl');
+    const from = await getCenter(getControl(page, 'Amount', 'slider'));
+    await dragFingers(page, {from, to: {x: 380, y: from.y}});
+  });
+
+  test('adds the bend in the same gesture', async ({page}) => {
+    await expectSavedProject(page, {
+      moves: [{bends: [{type: 'swirl', amount: 2}]}, {}, {}],
+    });
+  });
+
+  test('is one undo step', async ({page}) => {
+    await tapControl(page, 'Undo');
+
+    await expect(page.getByText('0 of 4 bends')).toBeVisible();
+  });
+});
+
+test('holding a Move shows only its part, until the finger lifts', async ({
+  page,
+}) => {
+  await openPreset(page, 'Blank');
+  await tapControl(page, 'Moves');
+  await waitForConvergence(page);
+  const wholeFrame = await readCanvasFrame(page);
+  const dispatchTouches = await openTouchSession(page);
+
+  await dispatchTouches('touchStart', [
+    await getCenter(getControl(page, /^Move 1/, 'radio')),
+  ]);
+  await pollSimilarity(page, wholeFrame).toBeLessThan(0.9);
+  await dispatchTouches('touchEnd', []);
+
+  await pollSimilarity(page, wholeFrame).toBeGreaterThan(0.99);
 });
 
 test('acceptance 6: at symmetry 6 the picture equals itself turned by 60°', async ({

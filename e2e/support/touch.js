@@ -1,6 +1,8 @@
 /** Touch events between the start and the end of a drag. */
 export const MOVE_STEP_COUNT = 16;
 
+const REST_BEFORE_LIFT_SEC = 0.1;
+
 /** Finds the visible control with `role` and the accessible name `name`. */
 export function getControl(page, name, role = 'button') {
   return page.getByRole(role, {name, exact: true}).filter({visible: true});
@@ -33,8 +35,8 @@ export function waitForTouchInput(page) {
 /** Resolves with a function that sends one raw touch event. */
 export async function openTouchSession(page) {
   const session = await page.context().newCDPSession(page);
-  return (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  return (type, touchPoints, timestamp) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints, timestamp});
 }
 
 /**
@@ -56,7 +58,12 @@ export async function dragFingers(page, ...fingers) {
   for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
     await dispatchTouches('touchMove', getTouchPoints(step / MOVE_STEP_COUNT));
   }
-  await dispatchTouches('touchEnd', []);
+  // Fingers that lift at speed start a fling, and Chromium drops the tap that follows one.
+  await dispatchTouches(
+    'touchEnd',
+    [],
+    Date.now() / 1000 + REST_BEFORE_LIFT_SEC,
+  );
 }
 
 /** Drags the frame handle `testId` by `offset`, and resolves with where the finger was lifted. */

@@ -1,7 +1,7 @@
 import {Dimensions} from 'react-native';
 
 import {
-  IMAGE_DIMENSION_RANGE,
+  isValidDimension,
   parseSize,
   scaleSize,
 } from '../../renderer/image-size';
@@ -25,11 +25,6 @@ const PASS_TIERS = [
   {maxPixelCount: Infinity, passes: {draft: 3, good: 8, fine: 25, best: 100}},
 ];
 
-const isValidSide = (side) =>
-  Number.isInteger(side) &&
-  side >= IMAGE_DIMENSION_RANGE.min &&
-  side <= IMAGE_DIMENSION_RANGE.max;
-
 /**
  * @param {string} sizeId An invalid one, from a damaged settings file, gives the square.
  * @returns {import('../../engine/camera').Size} In physical pixels.
@@ -40,7 +35,7 @@ export function resolveSize(sizeId) {
     return scaleSize(screen, screen.scale);
   }
   const size = parseSize(sizeId);
-  return Object.values(size).every(isValidSide)
+  return Object.values(size).every(isValidDimension)
     ? size
     : parseSize(SQUARE_SIZE_ID);
 }

@@ -48,7 +48,7 @@ export function useRenderJob(request) {
       control.pause();
     }
     return control.resume;
-  }, [isAppActive]);
+  }, [attemptIndex, isAppActive, request]);
 
   useEffect(() => {
     deviceCapabilities.setKeepAwake(isInProgress);

@@ -1,29 +1,56 @@
 import {useDispatch, useSelector} from 'react-redux';
 
 import {NumberField} from '../../../../components';
+import {createBend} from '../../../../engine/bends';
 import {LIMITS} from '../../../../project/limits';
 import {
   selectBends,
   setBendAmount,
   setBendParameter,
 } from '../../../../store/editor';
+import {showNotice} from '../../../../store/notice-slice';
+import {editUnusedBend} from './edit-unused-bend';
 
 /** Bounds a typed parameter whose own range only bounds its slider. */
 const LOOSE_PARAMETER_RANGE = {min: -10000, max: 10000};
 
-/** The amount and the parameters of one of a target's bends. */
-export default function BendFields({targetId, bendIndex, definition}) {
+/**
+ * The amount and the parameters of a bend. Without a `bendIndex` the target does not use the bend:
+ * the fields show its defaults, and the first change adds it.
+ */
+export default function BendFields({
+  targetId,
+  bendIndex,
+  definition,
+  addRefusal,
+}) {
   const dispatch = useDispatch();
-  const bend = useSelector((state) => selectBends(state, targetId)[bendIndex]);
+  const {type} = definition;
+  const usedBend = useSelector(
+    (state) => selectBends(state, targetId)[bendIndex],
+  );
+  const bend = usedBend ?? createBend(type);
+
+  function editBend(createAction, fields) {
+    const createEdit = (index) =>
+      createAction({targetId, bendIndex: index, ...fields});
+    if (usedBend) {
+      dispatch(createEdit(bendIndex));
+    } else if (addRefusal) {
+      dispatch(showNotice(addRefusal));
+    } else {
+      dispatch(editUnusedBend({targetId, type}, createEdit));
+    }
+  }
+
   return (
     <>
       <NumberField
         label="Amount"
+        hint={!usedBend && !addRefusal && 'changing it adds the bend'}
         value={bend.amount}
         range={LIMITS.bendAmount}
-        onChange={(amount) =>
-          dispatch(setBendAmount({targetId, bendIndex, amount}))
-        }
+        onChange={(amount) => editBend(setBendAmount, {amount})}
       />
       {definition.parameters.map(
         ({name, label, min, max, isInteger, isRangeStrict}) => (
@@ -34,9 +61,7 @@ export default function BendFields({targetId, bendIndex, definition}) {
             range={isRangeStrict ? {min, max} : LOOSE_PARAMETER_RANGE}
             sliderRange={{min, max}}
             format={{isInteger}}
-            onChange={(value) =>
-              dispatch(setBendParameter({targetId, bendIndex, name, value}))
-            }
+            onChange={(value) => editBend(setBendParameter, {name, value})}
           />
         ),
       )}

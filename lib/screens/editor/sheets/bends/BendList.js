@@ -24,15 +24,20 @@ export default function BendList({targetId, query}) {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const [openKey, setOpenKey] = useState(null);
-  const items = createBendListItems(bends, query);
+  // A bend that its own slider adds stays under the finger until its panel closes.
+  const [pinnedType, setPinnedType] = useState(null);
+  const items = createBendListItems(bends, query, pinnedType);
 
   const togglePanel = useStableCallback((key) => {
     Keyboard.dismiss();
     setOpenKey(key === openKey ? null : key);
+    setPinnedType(null);
     if (key !== openKey) {
       const index = items.findIndex((item) => item.key === key);
       const {definition, bendIndex} = items[index];
-      if (bendIndex !== undefined) {
+      if (bendIndex === undefined) {
+        setPinnedType(definition.type);
+      } else {
         dispatch(setCurrentBend({targetId, type: definition.type}));
       }
       listRef.current.scrollToIndex({index, animated: !isMotionReduced});
@@ -40,6 +45,7 @@ export default function BendList({targetId, query}) {
   });
 
   const addBendOfType = useStableCallback((type) => {
+    setPinnedType(null);
     dispatch(addBend({targetId, type}));
     dispatch(setCurrentBend({targetId, type}));
     // The bend moves up, to follow the target's other bends.

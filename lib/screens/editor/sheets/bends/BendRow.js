@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   description: {marginBottom: spacing.xs},
 });
 
-/** One bend of the list. Its open panel holds the guide and, if it is in use, its fields. */
+/** One bend of the list. Its open panel holds the guide and the fields. */
 function BendRow({
   itemKey,
   targetId,
@@ -77,13 +77,12 @@ function BendRow({
               style={styles.description}>
               {description}
             </Text>
-            {isInUse && (
-              <BendFields
-                targetId={targetId}
-                bendIndex={bendIndex}
-                definition={definition}
-              />
-            )}
+            <BendFields
+              targetId={targetId}
+              bendIndex={bendIndex}
+              definition={definition}
+              addRefusal={addRefusal}
+            />
           </View>
         </>
       )}

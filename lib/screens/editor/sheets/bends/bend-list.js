@@ -10,9 +10,10 @@ import {LENS_ID, LIMITS} from '../../../../project/limits';
 /**
  * @param {import('../../../../project/types').Bend[]} bends The target's own, which come first.
  * @param {string} query
+ * @param {string | null} pinnedType Stays in its group even while the target uses it.
  * @returns {BendListItem[]} A bend keeps its key when it is added, so that its panel stays open.
  */
-export function createBendListItems(bends, query) {
+export function createBendListItems(bends, query, pinnedType) {
   const usedTypes = bends.map((bend) => bend.type);
   const usedItems = usedTypes.map((type, bendIndex) => ({
     // An imported Move can hold a type twice.
@@ -21,12 +22,18 @@ export function createBendListItems(bends, query) {
     bendIndex,
   }));
   const sections = [
-    {heading: 'In use', items: usedItems},
+    {heading: 'In use', items: usedItems.filter(({key}) => key !== pinnedType)},
     ...BEND_GROUPS.map((group) => ({
       heading: group.label,
       items: group.bends
-        .filter(({type}) => !usedTypes.includes(type))
-        .map((definition) => ({key: definition.type, definition})),
+        .filter(({type}) => type === pinnedType || !usedTypes.includes(type))
+        .map(
+          (definition) =>
+            usedItems.find(({key}) => key === definition.type) ?? {
+              key: definition.type,
+              definition,
+            },
+        ),
     })),
   ];
   const searchText = query.trim().toLowerCase();
