@@ -66,7 +66,7 @@ describe('the grid', () => {
 
   it.each([
     ['projects', 'fileSystem', 'listDirectory'],
-    ['settings', 'keyValueStorage', 'getItem'],
+    ['settings', 'fileSystem', 'readText'],
   ])(
     'loads on a retry after the %s could not be read',
     async (_, serviceName, method) => {
