@@ -32,6 +32,8 @@ module.exports = {
   sandboxInjectedGlobals: ['Math'],
   maxWorkers: '100%',
   testTimeout: 120000,
+  // A pending autosave or notice keeps a timer for a few seconds after the last test.
+  workerGracefulExitTimeout: 5000,
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
   ],

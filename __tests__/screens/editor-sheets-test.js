@@ -239,6 +239,16 @@ describe('Symmetry', () => {
   });
 });
 
+it('redoes an undone edit', async () => {
+  const services = await renderSheet('Symmetry');
+  await pressControl('Increase Symmetry');
+  await pressControl('Undo');
+
+  await pressControl('Redo');
+
+  await expectSavedProject(services, {symmetry: 2});
+});
+
 it('gives the Lens a bend', async () => {
   const services = await renderSheet('Lens');
   await pressControl('Use the Lens', 'switch');

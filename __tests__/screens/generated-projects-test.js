@@ -1,9 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createProjectStore} from '../../lib/storage/project-store';
 import {buildProject} from '../../test/builders';
 import {expectSavedProject, renderEditor} from '../../test/editor-driver';
+import {createInProcessWorker} from '../../test/in-process-worker';
 import {renderApp} from '../../test/render-app';
+import {createTestServices} from '../../test/services';
 import {pressControl} from '../../test/touch-driver';
 
 describe('the preset picker', () => {
@@ -64,6 +66,30 @@ describe('Explore', () => {
 
     expect(await screen.findByRole('button', {name: 'Undo'})).toBeDisabled();
   });
+
+  it.each([
+    ['Color', {aspect: 'color'}],
+    ['Wild', {strength: 1}],
+  ])(
+    'asks for new mutations when %s is chosen',
+    async (label, expectedFields) => {
+      const worker = createInProcessWorker();
+      jest.spyOn(worker, 'sendRequest');
+      await renderEditor(
+        {},
+        {services: createTestServices({createWorker: () => worker})},
+      );
+      await pressControl('Explore');
+
+      await pressControl(label, 'radio');
+
+      await waitFor(() =>
+        expect(worker.sendRequest).toHaveBeenCalledWith(
+          expect.objectContaining(expectedFields),
+        ),
+      );
+    },
+  );
 
   it('saves the kept mutation', async () => {
     const services = await exploreTwice();

@@ -82,6 +82,18 @@ describe('stops', () => {
     });
   });
 
+  it('reverses the stops', async () => {
+    const services = await renderPalette();
+
+    await pressControl('Reverse palette');
+
+    await expectSavedStops(services, [
+      {color: '#0000c8'},
+      {},
+      {color: '#ff0000'},
+    ]);
+  });
+
   it('deletes an inner stop', async () => {
     const services = await renderPalette();
     await tapBar(0.5);
