@@ -1,10 +1,14 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {getBendDefinition} from '../../lib/engine/bends';
-import {createMove} from '../../lib/project/create-project';
-import {expectSavedProject, renderEditor} from '../../test/editor-driver';
-import {readSavedProject} from '../../test/render-app';
+import {createLens, createMove} from '../../lib/project/create-project';
 import {
+  expectSavedProject,
+  getHandlePosition,
+  renderEditor,
+} from '../../test/editor-driver';
+import {
+  dragFingers,
   dragHorizontally,
   enterText,
   pressControl,
@@ -37,7 +41,7 @@ describe('Moves', () => {
     await expectSavedProject(services, {moves: [{weight: 1}, {weight: 0.01}]});
   });
 
-  it('nudges by the chosen step', async () => {
+  it('steps by the chosen step size', async () => {
     const services = await renderSheet('Moves');
     await pressControl('0.1', 'radio');
 
@@ -46,7 +50,7 @@ describe('Moves', () => {
     await expectSavedProject(services, {moves: [{c: 0.5}, {}]});
   });
 
-  it('nudges one arrow', async () => {
+  it('steps one axis', async () => {
     const services = await renderSheet('Moves');
     await pressControl('x arrow', 'radio');
     await pressControl('Size', 'radio');
@@ -118,7 +122,7 @@ describe('Moves', () => {
     await expectSavedProject(services, {moves: [expectedFields, {}]});
   });
 
-  it('nudges the post affine from Advanced', async () => {
+  it('steps the post affine from Advanced', async () => {
     const services = await renderSheet('Moves');
     await pressControl('Advanced');
     await pressControl('Edit the frame after the bends', 'switch');
@@ -239,106 +243,41 @@ describe('Symmetry', () => {
   });
 });
 
-it('redoes an undone edit', async () => {
-  const services = await renderSheet('Symmetry');
-  await pressControl('Increase Symmetry');
-  await pressControl('Undo');
+describe('Lens', () => {
+  it('takes a bend', async () => {
+    const services = await renderSheet('Lens');
+    await pressControl('Use the Lens', 'switch');
+    await pressControl('Lens bend');
+    await pressControl('Julia');
 
-  await pressControl('Redo');
+    await pressControl('Add Julia');
 
-  await expectSavedProject(services, {symmetry: 2});
-});
-
-it('gives the Lens a bend', async () => {
-  const services = await renderSheet('Lens');
-  await pressControl('Use the Lens', 'switch');
-  await pressControl('Lens bend');
-  await pressControl('Julia');
-
-  await pressControl('Add Julia');
-
-  await expectSavedProject(services, {
-    lens: {enabled: true, bend: {type: 'julia'}},
-  });
-});
-
-describe('the overflow menu', () => {
-  it('renames the project', async () => {
-    const services = await renderSheet('More');
-    await pressControl('Rename');
-    await enterText('Name', '  Night bloom ');
-
-    await pressControl('Save');
-
-    await expectSavedProject(services, {name: 'Night bloom'});
+    await expectSavedProject(services, {
+      lens: {enabled: true, bend: {type: 'julia'}},
+    });
   });
 
-  it('saves a copy under a new name', async () => {
-    await renderSheet('More');
+  it('opens its own bends from the corner of its frame', async () => {
+    await renderSheet('Lens', {lens: createLens()});
 
-    await pressControl('Save a copy');
+    await dragFingers('canvas', [
+      {x: getHandlePosition('handle-x').x, y: getHandlePosition('handle-y').y},
+    ]);
 
-    expect(
-      await screen.findByText('Saved as “Test piece (2)”'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('0 of 1 bend')).toBeOnTheScreen();
   });
 
-  it('sets the zoom exactly', async () => {
-    const services = await renderSheet('More');
-    await pressControl('Zoom and position');
+  it.each(['Moves', 'Color'])(
+    'is selected again after %s closes',
+    async (tabLabel) => {
+      await renderSheet('Lens', {lens: createLens()});
+      await pressControl('Lens bend');
+      await pressControl(tabLabel);
 
-    await typeNumber('Zoom', '100');
+      await pressControl(tabLabel);
+      await pressControl('Bends');
 
-    await expectSavedProject(services, {camera: {zoom: 100}});
-  });
-
-  it('reverts saved edits to when the project was opened', async () => {
-    const services = await renderSheet('Symmetry');
-    await typeNumber('Symmetry', '6');
-    await expectSavedProject(services, {symmetry: 6});
-    await pressControl('More');
-
-    await pressControl('Revert to when opened');
-
-    await expectSavedProject(services, {symmetry: 1});
-  });
-});
-
-describe('saving', () => {
-  async function makeUnsavableEdit() {
-    const services = await renderSheet('Symmetry');
-    services.fileSystem.setCapacity(0);
-    await pressControl('Increase Symmetry');
-    return services;
-  }
-
-  it('saves before it returns to the Menu', async () => {
-    const services = await renderSheet('Symmetry');
-    await pressControl('Increase Symmetry');
-
-    await pressControl('Save and exit');
-
-    await screen.findByRole('button', {name: 'New piece'});
-    expect((await readSavedProject(services)).symmetry).toBe(2);
-  });
-
-  it('keeps the edits of a failed save for Retry', async () => {
-    const services = await makeUnsavableEdit();
-    await screen.findByRole('button', {name: 'Retry'});
-    services.fileSystem.setCapacity(1e9);
-
-    await pressControl('Retry');
-
-    await waitFor(async () =>
-      expect((await readSavedProject(services)).symmetry).toBe(2),
-    );
-  });
-
-  it('asks before it leaves with unsaved edits', async () => {
-    await makeUnsavableEdit();
-
-    await pressControl('Save and exit');
-
-    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('radio', {name: 'Lens'})).toBeChecked();
+    },
+  );
 });

@@ -60,13 +60,19 @@ export function useShapeListeners(view) {
     return {selectedFrame, hits, selectedHit, nearestHit};
   }
 
+  function openBendsSheet(targetId) {
+    // The open sheet can show a frame as selected that is not the stored selection.
+    store.dispatch(setSelectedTarget(targetId));
+    store.dispatch(setOpenSheet('bends'));
+  }
+
   function startDrag({frame, handle}) {
     const {targetId, projection} = frame;
     if (
       handle === 'corner' &&
       selectBends(store.getState(), targetId).length === 0
     ) {
-      store.dispatch(setOpenSheet('bends'));
+      openBendsSheet(targetId);
       return () => {};
     }
     store.dispatch(setSelectedTarget(targetId));
@@ -100,7 +106,7 @@ export function useShapeListeners(view) {
     onTap(point) {
       const {hits, selectedHit, nearestHit} = hitTestFrames(point);
       if (selectedHit?.handle === 'corner') {
-        store.dispatch(setOpenSheet('bends'));
+        openBendsSheet(selectedHit.frame.targetId);
       } else if (nearestHit) {
         const hit = selectedHit
           ? hits[(hits.indexOf(selectedHit) + 1) % hits.length]

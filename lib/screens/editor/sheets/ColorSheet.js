@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {Gradient, Icon, Section, Text, Touchable} from '../../../components';
-import {selectSelectedTargetId} from '../../../store/editor';
 import {colors, radii, spacing} from '../../../theme';
 import {useTargetAppearance} from '../use-target';
 import BackgroundPicker from './BackgroundPicker';
@@ -12,6 +10,7 @@ import MoveField from './MoveField';
 import ProjectField from './ProjectField';
 import SheetScrollView from './SheetScrollView';
 import TargetPicker from './TargetPicker';
+import {useMoveSelection} from './use-move-selection';
 import {useProjectField} from './use-project-field';
 
 const styles = StyleSheet.create({
@@ -27,15 +26,15 @@ const styles = StyleSheet.create({
   paletteSample: {width: 44, height: 20, borderRadius: radii.round},
 });
 
-/** Sets each Move's color, and the light of the whole picture. */
+/** Sets each Move's color, and the project's brightness, gamma and background. */
 export default function ColorSheet() {
   const navigation = useNavigation();
-  const moveId = useSelector(selectSelectedTargetId);
+  const {moveIds, moveId} = useMoveSelection();
   const {color} = useTargetAppearance(moveId);
   const [{stops}] = useProjectField('palette');
   return (
     <>
-      <TargetPicker>
+      <TargetPicker targetIds={moveIds} selectedTargetId={moveId}>
         <Touchable
           label="Palette"
           onPress={() => navigation.navigate('Palette')}

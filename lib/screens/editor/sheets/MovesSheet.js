@@ -1,41 +1,36 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {StyleSheet} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import {IconButton} from '../../../components';
 import {LIMITS} from '../../../project/limits';
-import {
-  addMove,
-  deleteMove,
-  duplicateMove,
-  selectMoves,
-  selectSelectedTargetId,
-} from '../../../store/editor';
+import {addMove, deleteMove, duplicateMove} from '../../../store/editor';
 import {spacing} from '../../../theme';
 import AdvancedControls from './AdvancedControls';
 import FrameControls from './FrameControls';
 import MoveField from './MoveField';
 import SheetScrollView from './SheetScrollView';
 import TargetPicker from './TargetPicker';
+import {useMoveSelection} from './use-move-selection';
 
 const styles = StyleSheet.create({
   duplicateButton: {marginLeft: 'auto', marginRight: -spacing.xs},
   deleteButton: {marginRight: -spacing.md},
 });
 
-/** Adds, removes, weighs and nudges the Moves. */
+/** Adds and deletes Moves, and edits the weight and the frame of the selected one. */
 export default function MovesSheet() {
   const dispatch = useDispatch();
-  const moveId = useSelector(selectSelectedTargetId);
-  const moveCount = useSelector((state) => selectMoves(state).length);
+  const {moveIds, moveId} = useMoveSelection();
+  const moveCount = moveIds.length;
   const {min, max} = LIMITS.moveCount;
   const limitReason =
     moveCount === max && `A piece can have up to ${max} Moves.`;
   return (
     <>
-      <TargetPicker hasShares>
+      <TargetPicker hasShares targetIds={moveIds} selectedTargetId={moveId}>
         <IconButton
           label="Add Move"
           icon={Plus}

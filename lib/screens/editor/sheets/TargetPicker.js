@@ -2,10 +2,8 @@ import {useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
-import {shallowEqual, useSelector} from 'react-redux';
 
 import {Row} from '../../../components';
-import {selectSelectedTargetId, selectTargetIds} from '../../../store/editor';
 import {sizes, spacing} from '../../../theme';
 import TargetChip from './TargetChip';
 
@@ -19,10 +17,13 @@ const styles = StyleSheet.create({
   chips: {gap: 6},
 });
 
-/** The top row of a sheet: a chip for each target, then `children`. */
-export default function TargetPicker({hasShares = false, children}) {
-  const targetIds = useSelector(selectTargetIds, shallowEqual);
-  const selectedTargetId = useSelector(selectSelectedTargetId);
+/** The top row of a sheet: a chip for each of `targetIds`, then `children`. */
+export default function TargetPicker({
+  targetIds,
+  selectedTargetId,
+  hasShares = false,
+  children,
+}) {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [contentWidth, setContentWidth] = useState(0);

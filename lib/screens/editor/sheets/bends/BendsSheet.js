@@ -2,11 +2,15 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 
 import {IconButton, Row, Text, TextField} from '../../../../components';
 import {LENS_ID, LIMITS} from '../../../../project/limits';
-import {selectBends, selectSelectedTargetId} from '../../../../store/editor';
+import {
+  selectBends,
+  selectSelectedTargetId,
+  selectTargetIds,
+} from '../../../../store/editor';
 import {spacing} from '../../../../theme';
 import TargetPicker from '../TargetPicker';
 import BendList from './BendList';
@@ -24,6 +28,7 @@ const styles = StyleSheet.create({
 
 /** Chooses and tunes the bends of the selected Move or the Lens. */
 export default function BendsSheet() {
+  const targetIds = useSelector(selectTargetIds, shallowEqual);
   const targetId = useSelector(selectSelectedTargetId);
   const bendCount = useSelector((state) => selectBends(state, targetId).length);
   const [query, setQuery] = useState(null);
@@ -34,7 +39,7 @@ export default function BendsSheet() {
   return (
     <>
       {query === null ? (
-        <TargetPicker>
+        <TargetPicker targetIds={targetIds} selectedTargetId={targetId}>
           <Text variant="caption" color="secondary" style={styles.count}>
             {countText}
           </Text>

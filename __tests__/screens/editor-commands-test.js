@@ -1,0 +1,103 @@
+import {screen, waitFor} from '@testing-library/react-native';
+
+import {expectSavedProject, renderEditor} from '../../test/editor-driver';
+import {readSavedProject} from '../../test/render-app';
+import {enterText, pressControl, typeNumber} from '../../test/touch-driver';
+
+it('redoes an undone edit', async () => {
+  const services = await renderEditor();
+  await pressControl('Symmetry');
+  await pressControl('Increase Symmetry');
+  await pressControl('Undo');
+
+  await pressControl('Redo');
+
+  await expectSavedProject(services, {symmetry: 2});
+});
+
+describe('the overflow menu', () => {
+  it('renames the project', async () => {
+    const services = await renderEditor();
+    await pressControl('More');
+    await pressControl('Rename');
+    await enterText('Name', '  Night bloom ');
+
+    await pressControl('Save');
+
+    await expectSavedProject(services, {name: 'Night bloom'});
+  });
+
+  it('saves a copy under a new name', async () => {
+    await renderEditor();
+    await pressControl('More');
+
+    await pressControl('Save a copy');
+
+    expect(
+      await screen.findByText('Saved as “Test piece (2)”'),
+    ).toBeOnTheScreen();
+  });
+
+  it('sets the zoom exactly', async () => {
+    const services = await renderEditor();
+    await pressControl('More');
+    await pressControl('Zoom and position');
+
+    await typeNumber('Zoom', '100');
+
+    await expectSavedProject(services, {camera: {zoom: 100}});
+  });
+
+  it('reverts saved edits to when the project was opened', async () => {
+    const services = await renderEditor();
+    await pressControl('Symmetry');
+    await typeNumber('Symmetry', '6');
+    await expectSavedProject(services, {symmetry: 6});
+    await pressControl('More');
+
+    await pressControl('Revert to when opened');
+
+    await expectSavedProject(services, {symmetry: 1});
+  });
+});
+
+describe('saving', () => {
+  async function makeUnsavableEdit() {
+    const services = await renderEditor();
+    await pressControl('Symmetry');
+    services.fileSystem.setCapacity(0);
+    await pressControl('Increase Symmetry');
+    return services;
+  }
+
+  it('saves before it returns to the Menu', async () => {
+    const services = await renderEditor();
+    await pressControl('Symmetry');
+    await pressControl('Increase Symmetry');
+
+    await pressControl('Save and exit');
+
+    await screen.findByRole('button', {name: 'New piece'});
+    expect((await readSavedProject(services)).symmetry).toBe(2);
+  });
+
+  it('keeps the edits of a failed save for Retry', async () => {
+    const services = await makeUnsavableEdit();
+    await screen.findByRole('button', {name: 'Retry'});
+    services.fileSystem.setCapacity(1e9);
+
+    await pressControl('Retry');
+
+    await waitFor(async () =>
+      expect((await readSavedProject(services)).symmetry).toBe(2),
+    );
+  });
+
+  it('asks before it leaves with unsaved edits', async () => {
+    await makeUnsavableEdit();
+
+    await pressControl('Save and exit');
+
+    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+  });
+});
