@@ -8,7 +8,7 @@ import {useIsScreenVisible} from '../hooks/use-is-screen-visible';
 import Icon from '../Icon';
 import {useServices} from '../services-context';
 
-/** A rough picture first, so that a whole grid of tiles fills quickly. */
+/** A low-resolution picture first, so that a whole grid of tiles fills quickly. */
 const RENDER_STAGES = [
   {width: 96, height: 96, passes: 4},
   {width: 288, height: 288, passes: 8},
@@ -46,6 +46,7 @@ function FlameTile({project, style}) {
         pixelViewRef.current?.drawFrame(frame);
       }
       renderedProjectRef.current = project;
+      setFailedProject(null);
     }
     renderStages().catch(() => {
       if (!control.isCancelled()) {

@@ -31,18 +31,16 @@ const isVisible = (point) => getLength(point) < MAX_RADIUS;
 /**
  * @param {import('../../project/types').Bend[]} bends
  * @param {import('../../engine/affine').Affine} affine Not applied to the grid; some bends read it.
+ * @param {import('../../engine/affine').Affine} [gridAffine] Applied to the grid before the bends.
  * @returns {BentGrid}
  */
-export function createBentGrid(bends, affine) {
+export function createBentGrid(bends, affine, gridAffine = IDENTITY_AFFINE) {
   const transform = compileTransform(
     {...affine, bends, post: null},
     createRandom(0),
   );
   return {
-    points: transformPoints(
-      {...transform, affine: IDENTITY_AFFINE},
-      GRID_POINTS,
-    ),
+    points: transformPoints({...transform, affine: gridAffine}, GRID_POINTS),
     isDotted: bends.some(({type}) => getBendDefinition(type).isStochastic),
   };
 }

@@ -13,6 +13,12 @@ const GRID_SIDE = 34;
 /** Some bends read the frame, and have no effect when it is the identity. */
 const SAMPLE_AFFINE = {a: 1, b: 0.15, c: 0.5, d: 0, e: 0.15, f: 0.5};
 
+/** These bends map the centered unit grid almost onto itself, so they get a wider or offset one. */
+const GRID_AFFINES = {
+  sinusoidal: createSimilarity({scale: Math.PI / 2}),
+  split: createSimilarity({scale: 0.7, x: 0.5, y: 0.5}),
+};
+
 const styles = StyleSheet.create({
   picture: {
     overflow: 'hidden',
@@ -23,7 +29,11 @@ const styles = StyleSheet.create({
 
 /** A grid bent by the default settings of the bend `type`. */
 function BendPicture({type}) {
-  const grid = createBentGrid([createBend(type)], SAMPLE_AFFINE);
+  const grid = createBentGrid(
+    [createBend(type)],
+    SAMPLE_AFFINE,
+    GRID_AFFINES[type],
+  );
   const {x, y, side} = getGridBounds(grid);
   const scale = GRID_SIDE / side;
   const path = formatGridPath(
