@@ -15,8 +15,13 @@ export function bindBackButton() {
     const backdrop = document.querySelector('[data-testid$="-backdrop"]');
     if (backdrop) {
       backdrop.click();
-    } else {
-      [...listeners].reverse().some((listener) => listener());
+      return;
+    }
+    for (const listener of [...listeners].reverse()) {
+      const isHandled = listener();
+      if (isHandled) {
+        return;
+      }
     }
   };
 }

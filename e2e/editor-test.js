@@ -178,14 +178,14 @@ test('acceptance 6: at symmetry 6 the picture equals itself turned by 60°', asy
   const frame = await readCanvasFrame(page);
   // The first Move's origin is the center of this preset.
   const {y: centerY} = await getOriginCenter(page);
-  const correlateTurned = (degrees) =>
+  const correlateRotated = (degrees) =>
     correlateFrames(
       extractDisc(frame, {centerY}),
       extractDisc(frame, {centerY, degrees}),
       96,
     );
-  expect(correlateTurned(60)).toBeGreaterThan(0.98);
-  expect(correlateTurned(45)).toBeLessThan(0.9);
+  expect(correlateRotated(60)).toBeGreaterThan(0.98);
+  expect(correlateRotated(45)).toBeLessThan(0.9);
 });
 
 test('acceptance 7: the step survives a relaunch', async ({page}) => {

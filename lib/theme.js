@@ -1,5 +1,4 @@
-/** The design tokens. The app is always dark, so that the art is the only strong color. */
-
+/** The app is always dark, so that the art is the only strong color. */
 export const colors = {
   background: '#090C0E',
   surface: '#12181B',
@@ -27,6 +26,7 @@ export const fonts = {
   monospace: 'JetBrainsMono-Regular',
 };
 
+/** The variants of `Text`. */
 export const typography = {
   display: {fontFamily: fonts.title, fontSize: 32, lineHeight: 38},
   title: {fontFamily: fonts.title, fontSize: 22, lineHeight: 28},
@@ -49,18 +49,13 @@ export const typography = {
 /** The largest system text scale that the layouts support. */
 export const MAX_FONT_SCALE = 1.4;
 
-export const spacing = {
-  xs: 4,
-  sm: 8,
-  md: 12,
-  lg: 16,
-  screen: 20,
-  xl: 24,
-  xxl: 32,
-};
+/** Gaps and margins, in points. `screen` is the side margin of a screen. */
+export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xxl: 32};
 
+/** Corner radii, in points. */
 export const radii = {control: 14, button: 16, card: 18, sheet: 24, round: 999};
 
+/** Dimensions of controls and layout regions, in points. */
 export const sizes = {
   touchTarget: 44,
   button: 52,
@@ -70,8 +65,11 @@ export const sizes = {
   sidebar: 400,
 };
 
+/** In the units of Lucide's 24 × 24 grid. */
 export const ICON_STROKE_WIDTH = 1.75;
 
+/** The duration of a sheet's transition, and of the canvas's that follows it. */
 export const TRANSITION_MS = 220;
 
+/** The longest time between the two taps of a double tap. */
 export const DOUBLE_TAP_INTERVAL_MS = 350;

@@ -37,12 +37,19 @@ describe('changes', () => {
     expect(getButton('Export clip')).toBeDisabled();
   });
 
-  it('start from a starter, which also sets the loop mode', async () => {
+  it('are added by a starter', async () => {
     await openAnimateScreen(buildProject());
 
     await pressControl('Breathe');
 
     expect(getButton('Size, Move 1, 0.50 to 0.65')).toBeOnTheScreen();
+  });
+
+  it('take the loop mode of their starter', async () => {
+    await openAnimateScreen(buildProject());
+
+    await pressControl('Breathe');
+
     expect(screen.getByRole('switch', {name: 'There and back'})).toBeChecked();
   });
 

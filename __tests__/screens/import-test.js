@@ -21,7 +21,7 @@ jest.mock('../../lib/renderer/render-thumbnail', () => ({
   renderThumbnail: async () => Uint8Array.of(1),
 }));
 
-const REFUSAL = "This file can't be opened.";
+const ERROR_TITLE = "This file can't be opened.";
 const FERN = buildProject({name: 'Fern'});
 const MOSS = buildProject({
   id: 'project-2',
@@ -50,27 +50,37 @@ async function findEditorTitle(name) {
   return screen.getByRole('heading', {name});
 }
 
-describe('a project file', () => {
-  it('is previewed under a unique name before anything is stored', async () => {
+describe('a project file whose name is in use', () => {
+  beforeEach(async () => {
     await renderApp({services, projects: [FERN]});
-
     await pickFile(buildLoci(FERN));
+  });
 
+  it('is given a unique name', async () => {
     expect(await screen.findByText('Fern (2)')).toBeOnTheScreen();
+  });
+
+  it('is previewed before it is stored', async () => {
     await waitFor(() => expect(services.drawFrame).toHaveBeenCalled());
+
     expect(await listStoredNames(services)).toEqual(['Fern']);
   });
 
-  it('is saved as a new project and opened in the Editor', async () => {
-    await renderApp({services, projects: [FERN]});
-    await pickFile(buildLoci(FERN));
-
+  it('is saved as a new project', async () => {
     await pressControl('Save as a new piece');
 
-    expect(await findEditorTitle('Fern (2)')).toBeOnTheScreen();
+    await findEditorTitle('Fern (2)');
     expect(await listStoredNames(services)).toEqual(['Fern', 'Fern (2)']);
   });
 
+  it('opens in the Editor once it is saved', async () => {
+    await pressControl('Save as a new piece');
+
+    expect(await findEditorTitle('Fern (2)')).toBeOnTheScreen();
+  });
+});
+
+describe('a project file', () => {
   it('shows one warning for a repeated unknown bend', async () => {
     const bends = Array(2).fill({type: 'crackle', amount: 0.5});
     await renderApp({services});
@@ -100,7 +110,7 @@ describe('a malformed file', () => {
   beforeEach(async () => {
     await renderApp({services});
     file = await pickFile(buildLoci(FERN).slice(0, 100));
-    await screen.findByText(REFUSAL);
+    await screen.findByText(ERROR_TITLE);
   });
 
   it('creates no project', async () => {

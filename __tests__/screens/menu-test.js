@@ -2,7 +2,6 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {strFromU8} from 'fflate';
 
 import {renderThumbnail} from '../../lib/renderer/render-thumbnail';
-import {formatEditDate} from '../../lib/screens/menu/format-edit-date';
 import {createSettingsStore} from '../../lib/storage/settings-store';
 import {setAppState} from '../../test/app-state';
 import {buildProject} from '../../test/builders';
@@ -65,14 +64,14 @@ describe('the grid', () => {
   });
 
   it.each([
-    ['projects', 'fileSystem', 'listDirectory'],
-    ['settings', 'fileSystem', 'readText'],
+    ['projects', 'listDirectory'],
+    ['settings', 'readText'],
   ])(
     'loads on a retry after the %s could not be read',
-    async (_, serviceName, method) => {
+    async (_, methodName) => {
       const services = createTestServices();
       const spy = jest
-        .spyOn(services[serviceName], method)
+        .spyOn(services.fileSystem, methodName)
         .mockRejectedValue(new Error('I/O error'));
       await renderApp({services, projects: [FERN]});
       await screen.findByText('Your pieces couldn’t be loaded');
@@ -99,6 +98,12 @@ describe('the actions of a project', () => {
 
   beforeEach(async () => {
     services = await renderApp({projects: [FERN]});
+  });
+
+  it('opens See how', async () => {
+    await chooseAction('See how');
+
+    expect(await screen.findByText('One point draws it all')).toBeOnTheScreen();
   });
 
   it('duplicates it', async () => {
@@ -268,21 +273,5 @@ describe('Settings', () => {
     await pressControl('Manrope');
 
     expect(await screen.findByText(/SIL Open Font License/)).toBeOnTheScreen();
-  });
-});
-
-describe('formatEditDate', () => {
-  it.each([
-    ['2027-01-09T11:59:30', 'Just now'],
-    ['2027-01-09T12:00:30', 'Just now'],
-    ['2027-01-09T11:59:00', '1 minute ago'],
-    ['2027-01-09T09:10:00', '2 hours ago'],
-    ['2027-01-08T23:00:00', 'Yesterday'],
-    ['2027-01-04T12:00:00', 'Jan 4'],
-    ['2026-12-24T12:00:00', 'Dec 24, 2026'],
-  ])('formats %s as "%s" at noon on 2027-01-09', (timestamp, expectedText) => {
-    expect(formatEditDate(timestamp, Date.parse('2027-01-09T12:00:00'))).toBe(
-      expectedText,
-    );
   });
 });

@@ -141,7 +141,7 @@ describe('the color picker', () => {
     });
   });
 
-  it('offers a slid color as a recent one', async () => {
+  it('adds the color of a released slider to the recent colors', async () => {
     await renderPalette();
 
     await dragHorizontally('slider-Lightness', 370, 390);

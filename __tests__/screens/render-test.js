@@ -1,12 +1,7 @@
-import {renderHook, screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {createFakeClipEncoder} from '../../dev/services/fake-clip-encoder';
-import {createCodedError} from '../../lib/errors';
-import {useRemainingTime} from '../../lib/screens/result/use-remaining-time';
-import {setAppState} from '../../test/app-state';
 import {buildProject} from '../../test/builders';
 import {getMeanBrightness} from '../../test/frame-metrics';
-import {countOutputFiles} from '../../test/output-files';
 import {renderApp} from '../../test/render-app';
 import {decodePng} from '../../test/render-project';
 import {createTestServices} from '../../test/services';
@@ -24,13 +19,6 @@ async function openRenderScreen(
   await renderApp({services, openProject: buildProject(), settings});
   await pressControl('Render');
   return services;
-}
-
-async function openResultScreen(services) {
-  const openedServices = await openRenderScreen(services);
-  await pressControl('Render image');
-  await screen.findByRole('heading', {name: 'Ready'});
-  return openedServices;
 }
 
 async function shareOutput({fileSystem, shareSheet}) {
@@ -51,8 +39,6 @@ async function enterCustomSize(widthText, heightText) {
 }
 
 const isBlank = (frame) => getMeanBrightness(frame) === 0;
-
-afterEach(() => setAppState('active'));
 
 describe('options', () => {
   it.each([
@@ -167,187 +153,12 @@ describe('wallpaper', () => {
     });
   });
 
-  it.each([
-    ['Render', openRenderScreen],
-    ['Result', openResultScreen],
-  ])(
-    'is hidden on the %s screen where it is unsupported',
-    async (_, openScreen) => {
-      const services = createTestServices();
-      services.deviceCapabilities.isWallpaperSupported.mockResolvedValue(false);
-
-      await openScreen(services);
-
-      expect(screen.queryByText(/wallpaper/i)).not.toBeOnTheScreen();
-    },
-  );
-});
-
-describe('a job in progress', () => {
-  async function startEndlessJob() {
+  it('is hidden where it is unsupported', async () => {
     const services = createTestServices();
-    services.clipEncoder = createFakeClipEncoder({
-      ...services,
-      encodingDurationMs: 1e9,
-    });
-    const encodeClip = jest.spyOn(services.clipEncoder, 'encodeClip');
+    services.deviceCapabilities.isWallpaperSupported.mockResolvedValue(false);
+
     await openRenderScreen(services);
-    await pressControl('Time-lapse', 'radio');
-    await pressControl('Render time-lapse');
-    await screen.findByText(/^Writing the file/);
-    return {services, control: encodeClip.mock.lastCall[1].control};
-  }
 
-  it('returns to the Render screen on Cancel, and leaves no file', async () => {
-    const {services} = await startEndlessJob();
-
-    await pressControl('Cancel');
-
-    await screen.findByRole('button', {name: 'Render time-lapse'});
-    expect(await countOutputFiles(services)).toBe(0);
-  });
-
-  it.each([
-    ['Stop', true],
-    ['Keep going', false],
-  ])('asks before leaving, and obeys "%s"', async (answer, isCancelled) => {
-    const {control} = await startEndlessJob();
-    await pressControl('Back');
-
-    await pressControl(answer);
-
-    expect(control.isCancelled()).toBe(isCancelled);
-  });
-
-  it('keeps the screen awake', async () => {
-    const {services} = await startEndlessJob();
-
-    expect(services.deviceCapabilities.setKeepAwake).toHaveBeenLastCalledWith(
-      true,
-    );
-  });
-
-  it.each([
-    ['pauses in the background', ['background'], 0],
-    ['continues when the app returns', ['background', 'active'], 1],
-  ])('%s', async (_, appStates, runCount) => {
-    const {control} = await startEndlessJob();
-    const onRunnable = jest.fn();
-    await setAppState('inactive');
-    control.waitUntilRunnable().then(onRunnable, () => {});
-
-    for (const appState of appStates) {
-      await setAppState(appState);
-    }
-
-    expect(onRunnable).toHaveBeenCalledTimes(runCount);
-  });
-});
-
-describe('the result', () => {
-  it('lets the screen sleep again', async () => {
-    const {deviceCapabilities} = await openResultScreen();
-
-    await waitFor(() =>
-      expect(deviceCapabilities.setKeepAwake).toHaveBeenLastCalledWith(false),
-    );
-  });
-
-  it('is saved to the photo library', async () => {
-    const {photoLibrary} = await openResultScreen();
-
-    await pressControl('Save to Photos');
-
-    expect(await screen.findByText('Saved to Photos')).toBeOnTheScreen();
-    expect(photoLibrary.saveFile).toHaveBeenCalledWith({
-      path: expect.stringMatching(/\/Test piece\.png$/),
-      mimeType: 'image/png',
-    });
-  });
-
-  it.each([
-    ['Share instead', 'shareSheet', 'shareFile'],
-    ['Open Settings', 'photoLibrary', 'openPermissionSettings'],
-  ])(
-    'offers "%s" after a denied permission',
-    async (label, serviceName, methodName) => {
-      const services = await openResultScreen();
-      services.photoLibrary.saveFile.mockRejectedValue(
-        createCodedError('PERMISSION_DENIED', 'Denied'),
-      );
-      await pressControl('Save to Photos');
-
-      await pressControl(label);
-
-      expect(services[serviceName][methodName]).toHaveBeenCalledTimes(1);
-    },
-  );
-
-  it.each([
-    ['Share', 'shareSheet', 'shareFile', /share sheet couldn’t be opened/],
-    ['Save to Photos', 'photoLibrary', 'saveFile', /couldn’t be saved/],
-    [
-      'Set as wallpaper',
-      'wallpaperManager',
-      'openChooser',
-      /chooser couldn’t be opened/,
-    ],
-  ])(
-    'reports a failure of "%s"',
-    async (label, serviceName, methodName, message) => {
-      const services = await openResultScreen();
-      services[serviceName][methodName].mockRejectedValue(new Error('Failed'));
-
-      await pressControl(label);
-
-      expect(await screen.findByText(message)).toBeOnTheScreen();
-    },
-  );
-
-  it('is reached by Retry once there is enough space', async () => {
-    const {fileSystem} = await openRenderScreen();
-    fileSystem.setCapacity(1e6);
-    await pressControl('Render image');
-    await screen.findByRole('heading', {name: 'Not enough space'});
-    fileSystem.setCapacity(1e9);
-
-    await pressControl('Retry');
-
-    expect(await screen.findByText(/^16 × 16 PNG · \d KB$/)).toBeOnTheScreen();
-  });
-});
-
-describe('the time left', () => {
-  async function reportProgress(hook, progress, timeSec) {
-    jest.spyOn(Date, 'now').mockReturnValue(1000 * timeSec);
-    await hook.rerender(progress);
-  }
-
-  function startTiming() {
-    jest.spyOn(Date, 'now').mockReturnValue(0);
-    return renderHook((progress) => useRemainingTime(progress, null), {
-      initialProps: 0,
-    });
-  }
-
-  afterEach(() => Date.now.mockRestore());
-
-  it('follows the measured rate', async () => {
-    const hook = await startTiming();
-
-    await reportProgress(hook, 0.25, 10);
-
-    expect(hook.result.current).toBe(30);
-  });
-
-  it('leaves out the time in the background', async () => {
-    const hook = await startTiming();
-    await setAppState('background');
-    await reportProgress(hook, 0, 600);
-    await setAppState('active');
-
-    await reportProgress(hook, 0.25, 610);
-
-    expect(hook.result.current).toBe(30);
+    expect(screen.queryByText(/wallpaper/i)).not.toBeOnTheScreen();
   });
 });

@@ -3,10 +3,8 @@ import {screen} from '@testing-library/react-native';
 import {createSimilarity} from '../../lib/engine/affine';
 import {traceOrbit} from '../../lib/engine/trace-orbit';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {
-  describeFrequency,
-  describeTarget,
-} from '../../lib/screens/trace/describe-target';
+import {describeFrequency} from '../../lib/screens/trace/describe-frequency';
+import {describeTarget} from '../../lib/screens/trace/describe-target';
 import {createTraceSteps} from '../../lib/screens/trace/trace-steps';
 import {buildProject} from '../../test/builders';
 import {renderEditor} from '../../test/editor-driver';
@@ -93,7 +91,7 @@ describe('the overlay', () => {
     expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
   });
 
-  it('starts paused under Reduce Motion, and plays on request', async () => {
+  it('waits for Play under Reduce Motion', async () => {
     // An endless animation would keep `act` from returning.
     jest.spyOn(global, 'requestAnimationFrame').mockReturnValue(0);
 

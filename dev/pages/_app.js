@@ -2,6 +2,7 @@ import Head from 'next/head';
 
 import '../preview.css';
 
+/** Gives the page its title, viewport and style sheet. */
 export default function PreviewRoot({Component}) {
   return (
     <>

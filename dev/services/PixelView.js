@@ -8,7 +8,9 @@ export default function PixelView({ref, style}) {
   const canvasRef = useRef(null);
   useImperativeHandle(ref, () => ({
     drawFrame({width, height, pixels}) {
-      const canvas = Object.assign(canvasRef.current, {width, height});
+      const canvas = canvasRef.current;
+      canvas.width = width;
+      canvas.height = height;
       canvas
         .getContext('2d')
         .putImageData(new ImageData(pixels, width, height), 0, 0);

@@ -21,7 +21,7 @@ export async function createBrowserFileSystem() {
     }
   }
 
-  function forgetFiles(rootPath) {
+  function deleteMirroredFiles(rootPath) {
     const paths = [...files.keys()].filter((path) =>
       `${path}/`.startsWith(`${rootPath}/`),
     );
@@ -60,11 +60,11 @@ export async function createBrowserFileSystem() {
     async moveFile(sourcePath, destinationPath) {
       await memory.moveFile(sourcePath, destinationPath);
       await mirrorFile(destinationPath);
-      await forgetFiles(sourcePath);
+      await deleteMirroredFiles(sourcePath);
     },
     async deletePath(path) {
       await memory.deletePath(path);
-      await forgetFiles(path);
+      await deleteMirroredFiles(path);
     },
     getFileUri(path) {
       const file = files.get(path) ?? {chunks: []};

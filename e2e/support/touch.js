@@ -1,13 +1,14 @@
 /** Touch events between the start and the end of a drag. */
 export const MOVE_STEP_COUNT = 16;
 
-const REST_BEFORE_LIFT_SEC = 0.1;
+const TOUCH_END_DELAY_SEC = 0.1;
 
 /** Finds the visible control with `role` and the accessible name `name`. */
 export function getControl(page, name, role = 'button') {
   return page.getByRole(role, {name, exact: true}).filter({visible: true});
 }
 
+/** Taps the control that `getControl` finds. */
 export async function tapControl(page, name, role) {
   await getControl(page, name, role).tap();
 }
@@ -19,12 +20,13 @@ export async function typeNumber(page, label, text) {
   await tapControl(page, 'Set');
 }
 
+/** Resolves with the center of `locator`, in viewport coordinates. */
 export async function getCenter(locator) {
   const {x, y, width, height} = await locator.boundingBox();
   return {x: x + width / 2, y: y + height / 2};
 }
 
-/** A screen or a dialog ignores touches just after it appears. */
+/** Waits until the `DoubleTapGuard` of a new screen or dialog stops blocking touches. */
 export function waitForTouchInput(page) {
   return page
     .getByTestId('double-tap-guard')
@@ -62,7 +64,7 @@ export async function dragFingers(page, ...fingers) {
   await dispatchTouches(
     'touchEnd',
     [],
-    Date.now() / 1000 + REST_BEFORE_LIFT_SEC,
+    Date.now() / 1000 + TOUCH_END_DELAY_SEC,
   );
 }
 

@@ -1,9 +1,7 @@
 import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
 
-import {Card, Section} from '../components';
-import {selectSettings, updateSettings} from '../store/settings';
+import {Card, Section, useSetting} from '../components';
 import {spacing} from '../theme';
 import ChannelSlider from './ChannelSlider';
 import ColorValue from './ColorValue';
@@ -22,30 +20,23 @@ const styles = StyleSheet.create({
 
 /** Edits `color`, a `#rrggbb` string, with HSL sliders, a typed value and the recent colors. */
 export default function ColorPicker({color, onChange}) {
-  const dispatch = useDispatch();
-  const recentColors = useSelector(
-    (state) => selectSettings(state).recentColors,
-  );
+  const [recentColors, setRecentColors] = useSetting('recentColors');
   // A gray has no hue, so the sliders keep their own values while these still give `color`.
   const [sliderHsl, setSliderHsl] = useState(() => convertToHsl(color));
   const hsl =
     convertToHex(sliderHsl) === color ? sliderHsl : convertToHsl(color);
   // A slider reports its release before the last change has been rendered.
-  const slidColorRef = useRef(color);
+  const sliderColorRef = useRef(color);
 
   function addRecentColor(recentColor) {
     const uniqueColors = Array.from(new Set([recentColor, ...recentColors]));
-    dispatch(
-      updateSettings({
-        recentColors: uniqueColors.slice(0, MAX_RECENT_COLOR_COUNT),
-      }),
-    );
+    setRecentColors(uniqueColors.slice(0, MAX_RECENT_COLOR_COUNT));
   }
 
   function changeHsl(nextHsl) {
-    slidColorRef.current = convertToHex(nextHsl);
+    sliderColorRef.current = convertToHex(nextHsl);
     setSliderHsl(nextHsl);
-    onChange(slidColorRef.current);
+    onChange(sliderColorRef.current);
   }
 
   function submitTypedColor(typedColor) {
@@ -63,7 +54,7 @@ export default function ColorPicker({color, onChange}) {
             channel={channel}
             hsl={hsl}
             onChange={changeHsl}
-            onRelease={() => addRecentColor(slidColorRef.current)}
+            onRelease={() => addRecentColor(sliderColorRef.current)}
           />
         ))}
       </Card>

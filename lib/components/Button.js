@@ -30,7 +30,8 @@ const VARIANTS = {
 
 /**
  * A button with a text label. `variant` is `primary` (one for each screen), `secondary`,
- * `destructive` or `text`; `isCompact` makes it a pill of the minimum height.
+ * `destructive` or `text`; `isCompact` makes it a pill of the minimum height. It ignores presses
+ * while `isBusy`.
  */
 export default function Button({
   label,
@@ -54,7 +55,7 @@ export default function Button({
       icon={icon && createIconRenderer(icon, isCompact ? 18 : sizes.icon)}
       loading={isBusy}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      onPress={() => isBusy || onPress()}
+      onPress={() => (isBusy ? undefined : onPress())}
       style={[isCompact ? styles.compactButton : styles.button, style]}
       contentStyle={isCompact ? styles.compactContent : styles.content}
       labelStyle={isCompact ? styles.compactLabel : styles.label}>

@@ -14,18 +14,17 @@ const styles = StyleSheet.create({
   actions: {flexWrap: 'wrap', marginTop: spacing.sm},
 });
 
-/** A warning or a hint in a card. One button goes beside the text, as `action`; more go below it, as `children`. */
+/** A warning or a hint in a card. `action` goes beside the text, and `children` below it. */
 export default function Callout({
   title,
   message,
   icon = TriangleAlert,
   color = 'warning',
   action,
-  style,
   children,
 }) {
   return (
-    <Card aria-live="polite" style={[styles.card, style]}>
+    <Card aria-live="polite" style={styles.card}>
       {icon && <Icon icon={icon} color={color} />}
       <View style={styles.content}>
         <Text variant="bodyBold">{title}</Text>

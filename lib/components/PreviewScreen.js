@@ -3,10 +3,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors, sizes, spacing} from '../theme';
 import Screen from './Screen';
-import {hasRoomForSidebar} from './sidebar';
+import {canFitSidebar} from './sidebar';
 
 const DEFAULT_RESERVED_HEIGHT = 514;
-const MIN_PREVIEW_SHARE = 0.26;
+const MIN_PREVIEW_HEIGHT_FRACTION = 0.26;
 
 const styles = StyleSheet.create({
   column: {flex: 1},
@@ -37,11 +37,11 @@ export default function PreviewScreen({
 }) {
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const hasSidebar = hasRoomForSidebar({width, height});
+  const hasSidebar = canFitSidebar({width, height});
   const freeHeight = height - insets.top - insets.bottom - reservedHeight;
   const previewStyle = hasSidebar
     ? [styles.column, !footer && {marginBottom: insets.bottom + spacing.md}]
-    : {height: Math.max(height * MIN_PREVIEW_SHARE, freeHeight)};
+    : {height: Math.max(height * MIN_PREVIEW_HEIGHT_FRACTION, freeHeight)};
   return (
     <Screen
       isWide={hasSidebar}

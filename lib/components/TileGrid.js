@@ -4,6 +4,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../theme';
 import {useLayoutSize} from './hooks/use-layout-size';
 
+const MAX_TILE_WIDTH = 220;
+
 const styles = StyleSheet.create({
   container: {flex: 1},
   content: {
@@ -14,18 +16,12 @@ const styles = StyleSheet.create({
   row: {gap: spacing.md, paddingBottom: spacing.md},
 });
 
-function Grid({
-  width,
-  maxTileWidth = 220,
-  bottomPadding = spacing.lg,
-  renderTile,
-  ...props
-}) {
+function Grid({width, bottomPadding = spacing.lg, renderTile, ...props}) {
   const insets = useSafeAreaInsets();
   const rowWidth = width - 2 * spacing.screen + spacing.md;
   const columnCount = Math.max(
     2,
-    Math.ceil(rowWidth / (maxTileWidth + spacing.md)),
+    Math.ceil(rowWidth / (MAX_TILE_WIDTH + spacing.md)),
   );
   const tileWidth = rowWidth / columnCount - spacing.md;
   return (
@@ -41,8 +37,8 @@ function Grid({
         styles.content,
         {paddingBottom: insets.bottom + bottomPadding},
       ]}
-      renderItem={({item, index}) => (
-        <View style={{width: tileWidth}}>{renderTile(item, index)}</View>
+      renderItem={({item}) => (
+        <View style={{width: tileWidth}}>{renderTile(item)}</View>
       )}
       {...props}
     />
@@ -50,7 +46,7 @@ function Grid({
 }
 
 /**
- * A virtualized grid that fills its parent. `renderTile(item, index)` fills a cell's width; other
+ * A virtualized grid that fills its parent. `renderTile(item)` fills a cell's width; other
  * props go to the `FlatList`.
  */
 export default function TileGrid(props) {

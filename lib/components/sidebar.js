@@ -4,6 +4,6 @@ import {sizes} from '../theme';
  * @param {import('../engine/camera').Size} windowSize
  * @returns {boolean} Whether controls go beside the picture instead of below it.
  */
-export function hasRoomForSidebar({width, height}) {
+export function canFitSidebar({width, height}) {
   return width > height && width >= 2 * sizes.sidebar;
 }

@@ -15,16 +15,12 @@ function parseName(text) {
 }
 
 /** Asks for the name of a project or a palette. */
-export default function NameDialog({
-  initialName,
-  submitLabel = 'Save',
-  ...props
-}) {
+export default function NameDialog({initialName, ...props}) {
   return (
     <InputDialog
       label="Name"
       initialText={initialName}
-      submitLabel={submitLabel}
+      submitLabel="Save"
       parseText={parseName}
       {...props}
     />

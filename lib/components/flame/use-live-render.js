@@ -1,11 +1,11 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {PixelRatio} from 'react-native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {shallowEqual} from 'react-redux';
 
 import {scaleSize} from '../../renderer/image-size';
 import {createLiveRender, INITIAL_LIVE_STATUS} from '../../renderer/live';
-import {selectSettings} from '../../store/settings';
 import {useIsScreenVisible} from '../hooks/use-is-screen-visible';
+import {useSetting} from '../hooks/use-setting';
 import {useServices} from '../services-context';
 
 /** A change of name or clip leaves the picture as it is. */
@@ -31,7 +31,7 @@ const isSameScene = (
  */
 export function useLiveRender(viewSize, isTransparent = false) {
   const {workerPool} = useServices();
-  const liveQuality = useSelector((state) => selectSettings(state).liveQuality);
+  const [liveQuality] = useSetting('liveQuality');
   const isVisible = useIsScreenVisible();
   const pixelViewRef = useRef(null);
   const sceneRef = useRef(null);

@@ -21,7 +21,11 @@ export function useWorkerResult(request) {
     const control = createJobControl();
     workerPool.sendRequest(request, control).then(
       (result) => setOutcome({request, result}),
-      () => control.isCancelled() || setOutcome({request, result: null}),
+      () => {
+        if (!control.isCancelled()) {
+          setOutcome({request, result: null});
+        }
+      },
     );
     return control.cancel;
   }, [isPending, request, workerPool]);

@@ -11,7 +11,7 @@ const SIGNED_KEYBOARD_TYPE = Platform.select({
 });
 
 /** Asks for an exact number within `range`. `format` is a `NumberFormat`. */
-export default function NumberDialog({value, range, format = {}, ...props}) {
+export default function NumberDialog({value, range, format, ...props}) {
   return (
     <InputDialog
       label="Value"

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {clampToRange, roundToDecimals} from '../../engine/math';
-import {selectSettings} from '../../store/settings';
 import {colors, spacing} from '../../theme';
+import {useSetting} from '../hooks/use-setting';
 import {useStableCallback} from '../hooks/use-stable-callback';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -51,7 +50,7 @@ export default function NumberField({
   ...sliderProps
 }) {
   const [isTyping, setIsTyping] = useState(false);
-  const stepSize = useSelector((state) => selectSettings(state).stepSize);
+  const [stepSize] = useSetting('stepSize');
   const valueText = formatNumber(value, format);
   const sliderDecimalCount = format.isInteger || format.isAngle ? 0 : 2;
 

@@ -8,7 +8,10 @@ import {createExportRequest} from './clip-requests';
 import ClipControls from './ClipControls';
 import ClipPreview from './ClipPreview';
 
-const selectStillProject = (state) => ({...selectProject(state), clip: null});
+const selectProjectWithoutClip = (state) => ({
+  ...selectProject(state),
+  clip: null,
+});
 
 const selectClip = (state) => selectProject(state).clip ?? DEFAULT_CLIP;
 
@@ -16,7 +19,7 @@ const selectClip = (state) => selectProject(state).clip ?? DEFAULT_CLIP;
 export default function AnimateScreen() {
   const dispatch = useDispatch();
   // Without its clip, the project keeps its identity through the edits of this screen.
-  const project = useSelector(selectStillProject, shallowEqual);
+  const project = useSelector(selectProjectWithoutClip, shallowEqual);
   const clip = useSelector(selectClip);
   const sampleRate = useSampleRate(project);
   const request = createExportRequest(project, clip);

@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {StyleSheet} from 'react-native';
 
 import {Button, Callout, Card, IconButton} from '../../components';

@@ -26,10 +26,10 @@ export default function ClipControls({project, clip, onChange}) {
   const scrollViewRef = useRef(null);
   const [expandedIndex, setExpandedIndex] = useState(null);
 
-  const addChange = () => {
+  function addChange() {
     setExpandedIndex(changes.length);
     onChange({changes: [...changes, createNextChange(project, changes)]});
-  };
+  }
 
   function replaceChange(changeIndex, replacement) {
     onChange({

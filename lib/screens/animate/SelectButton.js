@@ -39,7 +39,11 @@ export default function SelectButton({
       role: 'radio',
       'aria-checked': isSelected,
       children: isSelected && <Icon icon={Check} color="accent" />,
-      onPress: () => isSelected || onChange(value),
+      onPress() {
+        if (!isSelected) {
+          onChange(value);
+        }
+      },
     };
   });
   return (

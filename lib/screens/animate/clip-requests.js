@@ -8,7 +8,7 @@ export const CLIP_PASSES = {draft: 2, good: 6, fine: 16, best: 40};
 export const SIZES_BY_FORMAT = {gif: ['480x480', '720x720'], mp4: CLIP_SIZES};
 
 /**
- * A rough loop within about a second on a phone, then a sharper one. For both aspect ratios of
+ * A low-resolution loop that is ready quickly, then a sharper one. For both aspect ratios of
  * `CLIP_SIZES`, these pixel counts give sides that are multiples of 16, which any encoder accepts.
  */
 const PREVIEW_STAGES = [

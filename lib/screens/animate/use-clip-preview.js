@@ -45,9 +45,10 @@ export function useClipPreview(requests) {
     async function renderRequests() {
       const completedRequests = completedRequestsRef.current;
       await control.waitForDuration(DEBOUNCE_MS);
-      for (const request of requests.filter(
-        (item) => !completedRequests.has(item),
-      )) {
+      const pendingRequests = requests.filter(
+        (request) => !completedRequests.has(request),
+      );
+      for (const request of pendingRequests) {
         const onPreview = request === requests[0] ? showFrame : undefined;
         const {outputPath} = await writeOutput(services, request, {
           control,

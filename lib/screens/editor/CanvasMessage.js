@@ -1,9 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {Button, Callout} from '../../components';
+import {Button, Callout, useSetting} from '../../components';
 import {flushAutosave, selectSaveStatus} from '../../store/autosave';
-import {selectSettings, updateSettings} from '../../store/settings';
 import CoverageCallout from './CoverageCallout';
 import Hints from './Hints';
 import MeasuredView from './MeasuredView';
@@ -19,16 +18,14 @@ export default function CanvasMessage({
   const hasSaveFailed = useSelector(
     (state) => selectSaveStatus(state) === 'failed',
   );
-  const hasSeenHints = useSelector(
-    (state) => selectSettings(state).hasSeenEditorHints,
-  );
+  const [hasSeenHints, setHasSeenHints] = useSetting('hasSeenEditorHints');
   const [areHintsPending, setAreHintsPending] = useState(!hasSeenHints);
 
   useEffect(() => {
     if (areHintsPending) {
-      dispatch(updateSettings({hasSeenEditorHints: true}));
+      setHasSeenHints(true);
     }
-  }, [areHintsPending, dispatch]);
+  }, [areHintsPending, setHasSeenHints]);
 
   function renderMessage() {
     if (hasSaveFailed) {

@@ -16,7 +16,7 @@ const SAVE_STATUS_LABELS = {
   failed: 'Not saved',
 };
 
-/** In a narrower window, at the default text size, the label of Explore crowds out the name. */
+/** In a narrower window, at the default text size, the label of Explore truncates the name. */
 const MIN_WIDTH_FOR_LABEL = 340;
 
 const styles = StyleSheet.create({
@@ -30,7 +30,7 @@ export default function EditorHeader({isAccumulating, onExit}) {
   const name = useSelector((state) => selectProject(state).name);
   const saveStatus = useSelector(selectSaveStatus);
   const hasSaveFailed = saveStatus === 'failed';
-  const hasRoomForLabel =
+  const canFitLabel =
     useWindowDimensions().width >= MIN_WIDTH_FOR_LABEL * useFontScale();
   const exploreProps = {
     label: 'Explore',
@@ -53,7 +53,7 @@ export default function EditorHeader({isAccumulating, onExit}) {
             : SAVE_STATUS_LABELS[saveStatus]}
         </Text>
       </View>
-      {hasRoomForLabel ? (
+      {canFitLabel ? (
         <Button isCompact {...exploreProps} />
       ) : (
         <IconButton {...exploreProps} />

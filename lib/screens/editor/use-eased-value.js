@@ -5,7 +5,7 @@ import {useAnimationFrames} from '../../components';
 import {interpolateLinear} from '../../engine/math';
 import {TRANSITION_MS} from '../../theme';
 
-/** The share of the distance that is left after `TRANSITION_MS`. */
+/** The fraction of the distance that is left after `TRANSITION_MS`. */
 const REMAINING_FRACTION = 0.005;
 
 /**

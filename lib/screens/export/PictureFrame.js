@@ -1,23 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 
 import {cardStyles, useLayoutSize} from '../../components';
-import {scaleSize} from '../../renderer/image-size';
 import Checkerboard from './Checkerboard';
+import {fitSize} from './fit-size';
 
 const styles = StyleSheet.create({
   bounds: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   // Absolute, so that the frame's size cannot feed back into the bounds that it is fitted to.
   frame: {position: 'absolute', boxSizing: 'content-box'},
 });
-
-/** Returns the largest size within `bounds` that has the aspect ratio of `size`. */
-export function fitSize(size, bounds) {
-  const scale = Math.min(
-    bounds.width / size.width,
-    bounds.height / size.height,
-  );
-  return scaleSize(size, scale);
-}
 
 /** Centers the largest frame with the aspect ratio of `size` in its bounds, around `children`. */
 export default function PictureFrame({size, isTransparent, style, children}) {

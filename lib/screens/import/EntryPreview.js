@@ -12,8 +12,8 @@ import {
 import {describeProject} from '../../project/describe-project';
 import {radii, spacing} from '../../theme';
 
-/** The picture's share of the window's height, which keeps a warning in view. */
-const PICTURE_SHARE = 0.42;
+/** The picture's fraction of the window's height, which keeps a warning in view. */
+const PICTURE_HEIGHT_FRACTION = 0.42;
 
 const styles = StyleSheet.create({
   summary: {gap: spacing.xs},
@@ -28,7 +28,9 @@ export default function EntryPreview({
   children,
 }) {
   const {height} = useWindowDimensions();
-  const pictureHeight = Math.round((height * PICTURE_SHARE) / useFontScale());
+  const pictureHeight = Math.round(
+    (height * PICTURE_HEIGHT_FRACTION) / useFontScale(),
+  );
   const warningsByMessage = new Map(
     warnings.map((warning) => [warning.message, warning]),
   );

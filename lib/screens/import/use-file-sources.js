@@ -23,13 +23,14 @@ function createFileListeners(navigation, actionName = 'push') {
  */
 export function useIncomingFiles(navigationRef) {
   const {fileImportSource} = useServices();
-  useEffect(
-    () =>
-      navigationRef
-        ? fileImportSource.subscribeToFiles(createFileListeners(navigationRef))
-        : undefined,
-    [fileImportSource, navigationRef],
-  );
+  useEffect(() => {
+    if (!navigationRef) {
+      return undefined;
+    }
+    return fileImportSource.subscribeToFiles(
+      createFileListeners(navigationRef),
+    );
+  }, [fileImportSource, navigationRef]);
 }
 
 /**
@@ -48,9 +49,14 @@ export function useFilePicker(actionName) {
     }
     isPickingRef.current = true;
     const {onFile, onError} = createFileListeners(navigation, actionName);
-    await fileImportSource
-      .pickFile()
-      .then((file) => file && onFile(file), onError);
+    try {
+      const file = await fileImportSource.pickFile();
+      if (file) {
+        onFile(file);
+      }
+    } catch (error) {
+      onError(error);
+    }
     isPickingRef.current = false;
   };
 }

@@ -6,10 +6,21 @@ import {addProjects, selectStoredProjects} from '../../store/library';
 import {createImportItems, describeItems} from './import-items';
 import {useFinishImport} from './use-finish-import';
 
+/** @typedef {import('./import-items').ImportItem} ImportItem */
+
 /**
  * Holds which items of `result` are selected, and saves them. A pack starts with none selected; a
  * library archive or a single palette with all that are not stored yet.
  * @param {import('../../importer/import-file').ImportResult} result
+ * @returns {{
+ *   items: ImportItem[],
+ *   selection: Set<ImportItem>,
+ *   isAllSelected: boolean,
+ *   isSaving: boolean,
+ *   toggleItem: (item: ImportItem) => void,
+ *   toggleAll: () => void,
+ *   saveSelection: () => Promise<void>,
+ * }}
  */
 export function useImportSelection(result) {
   const dispatch = useDispatch();
@@ -27,7 +38,9 @@ export function useImportSelection(result) {
   const toggleItem = useCallback((item) => {
     setSelection((previousSelection) => {
       const nextSelection = new Set(previousSelection);
-      if (!nextSelection.delete(item)) {
+      if (nextSelection.has(item)) {
+        nextSelection.delete(item);
+      } else {
         nextSelection.add(item);
       }
       return nextSelection;

@@ -8,7 +8,7 @@ const styles = StyleSheet.create({
   picture: {backgroundColor: colors.surface},
 });
 
-/** Stands for a project file that could not be read. */
+/** The tile of a project file that could not be read. */
 export default function DamagedFileTile({file, onPress}) {
   return (
     <Tile

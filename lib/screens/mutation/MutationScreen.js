@@ -44,7 +44,7 @@ export default function MutationScreen({navigation}) {
   const [seed, setSeed] = useState(createSeed);
   const [aspect, setAspect] = useState('shape');
   const [strength, setStrength] = useState(STRENGTH_OPTIONS[1].value);
-  const [project = openProject, ...earlierProjects] = chosenProjects;
+  const project = chosenProjects[0] ?? openProject;
   const noChoiceReason =
     chosenProjects.length === 0 && 'Tap a variation first.';
 
@@ -64,7 +64,7 @@ export default function MutationScreen({navigation}) {
         label="Previous version"
         icon={Undo}
         disabledReason={noChoiceReason}
-        onPress={() => setChosenProjects(earlierProjects)}
+        onPress={() => setChosenProjects(chosenProjects.slice(1))}
       />
       <IconButton
         label="New variations"

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {SectionList, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {shallowEqual} from 'react-redux';
 
 import {
   Button,
@@ -12,10 +12,10 @@ import {
   NameDialog,
   Section,
   Text,
+  useSetting,
 } from '../../components';
 import {BUILT_IN_PALETTES} from '../../project/built-in-palettes';
 import {createUniqueName} from '../../project/names';
-import {selectSettings, updateSettings} from '../../store/settings';
 import {spacing} from '../../theme';
 import PaletteRow from './PaletteRow';
 
@@ -30,11 +30,8 @@ const isSamePalette = (first, second) =>
 
 /** The user's saved palettes and the built-in ones. `palette` is the project's. */
 export default function PaletteLibrary({palette, onChange}) {
-  const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const savedPalettes = useSelector(
-    (state) => selectSettings(state).savedPalettes,
-  );
+  const [savedPalettes, setSavedPalettes] = useSetting('savedPalettes');
   const [isNaming, setIsNaming] = useState(false);
   const [paletteToDelete, setPaletteToDelete] = useState(null);
 
@@ -44,17 +41,13 @@ export default function PaletteLibrary({palette, onChange}) {
       name: createUniqueName(name, usedNames),
       stops: palette.stops,
     };
-    dispatch(updateSettings({savedPalettes: [namedPalette, ...savedPalettes]}));
+    setSavedPalettes([namedPalette, ...savedPalettes]);
     onChange(namedPalette);
   }
 
   function deletePalette() {
-    dispatch(
-      updateSettings({
-        savedPalettes: savedPalettes.filter(
-          (saved) => saved !== paletteToDelete,
-        ),
-      }),
+    setSavedPalettes(
+      savedPalettes.filter((saved) => saved !== paletteToDelete),
     );
   }
 

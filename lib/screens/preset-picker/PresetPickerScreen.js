@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {Header, Screen, Section, TileGrid, useServices} from '../../components';
+import {createSeed} from '../../engine/random';
 import {createProject} from '../../project/create-project';
 import {PRESETS} from '../../project/presets';
 import {startEditing} from '../../store/autosave';
 import {addProject} from '../../store/library';
 import {showNotice} from '../../store/notice-slice';
 import {spacing} from '../../theme';
-import {createSeed} from '../../engine/random';
 import PresetTile from './PresetTile';
 import StarterCard from './StarterCard';
 

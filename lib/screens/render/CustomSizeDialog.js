@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Dialog, Row, TextField} from '../../components';
-import {parseNumber} from '../../components/numeric/number-text';
+import {Dialog, parseNumber, Row, TextField} from '../../components';
 import {IMAGE_DIMENSION_RANGE} from '../../renderer/image-size';
 
 const styles = StyleSheet.create({
@@ -21,13 +20,13 @@ export default function CustomSizeDialog({initialSize, onSubmit, onDismiss}) {
   const width = parseSide(widthText);
   const height = parseSide(heightText);
 
-  const submitSize = () => {
+  function submitSize() {
     setHasSubmitted(true);
     if (!width.error && !height.error) {
       onDismiss();
       onSubmit({width: width.value, height: height.value});
     }
-  };
+  }
 
   const fieldProps = {
     selectTextOnFocus: true,

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useDispatch} from 'react-redux';
 
 import {
   NumberField,
@@ -8,9 +7,9 @@ import {
   Section,
   SegmentedControl,
   SwitchRow,
+  useSetting,
 } from '../../components';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
-import {updateSettings} from '../../store/settings';
 import {QualityPicker, useIsWallpaperSupported} from '../export';
 import {getOutputSize, getPassesByQuality} from './render-sizes';
 import SizePicker from './SizePicker';
@@ -22,18 +21,21 @@ const OUTPUT_OPTIONS = [
   {value: 'clip', label: 'Animate'},
 ];
 
-/** The controls for `options` and the remembered `sizeId`. Reframing does not re-render them. */
-function RenderControls({options, sizeId, onChange}) {
-  const dispatch = useDispatch();
+/** The controls for `options` and the `lastRenderSize` setting. Reframing does not re-render them. */
+function RenderControls({options, onChange}) {
   const navigation = useNavigation();
   const isWallpaperSupported = useIsWallpaperSupported();
+  const [sizeId, setSizeId] = useSetting('lastRenderSize');
   const {outputType} = options;
   const passesByQuality = getPassesByQuality(getOutputSize(outputType, sizeId));
 
-  const chooseOutputType = (value) =>
-    value === 'clip'
-      ? navigation.navigate('Animate')
-      : onChange({...options, outputType: value});
+  function chooseOutputType(value) {
+    if (value === 'clip') {
+      navigation.navigate('Animate');
+    } else {
+      onChange({...options, outputType: value});
+    }
+  }
 
   return (
     <ScreenScrollView hasFooter>
@@ -50,12 +52,7 @@ function RenderControls({options, sizeId, onChange}) {
       {outputType !== 'wallpaper' && (
         <Section
           title={outputType === 'timeLapse' ? 'Size · up to Full HD' : 'Size'}>
-          <SizePicker
-            sizeId={sizeId}
-            onChange={(lastRenderSize) =>
-              dispatch(updateSettings({lastRenderSize}))
-            }
-          />
+          <SizePicker sizeId={sizeId} onChange={setSizeId} />
         </Section>
       )}
       <QualityPicker

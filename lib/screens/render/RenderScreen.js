@@ -2,10 +2,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {Button, Header, PreviewScreen} from '../../components';
+import {Button, Header, PreviewScreen, useSetting} from '../../components';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
 import {selectProject} from '../../store/editor';
-import {selectSettings} from '../../store/settings';
 import {ExportFooter, useSampleRate} from '../export';
 import CropPreview from './CropPreview';
 import {getOutputSize, getPassesByQuality} from './render-sizes';
@@ -44,7 +43,7 @@ function createRequest(project, options, sizeId) {
 /** Sets up an image, a time-lapse or a wallpaper. Reframing applies to the export alone. */
 export default function RenderScreen() {
   const project = useSelector(selectProject);
-  const sizeId = useSelector((state) => selectSettings(state).lastRenderSize);
+  const [sizeId] = useSetting('lastRenderSize');
   const sampleRate = useSampleRate(project);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [camera, setCamera] = useState(null);
@@ -74,7 +73,7 @@ export default function RenderScreen() {
           sampleRate={sampleRate}
         />
       }>
-      <RenderControls options={options} sizeId={sizeId} onChange={setOptions} />
+      <RenderControls options={options} onChange={setOptions} />
     </PreviewScreen>
   );
 }

@@ -12,10 +12,10 @@ export default function ClipPlayer({file}) {
   const {fileSystem} = useServices();
   const [hasFailed, setHasFailed] = useState(false);
 
-  const handleError = () => {
+  function handleError() {
     setHasFailed(true);
     dispatch(showNotice('The clip can’t play here. You can still share it.'));
-  };
+  }
 
   if (hasFailed) {
     return null;

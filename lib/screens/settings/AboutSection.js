@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
   row: {minHeight: sizes.touchTarget, justifyContent: 'space-between'},
 });
 
-/** The app's version and the way to its licenses. */
+/** The app's version and a link to its licenses. */
 export default function AboutSection() {
   const navigation = useNavigation();
   const {deviceCapabilities} = useServices();

@@ -1,8 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
 
-import {SegmentedControl, SwitchRow, Text} from '../../components';
-import {selectSettings, updateSettings} from '../../store/settings';
+import {SegmentedControl, SnapSwitch, Text, useSetting} from '../../components';
 import {spacing} from '../../theme';
 import SettingsGroup from './SettingsGroup';
 
@@ -19,8 +17,7 @@ const styles = StyleSheet.create({
 
 /** Live quality and snapping. */
 export default function EditorSection() {
-  const dispatch = useDispatch();
-  const settings = useSelector(selectSettings);
+  const [liveQuality, setLiveQuality] = useSetting('liveQuality');
   return (
     <SettingsGroup title="Editor">
       <View style={styles.quality}>
@@ -31,19 +28,12 @@ export default function EditorSection() {
         <SegmentedControl
           label="Live quality"
           options={LIVE_QUALITY_OPTIONS}
-          value={settings.liveQuality}
-          onChange={(liveQuality) => dispatch(updateSettings({liveQuality}))}
+          value={liveQuality}
+          onChange={setLiveQuality}
           style={styles.qualityControl}
         />
       </View>
-      <SwitchRow
-        label="Snap arrows"
-        description="To every 15° and to size 1"
-        value={settings.isSnappingEnabled}
-        onChange={(isSnappingEnabled) =>
-          dispatch(updateSettings({isSnappingEnabled}))
-        }
-      />
+      <SnapSwitch />
     </SettingsGroup>
   );
 }

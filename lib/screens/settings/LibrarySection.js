@@ -4,10 +4,9 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {Icon, ListRow, Row, Spinner, Text} from '../../components';
+import {Icon, ListRow, Row, Spinner, Text, useSetting} from '../../components';
 import {formatCount} from '../../project/describe-project';
 import {selectLibraryEntries} from '../../store/library';
-import {selectSettings} from '../../store/settings';
 import {shareLibrary} from '../../store/sharing';
 import {spacing} from '../../theme';
 import SettingsGroup from './SettingsGroup';
@@ -21,7 +20,7 @@ const styles = StyleSheet.create({
 export default function LibrarySection() {
   const dispatch = useDispatch();
   const projectCount = useSelector(selectLibraryEntries).length;
-  const paletteCount = useSelector(selectSettings).savedPalettes.length;
+  const [savedPalettes] = useSetting('savedPalettes');
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportLibrary() {
@@ -51,7 +50,8 @@ export default function LibrarySection() {
         label="Export all pieces"
         description={`${formatCount(projectCount, 'piece')} and your saved palettes, in one file that Import restores.`}
         disabledReason={
-          projectCount + paletteCount === 0 && 'There is nothing to export yet.'
+          projectCount + savedPalettes.length === 0 &&
+          'There is nothing to export yet.'
         }
         aria-busy={isExporting}
         onPress={exportLibrary}>

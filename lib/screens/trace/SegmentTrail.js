@@ -7,7 +7,7 @@ import {colors} from '../../theme';
 
 const ARC_POINT_COUNT = 20;
 
-/** Height of an arc, as a share of its length. */
+/** Height of an arc, as a fraction of its length. */
 const ARC_HEIGHT = 0.2;
 
 /** Keeps a point far outside the view from making a dashed line of unbounded length. */

@@ -17,7 +17,7 @@ import {insetViewport} from '../../engine/camera';
 import {colors, sizes} from '../../theme';
 import TracePlayer from './TracePlayer';
 
-/** Room for the card. It is constant, so that the picture does not move between steps. */
+/** Reserved for the card. It is constant, so that the picture does not move between steps. */
 const CARD_HEIGHT = 230;
 
 const styles = StyleSheet.create({

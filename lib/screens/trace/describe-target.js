@@ -8,13 +8,12 @@ import {getBendDefinition} from '../../engine/bends';
 import {convertToDegrees, TAU} from '../../engine/math';
 import {getBends} from '../../engine/transform';
 import {getAngle, getLength} from '../../engine/vector';
-import {formatCount} from '../../project/describe-project';
 import {getAxisAngle} from '../../project/frame-edits';
 
 /** Smaller differences from the identity are not mentioned. */
 const TOLERANCE = 0.01;
 
-/** Axes whose lengths differ by more than this share of their mean count as stretched. */
+/** Axes whose lengths differ by more than this fraction of their mean count as stretched. */
 const STRETCH_THRESHOLD = 0.15;
 
 /** Clockwise from the x axis. */
@@ -36,9 +35,12 @@ function describeOrientation(affine) {
     return {verb: 'flips', detail: 'over'};
   }
   const degrees = Math.round(convertToDegrees(getAxisAngle(affine, 'x')));
-  const sense = degrees > 0 ? 'clockwise' : 'counterclockwise';
+  const direction = degrees > 0 ? 'clockwise' : 'counterclockwise';
   return (
-    degrees !== 0 && {verb: 'turns', detail: `${Math.abs(degrees)}° ${sense}`}
+    degrees !== 0 && {
+      verb: 'turns',
+      detail: `${Math.abs(degrees)}° ${direction}`,
+    }
   );
 }
 
@@ -130,17 +132,4 @@ export function describeTarget(target) {
     ),
     sentence: `It ${joinPhrases(phrases)}.`,
   };
-}
-
-/**
- * @param {number} probability
- * @returns {string} Such as "about 9 times in 10".
- */
-export function describeFrequency(probability) {
-  const rarity = Math.min(probability, 1 - probability);
-  if (rarity === 0) {
-    return 'every time';
-  }
-  const trialCount = Math.max(10, 10 ** Math.ceil(-Math.log10(2 * rarity)));
-  return `about ${formatCount(Math.round(probability * trialCount), 'time')} in ${trialCount}`;
 }

@@ -2,7 +2,8 @@ import {createSymmetryAffines} from '../../engine/symmetry';
 import {formatCount} from '../../project/describe-project';
 import {LENS_ID} from '../../project/limits';
 import {getMoveShare} from '../../project/targets';
-import {describeFrequency, describeTarget} from './describe-target';
+import {describeFrequency} from './describe-frequency';
+import {describeTarget} from './describe-target';
 
 /**
  * @typedef {object} TraceStep

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
   image: {position: 'absolute'},
 });
 
-/** Stands in for the picture until the first frame covers it. A new project shows its preset's. */
+/** Shows the project's thumbnail, or a new project's preset, until the first frame covers it. */
 export default function StartThumbnail({size}) {
   const {params} = useRoute();
   const store = useStore();

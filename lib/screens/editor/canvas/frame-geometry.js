@@ -6,7 +6,7 @@ import {
 import {getDistance} from '../../../engine/vector';
 
 /** A little more than half a touch target. */
-const GRAB_RADIUS = 28;
+const HIT_RADIUS = 28;
 
 /**
  * The projection of the last drag. It outlasts the drag, so that nothing jumps on release.
@@ -68,7 +68,7 @@ export function findHandlesAt(frames, selectedTargetId, point) {
         handle,
         distance: getDistance(position, point),
       }))
-      .filter(({distance}) => distance <= GRAB_RADIUS)
+      .filter(({distance}) => distance <= HIT_RADIUS)
       .sort((first, second) => first.distance - second.distance)
       .slice(0, 1),
   );

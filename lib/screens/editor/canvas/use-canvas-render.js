@@ -8,6 +8,7 @@ import {selectDisplayedProject} from '../../../store/editor';
  * `useLiveRender` for the open project. Edits go from the store straight to the workers, without
  * waiting for React.
  * @param {import('../../../engine/camera').Size} size
+ * @returns {Omit<ReturnType<typeof useLiveRender>, 'showProject'>}
  */
 export function useCanvasRender(size) {
   const store = useStore();

@@ -1,14 +1,13 @@
-import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
-import FlipVertical from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import FlipVertical from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
+import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import {StyleSheet} from 'react-native';
-import {useSelector, useStore} from 'react-redux';
+import {useStore} from 'react-redux';
 
-import {Button, Row, SwitchRow} from '../../../components';
+import {Button, Row, SnapSwitch} from '../../../components';
 import {IDENTITY_AFFINE} from '../../../engine/affine';
 import {flipAxis} from '../../../project/frame-edits';
 import {selectFrameAffine, updateFrame} from '../../../store/editor';
-import {selectSettings, updateSettings} from '../../../store/settings';
 import Stepper from './Stepper';
 
 const styles = StyleSheet.create({
@@ -18,9 +17,6 @@ const styles = StyleSheet.create({
 /** The controls that a Move's frame and the Lens's frame share. */
 export default function FrameControls({targetId}) {
   const {dispatch, getState} = useStore();
-  const isSnappingEnabled = useSelector(
-    (state) => selectSettings(state).isSnappingEnabled,
-  );
   const setAffine = (affine) => dispatch(updateFrame(targetId, affine));
   const flipFrame = (axis) =>
     setAffine(flipAxis(selectFrameAffine(getState(), targetId), axis));
@@ -50,14 +46,7 @@ export default function FrameControls({targetId}) {
           style={styles.button}
         />
       </Row>
-      <SwitchRow
-        label="Snap arrows"
-        description="To every 15° and to size 1"
-        value={isSnappingEnabled}
-        onChange={(value) =>
-          dispatch(updateSettings({isSnappingEnabled: value}))
-        }
-      />
+      <SnapSwitch />
     </>
   );
 }

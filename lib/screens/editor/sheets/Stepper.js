@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import {
   LabelledChoice,
   NumberField,
   Section,
   SegmentedControl,
+  useSetting,
 } from '../../../components';
 import {FRAME_PROPERTIES} from '../../../project/frame-edits';
 import {STEP_SIZES} from '../../../storage/settings-store';
 import {updateFrame} from '../../../store/editor';
-import {selectSettings, updateSettings} from '../../../store/settings';
 import {useFrameAffine} from '../use-target';
 import {GEOMETRY_FIELDS} from './geometry-fields';
 
@@ -45,8 +45,7 @@ function FramePropertyField({targetId, part, property}) {
 
 /** Sets the position, rotation and size of a frame, or of one of its arrows, by exact steps. */
 export default function Stepper({targetId}) {
-  const dispatch = useDispatch();
-  const stepSize = useSelector((state) => selectSettings(state).stepSize);
+  const [stepSize, setStepSize] = useSetting('stepSize');
   const [property, setProperty] = useState('positionX');
   const [part, setPart] = useState('frame');
   return (
@@ -62,7 +61,7 @@ export default function Stepper({targetId}) {
         label="Step"
         options={STEP_OPTIONS}
         value={stepSize}
-        onChange={(value) => dispatch(updateSettings({stepSize: value}))}
+        onChange={setStepSize}
       />
       <LabelledChoice
         label="Part"

@@ -27,7 +27,10 @@ const styles = StyleSheet.create({
 const formatShare = (share) =>
   share < 0.005 ? '<1%' : `${Math.round(100 * share)}%`;
 
-/** Selects a Move or the Lens. With `hasShare` it shows a Move's share, and holding it shows that Move alone. */
+/**
+ * Selects a Move or the Lens. With `hasShare` it shows a Move's probability, and a long press
+ * renders that Move alone.
+ */
 export default function TargetChip({targetId, isSelected, hasShare}) {
   const dispatch = useDispatch();
   const appearance = useTargetAppearance(targetId);

@@ -1,7 +1,7 @@
-import {hasRoomForSidebar} from '../../../components';
+import {canFitSidebar} from '../../../components';
 import {sizes} from '../../../theme';
 
-/** The share of the screen's height that a sheet and the tab bar may cover together. */
+/** The fraction of the screen's height that a sheet and the tab bar may cover together. */
 const MAX_COVERED_FRACTION = 0.495;
 const MAX_SHEET_HEIGHT = 456;
 
@@ -18,7 +18,7 @@ const MAX_SHEET_HEIGHT = 456;
  * @returns {SheetLayout}
  */
 export function getSheetLayout(screenSize, {topInset, tabBarHeight}) {
-  const isSidebar = hasRoomForSidebar(screenSize);
+  const isSidebar = canFitSidebar(screenSize);
   const height = isSidebar
     ? screenSize.height - topInset - sizes.header - tabBarHeight
     : Math.min(

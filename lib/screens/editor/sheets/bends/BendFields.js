@@ -12,7 +12,7 @@ import {showNotice} from '../../../../store/notice-slice';
 import {editUnusedBend} from './edit-unused-bend';
 
 /** Bounds a typed parameter whose own range only bounds its slider. */
-const LOOSE_PARAMETER_RANGE = {min: -10000, max: 10000};
+const TYPED_PARAMETER_RANGE = {min: -10000, max: 10000};
 
 /**
  * The amount and the parameters of a bend. Without a `bendIndex` the target does not use the bend:
@@ -22,7 +22,7 @@ export default function BendFields({
   targetId,
   bendIndex,
   definition,
-  addRefusal,
+  addDisabledReason,
 }) {
   const dispatch = useDispatch();
   const {type} = definition;
@@ -36,8 +36,8 @@ export default function BendFields({
       createAction({targetId, bendIndex: index, ...fields});
     if (usedBend) {
       dispatch(createEdit(bendIndex));
-    } else if (addRefusal) {
-      dispatch(showNotice(addRefusal));
+    } else if (addDisabledReason) {
+      dispatch(showNotice(addDisabledReason));
     } else {
       dispatch(editUnusedBend({targetId, type}, createEdit));
     }
@@ -47,7 +47,7 @@ export default function BendFields({
     <>
       <NumberField
         label="Amount"
-        hint={!usedBend && !addRefusal && 'changing it adds the bend'}
+        hint={!usedBend && !addDisabledReason && 'changing it adds the bend'}
         value={bend.amount}
         range={LIMITS.bendAmount}
         onChange={(amount) => editBend(setBendAmount, {amount})}
@@ -58,7 +58,7 @@ export default function BendFields({
             key={name}
             label={label}
             value={bend.params[name]}
-            range={isRangeStrict ? {min, max} : LOOSE_PARAMETER_RANGE}
+            range={isRangeStrict ? {min, max} : TYPED_PARAMETER_RANGE}
             sliderRange={{min, max}}
             format={{isInteger}}
             onChange={(value) => editBend(setBendParameter, {name, value})}

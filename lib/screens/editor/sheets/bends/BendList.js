@@ -8,7 +8,8 @@ import {Section, Text, useStableCallback} from '../../../../components';
 import {addBend, removeBend, setCurrentBend} from '../../../../store/editor';
 import {spacing} from '../../../../theme';
 import {useBends} from '../../use-target';
-import {createBendListItems, getAddRefusal} from './bend-list';
+import {getAddDisabledReason} from './add-disabled-reason';
+import {createBendListItems} from './bend-list';
 import BendRow from './BendRow';
 
 const styles = StyleSheet.create({
@@ -30,18 +31,20 @@ export default function BendList({targetId, query}) {
 
   const togglePanel = useStableCallback((key) => {
     Keyboard.dismiss();
-    setOpenKey(key === openKey ? null : key);
     setPinnedType(null);
-    if (key !== openKey) {
-      const index = items.findIndex((item) => item.key === key);
-      const {definition, bendIndex} = items[index];
-      if (bendIndex === undefined) {
-        setPinnedType(definition.type);
-      } else {
-        dispatch(setCurrentBend({targetId, type: definition.type}));
-      }
-      listRef.current.scrollToIndex({index, animated: !isMotionReduced});
+    if (key === openKey) {
+      setOpenKey(null);
+      return;
     }
+    setOpenKey(key);
+    const index = items.findIndex((item) => item.key === key);
+    const {definition, bendIndex} = items[index];
+    if (bendIndex === undefined) {
+      setPinnedType(definition.type);
+    } else {
+      dispatch(setCurrentBend({targetId, type: definition.type}));
+    }
+    listRef.current.scrollToIndex({index, animated: !isMotionReduced});
   });
 
   const addBendOfType = useStableCallback((type) => {
@@ -70,7 +73,11 @@ export default function BendList({targetId, query}) {
         definition={item.definition}
         bendIndex={item.bendIndex}
         isOpen={item.key === openKey}
-        addRefusal={getAddRefusal(targetId, bends.length, item.definition)}
+        addDisabledReason={getAddDisabledReason(
+          targetId,
+          bends.length,
+          item.definition,
+        )}
         onToggle={togglePanel}
         onAdd={addBendOfType}
         onRemove={removeBendAt}

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   titles: {flex: 1},
-  // Leaves room for the action, which lies over the header so that the two are separate controls.
+  // Reserves space for the action, which lies over the header so that the two are separate controls.
   openTitles: {marginRight: 84},
   action: {position: 'absolute', top: spacing.sm, right: 36},
   panel: {gap: spacing.xs, paddingBottom: spacing.xs},
@@ -32,7 +32,7 @@ function BendRow({
   definition,
   bendIndex,
   isOpen,
-  addRefusal,
+  addDisabledReason,
   onToggle,
   onAdd,
   onRemove,
@@ -41,7 +41,11 @@ function BendRow({
   const isInUse = bendIndex !== undefined;
   const action = isInUse
     ? {label: 'Remove', onPress: () => onRemove(bendIndex)}
-    : {label: 'Add', disabledReason: addRefusal, onPress: () => onAdd(type)};
+    : {
+        label: 'Add',
+        disabledReason: addDisabledReason,
+        onPress: () => onAdd(type),
+      };
   return (
     <View style={[styles.row, isOpen && styles.openRow]}>
       <Touchable
@@ -81,7 +85,7 @@ function BendRow({
               targetId={targetId}
               bendIndex={bendIndex}
               definition={definition}
-              addRefusal={addRefusal}
+              addDisabledReason={addDisabledReason}
             />
           </View>
         </>

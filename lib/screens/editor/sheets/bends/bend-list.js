@@ -1,5 +1,4 @@
 import {BEND_GROUPS, getBendDefinition} from '../../../../engine/bends';
-import {LENS_ID, LIMITS} from '../../../../project/limits';
 
 /**
  * A heading, or a bend. `bendIndex` is set for the target's own bends.
@@ -43,25 +42,4 @@ export function createBendListItems(bends, query, pinnedType) {
     const matches = items.filter(isMatch);
     return matches.length > 0 ? [{key: heading, heading}, ...matches] : [];
   });
-}
-
-/**
- * @param {string} targetId
- * @param {number} bendCount Of the target.
- * @param {import('../../../../engine/bends').BendDefinition} definition
- * @returns {string | false} Why the bend cannot be added, in the user's words.
- */
-export function getAddRefusal(targetId, bendCount, definition) {
-  if (targetId === LENS_ID) {
-    const wouldErasePicture =
-      definition.needsLinearBase && !definition.isPreBend;
-    return (
-      wouldErasePicture &&
-      'On the Lens this bend would erase the picture. Use it on a Move.'
-    );
-  }
-  const {max} = LIMITS.bendCount;
-  return (
-    bendCount === max && `A Move can have up to ${max} bends. Remove one first.`
-  );
 }

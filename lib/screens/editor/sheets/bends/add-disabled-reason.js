@@ -1,0 +1,22 @@
+import {LENS_ID, LIMITS} from '../../../../project/limits';
+
+/**
+ * @param {string} targetId
+ * @param {number} bendCount Of the target.
+ * @param {import('../../../../engine/bends').BendDefinition} definition
+ * @returns {string | false} Why the bend cannot be added, in the user's words.
+ */
+export function getAddDisabledReason(targetId, bendCount, definition) {
+  if (targetId === LENS_ID) {
+    const wouldErasePicture =
+      definition.needsLinearBase && !definition.isPreBend;
+    return (
+      wouldErasePicture &&
+      'On the Lens this bend would erase the picture. Use it on a Move.'
+    );
+  }
+  const {max} = LIMITS.bendCount;
+  return (
+    bendCount === max && `A Move can have up to ${max} bends. Remove one first.`
+  );
+}
