@@ -85,7 +85,10 @@ export function createWorkerPool(createWorker, workerCount) {
   }
 
   async function enqueueRequest(request, control, session) {
-    await control?.waitUntilRunnable();
+    // Without a control the request is sent synchronously, so a draft does not wait for React.
+    if (control) {
+      await control.waitUntilRunnable();
+    }
     const reply = new Promise((resolve, reject) => {
       queue.push({request, control, session, resolve, reject});
       dispatchTasks();

@@ -2,7 +2,7 @@ import {scaleSize} from '../image-size';
 import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from '../request-size';
 
 /** Leaves room for the transfer within one display frame at 60 Hz. */
-const TARGET_DRAFT_MS = 14;
+const TARGET_DRAFT_MS = 12;
 
 /** Samples for each pixel of the central square. The resolution follows from it. */
 const DRAFT_DENSITY = 1;

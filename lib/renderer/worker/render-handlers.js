@@ -65,6 +65,9 @@ export default {
     bytes: getSession(sessionId).encodeRows(pixels),
   }),
 
+  /** Does nothing; receiving it makes the worker load its modules. */
+  loadModules() {},
+
   closeSession({sessionId}) {
     sessions.delete(sessionId);
   },

@@ -11,6 +11,7 @@ import EmptyLibrary from './EmptyLibrary';
 import LibraryFailure from './LibraryFailure';
 import LibraryGrid from './LibraryGrid';
 import MenuHeader from './MenuHeader';
+import {useWorkerWarmUp} from './use-worker-warm-up';
 
 const styles = StyleSheet.create({
   spinner: {flex: 1},
@@ -23,6 +24,8 @@ const selectHasFiles = (state) =>
 export default function MenuScreen() {
   const status = useSelector(selectLibraryStatus);
   const hasFiles = useSelector(selectHasFiles);
+
+  useWorkerWarmUp();
 
   if (status === 'failed') {
     return <LibraryFailure />;
