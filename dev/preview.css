@@ -55,3 +55,8 @@ body {
   border: 0;
   border-radius: 44px;
 }
+
+/* Each overlay is its own layer, as on a phone, so that a drag repaints only one. */
+svg[width='100%'] {
+  will-change: transform;
+}

@@ -82,7 +82,7 @@ describe.each([
   ['image', 'sampleBatch'],
   ['image', 'addBatch'],
   ['image', 'shadeRows'],
-  ['image', 'encodePngRows'],
+  ['image', 'compressPngRows'],
   ['time-lapse', 'addBatch'],
   ['time-lapse', 'finishRows'],
   ['GIF', 'sampleIntoHistogram'],

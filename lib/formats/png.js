@@ -1,15 +1,22 @@
 import crc32 from 'crc-32';
-import {strToU8, Zlib} from 'fflate';
+import {Deflate, strToU8} from 'fflate';
 
+import {computeAdlerSums, INITIAL_ADLER_SUMS, joinAdlerSums} from './adler32';
 import {concatenateBytes} from './bytes';
 
 const SIGNATURE = Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10);
+const ZLIB_HEADER = Uint8Array.of(0x78, 0x01);
+const EMPTY_FINAL_BLOCK = Uint8Array.of(0x03, 0x00);
 const BIT_DEPTH = 8;
 const COLOR_TYPE_RGB = 2;
 const COLOR_TYPE_RGBA = 6;
 
 /** Higher levels take half as long again and save under 2%. */
-const DEFLATE_LEVEL = 1;
+const DEFLATE_OPTIONS = {level: 1, mem: 4};
+
+/** @typedef {{width: number, height: number, hasAlpha: boolean}} PngFormat */
+
+/** @typedef {{chunk: Uint8Array, rowCount: number, adlerSums: import('./adler32').AdlerSums}} CompressedRows */
 
 function encodeUint32(value) {
   return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
@@ -62,28 +69,55 @@ function createScanlines(pixels, {width, hasAlpha}) {
 }
 
 /**
- * Creates a PNG encoder that holds only the rows it is given.
- * @param {{width: number, height: number, hasAlpha: boolean}} format
- * @returns {{encodeRows: (pixels: Uint8ClampedArray) => Uint8Array}} `encodeRows` takes the next
- *   whole RGBA rows and returns the next bytes of the file, which is complete after the last row.
+ * Compresses rows independently of the others, so that several workers can share an image.
+ * @param {Uint8ClampedArray} pixels Whole RGBA rows.
+ * @param {PngFormat} format
+ * @returns {CompressedRows}
  */
-export function createPngEncoder(format) {
-  let pendingChunks = [SIGNATURE, encodeHeader(format)];
-  let remainingRowCount = format.height;
-  const zlib = new Zlib({level: DEFLATE_LEVEL}, (data) => {
-    pendingChunks.push(encodeChunk('IDAT', [data]));
-  });
+export function compressPngRows(pixels, format) {
+  const scanlines = createScanlines(pixels, format);
+  const blocks = [];
+  const deflate = new Deflate(DEFLATE_OPTIONS, (data) => blocks.push(data));
+  deflate.push(scanlines);
+  // A sync flush ends on a byte boundary, where the blocks of the next rows can follow.
+  deflate.flush(true);
   return {
-    encodeRows(pixels) {
-      remainingRowCount -= pixels.length / (4 * format.width);
-      const isComplete = remainingRowCount === 0;
-      zlib.push(createScanlines(pixels, format), isComplete);
-      if (isComplete) {
-        pendingChunks.push(encodeChunk('IEND', []));
+    chunk: encodeChunk('IDAT', blocks),
+    rowCount: pixels.length / (4 * format.width),
+    adlerSums: computeAdlerSums(scanlines),
+  };
+}
+
+/**
+ * @param {PngFormat} format
+ * @returns {{appendRows: (rows: CompressedRows) => Uint8Array}} `appendRows` takes the rows in
+ *   order and returns the next bytes of the file, which is complete after the last row.
+ */
+export function createPngWriter(format) {
+  let rowCount = 0;
+  let adlerSums = INITIAL_ADLER_SUMS;
+  return {
+    appendRows(rows) {
+      const chunks = [rows.chunk];
+      if (rowCount === 0) {
+        chunks.unshift(
+          SIGNATURE,
+          encodeHeader(format),
+          encodeChunk('IDAT', [ZLIB_HEADER]),
+        );
       }
-      const bytes = concatenateBytes(pendingChunks);
-      pendingChunks = [];
-      return bytes;
+      rowCount += rows.rowCount;
+      adlerSums = joinAdlerSums(adlerSums, rows.adlerSums);
+      if (rowCount === format.height) {
+        const checksum = encodeUint32(
+          (adlerSums.weightedSum << 16) | adlerSums.sum,
+        );
+        chunks.push(
+          encodeChunk('IDAT', [EMPTY_FINAL_BLOCK, checksum]),
+          encodeChunk('IEND', []),
+        );
+      }
+      return concatenateBytes(chunks);
     },
   };
 }

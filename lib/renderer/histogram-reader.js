@@ -12,6 +12,8 @@ const PIXELS_PER_REQUEST = 2 ** 16;
  * @property {number} [stride] Takes every `stride`th row and column.
  * @property {boolean} [isFiltered] Needs a `stride` of 1.
  * @property {boolean} [isTransparent]
+ * @property {(pixels: Uint8ClampedArray) => unknown} [mapPixels] Runs for several groups of rows
+ *   at once. `onRows` then receives its result instead of the pixels.
  */
 
 /**
@@ -47,6 +49,7 @@ export function createHistogramReader(workerPool, project, {session, control}) {
 
   async function readRows(options, onRows) {
     const {width, startRow, endRow, stride = 1, isFiltered = false} = options;
+    const {mapPixels = (pixels) => pixels} = options;
     const exposure = await session.sendRequest({type: 'measureExposure'});
     const tone = createTone(project, exposure, options.isTransparent);
     // A multiple of `stride`, with about `PIXELS_PER_REQUEST` pixels left after the striding.
@@ -63,8 +66,8 @@ export function createHistogramReader(workerPool, project, {session, control}) {
           endRow: getGroupStart(index + 1),
           stride,
           isFiltered,
-        }),
-      consumeItem: ({pixels}, index) => onRows(pixels, getGroupStart(index)),
+        }).then(({pixels}) => mapPixels(pixels)),
+      consumeItem: (group, index) => onRows(group, getGroupStart(index)),
     });
     return exposure;
   }

@@ -1,3 +1,4 @@
+import {createPngWriter} from '../formats/png';
 import {createAccumulator} from './accumulator';
 import {assertImageSize, getBandCount} from './image-size';
 
@@ -93,7 +94,8 @@ export async function renderImage(workerPool, project, options) {
     control,
     onBatch: reportWork,
   });
-  const encoderSession = workerPool.openSession(control);
+  const format = {width, height, hasAlpha: isTransparent};
+  const pngWriter = createPngWriter(format);
 
   async function sampleBand(rows) {
     await accumulator.startBand(createOverlappingBand(options, rows));
@@ -111,29 +113,30 @@ export async function renderImage(workerPool, project, options) {
     await accumulator.sampleUntil(sampleCount);
   }
 
-  async function encodeRows(pixels, isLastBand) {
-    const {bytes} = await encoderSession.sendRequest({
-      type: 'encodePngRows',
-      pixels,
-    });
-    await writeBytes(bytes);
-    reportWork((pixels.length / 4) * ENCODING_COST_IN_PASSES, isLastBand);
+  async function encodeBand(rows) {
+    const mapPixels = (pixels) =>
+      workerPool.sendRequest(
+        {type: 'compressPngRows', pixels, format},
+        control,
+      );
+    await accumulator.readRows(
+      {...rows, isFiltered: true, isTransparent, mapPixels},
+      async (compressedRows) => {
+        await writeBytes(pngWriter.appendRows(compressedRows));
+        reportWork(
+          compressedRows.rowCount * width * ENCODING_COST_IN_PASSES,
+          rows.endRow === height,
+        );
+      },
+    );
   }
 
   try {
-    await encoderSession.sendRequest({
-      type: 'createPngEncoder',
-      format: {width, height, hasAlpha: isTransparent},
-    });
     for (const rows of rowRanges) {
       await sampleBand(rows);
-      await accumulator.readRows(
-        {...rows, isFiltered: true, isTransparent},
-        (pixels) => encodeRows(pixels, rows.endRow === height),
-      );
+      await encodeBand(rows);
     }
   } finally {
     accumulator.close();
-    encoderSession.close();
   }
 }

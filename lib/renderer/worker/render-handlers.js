@@ -5,7 +5,7 @@ import {addBatch, createHistogram} from '../../engine/histogram';
 import {sampleBatch} from '../../engine/sample-batch';
 import {finishRows, shadeRows, toneMapRows} from '../../engine/tone-mapping';
 import {traceOrbit} from '../../engine/trace-orbit';
-import {createPngEncoder} from '../../formats/png';
+import {compressPngRows} from '../../formats/png';
 import {getSession, sessions} from './sessions';
 
 /** Adds `durationMs` to the reply of `handler`, so that the sender can adapt its next request. */
@@ -57,13 +57,7 @@ export default {
 
   finishRows: ({shadedRows}) => ({pixels: finishRows(shadedRows)}),
 
-  createPngEncoder({sessionId, format}) {
-    sessions.set(sessionId, createPngEncoder(format));
-  },
-
-  encodePngRows: ({sessionId, pixels}) => ({
-    bytes: getSession(sessionId).encodeRows(pixels),
-  }),
+  compressPngRows: ({pixels, format}) => compressPngRows(pixels, format),
 
   /** Does nothing; receiving it makes the worker load its modules. */
   loadModules() {},

@@ -63,6 +63,7 @@ export default function SelectedFrame({
         d={formatGridPath(grid, getDisplayAffine(layout))}
         color={colors.text}
         width={grid.isDotted ? 2 : 1}
+        strokeLinejoin="bevel"
         strokeOpacity={cornerOffset ? 0.55 : 0.16}
       />
       <OutlinedPath
