@@ -3,6 +3,7 @@ import path from 'node:path';
 import {Worker} from 'node:worker_threads';
 
 import {createWorkerPool} from '../../lib/renderer/worker-pool';
+import {limitBufferGarbage} from './garbage-collection';
 import {getTransferList} from './transfer-list';
 
 /** One worker adds up all samples, so more than this would cost memory and gain nothing. */
@@ -18,6 +19,7 @@ function createThreadWorker() {
   });
   const pendingRequests = [];
   thread.on('message', (reply) => pendingRequests.shift().resolve(reply));
+  thread.on('message', limitBufferGarbage);
   thread.on('error', (error) =>
     pendingRequests.forEach(({reject}) => reject(error)),
   );

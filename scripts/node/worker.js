@@ -1,9 +1,11 @@
 import {parentPort} from 'node:worker_threads';
 
 import {handleRequest} from '../../lib/renderer/worker/handle-request';
+import {limitBufferGarbage} from './garbage-collection';
 import {getTransferList} from './transfer-list';
 
 parentPort.on('message', (request) => {
   const reply = handleRequest(request);
   parentPort.postMessage(reply, getTransferList(reply));
+  limitBufferGarbage(reply);
 });
