@@ -264,12 +264,11 @@ describe('messages', () => {
       sendRequest: () => Promise.reject(new Error('Out of memory')),
       terminate() {},
     };
-    const services = createTestServices({
-      createWorker: jest
-        .fn(createInProcessWorker)
-        .mockReturnValueOnce(failingWorker),
-    });
+    const createWorker = jest.fn(() => failingWorker);
+    const services = createTestServices({createWorker});
     await renderCanvas({}, {services});
+    await screen.findByText('The picture stopped drawing');
+    createWorker.mockImplementation(createInProcessWorker);
 
     await pressControl('Retry');
 
