@@ -4,8 +4,8 @@ import {TurboModuleRegistry} from 'react-native';
 
 /**
  * Writes one H.264 MP4 file at a time. Rejections carry the code `E_ENCODER_INTERRUPTED` if the
- * system reclaimed the encoder, and `E_ENCODER_FAILED` otherwise. A rejection ends the encoding
- * and deletes the partial file.
+ * system reclaimed the encoder, `E_NO_SPACE` if iOS reports a full disk, and `E_ENCODER_FAILED`
+ * otherwise. A rejection or `cancelEncoding` ends the encoding; the caller deletes the partial file.
  */
 export interface Spec extends TurboModule {
   startEncoding(
