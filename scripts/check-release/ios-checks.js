@@ -3,7 +3,12 @@ const {readdirSync} = require('node:fs');
 const {describe, it} = require('node:test');
 
 const {version} = require('../../package.json');
-const {findCaptures, readText, resolvePath} = require('./repository');
+const {
+  findCaptures,
+  getAutolinkedLibraries,
+  readText,
+  resolvePath,
+} = require('./repository');
 
 const XCODE_PROJECT = 'ios/Filigree.xcodeproj/project.pbxproj';
 
@@ -11,6 +16,18 @@ function findFileNames(directory, pattern) {
   return readdirSync(resolvePath(directory)).filter((name) =>
     pattern.test(name),
   );
+}
+
+/** Returns the required reason API categories of every privacy manifest under `directory`. */
+function findPrivacyCategories(directory) {
+  return readdirSync(resolvePath(directory), {recursive: true})
+    .filter((filePath) => filePath.endsWith('.xcprivacy'))
+    .flatMap((filePath) =>
+      findCaptures(
+        readText(directory, filePath),
+        /NSPrivacyAccessedAPICategory(\w+)/g,
+      ),
+    );
 }
 
 /** Asserts that the distinct captures of `pattern` in a file are exactly `expectedValues`. */
@@ -53,6 +70,18 @@ describe('iOS release', () => {
       XCODE_PROJECT,
       /IPHONEOS_DEPLOYMENT_TARGET = (.*);/g,
       findCaptures(readText('ios/Podfile'), /platform :ios, '(.*)'/g),
+    );
+  });
+
+  it('declares the required reason APIs of every linked library', () => {
+    const libraryDirectories = [
+      'node_modules/react-native',
+      ...Object.values(getAutolinkedLibraries()).map(({root}) => root),
+    ];
+
+    assert.deepEqual(
+      new Set(findPrivacyCategories('ios/Filigree')),
+      new Set(libraryDirectories.flatMap(findPrivacyCategories)),
     );
   });
 
