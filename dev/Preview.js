@@ -2,6 +2,8 @@ import {useEffect, useState} from 'react';
 
 import App from '../App';
 import {bindBackButton} from './back-button';
+import {applyFontScale} from './font-scale';
+import {bindKeyboard} from './keyboard';
 import {createPreviewServices} from './services';
 
 const isDesktopWindow = () =>
@@ -11,14 +13,19 @@ const isDesktopWindow = () =>
 function PreviewApp() {
   const [services, setServices] = useState(null);
   useEffect(() => {
+    const query = new URLSearchParams(window.location.search);
     bindBackButton();
-    createPreviewServices(new URLSearchParams(window.location.search)).then(
-      (previewServices) => {
-        // For the browser console and the end-to-end tests.
-        window.services = previewServices;
-        setServices(previewServices);
-      },
-    );
+    if (query.get('keyboard') === 'on') {
+      bindKeyboard();
+    }
+    if (query.has('fontScale')) {
+      applyFontScale(Number(query.get('fontScale')));
+    }
+    createPreviewServices(query).then((previewServices) => {
+      // For the browser console and the end-to-end tests.
+      window.services = previewServices;
+      setServices(previewServices);
+    });
   }, []);
   return <main className="app">{services && <App services={services} />}</main>;
 }

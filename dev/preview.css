@@ -42,6 +42,12 @@ body {
   color: #9aa8ad;
 }
 
+.keyboard {
+  position: fixed;
+  inset: auto 0 0;
+  background: #3b4145;
+}
+
 .desktop {
   display: grid;
   place-items: center;

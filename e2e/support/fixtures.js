@@ -1,23 +1,31 @@
 import {expect, test as base} from '@playwright/test';
 
-/** Playwright's `test`. A test also fails on a console error or a request beyond the preview. */
+/**
+ * Playwright's `test`. A test also fails on a request beyond the preview, and on a console error
+ * unless the option `isErrorExpected` is set.
+ */
 export const test = base.extend({
-  page: async ({page, baseURL}, runTest) => {
-    const problems = [];
-    page.on('pageerror', (error) => problems.push(error.message));
+  isErrorExpected: [false, {option: true}],
+  page: async ({page, baseURL, isErrorExpected}, runTest) => {
+    const errors = [];
+    const externalUrls = [];
+    page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
       if (message.type() === 'error') {
-        problems.push(message.text());
+        errors.push(message.text());
       }
     });
     page.on('request', (request) => {
       const url = new URL(request.url());
       if (url.protocol !== 'data:' && url.origin !== baseURL) {
-        problems.push(`Request to ${url}`);
+        externalUrls.push(url.href);
       }
     });
     await runTest(page);
-    expect(problems).toEqual([]);
+    expect(externalUrls).toEqual([]);
+    if (!isErrorExpected) {
+      expect(errors).toEqual([]);
+    }
   },
 });
 
