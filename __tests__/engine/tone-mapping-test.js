@@ -77,6 +77,16 @@ describe('toneMapRows', () => {
     expect(getPixel(frame, 2, 2)).toEqual(expectedPixel);
   });
 
+  it('falls in a straight line below half a hit at the reference density', () => {
+    // Half a hit has an alpha of 1, and this pixel has a quarter of that.
+    const frame = toneMapFrame(createCenterHistogram([0]), {
+      exposure: {countScale: 0.125, maxCount: 0.5},
+      gamma: 4,
+    });
+
+    expect(getPixel(frame, 2, 2)).toEqual([50, 25, 10, 255]);
+  });
+
   it('uses the mean color of the hits', () => {
     const frame = toneMapFrame(createCenterHistogram([0, 255]), {
       exposure: {countScale: 1, maxCount: 2},

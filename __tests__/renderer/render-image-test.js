@@ -76,12 +76,20 @@ it('gives the same pixels in three bands as in one, so there is no seam', async 
   expect(actual).toEqual(expected);
 });
 
-it.each(['elliptic-flower', 'spiral', 'orrery', 'crossing'])(
-  'keeps the mean brightness of %s within 12%% from 10 to 300 passes',
-  async (id) => {
+it.each([
+  ['elliptic-flower', {}],
+  ['spiral', {}],
+  ['orrery', {}],
+  ['crossing', {}],
+  ['orrery', {gamma: 5, brightness: 1}],
+  ['crossing', {gamma: 2, camera: {cx: 0, cy: 0, zoom: 1.4, rotation: 0}}],
+])(
+  'keeps the mean brightness of %s with %j within 12%% from 10 to 300 passes',
+  async (id, fields) => {
+    const project = {...getPreset(id), ...fields};
     const renderBrightness = async (passes) =>
       getMeanBrightness(
-        await renderProject(getPreset(id), {width: 96, height: 96, passes}),
+        await renderProject(project, {width: 96, height: 96, passes}),
       );
 
     const ratio = (await renderBrightness(10)) / (await renderBrightness(300));

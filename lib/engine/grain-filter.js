@@ -1,12 +1,19 @@
+import {createGrainGains} from './grain-gains';
+
 /** Share of the blur that the densest pixels keep, to soften their edges. */
 const MIN_STRENGTH = 0.3;
 
 /** Samples in a 3 × 3 neighborhood at which the strength is halfway from 1 to its minimum. */
 const HALF_STRENGTH_COUNT = 120;
 
-/** Fills `strengths` for one row. It is 0 where a neighborhood is empty, so blurring has no effect. */
-function computeStrengths([above, center, below], strengths) {
+/**
+ * Fills the `strengths` and `gains` of one row. The strength is 0 where a neighborhood is empty, so
+ * filtering has no effect.
+ */
+function computeRowWeights([above, center, below], gainsByCount, rowWeights) {
+  const {strengths, gains} = rowWeights;
   const lastColumn = strengths.length - 1;
+  const gainCount = gainsByCount.length;
   const numerator = (1 - MIN_STRENGTH) * HALF_STRENGTH_COUNT;
   let current = above[0] + center[0] + below[0];
   let previous = current;
@@ -14,17 +21,28 @@ function computeStrengths([above, center, below], strengths) {
     const nextColumn = column < lastColumn ? column + 1 : column;
     const next = above[nextColumn] + center[nextColumn] + below[nextColumn];
     const count = previous + current + next;
-    strengths[column] =
-      count === 0
-        ? 0
-        : MIN_STRENGTH + numerator / (HALF_STRENGTH_COUNT + count);
+    if (count === 0) {
+      strengths[column] = 0;
+    } else {
+      strengths[column] =
+        MIN_STRENGTH + numerator / (HALF_STRENGTH_COUNT + count);
+      gains[column] = count < gainCount ? gainsByCount[count] : 1;
+    }
     previous = current;
     current = next;
   }
 }
 
-/** Blends one channel of `center` toward its binomial blur, by a sliding window of column sums. */
-function blurChannel([above, center, below], strengths, channel, output) {
+/**
+ * Blends one channel of `center` toward its binomial blur, by a sliding window of column sums, and
+ * multiplies its difference from `backgroundValue` by the gain.
+ */
+function filterChannel(
+  [above, center, below],
+  {strengths, gains},
+  {channel, backgroundValue},
+  output,
+) {
   const lastColumn = strengths.length - 1;
   let current = above[channel] + 2 * center[channel] + below[channel];
   let previous = current;
@@ -37,7 +55,9 @@ function blurChannel([above, center, below], strengths, channel, output) {
       const next = above[nextIndex] + 2 * center[nextIndex] + below[nextIndex];
       const value = center[index];
       const blurred = (previous + 2 * current + next) / 16;
-      output[index] = value + strength * (blurred - value);
+      const blended = value + strength * (blurred - value);
+      output[index] =
+        backgroundValue + gains[column] * (blended - backgroundValue);
       previous = current;
       current = next;
     }
@@ -45,29 +65,39 @@ function blurChannel([above, center, below], strengths, channel, output) {
 }
 
 /**
- * Softens edges and grain with a 3 × 3 blur that is strongest where samples are few.
+ * Softens edges and grain with a 3 × 3 blur that is strongest where samples are few, and restores
+ * the brightness that the grain costs.
  * @param {import('./tone-mapping').ShadedRows} shadedRows
  * @returns {Uint8ClampedArray} The selected rows, filtered.
  */
 export function filterGrain(shadedRows) {
-  const {width, pixels, counts, startRow, endRow} = shadedRows;
-  const channelCount = shadedRows.isTransparent ? 4 : 3;
+  const {width, pixels, counts, startRow, endRow, tone} = shadedRows;
+  const {r, g, b, a} = tone.background;
+  // The alpha channel of an opaque image is constant.
+  const backgroundValues = a === 0 ? [r, g, b, a] : [r, g, b];
   const lastRow = counts.length / width - 1;
   const output = pixels.slice(4 * width * startRow, 4 * width * endRow);
-  const strengths = new Float64Array(width);
+  const gainsByCount = createGrainGains(tone);
+  const rowWeights = {
+    strengths: new Float64Array(width),
+    gains: new Float64Array(width),
+  };
   for (let row = startRow; row < endRow; row++) {
     const offsets = [Math.max(row - 1, 0), row, Math.min(row + 1, lastRow)].map(
       (sourceRow) => width * sourceRow,
     );
+    const countRows = offsets.map((offset) => counts.subarray(offset));
     const pixelRows = offsets.map((offset) => pixels.subarray(4 * offset));
     const outputRow = output.subarray(4 * width * (row - startRow));
-    computeStrengths(
-      offsets.map((offset) => counts.subarray(offset)),
-      strengths,
+    computeRowWeights(countRows, gainsByCount, rowWeights);
+    backgroundValues.forEach((backgroundValue, channel) =>
+      filterChannel(
+        pixelRows,
+        rowWeights,
+        {channel, backgroundValue},
+        outputRow,
+      ),
     );
-    for (let channel = 0; channel < channelCount; channel++) {
-      blurChannel(pixelRows, strengths, channel, outputRow);
-    }
   }
   return output;
 }

@@ -2,6 +2,7 @@ import tinycolor from 'tinycolor2';
 
 import {filterGrain} from './grain-filter';
 import {readPixelSums} from './histogram';
+import {computeAlpha} from './tone-curve';
 
 /** Counts below this have their alpha cached, because `log` and `pow` are slow on Hermes. */
 const ALPHA_CACHE_SIZE = 4096;
@@ -35,7 +36,7 @@ const TRANSPARENT_BACKGROUND = {r: 0, g: 0, b: 0, a: 0};
  *   neighbors that the filter reads.
  * @property {number} endRow Exclusive.
  * @property {boolean} isFiltered
- * @property {boolean} isTransparent
+ * @property {Tone} tone
  */
 
 /**
@@ -68,14 +69,13 @@ function createBackgroundPixels(pixelCount, {r, g, b, a}) {
 /** Returns the `width`, `pixels` and `counts` of `ShadedRows`. */
 function shadePixels(histogram, tone, {startRow, endRow, stride}) {
   const {band, levels} = histogram;
-  const {countScale, maxCount, brightness, gamma, background} = tone;
+  const {background} = tone;
   const {r: backgroundRed, g: backgroundGreen, b: backgroundBlue} = background;
   const isTransparent = background.a === 0;
   const columnCount = Math.ceil(band.width / stride);
   const rowCount = Math.ceil((endRow - startRow) / stride);
   const pixels = createBackgroundPixels(columnCount * rowCount, background);
   const counts = new Uint8ClampedArray(columnCount * rowCount);
-  const logScale = brightness / Math.log(1 + maxCount);
   const alphaCache = new Float64Array(ALPHA_CACHE_SIZE);
   const [words] = levels;
   const sums = {};
@@ -94,7 +94,7 @@ function shadePixels(histogram, tone, {startRow, endRow, stride}) {
         counts[pixelOffset / 4] = count;
         let alpha = count < ALPHA_CACHE_SIZE ? alphaCache[count] : 0;
         if (alpha === 0) {
-          alpha = (Math.log(1 + count * countScale) * logScale) ** (1 / gamma);
+          alpha = computeAlpha(tone, count);
           if (count < ALPHA_CACHE_SIZE) {
             alphaCache[count] = alpha;
           }
@@ -141,7 +141,7 @@ export function shadeRows(
     startRow: startRow - firstRow,
     endRow: endRow - firstRow,
     isFiltered,
-    isTransparent: tone.background.a === 0,
+    tone,
   };
 }
 
@@ -167,15 +167,14 @@ export function finishRows(shadedRows) {
   const pixels = shadedRows.isFiltered
     ? filterGrain(shadedRows)
     : shadedRows.pixels;
-  if (shadedRows.isTransparent) {
+  if (shadedRows.tone.background.a === 0) {
     unpremultiplyPixels(pixels);
   }
   return pixels;
 }
 
 /**
- * Converts rows of `histogram` to colors, with
- * alpha = (log(1 + count) · brightness / log(1 + maxCount)) ^ (1 / gamma).
+ * Converts rows of `histogram` to colors.
  * @param {import('./histogram').Histogram} histogram
  * @param {Tone} tone
  * @param {RowSelection} rows
