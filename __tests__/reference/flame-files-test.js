@@ -70,6 +70,19 @@ describe('flam3 draws the picture of an exported project', () => {
   });
 
   it.each([
+    ['a concentrated picture', {camera: {cx: 0, cy: 0, zoom: 0.2}}],
+    ['a high gamma', {gamma: 4, brightness: 0.5}],
+    [
+      'symmetric copies',
+      {symmetry: 8, symmetryMode: 'plotted', isMirrored: true},
+    ],
+  ])('at the same brightness, with %s', async (_, fields) => {
+    const {maxChannelError} = await compareExport(buildProject(fields));
+
+    expect(maxChannelError).toBeLessThan(0.15);
+  });
+
+  it.each([
     ['iterated symmetry', {symmetry: 5}],
     ['mirrored iterated symmetry', {symmetry: 3, isMirrored: true}],
     [

@@ -6,7 +6,7 @@ import {createColorTable, PALETTE_SIZE} from '../../../engine/palette';
 import {OPACITY_EXPONENT} from '../flam3-model';
 import {createWarningLog} from '../warning-log';
 import {createXforms} from './create-xforms';
-import {estimateFlameTone} from './estimate-tone';
+import {matchFlameTone} from './match-flame-tone';
 import {createVariationAttributes} from './variation-attributes';
 
 const DEFAULT_SIZE = {width: 1080, height: 1080};
@@ -88,8 +88,7 @@ function createFlameAttributes(project, {width, height}, plottedShare) {
     rotate: rotation,
     quality: SAMPLES_PER_PIXEL,
     background: [r / 255, g / 255, b / 255],
-    ...estimateFlameTone(project, plottedShare),
-    gamma_threshold: 0,
+    ...matchFlameTone(project, plottedShare),
     vibrancy: 1,
     estimator_radius: 0,
   };
