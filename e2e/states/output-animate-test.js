@@ -1,0 +1,115 @@
+import {test} from '../support/states';
+import {getControl, tapControl} from '../support/touch';
+import {openRenderScreen, rejectMethod, suspendMethod} from './output-support';
+
+const QUICK_CLIP = {
+  durationSec: 1,
+  fps: 15,
+  format: 'mp4',
+  size: '480x480',
+  quality: 'draft',
+};
+
+async function openAnimateScreen(page, presetName, changes) {
+  await openRenderScreen(page, presetName, {
+    fields: {clip: {...QUICK_CLIP, changes}},
+  });
+  await tapControl(page, 'Animate', 'radio');
+}
+
+test('a clip from a starter to its export', async ({page, inspectState}) => {
+  await openAnimateScreen(page, 'Marigold', []);
+  await inspectState('animate-starters', getControl(page, 'Spin'));
+  const resumePreview = await suspendMethod(page, 'fileSystem', 'getFileSize');
+  await tapControl(page, 'Spin');
+  await inspectState(
+    'animate-preview-busy',
+    getControl(page, 'Preparing the preview', 'progressbar'),
+  );
+  await resumePreview();
+  await inspectState('animate-preview-paused', getControl(page, 'Play'));
+  await tapControl(page, 'Play');
+  await inspectState('animate-preview-playing', getControl(page, 'Pause'));
+
+  await tapControl(page, 'Export clip');
+  await inspectState('result-mp4', getControl(page, 'Share'));
+  await page.locator('video').filter({visible: true}).dispatchEvent('error');
+  await inspectState(
+    'result-playback-failed',
+    page.getByText('can’t play here'),
+  );
+  await tapControl(page, 'Back');
+
+  await tapControl(page, 'GIF', 'radio');
+  await tapControl(page, 'Export clip');
+  await inspectState('result-gif', getControl(page, 'Share'));
+  await tapControl(page, 'Back');
+  await getControl(page, /^Story/, 'radio').tap({force: true});
+  await inspectState('animate-gif-sizes', getControl(page, /^Story/, 'radio'));
+
+  await rejectMethod(page, 'clipEncoder', 'encodeClip', 'ENCODER_INTERRUPTED');
+  await tapControl(page, 'MP4', 'radio');
+  await tapControl(page, /^Story/, 'radio');
+  await inspectState('animate-preview-failed', getControl(page, 'Retry'));
+  await tapControl(page, 'Export clip');
+  await inspectState(
+    'job-encoder-interrupted',
+    getControl(page, 'The video was interrupted', 'heading'),
+  );
+});
+
+test('seven changes and their pickers', async ({page, inspectState}) => {
+  await openAnimateScreen(page, 'Moth', [
+    {targetId: 'deleted-move', param: 'rotation', from: 0, to: 360},
+    {
+      targetId: 'move-1',
+      param: 'bendAmount',
+      bendType: 'handkerchief',
+      from: -0.25,
+      to: -0.75,
+    },
+    {targetId: 'lens', param: 'rotation', from: -180, to: 180},
+    {targetId: 'move-2', param: 'weight', from: 1, to: 3},
+    {targetId: 'move-2', param: 'size', from: 0.3, to: 0.45},
+    {targetId: 'move-2', param: 'positionX', from: 0, to: 0.3},
+  ]);
+  await inspectState(
+    'animate-skipped-change',
+    page.getByText('Its Move was deleted'),
+  );
+  await tapControl(page, 'Add change');
+  await inspectState(
+    'animate-seven-changes',
+    getControl(page, 'Start', 'slider'),
+  );
+  await tapControl(page, /^Handkerchief amount/);
+  await inspectState(
+    'animate-change-editor',
+    getControl(page, 'What changes, Handkerchief amount'),
+  );
+  await tapControl(page, /^Target/);
+  await inspectState(
+    'animate-target-picker',
+    getControl(page, 'Target', 'dialog'),
+  );
+  await tapControl(page, 'Lens', 'radio');
+  await tapControl(page, /^What changes/);
+  await inspectState(
+    'animate-parameter-picker',
+    getControl(page, 'What changes', 'dialog'),
+  );
+  await tapControl(page, 'Size', 'radio');
+  await tapControl(page, /^Type End/);
+  await inspectState(
+    'animate-value-dialog',
+    getControl(page, 'Value', 'textbox'),
+  );
+  await tapControl(page, 'Cancel');
+  await tapControl(page, /^Story/, 'radio');
+  await tapControl(page, /^Best/, 'radio');
+  await getControl(page, 'Add change').tap({force: true});
+  await inspectState(
+    'animate-limit-reason',
+    page.getByText('A clip holds up to'),
+  );
+});

@@ -1,0 +1,104 @@
+import {expect} from '../support/fixtures';
+import {test} from '../support/states';
+import {getControl, tapControl} from '../support/touch';
+import {openRenderScreen, rejectMethod, suspendMethod} from './output-support';
+
+const LONG_NAME =
+  'Hoarfrost on the kitchen window, the morning after the storm';
+
+async function chooseQuickOptions(page) {
+  await tapControl(page, 'Custom', 'radio');
+  await getControl(page, 'Width', 'textbox').fill('360');
+  await getControl(page, 'Height', 'textbox').fill('360');
+  await tapControl(page, 'Set');
+  await tapControl(page, /^Draft/, 'radio');
+}
+
+const setCapacity = (page, byteCount) =>
+  page.evaluate(
+    (capacity) => window.services.fileSystem.setCapacity(capacity),
+    byteCount,
+  );
+
+test('an image job and its destinations', async ({page, inspectState}) => {
+  await openRenderScreen(page, 'Hoarfrost');
+  await chooseQuickOptions(page);
+  const resumeStart = await suspendMethod(page, 'fileSystem', 'getFreeSpace');
+  const resumeWrites = await suspendMethod(page, 'fileSystem', 'appendBytes');
+  const resumeEnd = await suspendMethod(page, 'fileSystem', 'getFileSize');
+  await tapControl(page, 'Render image');
+  await inspectState('job-starting', page.getByText('0%', {exact: true}));
+  await resumeStart();
+  await inspectState('job-running', page.getByText(/^[5-9]\d%$/));
+  await tapControl(page, 'Back');
+  await inspectState('job-leave-prompt', getControl(page, 'Keep going'));
+  await tapControl(page, 'Keep going');
+  await resumeWrites();
+  await inspectState('job-encoding', page.getByText('Writing the file'));
+  await resumeEnd();
+  await inspectState('result-image', getControl(page, 'Share'));
+
+  await page.evaluate(() => {
+    window.services.shareSheet.shareFile = async () => {};
+  });
+  await tapControl(page, 'Share');
+  await inspectState('result-share-dismissed', getControl(page, 'Share'));
+  expect(await page.getByRole('status').count()).toBe(0);
+
+  const resumeSave = await suspendMethod(page, 'photoLibrary', 'saveFile');
+  await tapControl(page, 'Save to Photos');
+  await inspectState('result-saving', page.getByRole('progressbar'));
+  await resumeSave();
+  await inspectState('result-saved', page.getByText('Saved to Photos'));
+
+  await rejectMethod(page, 'photoLibrary', 'saveFile', 'PERMISSION_DENIED');
+  await tapControl(page, 'Save to Photos');
+  await inspectState('result-photos-denied', getControl(page, 'Share instead'));
+  await tapControl(page, 'Not now');
+
+  await rejectMethod(page, 'photoLibrary', 'saveFile');
+  await tapControl(page, 'Save to Photos');
+  await inspectState('result-save-failed', page.getByText('couldn’t be saved'));
+  await rejectMethod(page, 'shareSheet', 'shareFile');
+  await tapControl(page, 'Share');
+  await inspectState(
+    'result-share-failed',
+    page.getByText('share sheet couldn’t'),
+  );
+  await rejectMethod(page, 'wallpaperManager', 'openChooser');
+  await tapControl(page, 'Set as wallpaper');
+  await inspectState(
+    'result-wallpaper-failed',
+    page.getByText('chooser couldn’t'),
+  );
+});
+
+test('a full disk, a wallpaper and a time-lapse, with a long name', async ({
+  page,
+  inspectState,
+}) => {
+  await openRenderScreen(page, 'Hoarfrost', {fields: {name: LONG_NAME}});
+  await chooseQuickOptions(page);
+  const noSpaceHeading = getControl(page, 'Not enough space', 'heading');
+  await tapControl(page, 'Wallpaper', 'radio');
+  await setCapacity(page, 1e7);
+  await tapControl(page, 'Render wallpaper');
+  await inspectState('job-no-space-before-start', noSpaceHeading);
+
+  await setCapacity(page, 1e9);
+  const resumeWrites = await suspendMethod(page, 'fileSystem', 'appendBytes');
+  await tapControl(page, 'Retry');
+  await page.getByText(/^[5-9]\d%$/).waitFor();
+  await setCapacity(page, 0);
+  await resumeWrites();
+  await inspectState('job-no-space-part-way', noSpaceHeading);
+
+  await setCapacity(page, 1e9);
+  await tapControl(page, 'Retry');
+  await inspectState('result-wallpaper', getControl(page, 'Set as wallpaper'));
+
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Time-lapse', 'radio');
+  await tapControl(page, 'Render time-lapse');
+  await inspectState('result-time-lapse', getControl(page, 'Play'));
+});
