@@ -1,0 +1,119 @@
+import {createSimilarity} from '../../lib/engine/affine';
+import {createMove} from '../../lib/project/create-project';
+import {buildProject} from '../../test/builders';
+import {openPreset} from '../support/app';
+import {test} from '../support/states';
+import {
+  getCenter,
+  getControl,
+  openTouchSession,
+  tapControl,
+  typeNumber,
+} from '../support/touch';
+import {
+  copyPreset,
+  failWorkers,
+  LONG_NAME,
+  openProject,
+  tapDisabledControl,
+} from './editor-setup';
+
+test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
+  await openPreset(page, 'Elliptic Flower');
+  await inspectState('editor-hint-frames', getControl(page, 'Next tip'));
+  await tapControl(page, 'Next tip');
+  await inspectState('editor-hint-diamond', page.getByText('Pull the diamond'));
+  await tapControl(page, 'Next tip');
+  await inspectState('editor-hint-view', getControl(page, 'Got it'));
+  await tapControl(page, 'Got it');
+  await inspectState('editor-shape-mode', page.getByTestId('handle-corner'));
+
+  const dispatchTouches = await openTouchSession(page);
+  const {x, y} = await getCenter(page.getByTestId('handle-corner'));
+  await dispatchTouches('touchStart', [{x, y}]);
+  await dispatchTouches('touchMove', [{x, y: y - 20}]);
+  await inspectState('editor-bend-drag', page.getByText(/^Elliptic \d/).last());
+  await dispatchTouches('touchCancel', []);
+
+  await tapControl(page, 'View', 'radio');
+  await inspectState('editor-view-mode', getControl(page, 'View', 'radio'));
+  await tapDisabledControl(page, 'Redo');
+  await inspectState(
+    'editor-nothing-to-redo',
+    page.getByText('Nothing to redo.'),
+  );
+});
+
+test('white art with a long name, and the overflow menu', async ({
+  page,
+  inspectState,
+}) => {
+  await openProject(
+    page,
+    copyPreset('Coronet', {name: LONG_NAME, background: '#ffffff'}),
+  );
+  await inspectState('editor-white-art', page.getByTestId('origin-L'));
+  await tapControl(page, 'More');
+  await inspectState('editor-menu', getControl(page, 'Save a copy'));
+  await tapControl(page, 'Rename');
+  await inspectState('editor-rename', getControl(page, 'Name', 'textbox'));
+  await getControl(page, 'Name', 'textbox').fill(`${LONG_NAME}!`);
+  await tapControl(page, 'Save');
+  await inspectState(
+    'editor-rename-invalid',
+    page.getByText('Use 60 characters'),
+  );
+  await tapControl(page, 'Cancel');
+
+  await tapControl(page, 'More');
+  await tapControl(page, 'Zoom and position');
+  await tapControl(page, 'Switch to View mode');
+  await tapControl(page, 'Increase Zoom');
+  await inspectState('editor-camera', getControl(page, 'Zoom', 'slider'));
+  await tapControl(page, 'More');
+  await tapControl(page, 'Revert to when opened');
+  await inspectState('editor-reverted', page.getByText('Reverted.'));
+  await tapControl(page, 'More');
+  await tapControl(page, 'Save a copy');
+  await inspectState('editor-copy-saved', page.getByText('Saved as'));
+});
+
+test('a collapsed and an empty canvas', async ({page, inspectState}) => {
+  const moves = [createMove(createSimilarity({scale: 0.5}))];
+  await openProject(page, buildProject({moves}));
+  await inspectState('editor-collapsed', page.getByText('a dot'));
+  await tapControl(page, 'Moves');
+  await tapControl(page, 'Size', 'radio');
+  await typeNumber(page, 'Size', '900');
+  await inspectState(
+    'editor-empty-over-sheet',
+    page.getByText('Nothing is in view'),
+  );
+  await tapControl(page, 'Moves');
+  await inspectState('editor-empty', getControl(page, 'View', 'radio'));
+  await tapControl(page, 'Fit');
+  await inspectState('editor-nothing-to-fit', page.getByText('nothing to fit'));
+});
+
+test('a failed picture and a failed save', async ({page, inspectState}) => {
+  await openProject(page, copyPreset('Spiral'));
+  await tapControl(page, 'Symmetry');
+  await failWorkers(page);
+  await tapControl(page, 'Increase Symmetry');
+  await inspectState('editor-picture-failed', page.getByText('stopped'));
+  await page.evaluate(() => window.services.fileSystem.setCapacity(0));
+  await tapControl(page, 'Increase Symmetry');
+  await inspectState('editor-save-failed', page.getByText('Free up'));
+  await tapControl(page, 'Save and exit');
+  await inspectState('editor-leave-unsaved', getControl(page, 'Stay'));
+  await tapControl(page, 'Stay');
+  await tapControl(page, 'Symmetry');
+  await tapControl(page, 'Fit');
+  await inspectState('editor-fit-failed', page.getByText('Fit didn’t work.'));
+  await tapControl(page, 'More');
+  await tapControl(page, 'Save a copy');
+  await inspectState(
+    'editor-copy-failed',
+    page.getByText('The piece couldn’t be saved.'),
+  );
+});

@@ -1,0 +1,80 @@
+import {BUILT_IN_PALETTES} from '../../lib/project/built-in-palettes';
+import {buildPalette} from '../../test/builders';
+import {test} from '../support/states';
+import {getControl, tapControl} from '../support/touch';
+import {
+  copyPreset,
+  failWorkers,
+  LONG_NAME,
+  openProject,
+  tapDisabledControl,
+} from './editor-setup';
+
+const COLORS = BUILT_IN_PALETTES.flatMap(({stops}) =>
+  stops.map(({color}) => color),
+);
+
+async function openPalette(page, fields, settings) {
+  await openProject(page, copyPreset('Elliptic Flower', fields), settings);
+  await tapControl(page, 'Color');
+  await tapControl(page, 'Palette');
+}
+
+test('the stops, a typed color and the library', async ({
+  page,
+  inspectState,
+}) => {
+  await openPalette(page);
+  await inspectState('palette-edge-stop', getControl(page, 'Hue', 'slider'));
+  await tapControl(page, /^Type color/);
+  await inspectState('palette-typed-color', getControl(page, 'Set'));
+  await getControl(page, 'Value', 'textbox').fill('#12');
+  await tapControl(page, 'Set');
+  await inspectState(
+    'palette-typed-color-invalid',
+    page.getByText('Enter a color'),
+  );
+  await tapControl(page, 'Cancel');
+
+  await tapControl(page, 'Library');
+  await inspectState('palette-library', getControl(page, 'Save this palette'));
+  await tapControl(page, 'Save this palette');
+  await inspectState('palette-name', getControl(page, 'Name', 'textbox'));
+  await getControl(page, 'Name', 'textbox').fill(LONG_NAME);
+  await tapControl(page, 'Save');
+  await inspectState(
+    'palette-library-saved',
+    getControl(page, LONG_NAME, 'radio'),
+  );
+  await tapControl(page, `Delete ${LONG_NAME}`);
+  await inspectState('palette-delete', getControl(page, 'Delete'));
+  await page.evaluate(() => window.services.fileSystem.setCapacity(0));
+  await tapControl(page, 'Delete');
+  await inspectState(
+    'palette-library-save-failed',
+    page.getByText('That couldn’t be saved.'),
+  );
+});
+
+test('32 stops, recent colors and a failed picture', async ({
+  page,
+  inspectState,
+}) => {
+  await openPalette(
+    page,
+    {palette: buildPalette(...COLORS.slice(0, 32))},
+    {recentColors: COLORS.slice(0, 6)},
+  );
+  await page.getByTestId('stop-bar').tap();
+  await tapControl(page, 'HSL', 'radio');
+  await inspectState(
+    'palette-inner-stop',
+    getControl(page, 'Position', 'slider'),
+  );
+  await getControl(page, 'Position', 'slider').scrollIntoViewIfNeeded();
+  await tapDisabledControl(page, 'Add stop');
+  await inspectState('palette-stop-limit', page.getByText('up to 32 stops'));
+  await failWorkers(page);
+  await tapControl(page, 'Reverse palette');
+  await inspectState('palette-picture-failed', getControl(page, 'Retry'));
+});

@@ -1,0 +1,46 @@
+import {buildProject} from '../../test/builders';
+import {test} from '../support/states';
+import {getControl, tapControl} from '../support/touch';
+import {
+  copyPreset,
+  failWorkers,
+  openProject,
+  stallWorkers,
+} from './editor-setup';
+
+const getHeading = (page, name) => getControl(page, name, 'heading');
+
+test('each kind of step', async ({page, inspectState}) => {
+  await openProject(
+    page,
+    copyPreset('Coronet', {symmetry: 3, isMirrored: true}),
+  );
+  await tapControl(page, 'See how');
+  await inspectState('trace-introduction', getHeading(page, /^One point/));
+  await tapControl(page, 'Next');
+  await tapControl(page, 'Next');
+  await inspectState('trace-move', getHeading(page, /^Move 2/));
+  await tapControl(page, 'Next');
+  await inspectState('trace-symmetry', getHeading(page, /^Symmetry/));
+  await tapControl(page, 'Next');
+  await inspectState('trace-lens', getHeading(page, /^The Lens/));
+  await tapControl(page, 'Play');
+  await tapControl(page, 'Next');
+  await inspectState('trace-accumulation', getControl(page, 'Done'));
+});
+
+test('12 Moves on white, loading and a failure', async ({
+  page,
+  inspectState,
+}) => {
+  await openProject(page, buildProject({moveCount: 12, background: '#ffffff'}));
+  await tapControl(page, 'See how');
+  await tapControl(page, 'Next');
+  await inspectState('trace-white-art', page.getByText('Step 2 of 14'));
+  await tapControl(page, 'Close');
+  await stallWorkers(page);
+  await tapControl(page, 'See how');
+  await inspectState('trace-loading', page.getByLabel('Tracing the piece'));
+  await failWorkers(page);
+  await inspectState('trace-failed', getControl(page, 'Retry').last());
+});
