@@ -9,6 +9,21 @@ export async function openPreset(page, presetName, query = '') {
   await getControl(page, 'Render').waitFor();
 }
 
+/** Starts the preview with the files `textsByPath`, each a `directory/name` in its documents. */
+export async function startWithDocuments(page, textsByPath) {
+  await page.goto('/');
+  await getControl(page, 'New piece').waitFor();
+  await page.evaluate(async (entries) => {
+    const {fileSystem} = window.services;
+    const root = fileSystem.documentsDirectory;
+    for (const [path, text] of entries) {
+      await fileSystem.makeDirectory(`${root}/${path.split('/')[0]}`);
+      await fileSystem.writeText(`${root}/${path}`, text);
+    }
+  }, Object.entries(textsByPath));
+  await page.reload();
+}
+
 /** Resolves with the contents of the stored project files. */
 export function readSavedProjects(page) {
   return page.evaluate(async () => {

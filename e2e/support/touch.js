@@ -34,6 +34,14 @@ export function waitForTouchInput(page) {
     .waitFor({state: 'detached'});
 }
 
+/** Taps a disabled control, which shows its reason in a notice. */
+export async function tapDisabledControl(page, name, role) {
+  const control = getControl(page, name, role);
+  await control.waitFor();
+  await waitForTouchInput(page);
+  await control.tap({force: true});
+}
+
 /** Resolves with a function that sends one raw touch event. */
 export async function openTouchSession(page) {
   const session = await page.context().newCDPSession(page);

@@ -1,0 +1,149 @@
+import {readFile} from 'node:fs/promises';
+
+import {buildLoci, buildZip} from '../../test/import-helpers';
+import {readSavedProjects} from '../support/app';
+import {failWorkers, setDiskCapacity, suspendMethod} from '../support/faults';
+import {importFile} from '../support/files';
+import {expect} from '../support/fixtures';
+import {holdNotices} from '../support/notices';
+import {copyPreset, LONG_NAME} from '../support/projects';
+import {test} from '../support/states';
+import {getControl, tapControl, tapDisabledControl} from '../support/touch';
+
+const ORRERY = copyPreset('Orrery');
+
+/** Waits until every picture has at least one pixel for each point. */
+function waitForPictures(page) {
+  const countCoarsePictures = () =>
+    page
+      .locator('canvas')
+      .evaluateAll(
+        (canvases) =>
+          canvases.filter(({width, clientWidth}) => width < clientWidth - 1)
+            .length,
+      );
+  return expect.poll(countCoarsePictures).toBe(0);
+}
+
+test('Import of one project', async ({page, inspectState}) => {
+  const saveButton = getControl(page, 'Save as a new piece');
+  await page.goto('/');
+  await getControl(page, 'New piece').waitFor();
+  const resumeReading = await suspendMethod(page, 'archiver', 'listEntries');
+  await importFile(page, buildLoci(ORRERY), 'orrery.loci');
+  await inspectState('import-opening', page.getByText('Opening the file…'));
+  await resumeReading();
+  await page.locator('canvas').waitFor();
+  await waitForPictures(page);
+  await inspectState('import-project', saveButton);
+  await tapControl(page, 'Back');
+
+  const unknownMove = {
+    ...ORRERY.moves[0],
+    id: 'move-9',
+    weight: 0.01,
+    bends: [{type: 'crackle', amount: 0.5}],
+  };
+  const archive = buildZip({
+    'project.json': JSON.stringify({
+      ...ORRERY,
+      name: LONG_NAME,
+      moves: [...ORRERY.moves, unknownMove],
+    }),
+    'damaged.flame': '<flame',
+  });
+  await importFile(page, archive, `${LONG_NAME}.zip`);
+  await page.locator('canvas').waitFor();
+  await waitForPictures(page);
+  await inspectState('import-project-warnings', page.getByText('“crackle”'));
+
+  await holdNotices(page);
+  const resumeSaving = await suspendMethod(page, 'fileSystem', 'writeText');
+  await saveButton.tap();
+  await inspectState(
+    'import-saving',
+    saveButton.getByRole('progressbar', {includeHidden: true}),
+  );
+  await setDiskCapacity(page, 0);
+  await resumeSaving();
+  await inspectState('import-save-failure', page.getByText('Not enough space'));
+});
+
+test('Import of a flame pack', async ({page, inspectState}) => {
+  const pack = await readFile('test/fixtures/apophysis-pack.flame');
+  await page.goto('/');
+  const dismissNotice = await holdNotices(page);
+  await importFile(page, pack, 'pack.flame');
+  await getControl(page, 'Lantern', 'checkbox').waitFor();
+  await waitForPictures(page);
+  await inspectState('import-pack', getControl(page, 'Select all'));
+  await tapDisabledControl(page, 'Choose what to save');
+  await inspectState('import-pack-no-selection', page.getByRole('status'));
+  await dismissNotice();
+  await tapControl(page, 'Preview Fern & frost');
+  await getControl(page, 'Preview of Fern & frost', 'img').waitFor();
+  await waitForPictures(page);
+  await inspectState(
+    'import-pack-preview',
+    getControl(page, 'Select this piece'),
+  );
+  await tapControl(page, 'Select this piece');
+  await inspectState('import-pack-selection', getControl(page, 'Save 1 piece'));
+
+  await failWorkers(page);
+  await tapControl(page, 'Preview Fern & frost');
+  await inspectState('import-pack-preview-failure', getControl(page, 'Retry'));
+  await tapControl(page, 'Close');
+  await tapControl(page, 'Select all');
+  await tapControl(page, 'Save 2 pieces');
+  await inspectState(
+    'import-pack-saved',
+    getControl(page, 'Actions for Lantern'),
+  );
+});
+
+test('Import of palettes and of a library archive', async ({
+  page,
+  inspectState,
+}) => {
+  const gradients = await readFile('test/fixtures/gradients.ugr', 'utf8');
+  await page.goto('/?samples=1');
+  await importFile(
+    page,
+    `${gradients}cut {\ngradient:\n color=x`,
+    'gradients.ugr',
+  );
+  await inspectState(
+    'import-palettes-skipped',
+    page.getByText('1 palette couldn’t be opened'),
+  );
+  await tapControl(page, 'Back');
+
+  const [storedProject] = await readSavedProjects(page);
+  const archive = buildZip({
+    '1.project.json': JSON.stringify(storedProject),
+    '2.project.json': JSON.stringify({...ORRERY, name: LONG_NAME}),
+    'palettes.json': JSON.stringify([ORRERY.palette]),
+  });
+  await importFile(page, archive, 'Filigree pieces 2027-01-09.loci');
+  await page.getByText('Already saved').waitFor();
+  await waitForPictures(page);
+  await inspectState('import-library', page.getByText('Already saved'));
+  await holdNotices(page);
+  await tapControl(page, 'Save 1 piece and 1 palette');
+  await inspectState('import-saved-in-editor', getControl(page, 'Render'));
+});
+
+test('refused files', async ({page, inspectState}) => {
+  await page.goto('/');
+  for (const [stateName, content, text] of [
+    ['import-malformed', [1, 2, 3], "This file can't be opened."],
+    ['import-newer-version', buildLoci({fileVersion: 99}), 'newer version'],
+    ['import-invalid-value', buildLoci({symmetry: 99}), 'The value of'],
+    ['import-json-syntax', '{"fileVersion": 1,}', 'has a typo'],
+  ]) {
+    await importFile(page, content);
+    await inspectState(stateName, page.getByText(text));
+    await tapControl(page, 'Close');
+  }
+});
