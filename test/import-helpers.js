@@ -1,9 +1,9 @@
 import {strToU8, zipSync} from 'fflate';
 
 import {importFile} from '../lib/importer';
+import {createFflateArchiver} from '../scripts/services/fflate-archiver';
+import {createMemoryFileSystem} from '../scripts/services/memory-file-system';
 import {buildProject} from './builders';
-import {createFflateArchiver} from './fflate-archiver';
-import {createMemoryFileSystem} from './memory-file-system';
 
 const encodeContent = (content) =>
   typeof content === 'string' ? strToU8(content) : content;

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {createFakeClipEncoder} from '../dev/services/fake-clip-encoder';
-import {createFflateArchiver} from './fflate-archiver';
+import {createFflateArchiver} from '../scripts/services/fflate-archiver';
+import {createMemoryFileSystem} from '../scripts/services/memory-file-system';
 import {createInProcessWorker} from './in-process-worker';
-import {createMemoryFileSystem} from './memory-file-system';
 
 function createMemoryKeyValueStorage() {
   const values = new Map();

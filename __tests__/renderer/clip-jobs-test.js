@@ -7,10 +7,10 @@ import {
   fitVideoSize,
   renderTimeLapse,
 } from '../../lib/renderer/render-time-lapse';
+import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 import {buildProject} from '../../test/builders';
 import {buildClipProject, FULL_ROTATION} from '../../test/clip-builders';
 import {createInProcessPool} from '../../test/in-process-worker';
-import {createMemoryFileSystem} from '../../test/memory-file-system';
 import {createRecordingMp4Encoder} from '../../test/recording-mp4-encoder';
 import {renderProject} from '../../test/render-project';
 

@@ -6,9 +6,9 @@ import {renderClip} from '../../lib/renderer/render-clip';
 import {renderImage} from '../../lib/renderer/render-image';
 import {renderTimeLapse} from '../../lib/renderer/render-time-lapse';
 import {createWorkerPool} from '../../lib/renderer/worker-pool';
+import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 import {buildClipProject} from '../../test/clip-builders';
 import {createInProcessWorker} from '../../test/in-process-worker';
-import {createMemoryFileSystem} from '../../test/memory-file-system';
 import {createRecordingMp4Encoder} from '../../test/recording-mp4-encoder';
 
 const JOBS = {

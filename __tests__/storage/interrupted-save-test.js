@@ -1,7 +1,7 @@
 import {createProjectStore} from '../../lib/storage/project-store';
+import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 import {buildProject} from '../../test/builders';
 import {createFaultyFileSystem} from '../../test/faulty-file-system';
-import {createMemoryFileSystem} from '../../test/memory-file-system';
 
 /** An upper bound on the file operations of a save or a recovery. */
 const OPERATION_COUNT = 10;

@@ -3,7 +3,7 @@ import {basename} from 'path';
 import {createCodedError} from '../../lib/errors';
 import {assertFreeSpace} from '../../lib/storage/free-space';
 import {clearOldOutput, writeOutputFile} from '../../lib/storage/output-files';
-import {createMemoryFileSystem} from '../../test/memory-file-system';
+import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 
 const HOUR_MS = 3600000;
 const MEGABYTE = 1024 ** 2;

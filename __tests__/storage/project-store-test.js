@@ -1,7 +1,7 @@
 import {createProjectStore} from '../../lib/storage/project-store';
 import {hasCurrentThumbnail} from '../../lib/storage/thumbnail-files';
+import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 import {buildProject} from '../../test/builders';
-import {createMemoryFileSystem} from '../../test/memory-file-system';
 
 const PNG_BYTES = Uint8Array.of(137, 80, 78, 71);
 const LATER_TIMESTAMP = '2027-02-01T00:00:00.000Z';

@@ -6,9 +6,9 @@ import {
   selectRenderJob,
   writeOutput,
 } from '../../lib/store/render-job';
+import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 import {buildClipProject} from '../../test/clip-builders';
 import {createInProcessPool} from '../../test/in-process-worker';
-import {createMemoryFileSystem} from '../../test/memory-file-system';
 import {countOutputFiles} from '../../test/output-files';
 
 const IMAGE_REQUEST = {

@@ -1,7 +1,7 @@
 import {delMany, entries, set} from 'idb-keyval';
 
 import {getParentDirectory} from '../../lib/storage/paths';
-import {createMemoryFileSystem} from '../../test/memory-file-system';
+import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 
 /**
  * The in-memory file system, with each file also held as a Blob, so that it has a URL, and the

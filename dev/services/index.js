@@ -2,7 +2,7 @@ import {clampToRange} from '../../lib/engine/math';
 import {createCodedError, ERROR_CODES} from '../../lib/errors';
 import {createClipEncoder} from '../../lib/renderer/clip-encoder';
 import packageJson from '../../package.json';
-import {createFflateArchiver} from '../../test/fflate-archiver';
+import {createFflateArchiver} from '../../scripts/services/fflate-archiver';
 import {writeSampleLibrary} from '../sample-library';
 import {createFailingWorker, createWebWorker} from './create-worker';
 import {createFakeClipEncoder} from './fake-clip-encoder';

@@ -3,8 +3,8 @@ import {basename} from 'node:path';
 
 import {describeImportError, importFile} from '../../lib/importer';
 import {formatCount} from '../../lib/project/describe-project';
-import {createFflateArchiver} from '../../test/fflate-archiver';
-import {createMemoryFileSystem} from '../../test/memory-file-system';
+import {createFflateArchiver} from '../services/fflate-archiver';
+import {createMemoryFileSystem} from '../services/memory-file-system';
 
 async function importPath(workerPool, inputPath) {
   const fileSystem = createMemoryFileSystem();

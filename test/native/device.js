@@ -1,6 +1,6 @@
 import {Linking, Platform} from 'react-native';
 
-import {createMemoryFileSystem} from '../memory-file-system';
+import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 
 export const DOCUMENTS_DIRECTORY = '/app/documents';
 export const CACHES_DIRECTORY = '/app/caches';

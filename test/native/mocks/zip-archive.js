@@ -1,5 +1,5 @@
 /** Mocks react-native-zip-archive with fflate. */
-import {createFflateArchiver} from '../../fflate-archiver';
+import {createFflateArchiver} from '../../../scripts/services/fflate-archiver';
 import {createNativeError, device} from '../device';
 
 export async function zip(sourceDirectory, archivePath) {

@@ -1,5 +1,5 @@
-import {concatenateBytes} from '../lib/formats/bytes';
-import {getBaseName, getParentDirectory} from '../lib/storage/paths';
+import {concatenateBytes} from '../../lib/formats/bytes';
+import {getBaseName, getParentDirectory} from '../../lib/storage/paths';
 
 const DEFAULT_CAPACITY = 16 * 1024 ** 3;
 
@@ -34,7 +34,7 @@ function createFileError(code, message) {
  * @param {object} [options]
  * @param {'ios' | 'android'} [options.platform]
  * @param {number} [options.capacity] Size of the disk in bytes.
- * @returns {import('../lib/service-types').FileSystem & {
+ * @returns {import('../../lib/service-types').FileSystem & {
  *   readBytes: (path: string) => Promise<Uint8Array>,
  *   setCapacity: (byteCount: number) => void,
  * }}

@@ -1,12 +1,12 @@
 import {unzipSync, zipSync} from 'fflate';
 
-import {getParentDirectory} from '../lib/storage/paths';
+import {getParentDirectory} from '../../lib/storage/paths';
 
 /**
  * Creates an `Archiver` that runs wherever JavaScript does.
- * @param {import('../lib/service-types').FileSystem &
+ * @param {import('../../lib/service-types').FileSystem &
  *   {readBytes: (path: string) => Promise<Uint8Array>}} fileSystem
- * @returns {import('../lib/service-types').Archiver}
+ * @returns {import('../../lib/service-types').Archiver}
  */
 export function createFflateArchiver(fileSystem) {
   /** Returns `[entryPath, bytes]` for each file under `directory`. */
