@@ -1,6 +1,43 @@
+import crc32 from 'crc-32';
 import {unzipSync, zipSync} from 'fflate';
 
 import {getParentDirectory} from '../../lib/storage/paths';
+import {readZipChecksums} from './zip-checksums';
+
+/** Returns each `ArchiveEntry`, in directory order. */
+function readEntries(archive) {
+  const entries = [];
+  // A filter that accepts nothing visits the central directory without inflating.
+  unzipSync(archive, {
+    filter({name, originalSize}) {
+      entries.push({
+        path: name,
+        size: originalSize,
+        isDirectory: name.endsWith('/'),
+      });
+      return false;
+    },
+  });
+  return entries;
+}
+
+/** Returns `[entryPath, bytes]` for each of `entryPaths`, and throws if one is corrupt. */
+function inflateEntries(archive, entryPaths) {
+  const entryPathSet = new Set(entryPaths);
+  const files = unzipSync(archive, {
+    filter: ({name}) => entryPathSet.has(name),
+  });
+  const checksums = readZipChecksums(archive);
+  const checksumsByPath = new Map(
+    readEntries(archive).map(({path}, index) => [path, checksums[index]]),
+  );
+  for (const [entryPath, bytes] of Object.entries(files)) {
+    if (crc32.buf(bytes) !== checksumsByPath.get(entryPath)) {
+      throw new Error(`Entry ${entryPath} does not match its CRC-32`);
+    }
+  }
+  return Object.entries(files);
+}
 
 /**
  * Creates an `Archiver` that runs wherever JavaScript does.
@@ -28,28 +65,12 @@ export function createFflateArchiver(fileSystem) {
       await fileSystem.writeBytes(archivePath, zipSync(files));
     },
 
-    async listEntries(archivePath) {
-      const entries = [];
-      // A filter that accepts nothing visits the central directory without inflating.
-      unzipSync(await fileSystem.readBytes(archivePath), {
-        filter({name, originalSize}) {
-          entries.push({
-            path: name,
-            size: originalSize,
-            isDirectory: name.endsWith('/'),
-          });
-          return false;
-        },
-      });
-      return entries;
-    },
+    listEntries: async (archivePath) =>
+      readEntries(await fileSystem.readBytes(archivePath)),
 
     async extractEntries(archivePath, outputDirectory, entryPaths) {
-      const entryPathSet = new Set(entryPaths);
-      const files = unzipSync(await fileSystem.readBytes(archivePath), {
-        filter: ({name}) => entryPathSet.has(name),
-      });
-      for (const [entryPath, bytes] of Object.entries(files)) {
+      const archive = await fileSystem.readBytes(archivePath);
+      for (const [entryPath, bytes] of inflateEntries(archive, entryPaths)) {
         if (entryPath.split(/[/\\]/).includes('..')) {
           throw Object.assign(
             new Error(`Entry ${entryPath} is outside outputDirectory`),
