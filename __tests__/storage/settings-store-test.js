@@ -73,6 +73,21 @@ it('restores concurrent changes after a restart', async () => {
   });
 });
 
+it('writes the changes of a failed save with the next save', async () => {
+  services.fileSystem.setCapacity(0);
+  await Promise.allSettled([
+    settingsStore.saveSettings({savedPalettes: [PALETTE]}),
+  ]);
+  services.fileSystem.setCapacity(Infinity);
+
+  await settingsStore.saveSettings({liveQuality: 'low'});
+
+  expect(await createSettingsStore(services).loadSettings()).toMatchObject({
+    savedPalettes: [PALETTE],
+    liveQuality: 'low',
+  });
+});
+
 it('keeps the valid palettes of a file with invalid values', async () => {
   await writeSettingsFile(
     JSON.stringify({

@@ -52,7 +52,8 @@ export const DEFAULT_SETTINGS = settingsSchema.parse({});
 
 /**
  * Stores `stepSize` in `keyValueStorage` and the other settings in one JSON file. A damaged
- * file can hold the user's palettes, so a copy of it is kept before it is replaced.
+ * file can hold the user's palettes, so a copy of it is kept before it is replaced. Changes
+ * that fail to reach the file are written with the next save.
  * @param {Pick<import('../service-types').Services, 'fileSystem' | 'keyValueStorage'>} services
  * @returns {{
  *   loadSettings: () => Promise<Settings>,
@@ -63,6 +64,7 @@ export function createSettingsStore({fileSystem, keyValueStorage}) {
   const directory = `${fileSystem.documentsDirectory}/settings`;
   const path = `${directory}/settings.json`;
   const serializeCalls = createTaskQueue();
+  let unsavedChanges = {};
 
   /** Resolves with `undefined` if the file is not JSON. */
   async function readFile() {
@@ -92,11 +94,13 @@ export function createSettingsStore({fileSystem, keyValueStorage}) {
   }
 
   async function saveSettings({stepSize, ...fileChanges}) {
+    unsavedChanges = {...unsavedChanges, ...fileChanges};
     if (stepSize !== undefined) {
       await keyValueStorage.setItem(STEP_SIZE_KEY, String(stepSize));
     }
-    if (Object.keys(fileChanges).length > 0) {
-      await updateFile(fileChanges);
+    if (Object.keys(unsavedChanges).length > 0) {
+      await updateFile(unsavedChanges);
+      unsavedChanges = {};
     }
   }
 
