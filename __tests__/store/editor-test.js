@@ -15,6 +15,8 @@ import {
   selectMoves,
   selectProject,
   selectSelectedTargetId,
+  setBendAmount,
+  setBendParameter,
   setLensEnabled,
   setPostTarget,
   setSoloMove,
@@ -188,6 +190,32 @@ describe('the Lens', () => {
       enabled: false,
       bend: {type: 'julia'},
     });
+  });
+});
+
+// A second finger can tap Delete or Undo while the first still drags.
+describe('an edit of something that was deleted', () => {
+  const bendAddress = {targetId: 'move-1', bendIndex: 0};
+
+  it.each([
+    ["a Move's frame", updateFrame('move-9', IDENTITY_AFFINE)],
+    ["a Move's weight", updateMove({moveId: 'move-9', weight: 2})],
+    [
+      "a Move's bend",
+      setBendAmount({targetId: 'move-9', bendIndex: 0, amount: 2}),
+    ],
+    ["the Lens's frame", updateFrame(LENS_ID, IDENTITY_AFFINE)],
+    ["a bend's amount", setBendAmount({...bendAddress, amount: 2})],
+    [
+      "a bend's parameter",
+      setBendParameter({...bendAddress, name: 'splitX', value: 2}),
+    ],
+  ])('is ignored for %s', (_, action) => {
+    const store = createStoreWithProject();
+
+    store.dispatch(action);
+
+    expect(selectProject(store.getState())).toEqual(buildProject());
   });
 });
 

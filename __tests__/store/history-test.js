@@ -3,6 +3,7 @@ import {
   addMove,
   beginGesture,
   endGesture,
+  fitView,
   openProject,
   redoEdit,
   selectCanRedo,
@@ -65,6 +66,16 @@ describe('undo', () => {
     store.dispatch(action);
 
     expect(selectCanUndo(store.getState())).toBe(false);
+  });
+
+  it('has no step for fitting a view that is already fitted', async () => {
+    const store = createStoreWithProject();
+    await store.dispatch(fitView());
+    await store.dispatch(fitView());
+
+    store.dispatch(undoEdit());
+
+    expect(selectProject(store.getState())).toEqual(buildProject());
   });
 
   it("does not reach into the previous project's history", () => {

@@ -17,6 +17,11 @@ function appendBend(move, type) {
   }
 }
 
+function findBend(project, {targetId, bendIndex}) {
+  const target = findTarget(project, targetId);
+  return target && getBends(target)[bendIndex];
+}
+
 const projectSlice = createSlice({
   name: 'project',
   initialState: null,
@@ -30,7 +35,10 @@ const projectSlice = createSlice({
       }
     },
     updateMove(project, {payload: {moveId, ...fields}}) {
-      Object.assign(findTarget(project, moveId), fields);
+      const move = findTarget(project, moveId);
+      if (move) {
+        Object.assign(move, fields);
+      }
     },
     deleteMove(project, {payload: moveId}) {
       if (project.moves.length === LIMITS.moveCount.min) {
@@ -46,6 +54,9 @@ const projectSlice = createSlice({
     },
     setFrameAffine(project, {payload: {targetId, isPost, affine}}) {
       const target = findTarget(project, targetId);
+      if (!target) {
+        return;
+      }
       if (isPost) {
         target.post = isIdentityAffine(affine) ? null : extractAffine(affine);
       } else {
@@ -66,11 +77,17 @@ const projectSlice = createSlice({
         findTarget(project, targetId).bends.splice(bendIndex, 1);
       }
     },
-    setBendAmount(project, {payload: {targetId, bendIndex, amount}}) {
-      getBends(findTarget(project, targetId))[bendIndex].amount = amount;
+    setBendAmount(project, {payload: {amount, ...address}}) {
+      const bend = findBend(project, address);
+      if (bend) {
+        bend.amount = amount;
+      }
     },
-    setBendParameter(project, {payload: {targetId, bendIndex, name, value}}) {
-      getBends(findTarget(project, targetId))[bendIndex].params[name] = value;
+    setBendParameter(project, {payload: {name, value, ...address}}) {
+      const bend = findBend(project, address);
+      if (bend) {
+        bend.params[name] = value;
+      }
     },
     setLensEnabled(project, {payload: isEnabled}) {
       project.lens ??= createLens();
@@ -79,7 +96,10 @@ const projectSlice = createSlice({
   },
 });
 
-/** The edits of the open project. Payload values are within `LIMITS`; the controls ensure it. */
+/**
+ * The edits of the open project. The controls keep payload values within `LIMITS`. The edits that
+ * a drag repeats ignore a missing target, which a second finger can remove with Delete or Undo.
+ */
 export const {
   addBend,
   deleteMove,

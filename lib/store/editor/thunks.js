@@ -1,3 +1,5 @@
+import {shallowEqual} from 'react-redux';
+
 import {createSimilarity, translateAffine} from '../../engine/affine';
 import {TAU} from '../../engine/math';
 import {createPolarVector} from '../../engine/vector';
@@ -61,8 +63,14 @@ export const fitView =
         dispatch(
           showNotice('There is nothing to fit. Try Undo, or shorter arrows.'),
         );
-      } else if (project === selectProject(getState())) {
-        dispatch(updateProject({camera: clampZoom(camera)}));
+        return;
+      }
+      const fittedCamera = clampZoom(camera);
+      if (
+        project === selectProject(getState()) &&
+        !shallowEqual(fittedCamera, project.camera)
+      ) {
+        dispatch(updateProject({camera: fittedCamera}));
       }
     } catch {
       dispatch(showNotice('Fit didn’t work. Try again.'));
