@@ -58,6 +58,19 @@ describe('addProjects', () => {
     ]);
   });
 
+  it('numbers names that clash between concurrent calls', async () => {
+    await Promise.all([
+      store.dispatch(addProject(PROJECT)),
+      store.dispatch(addProject(PROJECT)),
+    ]);
+
+    expect(await listStoredNames(services)).toEqual([
+      'Fern',
+      'Fern (2)',
+      'Fern (3)',
+    ]);
+  });
+
   it('keeps a numbered name within 60 characters', async () => {
     const template = buildProject({name: 'x'.repeat(60)});
 

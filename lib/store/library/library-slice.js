@@ -21,6 +21,8 @@ const librarySlice = createSlice({
   initialState: entryAdapter.getInitialState({
     status: 'loading',
     damagedFiles: [],
+    /** The names of the new projects whose first save has not finished. */
+    reservedNames: [],
   }),
   reducers: {
     setLibraryStatus(library, {payload: status}) {
@@ -29,6 +31,15 @@ const librarySlice = createSlice({
     setListing(library, {payload: {entries, damagedFiles}}) {
       entryAdapter.setAll(library, entries);
       library.damagedFiles = damagedFiles;
+    },
+    reserveNames(library, {payload: names}) {
+      library.reservedNames = library.reservedNames.concat(names);
+    },
+    releaseNames(library, {payload: names}) {
+      const nameSet = new Set(names);
+      library.reservedNames = library.reservedNames.filter(
+        (name) => !nameSet.has(name),
+      );
     },
     upsertProjects(library, {payload: projects}) {
       const entries = projects.map((project) => ({
@@ -49,9 +60,11 @@ const librarySlice = createSlice({
   },
 });
 
-/** These change only the state. The thunks dispatch them after the `ProjectStore` has finished. */
+/** These change only the state; the thunks also call the `ProjectStore`. */
 export const {
+  releaseNames,
   removeEntry,
+  reserveNames,
   setLibraryStatus,
   setListing,
   setThumbnail,
@@ -82,6 +95,12 @@ export const selectProjectNames = createSelector(
   [selectStoredProjects],
   (projects) => projects.map(({name}) => name),
 );
+
+/** The names that a new project cannot take. Returns a new array on each call. */
+export const selectUsedNames = (state) => [
+  ...selectProjectNames(state),
+  ...state.library.reservedNames,
+];
 
 /** The path of the project's thumbnail, which can be stale, or `null`. */
 export const selectThumbnailPath = (state, id) =>

@@ -6,10 +6,12 @@ import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
 import {createUniqueId} from '../../storage/unique-id';
 import {showFailureNotice} from '../notice-slice';
 import {
+  releaseNames,
   removeEntry,
+  reserveNames,
   selectLibraryEntry,
   selectLibraryStatus,
-  selectProjectNames,
+  selectUsedNames,
   setLibraryStatus,
   setListing,
   setThumbnail,
@@ -63,6 +65,17 @@ export const storeEditedProject =
     dispatch(upsertProjects([storedProject]));
   };
 
+/** Reserves and returns a unique name for each of `templates`. */
+const reserveUniqueNames = (templates) => (dispatch, getState) => {
+  const usedNames = selectUsedNames(getState());
+  const names = [];
+  for (const {name} of templates) {
+    names.push(createUniqueName(name, usedNames.concat(names)));
+  }
+  dispatch(reserveNames(names));
+  return names;
+};
+
 /**
  * Stores each of `templates` under a new id and a unique name, dated now unless `shouldKeepDates`.
  * Stops with a notice at the first failure. Resolves with the projects that were stored.
@@ -73,22 +86,20 @@ export const addProjects =
     const now = new Date().toISOString();
     const dates = shouldKeepDates ? {} : {createdAt: now, updatedAt: now};
     const projects = [];
+    let names = [];
     try {
       await dispatch(waitForLibrary());
-      const usedNames = [...selectProjectNames(getState())];
-      for (const template of templates) {
-        const id = createUniqueId();
-        const name = createUniqueName(template.name, usedNames);
-        projects.push(
-          await projectStore.saveProject({...template, ...dates, id, name}),
-        );
-        usedNames.push(name);
+      names = dispatch(reserveUniqueNames(templates));
+      for (const [index, template] of templates.entries()) {
+        const fields = {...dates, id: createUniqueId(), name: names[index]};
+        projects.push(await projectStore.saveProject({...template, ...fields}));
       }
     } catch (error) {
       const subject = templates.length === 1 ? 'The piece' : 'Some pieces';
       dispatch(showFailureNotice(`${subject} couldn’t be saved.`, error));
     }
     dispatch(upsertProjects(projects));
+    dispatch(releaseNames(names));
     return projects;
   };
 
