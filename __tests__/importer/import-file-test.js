@@ -1,3 +1,5 @@
+import {strToU8, zipSync} from 'fflate';
+
 import {buildProject} from '../../test/builders';
 import {buildFlame, readFixtureText} from '../../test/flame-builders';
 import {
@@ -114,8 +116,10 @@ describe('a project file as people save it', () => {
     ]);
     expect(entries[0].warnings[0].message).toContain('“crackle”');
   });
+});
 
-  it('skips and counts a damaged project among several', async () => {
+describe('a library archive', () => {
+  it('skips and counts a project that is not JSON', async () => {
     const archive = buildZip({
       '1.project.json': '{',
       '2.project.json': PROJECT_JSON,
@@ -128,20 +132,57 @@ describe('a project file as people save it', () => {
       skippedFileCount: 1,
     });
   });
-});
 
-it('keeps the valid palettes of a library archive that has an invalid one', async () => {
-  const archive = buildZip({
-    '1.project.json': PROJECT_JSON,
-    'palettes.json': JSON.stringify([{stops: []}, PROJECT.palette]),
+  it('skips and counts the projects that fail their checksum', async () => {
+    const entries = ['Ash', 'Birch', 'Cedar', 'Elm', 'Fir'].map(
+      (name, index) => [
+        `${index}.project.json`,
+        strToU8(JSON.stringify({...PROJECT, name})),
+      ],
+    );
+    const archive = Buffer.from(
+      zipSync(Object.fromEntries(entries), {level: 0}),
+    );
+    archive.write('Larch', archive.indexOf('Birch'));
+    archive.write('Oak', archive.indexOf('Fir'));
+
+    const result = await importContent(archive);
+
+    expect(result.entries.map(({project}) => project.name)).toEqual([
+      'Ash',
+      'Cedar',
+      'Elm',
+    ]);
+    expect(result.skippedFileCount).toBe(2);
   });
 
-  const result = await importContent(archive);
+  it('skips and counts an invalid palette', async () => {
+    const archive = buildZip({
+      '1.project.json': PROJECT_JSON,
+      'palettes.json': JSON.stringify([{stops: []}, PROJECT.palette]),
+    });
 
-  expect(result).toMatchObject({
-    palettes: [PROJECT.palette],
-    skippedPaletteCount: 1,
-    isLibrary: true,
+    const result = await importContent(archive);
+
+    expect(result).toMatchObject({
+      palettes: [PROJECT.palette],
+      skippedPaletteCount: 1,
+      isLibrary: true,
+    });
+  });
+
+  it('opens with upper-case entry names', async () => {
+    const archive = buildZip({
+      '1.PROJECT.JSON': PROJECT_JSON,
+      'PALETTES.JSON': JSON.stringify([PROJECT.palette]),
+    });
+
+    const result = await importContent(archive);
+
+    expect(result).toMatchObject({
+      palettes: [PROJECT.palette],
+      isLibrary: true,
+    });
   });
 });
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import {isFlameText} from '../../lib/formats/flame';
+import {importFlames} from '../../lib/importer/import-flames';
 import {projectSchema} from '../../lib/project/schema';
 import {
   buildFlame,
@@ -72,6 +73,10 @@ describe('importFlames', () => {
     [
       'a declaration and a comment',
       (text) => `<?xml version="1.0"?><!-- <flame > -->${text}`,
+    ],
+    [
+      'the no-break spaces of a web page',
+      (text) => text.replace(/ /g, '\u00a0'),
     ],
     ['single quotes', (text) => text.replace(/"/g, "'")],
     [
@@ -153,6 +158,17 @@ describe('importFlames', () => {
       code: 'FILE_TOO_LARGE',
       message: expect.stringContaining(limitName),
     });
+  });
+
+  it('converts no flame of a pack that has too many', async () => {
+    const workerPool = {sendRequest: jest.fn()};
+    const text = buildFlame().repeat(2001);
+
+    await Promise.allSettled([
+      importFlames(text, {workerPool, defaultName: ''}),
+    ]);
+
+    expect(workerPool.sendRequest).toHaveBeenCalledTimes(0);
   });
 
   it('opens only whole flames of a truncated pack, and warns', async () => {

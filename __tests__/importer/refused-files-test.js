@@ -2,12 +2,14 @@ import {strToU8, zipSync} from 'fflate';
 
 import {describeImportError} from '../../lib/importer';
 import {buildPalette, buildProject} from '../../test/builders';
+import {buildFlame, buildXform} from '../../test/flame-builders';
 import {
   buildLoci,
   buildZip,
   createArchiveServices,
   importContent,
 } from '../../test/import-helpers';
+import {createInProcessPool} from '../../test/in-process-worker';
 
 const MEGABYTE = 1024 ** 2;
 const PROJECT = buildProject();
@@ -73,6 +75,28 @@ describe('a refused file', () => {
     const {detail} = await describeFailure(buildZip({'project.json': text}));
 
     expect(detail).toContain('JSON');
+  });
+
+  it.each([
+    ['a truncated flame', buildFlame().slice(0, 60), 'ends early'],
+    [
+      'an invalid flame',
+      buildFlame({
+        attributes: 'name="Fern"',
+        children: buildXform('swirl="NaN"'),
+      }),
+      '“Fern”',
+    ],
+    ['an invalid color', '0 0 0\n0 0 256', 'colors'],
+  ])('names %s as the cause', async (_, text, expectedText) => {
+    const services = {
+      ...createArchiveServices(),
+      workerPool: createInProcessPool(),
+    };
+
+    const {detail} = await describeFailure(text, {services});
+
+    expect(detail).toContain(expectedText);
   });
 
   it('names a newer version as the cause', async () => {

@@ -1,4 +1,6 @@
+import {ERROR_CODES} from '../errors';
 import {assertWellFormed} from '../formats/well-formed';
+import {detectFullDisk} from '../storage/free-space';
 
 const IMPORTABLE_EXTENSIONS = [
   '.json',
@@ -27,7 +29,7 @@ function isImportableEntry({path, isDirectory}) {
 /**
  * Chooses the entries to extract.
  * @param {import('../service-types').ArchiveEntry[]} entries
- * @returns {string[]} At least one entry path.
+ * @returns {string[]} The distinct entry paths, sorted. At least one.
  * @throws An error with the code `MALFORMED_FILE`.
  */
 export function selectEntryPaths(entries) {
@@ -36,17 +38,11 @@ export function selectEntryPaths(entries) {
     entryPaths.length > 0,
     `None of the ${entries.length} entries is importable`,
   );
-  return entryPaths;
+  return Array.from(new Set(entryPaths)).sort();
 }
 
-/**
- * Finds extracted files by listing, so that no path is built from an entry's name.
- * @param {import('../service-types').FileSystem} fileSystem
- * @param {string} directory
- * @returns {Promise<import('../service-types').DirectoryEntry[]>} The files at any depth, sorted
- *   by path.
- */
-export async function listExtractedFiles(fileSystem, directory) {
+/** Lists `directory` recursively, so that no path is built from an entry's name. */
+async function listExtractedFiles(fileSystem, directory) {
   const entries = await fileSystem.listDirectory(directory);
   entries.sort((first, second) => (first.name < second.name ? -1 : 1));
   const fileLists = await Promise.all(
@@ -55,4 +51,45 @@ export async function listExtractedFiles(fileSystem, directory) {
     ),
   );
   return fileLists.flat();
+}
+
+/**
+ * Extracts the entries that are not corrupt. One corrupt entry fails a whole call of the archiver,
+ * so after a failure each half of `entryPaths` is extracted separately.
+ * @param {import('../storage/loci-file').ArchiveServices} services
+ * @param {{archivePath: string, directory: string, entryPaths: string[]}} extraction
+ * @returns {Promise<import('../service-types').DirectoryEntry[]>} The files, at any depth under
+ *   `directory`. Rejects with `NO_SPACE` if the disk is full.
+ */
+export async function extractIntactEntries(
+  services,
+  {archivePath, directory, entryPaths},
+) {
+  const {fileSystem, archiver} = services;
+  try {
+    return await detectFullDisk(fileSystem, async () => {
+      await fileSystem.makeDirectory(directory);
+      await archiver.extractEntries(archivePath, directory, entryPaths);
+      return listExtractedFiles(fileSystem, directory);
+    });
+  } catch (error) {
+    if (error.code === ERROR_CODES.NO_SPACE) {
+      throw error;
+    }
+  }
+  await fileSystem.deletePath(directory);
+  if (entryPaths.length === 1) {
+    return [];
+  }
+  const extractRange = (start, end) =>
+    extractIntactEntries(services, {
+      archivePath,
+      directory: `${directory}/${start}`,
+      entryPaths: entryPaths.slice(start, end),
+    });
+  const middleIndex = Math.floor(entryPaths.length / 2);
+  return [
+    ...(await extractRange(0, middleIndex)),
+    ...(await extractRange(middleIndex, entryPaths.length)),
+  ];
 }

@@ -1,17 +1,14 @@
 import {ERROR_CODES} from '../errors';
 
-const DETAILS = {
+const DETAILS_BY_CODE = {
   [ERROR_CODES.FILE_TOO_LARGE]: 'It is too large, or holds too many pieces.',
   [ERROR_CODES.NO_SPACE]: 'Not enough space. Free some up, then try again.',
   [ERROR_CODES.UNSUPPORTED_VERSION]:
     'It was made by a newer version of Filigree. Update the app, then try again.',
 };
 
-/** Names a syntax error or locates a schema violation, for a user who edited the project's JSON. */
-function describeJsonError(error) {
-  if (error.isJsonSyntaxError) {
-    return 'Its JSON is cut short or has a typo, such as an extra comma.';
-  }
+/** Names the invalid field, for a user who edited the project's JSON. */
+function describeSchemaError(error) {
   const path = error.cause?.issues?.[0].path ?? [];
   const fieldName = path.filter((key) => typeof key === 'string').pop();
   if (fieldName === undefined) {
@@ -26,12 +23,14 @@ function describeJsonError(error) {
 }
 
 /**
- * @param {Error & {code?: string}} error A rejection of `importFile` or of the `FileImportSource`.
+ * @param {Error & {code?: string, detail?: string}} error A rejection of `importFile` or of the
+ *   `FileImportSource`.
  * @returns {{title: string, detail: string | null}} Text for the user.
  */
 export function describeImportError(error) {
   return {
     title: "This file can't be opened.",
-    detail: DETAILS[error.code] ?? describeJsonError(error),
+    detail:
+      DETAILS_BY_CODE[error.code] ?? error.detail ?? describeSchemaError(error),
   };
 }

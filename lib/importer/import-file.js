@@ -2,7 +2,7 @@ import {ERROR_CODES} from '../errors';
 import {assertSizeLimit} from '../formats/size-limit';
 import {assertWellFormed} from '../formats/well-formed';
 import {runInTemporaryDirectory} from '../storage/output-files';
-import {listExtractedFiles, selectEntryPaths} from './archive-entries';
+import {extractIntactEntries, selectEntryPaths} from './archive-entries';
 import {importText} from './import-text';
 import {IMPORT_LIMITS} from './limits';
 
@@ -43,8 +43,8 @@ function mergeResults(results) {
 }
 
 /**
- * Skips the files that fail, and rejects with the first error if nothing was imported. A
- * cancellation or an exceeded total stops it at once.
+ * Merges the results of `importOneFile` for `files`, and counts those that fail as skipped.
+ * Rejects with the first error if none opens, and at once on a cancellation or an exceeded total.
  */
 async function importEachFile(files, totals, importOneFile) {
   const results = [];
@@ -89,11 +89,21 @@ async function importPath(context, {path, name}, archiveDepth) {
   assertTotals(totals);
   const entryPaths = selectEntryPaths(archiveEntries);
   return runInTemporaryDirectory(fileSystem, async (directory) => {
-    await archiver.extractEntries(path, directory, entryPaths);
-    const files = await listExtractedFiles(fileSystem, directory);
-    return importEachFile(files, totals, (file) =>
+    const files = await extractIntactEntries(context, {
+      archivePath: path,
+      directory,
+      entryPaths,
+    });
+    assertWellFormed(
+      files.length > 0,
+      `None of the ${entryPaths.length} importable entries could be extracted`,
+      'It is damaged, or protected by a password.',
+    );
+    const result = await importEachFile(files, totals, (file) =>
       importPath(context, file, archiveDepth + 1),
     );
+    const skippedFileCount = entryPaths.length - files.length;
+    return mergeResults([result, {skippedFileCount}]);
   });
 }
 

@@ -6,6 +6,16 @@ import {
 import {assertWellFormed} from '../formats/well-formed';
 import {createValidName} from '../project/names';
 
+/** Tells the user why no flame opened. */
+function describeFailure({damagedNames, isTruncated}) {
+  if (isTruncated) {
+    return 'It ends early. It may not have finished copying.';
+  }
+  return damagedNames.length > 0
+    ? `A value in “${damagedNames[0]}” is missing or not allowed.`
+    : undefined;
+}
+
 /**
  * Opens a .flame or .flam3 file. The workers convert the flames.
  * @param {string} text
@@ -32,14 +42,16 @@ export async function importFlames(text, {workerPool, defaultName}) {
 
   const conversions = results.filter((result) => result.project);
   const failures = results.filter((result) => !result.project);
+  const damage = {
+    damagedNames: failures.map((failure) => failure.name),
+    isTruncated,
+  };
   assertWellFormed(
     conversions.length > 0,
     failures[0]?.errorMessage ?? 'text has no <flame> element',
+    describeFailure(damage),
   );
-  const fileWarnings = createFileWarnings({
-    damagedNames: failures.map((failure) => failure.name),
-    isTruncated,
-  });
+  const fileWarnings = createFileWarnings(damage);
   return conversions.map(({project, warnings}) => ({
     project,
     warnings: [...warnings, ...fileWarnings],

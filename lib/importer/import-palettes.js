@@ -25,7 +25,11 @@ export async function importPaletteFile(text, {workerPool, defaultName}) {
     replies.push(...(await Promise.all(batch.map(requestConversion))));
   }
   const palettes = replies.flatMap(({palette}) => palette ?? []);
-  assertWellFormed(palettes.length > 0, replies[0].errorMessage);
+  assertWellFormed(
+    palettes.length > 0,
+    replies[0].errorMessage,
+    'Its colors are cut short, or have a value that is not allowed.',
+  );
   return {palettes, skippedPaletteCount: sources.length - palettes.length};
 }
 

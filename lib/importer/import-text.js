@@ -1,11 +1,14 @@
-import {createCodedError, ERROR_CODES} from '../errors';
 import {isFlameText} from '../formats/flame';
 import {isPaletteText} from '../formats/palette-files';
+import {assertWellFormed} from '../formats/well-formed';
 import {parseProject} from '../project/parse-project';
 import {parseJson} from '../storage/json-file';
 import {PALETTES_ENTRY_NAME} from '../storage/loci-file';
 import {importFlames} from './import-flames';
 import {importPaletteFile, importSavedPalettes} from './import-palettes';
+
+const JSON_SYNTAX_DETAIL =
+  'Its JSON is cut short or has a typo, such as an extra comma.';
 
 /**
  * @typedef {object} ConversionOptions
@@ -22,7 +25,7 @@ import {importPaletteFile, importSavedPalettes} from './import-palettes';
  */
 export async function importText(text, {fileName, workerPool}) {
   const json = parseJson(text);
-  if (fileName === PALETTES_ENTRY_NAME && Array.isArray(json)) {
+  if (fileName.toLowerCase() === PALETTES_ENTRY_NAME && Array.isArray(json)) {
     return {...importSavedPalettes(json), isLibrary: true};
   }
   if (json !== undefined) {
@@ -32,13 +35,10 @@ export async function importText(text, {fileName, workerPool}) {
   if (isFlameText(text)) {
     return {entries: await importFlames(text, options)};
   }
-  if (isPaletteText(text)) {
-    return importPaletteFile(text, options);
-  }
-  const error = createCodedError(
-    ERROR_CODES.MALFORMED_FILE,
+  assertWellFormed(
+    isPaletteText(text),
     'text is not JSON, a flame file or a palette file',
+    text.includes('"fileVersion"') ? JSON_SYNTAX_DETAIL : undefined,
   );
-  error.isJsonSyntaxError = text.includes('"fileVersion"');
-  throw error;
+  return importPaletteFile(text, options);
 }

@@ -7,6 +7,10 @@ import {FLAME_FILE_LIMITS} from './file-limits';
 const CHUNK_LENGTH = 32 * 1024;
 
 const FLAME_TAGS = ['flame', 'jwf-flame'];
+const FLAME_START_PATTERN = /<(jwf-)?flame[\s/>]/i;
+
+/** Text copied from a web page can have these between attributes, where XML does not allow them. */
+const NO_BREAK_SPACE_PATTERN = /\u00a0/g;
 
 /**
  * @typedef {object} XmlElement
@@ -27,18 +31,25 @@ const FLAME_TAGS = ['flame', 'jwf-flame'];
  * @returns {boolean} Whether `text` holds the start tag of a flame.
  */
 export function isFlameText(text) {
-  return /<(jwf-)?flame[\s>]/i.test(text);
+  return FLAME_START_PATTERN.test(text);
 }
 
 function assertLimit(name, value) {
   assertSizeLimit(name, value, FLAME_FILE_LIMITS[name]);
 }
 
+/** Counts start tags without parsing, so that no flame of an oversized pack is converted. */
+function assertFlameCount(text) {
+  const pattern = new RegExp(FLAME_START_PATTERN, 'gi');
+  for (let flameCount = 1; pattern.test(text); flameCount++) {
+    assertLimit('flameCount', flameCount);
+  }
+}
+
 /** Creates parser callbacks that append each flame to `state.flames` once it has ended. */
 function createParserCallbacks(state) {
   let flame = null;
   let element = null;
-  let flameCount = 0;
   let editDepth = 0;
   let namePrefix = '';
 
@@ -56,7 +67,6 @@ function createParserCallbacks(state) {
       element = editDepth === 0 ? {tag, attributes: [], text: ''} : null;
       namePrefix = '';
       if (element && FLAME_TAGS.includes(tag)) {
-        assertLimit('flameCount', ++flameCount);
         endFlame(false);
         flame = {attributes: element.attributes, descendants: []};
       } else if (element && flame) {
@@ -100,13 +110,15 @@ function createParserCallbacks(state) {
  */
 export async function readFlameElements(text, handleFlames) {
   assertLimit('textLength', text.length);
+  assertFlameCount(text);
   const state = {flames: [], depth: 0};
   const parser = new Parser(createParserCallbacks(state), {
     xmlMode: true,
     lowerCaseTags: true,
   });
   for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
-    parser.write(text.slice(start, start + CHUNK_LENGTH));
+    const chunk = text.slice(start, start + CHUNK_LENGTH);
+    parser.write(chunk.replace(NO_BREAK_SPACE_PATTERN, ' '));
     await handleFlames(state.flames.splice(0));
   }
   const isTruncated =
