@@ -6,12 +6,15 @@ import {createSymmetryAffines} from './symmetry';
 import {compileTransform, pickMove, transformPoints} from './transform';
 import {getDistance} from './vector';
 
-/** Segments that each trace aims for, and start points that it may try. */
-const SEGMENT_COUNT = 5;
+const MAX_SEGMENT_COUNT = 5;
+
+/** Bounds the search for visible segments. */
 const MAX_START_POINT_COUNT = 200;
 
-/** As a share of the view. A shorter segment would not be seen. */
+/** As a fraction of the central square's side. A shorter segment would not be seen. */
 const MIN_SEGMENT_LENGTH = 0.08;
+
+const NO_SYMMETRY = {symmetry: 1, isMirrored: false};
 
 /** @typedef {{from: import('./affine').Point, to: import('./affine').Point}} Segment */
 
@@ -25,27 +28,42 @@ const MIN_SEGMENT_LENGTH = 0.08;
  * @property {import('./sample-points').ColoredPoint[]} samples Plotted points.
  */
 
-function createVisibilityTest(camera) {
+function createVisibilityTests(camera) {
   const viewAffine = createViewAffine(camera, {width: 1, height: 1});
-  const isInView = ({x, y}) => x >= 0 && x <= 1 && y >= 0 && y <= 1;
-  return (segment) => {
-    const from = applyAffine(viewAffine, segment.from);
-    const to = applyAffine(viewAffine, segment.to);
-    return (
-      isInView(from) &&
-      isInView(to) &&
-      getDistance(from, to) >= MIN_SEGMENT_LENGTH
-    );
+  const convertToView = (point) => applyAffine(viewAffine, point);
+  const isPointVisible = (point) => {
+    const {x, y} = convertToView(point);
+    return x >= 0 && x <= 1 && y >= 0 && y <= 1;
   };
+  const isSegmentVisible = ({from, to}) =>
+    isPointVisible(from) &&
+    isPointVisible(to) &&
+    getDistance(convertToView(from), convertToView(to)) >= MIN_SEGMENT_LENGTH;
+  return {isPointVisible, isSegmentVisible};
 }
 
-/** Follows each start point through `mapPoint` for as long as its segments are visible. */
-function traceSegments(mapPoint, startPoints, {isVisible, isRepeated}) {
+/** Prefers visible points. It takes them at a stride, because `points` are grouped by Move. */
+function selectStartPoints(points, isPointVisible) {
+  const visiblePoints = points.filter(isPointVisible);
+  const candidates = visiblePoints.length > 0 ? visiblePoints : points;
+  const stride = Math.ceil(candidates.length / MAX_START_POINT_COUNT);
+  return candidates.filter((_, index) => index % stride === 0);
+}
+
+/**
+ * Maps each start point by `mapPoint`, and again while the segments are visible if `isRepeated`.
+ * If no segment is visible, it returns those of the first start points.
+ */
+function traceSegments(mapPoint, startPoints, {isSegmentVisible, isRepeated}) {
   const createSegment = (from) => ({from, to: mapPoint(from)});
   const segments = [];
   for (const startPoint of startPoints) {
     let segment = createSegment(startPoint);
-    while (segment && isVisible(segment) && segments.length < SEGMENT_COUNT) {
+    while (
+      segment &&
+      isSegmentVisible(segment) &&
+      segments.length < MAX_SEGMENT_COUNT
+    ) {
       segments.push(segment);
       segment = isRepeated && createSegment(segment.to);
     }
@@ -54,19 +72,19 @@ function traceSegments(mapPoint, startPoints, {isVisible, isRepeated}) {
     return segments;
   }
   return startPoints
-    .slice(0, SEGMENT_COUNT)
+    .slice(0, MAX_SEGMENT_COUNT)
     .map(createSegment)
     .filter(({to}) => Number.isFinite(to.x + to.y));
 }
 
-function traceSymmetry(project, startPoints, isVisible) {
+function traceSymmetry(project, startPoints, isSegmentVisible) {
   const affines = createSymmetryAffines(project);
   const candidates = startPoints.map((point) => {
     const copies = affines.map((affine) => applyAffine(affine, point));
     return copies.slice(1).map((to, index) => ({from: copies[index], to}));
   });
   return (
-    candidates.find((segments) => segments.every(isVisible)) ??
+    candidates.find((segments) => segments.every(isSegmentVisible)) ??
     candidates[0] ??
     []
   );
@@ -78,24 +96,39 @@ function traceSymmetry(project, startPoints, isVisible) {
  */
 export function traceOrbit(project) {
   const random = createRandom(0);
-  const isVisible = createVisibilityTest(project.camera);
-  const startPoints = samplePoints({...project, lens: null}).slice(
-    -MAX_START_POINT_COUNT,
+  const {isPointVisible, isSegmentVisible} = createVisibilityTests(
+    project.camera,
   );
+  // Plotted symmetry follows the Lens, so no walker visits the copies that it makes.
+  const isSymmetryPlotted = project.symmetryMode === 'plotted';
+  const walkerPoints = samplePoints({
+    ...project,
+    ...(isSymmetryPlotted && NO_SYMMETRY),
+    lens: null,
+  });
+  const samples = samplePoints(project);
+  const startPoints = selectStartPoints(walkerPoints, isPointVisible);
+  const symmetryStartPoints = isSymmetryPlotted
+    ? selectStartPoints(samples, isPointVisible)
+    : startPoints;
   const traceTargets = (getTarget, isRepeated) =>
     traceSegments(
       (point) =>
         transformPoints(compileTransform(getTarget(), random), [point])[0],
       startPoints,
-      {isVisible, isRepeated},
+      {isSegmentVisible, isRepeated},
     );
   return {
     orbitSegments: traceTargets(() => pickMove(project.moves, random), true),
     moveSegments: project.moves.map((move) => traceTargets(() => move, true)),
-    symmetrySegments: traceSymmetry(project, startPoints, isVisible),
+    symmetrySegments: traceSymmetry(
+      project,
+      symmetryStartPoints,
+      isSegmentVisible,
+    ),
     lensSegments: project.lens?.enabled
       ? traceTargets(() => project.lens, false)
       : [],
-    samples: samplePoints(project),
+    samples,
   };
 }
