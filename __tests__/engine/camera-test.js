@@ -33,6 +33,17 @@ describe('createViewAffine', () => {
 
     expect(applyAffine(viewAffine, {x: 1, y: 1})).toEqual({x: 150, y: 150});
   });
+
+  it.each([200, 300])(
+    'keeps a tenth of the height for the picture between two insets of %d',
+    (inset) => {
+      const size = insetViewport(SIZE, inset, inset);
+
+      const point = applyAffine(createViewAffine(CAMERA, size), {x: 1, y: 1});
+
+      expect(point).toEqual(matchApproximately({x: 120, y: 220}));
+    },
+  );
 });
 
 describe('moveCamera', () => {

@@ -19,6 +19,9 @@ import {convertToRadians} from './math';
 
 const FULL_VIEWPORT = {top: 0, bottom: 1};
 
+/** As a fraction of the height. At 0 the view affine has no inverse, and below 0 it is upside down. */
+const MIN_VIEWPORT_HEIGHT = 0.1;
+
 /**
  * @param {Size} size
  * @returns {{x: number, y: number, side: number}} Center and side of the square that every size
@@ -50,12 +53,18 @@ export function createViewAffine({cx, cy, zoom, rotation}, size) {
  * @param {Size} size
  * @param {number} topInset
  * @param {number} bottomInset
- * @returns {Size} With a viewport that leaves out the insets.
+ * @returns {Size} With a viewport that leaves out the insets. Both shrink in proportion if they
+ *   would leave less than `MIN_VIEWPORT_HEIGHT`.
  */
 export function insetViewport({width, height}, topInset, bottomInset) {
+  const requiredHeight = (topInset + bottomInset) / (1 - MIN_VIEWPORT_HEIGHT);
+  const totalHeight = Math.max(height, requiredHeight);
   return {
     width,
     height,
-    viewport: {top: topInset / height, bottom: 1 - bottomInset / height},
+    viewport: {
+      top: topInset / totalHeight,
+      bottom: 1 - bottomInset / totalHeight,
+    },
   };
 }
