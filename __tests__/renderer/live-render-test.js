@@ -202,6 +202,21 @@ it('reports a failed worker', async () => {
   });
 });
 
+it('renders the latest edit although the draft of an earlier one failed', async () => {
+  const {frames, sendRequest} = startLiveRender(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(0);
+  sendRequest.mockRejectedValueOnce(new Error('Out of memory'));
+
+  liveRender.start(SMALL_SCENE);
+  liveRender.start({
+    ...SMALL_SCENE,
+    project: buildProject({background: '#030000'}),
+  });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getPixel(frames.at(-1), 0, 0)).toEqual([3, 0, 0, 255]);
+});
+
 describe('adaptDraftSampleCount', () => {
   it('lowers the samples after a slow frame', () => {
     expect(adaptDraftSampleCount(100000, 50)).toBeLessThan(100000);

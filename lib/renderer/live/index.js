@@ -83,6 +83,23 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
     }
   }
 
+  /** The draft of a replaced scene is shown too, because a drag replaces every scene. */
+  async function runDraft(scene) {
+    try {
+      const draft = await renderDraft(scene);
+      if (latestScene) {
+        onFrame(draft.frame);
+      }
+      if (scene === latestScene) {
+        runRefinement(scene, draft);
+      }
+    } catch {
+      if (scene === latestScene) {
+        updateStatus({phase: 'failed'});
+      }
+    }
+  }
+
   const needsDraft = () =>
     latestScene && latestScene !== draftedScene && !isPaused;
 
@@ -92,19 +109,9 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
       return;
     }
     isDrafting = true;
-    try {
-      while (needsDraft()) {
-        draftedScene = latestScene;
-        const draft = await renderDraft(draftedScene);
-        if (latestScene) {
-          onFrame(draft.frame);
-        }
-        if (latestScene === draftedScene) {
-          runRefinement(latestScene, draft);
-        }
-      }
-    } catch {
-      updateStatus({phase: 'failed'});
+    while (needsDraft()) {
+      draftedScene = latestScene;
+      await runDraft(draftedScene);
     }
     isDrafting = false;
   }
