@@ -117,6 +117,14 @@ describe('combined changes', () => {
     expect(listMoves(changes).at(-1).c).toBeCloseTo(1.5);
   });
 
+  it('stops at size 0 when two changes of size sum to less', () => {
+    const changes = Array(2).fill(buildChange('size', 0.5, 0.1));
+
+    const lastMove = listMoves(changes).at(-1);
+
+    expect(lastMove).toMatchObject({a: 0, e: 0});
+  });
+
   it.each([
     ['a deleted Move', buildChange('size', 1, 2, {targetId: 'move-9'})],
     ['a deleted bend', buildChange('bendAmount', 0, 2, {bendType: 'julia'})],
@@ -140,11 +148,18 @@ describe('timing', () => {
     );
   });
 
-  it('stops a full rotation one step before its first frame', () => {
-    const {a, d} = listMoves([FULL_ROTATION]).at(-1);
+  // In floating point, 512.2 − 152.2 is not exactly 360.
+  it.each([
+    [0, 360],
+    [152.2, 512.2],
+  ])(
+    'stops a rotation from %d° to %d° one step before its first frame',
+    (from, to) => {
+      const {a, d} = listMoves([buildChange('rotation', from, to)]).at(-1);
 
-    expect((Math.atan2(d, a) * 180) / Math.PI).toBeCloseTo(-15);
-  });
+      expect((Math.atan2(d, a) * 180) / Math.PI).toBeCloseTo(from - 15);
+    },
+  );
 
   it.each([15, 24])('alternates without a repeated frame at %d fps', (fps) => {
     const positions = listMoves([buildChange('positionX', 0, 1)], {

@@ -250,14 +250,17 @@ describe('a long sequence of mutations', () => {
     ).toEqual([4, 4, 4]);
   });
 
-  it('keeps a bend that the clip animates', () => {
+  it.each([
+    ['by its type', 'swirl'],
+    ['as the first bend', undefined],
+  ])('keeps a bend that the clip animates %s', (_, bendType) => {
     const project = buildProjectWithMoveFields(
-      {bends: [createBend('linear'), {type: 'swirl', amount: 0.01}]},
-      {clip: CLIP},
+      {bends: [{type: 'swirl', amount: 0.01}, createBend('linear')]},
+      {clip: {...CLIP, changes: [{...CLIP.changes[0], bendType}]}},
     );
 
     const {moves} = applySequence(project, Array(200).fill(mutateBends), 1);
 
-    expect(moves[0].bends.map(({type}) => type)).toContain('swirl');
+    expect(moves[0].bends[0].type).toBe('swirl');
   });
 });

@@ -47,11 +47,17 @@ function rotateOrigin(affine, degrees) {
   return setOrigin(affine, applyAffine(rotation, getOrigin(affine)));
 }
 
-const findBend = (target, bendType) =>
-  getBends(target).find(({type}) => !bendType || type === bendType);
+/**
+ * @param {Target} target
+ * @param {string} [bendType] Defaults to the type of the first bend.
+ * @returns {import('../types').Bend | undefined} The bend that a change of `bendAmount` animates.
+ */
+export function findAnimatedBend(target, bendType) {
+  return getBends(target).find(({type}) => !bendType || type === bendType);
+}
 
 function createBendFields(target, value, bendType) {
-  const changedBend = findBend(target, bendType);
+  const changedBend = findAnimatedBend(target, bendType);
   const amount = clampToRange(value, LIMITS.bendAmount);
   const bends = getBends(target).map((bend) =>
     bend === changedBend ? {...bend, amount} : bend,
@@ -82,7 +88,7 @@ export const PARAM_DEFINITIONS = {
     getValue: getMeanAxisLength,
     // A large frame shrinks, because a Move that expands can scatter the picture.
     getDefaultDelta: (size) => (size > 0.6 ? -size / 4 : 0.15),
-    createFields: resizeAffine,
+    createFields: (target, size) => resizeAffine(target, Math.max(size, 0)),
   },
   rotation: {
     ...ANGLE_DEFINITION,
@@ -97,7 +103,7 @@ export const PARAM_DEFINITIONS = {
   },
   bendAmount: {
     range: LIMITS.bendAmount,
-    getValue: (target, bendType) => findBend(target, bendType)?.amount,
+    getValue: (target, bendType) => findAnimatedBend(target, bendType)?.amount,
     getDefaultDelta: (amount) => (amount > 0.5 ? -0.3 : 0.3),
     createFields: createBendFields,
   },

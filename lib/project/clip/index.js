@@ -1,4 +1,4 @@
-export {PARAM_DEFINITIONS} from './change-params';
+export {findAnimatedBend, PARAM_DEFINITIONS} from './change-params';
 export {
   createChange,
   createNextChange,

@@ -1,4 +1,4 @@
-import {interpolateLinear} from '../../engine/math';
+import {interpolateLinear, roundToDecimals} from '../../engine/math';
 import {LENS_ID} from '../limits';
 import {FULL_TURN, PARAM_DEFINITIONS} from './change-params';
 import {hasProperty} from './changes';
@@ -15,7 +15,7 @@ export function getFrameCount({durationSec, fps}) {
 
 function isCyclicChange({param, from, to}) {
   return PARAM_DEFINITIONS[param].isAngle
-    ? (to - from) % FULL_TURN === 0
+    ? roundToDecimals(to - from, 6) % FULL_TURN === 0
     : from === to;
 }
 

@@ -1,6 +1,7 @@
 import {createBend, getBendDefinition} from '../../../engine/bends';
 import {clampToRange} from '../../../engine/math';
 import {isSummedBend} from '../../../engine/transform';
+import {findAnimatedBend} from '../../clip';
 import {LIMITS} from '../../limits';
 import {getDamping} from './damping';
 
@@ -102,15 +103,18 @@ function mutateMoveBends(move, clip, magnitude, randomSource) {
       magnitude * MAX_NEW_BEND_SHARE * drawNumber(0.5, 1),
     );
   }
-  const isAnimated = (bend) =>
-    clip?.changes.some(
-      (change) => change.targetId === move.id && change.bendType === bend.type,
-    );
-  const [weakestBend] = bends
-    .filter((bend) => !isAnimated(bend))
+  const animatedBends = (clip?.changes ?? [])
+    .filter(
+      ({targetId, param}) => targetId === move.id && param === 'bendAmount',
+    )
+    .map(({bendType}) => findAnimatedBend({bends}, bendType));
+  const [replacedBend] = bends
+    .filter((bend) => !animatedBends.includes(bend))
     .sort((first, second) => Math.abs(first.amount) - Math.abs(second.amount));
   return bends.map((bend) =>
-    bend === weakestBend ? {...createBend(newType), amount: bend.amount} : bend,
+    bend === replacedBend
+      ? {...createBend(newType), amount: bend.amount}
+      : bend,
   );
 }
 
