@@ -1,9 +1,8 @@
 import {createLiveRender} from '../../lib/renderer/live';
-import {adaptDraftSampleCount} from '../../lib/renderer/live/draft';
+import {INITIAL_SAMPLE_COUNT} from '../../lib/renderer/request-size';
 import {handleRequest} from '../../lib/renderer/worker/handle-request';
-import {sessions} from '../../lib/renderer/worker/sessions';
 import {createWorkerPool} from '../../lib/renderer/worker-pool';
-import {buildProject} from '../../test/builders';
+import {buildDotMove, buildProject} from '../../test/builders';
 import {getPixel} from '../../test/frame-metrics';
 import {transferMessage} from '../../test/in-process-worker';
 
@@ -20,12 +19,12 @@ const LARGE_SCENE = {
 
 let liveRender;
 
-/** Starts a live render on workers that take no time on the fake clock. */
-function startLiveRender(scene) {
+/** Starts a live render on workers that report `durationMs`, but take no time on the fake clock. */
+function startLiveRender(scene, durationMs = 20) {
   const frames = [];
   const onStatusChange = jest.fn();
   const sendRequest = jest.fn(async (request) =>
-    transferMessage(handleRequest(transferMessage(request))),
+    transferMessage({...handleRequest(transferMessage(request)), durationMs}),
   );
   const workerPool = createWorkerPool(() => ({sendRequest, terminate() {}}), 2);
   const getRequests = (type) =>
@@ -42,6 +41,12 @@ function startLiveRender(scene) {
   });
   liveRender.start(scene);
   return {frames, onStatusChange, sendRequest, getRequests, countAddedSamples};
+}
+
+async function advanceUntil(isDone) {
+  while (!isDone()) {
+    await jest.advanceTimersByTimeAsync(10);
+  }
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -63,7 +68,7 @@ it('first shows a draft at a reduced resolution', async () => {
 it('raises the resolution in steps to that of the view', async () => {
   const {frames} = startLiveRender(LARGE_SCENE);
 
-  await jest.advanceTimersByTimeAsync(1000);
+  await advanceUntil(() => frames.length >= 4);
 
   expect(frames.slice(1, 4).map((frame) => frame.width)).toEqual([
     200, 300, 600,
@@ -73,11 +78,9 @@ it('raises the resolution in steps to that of the view', async () => {
 it('does not follow a draft at full resolution with a grainier frame', async () => {
   const {frames, getRequests} = startLiveRender(SMALL_SCENE);
 
-  while (frames.length < 2) {
-    await jest.advanceTimersByTimeAsync(10);
-  }
+  await advanceUntil(() => frames.length >= 2);
 
-  const [draftRequest] = getRequests('renderFrame');
+  const [draftRequest] = getRequests('renderFrameSync');
   expect(frames[1].addedSampleCount).toBeGreaterThan(
     draftRequest.options.sampleCount,
   );
@@ -94,21 +97,36 @@ it('skips the edits that a later one replaced', async () => {
   expect(frames.map((frame) => getPixel(frame, 0, 0)[0])).toEqual([0, 3]);
 });
 
+it('clears the histogram after an edit', async () => {
+  const buildDotScene = (x) => ({
+    ...SMALL_SCENE,
+    project: buildProject({moves: [buildDotMove({x, y: 0})]}),
+  });
+  const {frames} = startLiveRender(buildDotScene(0));
+  await jest.advanceTimersByTimeAsync(200);
+
+  liveRender.start(buildDotScene(0.5));
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(getPixel(frames.at(-1), 20, 30)).toEqual([0, 0, 0, 255]);
+});
+
 it.each([
   ['low', 200e3],
   ['med', 1e6],
   ['high', 4e6],
 ])('runs at the rate of the quality %s', async (liveQuality, expectedRate) => {
   const {sendRequest, countAddedSamples} = startLiveRender({
-    ...LARGE_SCENE,
+    ...SMALL_SCENE,
     liveQuality,
   });
-  await jest.advanceTimersByTimeAsync(500);
+  await jest.advanceTimersByTimeAsync(100);
   sendRequest.mockClear();
 
-  await jest.advanceTimersByTimeAsync((1000 * 5e6) / expectedRate);
+  await jest.advanceTimersByTimeAsync((1000 * 5e5) / expectedRate);
 
-  expect(Math.abs(countAddedSamples() / 5e6 - 1)).toBeLessThan(0.25);
+  // Each of the three streams can be one batch, or 5%, ahead.
+  expect(Math.abs(countAddedSamples() / 5e5 - 1)).toBeLessThan(0.15);
 });
 
 it('does not converge within 5 s of an edit', async () => {
@@ -132,7 +150,7 @@ it('reports convergence', async () => {
 
 it('converges although the system clock is set back', async () => {
   const {onStatusChange} = startLiveRender(SMALL_SCENE);
-  await jest.advanceTimersByTimeAsync(1000);
+  await jest.advanceTimersByTimeAsync(200);
 
   jest.setSystemTime(Date.now() - 3600e3);
   await jest.advanceTimersByTimeAsync(10000);
@@ -155,7 +173,7 @@ it('sends no request once it has converged', async () => {
 
 it('renders nothing while it is paused, even after an edit', async () => {
   const {sendRequest} = startLiveRender(SMALL_SCENE);
-  await jest.advanceTimersByTimeAsync(1000);
+  await jest.advanceTimersByTimeAsync(200);
   liveRender.pause();
   sendRequest.mockClear();
 
@@ -170,28 +188,29 @@ it('renders nothing while it is paused, even after an edit', async () => {
 
 it('continues without a new draft when it is resumed', async () => {
   const {getRequests} = startLiveRender(SMALL_SCENE);
-  await jest.advanceTimersByTimeAsync(1000);
+  await jest.advanceTimersByTimeAsync(200);
   liveRender.pause();
 
   liveRender.resume();
-  await jest.advanceTimersByTimeAsync(1000);
+  await jest.advanceTimersByTimeAsync(200);
 
-  expect(getRequests('renderFrame')).toHaveLength(1);
+  expect(getRequests('renderFrameSync')).toHaveLength(1);
 });
 
 it('frees its histogram when it is stopped', async () => {
-  startLiveRender(SMALL_SCENE);
-  await jest.advanceTimersByTimeAsync(1000);
+  const {getRequests} = startLiveRender(SMALL_SCENE);
+  await jest.advanceTimersByTimeAsync(200);
+  const [request] = getRequests('measureExposure');
 
   liveRender.stop();
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(sessions.size).toBe(0);
+  expect(() => handleRequest(request)).toThrow('has no histogram');
 });
 
 it('reports a failed worker', async () => {
   const {onStatusChange, sendRequest} = startLiveRender(SMALL_SCENE);
-  await jest.advanceTimersByTimeAsync(1000);
+  await jest.advanceTimersByTimeAsync(200);
 
   sendRequest.mockRejectedValueOnce(new Error('Out of memory'));
   await jest.advanceTimersByTimeAsync(5000);
@@ -217,12 +236,39 @@ it('renders the latest edit although the draft of an earlier one failed', async 
   expect(getPixel(frames.at(-1), 0, 0)).toEqual([3, 0, 0, 255]);
 });
 
-describe('adaptDraftSampleCount', () => {
-  it('lowers the samples after a slow frame', () => {
-    expect(adaptDraftSampleCount(100000, 50)).toBeLessThan(100000);
+describe.each([
+  ['slow', 'smaller', 50, -1],
+  ['fast', 'larger', 2, 1],
+])('on a %s device, requests get %s', (_, __, durationMs, expectedSign) => {
+  it('for the drafts of a drag', async () => {
+    const {getRequests} = startLiveRender(SMALL_SCENE, durationMs);
+
+    for (let index = 0; index < 2; index++) {
+      liveRender.start(SMALL_SCENE);
+      await jest.advanceTimersByTimeAsync(0);
+    }
+
+    const sampleCounts = getRequests('renderFrameSync').map(
+      ({options}) => options.sampleCount,
+    );
+    expect(Math.sign(sampleCounts.at(-1) - sampleCounts[0])).toBe(expectedSign);
   });
 
-  it('raises the samples after a fast frame', () => {
-    expect(adaptDraftSampleCount(100000, 2)).toBeGreaterThan(100000);
+  it('for the batches of a refinement', async () => {
+    const {frames, getRequests} = startLiveRender(
+      {...LARGE_SCENE, liveQuality: 'low'},
+      durationMs,
+    );
+
+    await advanceUntil(() => frames.length >= 3);
+
+    const sampleCounts = getRequests('addBatch')
+      .slice(-5)
+      .map(({batch}) => batch.sampleCount);
+    // A batch has whole rounds of 512 samples.
+    const firstSampleCount = 512 * Math.ceil(INITIAL_SAMPLE_COUNT / 512);
+    expect(Math.sign(Math.max(...sampleCounts) - firstSampleCount)).toBe(
+      expectedSign,
+    );
   });
 });

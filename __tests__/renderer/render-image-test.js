@@ -1,13 +1,36 @@
+import {createFullBand} from '../../lib/engine/plotter';
 import {ERROR_CODES} from '../../lib/errors';
+import {createLens} from '../../lib/project/create-project';
 import {PRESETS} from '../../lib/project/presets';
+import {createAccumulator} from '../../lib/renderer/accumulator';
+import * as imageSize from '../../lib/renderer/image-size';
 import {createJobControl} from '../../lib/renderer/job-control';
 import {buildProject} from '../../test/builders';
 import {getMeanBrightness, getPixel} from '../../test/frame-metrics';
-import {renderPng, renderProject} from '../../test/render-project';
+import {createInProcessPool} from '../../test/in-process-worker';
+import {decodePng, renderPng, renderProject} from '../../test/render-project';
 
 const SMALL_IMAGE = {width: 96, height: 80, passes: 10};
 
-const getPreset = (id) => PRESETS.find((preset) => preset.id === id);
+const mockBandCount = (bandCount) =>
+  jest.spyOn(imageSize, 'getBandCount').mockReturnValue(bandCount);
+
+/** Returns the mean brightness of one histogram after each of the ascending `passCounts`. */
+async function measureBrightnesses(project, passCounts) {
+  const side = 56;
+  const accumulator = createAccumulator(createInProcessPool(), project, {
+    streamCount: 1,
+  });
+  await accumulator.startBand(createFullBand({width: side, height: side}));
+  const brightnesses = [];
+  for (const passCount of passCounts) {
+    await accumulator.sampleUntil(passCount * side ** 2);
+    const {frame} = await accumulator.readFrame({isFiltered: true});
+    brightnesses.push(getMeanBrightness(frame));
+  }
+  accumulator.close();
+  return brightnesses;
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -28,18 +51,42 @@ it.each([15, 8193, 100.5])('rejects the width %p', async (width) => {
   ).rejects.toThrow(`width must be an integer from 16 to 8192, got ${width}`);
 });
 
-it('writes the same bytes with 1 worker and with 4', async () => {
-  const expected = await renderPng(getPreset('orrery'), {
-    ...SMALL_IMAGE,
-    workerCount: 1,
+describe('a project with a stochastic bend', () => {
+  const project = buildProject({
+    lens: createLens({bend: {type: 'julia', amount: 1.2}}),
+    symmetry: 3,
+  });
+  let expectedPng;
+
+  beforeAll(async () => {
+    expectedPng = await renderPng(project, {...SMALL_IMAGE, workerCount: 1});
   });
 
-  const actual = await renderPng(getPreset('orrery'), {
-    ...SMALL_IMAGE,
-    workerCount: 4,
+  it('has the same bytes with 4 workers as with 1', async () => {
+    const png = await renderPng(project, {...SMALL_IMAGE, workerCount: 4});
+
+    expect(png.equals(expectedPng)).toBe(true);
   });
 
-  expect(actual.equals(expected)).toBe(true);
+  it('has the same bytes with another id', async () => {
+    const png = await renderPng({...project, id: 'other'}, SMALL_IMAGE);
+
+    expect(png.equals(expectedPng)).toBe(true);
+  });
+
+  it('has the same pixels in three bands as in one, so there is no seam', async () => {
+    mockBandCount(3);
+
+    const {pixels} = await renderProject(project, SMALL_IMAGE);
+
+    expect(pixels).toEqual(decodePng(expectedPng).pixels);
+  });
+});
+
+it('splits the largest image into bands whose pixels a 24-bit index can address', () => {
+  const bandCount = imageSize.getBandCount({width: 8192, height: 8192});
+
+  expect(8192 ** 2 / bandCount).toBeLessThan(2 ** 24);
 });
 
 it('writes the same bytes on a slow device, whose batches are smaller', async () => {
@@ -54,28 +101,6 @@ it('writes the same bytes on a slow device, whose batches are smaller', async ()
   expect(actual.equals(expected)).toBe(true);
 });
 
-it('writes the same bytes for a project with another id', async () => {
-  const expected = await renderPng(buildProject({id: 'first'}), SMALL_IMAGE);
-
-  const actual = await renderPng(buildProject({id: 'second'}), SMALL_IMAGE);
-
-  expect(actual.equals(expected)).toBe(true);
-});
-
-it('gives the same pixels in three bands as in one, so there is no seam', async () => {
-  const expected = await renderProject(getPreset('crossing'), {
-    ...SMALL_IMAGE,
-    bandCount: 1,
-  });
-
-  const actual = await renderProject(getPreset('crossing'), {
-    ...SMALL_IMAGE,
-    bandCount: 3,
-  });
-
-  expect(actual).toEqual(expected);
-});
-
 it.each([
   ['elliptic-flower', {}],
   ['spiral', {}],
@@ -86,15 +111,11 @@ it.each([
 ])(
   'keeps the mean brightness of %s with %j within 12%% from 10 to 300 passes',
   async (id, fields) => {
-    const project = {...getPreset(id), ...fields};
-    const renderBrightness = async (passes) =>
-      getMeanBrightness(
-        await renderProject(project, {width: 96, height: 96, passes}),
-      );
+    const project = {...PRESETS.find((preset) => preset.id === id), ...fields};
 
-    const ratio = (await renderBrightness(10)) / (await renderBrightness(300));
+    const [early, late] = await measureBrightnesses(project, [10, 300]);
 
-    expect(Math.abs(ratio - 1)).toBeLessThan(0.12);
+    expect(Math.abs(early / late - 1)).toBeLessThan(0.12);
   },
 );
 
@@ -109,10 +130,10 @@ it('leaves the background transparent on request', async () => {
 
 it('ends with a preview that equals the file', async () => {
   const onPreview = jest.fn();
+  mockBandCount(2);
 
   const frame = await renderProject(buildProject(), {
     ...SMALL_IMAGE,
-    bandCount: 2,
     onPreview,
   });
 

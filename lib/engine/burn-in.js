@@ -5,15 +5,15 @@ import {SKIPPED_ITERATION_COUNT, WALKER_COUNT} from './walkers';
 const BURN_IN_SHARE = 1 / 4;
 
 /**
- * Under a slowly contracting Move, walkers are still far from the picture after their skipped
- * iterations, and hundreds of them would show as haze. A longer burn-in removes it.
+ * Under a slowly contracting Move, walkers have not converged to the attractor after their skipped
+ * iterations. A longer burn-in keeps their transient points out of the picture.
  * @type {import('./math').Range}
  */
 export const BURN_IN_ROUND_RANGE = {min: SKIPPED_ITERATION_COUNT, max: 160};
 
 /**
  * @param {number} sampleCount Samples that a stream will plot.
- * @returns {number} A burn-in that costs a small share of them.
+ * @returns {number} The rounds of a burn-in that costs `BURN_IN_SHARE` of `sampleCount`.
  */
 export function getBurnInRoundCount(sampleCount) {
   return clampToRange(

@@ -2,10 +2,10 @@ import {applyAffine, createSimilarity, invertAffine} from './affine';
 import {convertToRadians} from './math';
 import {samplePoints} from './sample-points';
 
-/** Share of the points ignored at each end of each axis, since many bends throw far outliers. */
+/** Share of the points ignored at each end of each axis, since many bends yield distant outliers. */
 const OUTLIER_FRACTION = 0.02;
 
-/** The view is at least this much, and at most `MAX_MARGIN`, larger than the inliers' extent. */
+/** Bounds of the ratio of the view's extent to the inliers' extent. */
 const MIN_MARGIN = 1.08;
 const MAX_MARGIN = 1.4;
 

@@ -3,10 +3,13 @@ import {DENSITY_HIT_QUOTA, measureExposure} from './exposure';
 import {addBatch, createHistogram} from './histogram';
 import {createFullBand} from './plotter';
 import {getSamplesPerRound, sampleBatch} from './sample-batch';
-import {createStream} from './sampler';
+import {createStream, getRemainingBurnIn} from './sampler';
 import {createTone, toneMapRows} from './tone-mapping';
 
-/** Given `maxCount`, the grid only measures the share of samples that hit it, and needs few hits. */
+/**
+ * The density grid's hit quota as a share of the samples, when the caller supplies `maxCount`. The
+ * grid then yields only `countScale`, which needs few hits.
+ */
 const REDUCED_DENSITY_SHARE = 1 / 8;
 
 /**
@@ -17,7 +20,7 @@ const REDUCED_DENSITY_SHARE = 1 / 8;
  * @param {number} options.height
  * @param {import('./camera').Viewport} [options.viewport]
  * @param {number} options.sampleCount Rounded up to whole rounds.
- * @param {import('./sampler').Stream} [options.stream] Continues instead of a new stream.
+ * @param {import('./sampler').Stream} [options.stream] A stream to continue. Defaults to a new one.
  * @param {number} [options.densityHitQuota]
  * @returns {{histogram: import('./histogram').Histogram, stream: import('./sampler').Stream}}
  */
@@ -31,7 +34,7 @@ export function sampleHistogram(project, options) {
     project,
     stream: initialStream,
     band,
-    roundCount: roundCount + Math.max(0, -initialStream.roundIndex),
+    roundCount: roundCount + getRemainingBurnIn(initialStream),
     densityHitQuota,
     isEveryCopyPlotted: true,
   });

@@ -7,8 +7,8 @@ const MIN_STRENGTH = 0.3;
 const HALF_STRENGTH_COUNT = 120;
 
 /**
- * Fills the `strengths` and `gains` of one row. The strength is 0 where a neighborhood is empty, so
- * filtering has no effect.
+ * Fills the `strengths` and `gains` of one row. An empty neighborhood gets the strength 0, which
+ * makes `filterChannel` skip its pixel.
  */
 function computeRowWeights([above, center, below], gainsByCount, rowWeights) {
   const {strengths, gains} = rowWeights;

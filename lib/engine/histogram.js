@@ -12,8 +12,8 @@ const GREEN_UNIT = 2 ** 15;
 const FIELD_MASK = GREEN_UNIT - 1;
 
 /**
- * Before its sums overflow, a word carries into the next level, where each unit stands for this
- * many. Its count is then 1, so a word of 0 has nothing above it.
+ * One unit of a level equals this many units of the level below. A word carries when its count
+ * exceeds this, before its sums can overflow. It keeps a count of 1, so a word of 0 never carried.
  */
 const LEVEL_BASE = 127;
 

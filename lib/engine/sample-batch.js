@@ -1,6 +1,6 @@
 import {DENSITY_GRID_SIZE} from './exposure';
 import {createFullBand, createPlotter} from './plotter';
-import {createSampler} from './sampler';
+import {createSampler, getRemainingBurnIn} from './sampler';
 import {createSymmetryAffines} from './symmetry';
 import {WALKER_COUNT} from './walkers';
 
@@ -49,7 +49,7 @@ export function getSamplesPerRound(project, isEveryCopyPlotted) {
  * @param {import('./sampler').Stream} options.stream
  * @param {import('./plotter').Band} options.band
  * @param {number} options.roundCount
- * @param {number} options.densityHitQuota Density records after which no further round makes any.
+ * @param {number} options.densityHitQuota Rounds make density records until there are this many.
  * @param {boolean} options.isEveryCopyPlotted
  * @returns {{batch: SampleBatch, stream: import('./sampler').Stream}}
  */
@@ -64,7 +64,10 @@ export function sampleBatch({
   const sampler = createSampler(project, stream, isEveryCopyPlotted);
   const {camera} = project;
   const {copyAffines} = sampler;
-  const capacity = roundCount * getSamplesPerRound(project, isEveryCopyPlotted);
+  const burnInRoundCount = Math.min(getRemainingBurnIn(stream), roundCount);
+  const capacity =
+    (roundCount - burnInRoundCount) *
+    getSamplesPerRound(project, isEveryCopyPlotted);
   const records = reserveScratchRecords(2 * capacity);
   const imagePlotter = createPlotter({
     camera,

@@ -57,6 +57,14 @@ export function createStream(seed, burnInRoundCount = SKIPPED_ITERATION_COUNT) {
 }
 
 /**
+ * @param {Stream} stream
+ * @returns {number} The rounds that `stream` must still run before it yields samples.
+ */
+export function getRemainingBurnIn({roundIndex}) {
+  return Math.max(0, -roundIndex);
+}
+
+/**
  * An iterated symmetry rotates a point before its next Move. Each Move therefore has one step for
  * each rotation, multiplied into its affine, and the rotation itself costs nothing.
  */

@@ -1,6 +1,6 @@
 /**
  * Below this count at the reference density, the curve is a straight line to 0. The gamma curve is
- * infinitely steep there, so the thinnest haze would otherwise brighten with every pass.
+ * infinitely steep there, so the sparsest areas would otherwise brighten with every pass.
  */
 export const LINEAR_COUNT_THRESHOLD = 0.5;
 

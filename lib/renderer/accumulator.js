@@ -79,7 +79,7 @@ export function createAccumulator(workerPool, project, options) {
     });
   }
 
-  /** A single stream gains nothing from other workers, so its records stay in one. */
+  /** A single stream cannot run in parallel, so the worker that holds the histogram samples it. */
   async function accumulateBatch(request) {
     if (streamCount === 1) {
       return session.sendRequest({...request, type: 'sampleIntoHistogram'});
@@ -94,16 +94,17 @@ export function createAccumulator(workerPool, project, options) {
 
   async function sampleNextBatch(streamIndex, endRoundIndex) {
     const {roundIndex} = streams[streamIndex];
-    // A round of the burn-in plots no copies.
-    const roundCost = roundIndex < 0 ? WALKER_COUNT : samplesPerRound;
-    const lastRoundIndex = roundIndex < 0 ? 0 : endRoundIndex;
+    // The burn-in gets batches of its own, because its rounds plot no copies and so cost less.
+    const isBurnIn = roundIndex < 0;
+    const roundCost = isBurnIn ? WALKER_COUNT : samplesPerRound;
+    const remainingRoundCount = (isBurnIn ? 0 : endRoundIndex) - roundIndex;
     const {batch, stream, durationMs} = await accumulateBatch({
       project,
       stream: streams[streamIndex],
       band,
       roundCount: Math.min(
         Math.ceil(samplesPerRequest / roundCost),
-        lastRoundIndex - roundIndex,
+        remainingRoundCount,
       ),
       densityHitQuota: densityHitQuotas[streamIndex],
       isEveryCopyPlotted,

@@ -98,11 +98,11 @@ async function encodeMp4(mp4Encoder, source, options) {
  */
 export function createClipEncoder({fileSystem, mp4Encoder}) {
   // An export must not start the encoder before a cancelled preview has released it.
-  const encodeMp4InTurn = createTaskQueue()(encodeMp4);
+  const encodeMp4Serially = createTaskQueue()(encodeMp4);
   return {
     encodeClip: (source, options) =>
       options.format === 'gif'
         ? encodeGif(fileSystem, source, options)
-        : encodeMp4InTurn(mp4Encoder, source, options),
+        : encodeMp4Serially(mp4Encoder, source, options),
   };
 }

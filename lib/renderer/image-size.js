@@ -1,7 +1,7 @@
 /** Bounds of each side of an exported image, in pixels. */
 export const IMAGE_DIMENSION_RANGE = {min: 16, max: 8192};
 
-/** Each level of a band's histogram takes at most 90 MB, and few pixels reach the third. */
+/** Below the 2²⁴ pixels that a record can address. Each level of the histogram takes 90 MB. */
 const MAX_BAND_PIXEL_COUNT = 11.3e6;
 
 /**

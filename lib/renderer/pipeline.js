@@ -19,7 +19,7 @@ export async function runPipeline(options) {
   function startProducers() {
     while (pendingItems.length < concurrency && nextIndex < count) {
       const pendingItem = produceItem(nextIndex++);
-      // The rejection is thrown in its turn, and must not count as unhandled until then.
+      // A rejection must not count as unhandled before the consumer awaits this item.
       pendingItem.catch(() => {});
       pendingItems.push(pendingItem);
     }

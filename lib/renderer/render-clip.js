@@ -68,7 +68,7 @@ function createFrameSource(workerPool, project, options) {
     height,
     fps: project.clip.fps,
     frameCount,
-    // The extra frame fills the gaps between the requests of the others.
+    // The extra frame uses a worker that is idle between two requests of another frame.
     concurrency: workerPool.workerCount + 1,
     getFrame: (frameIndex) => renderClipFrame(frameIndex, {width, height}),
     createPalette,

@@ -29,8 +29,8 @@ function splitRows(height, bandCount, stride) {
 }
 
 /**
- * Adds the rows that the grain filter reads. The first band gets both below it, so that no later
- * band is larger and one buffer serves them all.
+ * Adds one row above and one below `rows`, which the grain filter reads. The first band gets two
+ * below instead, so that no later band is larger and its buffer can be reused.
  */
 function createOverlappingBand({width, height}, rows) {
   const startRow = Math.max(rows.startRow - 1, 0);
@@ -62,7 +62,6 @@ function createPreviewUpdater({width, height, onPreview}, stride) {
  * @param {number} options.passes Iterations for each pixel.
  * @param {(bytes: Uint8Array) => unknown} options.writeBytes Awaited with each part of the file.
  * @param {boolean} [options.isTransparent]
- * @param {number} [options.bandCount] Defaults to the fewest that fit in memory.
  * @param {import('./job-control').JobControl} [options.control]
  * @param {(status: {progress: number, isEncoding: boolean}) => void} [options.onProgress]
  *   `isEncoding` becomes true when the last band has all its samples.
@@ -74,10 +73,10 @@ export async function renderImage(workerPool, project, options) {
   assertImageSize(options);
   const {width, height, passes, writeBytes, control, onProgress, onPreview} =
     options;
-  const {isTransparent = false, bandCount = getBandCount(options)} = options;
+  const {isTransparent = false} = options;
   const sampleCount = width * height * passes;
   const stride = Math.ceil(Math.max(width, height) / MAX_PREVIEW_DIMENSION);
-  const rowRanges = splitRows(height, bandCount, stride);
+  const rowRanges = splitRows(height, getBandCount(options), stride);
   const updatePreview = onPreview && createPreviewUpdater(options, stride);
   const workSize = getImageWorkSize(options);
   let completedWorkSize = 0;

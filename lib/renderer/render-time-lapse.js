@@ -9,9 +9,10 @@ export const TIME_LAPSE_FPS = 30;
 /** In seconds. */
 export const TIME_LAPSE_DURATION_RANGE = {min: 10, max: 30};
 
-const FRAMES_PER_PASS = 2;
+/** A capture is one step of sampling, followed by tone mapping. */
+const FRAMES_PER_CAPTURE = 2;
 
-/** Samples for each pixel at which a picture is a faint scatter of dots. Growth starts from it. */
+/** Samples for each pixel from which the geometric growth starts: a few scattered dots. */
 const BASE_DENSITY = 0.001;
 
 /** Tone mapping a pixel on one worker takes about as long as this many iterations on all. */
@@ -20,12 +21,12 @@ const CAPTURE_COST_IN_PASSES = 1;
 /** What the H.264 encoders of phones accept. */
 const VIDEO_LIMITS = {minSide: 128, maxShortSide: 1080, maxLongSide: 1920};
 
-const getPassCount = (durationSec) =>
-  getFrameCount({durationSec, fps: TIME_LAPSE_FPS / FRAMES_PER_PASS});
+const getCaptureCount = (durationSec) =>
+  getFrameCount({durationSec, fps: TIME_LAPSE_FPS / FRAMES_PER_CAPTURE});
 
-/** Frame 0 precedes the first pass. */
-const getCompletedPassCount = (frameIndex) =>
-  Math.ceil(frameIndex / FRAMES_PER_PASS);
+/** Index 0 is the empty histogram, which only frame 0 shows. */
+const getCaptureIndex = (frameIndex) =>
+  Math.ceil(frameIndex / FRAMES_PER_CAPTURE);
 
 /**
  * @param {import('../engine/camera').Size} size
@@ -44,20 +45,17 @@ export function fitVideoSize({width, height}) {
   return {width: fitSide(width), height: fitSide(height)};
 }
 
-/** The passes grow geometrically, because equal ratios of samples look like equal steps. */
-function getSampleCount(options, completedPassCount) {
+/** The sample count grows geometrically, because equal ratios look like equal steps. */
+function getSampleCount(options, captureIndex) {
   const {width, height, passes, durationSec} = options;
   const growth = passes / BASE_DENSITY;
-  const fraction = completedPassCount / getPassCount(durationSec);
+  const fraction = captureIndex / getCaptureCount(durationSec);
   return width * height * passes * ((growth ** fraction - 1) / (growth - 1));
 }
 
-function getCompletedWorkSize(options, completedPassCount) {
+function getCompletedWorkSize(options, captureIndex) {
   const captureCost = options.width * options.height * CAPTURE_COST_IN_PASSES;
-  return (
-    getSampleCount(options, completedPassCount) +
-    captureCost * completedPassCount
-  );
+  return getSampleCount(options, captureIndex) + captureCost * captureIndex;
 }
 
 /**
@@ -65,7 +63,7 @@ function getCompletedWorkSize(options, completedPassCount) {
  * @returns {number} The work of `renderTimeLapse`, in iterations.
  */
 export function getTimeLapseWorkSize(options) {
-  return getCompletedWorkSize(options, getPassCount(options.durationSec));
+  return getCompletedWorkSize(options, getCaptureCount(options.durationSec));
 }
 
 /** @returns {import('./clip-encoder').FrameSource} */
@@ -75,14 +73,14 @@ function createFrameSource(accumulator, options) {
     width: options.width,
     height: options.height,
     fps: TIME_LAPSE_FPS,
-    frameCount: FRAMES_PER_PASS * getPassCount(options.durationSec),
+    frameCount: FRAMES_PER_CAPTURE * getCaptureCount(options.durationSec),
     concurrency: 1,
     async getFrame(frameIndex) {
-      const passCount = getCompletedPassCount(frameIndex);
-      if (capture?.passCount !== passCount) {
-        await accumulator.sampleUntil(getSampleCount(options, passCount));
+      const captureIndex = getCaptureIndex(frameIndex);
+      if (capture?.index !== captureIndex) {
+        await accumulator.sampleUntil(getSampleCount(options, captureIndex));
         const {frame} = await accumulator.readFrame({isFiltered: true});
-        capture = {passCount, frame};
+        capture = {index: captureIndex, frame};
       }
       return capture.frame;
     },
@@ -104,9 +102,10 @@ export async function renderTimeLapse(workerPool, project, options) {
   const accumulator = createAccumulator(workerPool, project, {control});
 
   function reportFrame(frame, frameIndex) {
-    const passCount = getCompletedPassCount(frameIndex);
+    const captureIndex = getCaptureIndex(frameIndex);
     const progress =
-      getCompletedWorkSize(options, passCount) / getTimeLapseWorkSize(options);
+      getCompletedWorkSize(options, captureIndex) /
+      getTimeLapseWorkSize(options);
     onPreview?.(frame);
     onProgress?.({progress, isEncoding: false});
   }

@@ -3,7 +3,7 @@ import {getBends} from '../../engine/transform';
 import {CHANGE_PARAMS, LENS_ID} from '../limits';
 import {PARAM_DEFINITIONS} from './change-params';
 
-/** Enough that a change which starts at the current value leaves the picture as it is. */
+/** Rounding the current value to this many decimals does not visibly change the picture. */
 const DECIMAL_COUNT = 4;
 
 /** @typedef {import('../types').Project} Project */
@@ -86,7 +86,8 @@ export function createChange(project, property) {
 /**
  * @param {Project} project
  * @param {Change[]} changes
- * @returns {Change} A change of the first property that `changes` do not animate yet, if any.
+ * @returns {Change} A change of the first property that `changes` do not animate, or of the
+ *   first property if they animate all.
  */
 export function createNextChange(project, changes) {
   const properties = Array.from(getClipTargets(project).keys())

@@ -30,8 +30,8 @@ const STARTER_LOOP_MODES = {
 const hasNonlinearBend = ({bends}) => bends.some(({type}) => type !== 'linear');
 
 /**
- * A heavy Move with a bend morphs the whole picture. A heavy linear Move comes last: it repeats
- * many times in a row, which multiplies a small change until the clip flickers.
+ * Sorts nonlinear Moves first, by descending weight, because they change the whole picture. Linear
+ * Moves follow by ascending weight: a frequent one compounds a change until the clip flickers.
  */
 function rankMoves(moves) {
   const getScore = (move) =>

@@ -36,6 +36,9 @@ const DISTANCE_BOUND_RANGE = {min: 0.15, max: 0.3};
 /** A candidate must keep this share of the original's coverage, detail and visible samples. */
 const MIN_KEPT_SHARE = 0.6;
 
+/** Keeps a few samples outside the view from counting as lost framing. */
+const NOISE_MARGIN = 0.998;
+
 /** The bounds are relative, so that a deliberately sparse, soft or cropped picture can vary. */
 function getMinMetrics(originalMetrics, strength) {
   const getBound = (name, max) =>
@@ -55,13 +58,16 @@ function getMinMetrics(originalMetrics, strength) {
   };
 }
 
-/** Detects a picture that shrank, or that has about twice as many samples outside the view. */
+/**
+ * Detects a picture that shrank, or that has about twice as many samples outside the view: squaring
+ * a visible share near 1 doubles its complement.
+ */
 function isFramingLost(metrics, originalMetrics) {
   return (
     !metrics ||
     !originalMetrics ||
     metrics.coverage < MIN_KEPT_SHARE * originalMetrics.coverage ||
-    metrics.visibleShare < 0.998 * originalMetrics.visibleShare ** 2
+    metrics.visibleShare < NOISE_MARGIN * originalMetrics.visibleShare ** 2
   );
 }
 

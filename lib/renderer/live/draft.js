@@ -4,7 +4,7 @@ import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from '../request-size';
 /** Leaves room for the transfer within one display frame at 60 Hz. */
 const TARGET_DRAFT_MS = 12;
 
-/** Samples for each pixel of the central square. The resolution follows from it. */
+/** Samples for each pixel of the largest square that fits in a draft. It sets the resolution. */
 const DRAFT_DENSITY = 1;
 
 /** @typedef {{frame: import('../../service-types').Frame, sampleCount: number}} Draft */
@@ -12,8 +12,8 @@ const DRAFT_DENSITY = 1;
 /**
  * @typedef {object} DraftRenderer
  * @property {(scene: import('.').LiveScene) => Promise<Draft>} renderDraft One call at a time.
- * @property {(exposure: import('../../engine/exposure').Exposure) => void} resetDrafts Ends a run
- *   of drafts. The next run has new walkers, and the `maxCount` of this refined `exposure`.
+ * @property {(exposure: import('../../engine/exposure').Exposure) => void} resetDrafts Makes
+ *   the next draft start a new stream, and use the `maxCount` of a refined frame's `exposure`.
  */
 
 /**
@@ -50,7 +50,7 @@ export function createDraftRenderer(workerPool) {
   return {
     async renderDraft({project, size, isTransparent = false}) {
       const reply = await workerPool.sendRequest({
-        type: 'renderFrame',
+        type: 'renderFrameSync',
         project,
         options: {
           ...getDraftSize(size, sampleCount),

@@ -67,9 +67,10 @@ export async function refineScene(
     let sampleCount = 0;
     let isConverged = false;
     while (!isConverged) {
-      const limit =
+      // One frame stops exactly at convergence. More follow only until `MIN_CONVERGENCE_MS`.
+      const maxSampleCount =
         sampleCount < convergedSampleCount ? convergedSampleCount : Infinity;
-      sampleCount = Math.min(getNextSampleCount(size), limit);
+      sampleCount = Math.min(getNextSampleCount(size), maxSampleCount);
       await accumulator.sampleUntil(sampleCount);
       isConverged =
         sampleCount >= convergedSampleCount &&

@@ -1,10 +1,12 @@
 import generatorHandlers from './generator-handlers';
 import gifHandlers from './gif-handlers';
+import histogramHandlers from './histogram-handlers';
 import importHandlers from './import-handlers';
 import renderHandlers from './render-handlers';
 
 const HANDLERS = {
   ...renderHandlers,
+  ...histogramHandlers,
   ...generatorHandlers,
   ...gifHandlers,
   ...importHandlers,
@@ -13,8 +15,8 @@ const HANDLERS = {
 /**
  * Answers one request. The workers of every platform call this function.
  * @param {{type: string}} request `type` names the handler, which receives the whole request.
- * @returns {object | null} Built from fresh objects, because the phone's transport caches what it
- *   has sent by identity.
+ * @returns {object | null} The reply. The worker never modifies it afterward, because the phone's
+ *   transport caches what it has sent by identity.
  */
 export function handleRequest(request) {
   const handler = HANDLERS[request.type];
