@@ -17,6 +17,12 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
   },
   footerDivider: {borderBottomWidth: 1, borderColor: colors.hairline},
+  centered: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+  },
+  centeredFooter: {maxWidth: sizes.maxContentWidth - 2 * spacing.screen},
   sidebar: {width: sizes.sidebar},
   sidebarFooter: {
     width: sizes.sidebar - 2 * spacing.screen,
@@ -44,11 +50,18 @@ export default function PreviewScreen({
     : {height: Math.max(height * MIN_PREVIEW_HEIGHT_FRACTION, freeHeight)};
   return (
     <Screen
-      isWide={hasSidebar}
+      isWide
       header={header}
       footer={
         footer && (
-          <View style={hasSidebar && styles.sidebarFooter}>{footer}</View>
+          <View
+            style={
+              hasSidebar
+                ? styles.sidebarFooter
+                : [styles.centered, styles.centeredFooter]
+            }>
+            {footer}
+          </View>
         )
       }>
       <View style={hasSidebar ? styles.row : styles.column}>
@@ -56,7 +69,7 @@ export default function PreviewScreen({
         <View
           style={[
             footer && styles.footerDivider,
-            hasSidebar ? styles.sidebar : styles.column,
+            hasSidebar ? styles.sidebar : [styles.column, styles.centered],
           ]}>
           {children}
         </View>
