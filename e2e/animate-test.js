@@ -14,6 +14,13 @@ async function openAnimateScreen(page, query) {
   }
 }
 
+async function exportGif(page) {
+  await openAnimateScreen(page);
+  await tapControl(page, 'GIF', 'radio');
+  await tapControl(page, 'Orbit');
+  await tapControl(page, 'Export clip');
+}
+
 function readVideoState(page) {
   return page
     .locator('video')
@@ -54,10 +61,7 @@ test('a starter plays as a preview loop', async ({page}) => {
 });
 
 test('a GIF is shown and shared', async ({page}) => {
-  await openAnimateScreen(page);
-  await tapControl(page, 'GIF', 'radio');
-  await tapControl(page, 'Orbit');
-  await tapControl(page, 'Export clip');
+  await exportGif(page);
 
   const download = await tapForDownload(page, 'Share');
 
@@ -66,6 +70,15 @@ test('a GIF is shown and shared', async ({page}) => {
     'naturalWidth',
     480,
   );
+});
+
+test('Pause stops a finished GIF', async ({page}) => {
+  await exportGif(page);
+  await page.getByAltText('Finished clip').waitFor({state: 'attached'});
+
+  await tapControl(page, 'Pause');
+
+  await expect(page.getByAltText('Finished clip')).not.toBeAttached();
 });
 
 test('an interrupted encoder is explained, with Retry', async ({page}) => {

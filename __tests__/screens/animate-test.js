@@ -97,6 +97,28 @@ describe('changes', () => {
     expect(screen.getByText('Changes · 0 of 7')).toBeOnTheScreen();
   });
 
+  it('return on Undo after their removal', async () => {
+    await openAnimateScreen();
+    await pressControl(ROTATION_ROW);
+    await pressControl('Remove change');
+
+    await pressControl('Undo');
+
+    expect(getButton(ROTATION_ROW)).toBeOnTheScreen();
+  });
+
+  it('list each target with its bends', async () => {
+    const lens = createLens({bend: {type: 'swirl', amount: 0.8}});
+    await openAnimateScreen(buildClipProject({}, {lens}));
+    await pressControl(ROTATION_ROW);
+
+    await pressControl('Target, Move 1');
+
+    expect(screen.getByRole('radio', {name: 'Lens'})).toHaveTextContent(
+      /Swirl/,
+    );
+  });
+
   it.each([
     ['Its Move was deleted', {targetId: 'move-9'}],
     ['The Lens is off', {targetId: 'lens'}],
@@ -115,20 +137,23 @@ describe('changes', () => {
 describe('the preview', () => {
   const findPlayer = () => screen.findByTestId('video-player');
 
+  const expectPreviewFile = (services, expected) =>
+    waitFor(async () => {
+      const {path} = screen.getByTestId('video-player').props;
+      expect(await readStubFile(services, path)).toMatchObject(expected);
+    });
+
   it('is a small MP4 with the length and shape of the clip', async () => {
     const services = await openAnimateScreen(
       buildClipProject({durationSec: 3, fps: 30, size: '1080x1920'}),
     );
 
-    await waitFor(async () => {
-      const {path} = screen.getByTestId('video-player').props;
-      expect(await readStubFile(services, path)).toEqual({
-        format: 'mp4',
-        width: 288,
-        height: 512,
-        fps: 15,
-        frameCount: 45,
-      });
+    await expectPreviewFile(services, {
+      format: 'mp4',
+      width: 288,
+      height: 512,
+      fps: 15,
+      frameCount: 45,
     });
   });
 
@@ -140,12 +165,19 @@ describe('the preview', () => {
     expect(await findPlayer()).toHaveProp('isPaused', false);
   });
 
+  it('keeps playing after an edit under Reduce Motion', async () => {
+    const services = await openAnimateScreen();
+    await pressControl('Play');
+
+    await typeNumber('Length', '2');
+
+    await expectPreviewFile(services, {frameCount: 30});
+    expect(await findPlayer()).toHaveProp('isPaused', false);
+  });
+
   it('recovers from a playback error by Retry', async () => {
     const services = await openAnimateScreen();
-    await waitFor(async () => {
-      const {path} = screen.getByTestId('video-player').props;
-      expect(await readStubFile(services, path)).toMatchObject({width: 384});
-    });
+    await expectPreviewFile(services, {width: 384});
     await fireEvent(await findPlayer(), 'error');
 
     await pressControl('Retry');
@@ -211,6 +243,7 @@ describe('the export', () => {
 
   it('can still be shared when it cannot be played', async () => {
     await exportClip(await openAnimateScreen());
+    await pressControl('Play');
 
     await fireEvent(screen.getByTestId('video-player'), 'error');
 

@@ -70,9 +70,7 @@ describe('options', () => {
 
     await enterCustomSize('8193', '15');
 
-    expect(
-      screen.getAllByText('Enter a whole number from 16 to 8192.'),
-    ).toHaveLength(2);
+    expect(screen.getAllByText('Use 16 to 8192')).toHaveLength(2);
   });
 
   it('remembers the size after a restart', async () => {

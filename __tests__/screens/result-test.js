@@ -35,7 +35,7 @@ describe('a job in progress', () => {
     await openRenderScreen(services);
     await pressControl('Time-lapse', 'radio');
     await pressControl('Render time-lapse');
-    await screen.findByText(/^Writing the file/);
+    await screen.findByText(/^Finishing/);
     return {services, control: encodeClip.mock.lastCall[1].control};
   }
 
@@ -144,13 +144,13 @@ describe('the result', () => {
   );
 
   it.each([
-    ['Share', 'shareSheet', 'shareFile', /share sheet couldn’t be opened/],
+    ['Share', 'shareSheet', 'shareFile', /share sheet didn’t open/],
     ['Save to Photos', 'photoLibrary', 'saveFile', /couldn’t be saved/],
     [
       'Set as wallpaper',
       'wallpaperManager',
       'openChooser',
-      /chooser couldn’t be opened/,
+      /chooser didn’t open/,
     ],
   ])(
     'reports a failure of "%s"',
@@ -164,11 +164,76 @@ describe('the result', () => {
     },
   );
 
-  it('is reached by Retry once there is enough space', async () => {
-    const {fileSystem} = await openRenderScreen();
-    fileSystem.setCapacity(1e6);
-    await pressControl('Render image');
+  it('shows no error after a dismissed share sheet', async () => {
+    const {shareSheet} = await openResultScreen();
+    shareSheet.shareFile.mockResolvedValue(undefined);
+
+    await pressControl('Share');
+
+    expect(shareSheet.shareFile).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText(/didn’t open/)).not.toBeOnTheScreen();
+  });
+
+  it('returns to the Editor on Done', async () => {
+    await openResultScreen();
+
+    await pressControl('Done');
+
+    expect(
+      await screen.findByRole('button', {name: 'Moves'}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a finished time-lapse', () => {
+  async function renderTimeLapse() {
+    await openRenderScreen();
+    await pressControl('Time-lapse', 'radio');
+    await pressControl('Render time-lapse');
+    await screen.findByRole('heading', {name: 'Ready'});
+  }
+
+  it('states its duration', async () => {
+    await renderTimeLapse();
+
+    expect(screen.getByText(/^128 × 128 MP4 · 10 s/)).toBeOnTheScreen();
+  });
+
+  it('does not cover the picture with its blank first frame before Play', async () => {
+    await renderTimeLapse();
+
+    expect(screen.queryByTestId('video-player')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a full disk', () => {
+  async function failRender(outputLabel) {
+    const services = await openRenderScreen();
+    services.fileSystem.setCapacity(1e6);
+    await pressControl(outputLabel, 'radio');
+    await pressControl(`Render ${outputLabel.toLowerCase()}`);
     await screen.findByRole('heading', {name: 'Not enough space'});
+    return services;
+  }
+
+  it('offers a way back to the sizes', async () => {
+    await failRender('Image');
+
+    await pressControl('Choose a smaller size');
+
+    expect(
+      await screen.findByRole('radio', {name: 'Square'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no smaller size for a wallpaper', async () => {
+    await failRender('Wallpaper');
+
+    expect(screen.queryByText('Choose a smaller size')).not.toBeOnTheScreen();
+  });
+
+  it('renders on Retry once there is enough space', async () => {
+    const {fileSystem} = await failRender('Image');
     fileSystem.setCapacity(1e9);
 
     await pressControl('Retry');

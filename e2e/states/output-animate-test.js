@@ -1,6 +1,9 @@
+import {rejectMethod, suspendMethod} from '../support/faults';
+import {holdNotices} from '../support/notices';
+import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
-import {getControl, tapControl} from '../support/touch';
-import {openRenderScreen, rejectMethod, suspendMethod} from './output-support';
+import {getControl, tapControl, tapDisabledControl} from '../support/touch';
+import {openRenderScreen} from './output-support';
 
 const QUICK_CLIP = {
   durationSec: 1,
@@ -11,15 +14,24 @@ const QUICK_CLIP = {
 };
 
 async function openAnimateScreen(page, presetName, changes) {
-  await openRenderScreen(page, presetName, {
-    fields: {clip: {...QUICK_CLIP, changes}},
-  });
+  await openRenderScreen(
+    page,
+    copyPreset(presetName, {clip: {...QUICK_CLIP, changes}}),
+  );
   await tapControl(page, 'Animate', 'radio');
 }
 
 test('a clip from a starter to its export', async ({page, inspectState}) => {
   await openAnimateScreen(page, 'Marigold', []);
+  const dismissNotice = await holdNotices(page);
   await inspectState('animate-starters', getControl(page, 'Spin'));
+  await tapDisabledControl(page, 'Export clip');
+  await inspectState(
+    'animate-export-disabled',
+    page.getByText('Add a change first'),
+  );
+  await dismissNotice();
+
   const resumePreview = await suspendMethod(page, 'fileSystem', 'getFileSize');
   await tapControl(page, 'Spin');
   await inspectState(
@@ -33,19 +45,25 @@ test('a clip from a starter to its export', async ({page, inspectState}) => {
 
   await tapControl(page, 'Export clip');
   await inspectState('result-mp4', getControl(page, 'Share'));
+  await tapControl(page, 'Play');
   await page.locator('video').filter({visible: true}).dispatchEvent('error');
   await inspectState(
     'result-playback-failed',
     page.getByText('can’t play here'),
   );
+  await dismissNotice();
   await tapControl(page, 'Back');
 
   await tapControl(page, 'GIF', 'radio');
   await tapControl(page, 'Export clip');
   await inspectState('result-gif', getControl(page, 'Share'));
   await tapControl(page, 'Back');
-  await getControl(page, /^Story/, 'radio').tap({force: true});
-  await inspectState('animate-gif-sizes', getControl(page, /^Story/, 'radio'));
+  await tapDisabledControl(page, /^Story/, 'radio');
+  await inspectState(
+    'animate-size-disabled',
+    page.getByText('too large for a GIF'),
+  );
+  await dismissNotice();
 
   await rejectMethod(page, 'clipEncoder', 'encodeClip', 'ENCODER_INTERRUPTED');
   await tapControl(page, 'MP4', 'radio');
@@ -65,10 +83,10 @@ test('seven changes and their pickers', async ({page, inspectState}) => {
       targetId: 'move-1',
       param: 'bendAmount',
       bendType: 'handkerchief',
-      from: -0.25,
+      from: 0.25,
       to: -0.75,
     },
-    {targetId: 'lens', param: 'rotation', from: -180, to: 180},
+    {targetId: 'lens', param: 'rotation', from: -360, to: 360},
     {targetId: 'move-2', param: 'weight', from: 1, to: 3},
     {targetId: 'move-2', param: 'size', from: 0.3, to: 0.45},
     {targetId: 'move-2', param: 'positionX', from: 0, to: 0.3},
@@ -107,9 +125,10 @@ test('seven changes and their pickers', async ({page, inspectState}) => {
   await tapControl(page, 'Cancel');
   await tapControl(page, /^Story/, 'radio');
   await tapControl(page, /^Best/, 'radio');
-  await getControl(page, 'Add change').tap({force: true});
+  await holdNotices(page);
+  await tapDisabledControl(page, 'Add change');
   await inspectState(
-    'animate-limit-reason',
+    'animate-add-disabled',
     page.getByText('A clip holds up to'),
   );
 });

@@ -1,6 +1,6 @@
+import {openPreset} from '../support/app';
 import {test} from '../support/states';
 import {dragFingers, getCenter, getControl, tapControl} from '../support/touch';
-import {openRenderScreen} from './output-support';
 
 async function submitSize(page, widthText, heightText) {
   await getControl(page, 'Width', 'textbox').fill(widthText);
@@ -12,7 +12,8 @@ const getSummary = (page, width, height) =>
   page.getByText(new RegExp(`^${width}\\s×\\s${height}\\s.*about`));
 
 test('the output types and sizes of Render', async ({page, inspectState}) => {
-  await openRenderScreen(page, 'Hoarfrost');
+  await openPreset(page, 'Hoarfrost');
+  await tapControl(page, 'Render');
   for (const [label, width, height] of [
     ['Screen', '\\d+', '\\d+'],
     ['4K', 3840, 2160],
@@ -52,7 +53,7 @@ test('the output types and sizes of Render', async ({page, inspectState}) => {
   await submitSize(page, '9000', '');
   await inspectState(
     'render-custom-errors',
-    page.getByText('Enter a whole number').first(),
+    page.getByText('Use 16 to 8192').first(),
   );
   await submitSize(page, '8192', '16');
   await inspectState('render-custom-extreme', getSummary(page, 8192, 16));
@@ -62,9 +63,8 @@ test('Render without wallpaper support and with a failed worker', async ({
   page,
   inspectState,
 }) => {
-  await openRenderScreen(page, 'Hoarfrost', {
-    query: '?worker=failing&wallpaper=unsupported',
-  });
+  await openPreset(page, 'Hoarfrost', '?worker=failing&wallpaper=unsupported');
+  await tapControl(page, 'Render');
   await tapControl(page, 'Screen', 'radio');
   await inspectState('render-preview-failed', getControl(page, 'Retry'));
   await tapControl(page, 'Render image');

@@ -1,10 +1,10 @@
+import {rejectMethod, setDiskCapacity, suspendMethod} from '../support/faults';
 import {expect} from '../support/fixtures';
+import {holdNotices} from '../support/notices';
+import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
-import {openRenderScreen, rejectMethod, suspendMethod} from './output-support';
-
-const LONG_NAME =
-  'Hoarfrost on the kitchen window, the morning after the storm';
+import {openRenderScreen} from './output-support';
 
 async function chooseQuickOptions(page) {
   await tapControl(page, 'Custom', 'radio');
@@ -14,14 +14,11 @@ async function chooseQuickOptions(page) {
   await tapControl(page, /^Draft/, 'radio');
 }
 
-const setCapacity = (page, byteCount) =>
-  page.evaluate(
-    (capacity) => window.services.fileSystem.setCapacity(capacity),
-    byteCount,
-  );
+/** The progress at which a Draft image starts to write its file. */
+const getPartialProgress = (page) => page.getByText(/^[5-9]\d%$/);
 
 test('an image job and its destinations', async ({page, inspectState}) => {
-  await openRenderScreen(page, 'Hoarfrost');
+  await openRenderScreen(page, copyPreset('Hoarfrost'));
   await chooseQuickOptions(page);
   const resumeStart = await suspendMethod(page, 'fileSystem', 'getFreeSpace');
   const resumeWrites = await suspendMethod(page, 'fileSystem', 'appendBytes');
@@ -29,32 +26,40 @@ test('an image job and its destinations', async ({page, inspectState}) => {
   await tapControl(page, 'Render image');
   await inspectState('job-starting', page.getByText('0%', {exact: true}));
   await resumeStart();
-  await inspectState('job-running', page.getByText(/^[5-9]\d%$/));
+  await inspectState('job-running', getPartialProgress(page));
   await tapControl(page, 'Back');
   await inspectState('job-leave-prompt', getControl(page, 'Keep going'));
   await tapControl(page, 'Keep going');
   await resumeWrites();
-  await inspectState('job-encoding', page.getByText('Writing the file'));
+  await inspectState('job-encoding', page.getByText('Finishing'));
   await resumeEnd();
   await inspectState('result-image', getControl(page, 'Share'));
 
+  const dismissNotice = await holdNotices(page);
+  // A dismissed share sheet resolves without sending the file.
   await page.evaluate(() => {
     window.services.shareSheet.shareFile = async () => {};
   });
   await tapControl(page, 'Share');
   await inspectState('result-share-dismissed', getControl(page, 'Share'));
-  expect(await page.getByRole('status').count()).toBe(0);
+  await expect(page.getByRole('status')).toBeHidden();
 
   const resumeSave = await suspendMethod(page, 'photoLibrary', 'saveFile');
   await tapControl(page, 'Save to Photos');
   await inspectState('result-saving', page.getByRole('progressbar'));
   await resumeSave();
   await inspectState('result-saved', page.getByText('Saved to Photos'));
+  await dismissNotice();
 
   await rejectMethod(page, 'photoLibrary', 'saveFile', 'PERMISSION_DENIED');
   await tapControl(page, 'Save to Photos');
   await inspectState('result-photos-denied', getControl(page, 'Share instead'));
-  await tapControl(page, 'Not now');
+  await rejectMethod(page, 'photoLibrary', 'openPermissionSettings');
+  await tapControl(page, 'Open Settings');
+  await inspectState(
+    'result-settings-failed',
+    page.getByText('Settings didn’t open'),
+  );
 
   await rejectMethod(page, 'photoLibrary', 'saveFile');
   await tapControl(page, 'Save to Photos');
@@ -63,13 +68,13 @@ test('an image job and its destinations', async ({page, inspectState}) => {
   await tapControl(page, 'Share');
   await inspectState(
     'result-share-failed',
-    page.getByText('share sheet couldn’t'),
+    page.getByText('share sheet didn’t open'),
   );
   await rejectMethod(page, 'wallpaperManager', 'openChooser');
   await tapControl(page, 'Set as wallpaper');
   await inspectState(
     'result-wallpaper-failed',
-    page.getByText('chooser couldn’t'),
+    page.getByText('chooser didn’t open'),
   );
 });
 
@@ -77,23 +82,23 @@ test('a full disk, a wallpaper and a time-lapse, with a long name', async ({
   page,
   inspectState,
 }) => {
-  await openRenderScreen(page, 'Hoarfrost', {fields: {name: LONG_NAME}});
+  await openRenderScreen(page, copyPreset('Hoarfrost', {name: LONG_NAME}));
   await chooseQuickOptions(page);
   const noSpaceHeading = getControl(page, 'Not enough space', 'heading');
   await tapControl(page, 'Wallpaper', 'radio');
-  await setCapacity(page, 1e7);
+  await setDiskCapacity(page, 1e7);
   await tapControl(page, 'Render wallpaper');
   await inspectState('job-no-space-before-start', noSpaceHeading);
 
-  await setCapacity(page, 1e9);
+  await setDiskCapacity(page, 1e9);
   const resumeWrites = await suspendMethod(page, 'fileSystem', 'appendBytes');
   await tapControl(page, 'Retry');
-  await page.getByText(/^[5-9]\d%$/).waitFor();
-  await setCapacity(page, 0);
+  await getPartialProgress(page).waitFor();
+  await setDiskCapacity(page, 0);
   await resumeWrites();
   await inspectState('job-no-space-part-way', noSpaceHeading);
 
-  await setCapacity(page, 1e9);
+  await setDiskCapacity(page, 1e9);
   await tapControl(page, 'Retry');
   await inspectState('result-wallpaper', getControl(page, 'Set as wallpaper'));
 

@@ -1,12 +1,15 @@
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
-import {Header, PreviewScreen} from '../../components';
+import {Header, PreviewScreen, UndoButton} from '../../components';
 import {DEFAULT_CLIP, hasProperty} from '../../project/clip';
 import {selectProject, updateProject} from '../../store/editor';
 import {ExportFooter, useSampleRate} from '../export';
 import {createExportRequest} from './clip-requests';
 import ClipControls from './ClipControls';
 import ClipPreview from './ClipPreview';
+
+/** With the starters, or with one change. */
+const RESERVED_HEIGHT = 680;
 
 const selectProjectWithoutClip = (state) => ({
   ...selectProject(state),
@@ -30,7 +33,8 @@ export default function AnimateScreen() {
 
   return (
     <PreviewScreen
-      header={<Header title="Animate" />}
+      reservedHeight={RESERVED_HEIGHT}
+      header={<Header title="Animate" actions={<UndoButton />} />}
       preview={<ClipPreview project={project} clip={clip} size={request} />}
       footer={
         <ExportFooter

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {StyleSheet} from 'react-native';
 
-import {Button, Callout, Card, IconButton} from '../../components';
+import {Callout, Card, IconButton} from '../../components';
 import {hasProperty} from '../../project/clip';
 import {getNoEffectReason, getPropertyLabel} from './change-text';
 import ChangeEditor from './ChangeEditor';
@@ -21,14 +21,16 @@ export default function ChangeCard({
   onRemove,
   onLayout,
 }) {
-  const removeProps = {label: 'Remove change', icon: Trash, onPress: onRemove};
+  const removeButton = (
+    <IconButton label="Remove change" icon={Trash} onPress={onRemove} />
+  );
   if (!hasProperty(project, change)) {
     return (
       <Callout
         title={getPropertyLabel(change)}
-        message={`${getNoEffectReason(project, change)}, so the clip skips this change.`}>
-        <Button isCompact {...removeProps} />
-      </Callout>
+        message={`${getNoEffectReason(project, change)}, so the clip skips this change.`}
+        action={removeButton}
+      />
     );
   }
   return (
@@ -41,7 +43,7 @@ export default function ChangeCard({
       />
       {isExpanded && (
         <ChangeEditor project={project} change={change} onChange={onChange}>
-          <IconButton {...removeProps} />
+          {removeButton}
         </ChangeEditor>
       )}
     </Card>

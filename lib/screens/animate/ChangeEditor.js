@@ -10,12 +10,18 @@ import {
 } from '../../project/clip';
 import {getTargetLabel} from '../../project/targets';
 import {spacing} from '../../theme';
-import {getNoEffectReason, getPropertyLabel, PARAM_TEXTS} from './change-text';
+import {
+  describeBends,
+  getNoEffectReason,
+  getPropertyLabel,
+  PARAM_TEXTS,
+} from './change-text';
 import SelectButton from './SelectButton';
 
 const styles = StyleSheet.create({
   editor: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-  selectors: {marginBottom: spacing.md},
+  selectors: {marginHorizontal: -spacing.xs, marginBottom: spacing.md},
+  propertySelector: {flex: 1},
 });
 
 /** The controls of one change, whose property is present in `project`. `children` end its first row. */
@@ -27,9 +33,10 @@ export default function ChangeEditor({project, change, onChange, children}) {
     format: {isAngle},
     isLogarithmic: change.param === 'weight',
   };
-  const targetOptions = Array.from(getClipTargets(project).keys(), (id) => ({
+  const targetOptions = Array.from(getClipTargets(project), ([id, target]) => ({
     value: id,
     label: getTargetLabel(project, id),
+    description: describeBends(target),
   }));
   const propertyOptions = listProperties(project, change.targetId).map(
     (property) => ({
@@ -54,6 +61,7 @@ export default function ChangeEditor({project, change, onChange, children}) {
           selectedLabel={getPropertyLabel(change)}
           options={propertyOptions}
           onChange={(property) => onChange(createChange(project, property))}
+          style={styles.propertySelector}
         />
         {children}
       </Row>

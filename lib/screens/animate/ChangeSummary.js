@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   getTargetAppearance,
   Icon,
+  Row,
   TargetBadge,
   Text,
   Touchable,
@@ -22,7 +23,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  labels: {flex: 1, marginLeft: spacing.xs},
+  // The values move below a label that leaves them no room.
+  texts: {
+    flex: 1,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+    marginLeft: spacing.xs,
+  },
+  labels: {flexShrink: 1},
 });
 
 /** The row that names a change and opens its editor. */
@@ -37,15 +46,19 @@ export default function ChangeSummary({project, change, isExpanded, onPress}) {
       onPress={onPress}
       style={styles.row}>
       <TargetBadge {...getTargetAppearance(project, change.targetId)} />
-      <View style={styles.labels}>
-        <Text variant="bodyBold">{propertyLabel}</Text>
-        <Text variant="caption" color="secondary">
-          {targetLabel}
-        </Text>
-      </View>
-      <Text variant="value">{startText}</Text>
-      <Icon icon={ArrowRight} color="secondary" size={14} />
-      <Text variant="value">{endText}</Text>
+      <Row style={styles.texts}>
+        <View style={styles.labels}>
+          <Text variant="bodyBold">{propertyLabel}</Text>
+          <Text variant="caption" color="secondary">
+            {targetLabel}
+          </Text>
+        </View>
+        <Row>
+          <Text variant="value">{startText}</Text>
+          <Icon icon={ArrowRight} color="secondary" size={14} />
+          <Text variant="value">{endText}</Text>
+        </Row>
+      </Row>
       <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondary" />
     </Touchable>
   );

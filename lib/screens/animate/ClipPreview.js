@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {LiveFlame, RenderFailure, Spinner, useServices} from '../../components';
 import {colors, radii, sizes, spacing} from '../../theme';
-import {PictureFrame, VideoLoop} from '../export';
+import {PictureFrame, PlaybackButton, usePlayback} from '../export';
 import {createPreviewRequests} from './clip-requests';
 import {useClipPreview} from './use-clip-preview';
 
@@ -24,7 +24,8 @@ const styles = StyleSheet.create({
 
 /** A low-resolution loop of `clip` with the aspect ratio of `size`; without changes, a still. */
 export default function ClipPreview({project, clip, size}) {
-  const {PixelView} = useServices();
+  const {PixelView, VideoPlayer} = useServices();
+  const {isPaused, togglePlayback} = usePlayback();
   const {changes, durationSec, loopMode} = clip;
   const aspectRatio = size.width / size.height;
   const requests = useMemo(() => {
@@ -35,6 +36,8 @@ export default function ClipPreview({project, clip, size}) {
   }, [aspectRatio, changes, durationSec, loopMode, project]);
   const {phase, path, pixelViewRef, reportFailure, retryPreview} =
     useClipPreview(requests);
+  const isBusy =
+    phase === 'rendering' || (phase === 'idle' && requests.length > 0);
 
   return (
     <PictureFrame size={phase === 'failed' ? FAILURE_FRAME_SIZE : size}>
@@ -42,10 +45,20 @@ export default function ClipPreview({project, clip, size}) {
       {phase === 'idle' && (
         <LiveFlame project={project} style={StyleSheet.absoluteFill} />
       )}
-      {phase === 'rendering' && (
+      {isBusy && (
         <Spinner label="Preparing the preview" style={styles.spinner} />
       )}
-      {phase === 'ready' && <VideoLoop path={path} onError={reportFailure} />}
+      {phase === 'ready' && (
+        <>
+          <VideoPlayer
+            path={path}
+            isPaused={isPaused}
+            onError={reportFailure}
+            style={StyleSheet.absoluteFill}
+          />
+          <PlaybackButton isPaused={isPaused} onPress={togglePlayback} />
+        </>
+      )}
       {phase === 'failed' && <RenderFailure onRetry={retryPreview} />}
     </PictureFrame>
   );

@@ -8,13 +8,12 @@ import {colors, radii, spacing} from '../../theme';
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.raised,
   },
@@ -30,6 +29,7 @@ export default function SelectButton({
   selectedLabel,
   options,
   onChange,
+  style,
 }) {
   const [isOpen, setIsOpen] = useState(false);
   const actions = options.map(({value, ...rowProps}) => {
@@ -51,8 +51,8 @@ export default function SelectButton({
       <Touchable
         label={`${label}, ${selectedLabel}`}
         onPress={() => setIsOpen(true)}
-        style={styles.button}>
-        <Text variant="captionBold" numberOfLines={1} style={styles.value}>
+        style={[styles.button, style]}>
+        <Text variant="captionBold" style={styles.value}>
           {selectedLabel}
         </Text>
         <Icon icon={ChevronsUpDown} color="secondary" size={16} />

@@ -2,11 +2,16 @@ import Orbit from 'lucide-react-native/icons/orbit';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scaling from 'lucide-react-native/icons/scaling';
 import Spline from 'lucide-react-native/icons/spline';
+import {StyleSheet} from 'react-native';
 
 import {Icon, Row, Text} from '../../components';
 import {listStarters} from '../../project/clip';
 import {OptionTile} from '../export';
 import {PARAM_TEXTS} from './change-text';
+
+const styles = StyleSheet.create({
+  tiles: {flexWrap: 'wrap'},
+});
 
 const STARTER_TILES = {
   rotation: {label: 'Spin', icon: RotateCw},
@@ -19,7 +24,7 @@ const STARTER_TILES = {
 export default function StarterPicker({project, onChoose}) {
   return (
     <>
-      <Row>
+      <Row style={styles.tiles}>
         {listStarters(project).map(({change, loopMode}) => {
           const {label, icon} = STARTER_TILES[change.param];
           return (

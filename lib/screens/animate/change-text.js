@@ -1,6 +1,7 @@
 import {formatNumber} from '../../components';
 import {getBendDefinition} from '../../engine/bends';
 import {roundToDecimals} from '../../engine/math';
+import {getBends} from '../../engine/transform';
 import {
   hasProperty,
   hasVisibleEffect,
@@ -38,6 +39,17 @@ export function getPropertyLabel({param, bendType}) {
   return bendDefinition
     ? `${bendDefinition.label} amount`
     : PARAM_TEXTS[param].label;
+}
+
+/**
+ * @param {import('../../project/targets').Target} target
+ * @returns {string} Such as "Linear, Swirl".
+ */
+export function describeBends(target) {
+  const labels = getBends(target).map(
+    ({type}) => getBendDefinition(type).label,
+  );
+  return labels.join(', ') || 'No bends';
 }
 
 /**

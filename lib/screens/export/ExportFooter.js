@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
-import {Button, Text} from '../../components';
+import {Button, Text, useFontScale} from '../../components';
 import {planOutput} from '../../store/render-job';
 import {spacing} from '../../theme';
 import {describeFile, formatEstimate} from './output-text';
@@ -17,9 +17,13 @@ export default function ExportFooter({request, sampleRate, ...buttonProps}) {
   const navigation = useNavigation();
   const {frameCount, workSize} = planOutput(request);
   const estimatedSec = sampleRate ? workSize / sampleRate : null;
+  const isTextEnlarged = useFontScale() > 1;
+  const countText =
+    frameCount > 1 ? `${frameCount} frames` : `${request.passes} passes`;
+  // A second line would take its height from the controls.
   const summaryParts = [
     describeFile(request),
-    frameCount > 1 ? `${frameCount} frames` : `${request.passes} passes`,
+    !isTextEnlarged && countText,
     estimatedSec && formatEstimate(estimatedSec),
   ];
   return (

@@ -1,11 +1,14 @@
 import {StyleSheet} from 'react-native';
 
-import {cardStyles, Text, Touchable} from '../../components';
+import {cardStyles, Text, Touchable, useFontScale} from '../../components';
 import {radii, spacing} from '../../theme';
+
+/** Fits a label of eight letters at the default text size. */
+const MIN_TILE_WIDTH = 56;
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
@@ -17,19 +20,16 @@ const styles = StyleSheet.create({
   label: {fontSize: 12},
 });
 
-/** One of a row of equally wide cards: `children` as a picture, above `label`. */
+/** One of a wrapping row of equally wide cards: `children` as a picture, above `label`. */
 export default function OptionTile({label, style, children, ...props}) {
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
     <Touchable
       label={label}
-      style={[cardStyles.card, styles.tile, style]}
+      style={[cardStyles.card, styles.tile, {flexBasis}, style]}
       {...props}>
       {children}
-      <Text
-        variant="captionBold"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.label}>
+      <Text variant="captionBold" style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -1,14 +1,24 @@
 import {StyleSheet, View} from 'react-native';
 
 import {cardStyles, useLayoutSize} from '../../components';
+import {radii} from '../../theme';
 import Checkerboard from './Checkerboard';
 import {fitSize} from './fit-size';
+
+/** Of the shorter side, so that the corners of a narrow frame hide little of the picture. */
+const MAX_RADIUS_FRACTION = 1 / 8;
 
 const styles = StyleSheet.create({
   bounds: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   // Absolute, so that the frame's size cannot feed back into the bounds that it is fitted to.
   frame: {position: 'absolute', boxSizing: 'content-box'},
 });
+
+function getFrameStyle(size, bounds) {
+  const {width, height} = fitSize(size, bounds);
+  const maxRadius = MAX_RADIUS_FRACTION * Math.min(width, height);
+  return {width, height, borderRadius: Math.min(radii.card, maxRadius)};
+}
 
 /** Centers the largest frame with the aspect ratio of `size` in its bounds, around `children`. */
 export default function PictureFrame({size, isTransparent, style, children}) {
@@ -19,7 +29,7 @@ export default function PictureFrame({size, isTransparent, style, children}) {
         style={[
           cardStyles.picture,
           styles.frame,
-          bounds && fitSize(size, bounds),
+          bounds && getFrameStyle(size, bounds),
         ]}>
         {isTransparent && <Checkerboard />}
         {children}

@@ -1,10 +1,12 @@
 // The parts that the Render, Animate and Result screens share.
 export {default as ExportFooter} from './ExportFooter';
+export {default as LabelledPixels} from './LabelledPixels';
 export {default as OptionTile} from './OptionTile';
 export {default as PictureFrame} from './PictureFrame';
+export {default as PlaybackButton} from './PlaybackButton';
 export {default as QualityPicker} from './QualityPicker';
-export {default as VideoLoop} from './VideoLoop';
 export {fitSize} from './fit-size';
 export {describeFile, formatEstimate} from './output-text';
 export {useIsWallpaperSupported} from './use-is-wallpaper-supported';
+export {usePlayback} from './use-playback';
 export {useSampleRate} from './use-sample-rate';

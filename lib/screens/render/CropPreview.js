@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 
 import {
-  LiveFlame,
   Text,
   TouchArea,
   useCameraListeners,
@@ -9,7 +8,8 @@ import {
 } from '../../components';
 import {subtractVectors} from '../../engine/vector';
 import {spacing} from '../../theme';
-import {fitSize, PictureFrame} from '../export';
+import {fitSize} from '../export';
+import CropPicture from './CropPicture';
 
 const styles = StyleSheet.create({
   area: {flex: 1},
@@ -38,7 +38,6 @@ function translateListeners({onGrab, onTap}, origin) {
  * crop takes touches too, because two fingers do not fit on a narrow one.
  */
 export default function CropPreview({request, onCameraChange}) {
-  const {project, isTransparent} = request;
   const [layoutSize, handleLayout] = useLayoutSize();
   const areaSize = layoutSize ?? request;
   const cropSize = fitSize(request, areaSize);
@@ -48,7 +47,7 @@ export default function CropPreview({request, onCameraChange}) {
   };
   const listeners = useCameraListeners({
     size: cropSize,
-    getCamera: () => project.camera,
+    getCamera: () => request.project.camera,
     onChange: onCameraChange,
   });
   return (
@@ -58,13 +57,13 @@ export default function CropPreview({request, onCameraChange}) {
         listeners={translateListeners(listeners, cropOrigin)}
         onLayout={handleLayout}
         style={styles.area}>
-        <PictureFrame size={request} isTransparent={isTransparent}>
-          <LiveFlame
-            project={project}
-            isTransparent={isTransparent}
-            style={StyleSheet.absoluteFill}
+        {layoutSize && (
+          <CropPicture
+            request={request}
+            width={cropSize.width}
+            height={cropSize.height}
           />
-        </PictureFrame>
+        )}
       </TouchArea>
       <Text variant="label" color="secondary" style={styles.hint}>
         Drag or pinch to reframe

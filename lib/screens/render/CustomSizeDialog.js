@@ -4,12 +4,17 @@ import {StyleSheet} from 'react-native';
 import {Dialog, parseNumber, Row, TextField} from '../../components';
 import {IMAGE_DIMENSION_RANGE} from '../../renderer/image-size';
 
+const RANGE_TEXT = `${IMAGE_DIMENSION_RANGE.min} to ${IMAGE_DIMENSION_RANGE.max}`;
+
+/** Fits one line of a half-width field, so that the buttons stay above the keyboard. */
+const ERROR_TEXT = `Use ${RANGE_TEXT}`;
+
 const styles = StyleSheet.create({
   fields: {alignItems: 'flex-start'},
   field: {flex: 1},
 });
 
-const parseSide = (text) =>
+const parseDimension = (text) =>
   parseNumber(text.trim(), IMAGE_DIMENSION_RANGE, {isInteger: true});
 
 /** Asks for a width and a height in pixels, and stays open until both are valid. */
@@ -17,8 +22,8 @@ export default function CustomSizeDialog({initialSize, onSubmit, onDismiss}) {
   const [widthText, setWidthText] = useState(String(initialSize.width));
   const [heightText, setHeightText] = useState(String(initialSize.height));
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const width = parseSide(widthText);
-  const height = parseSide(heightText);
+  const width = parseDimension(widthText);
+  const height = parseDimension(heightText);
 
   function submitSize() {
     setHasSubmitted(true);
@@ -37,7 +42,7 @@ export default function CustomSizeDialog({initialSize, onSubmit, onDismiss}) {
   return (
     <Dialog
       title="Custom size"
-      message={`In pixels, up to ${IMAGE_DIMENSION_RANGE.max} a side.`}
+      message={`${RANGE_TEXT} pixels a side.`}
       isDismissable={false}
       onDismiss={onDismiss}
       actions={[
@@ -49,14 +54,14 @@ export default function CustomSizeDialog({initialSize, onSubmit, onDismiss}) {
           autoFocus
           label="Width"
           value={widthText}
-          error={hasSubmitted && width.error}
+          error={hasSubmitted && width.error && ERROR_TEXT}
           onChangeText={setWidthText}
           {...fieldProps}
         />
         <TextField
           label="Height"
           value={heightText}
-          error={hasSubmitted && height.error}
+          error={hasSubmitted && height.error && ERROR_TEXT}
           onChangeText={setHeightText}
           {...fieldProps}
         />

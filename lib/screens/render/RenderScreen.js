@@ -18,7 +18,7 @@ const DEFAULT_OPTIONS = {
 };
 
 /** A wallpaper has fewer controls, which leaves more height for its tall preview. */
-const RESERVED_HEIGHTS = {wallpaper: 334};
+const RESERVED_HEIGHTS = {image: 526, timeLapse: 526, wallpaper: 346};
 
 const START_LABELS = {
   image: 'Render image',
@@ -56,7 +56,8 @@ export default function RenderScreen() {
   const resetButton = camera && (
     <Button
       isCompact
-      label="Reset framing"
+      label="Reset"
+      accessibilityLabel="Reset framing"
       icon={RotateCcw}
       onPress={() => setCamera(null)}
     />

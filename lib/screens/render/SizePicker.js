@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {Row} from '../../components';
 import CustomSizeDialog from './CustomSizeDialog';
@@ -7,11 +8,15 @@ import SizeTile from './SizeTile';
 
 const CUSTOM_OUTLINE_SIZE = {width: 5, height: 4};
 
+const styles = StyleSheet.create({
+  tiles: {flexWrap: 'wrap'},
+});
+
 /** Chooses a size id: one of `SIZE_PRESETS`, or a typed width and height. */
 export default function SizePicker({sizeId, onChange}) {
-  const [isTyping, setIsTyping] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
-    <Row role="radiogroup" aria-label="Size">
+    <Row role="radiogroup" aria-label="Size" style={styles.tiles}>
       {SIZE_PRESETS.map(({id, label}) => (
         <SizeTile
           key={id}
@@ -26,13 +31,13 @@ export default function SizePicker({sizeId, onChange}) {
         label="Custom"
         size={CUSTOM_OUTLINE_SIZE}
         isSelected={SIZE_PRESETS.every(({id}) => id !== sizeId)}
-        onPress={() => setIsTyping(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
-      {isTyping && (
+      {isDialogOpen && (
         <CustomSizeDialog
           initialSize={resolveSize(sizeId)}
           onSubmit={({width, height}) => onChange(`${width}x${height}`)}
-          onDismiss={() => setIsTyping(false)}
+          onDismiss={() => setIsDialogOpen(false)}
         />
       )}
     </Row>

@@ -4,13 +4,18 @@ import {useDispatch} from 'react-redux';
 
 import {useServices} from '../../components';
 import {showNotice} from '../../store/notice-slice';
-import {VideoLoop} from '../export';
+import {PlaybackButton, usePlayback} from '../export';
 
-/** Plays a finished GIF or MP4 over its last frame, which stays if playback fails. */
+/**
+ * Plays a finished GIF or MP4 over its last frame. That frame shows before playback starts, after
+ * it fails, and in place of a paused GIF, which `Image` cannot pause.
+ */
 export default function ClipPlayer({file}) {
   const dispatch = useDispatch();
-  const {fileSystem} = useServices();
+  const {fileSystem, VideoPlayer} = useServices();
+  const {hasStarted, isPaused, togglePlayback} = usePlayback();
   const [hasFailed, setHasFailed] = useState(false);
+  const isGif = file.mimeType === 'image/gif';
 
   function handleError() {
     setHasFailed(true);
@@ -20,14 +25,25 @@ export default function ClipPlayer({file}) {
   if (hasFailed) {
     return null;
   }
-  return file.mimeType === 'image/gif' ? (
-    <Image
-      accessibilityLabel="Finished clip"
-      source={{uri: fileSystem.getFileUri(file.path)}}
-      onError={handleError}
-      style={StyleSheet.absoluteFill}
-    />
-  ) : (
-    <VideoLoop path={file.path} onError={handleError} />
+  return (
+    <>
+      {isGif && !isPaused && (
+        <Image
+          accessibilityLabel="Finished clip"
+          source={{uri: fileSystem.getFileUri(file.path)}}
+          onError={handleError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!isGif && hasStarted && (
+        <VideoPlayer
+          path={file.path}
+          isPaused={isPaused}
+          onError={handleError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <PlaybackButton isPaused={isPaused} onPress={togglePlayback} />
+    </>
   );
 }

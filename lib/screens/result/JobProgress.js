@@ -8,7 +8,7 @@ import {useRemainingTime} from './use-remaining-time';
 const styles = StyleSheet.create({
   // As high as the button that replaces it, so that the picture stays where it is.
   status: {minHeight: sizes.button, gap: spacing.sm},
-  labels: {justifyContent: 'space-between'},
+  statusText: {flex: 1},
   track: {
     height: 6,
     overflow: 'hidden',
@@ -23,14 +23,14 @@ export default function JobProgress({job, estimatedSec, onCancel}) {
   const remainingSec = useRemainingTime(job.progress, estimatedSec);
   const percent = Math.round(100 * job.progress);
   const statusParts = [
-    job.state === 'encoding' ? 'Writing the file' : 'Drawing',
+    job.state === 'encoding' ? 'Finishing' : 'Drawing',
     remainingSec && `${formatEstimate(remainingSec)} left`,
   ];
   return (
     <>
       <View style={styles.status}>
-        <Row style={styles.labels}>
-          <Text variant="caption" color="secondary">
+        <Row>
+          <Text variant="caption" color="secondary" style={styles.statusText}>
             {statusParts.filter(Boolean).join(' · ')}
           </Text>
           <Text variant="value">{percent}%</Text>

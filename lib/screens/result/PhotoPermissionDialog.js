@@ -13,7 +13,7 @@ export default function PhotoPermissionDialog({
   return (
     <Dialog
       title="No access to Photos"
-      message="Allow Filigree to add to your photo library in Settings, or send the file with the share sheet."
+      message="Allow Filigree to add photos in Settings, or share the file instead."
       onDismiss={onDismiss}
       actions={[
         {label: 'Not now', onPress: onDismiss},

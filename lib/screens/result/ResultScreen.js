@@ -1,14 +1,15 @@
 import {useEffect} from 'react';
 
-import {Header, Screen} from '../../components';
+import {Button, Header} from '../../components';
 import {planOutput} from '../../store/render-job';
-import {useIsWallpaperSupported} from '../export';
+import {LabelledPixels, PictureFrame, useIsWallpaperSupported} from '../export';
 import ClipPlayer from './ClipPlayer';
 import JobFailure from './JobFailure';
 import JobProgress from './JobProgress';
 import LeaveGuard from './LeaveGuard';
 import OutputActions from './OutputActions';
-import OutputPicture from './OutputPicture';
+import OutputCaption from './OutputCaption';
+import ResultLayout from './ResultLayout';
 import {useRenderJob} from './use-render-job';
 
 function listDestinations(outputType, isWallpaperSupported) {
@@ -42,27 +43,51 @@ export default function ResultScreen({navigation, route}) {
   }, [job.state, navigation]);
 
   if (job.state === 'failed') {
-    return <JobFailure error={job.error} onRetry={retryJob} />;
+    return (
+      <JobFailure
+        error={job.error}
+        isResizable={request.outputType !== 'wallpaper'}
+        onRetry={retryJob}
+      />
+    );
   }
-  const footer = file ? (
-    <OutputActions
-      file={file}
-      destinations={listDestinations(request.outputType, isWallpaperSupported)}
-    />
-  ) : (
-    <JobProgress job={job} estimatedSec={estimatedSec} onCancel={cancelJob} />
+  const doneButton = file && (
+    <Button isCompact label="Done" onPress={() => navigation.popTo('Editor')} />
   );
   return (
-    <Screen
-      header={<Header title={file ? 'Ready' : 'Rendering'} />}
-      footer={footer}>
-      <OutputPicture
-        request={request}
-        fileSize={job.fileSize}
-        pixelViewRef={pixelViewRef}>
-        {file && frameCount > 1 && <ClipPlayer file={file} />}
-      </OutputPicture>
+    <>
+      <ResultLayout
+        header={
+          <Header title={file ? 'Ready' : 'Rendering'} actions={doneButton} />
+        }
+        picture={
+          <PictureFrame size={request} isTransparent={request.isTransparent}>
+            <LabelledPixels
+              ref={pixelViewRef}
+              label={`Render of ${request.project.name}`}
+            />
+            {file && frameCount > 1 && <ClipPlayer file={file} />}
+          </PictureFrame>
+        }
+        aspectRatio={request.width / request.height}
+        caption={<OutputCaption request={request} fileSize={job.fileSize} />}>
+        {file ? (
+          <OutputActions
+            file={file}
+            destinations={listDestinations(
+              request.outputType,
+              isWallpaperSupported,
+            )}
+          />
+        ) : (
+          <JobProgress
+            job={job}
+            estimatedSec={estimatedSec}
+            onCancel={cancelJob}
+          />
+        )}
+      </ResultLayout>
       {isInProgress && <LeaveGuard />}
-    </Screen>
+    </>
   );
 }

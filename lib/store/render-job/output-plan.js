@@ -29,6 +29,7 @@ const FILE_FORMATS = {
  * @typedef {object} OutputPlan
  * @property {{extension: string, mimeType: string, bytesPerPixel: number}} format
  * @property {number} frameCount
+ * @property {number} [durationSec] Of a clip or a time-lapse.
  * @property {number} workSize In samples.
  * @property {typeof renderImage | typeof renderClip} renderOutput
  */
@@ -44,6 +45,7 @@ export function planOutput(request) {
       return {
         format: FILE_FORMATS[project.clip.format],
         frameCount: getFrameCount(project.clip),
+        durationSec: project.clip.durationSec,
         workSize: getClipWorkSize(project.clip, request),
         renderOutput: renderClip,
       };
@@ -51,6 +53,7 @@ export function planOutput(request) {
       return {
         format: FILE_FORMATS.mp4,
         frameCount: getFrameCount({durationSec, fps: TIME_LAPSE_FPS}),
+        durationSec,
         workSize: getTimeLapseWorkSize(request),
         renderOutput: renderTimeLapse,
       };

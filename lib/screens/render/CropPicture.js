@@ -1,0 +1,34 @@
+import {useEffect, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {cardStyles, RenderFailure, useLiveRender} from '../../components';
+import {LabelledPixels, PictureFrame} from '../export';
+
+/**
+ * A live render of `request` in a frame of `width` × `height` points. A failure fills the parent,
+ * because a narrow frame has no room for it.
+ */
+export default function CropPicture({request, width, height}) {
+  const {project, isTransparent} = request;
+  const size = useMemo(() => ({width, height}), [width, height]);
+  const {pixelViewRef, status, showProject, retryRender} = useLiveRender(
+    size,
+    isTransparent,
+  );
+  useEffect(() => showProject(project), [project, showProject]);
+  return (
+    <>
+      <PictureFrame size={request} isTransparent={isTransparent}>
+        <LabelledPixels
+          ref={pixelViewRef}
+          label={`Preview of ${project.name}`}
+        />
+      </PictureFrame>
+      {status.phase === 'failed' && (
+        <View style={[cardStyles.picture, StyleSheet.absoluteFill]}>
+          <RenderFailure onRetry={retryRender} />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {canFitSidebar, Screen, useLayoutSize} from '../../components';
+import {sizes, spacing} from '../../theme';
+
+const styles = StyleSheet.create({
+  body: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.screen,
+    marginHorizontal: spacing.screen,
+    marginTop: spacing.xs,
+    marginBottom: spacing.lg,
+  },
+  landscapeBody: {flexDirection: 'row', marginBottom: spacing.xxl},
+  picture: {flex: 1},
+  sidebar: {
+    width: sizes.sidebar,
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.screen,
+  },
+  controls: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth - 2 * spacing.screen,
+    alignSelf: 'center',
+    gap: spacing.sm,
+  },
+});
+
+/**
+ * Gives `picture` all the space that `caption` and the controls in `children` leave. They go below
+ * it, or beside it in landscape.
+ */
+export default function ResultLayout({
+  header,
+  picture,
+  aspectRatio,
+  caption,
+  children,
+}) {
+  const hasSidebar = canFitSidebar(useWindowDimensions());
+  const [bodySize, handleLayout] = useLayoutSize();
+  // Keeps the caption next to a picture that does not need the whole height.
+  const heightLimit = bodySize &&
+    !hasSidebar && {maxHeight: bodySize.width / aspectRatio};
+  const controls = <View style={styles.controls}>{children}</View>;
+  return (
+    <Screen isWide header={header} footer={!hasSidebar && controls}>
+      <View
+        onLayout={handleLayout}
+        style={[styles.body, hasSidebar && styles.landscapeBody]}>
+        <View style={[styles.picture, heightLimit]}>{picture}</View>
+        <View style={hasSidebar && styles.sidebar}>
+          {caption}
+          {hasSidebar && controls}
+        </View>
+      </View>
+    </Screen>
+  );
+}
