@@ -1,7 +1,6 @@
 import {applyAffine, createSimilarity} from '../../lib/engine/affine';
 import {createViewAffine, insetViewport} from '../../lib/engine/camera';
 import {fitCamera} from '../../lib/engine/fit-camera';
-import {moveCamera} from '../../lib/project/camera-edits';
 import {createMove} from '../../lib/project/create-project';
 import {buildDotMove, buildProject} from '../../test/builders';
 import {matchApproximately} from '../../test/matchers';
@@ -44,36 +43,6 @@ describe('createViewAffine', () => {
       expect(point).toEqual(matchApproximately({x: 120, y: 220}));
     },
   );
-});
-
-describe('moveCamera', () => {
-  const PINCH = {from: CENTER, to: CENTER, scale: 1, angle: 0};
-
-  it('keeps the grabbed point of the picture under the fingers', () => {
-    const to = {x: 30, y: 70};
-
-    const camera = moveCamera(CAMERA, SIZE, {
-      from: {x: 200, y: 200},
-      to,
-      scale: 3,
-      angle: 1,
-    });
-
-    expect(applyAffine(createViewAffine(camera, SIZE), {x: 1, y: 0})).toEqual(
-      matchApproximately(to),
-    );
-  });
-
-  it.each([
-    [1000, 100],
-    [0.001, 0.05],
-  ])('limits a pinch by %p to the zoom %p', (scale, expectedZoom) => {
-    expect(moveCamera(CAMERA, SIZE, {...PINCH, scale}).zoom).toBe(expectedZoom);
-  });
-
-  it('ignores the slight twist of a pinch', () => {
-    expect(moveCamera(CAMERA, SIZE, {...PINCH, angle: 0.05}).rotation).toBe(0);
-  });
 });
 
 describe('fitCamera', () => {

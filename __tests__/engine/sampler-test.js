@@ -1,4 +1,4 @@
-import {createSimilarity} from '../../lib/engine/affine';
+import {createSimilarity, IDENTITY_AFFINE} from '../../lib/engine/affine';
 import {sampleHistogram} from '../../lib/engine/frame-render';
 import {readPixelSums} from '../../lib/engine/histogram';
 import {createFullBand} from '../../lib/engine/plotter';
@@ -97,6 +97,18 @@ describe.each([
     'all weights at their minimum',
     {moves: MOVES.map((move) => ({...move, weight: 0.01}))},
   ],
+  [
+    'summed linear bends',
+    {
+      moves: [
+        {
+          ...MOVES[0],
+          bends: [0.9, -0.3].map((amount) => ({type: 'linear', amount})),
+        },
+        MOVES[1],
+      ],
+    },
+  ],
   ['post affines', {moves: MOVES.map((move) => ({...move, post: POST}))}],
   [
     'a translucent Move',
@@ -155,6 +167,36 @@ it('gives a Move its share even if that is less than one walker', () => {
 });
 
 it.each([
+  ['x', -1, 1],
+  ['y', -1, 1],
+  ['color', 0, 256],
+])('seeds %s at random from %d to %d', (field, min, max) => {
+  const moves = [createMove({...IDENTITY_AFFINE, colorSpeed: 0})];
+
+  const {stream} = runRounds(21, {project: buildProject({moves})});
+
+  const fractions = stream.walkers[field].map(
+    (value) => (value - min) / (max - min),
+  );
+  expect(Math.min(...fractions)).toBeCloseTo(0, 1);
+  expect(Math.max(...fractions)).toBeCloseTo(1, 1);
+});
+
+it('applies a pre-bend before the other bends, whatever their order', () => {
+  // Hemisphere maps the plane into the unit disc, so a blur added after it would exceed 1.
+  const bends = [
+    {type: 'hemisphere', amount: 1},
+    {type: 'pre_blur', amount: 2},
+  ];
+  const project = buildScene({moves: [buildDotMove({x: 0, y: 0, bends})]});
+
+  const {walkers} = runRounds(1, {project}).stream;
+
+  expect(Math.max(...walkers.x)).toBeGreaterThan(0.8);
+  expect(Math.max(...walkers.x)).toBeLessThan(1);
+});
+
+it.each([
   ['without', null],
   ['with', LENS],
 ])('plots nothing during the first 20 iterations %s a Lens', (_, lens) => {
@@ -167,11 +209,18 @@ it('plots every walker at the 21st iteration', () => {
   expect(runRounds(21).batch.records).toHaveLength(WALKER_COUNT);
 });
 
-it.each([NaN, Infinity, -2e10])(
-  'seeds a walker at %p again, and skips 20 of its iterations',
-  (x) => {
+it.each([
+  ['x', NaN],
+  ['x', Infinity],
+  ['x', -2e10],
+  ['y', NaN],
+  ['y', -Infinity],
+  ['y', 2e10],
+])(
+  'seeds a walker at %s = %p again, and skips 20 of its iterations',
+  (axis, value) => {
     const {stream} = runRounds(30);
-    stream.walkers.x[0] = x;
+    stream.walkers[axis][0] = value;
 
     const {batch} = runRounds(25, {stream});
 
@@ -217,6 +266,20 @@ it('plots a point just inside the right edge in the last column', () => {
   const {counts} = sampleProject(buildScene({moves}));
 
   expect(counts.findIndex((count) => count > 0) % SIDE).toBe(SIDE - 1);
+});
+
+it('accumulates a pixel whose index needs all 24 bits of a record', () => {
+  const project = buildScene({moves: [buildDotMove({x: 0, y: 0.9999})]});
+
+  const {histogram} = sampleHistogram(project, {
+    width: 4096,
+    height: 2050,
+    sampleCount: WALKER_COUNT,
+  });
+
+  expect(readPixelSums(histogram.levels, 4096 * 2049 + 2048).count).toBe(
+    WALKER_COUNT,
+  );
 });
 
 it('tests all symmetric copies equally often against the density grid', () => {

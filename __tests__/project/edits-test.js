@@ -1,4 +1,8 @@
+import {applyAffine} from '../../lib/engine/affine';
+import {createViewAffine} from '../../lib/engine/camera';
+import {moveCamera} from '../../lib/project/camera-edits';
 import {flipAxis, FRAME_PROPERTIES} from '../../lib/project/frame-edits';
+import {createUniqueName} from '../../lib/project/names';
 import {
   findWidestGapCenter,
   insertStop,
@@ -74,5 +78,54 @@ describe('stop edits', () => {
 
   it('finds the middle of the widest gap', () => {
     expect(findWidestGapCenter(STOPS)).toBeCloseTo(0.7);
+  });
+});
+
+describe('moveCamera', () => {
+  const CAMERA = {cx: 0, cy: 0, zoom: 1, rotation: 0};
+  const SIZE = {width: 200, height: 400};
+  const CENTER = {x: 100, y: 200};
+  const PINCH = {from: CENTER, to: CENTER, scale: 1, angle: 0};
+
+  it('puts the world point of `from` at `to`', () => {
+    const to = {x: 30, y: 70};
+
+    const camera = moveCamera(CAMERA, SIZE, {
+      from: {x: 200, y: 200},
+      to,
+      scale: 3,
+      angle: 1,
+    });
+
+    expect(applyAffine(createViewAffine(camera, SIZE), {x: 1, y: 0})).toEqual(
+      matchApproximately(to),
+    );
+  });
+
+  it.each([
+    [1000, 100],
+    [0.001, 0.05],
+  ])('limits a pinch by %p to the zoom %p', (scale, expectedZoom) => {
+    expect(moveCamera(CAMERA, SIZE, {...PINCH, scale}).zoom).toBe(expectedZoom);
+  });
+
+  it('ignores the slight rotation of a pinch', () => {
+    expect(moveCamera(CAMERA, SIZE, {...PINCH, angle: 0.05}).rotation).toBe(0);
+  });
+});
+
+describe('createUniqueName', () => {
+  it.each([
+    [['Moth'], 'Fern'],
+    [['Fern'], 'Fern (2)'],
+    [['Fern', 'Fern (2)'], 'Fern (3)'],
+  ])('with the used names %j returns %j', (usedNames, expectedName) => {
+    expect(createUniqueName('Fern', usedNames)).toBe(expectedName);
+  });
+
+  it('shortens a name of 60 code points to fit the suffix', () => {
+    const name = '🔥'.repeat(60);
+
+    expect(createUniqueName(name, [name])).toBe(`${'🔥'.repeat(56)} (2)`);
   });
 });

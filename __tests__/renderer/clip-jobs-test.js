@@ -7,10 +7,14 @@ import {
   fitVideoSize,
   renderTimeLapse,
 } from '../../lib/renderer/render-time-lapse';
+import {createWorkerPool} from '../../lib/renderer/worker-pool';
 import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 import {buildProject} from '../../test/builders';
 import {buildClipProject, FULL_ROTATION} from '../../test/clip-builders';
-import {createInProcessPool} from '../../test/in-process-worker';
+import {
+  createInProcessPool,
+  createInProcessWorker,
+} from '../../test/in-process-worker';
 import {createRecordingMp4Encoder} from '../../test/recording-mp4-encoder';
 import {renderProject} from '../../test/render-project';
 
@@ -64,6 +68,27 @@ describe('renderClip', () => {
     const project = buildClipProject({durationSec: 1, fps: 24});
 
     expect(await recordFrames(renderClip, project)).toHaveLength(24);
+  });
+
+  it('takes the same number of samples for each frame', async () => {
+    const {options} = setUpEncoder();
+    const worker = createInProcessWorker();
+    const sampleCountsBySessionId = {};
+    async function sendRequest(request) {
+      const reply = await worker.sendRequest(request);
+      if (reply?.batch) {
+        sampleCountsBySessionId[request.sessionId] ??= 0;
+        sampleCountsBySessionId[request.sessionId] += reply.batch.sampleCount;
+      }
+      return reply;
+    }
+    const workerPool = createWorkerPool(() => ({...worker, sendRequest}), 2);
+
+    await renderClip(workerPool, buildClipProject(), options);
+
+    expect(Object.values(sampleCountsBySessionId)).toEqual(
+      Array(15).fill(48 * 48 * 4),
+    );
   });
 
   it('does not flicker when the start equals the end', async () => {
@@ -175,7 +200,7 @@ describe('renderTimeLapse', () => {
     expect(frames).toHaveLength(300);
   });
 
-  it('starts with the bare background', () => {
+  it('starts with only the background', () => {
     expect(new Set(frames[0].pixels)).toEqual(new Set([0x10, 0x20, 0x30, 255]));
   });
 

@@ -129,22 +129,33 @@ it.each([
   expect(Math.abs(countAddedSamples() / 5e5 - 1)).toBeLessThan(0.15);
 });
 
-it('does not converge within 5 s of an edit', async () => {
-  const {onStatusChange} = startLiveRender(SMALL_SCENE);
+describe('without further edits', () => {
+  let earlyStatuses;
+  let laterStatuses;
+  let lateRequests;
 
-  await jest.advanceTimersByTimeAsync(5000);
+  beforeAll(async () => {
+    jest.useFakeTimers();
+    const {onStatusChange, sendRequest} = startLiveRender(SMALL_SCENE);
+    await jest.advanceTimersByTimeAsync(5000);
+    earlyStatuses = onStatusChange.mock.calls.flat();
+    await jest.advanceTimersByTimeAsync(5000);
+    laterStatuses = onStatusChange.mock.calls.flat();
+    sendRequest.mockClear();
+    await jest.advanceTimersByTimeAsync(60000);
+    lateRequests = sendRequest.mock.calls.flat();
+  });
 
-  expect(onStatusChange).not.toHaveBeenCalled();
-});
+  it('does not converge within 5 s', () => {
+    expect(earlyStatuses).toEqual([]);
+  });
 
-it('reports convergence', async () => {
-  const {onStatusChange} = startLiveRender(SMALL_SCENE);
+  it('converges within 10 s', () => {
+    expect(laterStatuses).toEqual([{phase: 'converged', coverage: 'normal'}]);
+  });
 
-  await jest.advanceTimersByTimeAsync(10000);
-
-  expect(onStatusChange).toHaveBeenLastCalledWith({
-    phase: 'converged',
-    coverage: 'normal',
+  it('sends no request once it has converged', () => {
+    expect(lateRequests).toEqual([]);
   });
 });
 
@@ -159,16 +170,6 @@ it('converges although the system clock is set back', async () => {
     phase: 'converged',
     coverage: 'normal',
   });
-});
-
-it('sends no request once it has converged', async () => {
-  const {sendRequest} = startLiveRender(SMALL_SCENE);
-  await jest.advanceTimersByTimeAsync(10000);
-  sendRequest.mockClear();
-
-  await jest.advanceTimersByTimeAsync(60000);
-
-  expect(sendRequest).not.toHaveBeenCalled();
 });
 
 it('renders nothing while it is paused, even after an edit', async () => {

@@ -1,6 +1,9 @@
-import fc from 'fast-check';
-
-import {applyBendToPoint} from '../../../test/apply-bend';
+import {getBendDefinition} from '../../../lib/engine/bends';
+import {
+  applyBendToPoint,
+  buildBendContext,
+  createPointBuffer,
+} from '../../../test/apply-bend';
 
 const matchPoint = (point) => point.map((value) => expect.closeTo(value, 5));
 
@@ -33,14 +36,22 @@ describe('bend formulas', () => {
   });
 
   it('keeps elliptic finite on the x axis, where rounding leaves the domains of asin and sqrt', () => {
-    fc.assert(
-      fc.property(fc.integer({min: -5000, max: 5000}), (thousandths) => {
-        const result = applyBendToPoint('elliptic', [thousandths / 1000, 0]);
-
-        expect(result.every(Number.isFinite)).toBe(true);
-      }),
-      {seed: 1, numRuns: 2000},
+    const xValues = Array.from(
+      {length: 10001},
+      (_, index) => (index - 5000) / 1000,
     );
+    const input = createPointBuffer(xValues.map((x) => [x, 0]));
+    const output = createPointBuffer(xValues.map(() => [0, 0]));
+
+    getBendDefinition('elliptic').applyBend(
+      input,
+      output,
+      0,
+      xValues.length,
+      buildBendContext('elliptic'),
+    );
+
+    expect([...output.x, ...output.y].every(Number.isFinite)).toBe(true);
   });
 
   it.each([

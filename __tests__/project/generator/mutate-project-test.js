@@ -39,11 +39,16 @@ function mutateWithEachSeed(project, options) {
   return SEEDS.map((seed) => mutateProject(project, {seed, ...options}));
 }
 
-function countChangedPixels(first, second) {
-  const firstMask = renderLitMask(first);
-  return renderLitMask(second).filter(
-    (isLit, index) => isLit !== firstMask[index],
-  ).length;
+/** Returns, for each seed, how many pixels a mutation of the default project lights or darkens. */
+function countChangedPixels(options) {
+  const project = buildProject();
+  const originalMask = renderLitMask(project);
+  return mutateWithEachSeed(project, options).map(
+    (mutated) =>
+      renderLitMask(mutated).filter(
+        (isLit, index) => isLit !== originalMask[index],
+      ).length,
+  );
 }
 
 describe.each(ASPECTS)('mutateProject with aspect %s', (aspect) => {
@@ -97,12 +102,7 @@ describe.each(['shape', 'bends'])(
   'the picture after a mutation of %s',
   (aspect) => {
     it('differs visibly at strength 0', () => {
-      const project = buildProject();
-
-      const changedPixelCounts = mutateWithEachSeed(project, {
-        strength: 0,
-        aspect,
-      }).map((mutated) => countChangedPixels(project, mutated));
+      const changedPixelCounts = countChangedPixels({strength: 0, aspect});
 
       expect(Math.min(...changedPixelCounts)).toBeGreaterThan(40);
     });
@@ -139,12 +139,9 @@ describe('mutateProject', () => {
   });
 
   it('changes more pixels at a higher strength', () => {
-    const project = buildProject();
-
     const [lowTotal, highTotal] = [0, 1].map((strength) =>
-      mutateWithEachSeed(project, {strength, aspect: 'shape'}).reduce(
-        (sum, mutated) => sum + countChangedPixels(project, mutated),
-        0,
+      countChangedPixels({strength, aspect: 'shape'}).reduce(
+        (sum, count) => sum + count,
       ),
     );
 
