@@ -187,6 +187,16 @@ describe('mp4Encoder', () => {
     },
   );
 
+  it('reports a full disk as NO_SPACE', async () => {
+    NativeMp4Encoder.appendFrame.mockRejectedValueOnce(
+      createNativeError('E_NO_SPACE'),
+    );
+
+    await expect(mp4Encoder.appendFrame(frame)).rejects.toMatchObject({
+      code: 'NO_SPACE',
+    });
+  });
+
   it("rejects a frame after cancellation with the module's own code", async () => {
     await mp4Encoder.startEncoding(options);
 

@@ -1,16 +1,20 @@
 import NativeMp4Encoder from '../../specs/NativeMp4Encoder';
 import {clampToRange} from '../engine/math';
-import {ERROR_CODES, createCodedError} from '../errors';
+import {ERROR_CODES} from '../errors';
+import {convertNativeError} from './native-error';
 
 /** Thin filaments and grain need more bits than camera footage. */
 const BITS_PER_PIXEL = 0.3;
 /** `max` is the limit of H.264 level 4, the lowest level that carries 1080 × 1920 at 30 fps. */
 const BIT_RATE_RANGE = {min: 1e6, max: 20e6};
 
+const ERROR_CODES_BY_NATIVE_CODE = {
+  E_ENCODER_INTERRUPTED: ERROR_CODES.ENCODER_INTERRUPTED,
+  E_NO_SPACE: ERROR_CODES.NO_SPACE,
+};
+
 function rethrowEncoderError(error) {
-  throw error.code === 'E_ENCODER_INTERRUPTED'
-    ? createCodedError(ERROR_CODES.ENCODER_INTERRUPTED, error.message, error)
-    : error;
+  throw convertNativeError(error, ERROR_CODES_BY_NATIVE_CODE);
 }
 
 /** @type {import('../service-types').Mp4Encoder} */

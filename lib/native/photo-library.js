@@ -3,14 +3,15 @@ import {Linking, PermissionsAndroid, Platform} from 'react-native';
 
 import {ERROR_CODES, createCodedError} from '../errors';
 import {convertPathToUri} from './file-uri';
+import {convertNativeError} from './native-error';
 
 /** From this Android API level, adding to the MediaStore needs no permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
 
-const IOS_DENIAL_CODES = [
-  'E_PHOTO_LIBRARY_AUTH_DENIED',
-  'E_PHOTO_LIBRARY_AUTH_RESTRICTED',
-];
+const ERROR_CODES_BY_NATIVE_CODE = {
+  E_PHOTO_LIBRARY_AUTH_DENIED: ERROR_CODES.PERMISSION_DENIED,
+  E_PHOTO_LIBRARY_AUTH_RESTRICTED: ERROR_CODES.PERMISSION_DENIED,
+};
 
 async function requestLegacyStoragePermission() {
   const permission = PermissionsAndroid.PERMISSIONS.WRITE_EXTERNAL_STORAGE;
@@ -38,9 +39,7 @@ export const photoLibrary = {
         type: mimeType.startsWith('video/') ? 'video' : 'photo',
       });
     } catch (error) {
-      throw IOS_DENIAL_CODES.includes(error.code)
-        ? createCodedError(ERROR_CODES.PERMISSION_DENIED, error.message, error)
-        : error;
+      throw convertNativeError(error, ERROR_CODES_BY_NATIVE_CODE);
     }
   },
 
