@@ -97,12 +97,12 @@ describe('PixelView', () => {
     });
   });
 
-  it('stretches the image to its bounds', async () => {
+  it('scales the image to cover its bounds', async () => {
     await fireEvent(screen.root, 'layout', {
       nativeEvent: {layout: {x: 5, y: 9, width: 300, height: 200}},
     });
 
-    expect(getImageProps().fit).toBe('fill');
+    expect(getImageProps().fit).toBe('cover');
     expect(getImageProps().rect.value).toEqual({
       x: 0,
       y: 0,

@@ -27,7 +27,7 @@ export default function PixelView({ref, style}) {
   const canvas = useMemo(
     () => (
       <Canvas colorSpace="srgb" style={styles.canvas}>
-        <Image fit="fill" image={image} rect={bounds} sampling={SAMPLING} />
+        <Image fit="cover" image={image} rect={bounds} sampling={SAMPLING} />
       </Canvas>
     ),
     [bounds, image],
