@@ -14,7 +14,7 @@ import {
   resetDevice,
 } from '../../test/native/device';
 
-const FILE_NAME = 'Rosé #1 (100%).loci';
+const FILE_NAME = 'Rosé #1 (100%) 🔥.loci';
 const FILE_BYTES = Uint8Array.of(1, 2, 3);
 
 function pickUri(uri) {
@@ -121,6 +121,13 @@ describe.each(['ios', 'android'])('fileImportSource on %s', (platform) => {
     unsubscribe();
 
     expect(device.urlListeners.size).toBe(0);
+  });
+
+  it('reports a failure to read the launch URI to onError', async () => {
+    const error = createNativeError('EUNSPECIFIED');
+    Linking.getInitialURL.mockRejectedValue(error);
+
+    await expect(waitForFile(createFileImportSource())).rejects.toBe(error);
   });
 
   it('reports an unreadable file to onError', async () => {

@@ -53,6 +53,13 @@ describe('shareSheet', () => {
 
     await expect(shareSheet.shareFile(FILE)).resolves.toBeUndefined();
   });
+
+  it('rejects when the chosen activity fails', async () => {
+    const error = createNativeError('error');
+    Share.open.mockRejectedValueOnce(error);
+
+    await expect(shareSheet.shareFile(FILE)).rejects.toBe(error);
+  });
 });
 
 describe('photoLibrary', () => {
@@ -129,6 +136,14 @@ describe('wallpaperManager', () => {
     await wallpaperManager.openChooser(FILE.path);
 
     expect(device.wallpapers).toEqual([FILE_BYTES]);
+  });
+
+  it('rejects when no chooser opens', async () => {
+    await resetDeviceWithFile('android');
+    const error = createNativeError('E_WALLPAPER_FAILED');
+    NativeWallpaper.openChooser.mockRejectedValueOnce(error);
+
+    await expect(wallpaperManager.openChooser(FILE.path)).rejects.toBe(error);
   });
 });
 

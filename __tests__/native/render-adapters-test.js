@@ -20,8 +20,6 @@ import {device, resetDevice} from '../../test/native/device';
 beforeEach(() => resetDevice('ios'));
 
 describe('createWorker', () => {
-  const closeRequest = {type: 'closeSession', sessionId: -1};
-
   it('starts a runtime without networking', () => {
     createWorker();
 
@@ -50,15 +48,13 @@ describe('createWorker', () => {
     );
   });
 
-  it('drops the queued requests of a terminated worker', async () => {
+  it('rejects the queued requests of a terminated worker', async () => {
     const worker = createWorker();
-    const onReply = jest.fn();
-    worker.sendRequest(closeRequest).then(onReply);
+    const reply = worker.sendRequest({type: 'closeSession', sessionId: -1});
 
     worker.terminate();
-    await createWorker().sendRequest(closeRequest);
 
-    expect(onReply).not.toHaveBeenCalled();
+    await expect(reply).rejects.toThrow('aborted');
   });
 });
 

@@ -24,7 +24,7 @@ export const contentMetadataModule = createAndroidModule({
 
 export const wallpaperModule = createAndroidModule({
   isSupported: jest.fn(async () => true),
-  async openChooser(imagePath) {
+  openChooser: jest.fn(async (imagePath) => {
     device.wallpapers.push(await device.disk.readBytes(imagePath));
-  },
+  }),
 });

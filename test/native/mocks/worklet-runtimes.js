@@ -49,8 +49,7 @@ export async function runOnRuntimeAsync(runtime, worklet, ...args) {
   const receivedArgs = serializeValue(args);
   await setImmediate();
   if (runtime.isAborted) {
-    // A dropped job never settles.
-    return new Promise(() => {});
+    throw new Error('The runtime was aborted before the worklet finished');
   }
   try {
     return serializeValue(worklet(...receivedArgs));

@@ -1,4 +1,6 @@
 /** Mocks react-native-zip-archive with fflate. */
+import {Platform} from 'react-native';
+
 import {createFflateArchiver} from '../../../scripts/services/fflate-archiver';
 import {createNativeError, device} from '../device';
 
@@ -14,9 +16,11 @@ export async function zip(sourceDirectory, archivePath) {
 }
 
 export function listContents(archivePath) {
+  const code =
+    Platform.OS === 'ios' ? 'ERR_FILE_NOT_FOUND' : 'ERR_CORRUPT_ARCHIVE';
   return createFflateArchiver(device.disk)
     .listEntries(archivePath)
-    .catch(() => Promise.reject(createNativeError('ERR_CORRUPT_ARCHIVE')));
+    .catch(() => Promise.reject(createNativeError(code)));
 }
 
 export async function unzip(archivePath, outputDirectory, {entries}) {
