@@ -3,9 +3,11 @@ const {execFileSync} = require('node:child_process');
 const {statSync} = require('node:fs');
 const {before, describe, it} = require('node:test');
 
+const licenses = require('../../assets/licenses.json');
 const {
   buildBundle,
   findGlobalReferences,
+  findPackageDirectories,
   findReachableModules,
 } = require('./bundle');
 const {resolvePath} = require('./repository');
@@ -33,6 +35,10 @@ const UNSUPPORTED_GLOBALS = [
   'crypto',
   'structuredClone',
 ];
+
+/** Built-in methods that Node and browsers have, and Hermes lacks. */
+const UNSUPPORTED_CALL =
+  /(\.toSorted|Array\.fromAsync|Promise\.try|RegExp\.escape)\(/;
 
 /** References that cannot fail on a phone, by the directory that holds them. */
 const SAFE_REFERENCES = {
@@ -97,6 +103,26 @@ for (const platform of ['android', 'ios']) {
 
     it('needs no global that Hermes lacks', () => {
       assert.deepEqual(modules.flatMap(findUnsupportedReferences), []);
+    });
+
+    it('calls no built-in method that Hermes lacks', () => {
+      const callers = modules.filter(({code}) => UNSUPPORTED_CALL.test(code));
+
+      assert.deepEqual(
+        callers.map(({sourcePath}) => sourcePath),
+        [],
+      );
+    });
+
+    it('has the license of each of its packages', () => {
+      const unlistedDirectories = findPackageDirectories(modules).filter(
+        (directory) =>
+          !licenses.some(({name}) =>
+            directory.endsWith(`node_modules/${name}`),
+          ),
+      );
+
+      assert.deepEqual(unlistedDirectories, []);
     });
 
     it('lets worker runtimes require the request handler', () => {

@@ -19,6 +19,8 @@ const {
 /** Metro ends each module with `},id);` or `},id,[dependencyIds]);`. */
 const MODULE_FOOTER = /^\},(-?\d+(,\[.*\])?)\);$/m;
 
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
+
 /**
  * Builds an unminified release bundle, as the Xcode and Gradle builds do.
  * @param {'android' | 'ios'} platform
@@ -77,6 +79,17 @@ function findReachableModules(modules, entryModule) {
 }
 
 /**
+ * @param {BundledModule[]} modules
+ * @returns {string[]} The directory of each package that has one of `modules`.
+ */
+function findPackageDirectories(modules) {
+  const directories = modules.flatMap(
+    ({sourcePath}) => sourcePath.match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [],
+  );
+  return [...new Set(directories)];
+}
+
+/**
  * @param {string} code
  * @param {string[]} names
  * @returns {string[]} Those of `names` that `code` references without declaring them.
@@ -97,4 +110,9 @@ function findGlobalReferences(code, names) {
   return referencedNames;
 }
 
-module.exports = {buildBundle, findGlobalReferences, findReachableModules};
+module.exports = {
+  buildBundle,
+  findGlobalReferences,
+  findPackageDirectories,
+  findReachableModules,
+};
