@@ -10,8 +10,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    minHeight: sizes.button,
-    paddingVertical: 6,
+    minHeight: sizes.touchTarget + spacing.xs,
+    paddingVertical: spacing.sm,
   },
   texts: {flex: 1},
 });

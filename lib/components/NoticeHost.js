@@ -3,30 +3,36 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {clampToRange} from '../engine/math';
 import {dismissNotice, selectNotice} from '../store/notice-slice';
 import {colors, radii, sizes, spacing} from '../theme';
 import Text from './Text';
 
-const NOTICE_DURATION_MS = 3500;
+const DURATION_PER_CHARACTER_MS = 80;
+const DURATION_RANGE_MS = {min: 3000, max: 7000};
 
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
+    left: spacing.screen + spacing.sm,
+    right: spacing.screen + spacing.sm,
+    marginTop: spacing.md,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   notice: {
+    maxWidth: sizes.maxContentWidth,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.selected,
     boxShadow: `0 4px 16px ${colors.scrim}`,
   },
 });
 
-/** Shows the store's notice under the header, where it covers no control, and then dismisses it. */
+/** Shows the store's notice under the header for as long as it takes to read. Touches pass through. */
 export default function NoticeHost() {
   const dispatch = useDispatch();
   const notice = useSelector(selectNotice);
@@ -39,7 +45,10 @@ export default function NoticeHost() {
     AccessibilityInfo.announceForAccessibility(notice);
     const timer = setTimeout(
       () => dispatch(dismissNotice()),
-      NOTICE_DURATION_MS,
+      clampToRange(
+        notice.length * DURATION_PER_CHARACTER_MS,
+        DURATION_RANGE_MS,
+      ),
     );
     return () => clearTimeout(timer);
   }, [dispatch, notice]);

@@ -2,43 +2,68 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {sizes, spacing} from '../theme';
+import {useIsTablet} from './hooks/use-is-tablet';
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, width: '100%', alignSelf: 'center'},
-  narrow: {maxWidth: sizes.maxContentWidth},
-  body: {flex: 1},
+  fill: {flex: 1},
+  content: {flex: 1, justifyContent: 'center'},
+  column: {width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center'},
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.screen,
   },
+  centeredBody: {flexShrink: 1},
+  centeredFooter: {maxWidth: sizes.sidebar, marginBottom: sizes.header},
 });
 
 /**
- * A column inside the safe area: `header`, `children`, and a fixed `footer`. Without a footer the
- * children reach the bottom edge and keep clear of it themselves, as `ScreenScrollView` does.
- * `isWide` lifts the width limit, for grids.
+ * A `header`, `children` and a fixed `footer`, inside the safe area. Without a footer the children
+ * reach the bottom edge and keep clear of it themselves, as `ScreenScrollView` does.
+ *
+ * On a tablet, `isWide` lets the children fill the width. `isCentered` puts them in the middle
+ * with the footer right below, for a message and its buttons.
  */
-export default function Screen({header, footer, isWide = false, children}) {
+export default function Screen({
+  header,
+  footer,
+  footerStyle,
+  isWide = false,
+  isCentered = false,
+  children,
+}) {
   const insets = useSafeAreaInsets();
+  const hasCenteredLayout = useIsTablet() && isCentered;
   const padding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const paddingBottom = Math.max(insets.bottom + spacing.sm, spacing.lg);
   return (
-    <View style={[styles.screen, !isWide && styles.narrow, padding]}>
+    <View style={[styles.fill, padding]}>
       {header}
-      <View style={styles.body}>{children}</View>
-      {footer && (
+      <View style={styles.content}>
         <View
           style={[
-            styles.footer,
-            {paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.lg)},
+            hasCenteredLayout ? styles.centeredBody : styles.fill,
+            !isWide && styles.column,
           ]}>
-          {footer}
+          {children}
         </View>
-      )}
+        {footer && (
+          <View
+            style={[
+              styles.column,
+              styles.footer,
+              {paddingBottom},
+              hasCenteredLayout && styles.centeredFooter,
+              footerStyle,
+            ]}>
+            {footer}
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing} from '../theme';
 import Icon from './Icon';
+import Spinner from './Spinner';
 import Text from './Text';
 
 const styles = StyleSheet.create({
@@ -10,10 +11,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    padding: spacing.screen,
   },
   badge: {
-    padding: spacing.screen,
+    width: 68,
+    height: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
     marginBottom: spacing.sm,
     borderRadius: radii.round,
     backgroundColor: colors.raised,
@@ -21,10 +25,11 @@ const styles = StyleSheet.create({
   text: {maxWidth: 340, textAlign: 'center'},
 });
 
-/** Fills its parent with an empty or error state. */
+/** Fills its parent with an empty, busy or error state. `isBusy` shows a spinner instead of `icon`. */
 export default function StatusMessage({
   icon,
   color = 'secondary',
+  isBusy = false,
   title,
   message,
   style,
@@ -32,9 +37,13 @@ export default function StatusMessage({
 }) {
   return (
     <View aria-live="polite" style={[styles.container, style]}>
-      {icon && (
+      {(icon || isBusy) && (
         <View style={styles.badge}>
-          <Icon icon={icon} color={color} size={28} />
+          {isBusy ? (
+            <Spinner label={title} />
+          ) : (
+            <Icon icon={icon} color={color} size={28} />
+          )}
         </View>
       )}
       <Text role="heading" variant="title" style={styles.text}>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {Platform, StyleSheet, TextInput, View} from 'react-native';
 
 import {
   colors,
@@ -12,6 +12,12 @@ import {
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
+
+/** Android fills a selection with this color as it is, while iOS makes it translucent. */
+const SELECTION_COLOR = Platform.select({
+  android: `${colors.accent}66`,
+  default: colors.accent,
+});
 
 const styles = StyleSheet.create({
   field: {gap: 6},
@@ -39,9 +45,16 @@ const styles = StyleSheet.create({
 
 /**
  * A text input with its label above and its `error` below. With an `icon`, as for a search, the
- * label becomes the placeholder. Other props go to `TextInput`.
+ * label becomes the placeholder. `children` follow the input; other props go to `TextInput`.
  */
-export default function TextField({label, error, icon, style, ...props}) {
+export default function TextField({
+  label,
+  error,
+  icon,
+  style,
+  children,
+  ...props
+}) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
@@ -61,7 +74,9 @@ export default function TextField({label, error, icon, style, ...props}) {
           aria-label={label}
           placeholder={icon ? label : undefined}
           placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           keyboardAppearance="dark"
           autoCorrect={false}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -70,6 +85,7 @@ export default function TextField({label, error, icon, style, ...props}) {
           style={styles.input}
           {...props}
         />
+        {children}
       </Row>
       {error && (
         <Text role="alert" variant="caption" color="destructive">

@@ -13,8 +13,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.sm,
   },
-  textsBesideAction: {marginRight: spacing.xxl},
-  action: {position: 'absolute', right: -spacing.md, bottom: 0},
+  captionBesideAction: {marginRight: spacing.screen + spacing.xs},
+  action: {position: 'absolute', right: -spacing.md, bottom: -spacing.md},
 });
 
 /**
@@ -36,14 +36,16 @@ export default function Tile({
         <View style={[cardStyles.picture, styles.picture, pictureStyle]}>
           {children}
         </View>
-        <View style={action && styles.textsBesideAction}>
-          <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle">
-            {title}
-          </Text>
-          <Text variant="caption" color={captionColor} numberOfLines={1}>
-            {caption}
-          </Text>
-        </View>
+        <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle">
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color={captionColor}
+          numberOfLines={1}
+          style={action && styles.captionBesideAction}>
+          {caption}
+        </Text>
       </Touchable>
       {action && (
         <IconButton

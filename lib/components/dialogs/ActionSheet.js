@@ -3,6 +3,7 @@ import {Modal, Portal} from 'react-native-paper';
 
 import {colors, radii, sizes, spacing} from '../../theme';
 import DoubleTapGuard from '../gestures/DoubleTapGuard';
+import {useIsTablet} from '../hooks/use-is-tablet';
 import ListRow from '../ListRow';
 import Text from '../Text';
 import {useIsModalVisible} from './use-is-modal-visible';
@@ -10,7 +11,7 @@ import {useModalWidth} from './use-modal-width';
 
 const styles = StyleSheet.create({
   // The top padding leaves some backdrop to tap above a long list.
-  wrapper: {
+  phoneWrapper: {
     justifyContent: 'flex-end',
     padding: spacing.sm,
     paddingTop: sizes.header,
@@ -24,16 +25,18 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   body: {flexShrink: 1},
-  content: {padding: spacing.screen, paddingBottom: spacing.sm},
-  title: {marginBottom: spacing.sm},
+  title: {marginHorizontal: spacing.screen, marginVertical: spacing.lg},
+  list: {borderTopWidth: 1, borderColor: colors.hairline},
+  content: {paddingHorizontal: spacing.screen, paddingVertical: spacing.sm},
 });
 
 /**
- * A list of commands within reach of the thumb, shown while it is mounted. `actions` are the props
- * of its `ListRow`s. Choosing one also calls `onDismiss`.
+ * A list of commands, shown while it is mounted: within reach of the thumb on a phone, centered on
+ * a tablet. `actions` are the props of its `ListRow`s. Choosing one also calls `onDismiss`.
  */
 export default function ActionSheet({title, actions, onDismiss}) {
   const isVisible = useIsModalVisible();
+  const isTablet = useIsTablet();
   const width = useModalWidth(spacing.sm);
   return (
     <Portal>
@@ -41,19 +44,20 @@ export default function ActionSheet({title, actions, onDismiss}) {
         visible={isVisible}
         overlayAccessibilityLabel="Close"
         onDismiss={onDismiss}
-        style={styles.wrapper}
+        style={!isTablet && styles.phoneWrapper}
         contentContainerStyle={[styles.sheet, {width}]}>
         <View role="dialog" aria-label={title} style={styles.body}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            style={styles.title}>
+            {title}
+          </Text>
           <ScrollView
             alwaysBounceVertical={false}
+            style={styles.list}
             contentContainerStyle={styles.content}>
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              style={styles.title}>
-              {title}
-            </Text>
             {actions.map((action) => (
               <ListRow
                 key={action.label}

@@ -26,15 +26,24 @@ const styles = StyleSheet.create({
     marginTop: 0,
     borderRadius: radii.sheet,
   },
-  content: {gap: spacing.md, padding: spacing.screen},
+  content: {
+    gap: spacing.md,
+    padding: spacing.screen,
+    paddingBottom: spacing.md,
+  },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,
-    marginTop: spacing.sm,
+    padding: spacing.screen,
+    paddingTop: spacing.sm,
   },
-  action: {flexGrow: 1, minWidth: '45%'},
+  action: {flexGrow: 1},
 });
+
+/** Just under half of a row, so that two buttons are either equally wide or stacked. */
+const getMinActionWidth = (dialogWidth) =>
+  dialogWidth / 2 - spacing.screen - spacing.sm;
 
 /**
  * A modal dialog, shown while it is mounted. `actions` are the props of its buttons, the main one
@@ -63,6 +72,7 @@ export default function Dialog({
         style={[styles.dialog, {width, marginBottom}]}>
         <View role="dialog" aria-label={title} style={styles.body}>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="always"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
@@ -71,14 +81,16 @@ export default function Dialog({
             </Text>
             {message && <Text color="secondary">{message}</Text>}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <View key={action.label} style={styles.action}>
-                  <Button {...action} />
-                </View>
-              ))}
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <View
+                key={action.label}
+                style={[styles.action, {minWidth: getMinActionWidth(width)}]}>
+                <Button {...action} />
+              </View>
+            ))}
+          </View>
         </View>
       </PaperDialog>
       <DoubleTapGuard />

@@ -19,6 +19,11 @@ export default function InputDialog({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
 
+  function changeText(nextText) {
+    setText(nextText);
+    setError(null);
+  }
+
   function submitText() {
     const result = parseText(text.trim());
     setError(result.error);
@@ -44,7 +49,7 @@ export default function InputDialog({
         submitBehavior="submit"
         value={text}
         error={error}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={submitText}
         {...fieldProps}
       />
