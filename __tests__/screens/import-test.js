@@ -7,7 +7,7 @@ import {
   buildXform,
   readFixtureText,
 } from '../../test/flame-builders';
-import {buildZip, writeIncomingFile} from '../../test/import-helpers';
+import {buildLoci, writeIncomingFile} from '../../test/import-helpers';
 import {
   listStoredNames,
   listStoredProjects,
@@ -28,9 +28,6 @@ const MOSS = buildProject({
   name: 'Moss',
   updatedAt: '2027-01-02T00:00:00.000Z',
 });
-
-const buildLoci = (project) =>
-  buildZip({'project.json': JSON.stringify(project)});
 
 let services;
 
@@ -111,6 +108,10 @@ describe('a malformed file', () => {
     await renderApp({services});
     file = await pickFile(buildLoci(FERN).slice(0, 100));
     await screen.findByText(ERROR_TITLE);
+  });
+
+  it('is followed by the kinds of file that open', () => {
+    expect(screen.getByText(/opens \.loci, \.flame/)).toBeOnTheScreen();
   });
 
   it('creates no project', async () => {

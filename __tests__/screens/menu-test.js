@@ -52,17 +52,6 @@ describe('the grid', () => {
     expect(await findTileNames()).toEqual(['Moss', 'Fern']);
   });
 
-  it('searches a large library by name, ignoring case and accents', async () => {
-    const projects = Array.from('ABCDEFGHIJK', (id) => buildProject({id}));
-    await renderApp({
-      projects: [...projects, buildProject({name: 'Fleur d’été'})],
-    });
-
-    await enterText('Search by name', 'ETE fleur');
-
-    expect(await findTileNames()).toEqual(['Fleur d’été']);
-  });
-
   it.each([
     ['projects', 'listDirectory'],
     ['settings', 'readText'],
@@ -90,6 +79,28 @@ describe('the grid', () => {
     await fireEvent(await screen.findByTestId('project-thumbnail'), 'error');
 
     expect(renderThumbnail).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the search of a large library', () => {
+  beforeEach(async () => {
+    const projects = Array.from('ABCDEFGHIJK', (id) =>
+      buildProject({id, name: id}),
+    );
+    await renderApp({
+      projects: [...projects, buildProject({name: 'Fleur d’été'})],
+    });
+    await enterText('Search by name', 'ETE fleur');
+  });
+
+  it('matches names, ignoring case and accents', async () => {
+    expect(await findTileNames()).toEqual(['Fleur d’été']);
+  });
+
+  it('shows the other projects again once it is cleared', async () => {
+    await pressControl('Clear search');
+
+    expect(await findTileNames()).toContain('A');
   });
 });
 
@@ -133,6 +144,16 @@ describe('the actions of a project', () => {
     await pressControl('Save');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('removes the error of a name once the name is edited', async () => {
+    await chooseAction('Rename');
+    await enterText('Name', '');
+    await pressControl('Save');
+
+    await enterText('Name', 'B');
+
+    expect(screen.queryByText('Enter a name.')).not.toBeOnTheScreen();
   });
 
   it.each([
@@ -239,6 +260,14 @@ describe('a damaged file', () => {
 
     expect(await services.fileSystem.hasPath(path)).toBe(false);
   });
+});
+
+it('counts what "Export all pieces" holds', async () => {
+  await renderApp({settings: {savedPalettes: [FERN.palette]}});
+
+  await pressControl('Settings');
+
+  expect(await screen.findByText(/^1 palette, in one file/)).toBeOnTheScreen();
 });
 
 describe('Settings', () => {

@@ -34,11 +34,13 @@ export default function ErrorScreen({onRestart}) {
 
   return (
     <Screen
+      isCentered
       footer={
         <>
           <Button
             variant="primary"
             label={hasSaveFailed ? 'Try again' : 'Back to my pieces'}
+            isBusy={saveStatus === 'pending'}
             onPress={returnToMenu}
           />
           {hasSaveFailed && (

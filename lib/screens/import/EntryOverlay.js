@@ -21,6 +21,7 @@ export default function EntryOverlay({entry, isSelected, onToggle, onClose}) {
   return (
     <View style={styles.overlay}>
       <Screen
+        isWide
         header={
           <Header
             title="Preview"

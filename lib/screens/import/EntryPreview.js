@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   Callout,
@@ -7,15 +7,19 @@ import {
   LiveFlame,
   ScreenScrollView,
   Text,
-  useFontScale,
 } from '../../components';
 import {describeProject} from '../../project/describe-project';
-import {radii, spacing} from '../../theme';
-
-/** The picture's fraction of the window's height, which keeps a warning in view. */
-const PICTURE_HEIGHT_FRACTION = 0.42;
+import {radii, sizes, spacing} from '../../theme';
 
 const styles = StyleSheet.create({
+  // Takes the height that the texts leave, so that a warning is in view.
+  picture: {flexGrow: 1, minHeight: 160},
+  details: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth - 2 * spacing.screen,
+    gap: spacing.lg,
+  },
   summary: {gap: spacing.xs},
   palette: {height: 10, marginTop: spacing.sm, borderRadius: radii.round},
 });
@@ -27,10 +31,6 @@ export default function EntryPreview({
   fileName,
   children,
 }) {
-  const {height} = useWindowDimensions();
-  const pictureHeight = Math.round(
-    (height * PICTURE_HEIGHT_FRACTION) / useFontScale(),
-  );
   const warningsByMessage = new Map(
     warnings.map((warning) => [warning.message, warning]),
   );
@@ -38,25 +38,23 @@ export default function EntryPreview({
     <ScreenScrollView hasFooter tabIndex={0}>
       <LiveFlame
         project={project}
-        style={[cardStyles.picture, {height: pictureHeight}]}
+        style={[cardStyles.picture, styles.picture]}
       />
-      <View style={styles.summary}>
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          adjustsFontSizeToFit>
-          {name}
-        </Text>
-        <Text variant="caption" color="secondary" numberOfLines={2}>
-          {[describeProject(project), fileName].filter(Boolean).join(' · ')}
-        </Text>
-        <Gradient stops={project.palette.stops} style={styles.palette} />
+      <View style={styles.details}>
+        <View style={styles.summary}>
+          <Text role="heading" variant="title">
+            {name}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {[describeProject(project), fileName].filter(Boolean).join(' · ')}
+          </Text>
+          <Gradient stops={project.palette.stops} style={styles.palette} />
+        </View>
+        {Array.from(warningsByMessage, ([message, warning]) => (
+          <Callout key={message} {...warning} />
+        ))}
+        {children}
       </View>
-      {Array.from(warningsByMessage, ([message, warning]) => (
-        <Callout key={message} {...warning} />
-      ))}
-      {children}
     </ScreenScrollView>
   );
 }

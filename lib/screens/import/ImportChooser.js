@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button, Header, Screen, Text, TileGrid} from '../../components';
-import {sizes, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import EntryOverlay from './EntryOverlay';
 import {describeItems} from './import-items';
 import ImportTile from './ImportTile';
@@ -12,11 +12,6 @@ import {useImportSelection} from './use-import-selection';
 const styles = StyleSheet.create({
   chooser: {flex: 1},
   listHeader: {gap: spacing.md, marginBottom: spacing.lg},
-  saveButton: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-  },
 });
 
 /** Lets the user choose which projects and palettes of a file to save. */
@@ -41,19 +36,17 @@ export default function ImportChooser({result, fileName}) {
     />
   );
   const saveButton = (
-    <View style={styles.saveButton}>
-      <Button
-        variant="primary"
-        label={
-          hasSelection
-            ? `Save ${describeItems([...selection])}`
-            : 'Choose what to save'
-        }
-        disabledReason={!hasSelection && 'Tap the ones you want to keep.'}
-        isBusy={isSaving}
-        onPress={saveSelection}
-      />
-    </View>
+    <Button
+      variant="primary"
+      label={
+        hasSelection
+          ? `Save ${describeItems([...selection])}`
+          : 'Choose what to save'
+      }
+      disabledReason={!hasSelection && 'Tap the ones you want to keep.'}
+      isBusy={isSaving}
+      onPress={saveSelection}
+    />
   );
 
   return (
@@ -70,15 +63,23 @@ export default function ImportChooser({result, fileName}) {
               <ImportTile
                 item={item}
                 isSelected={selection.has(item)}
+                isCompact={result.entries.length === 0}
                 onToggle={toggleItem}
                 onPreview={setPreviewedItem}
               />
             )}
             ListHeaderComponent={
               <View style={styles.listHeader}>
-                <Text color="secondary" numberOfLines={2}>
-                  {`${describeItems(items)} in ${fileName || 'this file'}`}
-                </Text>
+                <View>
+                  <Text variant="bodyBold">{describeItems(items)}</Text>
+                  <Text
+                    variant="caption"
+                    color="secondary"
+                    numberOfLines={1}
+                    ellipsizeMode="middle">
+                    {`In ${fileName || 'this file'}`}
+                  </Text>
+                </View>
                 <SkippedItemsCallout result={result} />
               </View>
             }

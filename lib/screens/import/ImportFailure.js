@@ -1,14 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import {StyleSheet} from 'react-native';
 
-import {Button, Header, Screen, StatusMessage, Text} from '../../components';
-import {spacing} from '../../theme';
+import {Button, Header, Screen, StatusMessage} from '../../components';
 import {useFilePicker} from './use-file-sources';
 
-const styles = StyleSheet.create({
-  hint: {marginBottom: spacing.sm, textAlign: 'center'},
-});
+const DEFAULT_DETAIL =
+  'It may be damaged, or of another kind. Filigree opens .loci, .flame and .flam3 files, and .ugr, .gradient and .map palettes.';
 
 /** Says that a file was refused. Its props are the result of `describeImportError`. */
 export default function ImportFailure({title, detail}) {
@@ -16,13 +13,10 @@ export default function ImportFailure({title, detail}) {
   const pickFile = useFilePicker('replace');
   return (
     <Screen
+      isCentered
       header={<Header title="Import" />}
       footer={
         <>
-          <Text variant="caption" color="secondary" style={styles.hint}>
-            Filigree opens .loci, .flame and .flam3 files, and .ugr, .gradient
-            and .map palettes.
-          </Text>
           <Button
             variant="primary"
             label="Choose another file"
@@ -35,7 +29,7 @@ export default function ImportFailure({title, detail}) {
         icon={FileX}
         color="warning"
         title={title}
-        message={detail}
+        message={detail ?? DEFAULT_DETAIL}
       />
     </Screen>
   );

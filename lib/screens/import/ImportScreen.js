@@ -1,19 +1,13 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {Button, Header, Screen, Spinner, StatusMessage} from '../../components';
+import {Button, Header, Screen, StatusMessage} from '../../components';
 import {describeImportError} from '../../importer';
 import {createJobControl} from '../../renderer/job-control';
 import {readIncomingFile} from '../../store/import';
-import {spacing} from '../../theme';
 import ImportChooser from './ImportChooser';
 import ImportFailure from './ImportFailure';
 import SingleImport from './SingleImport';
-
-const styles = StyleSheet.create({
-  spinner: {marginTop: spacing.md},
-});
 
 /**
  * Validates and previews a file before anything is stored. The route has either the param `file`,
@@ -42,11 +36,14 @@ export default function ImportScreen({navigation, route}) {
   if (!result) {
     return (
       <Screen
+        isCentered
         header={<Header title="Import" />}
         footer={<Button label="Cancel" onPress={navigation.goBack} />}>
-        <StatusMessage title="Opening the file…" message={file.name || null}>
-          <Spinner label="Opening the file" style={styles.spinner} />
-        </StatusMessage>
+        <StatusMessage
+          isBusy
+          title="Opening the file…"
+          message={file.name || null}
+        />
       </Screen>
     );
   }

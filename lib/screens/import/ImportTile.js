@@ -9,14 +9,13 @@ import SelectionMark from './SelectionMark';
 
 const styles = StyleSheet.create({
   flame: {width: '100%'},
-  palettePicture: {aspectRatio: 2},
+  compactPicture: {aspectRatio: 2},
 });
 
 function getPaletteProps({palette}) {
   return {
     title: palette.name,
     caption: `Palette · ${formatCount(palette.stops.length, 'stop')}`,
-    pictureStyle: styles.palettePicture,
   };
 }
 
@@ -38,8 +37,11 @@ function getEntryProps({entry: {project, warnings}, isStored}, onPreview) {
   };
 }
 
-/** An `ImportItem` as a checkbox. An entry also has a button for its preview and warnings. */
-function ImportTile({item, isSelected, onToggle, onPreview}) {
+/**
+ * An `ImportItem` as a checkbox. An entry also has a button for its preview and warnings.
+ * `isCompact` halves the picture's height, for a grid of palettes only.
+ */
+function ImportTile({item, isSelected, isCompact, onToggle, onPreview}) {
   const tileProps = item.entry
     ? getEntryProps(item, () => onPreview(item))
     : getPaletteProps(item);
@@ -47,6 +49,7 @@ function ImportTile({item, isSelected, onToggle, onPreview}) {
     <Tile
       role="checkbox"
       aria-checked={isSelected}
+      pictureStyle={isCompact && styles.compactPicture}
       onPress={() => onToggle(item)}
       {...tileProps}>
       {item.entry ? (

@@ -35,6 +35,7 @@ export default function SingleImport({result, fileName}) {
 
   return (
     <Screen
+      isWide
       header={
         <Header
           title="Import"

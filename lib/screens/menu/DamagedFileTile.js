@@ -13,7 +13,7 @@ export default function DamagedFileTile({file, onPress}) {
   return (
     <Tile
       title={file.isNewerVersion ? 'Newer piece' : 'Damaged piece'}
-      caption="Can’t be opened"
+      caption={file.isNewerVersion ? 'Update to open' : 'Can’t be opened'}
       pictureStyle={styles.picture}
       onPress={onPress}>
       <Icon icon={TriangleAlert} color="warning" size={28} />

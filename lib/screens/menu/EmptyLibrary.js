@@ -9,11 +9,12 @@ import NewProjectButton from './NewProjectButton';
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.screen,
-    paddingTop: 0,
+    paddingTop: spacing.sm,
   },
   picture: {flexShrink: 1, width: '100%', aspectRatio: 1, alignSelf: 'center'},
   image: {position: 'absolute', width: '100%', height: '100%'},
@@ -26,6 +27,7 @@ export default function EmptyLibrary() {
   const pickFile = useFilePicker();
   return (
     <Screen
+      isCentered
       header={<MenuHeader />}
       footer={
         <>

@@ -1,12 +1,14 @@
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Gradient} from '../../components';
+import {Gradient, useFontScale} from '../../components';
 import {colors, sizes, spacing} from '../../theme';
 import NewProjectButton from './NewProjectButton';
 
 /** The height that the footer covers above the bottom inset. */
 export const GRID_FOOTER_HEIGHT = sizes.button + spacing.xxl;
+
+const BUTTON_WIDTH = 152;
 
 const FADE_STOPS = [
   {pos: 0, color: colors.background, opacity: 0},
@@ -19,7 +21,6 @@ const styles = StyleSheet.create({
   button: {
     position: 'absolute',
     right: spacing.screen,
-    minWidth: 152,
     boxShadow: `0 4px 24px ${colors.scrim}`,
   },
 });
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
 /** Floats the "New piece" button over the bottom of the grid, which fades out behind it. */
 export default function GridFooter() {
   const insets = useSafeAreaInsets();
+  const minWidth = BUTTON_WIDTH * useFontScale();
   return (
     <>
       <Gradient
@@ -35,7 +37,7 @@ export default function GridFooter() {
         style={[styles.fade, {height: insets.bottom + GRID_FOOTER_HEIGHT}]}
       />
       <NewProjectButton
-        style={[styles.button, {bottom: insets.bottom + spacing.lg}]}
+        style={[styles.button, {minWidth, bottom: insets.bottom + spacing.lg}]}
       />
     </>
   );

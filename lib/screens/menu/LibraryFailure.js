@@ -19,6 +19,7 @@ export default function LibraryFailure() {
 
   return (
     <Screen
+      isCentered
       footer={
         <Button variant="primary" label="Try again" onPress={retryStartup} />
       }>

@@ -1,16 +1,15 @@
-import Search from 'lucide-react-native/icons/search';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {Button, StatusMessage, TextField, TileGrid} from '../../components';
+import {StatusMessage, TileGrid} from '../../components';
 import {selectDamagedFiles, selectLibraryEntries} from '../../store/library';
-import {spacing} from '../../theme';
 import DamagedFileDialog from './DamagedFileDialog';
 import DamagedFileTile from './DamagedFileTile';
 import {filterEntries} from './filter-entries';
 import GridFooter, {GRID_FOOTER_HEIGHT} from './GridFooter';
 import ProjectTile from './ProjectTile';
+import SearchField from './SearchField';
 import {useCurrentTime} from './use-current-time';
 import {useProjectActions} from './use-project-actions';
 import {useThumbnailQueue} from './use-thumbnail-queue';
@@ -19,7 +18,6 @@ import {useThumbnailQueue} from './use-thumbnail-queue';
 const MIN_SEARCHABLE_COUNT = 12;
 
 const styles = StyleSheet.create({
-  search: {marginHorizontal: spacing.screen, marginBottom: spacing.md},
   // At the top, so that the keyboard does not cover it.
   noMatches: {flexGrow: 0},
 });
@@ -66,16 +64,7 @@ export default function LibraryGrid() {
   return (
     <>
       {(entries.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
-        <TextField
-          label="Search by name"
-          icon={Search}
-          value={query}
-          autoCapitalize="none"
-          clearButtonMode="always"
-          returnKeyType="search"
-          onChangeText={setQuery}
-          style={styles.search}
-        />
+        <SearchField query={query} onChange={setQuery} />
       )}
       <TileGrid
         ref={listRef}
@@ -86,14 +75,9 @@ export default function LibraryGrid() {
         ListEmptyComponent={
           <StatusMessage
             title="No pieces found"
-            message="None of your pieces has that name."
-            style={styles.noMatches}>
-            <Button
-              variant="text"
-              label="Clear search"
-              onPress={() => setQuery('')}
-            />
-          </StatusMessage>
+            message="Try a part of the name."
+            style={styles.noMatches}
+          />
         }
       />
       <GridFooter />

@@ -4,11 +4,11 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import {StyleSheet} from 'react-native';
 
 import {IconButton, Row, Text} from '../../components';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import {useFilePicker} from '../import';
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: spacing.screen, paddingVertical: spacing.md},
+  header: {minHeight: sizes.header, paddingHorizontal: spacing.screen},
   title: {flex: 1},
 });
 

@@ -62,14 +62,14 @@ export default function PresetPickerScreen({navigation}) {
             <View style={styles.starters}>
               <StarterCard
                 label="Blank"
-                description="Start from scratch"
+                description="From scratch"
                 icon={SquareDashed}
                 isBusy={pendingSourceId === 'blank'}
                 onPress={() => startProject('blank', createProject)}
               />
               <StarterCard
                 label="Surprise me"
-                description="A new one each time"
+                description="New every time"
                 icon={Dices}
                 isBusy={pendingSourceId === 'random'}
                 onPress={() => startProject('random', generateRandomProject)}

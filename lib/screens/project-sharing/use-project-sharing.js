@@ -30,7 +30,7 @@ export function useProjectSharing() {
   const getShareActions = (project) => [
     {
       label: 'Share project file',
-      description: 'Others can open and remix it in Filigree',
+      description: 'For others to remix in Filigree',
       icon: Share,
       onPress: () => dispatch(shareProjectFile(project)),
     },

@@ -5,10 +5,10 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {Icon, ListRow, Row, Spinner, Text, useSetting} from '../../components';
-import {formatCount} from '../../project/describe-project';
 import {selectLibraryEntries} from '../../store/library';
 import {shareLibrary} from '../../store/sharing';
 import {spacing} from '../../theme';
+import {describeCounts} from '../import';
 import SettingsGroup from './SettingsGroup';
 
 const styles = StyleSheet.create({
@@ -22,6 +22,11 @@ export default function LibrarySection() {
   const projectCount = useSelector(selectLibraryEntries).length;
   const [savedPalettes] = useSetting('savedPalettes');
   const [isExporting, setIsExporting] = useState(false);
+  const contents = describeCounts({
+    piece: projectCount,
+    palette: savedPalettes.length,
+  });
+  const isEmpty = contents === '';
 
   async function exportLibrary() {
     if (!isExporting) {
@@ -48,17 +53,14 @@ export default function LibrarySection() {
       </View>
       <ListRow
         label="Export all pieces"
-        description={`${formatCount(projectCount, 'piece')} and your saved palettes, in one file that Import restores.`}
-        disabledReason={
-          projectCount + savedPalettes.length === 0 &&
-          'There is nothing to export yet.'
-        }
+        description={`${contents}, in one file that Import restores.`}
+        disabledReason={isEmpty && 'There is nothing to export yet.'}
         aria-busy={isExporting}
         onPress={exportLibrary}>
         {isExporting ? (
           <Spinner label="Exporting" />
         ) : (
-          <Icon icon={Share} color="secondary" />
+          <Icon icon={Share} color={isEmpty ? 'disabled' : 'secondary'} />
         )}
       </ListRow>
     </SettingsGroup>

@@ -1,8 +1,9 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {FlatList, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import licenses from '../../../assets/licenses.json';
-import {ListRow, Text} from '../../components';
+import {Icon, ListRow, Text} from '../../components';
 import {colors, spacing} from '../../theme';
 
 const styles = StyleSheet.create({
@@ -17,11 +18,10 @@ export default function LicenseList({onSelect}) {
   const renderItem = ({item}) => (
     <ListRow
       label={item.name}
+      description={item.license}
       style={styles.row}
       onPress={() => onSelect(item)}>
-      <Text variant="value" color="secondary">
-        {item.license}
-      </Text>
+      <Icon icon={ChevronRight} color="secondary" />
     </ListRow>
   );
   return (
