@@ -104,11 +104,13 @@ it('clears the histogram after an edit', async () => {
   });
   const {frames} = startLiveRender(buildDotScene(0));
   await jest.advanceTimersByTimeAsync(200);
+  frames.length = 0;
 
   liveRender.start(buildDotScene(0.5));
-  await jest.advanceTimersByTimeAsync(200);
+  await advanceUntil(() => frames.length >= 3);
 
-  expect(getPixel(frames.at(-1), 20, 30)).toEqual([0, 0, 0, 255]);
+  const centerPixels = frames.map((frame) => getPixel(frame, 20, 30));
+  expect(centerPixels).toEqual(frames.map(() => [0, 0, 0, 255]));
 });
 
 it.each([
