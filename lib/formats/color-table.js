@@ -14,17 +14,17 @@ export const CHANNEL_RANGE = {min: 0, max: 255};
  * @returns {Rgb[]} `PALETTE_SIZE` colors, from index 0 to `period` − 1.
  */
 export function sampleCyclicGradient(entries, period) {
-  const sorted = entries
+  const sortedEntries = entries
     .map(({index, color}) => ({
       index: ((index % period) + period) % period,
       color,
     }))
     .sort((first, second) => first.index - second.index);
-  const first = sorted[0];
-  const last = sorted[sorted.length - 1];
+  const first = sortedEntries[0];
+  const last = sortedEntries[sortedEntries.length - 1];
   const nodes = [
     {...last, index: last.index - period},
-    ...sorted,
+    ...sortedEntries,
     {...first, index: first.index + period},
   ];
   let nodeIndex = 0;

@@ -22,14 +22,16 @@ const DELAY_UNIT_MS = 10;
 export function createGifPalette(samples, background) {
   const {r, g, b} = tinycolor(background).toRgb();
   const [backgroundWord] = new Uint32Array(Uint8Array.of(r, g, b, 255).buffer);
-  const litWords = new Uint32Array(concatenateBytes(samples).buffer).filter(
-    (word) => word !== backgroundWord,
+  const foregroundWords = new Uint32Array(
+    concatenateBytes(samples).buffer,
+  ).filter((word) => word !== backgroundWord);
+  const stride = Math.ceil(foregroundWords.length / MAX_QUANTIZED_PIXEL_COUNT);
+  const sampledWords = foregroundWords.filter(
+    (_, index) => index % stride === 0,
   );
-  const stride = Math.ceil(litWords.length / MAX_QUANTIZED_PIXEL_COUNT);
-  const words = litWords.filter((_, index) => index % stride === 0);
   const colors =
-    words.length > 0
-      ? quantize(new Uint8Array(words.buffer), MAX_COLOR_COUNT - 1)
+    sampledWords.length > 0
+      ? quantize(new Uint8Array(sampledWords.buffer), MAX_COLOR_COUNT - 1)
       : [];
   return [[r, g, b], ...colors];
 }

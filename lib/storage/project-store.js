@@ -109,7 +109,7 @@ export function createProjectStore(fileSystem) {
     await deleteJsonFile(fileSystem, getProjectPath(id));
   }
 
-  /** Rejects for a deleted project, whose thumbnail nothing would delete. */
+  /** Rejects if `project` was deleted, so that no orphaned thumbnail remains. */
   async function writeThumbnail(project, writePng) {
     if (!(await fileSystem.hasPath(getProjectPath(project.id)))) {
       throw new Error(`No stored project has the id ${project.id}`);

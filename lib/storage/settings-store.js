@@ -42,7 +42,7 @@ const settingsSchema = z.object({
 
 const fileSchema = settingsSchema.omit({stepSize: true});
 
-/** Accepts a settings file from which no palette is dropped. */
+/** Matches a settings file that `fileSchema` can parse without losing a palette. */
 const intactFileSchema = z.object({
   savedPalettes: z.array(paletteSchema).optional(),
 });

@@ -70,7 +70,7 @@ export const shareLibrary = () =>
     await dispatch(waitForLibrary());
     return packLibrary(services, {
       name: `Filigree pieces ${format(Date.now(), 'yyyy-MM-dd')}`,
-      // A restore then writes the latest edit last, and a listing reads the last write first.
+      // Oldest first: a restore saves in this order, and `listProjects` reads the newest file first.
       projects: [...selectStoredProjects(getState())].reverse(),
       palettes: selectSettings(getState()).savedPalettes,
     });

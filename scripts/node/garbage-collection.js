@@ -9,10 +9,10 @@ const collectGarbage = runInNewContext('gc');
 let baselineByteCount = 0;
 
 /**
- * Frees this thread's unused buffers once they may have piled up. Left alone, V8 keeps about 64 MB
- * of them in every thread, which would be most of the memory of a long render.
+ * Forces a garbage collection once this thread's external memory has grown by `MAX_BUFFER_GROWTH`.
+ * By default V8 keeps about 64 MB of unreachable buffers per thread, most of a long render's memory.
  * @param {object | null} reply The reply just sent or received. Sample batches are short-lived, so
- *   V8 frees them unaided.
+ *   minor collections free them.
  */
 export function limitBufferGarbage(reply) {
   if (!reply || reply.batch) {

@@ -6,7 +6,7 @@ import {createWorkerPool} from '../../lib/renderer/worker-pool';
 import {limitBufferGarbage} from './garbage-collection';
 import {getTransferList} from './transfer-list';
 
-/** One worker adds up all samples, so more than this would cost memory and gain nothing. */
+/** One worker accumulates all samples, so more than 6 workers add memory but no throughput. */
 export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 6);
 
 /** A small young generation is collected often, which frees the buffers of past requests. */

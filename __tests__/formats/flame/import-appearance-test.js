@@ -149,17 +149,20 @@ describe('tone', () => {
     (await importBuiltFlame({attributes, children: SQUARE_XFORMS})).project;
 
   it('scales the brightness with that of the original', async () => {
-    const dim = await importSquare('gamma="1" brightness="2"');
-    const bright = await importSquare('gamma="1" brightness="4"');
+    const baseProject = await importSquare('gamma="1" brightness="2"');
+    const doubledProject = await importSquare('gamma="1" brightness="4"');
 
-    expect(bright.brightness / dim.brightness).toBeCloseTo(2, 0);
+    expect(doubledProject.brightness / baseProject.brightness).toBeCloseTo(
+      2,
+      0,
+    );
   });
 
   it('raises the gamma with that of the original', async () => {
-    const steep = await importSquare('gamma="3"');
-    const flat = await importSquare('gamma="8"');
+    const lowGammaProject = await importSquare('gamma="3"');
+    const highGammaProject = await importSquare('gamma="8"');
 
-    expect(flat.gamma).toBeGreaterThan(steep.gamma);
+    expect(highGammaProject.gamma).toBeGreaterThan(lowGammaProject.gamma);
   });
 
   it.each(['1 0.2 0', '255 51 0'])(

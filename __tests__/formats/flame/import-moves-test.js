@@ -92,14 +92,14 @@ describe('transforms', () => {
     expect(warningText).toContain('weight');
   });
 
-  it('keeps the 12 heaviest of 13 transforms', async () => {
-    const heavyWeights = new Array(12).fill(2);
+  it('keeps the 12 of 13 transforms with the largest weights', async () => {
+    const largestWeights = new Array(12).fill(2);
 
     const {project, warningText} = await importBuiltFlame({
-      children: buildWeightedXforms([1, ...heavyWeights]),
+      children: buildWeightedXforms([1, ...largestWeights]),
     });
 
-    expect(getWeights(project)).toEqual(heavyWeights);
+    expect(getWeights(project)).toEqual(largestWeights);
     expect(warningText).toContain('13 transforms');
   });
 
@@ -199,7 +199,7 @@ describe('variations', () => {
     expect(warningText).toContain('the amount of “loonie”');
   });
 
-  it('keeps the four strongest of five variations', async () => {
+  it('keeps the four of five variations with the largest amounts', async () => {
     const {move, warningText} = await importXform(
       'polar="1" heart="0.1" disc="-1" ex="1" bent="1"',
     );

@@ -10,7 +10,7 @@ const GAMMA_STEP = 0.1;
 /** An alpha that saturates all but the darkest colors. */
 const MAX_ALPHA = 10;
 
-/** Errors in alphas well above this count in proportion to the alpha, as the eye sees them. */
+/** Each error is divided by the target alpha plus this, so the error of a large alpha is relative. */
 const ALPHA_ERROR_FLOOR = 0.5;
 
 /**

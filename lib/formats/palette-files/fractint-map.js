@@ -5,7 +5,7 @@ import {assertWellFormed} from '../well-formed';
 const COLOR_LINE_PATTERN =
   /^(\d{1,3})[\s,]+(\d{1,3})[\s,]+(\d{1,3})(?![.,]?\d)/;
 
-/** A number that no word follows, unlike the number in a title such as "256 colors". */
+/** Matches a line that starts with a number, except a title such as "256 colors". */
 const DATA_LINE_PATTERN = /^-?\d+\b(?!\s*[a-z])/i;
 
 const MIN_COLOR_COUNT = 2;

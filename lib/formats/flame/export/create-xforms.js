@@ -25,7 +25,7 @@ function createRotatingFinalXform(affine, symmetry) {
  * @param {import('../warning-log').AddWarning} addWarning
  * @returns {{xforms: import('../symmetry-group').Xform[],
  *   finalXform: import('../symmetry-group').Xform | null, plottedShare: number}} `plottedShare`
- *   is the share of flam3's iterations that stand for one of ours.
+ *   is the fraction of flam3's iterations that plot a point.
  */
 export function createXforms(project, addWarning) {
   const {moves, symmetry, symmetryMode, isMirrored} = project;
@@ -52,6 +52,7 @@ export function createXforms(project, addWarning) {
   return {
     xforms: createXaosCopies(moves, project),
     finalXform,
+    // Each point takes a Move, a symmetry element and its inverse, and only the element plots.
     plottedShare: 1 / 3,
   };
 }

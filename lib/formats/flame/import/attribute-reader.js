@@ -22,7 +22,10 @@ const IDENTITY_COEFFICIENTS = [1, 0, 0, 1, 0, 0];
  *   is the identity.
  */
 
-/** Lists are separated by spaces, so a comma can only be a decimal comma. */
+/**
+ * Lists are separated by spaces, so a comma can only be a decimal comma. Adding 0 turns -0, which
+ * JSON cannot represent, into 0.
+ */
 const parseNumber = (text) => Number(text.replace(',', '.')) + 0;
 
 const isValidNumber = (value) => Math.abs(value) <= MAX_MAGNITUDE;

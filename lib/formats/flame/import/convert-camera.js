@@ -25,7 +25,10 @@ function readZoom(reader) {
   return zoom;
 }
 
-/** Apophysis also writes `angle`, which is in radians and turns the other way. */
+/**
+ * Apophysis also writes `angle`, in radians and with the opposite sign. Subtracting from 0 avoids
+ * the -0 that negation gives.
+ */
 function readRotation(reader) {
   return reader.getNumber(
     'rotate',

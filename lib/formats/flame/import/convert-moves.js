@@ -12,7 +12,7 @@ import {IMPORT_WARNINGS} from './warnings';
 /** Clamping by less than this only removes a rounding error. */
 const CLAMP_TOLERANCE = 1e-4;
 
-/** The bounded fields of a Move, with the words that the user reads. */
+/** The bounded fields of a Move, each with its text in the warning. */
 const BOUNDED_FIELDS = {
   weight: 'a Move’s weight',
   colorIndex: 'a Move’s color',

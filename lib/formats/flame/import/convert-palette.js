@@ -9,7 +9,7 @@ import {IMPORT_WARNINGS} from './warnings';
 const USAGE_SAMPLE_COUNT = 2048;
 const USAGE_SEED = 1;
 
-/** The mean error of the plotted colors, in RGB units, from which the user is told. */
+/** A larger mean error of the plotted colors, in RGB units, adds a warning. */
 const MAX_SILENT_COLOR_ERROR = 30;
 
 function getPaletteIndex(position) {
@@ -23,7 +23,10 @@ function applyColorMap(position, {colorIndex, colorSpeed}) {
   return interpolateLinear(position, colorIndex, colorSpeed);
 }
 
-/** Returns 1 plus the number of samples at each palette index, which the geometry does not affect. */
+/**
+ * Iterates only the color coordinate, which does not depend on the geometry. Returns the sample
+ * count of each palette index, plus 1 so that every count is positive.
+ */
 function countColorUsage(moves) {
   const random = createRandom(USAGE_SEED);
   const counts = new Array(PALETTE_SIZE).fill(1);

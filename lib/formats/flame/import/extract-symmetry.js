@@ -64,13 +64,13 @@ function areXformListsEqual(firstList, secondList) {
 
 /** The inverse of `createSymmetricCopies`, or `null` if `xforms` are not its result. */
 function foldSymmetricCopies(xforms, group) {
-  const originals = xforms.filter(
+  const baseXforms = xforms.filter(
     (_, index) => index % getGroupSize(group) === 0,
   );
   const isMatch =
     xforms.length % getGroupSize(group) === 0 &&
-    areXformListsEqual(createSymmetricCopies(originals, group), xforms);
-  return isMatch ? {xforms: originals, ...group} : null;
+    areXformListsEqual(createSymmetricCopies(baseXforms, group), xforms);
+  return isMatch ? {xforms: baseXforms, ...group} : null;
 }
 
 /** The inverse of `createXaosCopies`, or `null` if `xforms` are not its result. */
@@ -80,15 +80,17 @@ function foldXaosCopies(xforms, group) {
   if (originalCount < 1 || originalCount > LIMITS.moveCount.max) {
     return null;
   }
-  const originals = xforms.slice(0, originalCount).map(({chaos, ...xform}) => ({
-    ...xform,
-    opacity: roundToDecimals(
-      groupSize * (chaos?.[originalCount] ?? 0),
-      DECIMAL_COUNT,
-    ),
-  }));
-  return areXformListsEqual(createXaosCopies(originals, group), xforms)
-    ? {xforms: originals, ...group, symmetryMode: 'plotted'}
+  const baseXforms = xforms
+    .slice(0, originalCount)
+    .map(({chaos, ...xform}) => ({
+      ...xform,
+      opacity: roundToDecimals(
+        groupSize * (chaos?.[originalCount] ?? 0),
+        DECIMAL_COUNT,
+      ),
+    }));
+  return areXformListsEqual(createXaosCopies(baseXforms, group), xforms)
+    ? {xforms: baseXforms, ...group, symmetryMode: 'plotted'}
     : null;
 }
 
@@ -99,7 +101,7 @@ function isSymmetryXform(xform, affine) {
   );
 }
 
-/** Returns the rotations among `xforms`, by angle, if they are all those of one order. */
+/** Returns the rotations among `xforms`, sorted by angle, or `[]` unless they form a cyclic group. */
 function findRotationGroup(xforms) {
   const getRotationAngle = ({a, d}) => (Math.atan2(d, a) + TAU) % TAU;
   const rotations = xforms
@@ -122,22 +124,28 @@ function findRotationGroup(xforms) {
   return isGroup ? rotations : [];
 }
 
-/** Keeps the shape that symmetry transforms draw, but not each copy's share of the points. */
+/**
+ * Replaces the rotations and the reflection among `xforms` with iterated symmetry, which keeps the
+ * attractor's shape but not the density of each copy. Returns `null` if there is none to replace.
+ */
 function replaceSymmetryXforms(xforms) {
   const rotations = findRotationGroup(xforms);
   const mirror = xforms.find((xform) => isSymmetryXform(xform, MIRROR_AFFINE));
-  const replaced = new Set([...rotations, mirror]);
-  const others = xforms.filter((xform) => !replaced.has(xform));
-  if (others.length === 0 || others.length === xforms.length) {
+  const symmetryXforms = new Set([...rotations, mirror]);
+  const otherXforms = xforms.filter((xform) => !symmetryXforms.has(xform));
+  if (otherXforms.length === 0 || otherXforms.length === xforms.length) {
     return null;
   }
   const isMirrored = mirror !== undefined;
   if (rotations.length < LIMITS.symmetry.max) {
-    return {xforms: others, symmetry: rotations.length + 1, isMirrored};
+    return {xforms: otherXforms, symmetry: rotations.length + 1, isMirrored};
   }
   // Repeating the smallest rotation reaches all the others.
   return {
-    xforms: [...others, {...rotations[0], weight: getTotalWeight(rotations)}],
+    xforms: [
+      ...otherXforms,
+      {...rotations[0], weight: getTotalWeight(rotations)},
+    ],
     symmetry: 1,
     isMirrored,
   };
@@ -152,10 +160,10 @@ function replaceSymmetryXforms(xforms) {
  */
 export function extractSymmetry(xforms, addWarning) {
   for (const group of SYMMETRY_GROUPS) {
-    const folded =
+    const exactResult =
       foldSymmetricCopies(xforms, group) ?? foldXaosCopies(xforms, group);
-    if (folded) {
-      return folded;
+    if (exactResult) {
+      return exactResult;
     }
   }
   const approximation =

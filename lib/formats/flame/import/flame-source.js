@@ -34,11 +34,15 @@ function selectLayerElements(descendants, addWarning) {
   if (visibleLayers.length > 1) {
     addWarning(IMPORT_WARNINGS.layers);
   }
-  const following = descendants.slice(
+  const followingElements = descendants.slice(
     descendants.indexOf(visibleLayers[0]) + 1,
   );
-  const nextLayerIndex = following.findIndex(({tag}) => tag === 'layer');
-  return nextLayerIndex === -1 ? following : following.slice(0, nextLayerIndex);
+  const nextLayerIndex = followingElements.findIndex(
+    ({tag}) => tag === 'layer',
+  );
+  return nextLayerIndex === -1
+    ? followingElements
+    : followingElements.slice(0, nextLayerIndex);
 }
 
 /**

@@ -12,7 +12,8 @@ import {selectTopItems} from './select-top-items';
 import {IMPORT_WARNINGS} from './warnings';
 
 /** A pre-bend ranks last, because it draws nothing without another bend. */
-const getStrength = (bend) => (isSummedBend(bend) ? Math.abs(bend.amount) : -1);
+const getBendScore = (bend) =>
+  isSummedBend(bend) ? Math.abs(bend.amount) : -1;
 
 /** Returns the factor that can move from the amounts of `bends` into the post transform. */
 function getExcessFactor(bends) {
@@ -37,7 +38,7 @@ function getExcessFactor(bends) {
  * @returns {Pick<import('../../../project/types').Move, 'bends' | 'post'>}
  */
 export function limitBends(xform, maxBendCount, addWarning) {
-  const keptBends = selectTopItems(xform.bends, maxBendCount, getStrength);
+  const keptBends = selectTopItems(xform.bends, maxBendCount, getBendScore);
   xform.bends
     .filter((bend) => !keptBends.includes(bend))
     .forEach(({type}) =>

@@ -4,7 +4,7 @@ import {LIMITS} from '../../../project/limits';
 import {createSymmetryXform, getGroupSize} from '../symmetry-group';
 import {IMPORT_WARNINGS} from './warnings';
 
-/** Bounds the transforms that `<symmetry>` adds. To flam3, 0 means a random order. */
+/** Bounds the order of `<symmetry>`. It excludes 0, for which flam3 picks a random order. */
 const ORDER_RANGE = {min: 1, max: 100};
 
 /**

@@ -45,7 +45,7 @@ function hasBackgroundGradient(reader) {
   return new Set(colors).size > 1;
 }
 
-/** Tests for the features that a project cannot hold, by the words that the user reads. */
+/** A predicate for each feature that a project cannot hold. The keys appear in the warning. */
 const FLAME_FEATURES = {
   'color curves': hasColorCurves,
   'color balance': (reader) =>
