@@ -38,8 +38,9 @@ it('joins separately compressed rows into a stream whose checksum zlib accepts',
         rows.map((row) => writer.appendRows(compressPngRows(row, format))),
       );
 
-      expect([...inflateSync(extractImageData(file))]).toEqual(
-        rows.flatMap((row) => [0, ...row]),
+      const expectedScanlines = Buffer.from(rows.flatMap((row) => [0, ...row]));
+      expect(inflateSync(extractImageData(file)).toString('hex')).toBe(
+        expectedScanlines.toString('hex'),
       );
     },
   );

@@ -1,5 +1,6 @@
 import {strToU8, zipSync} from 'fflate';
 
+import {createLens} from '../../lib/project/create-project';
 import {buildProject} from '../../test/builders';
 import {buildFlame, readFixtureText} from '../../test/flame-builders';
 import {
@@ -115,6 +116,19 @@ describe('a project file as people save it', () => {
       {type: 'linear', amount: 0.5, params: {}},
     ]);
     expect(entries[0].warnings[0].message).toContain('“crackle”');
+  });
+
+  it("turns the Lens's unknown bend into linear, with a warning", async () => {
+    const lens = createLens({bend: {type: 'crackle', amount: 0.5}});
+
+    const {entries} = await importContent(buildLoci({lens}));
+
+    expect(entries[0].project.lens.bend).toEqual({
+      type: 'linear',
+      amount: 0.5,
+      params: {},
+    });
+    expect(entries[0].warnings[0].message).toContain('Lens uses “crackle”');
   });
 });
 

@@ -47,6 +47,31 @@ describe('a .loci file', () => {
     });
   });
 
+  it('has fileVersion 1 and every field of the data model', async () => {
+    const fields = {
+      symmetry: 6,
+      camera: {cx: 1, cy: 2, zoom: 3},
+      background: '#102030',
+      gamma: 2,
+      brightness: 4,
+    };
+
+    const files = unzipSync(await storeAndPack(buildProject(fields)));
+
+    expect(JSON.parse(strFromU8(files['project.json']))).toMatchObject({
+      ...fields,
+      fileVersion: 1,
+      id: 'project-1',
+      name: 'Test piece',
+      createdAt: '2027-01-01T00:00:00.000Z',
+      updatedAt: '2027-01-01T00:00:00.000Z',
+      moves: expect.any(Array),
+      lens: null,
+      palette: {name: expect.any(String), stops: expect.any(Array)},
+      thumbnailPath: 'thumbnail.png',
+    });
+  });
+
   it('holds no path of the device', async () => {
     const files = unzipSync(await storeAndPack(buildProject()));
 

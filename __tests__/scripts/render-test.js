@@ -37,13 +37,32 @@ function runRender(inputText, outputName = 'output.png') {
   return {...result, directory, outputPath};
 }
 
-it("writes the same PNG on threads as the app's job does in process", async () => {
-  const project = buildProject();
-  const expected = await renderPng(project, {width: 40, height: 30, passes: 5});
+describe('for a project with an unknown bend', () => {
+  let result;
 
-  const {outputPath} = runRender(JSON.stringify(project));
+  function buildProjectWithBend(type) {
+    const project = buildProject();
+    project.moves[0].bends = [{type, amount: 1, params: {}}];
+    return project;
+  }
 
-  expect(readFileSync(outputPath)).toEqual(expected);
+  beforeAll(() => {
+    result = runRender(JSON.stringify(buildProjectWithBend('crackle')));
+  });
+
+  it("writes the same PNG on threads as the app's job does in process", async () => {
+    const expectedPng = await renderPng(buildProjectWithBend('linear'), {
+      width: 40,
+      height: 30,
+      passes: 5,
+    });
+
+    expect(readFileSync(result.outputPath)).toEqual(expectedPng);
+  });
+
+  it('prints the import warning to standard error', () => {
+    expect(result.stderr).toMatch(/^warning: Move 1 uses “crackle”/);
+  });
 });
 
 it("writes the project's clip as a GIF", () => {
@@ -55,15 +74,6 @@ it("writes the project's clip as a GIF", () => {
   const {outputPath} = runRender(JSON.stringify(project), 'output.gif');
 
   expect(readFileSync(outputPath, 'latin1')).toMatch(/^GIF89a/);
-});
-
-it('prints import warnings to standard error', () => {
-  const project = buildProject();
-  project.moves[0].bends = [{type: 'crackle', amount: 1}];
-
-  const {stderr} = runRender(JSON.stringify(project));
-
-  expect(stderr).toMatch(/^warning: Move 1 uses “crackle”/);
 });
 
 describe('for a refused input', () => {

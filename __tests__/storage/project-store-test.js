@@ -165,6 +165,13 @@ describe('a thumbnail', () => {
     expect(hasCurrentThumbnail(entries[0])).toBe(true);
   });
 
+  it("is at the stored project's thumbnailPath", async () => {
+    const {entries} = await projectStore.listProjects();
+
+    const path = getPath(entries[0].project.thumbnailPath);
+    expect(await fileSystem.readBytes(path)).toEqual(PNG_BYTES);
+  });
+
   it('is stale but still listed after an edit', async () => {
     await projectStore.saveProject(buildProject({updatedAt: LATER_TIMESTAMP}));
 

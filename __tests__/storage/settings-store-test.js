@@ -40,6 +40,26 @@ it('gives the defaults in a fresh install', async () => {
   });
 });
 
+it.each([
+  ...[0.001, 0.01, 0.1, 1].map((stepSize) => ({stepSize})),
+  ...['low', 'med', 'high'].map((liveQuality) => ({liveQuality})),
+  {lastRenderSize: '3840x2160'},
+])('restores %j after a restart', async (changes) => {
+  await settingsStore.saveSettings(changes);
+
+  const settings = await createSettingsStore(services).loadSettings();
+
+  expect(settings).toMatchObject(changes);
+});
+
+it('replaces an unsupported step size with the default', async () => {
+  await services.keyValueStorage.setItem('stepSize', '0.5');
+
+  const {stepSize} = await settingsStore.loadSettings();
+
+  expect(stepSize).toBe(0.01);
+});
+
 it('keeps the step size in key-value storage only', async () => {
   await settingsStore.saveSettings({stepSize: 0.1, liveQuality: 'low'});
 

@@ -74,6 +74,16 @@ describe('an edit', () => {
     }
   });
 
+  it('is not saved over a later one when saves overlap', async () => {
+    setSymmetry(2);
+    const firstFlush = store.dispatch(flushAutosave());
+    setSymmetry(3);
+
+    await Promise.all([firstFlush, store.dispatch(flushAutosave())]);
+
+    expect(await readProject()).toMatchObject({symmetry: 3});
+  });
+
   it('is saved at once when editing stops', async () => {
     setSymmetry(2);
 

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {IDENTITY_AFFINE} from '../../lib/engine/affine';
 import {BEND_DEFINITIONS} from '../../lib/engine/bends';
 import {renderFrameSync} from '../../lib/engine/frame-render';
@@ -9,6 +11,8 @@ import {
   deleteMove,
   duplicateMove,
   fitView,
+  historyReducer,
+  redoEdit,
   selectBends,
   selectDisplayedProject,
   selectIsPostEdited,
@@ -25,10 +29,8 @@ import {
   updateMove,
 } from '../../lib/store/editor';
 import {buildDotMove, buildProject} from '../../test/builders';
-import {
-  assertAfterEdits,
-  createStoreWithProject,
-} from '../../test/editor-store';
+import {editArbitrary} from '../../test/edit-arbitrary';
+import {createStoreWithProject} from '../../test/editor-store';
 
 const renderSmallFrame = (project) =>
   renderFrameSync(project, {width: 24, height: 24, sampleCount: 2000});
@@ -232,19 +234,60 @@ it('fits the view within the limits of the zoom', async () => {
 });
 
 describe('after any sequence of edits', () => {
-  it('the project is valid', () => {
-    assertAfterEdits((store) => {
-      expect(
-        projectSchema.safeParse(selectProject(store.getState())).error,
-      ).toBeUndefined();
+  const MAX_EDIT_COUNT = 60;
+  let editedStates;
+
+  beforeAll(() => {
+    const sequences = fc.sample(
+      fc.array(editArbitrary, {maxLength: MAX_EDIT_COUNT, size: 'max'}),
+      {seed: 1, numRuns: 60},
+    );
+    editedStates = sequences.map((edits) => {
+      const store = createStoreWithProject();
+      edits.forEach((edit) => store.dispatch(edit));
+      return store.getState();
     });
   });
 
-  it('the project renders', () => {
-    assertAfterEdits((store) => {
+  /** Returns `state` after enough repeats of `action` to reach the end of its history. */
+  const repeatAction = (state, action) => ({
+    ...state,
+    history: Array(MAX_EDIT_COUNT)
+      .fill(action)
+      .reduce(historyReducer, state.history),
+  });
+
+  it('the project is valid', () => {
+    for (const state of editedStates) {
       expect(
-        renderSmallFrame(selectProject(store.getState())).exposure.countScale,
-      ).toBeGreaterThan(0);
-    });
+        projectSchema.safeParse(selectProject(state)).error,
+      ).toBeUndefined();
+    }
+  });
+
+  it('the project renders', () => {
+    for (const state of editedStates) {
+      const {exposure} = renderSmallFrame(selectProject(state));
+
+      expect(exposure.countScale).toBeGreaterThan(0);
+    }
+  });
+
+  it('undo restores the original project', () => {
+    for (const state of editedStates) {
+      const undoneState = repeatAction(state, undoEdit());
+
+      expect(selectProject(undoneState)).toEqual(buildProject());
+    }
+  });
+
+  it('redo restores the edited project', () => {
+    for (const state of editedStates) {
+      const undoneState = repeatAction(state, undoEdit());
+
+      const redoneState = repeatAction(undoneState, redoEdit());
+
+      expect(selectProject(redoneState)).toBe(selectProject(state));
+    }
   });
 });

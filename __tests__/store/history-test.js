@@ -5,7 +5,6 @@ import {
   endGesture,
   fitView,
   openProject,
-  redoEdit,
   selectCanRedo,
   selectCanUndo,
   selectMoves,
@@ -17,16 +16,7 @@ import {
   updateProject,
 } from '../../lib/store/editor';
 import {buildProject} from '../../test/builders';
-import {
-  assertAfterEdits,
-  createStoreWithProject,
-} from '../../test/editor-store';
-
-function dispatchWhile({dispatch, getState}, selectCondition, createAction) {
-  while (selectCondition(getState())) {
-    dispatch(createAction());
-  }
-}
+import {createStoreWithProject} from '../../test/editor-store';
 
 describe('undo', () => {
   function dragGamma({dispatch}, values) {
@@ -51,9 +41,21 @@ describe('undo', () => {
       store.dispatch(updateFrame('move-1', createSimilarity({x})));
     }
 
-    dispatchWhile(store, selectCanUndo, undoEdit);
+    while (selectCanUndo(store.getState())) {
+      store.dispatch(undoEdit());
+    }
 
     expect(selectMoves(store.getState())[0].c).toBe(30);
+  });
+
+  it('cannot be redone after another edit', () => {
+    const store = createStoreWithProject();
+    store.dispatch(updateProject({gamma: 2}));
+    store.dispatch(undoEdit());
+
+    store.dispatch(updateProject({gamma: 3}));
+
+    expect(selectCanRedo(store.getState())).toBe(false);
   });
 
   it.each([
@@ -85,26 +87,5 @@ describe('undo', () => {
     store.dispatch(openProject(buildProject({id: 'project-2'})));
 
     expect(selectCanUndo(store.getState())).toBe(false);
-  });
-});
-
-describe('after any sequence of edits', () => {
-  it('undo restores the original project', () => {
-    assertAfterEdits((store) => {
-      dispatchWhile(store, selectCanUndo, undoEdit);
-
-      expect(selectProject(store.getState())).toEqual(buildProject());
-    });
-  });
-
-  it('redo restores the edited project', () => {
-    assertAfterEdits((store) => {
-      const editedProject = selectProject(store.getState());
-      dispatchWhile(store, selectCanUndo, undoEdit);
-
-      dispatchWhile(store, selectCanRedo, redoEdit);
-
-      expect(selectProject(store.getState())).toBe(editedProject);
-    });
   });
 });
