@@ -7,7 +7,6 @@ import {useServices} from '../services-context';
  * Sends `request` to a worker, and again whenever its identity changes.
  * @param {object} request
  * @returns {{result: object | null, isPending: boolean, hasFailed: boolean, retryRequest: () => void}}
- *   While `isPending`, `result` is that of the previous request.
  */
 export function useWorkerResult(request) {
   const {workerPool} = useServices();
@@ -30,7 +29,7 @@ export function useWorkerResult(request) {
     return control.cancel;
   }, [isPending, request, workerPool]);
 
-  const result = outcome?.result ?? null;
+  const result = isPending ? null : outcome.result;
   return {
     result,
     isPending,

@@ -1,23 +1,32 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   cardStyles,
-  FlameTile,
   Icon,
   Spinner,
   Text,
   Touchable,
+  useServices,
+  useTileRender,
   useWorkerResult,
 } from '../../components';
+import {colors, spacing} from '../../theme';
 
 const styles = StyleSheet.create({
-  tile: {alignItems: 'center', justifyContent: 'center'},
-  stalePicture: {opacity: 0.4},
+  picture: {flex: 1, pointerEvents: 'none'},
+  spinner: {...StyleSheet.absoluteFill, backgroundColor: colors.scrim},
+  failure: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    backgroundColor: colors.surface,
+  },
 });
 
-/** One mutation of `project`. The previous one stays, dimmed, until it is ready. */
+/** One mutation of `project`. The previous one stays, dimmed and disabled, until it is drawn. */
 export default function CandidateTile({
   label,
   project,
@@ -27,36 +36,38 @@ export default function CandidateTile({
   onChoose,
   style,
 }) {
+  const {PixelView} = useServices();
   const request = useMemo(
     () => ({type: 'mutateProject', project, seed, strength, aspect}),
     [aspect, project, seed, strength],
   );
   const {
     result: candidate,
-    isPending,
-    hasFailed,
+    hasFailed: hasRequestFailed,
     retryRequest,
   } = useWorkerResult(request);
+  const {pixelViewRef, status} = useTileRender(candidate);
+  const hasFailed = hasRequestFailed || status === 'failed';
+  const isPending = !hasFailed && status === 'pending';
   return (
     <Touchable
       label={hasFailed ? `Retry ${label}` : label}
       disabledReason={isPending && 'This variation is still being made.'}
       onPress={hasFailed ? retryRequest : () => onChoose(candidate)}
-      style={[cardStyles.picture, styles.tile, style]}>
-      {candidate && (
-        <FlameTile
-          project={candidate}
-          style={[StyleSheet.absoluteFill, isPending && styles.stalePicture]}
-        />
+      style={[cardStyles.picture, style]}>
+      <View style={styles.picture}>
+        <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
+      </View>
+      {isPending && (
+        <Spinner label="Making a variation" style={styles.spinner} />
       )}
-      {isPending && !candidate && <Spinner label="Making a variation" />}
       {hasFailed && (
-        <>
+        <View style={styles.failure}>
           <Icon icon={RefreshCw} color="secondary" />
           <Text variant="caption" color="secondary">
             Retry
           </Text>
-        </>
+        </View>
       )}
     </Touchable>
   );

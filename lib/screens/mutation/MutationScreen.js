@@ -11,6 +11,8 @@ import {
   LabelledChoice,
   PreviewScreen,
   ScreenScrollView,
+  SegmentedControl,
+  useIsNarrowWindow,
 } from '../../components';
 import {createSeed} from '../../engine/random';
 import {selectProject, updateProject} from '../../store/editor';
@@ -44,6 +46,7 @@ export default function MutationScreen({navigation}) {
   const [seed, setSeed] = useState(createSeed);
   const [aspect, setAspect] = useState('shape');
   const [strength, setStrength] = useState(STRENGTH_OPTIONS[1].value);
+  const Choice = useIsNarrowWindow() ? SegmentedControl : LabelledChoice;
   const project = chosenProjects[0] ?? openProject;
   const noChoiceReason =
     chosenProjects.length === 0 && 'Tap a variation first.';
@@ -96,14 +99,14 @@ export default function MutationScreen({navigation}) {
         />
       }>
       <ScreenScrollView hasFooter contentContainerStyle={styles.controls}>
-        <LabelledChoice
+        <Choice
           label="Change"
           labelWidth={58}
           options={ASPECT_OPTIONS}
           value={aspect}
           onChange={setAspect}
         />
-        <LabelledChoice
+        <Choice
           label="Strength"
           labelWidth={58}
           options={STRENGTH_OPTIONS}
