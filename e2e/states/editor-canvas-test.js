@@ -16,10 +16,12 @@ import {
   LONG_NAME,
   openProject,
   tapDisabledControl,
+  waitForPicture,
 } from './editor-setup';
 
 test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
   await openPreset(page, 'Elliptic Flower');
+  await waitForPicture(page);
   await inspectState('editor-hint-frames', getControl(page, 'Next tip'));
   await tapControl(page, 'Next tip');
   await inspectState('editor-hint-diamond', page.getByText('Pull the diamond'));
@@ -32,7 +34,10 @@ test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
   const {x, y} = await getCenter(page.getByTestId('handle-corner'));
   await dispatchTouches('touchStart', [{x, y}]);
   await dispatchTouches('touchMove', [{x, y: y - 20}]);
-  await inspectState('editor-bend-drag', page.getByText(/^Elliptic \d/).last());
+  await inspectState(
+    'editor-bend-drag',
+    page.getByText('Elliptic', {exact: true}),
+  );
   await dispatchTouches('touchCancel', []);
 
   await tapControl(page, 'View', 'radio');

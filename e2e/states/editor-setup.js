@@ -1,4 +1,5 @@
 import {PRESETS} from '../../lib/project/presets';
+import {expect} from '../support/fixtures';
 import {getControl, waitForTouchInput} from '../support/touch';
 
 /** A name of the maximum length. */
@@ -8,6 +9,13 @@ export const LONG_NAME =
 /** Returns a copy of the preset `name` with `fields` applied. */
 export function copyPreset(name, fields) {
   return {...PRESETS.find((preset) => preset.name === name), ...fields};
+}
+
+/** Waits until the visible picture is past its low-resolution drafts. */
+export function waitForPicture(page) {
+  const canvas = page.locator('canvas[width]').filter({visible: true});
+  const getResolution = (element) => element.width / element.clientWidth;
+  return expect.poll(() => canvas.evaluate(getResolution)).toBeGreaterThan(0.6);
 }
 
 /** Starts the preview in the Editor, on the stored `project` and with the stored `settings`. */
@@ -31,7 +39,7 @@ export async function openProject(page, project, settings) {
     }
   }, Object.entries(textsByPath));
   await page.reload();
-  await getControl(page, 'Render').waitFor();
+  await waitForPicture(page);
 }
 
 /** Taps a disabled control, which shows its reason in a notice. */

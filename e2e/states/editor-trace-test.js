@@ -36,7 +36,7 @@ test('12 Moves on white, loading and a failure', async ({
   await openProject(page, buildProject({moveCount: 12, background: '#ffffff'}));
   await tapControl(page, 'See how');
   await tapControl(page, 'Next');
-  await inspectState('trace-white-art', page.getByText('Step 2 of 14'));
+  await inspectState('trace-white-art', page.getByText('2 of 14'));
   await tapControl(page, 'Close');
   await stallWorkers(page);
   await tapControl(page, 'See how');

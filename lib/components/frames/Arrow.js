@@ -44,7 +44,8 @@ export default function Arrow({axis, origin, tip, isSelected, isDashed}) {
             cx={tip.x}
             cy={tip.y}
             r={17}
-            fill={colors.scrim}
+            fill={colors.background}
+            fillOpacity={0.8}
             stroke={color}
             strokeOpacity={0.7}
           />

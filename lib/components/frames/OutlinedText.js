@@ -20,7 +20,7 @@ export default function OutlinedText({
       <Text
         {...textProps}
         stroke={colors.canvas}
-        strokeWidth={3}
+        strokeWidth={5}
         strokeLinejoin="round">
         {children}
       </Text>

@@ -7,13 +7,13 @@ const VERTICAL_MARGIN = 20;
 /**
  * @param {import('../../engine/camera').Camera} camera
  * @param {import('../../engine/camera').Size} size In points, with a viewport.
- * @param {{top: number, horizontal: number}} [insets] Parts of the viewport that hold no handle.
+ * @param {{bottom: number, horizontal: number}} [insets] Parts of the viewport that hold no handle.
  * @returns {import('./frame-layout').FrameView}
  */
 export function createFrameView(
   camera,
   size,
-  insets = {top: 0, horizontal: 0},
+  insets = {bottom: 0, horizontal: 0},
 ) {
   const {width, height, viewport} = size;
   return {
@@ -21,8 +21,8 @@ export function createFrameView(
     bounds: {
       left: insets.horizontal + HORIZONTAL_MARGIN,
       right: width - insets.horizontal - HORIZONTAL_MARGIN,
-      top: height * viewport.top + insets.top + VERTICAL_MARGIN,
-      bottom: height * viewport.bottom - VERTICAL_MARGIN,
+      top: height * viewport.top + VERTICAL_MARGIN,
+      bottom: height * viewport.bottom - insets.bottom - VERTICAL_MARGIN,
     },
   };
 }

@@ -5,12 +5,13 @@ import {useSelector} from 'react-redux';
 
 import {TopScrim, useServices} from '../../components';
 import {selectProject} from '../../store/editor';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import StartThumbnail from './canvas/StartThumbnail';
 import TouchLayer from './canvas/TouchLayer';
 import {useCanvasRender} from './canvas/use-canvas-render';
-import CanvasMessage from './CanvasMessage';
 import EditorHeader from './EditorHeader';
+import CanvasMessage from './messages/CanvasMessage';
+import {useHints} from './messages/use-hints';
 import Toolbar from './Toolbar';
 import {useCanvasLayout} from './use-canvas-layout';
 
@@ -19,17 +20,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  belowHeader: {flex: 1, pointerEvents: 'box-none'},
-  message: {
-    flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 420,
-    paddingTop: spacing.xs,
-    pointerEvents: 'box-none',
-  },
+  footer: {alignSelf: 'center', width: '100%', pointerEvents: 'box-none'},
+  footerAboveSheet: {maxWidth: sizes.maxContentWidth},
 });
 
 /** The picture, its frames and the floating controls, in the space that the sheet leaves free. */
@@ -44,10 +39,20 @@ export default function EditorCanvas({
   const background = useSelector((state) => selectProject(state).background);
   const [isViewMode, setIsViewMode] = useState(false);
   const [messageHeight, setMessageHeight] = useState(0);
-  const {size, handleInsets, coveredHeight, coveredWidth} = useCanvasLayout({
+  const currentHint = useHints();
+  const hint = isSheetOpen ? null : currentHint;
+  const {
+    size,
+    handleInsets,
+    coveredHeight,
+    coveredWidth,
+    toolbarVariant,
+    isMessageCompact,
+  } = useCanvasLayout({
     screenSize,
     sheetLayout,
     isSheetOpen,
+    hasHint: hint !== null,
     messageHeight,
   });
   const {pixelViewRef, status, retryRender} = useCanvasRender(size);
@@ -72,20 +77,27 @@ export default function EditorCanvas({
       </View>
       <View style={[styles.controls, {top: insets.top, bottom: coveredHeight}]}>
         <EditorHeader
-          isAccumulating={status.phase === 'accumulating'}
+          isAccumulating={
+            status.phase === 'accumulating' && status.coverage === 'normal'
+          }
           onExit={onExit}
         />
-        <View style={[styles.belowHeader, {marginRight: coveredWidth}]}>
-          <View style={styles.message}>
-            <CanvasMessage
-              status={status}
-              canShowHints={!isSheetOpen}
-              onRetry={retryRender}
-              onHeightChange={setMessageHeight}
-            />
-          </View>
+        <View
+          style={[
+            styles.footer,
+            sheetLayout.isSidebar
+              ? {paddingRight: coveredWidth}
+              : styles.footerAboveSheet,
+          ]}>
+          <CanvasMessage
+            status={status}
+            hint={hint}
+            isCompact={isMessageCompact}
+            onRetryRender={retryRender}
+            onHeightChange={setMessageHeight}
+          />
           <Toolbar
-            isCompact={isSheetOpen}
+            variant={toolbarVariant}
             isViewMode={isViewMode}
             onViewModeChange={setIsViewMode}
           />

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {Button, IconButton, Row, Text, useFontScale} from '../../components';
+import {HeaderButton, IconButton, Row, Text} from '../../components';
 import {selectSaveStatus} from '../../store/autosave';
 import {selectProject} from '../../store/editor';
 import {sizes, spacing} from '../../theme';
@@ -15,9 +15,6 @@ const SAVE_STATUS_LABELS = {
   pending: 'Saving…',
   failed: 'Not saved',
 };
-
-/** In a narrower window, at the default text size, the label of Explore truncates the name. */
-const MIN_WIDTH_FOR_LABEL = 340;
 
 const styles = StyleSheet.create({
   header: {minHeight: sizes.header},
@@ -30,13 +27,6 @@ export default function EditorHeader({isAccumulating, onExit}) {
   const name = useSelector((state) => selectProject(state).name);
   const saveStatus = useSelector(selectSaveStatus);
   const hasSaveFailed = saveStatus === 'failed';
-  const canFitLabel =
-    useWindowDimensions().width >= MIN_WIDTH_FOR_LABEL * useFontScale();
-  const exploreProps = {
-    label: 'Explore',
-    icon: Sparkles,
-    onPress: () => navigation.navigate('Mutation'),
-  };
   return (
     <Row style={styles.header}>
       <IconButton label="Save and exit" icon={ChevronLeft} onPress={onExit} />
@@ -53,11 +43,11 @@ export default function EditorHeader({isAccumulating, onExit}) {
             : SAVE_STATUS_LABELS[saveStatus]}
         </Text>
       </View>
-      {canFitLabel ? (
-        <Button isCompact {...exploreProps} />
-      ) : (
-        <IconButton {...exploreProps} />
-      )}
+      <HeaderButton
+        label="Explore"
+        icon={Sparkles}
+        onPress={() => navigation.navigate('Mutation')}
+      />
       <OverflowMenu name={name} />
     </Row>
   );

@@ -41,7 +41,7 @@ export default function EditorScreen() {
             isSheetOpen={isSheetOpen}
             onExit={exitEditor}
           />
-          <SheetHost {...sheetLayout} />
+          <SheetHost layout={sheetLayout} />
           <TabBar />
         </>
       )}

@@ -17,6 +17,7 @@ import {colors} from '../../../theme';
 import {createBentGrid, formatGridPath} from '../bent-grid';
 import {useBends, useFrameAffine, useTargetAppearance} from '../use-target';
 import BendHandle from './BendHandle';
+import BendReadout from './BendReadout';
 import {resolveFrameGeometry} from './frame-geometry';
 
 const POST_LABEL_OFFSET = {x: 0, y: -28};
@@ -56,38 +57,39 @@ export default function SelectedFrame({
     ? addVectors(layout.corner, cornerOffset)
     : layout.corner;
   const grid = createBentGrid(bends, affine);
+  const draggedBend = cornerOffset && bends[bendIndex];
 
   return (
-    <Overlay>
-      <OutlinedPath
-        d={formatGridPath(grid, getDisplayAffine(layout))}
-        color={colors.text}
-        width={grid.isDotted ? 2 : 1}
-        strokeLinejoin="bevel"
-        strokeOpacity={cornerOffset ? 0.55 : 0.16}
-      />
-      <OutlinedPath
-        d={formatPolyline([layout.x, corner, layout.y])}
-        color={colors.text}
-        width={1}
-        strokeDasharray="3 6"
-        strokeOpacity={0.5}
-      />
-      <ArrowFrame
-        isSelected
-        layout={layout}
-        appearance={appearance}
-        isLens={targetId === LENS_ID}
-      />
-      {isPost && (
-        <OutlinedText position={addVectors(layout.origin, POST_LABEL_OFFSET)}>
-          after bends
-        </OutlinedText>
-      )}
-      <BendHandle
-        position={corner}
-        draggedBend={cornerOffset && bends[bendIndex]}
-      />
-    </Overlay>
+    <>
+      <Overlay>
+        <OutlinedPath
+          d={formatGridPath(grid, getDisplayAffine(layout))}
+          color={colors.text}
+          width={grid.isDotted ? 2 : 1}
+          strokeLinejoin="bevel"
+          strokeOpacity={cornerOffset ? 0.55 : 0.16}
+        />
+        <OutlinedPath
+          d={formatPolyline([layout.x, corner, layout.y])}
+          color={colors.text}
+          width={1}
+          strokeDasharray="3 6"
+          strokeOpacity={0.5}
+        />
+        <ArrowFrame
+          isSelected
+          layout={layout}
+          appearance={appearance}
+          isLens={targetId === LENS_ID}
+        />
+        {isPost && (
+          <OutlinedText position={addVectors(layout.origin, POST_LABEL_OFFSET)}>
+            after bends
+          </OutlinedText>
+        )}
+        <BendHandle position={corner} isDragged={Boolean(draggedBend)} />
+      </Overlay>
+      {draggedBend && <BendReadout bend={draggedBend} top={view.bounds.top} />}
+    </>
   );
 }

@@ -34,7 +34,7 @@ export default function AdvancedControls({targetId, children}) {
         <ExpandedContent>
           <SwitchRow
             label="Edit the frame after the bends"
-            description="A second frame that places the bent result, also called the post transform"
+            description="Also called the post transform"
             value={isPostEdited}
             onChange={(value) =>
               dispatch(setPostTarget(value ? targetId : null))

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {Icon, ListRow, SwitchRow, Text} from '../../../components';
+import {Icon, ListRow, SwitchRow} from '../../../components';
 import {getBendDefinition} from '../../../engine/bends';
 import {LENS_ID} from '../../../project/limits';
 import {
@@ -14,6 +14,7 @@ import {
 import AdvancedControls from './AdvancedControls';
 import BendPicture from './bends/BendPicture';
 import FrameControls from './FrameControls';
+import LensIntroduction from './LensIntroduction';
 import SheetScrollView from './SheetScrollView';
 
 /** Switches the Lens on or off, and edits its frame. */
@@ -54,10 +55,7 @@ export default function LensSheet() {
           <AdvancedControls targetId={LENS_ID} />
         </>
       ) : (
-        <Text variant="caption" color="secondary">
-          The Lens is like curved glass in front of the piece. It has its own
-          frame and one bend, and it keeps them while it is off.
-        </Text>
+        <LensIntroduction />
       )}
     </SheetScrollView>
   );

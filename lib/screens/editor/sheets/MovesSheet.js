@@ -61,7 +61,7 @@ export default function MovesSheet() {
           moveId={moveId}
           name="weight"
           label="Weight"
-          hint="hold a Move above to see only its part"
+          hint="hold a Move to see its part"
           isLogarithmic
         />
         <FrameControls targetId={moveId} />

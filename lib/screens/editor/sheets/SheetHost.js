@@ -11,6 +11,7 @@ import CameraSheet from './CameraSheet';
 import ColorSheet from './ColorSheet';
 import LensSheet from './LensSheet';
 import MovesSheet from './MovesSheet';
+import {getSheetBounds} from './sheet-layout';
 import SymmetrySheet from './SymmetrySheet';
 
 const SHEETS = {
@@ -66,11 +67,15 @@ function SheetHandle() {
   );
 }
 
-/** Shows the open sheet in its `SheetLayout`. A sheet below the picture rises with the keyboard. */
-export default function SheetHost({isSidebar, bottom, height}) {
+/**
+ * Shows the open sheet in its `SheetLayout`. The sheet rises with the keyboard only while its
+ * content reports a search, and so stays still behind a dialog.
+ */
+export default function SheetHost({layout}) {
   const dispatch = useDispatch();
   const openSheet = useSelector(selectOpenSheet);
   const keyboardHeight = useKeyboardHeight();
+  const [isSearching, setIsSearching] = useState(false);
   const sheetRef = useRef(null);
   // The content stays mounted until the sheet has slid away.
   const [mountedSheet, setMountedSheet] = useState(null);
@@ -106,8 +111,8 @@ export default function SheetHost({isSidebar, bottom, height}) {
     <View
       style={[
         styles.container,
-        isSidebar && styles.sidebar,
-        {height, bottom: isSidebar ? bottom : Math.max(bottom, keyboardHeight)},
+        layout.isSidebar && styles.sidebar,
+        getSheetBounds(layout, isSearching ? keyboardHeight : 0),
       ]}>
       <BottomSheet
         ref={sheetRef}
@@ -124,7 +129,7 @@ export default function SheetHost({isSidebar, bottom, height}) {
         activeOffsetY={DRAG_THRESHOLDS}
         onChange={repeatIgnoredClose}
         onClose={unmountSheet}>
-        <SheetContent />
+        <SheetContent onSearchingChange={setIsSearching} />
       </BottomSheet>
     </View>
   );

@@ -9,8 +9,9 @@ export const SheetScrollContext = createContext(null);
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
     gap: spacing.sm,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
     paddingHorizontal: spacing.screen,
   },

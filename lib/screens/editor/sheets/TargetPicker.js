@@ -4,20 +4,16 @@ import {ScrollView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {Row} from '../../../components';
-import {sizes, spacing} from '../../../theme';
+import {sizes} from '../../../theme';
+import SheetHeader from './SheetHeader';
 import TargetChip from './TargetChip';
 
 const styles = StyleSheet.create({
-  header: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.sm,
-  },
   scroller: {flexGrow: 0, flexShrink: 1, borderRadius: sizes.touchTarget / 2},
   chips: {gap: 6},
 });
 
-/** The top row of a sheet: a chip for each of `targetIds`, then `children`. */
+/** A `SheetHeader` with a chip for each of `targetIds`, then `children`. */
 export default function TargetPicker({
   targetIds,
   selectedTargetId,
@@ -40,7 +36,7 @@ export default function TargetPicker({
   }, [isMotionReduced, scrollOffset]);
 
   return (
-    <Row style={styles.header}>
+    <SheetHeader>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -59,6 +55,6 @@ export default function TargetPicker({
         </Row>
       </ScrollView>
       {children}
-    </Row>
+    </SheetHeader>
   );
 }

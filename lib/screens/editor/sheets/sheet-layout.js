@@ -10,6 +10,7 @@ const MAX_SHEET_HEIGHT = 456;
  * @property {boolean} isSidebar The sheet opens beside the picture instead of below it.
  * @property {number} bottom Distance from the bottom of the screen.
  * @property {number} height
+ * @property {number} maxTop Distance of the header from the bottom of the screen.
  */
 
 /**
@@ -19,11 +20,22 @@ const MAX_SHEET_HEIGHT = 456;
  */
 export function getSheetLayout(screenSize, {topInset, tabBarHeight}) {
   const isSidebar = canFitSidebar(screenSize);
+  const maxTop = screenSize.height - topInset - sizes.header;
   const height = isSidebar
-    ? screenSize.height - topInset - sizes.header - tabBarHeight
+    ? maxTop - tabBarHeight
     : Math.min(
         Math.floor(screenSize.height * MAX_COVERED_FRACTION) - tabBarHeight,
         MAX_SHEET_HEIGHT,
       );
-  return {isSidebar, bottom: tabBarHeight, height};
+  return {isSidebar, bottom: tabBarHeight, height, maxTop};
+}
+
+/**
+ * @param {SheetLayout} layout
+ * @param {number} keyboardHeight
+ * @returns {{bottom: number, height: number}} The sheet between the keyboard and the header.
+ */
+export function getSheetBounds(layout, keyboardHeight) {
+  const bottom = Math.max(layout.bottom, keyboardHeight);
+  return {bottom, height: Math.min(layout.height, layout.maxTop - bottom)};
 }

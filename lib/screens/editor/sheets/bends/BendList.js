@@ -1,5 +1,5 @@
 import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useDispatch} from 'react-redux';
@@ -13,7 +13,11 @@ import {createBendListItems} from './bend-list';
 import BendRow from './BendRow';
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.sm, paddingBottom: 120},
+  content: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: 120,
+  },
   heading: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
   empty: {padding: spacing.screen, textAlign: 'center'},
 });
@@ -28,6 +32,10 @@ export default function BendList({targetId, query}) {
   // A bend that its own slider adds stays under the finger until its panel closes.
   const [pinnedType, setPinnedType] = useState(null);
   const items = createBendListItems(bends, query, pinnedType);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({offset: 0, animated: false});
+  }, [query]);
 
   const togglePanel = useStableCallback((key) => {
     Keyboard.dismiss();
@@ -44,7 +52,11 @@ export default function BendList({targetId, query}) {
     } else {
       dispatch(setCurrentBend({targetId, type: definition.type}));
     }
-    listRef.current.scrollToIndex({index, animated: !isMotionReduced});
+    listRef.current.scrollToIndex({
+      index,
+      viewOffset: spacing.xs,
+      animated: !isMotionReduced,
+    });
   });
 
   const addBendOfType = useStableCallback((type) => {
@@ -98,7 +110,8 @@ export default function BendList({targetId, query}) {
       contentContainerStyle={styles.content}
       ListEmptyComponent={
         <Text color="secondary" style={styles.empty}>
-          No bend matches “{query.trim()}”.
+          No bend matches “{query.trim()}”. Try a shape, such as “ring” or
+          “wave”.
         </Text>
       }
     />

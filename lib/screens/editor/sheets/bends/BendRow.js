@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button, Icon, Text, Touchable} from '../../../../components';
 import {colors, radii, spacing} from '../../../../theme';
-import BendFields from './BendFields';
+import BendPanel from './BendPanel';
 import BendPicture from './BendPicture';
 
 const styles = StyleSheet.create({
@@ -21,11 +21,9 @@ const styles = StyleSheet.create({
   // Reserves space for the action, which lies over the header so that the two are separate controls.
   openTitles: {marginRight: 84},
   action: {position: 'absolute', top: spacing.sm, right: 36},
-  panel: {gap: spacing.xs, paddingBottom: spacing.xs},
-  description: {marginBottom: spacing.xs},
 });
 
-/** One bend of the list. Its open panel holds the guide and the fields. */
+/** One bend of the list, which a tap expands to its `BendPanel`. */
 function BendRow({
   itemKey,
   targetId,
@@ -37,7 +35,7 @@ function BendRow({
   onAdd,
   onRemove,
 }) {
-  const {type, label, summary, description} = definition;
+  const {type, label, summary} = definition;
   const isInUse = bendIndex !== undefined;
   const action = isInUse
     ? {label: 'Remove', onPress: () => onRemove(bendIndex)}
@@ -74,20 +72,13 @@ function BendRow({
             accessibilityLabel={`${action.label} ${label}`}
             style={styles.action}
           />
-          <View style={styles.panel}>
-            <Text
-              variant="caption"
-              color="secondary"
-              style={styles.description}>
-              {description}
-            </Text>
-            <BendFields
-              targetId={targetId}
-              bendIndex={bendIndex}
-              definition={definition}
-              addDisabledReason={addDisabledReason}
-            />
-          </View>
+
+          <BendPanel
+            targetId={targetId}
+            bendIndex={bendIndex}
+            definition={definition}
+            addDisabledReason={addDisabledReason}
+          />
         </>
       )}
     </View>

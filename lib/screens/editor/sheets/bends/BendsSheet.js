@@ -1,10 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {IconButton, Row, Text, TextField} from '../../../../components';
+import {IconButton, Text, TextField} from '../../../../components';
 import {LENS_ID, LIMITS} from '../../../../project/limits';
 import {
   selectBends,
@@ -12,33 +12,36 @@ import {
   selectTargetIds,
 } from '../../../../store/editor';
 import {spacing} from '../../../../theme';
+import SheetHeader from '../SheetHeader';
 import TargetPicker from '../TargetPicker';
 import BendList from './BendList';
 
 const styles = StyleSheet.create({
   count: {flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.sm},
-  searchButton: {marginRight: -spacing.md},
-  searchRow: {
-    paddingLeft: spacing.screen,
-    paddingRight: spacing.sm,
-    paddingBottom: 6,
-  },
+  lastButton: {marginRight: -spacing.md},
   searchField: {flex: 1},
 });
 
 /** Chooses and tunes the bends of the selected Move or the Lens. */
-export default function BendsSheet() {
+export default function BendsSheet({onSearchingChange}) {
   const targetIds = useSelector(selectTargetIds, shallowEqual);
   const targetId = useSelector(selectSelectedTargetId);
   const bendCount = useSelector((state) => selectBends(state, targetId).length);
   const [query, setQuery] = useState(null);
+  const isSearching = query !== null;
   const countText =
     targetId === LENS_ID
       ? `${bendCount} of 1 bend`
       : `${bendCount} of ${LIMITS.bendCount.max} bends`;
+
+  useEffect(() => {
+    onSearchingChange(isSearching);
+    return () => onSearchingChange(false);
+  }, [isSearching, onSearchingChange]);
+
   return (
     <>
-      {query === null ? (
+      {!isSearching ? (
         <TargetPicker targetIds={targetIds} selectedTargetId={targetId}>
           <Text variant="caption" color="secondary" style={styles.count}>
             {countText}
@@ -48,11 +51,11 @@ export default function BendsSheet() {
             icon={Search}
             variant="plain"
             onPress={() => setQuery('')}
-            style={styles.searchButton}
+            style={styles.lastButton}
           />
         </TargetPicker>
       ) : (
-        <Row style={styles.searchRow}>
+        <SheetHeader>
           <TextField
             autoFocus
             label="Search bends"
@@ -67,8 +70,9 @@ export default function BendsSheet() {
             icon={X}
             variant="plain"
             onPress={() => setQuery(null)}
+            style={styles.lastButton}
           />
-        </Row>
+        </SheetHeader>
       )}
       <BendList key={targetId} targetId={targetId} query={query ?? ''} />
     </>

@@ -1,6 +1,7 @@
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {NumberField} from '../../../../components';
+import {NumberField, Text} from '../../../../components';
 import {createBend} from '../../../../engine/bends';
 import {LIMITS} from '../../../../project/limits';
 import {
@@ -9,16 +10,23 @@ import {
   setBendParameter,
 } from '../../../../store/editor';
 import {showNotice} from '../../../../store/notice-slice';
+import {spacing} from '../../../../theme';
 import {editUnusedBend} from './edit-unused-bend';
 
 /** Bounds a typed parameter whose own range only bounds its slider. */
 const TYPED_PARAMETER_RANGE = {min: -10000, max: 10000};
 
+const styles = StyleSheet.create({
+  panel: {gap: spacing.xs, paddingBottom: spacing.xs},
+  description: {marginBottom: spacing.sm},
+});
+
 /**
- * The amount and the parameters of a bend. Without a `bendIndex` the target does not use the bend:
- * the fields show its defaults, and the first change adds it.
+ * The amount, the guide and the parameters of a bend. The amount comes first, so that a long guide
+ * cannot push it out of view. Without a `bendIndex` the target does not use the bend: the fields
+ * show its defaults, and the first change adds it.
  */
-export default function BendFields({
+export default function BendPanel({
   targetId,
   bendIndex,
   definition,
@@ -44,7 +52,7 @@ export default function BendFields({
   }
 
   return (
-    <>
+    <View style={styles.panel}>
       <NumberField
         label="Amount"
         hint={!usedBend && !addDisabledReason && 'changing it adds the bend'}
@@ -52,6 +60,9 @@ export default function BendFields({
         range={LIMITS.bendAmount}
         onChange={(amount) => editBend(setBendAmount, {amount})}
       />
+      <Text variant="caption" color="secondary" style={styles.description}>
+        {definition.description}
+      </Text>
       {definition.parameters.map(
         ({name, label, min, max, isInteger, isRangeStrict}) => (
           <NumberField
@@ -65,6 +76,6 @@ export default function BendFields({
           />
         ),
       )}
-    </>
+    </View>
   );
 }

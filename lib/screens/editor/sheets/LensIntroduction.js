@@ -1,0 +1,33 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import {StyleSheet, View} from 'react-native';
+
+import {Icon, Row, Text} from '../../../components';
+import {spacing} from '../../../theme';
+import BendPicture from './bends/BendPicture';
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  text: {maxWidth: 340, textAlign: 'center'},
+});
+
+/** Fills the Lens sheet while the Lens is off. */
+export default function LensIntroduction() {
+  return (
+    <View style={styles.container}>
+      <Row>
+        <BendPicture type="linear" />
+        <Icon icon={ArrowRight} color="secondary" />
+        <BendPicture type="bubble" />
+      </Row>
+      <Text variant="caption" color="secondary" style={styles.text}>
+        The Lens is like curved glass in front of the piece. It has its own
+        frame and one bend, and it keeps them while it is off.
+      </Text>
+    </View>
+  );
+}
