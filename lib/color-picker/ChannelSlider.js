@@ -1,6 +1,4 @@
-import {StyleSheet} from 'react-native';
-
-import {Row, Slider, Text} from '../components';
+import {Row, Slider, Text, useFontScale} from '../components';
 import {clampToRange} from '../engine/math';
 import {convertToHex} from './hsl';
 
@@ -16,13 +14,13 @@ const PURE_HUE = {s: 100, l: 50};
 
 const SCREEN_READER_INCREMENT = 5;
 
-const styles = StyleSheet.create({
-  label: {width: 86},
-});
+/** Holds the longest label at the default text size, so that the tracks line up. */
+const LABEL_WIDTH = 68;
 
 /** Edits one channel of `hsl`, on a track that shows the colors it leads to. */
 export default function ChannelSlider({channel, hsl, onChange, onRelease}) {
   const {label, range, unit, stopCount} = CHANNELS[channel];
+  const minWidth = LABEL_WIDTH * useFontScale();
   const value = hsl[channel];
   const changeValue = (nextValue) =>
     onChange({...hsl, [channel]: clampToRange(nextValue, range)});
@@ -36,12 +34,7 @@ export default function ChannelSlider({channel, hsl, onChange, onRelease}) {
   });
   return (
     <Row>
-      <Text
-        variant="caption"
-        color="secondary"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.label}>
+      <Text variant="caption" color="secondary" style={{minWidth}}>
         {label}
       </Text>
       <Slider

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     borderWidth: 3,
     borderColor: colors.text,
-    boxShadow: `0 1px 4px ${colors.scrim}`,
+    boxShadow: `0 0 0 2px ${colors.scrim}`,
   },
 });
 

@@ -10,13 +10,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
     borderRadius: radii.control,
     borderWidth: 1.5,
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
   selectedChoice: {borderColor: colors.accent},
-  gradient: {width: 140, height: 28, borderRadius: spacing.sm},
+  gradient: {width: 120, height: 28, borderRadius: spacing.sm},
   name: {flex: 1},
 });
 
@@ -31,7 +32,7 @@ export default function PaletteRow({palette, isSelected, onPress, children}) {
         onPress={onPress}
         style={[styles.choice, isSelected && styles.selectedChoice]}>
         <Gradient stops={palette.stops} style={styles.gradient} />
-        <Text variant="captionBold" numberOfLines={1} style={styles.name}>
+        <Text variant="captionBold" numberOfLines={2} style={styles.name}>
           {palette.name}
         </Text>
       </Touchable>

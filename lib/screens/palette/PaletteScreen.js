@@ -5,9 +5,9 @@ import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {
-  Button,
   cardStyles,
   Header,
+  HeaderButton,
   LiveFlame,
   PreviewScreen,
   UndoButton,
@@ -38,8 +38,7 @@ export default function PaletteScreen() {
   const actions = (
     <>
       <UndoButton />
-      <Button
-        isCompact
+      <HeaderButton
         label={isLibraryOpen ? 'Edit' : 'Library'}
         icon={isLibraryOpen ? SlidersHorizontal : Library}
         onPress={() => setIsLibraryOpen(!isLibraryOpen)}

@@ -97,7 +97,7 @@ export default function StopBar({
             centerX={getCenterX(stop)}
             isEdge={isEdgeStop(stops, index)}
             isSelected={index === selectedIndex}
-            isNarrow={stops.length > MAX_WIDE_MARKER_COUNT}
+            isCrowded={stops.length > MAX_WIDE_MARKER_COUNT}
             onActivate={() => onSelect(index)}
           />
         ))}

@@ -13,12 +13,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selectedTarget: {zIndex: 1},
+  edgeTarget: {zIndex: 1},
+  selectedTarget: {zIndex: 2},
   ring: {
     padding: 2,
     borderRadius: radii.round,
     backgroundColor: colors.background,
   },
+  narrowRing: {padding: 1},
   selectedRing: {borderWidth: 2, borderColor: colors.accent},
   dot: {
     width: 26,
@@ -28,7 +30,7 @@ const styles = StyleSheet.create({
     borderColor: colors.text,
   },
   edgeDot: {width: 34, height: 34},
-  narrowDot: {width: 12, borderWidth: 1.5},
+  narrowDot: {width: 8, height: 22, borderWidth: 1},
 });
 
 /** One stop under the gradient. The bar handles touches; `onActivate` serves screen readers. */
@@ -38,10 +40,11 @@ export default function StopMarker({
   centerX,
   isEdge,
   isSelected,
-  isNarrow,
+  isCrowded,
   onActivate,
 }) {
   const width = isEdge ? EDGE_TARGET_SIZE : sizes.touchTarget;
+  const isNarrow = isCrowded && !isEdge && !isSelected;
   return (
     <View
       accessible
@@ -52,14 +55,20 @@ export default function StopMarker({
       onAccessibilityAction={onActivate}
       style={[
         styles.target,
+        isEdge && styles.edgeTarget,
         isSelected && styles.selectedTarget,
         {left: centerX - width / 2, width},
       ]}>
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
+      <View
+        style={[
+          styles.ring,
+          isNarrow && styles.narrowRing,
+          isSelected && styles.selectedRing,
+        ]}>
         <View
           style={[
             styles.dot,
-            isNarrow && !isSelected && styles.narrowDot,
+            isNarrow && styles.narrowDot,
             isEdge && styles.edgeDot,
             {backgroundColor: color},
           ]}

@@ -3,23 +3,23 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {Button, Card, IconButton, Row, Text} from '../../components';
-import {colors, radii, spacing} from '../../theme';
+import {
+  Button,
+  Card,
+  IconButton,
+  Row,
+  Text,
+  useIsNarrowWindow,
+} from '../../components';
+import {radii, spacing} from '../../theme';
+import StepDots from './StepDots';
 
 const styles = StyleSheet.create({
   card: {alignSelf: 'center', width: '100%', maxWidth: 520, gap: spacing.md},
   texts: {gap: spacing.xs},
   // A longer message scrolls, so that the card leaves the picture in view.
   message: {maxHeight: 126},
-  dots: {flex: 1, justifyContent: 'center', gap: 3},
-  dot: {
-    flexShrink: 1,
-    width: 12,
-    height: 4,
-    borderRadius: radii.round,
-    backgroundColor: colors.disabled,
-  },
-  currentDot: {flexShrink: 0, backgroundColor: colors.accent},
+  stepNumber: {flex: 1, textAlign: 'center'},
   nextButton: {minWidth: 76, borderRadius: radii.button},
 });
 
@@ -34,12 +34,16 @@ export default function StepCard({
 }) {
   const {title, message} = steps[stepIndex];
   const isLast = stepIndex === steps.length - 1;
+  const isNarrow = useIsNarrowWindow();
+  const stepNumberText = `${stepIndex + 1} of ${steps.length}`;
   return (
     <Card style={styles.card}>
       <View aria-live="polite" style={styles.texts}>
-        <Text variant="overline" color="secondary">
-          Step {stepIndex + 1} of {steps.length}
-        </Text>
+        {!isNarrow && (
+          <Text variant="overline" color="secondary">
+            Step {stepNumberText}
+          </Text>
+        )}
         <Text role="heading" variant="title">
           {title}
         </Text>
@@ -63,14 +67,13 @@ export default function StepCard({
           icon={isPlaying ? Pause : Play}
           onPress={() => onPlayingChange(!isPlaying)}
         />
-        <Row style={styles.dots}>
-          {steps.map((step, index) => (
-            <View
-              key={step.title}
-              style={[styles.dot, index === stepIndex && styles.currentDot]}
-            />
-          ))}
-        </Row>
+        {isNarrow ? (
+          <Text variant="caption" color="secondary" style={styles.stepNumber}>
+            {stepNumberText}
+          </Text>
+        ) : (
+          <StepDots stepCount={steps.length} stepIndex={stepIndex} />
+        )}
         <Button
           isCompact
           variant="primary"

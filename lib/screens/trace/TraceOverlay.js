@@ -14,14 +14,14 @@ import {
   useWorkerResult,
 } from '../../components';
 import {insetViewport} from '../../engine/camera';
-import {colors, sizes} from '../../theme';
+import {sizes} from '../../theme';
 import TracePlayer from './TracePlayer';
 
 /** Reserved for the card. It is constant, so that the picture does not move between steps. */
 const CARD_HEIGHT = 230;
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, backgroundColor: colors.canvas},
+  screen: {flex: 1},
 });
 
 /** Explains how `route.params.project` is built, by tracing real points through it. */
@@ -51,8 +51,11 @@ export default function TraceOverlay({navigation, route}) {
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.screen, {paddingTop: insets.top}]}>
-      {size && <LivePixels project={project} size={size} />}
+      style={[
+        styles.screen,
+        {paddingTop: insets.top, backgroundColor: project.background},
+      ]}>
+      {size && !hasFailed && <LivePixels project={project} size={size} />}
       {size && trace && (
         <TracePlayer
           project={project}
