@@ -103,7 +103,7 @@ test('seven changes and their pickers', async ({page, inspectState}) => {
   await tapControl(page, /^Handkerchief amount/);
   await inspectState(
     'animate-change-editor',
-    getControl(page, 'What changes, Handkerchief amount'),
+    getControl(page, 'What changes, Bend amount'),
   );
   await tapControl(page, /^Target/);
   await inspectState(

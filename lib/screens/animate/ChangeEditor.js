@@ -20,7 +20,7 @@ import SelectButton from './SelectButton';
 
 const styles = StyleSheet.create({
   editor: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-  selectors: {marginHorizontal: -spacing.xs, marginBottom: spacing.md},
+  selectors: {marginBottom: spacing.md},
   propertySelector: {flex: 1},
 });
 
@@ -36,12 +36,14 @@ export default function ChangeEditor({project, change, onChange, children}) {
   const targetOptions = Array.from(getClipTargets(project), ([id, target]) => ({
     value: id,
     label: getTargetLabel(project, id),
+    isSelected: id === change.targetId,
     description: describeBends(target),
   }));
   const propertyOptions = listProperties(project, change.targetId).map(
     (property) => ({
       value: property,
       label: getPropertyLabel(property),
+      isSelected: getPropertyLabel(property) === getPropertyLabel(change),
       description: PARAM_TEXTS[property.param].description,
       disabledReason: getNoEffectReason(project, property),
     }),
@@ -58,7 +60,7 @@ export default function ChangeEditor({project, change, onChange, children}) {
         />
         <SelectButton
           label="What changes"
-          selectedLabel={getPropertyLabel(change)}
+          selectedLabel={PARAM_TEXTS[change.param].label}
           options={propertyOptions}
           onChange={(property) => onChange(createChange(project, property))}
           style={styles.propertySelector}

@@ -22,7 +22,8 @@ const styles = StyleSheet.create({
 
 /**
  * Shows `selectedLabel`, and opens a list of `options`, each
- * `{value, label, description?, disabledReason?}`. Choosing the selected one changes nothing.
+ * `{value, label, isSelected, description?, disabledReason?}`. Choosing the selected one changes
+ * nothing.
  */
 export default function SelectButton({
   label,
@@ -32,20 +33,17 @@ export default function SelectButton({
   style,
 }) {
   const [isOpen, setIsOpen] = useState(false);
-  const actions = options.map(({value, ...rowProps}) => {
-    const isSelected = rowProps.label === selectedLabel;
-    return {
-      ...rowProps,
-      role: 'radio',
-      'aria-checked': isSelected,
-      children: isSelected && <Icon icon={Check} color="accent" />,
-      onPress() {
-        if (!isSelected) {
-          onChange(value);
-        }
-      },
-    };
-  });
+  const actions = options.map(({value, isSelected, ...rowProps}) => ({
+    ...rowProps,
+    role: 'radio',
+    'aria-checked': isSelected,
+    children: isSelected && <Icon icon={Check} color="accent" />,
+    onPress() {
+      if (!isSelected) {
+        onChange(value);
+      }
+    },
+  }));
   return (
     <>
       <Touchable
