@@ -5,7 +5,6 @@ import {colors, sizes, spacing} from '../theme';
 import Screen from './Screen';
 import {canFitSidebar} from './sidebar';
 
-const DEFAULT_RESERVED_HEIGHT = 514;
 const MIN_PREVIEW_HEIGHT_FRACTION = 0.26;
 
 const styles = StyleSheet.create({
@@ -22,12 +21,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
   },
-  centeredFooter: {maxWidth: sizes.maxContentWidth - 2 * spacing.screen},
   sidebar: {width: sizes.sidebar},
-  sidebarFooter: {
-    width: sizes.sidebar - 2 * spacing.screen,
-    alignSelf: 'flex-end',
-  },
+  sidebarFooter: {maxWidth: sizes.sidebar, alignSelf: 'flex-end'},
 });
 
 /**
@@ -38,7 +33,7 @@ export default function PreviewScreen({
   header,
   preview,
   footer,
-  reservedHeight = DEFAULT_RESERVED_HEIGHT,
+  reservedHeight,
   children,
 }) {
   const {width, height} = useWindowDimensions();
@@ -52,18 +47,8 @@ export default function PreviewScreen({
     <Screen
       isWide
       header={header}
-      footer={
-        footer && (
-          <View
-            style={
-              hasSidebar
-                ? styles.sidebarFooter
-                : [styles.centered, styles.centeredFooter]
-            }>
-            {footer}
-          </View>
-        )
-      }>
+      footer={footer}
+      footerStyle={hasSidebar && styles.sidebarFooter}>
       <View style={hasSidebar ? styles.row : styles.column}>
         <View style={[styles.preview, previewStyle]}>{preview}</View>
         <View

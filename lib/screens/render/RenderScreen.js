@@ -18,7 +18,7 @@ const DEFAULT_OPTIONS = {
 };
 
 /** A wallpaper has fewer controls, which leaves more height for its tall preview. */
-const RESERVED_HEIGHTS = {image: 526, timeLapse: 526, wallpaper: 346};
+const RESERVED_HEIGHTS = {image: 530, timeLapse: 530, wallpaper: 350};
 
 const START_LABELS = {
   image: 'Render image',

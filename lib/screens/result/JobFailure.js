@@ -30,6 +30,7 @@ export default function JobFailure({error, isResizable, onRetry}) {
   const isSizeRelevant = error !== RENDER_ERRORS.ENCODER_INTERRUPTED;
   return (
     <Screen
+      isCentered
       header={<Header title="Stopped" />}
       footer={
         <>

@@ -20,12 +20,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxl,
     paddingHorizontal: spacing.screen,
   },
-  controls: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth - 2 * spacing.screen,
-    alignSelf: 'center',
-    gap: spacing.sm,
-  },
+  controls: {gap: spacing.sm},
 });
 
 /**
@@ -44,16 +39,15 @@ export default function ResultLayout({
   // Keeps the caption next to a picture that does not need the whole height.
   const heightLimit = bodySize &&
     !hasSidebar && {maxHeight: bodySize.width / aspectRatio};
-  const controls = <View style={styles.controls}>{children}</View>;
   return (
-    <Screen isWide header={header} footer={!hasSidebar && controls}>
+    <Screen isWide header={header} footer={!hasSidebar && children}>
       <View
         onLayout={handleLayout}
         style={[styles.body, hasSidebar && styles.landscapeBody]}>
         <View style={[styles.picture, heightLimit]}>{picture}</View>
         <View style={hasSidebar && styles.sidebar}>
           {caption}
-          {hasSidebar && controls}
+          {hasSidebar && <View style={styles.controls}>{children}</View>}
         </View>
       </View>
     </Screen>
