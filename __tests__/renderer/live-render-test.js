@@ -107,10 +107,10 @@ it('clears the histogram after an edit', async () => {
   frames.length = 0;
 
   liveRender.start(buildDotScene(0.5));
-  await advanceUntil(() => frames.length >= 3);
+  await advanceUntil(() => frames.length >= 6);
 
   const centerPixels = frames.map((frame) => getPixel(frame, 20, 30));
-  expect(centerPixels).toEqual(frames.map(() => [0, 0, 0, 255]));
+  expect(centerPixels).toEqual(Array(6).fill([0, 0, 0, 255]));
 });
 
 it.each([
