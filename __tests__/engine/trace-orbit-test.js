@@ -27,6 +27,12 @@ it('ends each segment of a Move at the image of its start', () => {
   expect(offsets).toEqual(Array(5).fill(matchApproximately({x: 0.4, y: 0})));
 });
 
+it('has no segments if every point escapes', () => {
+  const project = buildProject({moves: [createMove({a: 100, e: 100})]});
+
+  expect(traceOrbit(project).moveSegments).toEqual([[]]);
+});
+
 it('has no segments for a disabled Lens', () => {
   const project = buildDotProject({lens: createLens({enabled: false})});
 
