@@ -86,7 +86,7 @@
  */
 
 /**
- * The view is transparent until the first `drawFrame`, and stretches each frame to its bounds
+ * The view is transparent until the first `drawFrame`, and scales each frame to cover its bounds,
  * with linear filtering.
  * @typedef {object} PixelViewProps
  * @property {React.Ref<{drawFrame: (frame: Frame) => void}>} ref

@@ -1,7 +1,12 @@
 import {useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
 
-const CANVAS_STYLE = {position: 'absolute', width: '100%', height: '100%'};
+const CANVAS_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+};
 
 /** @param {import('../../lib/service-types').PixelViewProps} props */
 export default function PixelView({ref, style}) {
