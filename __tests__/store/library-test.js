@@ -27,7 +27,7 @@ import {
 } from '../../test/library-helpers';
 import {createTestServices} from '../../test/services';
 
-// The Menu's tests render real thumbnails.
+// A real thumbnail takes millions of iterations, so only one test renders it.
 jest.mock('../../lib/renderer/render-thumbnail', () => ({
   renderThumbnail: jest.fn(),
 }));
@@ -141,6 +141,21 @@ describe('addProjects', () => {
   });
 });
 
+it.each([
+  {name: 'Moss', capacity: Infinity, isStored: true},
+  {name: 'Moss', capacity: 0, isStored: false},
+  {name: 'Fern', capacity: 0, isStored: true},
+])(
+  'resolves a rename to $name at capacity $capacity with $isStored',
+  async ({name, capacity, isStored}) => {
+    services.fileSystem.setCapacity(capacity);
+
+    const result = await store.dispatch(renameProject(PROJECT.id, name));
+
+    expect(result).toBe(isStored);
+  },
+);
+
 describe('on a full disk', () => {
   it.each([
     ['addProject', () => addProject(PROJECT)],
@@ -197,6 +212,16 @@ describe('sharing the open project', () => {
 
     expect(JSON.parse(strFromU8(files['project.json'])).symmetry).toBe(5);
     expect(strFromU8(files['thumbnail.png'])).toBe('symmetry 5');
+  });
+
+  it('includes a PNG as the thumbnail', async () => {
+    renderThumbnail.mockImplementation(
+      jest.requireActual('../../lib/renderer/render-thumbnail').renderThumbnail,
+    );
+
+    const files = await shareAndUnzip();
+
+    expect(strFromU8(files['thumbnail.png'].subarray(1, 4))).toBe('PNG');
   });
 
   it('includes edits that could not be saved', async () => {

@@ -124,16 +124,18 @@ export const duplicateProject =
     }
   };
 
-/** Gives the project `id` a valid `name`. */
+/** Gives the project `id` a valid `name`. Resolves with whether `name` is stored. */
 export const renameProject = (id, name) => async (dispatch, getState) => {
   const {project} = selectLibraryEntry(getState(), id);
   if (name === project.name) {
-    return;
+    return true;
   }
   try {
     await dispatch(storeEditedProject({...project, name}));
+    return true;
   } catch (error) {
     dispatch(showFailureNotice('The piece couldn’t be renamed.', error));
+    return false;
   }
 };
 
