@@ -1,5 +1,6 @@
 /** Renders a file through the app's own importer, worker pool and jobs. */
-import {rename, rm} from 'node:fs/promises';
+import {rmSync} from 'node:fs';
+import {rename} from 'node:fs/promises';
 import {extname} from 'node:path';
 import {parseArgs} from 'node:util';
 
@@ -13,6 +14,8 @@ const USAGE =
   'Usage: npm run render -- INPUT --output FILE.png|FILE.gif [--size WxH] [--passes N] [--workers N]';
 
 const WRITERS = {'.png': writeImage, '.gif': writeClip};
+
+const INTERRUPTED_EXIT_CODE = 130;
 
 function parsePositiveInteger(optionName, text) {
   if (!/^[1-9]\d*$/.test(text)) {
@@ -62,18 +65,15 @@ async function renderFile(
   if (writeOutput === writeClip && !project.clip) {
     throw new Error('This piece has no clip. Add a change in Animate first.');
   }
-  // A failed render leaves no partial file, and keeps an existing one.
+  // A failed or interrupted render leaves no partial file, and keeps an existing one.
   const temporaryPath = `${outputPath}.${process.pid}.tmp`;
-  try {
-    await writeOutput(workerPool, project, {
-      ...size,
-      passes,
-      outputPath: temporaryPath,
-    });
-    await rename(temporaryPath, outputPath);
-  } finally {
-    await rm(temporaryPath, {force: true});
-  }
+  process.on('exit', () => rmSync(temporaryPath, {force: true}));
+  await writeOutput(workerPool, project, {
+    ...size,
+    passes,
+    outputPath: temporaryPath,
+  });
+  await rename(temporaryPath, outputPath);
 }
 
 async function runCommand() {
@@ -83,6 +83,9 @@ async function runCommand() {
     options.workerCount,
   );
 }
+
+// Without a listener, Ctrl-C ends the process before its `exit` listeners run.
+process.on('SIGINT', () => process.exit(INTERRUPTED_EXIT_CODE));
 
 runCommand().catch((error) => {
   console.error(error.message);

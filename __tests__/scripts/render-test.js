@@ -1,9 +1,11 @@
-import {spawnSync} from 'node:child_process';
+import {spawn, spawnSync} from 'node:child_process';
+import {once} from 'node:events';
 import {
   mkdtempSync,
   readdirSync,
   readFileSync,
   rmSync,
+  watch,
   writeFileSync,
 } from 'node:fs';
 import {tmpdir} from 'node:os';
@@ -16,24 +18,26 @@ const rootDirectory = mkdtempSync(path.join(tmpdir(), 'filigree-render-'));
 
 afterAll(() => rmSync(rootDirectory, {recursive: true}));
 
-function runRender(inputText, outputName = 'output.png') {
+function prepareRun(inputText, {outputName = 'output.png', passes = 5} = {}) {
   const directory = mkdtempSync(path.join(rootDirectory, 'run-'));
   const inputPath = path.join(directory, 'input.json');
   const outputPath = path.join(directory, outputName);
   writeFileSync(inputPath, inputText);
-  const options = '--size 40x30 --passes 5 --workers 2'.split(' ');
-  const result = spawnSync(
-    process.execPath,
-    [
-      'scripts/run-bundled.js',
-      'scripts/render.js',
-      inputPath,
-      '--output',
-      outputPath,
-      ...options,
-    ],
-    {encoding: 'utf8'},
-  );
+  const options = `--size 40x30 --passes ${passes} --workers 2`.split(' ');
+  const args = [
+    'scripts/run-bundled.js',
+    'scripts/render.js',
+    inputPath,
+    '--output',
+    outputPath,
+    ...options,
+  ];
+  return {args, directory, outputPath};
+}
+
+function runRender(inputText, options) {
+  const {args, directory, outputPath} = prepareRun(inputText, options);
+  const result = spawnSync(process.execPath, args, {encoding: 'utf8'});
   return {...result, directory, outputPath};
 }
 
@@ -71,7 +75,9 @@ it("writes the project's clip as a GIF", () => {
     clip: {changes, durationSec: 1, fps: 15, format: 'mp4'},
   });
 
-  const {outputPath} = runRender(JSON.stringify(project), 'output.gif');
+  const {outputPath} = runRender(JSON.stringify(project), {
+    outputName: 'output.gif',
+  });
 
   expect(readFileSync(outputPath, 'latin1')).toMatch(/^GIF89a/);
 });
@@ -93,4 +99,19 @@ describe('for a refused input', () => {
   it('writes nothing', () => {
     expect(readdirSync(result.directory)).toEqual(['input.json']);
   });
+});
+
+it('leaves no partial file after Ctrl-C', async () => {
+  const {args, directory} = prepareRun(JSON.stringify(buildProject()), {
+    passes: 1e6,
+  });
+  const watcher = watch(directory);
+  const child = spawn(process.execPath, args);
+  await once(watcher, 'change');
+  watcher.close();
+
+  child.kill('SIGINT');
+  await once(child, 'exit');
+
+  expect(readdirSync(directory)).toEqual(['input.json']);
 });
