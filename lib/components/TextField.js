@@ -1,5 +1,11 @@
-import {useState} from 'react';
-import {Platform, StyleSheet, TextInput, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
 
 import {
   colors,
@@ -56,6 +62,14 @@ export default function TextField({
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
+
+  // On a phone, the role `alert` announces nothing.
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   return (
     <View style={[styles.field, style]}>
       {!icon && (

@@ -1,0 +1,97 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {act, render, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Portal} from 'react-native-paper';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+
+import NameDialog from '../../lib/components/dialogs/NameDialog';
+import NoticeHost from '../../lib/components/NoticeHost';
+import {noticeReducer} from '../../lib/store/notice-slice';
+import {enterText, pressControl} from '../../test/touch-driver';
+
+const INSETS = {top: 0, right: 0, bottom: 0, left: 0};
+const SHORT_NOTICE = 'Saved to Photos';
+const LONG_NOTICE =
+  'The piece couldn’t be saved. Not enough space. Free some up, then try again.';
+
+function renderOverlay(element, {notice = null} = {}) {
+  const store = configureStore({
+    reducer: {notice: noticeReducer},
+    preloadedState: {notice},
+  });
+  return render(
+    <Provider store={store}>
+      <SafeAreaInsetsContext value={INSETS}>
+        <GestureHandlerRootView>
+          <Portal.Host>{element}</Portal.Host>
+        </GestureHandlerRootView>
+      </SafeAreaInsetsContext>
+    </Provider>,
+  );
+}
+
+describe('NoticeHost', () => {
+  const advanceTime = (durationMs) =>
+    act(() => jest.advanceTimersByTime(durationMs));
+
+  beforeEach(() => jest.useFakeTimers());
+
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    [SHORT_NOTICE, 2900],
+    [LONG_NOTICE, 5000],
+  ])('still shows "%s" after %d ms', async (notice, durationMs) => {
+    await renderOverlay(<NoticeHost />, {notice});
+
+    await advanceTime(durationMs);
+
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [SHORT_NOTICE, 3000],
+    [LONG_NOTICE, 7000],
+  ])('dismisses "%s" within %d ms', async (notice, durationMs) => {
+    await renderOverlay(<NoticeHost />, {notice});
+
+    await advanceTime(durationMs);
+
+    expect(screen.queryByText(notice)).not.toBeOnTheScreen();
+  });
+});
+
+describe('NameDialog', () => {
+  async function submitName(name) {
+    await renderOverlay(<NameDialog title="Rename" initialName="Fern" />);
+    await enterText('Name', name);
+    await pressControl('Save');
+  }
+
+  it.each([
+    ['Enter a name.', ' '],
+    ['Use 60 characters or fewer.', 'x'.repeat(61)],
+  ])('refuses a name with "%s"', async (expectedMessage, name) => {
+    await submitName(name);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('announces its error to a screen reader', async () => {
+    await submitName('');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Enter a name.',
+    );
+  });
+
+  it('removes its error once the name is edited', async () => {
+    await submitName('');
+
+    await enterText('Name', 'B');
+
+    expect(screen.queryByText('Enter a name.')).not.toBeOnTheScreen();
+  });
+});
