@@ -2,7 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 
-import {extractDisc} from '../test/frame-metrics';
+import {extractDisc, getMeanBrightness} from '../test/frame-metrics';
 import {correlateFrames} from '../test/reference/correlation';
 import {decodePng} from '../test/render-project';
 import {expectSavedProject, openPreset, readSavedProjects} from './support/app';
@@ -40,19 +40,33 @@ const readProject = (files) => JSON.parse(strFromU8(files['project.json']));
 
 const readThumbnail = (files) => decodePng(files['thumbnail.png']);
 
-/** Returns the lowest correlation of red, green and blue between the central discs of `frames`. */
+/** Returns the lowest of the correlations of red, green and blue between two `frames`. */
 function correlateColors(...frames) {
-  const discs = frames.map((frame) => extractDisc(frame));
   const correlations = [0, 1, 2].map((channelIndex) => {
-    const [first, second] = discs.map((disc) => ({
-      ...disc,
-      pixels: disc.pixels.map((value, index) =>
+    const [first, second] = frames.map((frame) => ({
+      ...frame,
+      pixels: frame.pixels.map((value, index) =>
         index % 4 === channelIndex ? value : 0,
       ),
     }));
     return correlateFrames(first, second);
   });
   return Math.min(...correlations);
+}
+
+/**
+ * Waits until the canvas shows the picture in `frame`. A live render has another size and other
+ * samples, so it correlates by 0.995 instead of 1. With 5% more zoom it correlates by 0.81.
+ */
+function expectCanvasPicture(page, frame) {
+  const expectedDisc = extractDisc(frame);
+  return expect(async () => {
+    const disc = extractDisc(await readCanvasFrame(page));
+    expect(correlateColors(disc, expectedDisc)).toBeGreaterThan(0.98);
+    expect(
+      getMeanBrightness(disc) / getMeanBrightness(expectedDisc),
+    ).toBeCloseTo(1, 1);
+  }).toPass({timeout: 60000});
 }
 
 test('acceptance 1: a fresh install in airplane mode shows "New piece" and no error', async ({
@@ -88,12 +102,7 @@ test('acceptance 11: a shared project has the same preview and thumbnail in a se
   // Without the sender's thumbnail, the pixels can only come from the project's data.
   await importFile(page, zipSync({...sentFiles, 'thumbnail.png': strToU8('')}));
   await getControl(page, 'Preview of Elliptic Flower', 'img').waitFor();
-  // The live preview takes other samples at another size, so it differs by noise.
-  await expect
-    .poll(async () =>
-      correlateColors(sentThumbnail, await readCanvasFrame(page)),
-    )
-    .toBeGreaterThan(0.98);
+  await expectCanvasPicture(page, sentThumbnail);
   await tapControl(page, 'Save as a new piece');
   const receivedFiles = await exitAndShareProject(page);
 

@@ -70,7 +70,9 @@ test('Import of one project', async ({page, inspectState}) => {
 });
 
 test('Import of a flame pack', async ({page, inspectState}) => {
-  const pack = await readFile('test/fixtures/apophysis-pack.flame');
+  const packText = await readFile('test/fixtures/apophysis-pack.flame', 'utf8');
+  // The unknown variation gives the first flame a warning.
+  const pack = packText.replace('<xform ', '<xform crackle="0.01" ');
   await page.goto('/');
   const dismissNotice = await holdNotices(page);
   await importFile(page, pack, 'pack.flame');
