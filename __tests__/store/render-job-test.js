@@ -65,6 +65,15 @@ describe('a successful job', () => {
     expect(new Set(values).size).toBeGreaterThan(5);
   });
 
+  it('previews a draft of a clip before the encoder takes a frame', async () => {
+    const store = createStore(createServices());
+    const onPreview = jest.fn();
+
+    await startJob(store, CLIP_REQUEST, onPreview);
+
+    expect(onPreview.mock.calls).toMatchObject([[{width: 16, height: 12}]]);
+  });
+
   it.each([
     ['image', 'Dawn dusk.png'],
     ['wallpaper', 'Dawn dusk.png'],

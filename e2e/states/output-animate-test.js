@@ -43,7 +43,13 @@ test('a clip from a starter to its export', async ({page, inspectState}) => {
   await tapControl(page, 'Play');
   await inspectState('animate-preview-playing', getControl(page, 'Pause'));
 
+  const resumeExport = await suspendMethod(page, 'clipEncoder', 'encodeClip');
   await tapControl(page, 'Export clip');
+  await inspectState(
+    'job-clip-poster',
+    getControl(page, 'Render of Marigold', 'img').locator('[width="120"]'),
+  );
+  await resumeExport();
   await inspectState('result-mp4', getControl(page, 'Share'));
   await tapControl(page, 'Play');
   await page.locator('video').filter({visible: true}).dispatchEvent('error');
@@ -110,7 +116,7 @@ test('seven changes and their pickers', async ({page, inspectState}) => {
     'animate-target-picker',
     getControl(page, 'Target', 'dialog'),
   );
-  await tapControl(page, 'Lens', 'radio');
+  await tapControl(page, 'Move 2', 'radio');
   await tapControl(page, /^What changes/);
   await inspectState(
     'animate-parameter-picker',

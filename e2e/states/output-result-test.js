@@ -76,6 +76,12 @@ test('an image job and its destinations', async ({page, inspectState}) => {
     'result-wallpaper-failed',
     page.getByText('chooser didn’t open'),
   );
+  await dismissNotice();
+
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Transparent background', 'switch');
+  await tapControl(page, 'Render image');
+  await inspectState('result-transparent', getControl(page, 'Share'));
 });
 
 test('a full disk, a wallpaper and a time-lapse, with a long name', async ({
@@ -85,14 +91,15 @@ test('a full disk, a wallpaper and a time-lapse, with a long name', async ({
   await openRenderScreen(page, copyPreset('Hoarfrost', {name: LONG_NAME}));
   await chooseQuickOptions(page);
   const noSpaceHeading = getControl(page, 'Not enough space', 'heading');
-  await tapControl(page, 'Wallpaper', 'radio');
   await setDiskCapacity(page, 1e7);
-  await tapControl(page, 'Render wallpaper');
+  await tapControl(page, 'Render image');
   await inspectState('job-no-space-before-start', noSpaceHeading);
 
   await setDiskCapacity(page, 1e9);
   const resumeWrites = await suspendMethod(page, 'fileSystem', 'appendBytes');
-  await tapControl(page, 'Retry');
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Wallpaper', 'radio');
+  await tapControl(page, 'Render wallpaper');
   await getPartialProgress(page).waitFor();
   await setDiskCapacity(page, 0);
   await resumeWrites();

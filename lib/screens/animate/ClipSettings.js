@@ -42,7 +42,7 @@ const createSizeOptions = (format) =>
     caption: value.replace('x', '×'),
     disabledReason:
       !SIZES_BY_FORMAT[format].includes(value) &&
-      'That’s too large for a GIF. Choose MP4.',
+      'Too large for a GIF. Choose MP4.',
   }));
 
 /** The controls for every field of `clip` but its changes. `onChange` receives the changed field. */

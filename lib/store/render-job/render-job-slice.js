@@ -2,6 +2,7 @@ import {createAction, createAsyncThunk, createSlice} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
 import {ERROR_CODES} from '../../errors';
+import {renderClipPoster} from './clip-poster';
 import {writeOutput} from './write-output';
 
 /** The values of a failed job's `error`. */
@@ -56,8 +57,16 @@ const reportProgress =
  */
 export const runRenderJob = createAsyncThunk(
   'renderJob/run',
-  ({request, control, onPreview}, {dispatch, extra: services, signal}) => {
+  async (
+    {request, control, onPreview},
+    {dispatch, extra: services, signal},
+  ) => {
     signal.addEventListener('abort', control.cancel);
+    if (request.outputType === 'clip') {
+      onPreview?.(
+        await renderClipPoster(services.workerPool, request, control),
+      );
+    }
     return writeOutput(services, request, {
       control,
       onPreview,
