@@ -8,8 +8,8 @@ import {createExportRequest} from './clip-requests';
 import ClipControls from './ClipControls';
 import ClipPreview from './ClipPreview';
 
-/** With the starters, or with one change. */
-const RESERVED_HEIGHT = 680;
+/** Fits the settings below the starters, or below one change. */
+const RESERVED_HEIGHT = 712;
 
 const selectProjectWithoutClip = (state) => ({
   ...selectProject(state),

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   labels: {flexShrink: 1},
 });
 
-/** The row that names a change and opens its editor. */
+/** The row that names a change and opens its editor, which then shows the values in its place. */
 export default function ChangeSummary({project, change, isExpanded, onPress}) {
   const propertyLabel = getPropertyLabel(change);
   const targetLabel = getTargetLabel(project, change.targetId);
@@ -53,11 +53,13 @@ export default function ChangeSummary({project, change, isExpanded, onPress}) {
             {targetLabel}
           </Text>
         </View>
-        <Row>
-          <Text variant="value">{startText}</Text>
-          <Icon icon={ArrowRight} color="secondary" size={14} />
-          <Text variant="value">{endText}</Text>
-        </Row>
+        {!isExpanded && (
+          <Row>
+            <Text variant="value">{startText}</Text>
+            <Icon icon={ArrowRight} color="secondary" size={14} />
+            <Text variant="value">{endText}</Text>
+          </Row>
+        )}
       </Row>
       <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondary" />
     </Touchable>

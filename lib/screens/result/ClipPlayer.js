@@ -19,7 +19,11 @@ export default function ClipPlayer({file}) {
 
   function handleError() {
     setHasFailed(true);
-    dispatch(showNotice('The clip can’t play here. You can still share it.'));
+    dispatch(
+      showNotice(
+        'The clip can’t play here, but you can still share it or save it to Photos.',
+      ),
+    );
   }
 
   if (hasFailed) {

@@ -13,7 +13,7 @@ export default function LeaveGuard() {
       <ConfirmDialog
         isDestructive
         title="Stop rendering?"
-        message="What has been drawn so far won’t be kept."
+        message="The progress so far will be lost."
         cancelLabel="Keep going"
         confirmLabel="Stop"
         onConfirm={() => navigation.dispatch(blockedAction)}

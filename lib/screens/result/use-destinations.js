@@ -38,7 +38,11 @@ export function useDestinations(file) {
         setSaveState('denied');
       } else {
         setSaveState('idle');
-        dispatch(showNotice('It couldn’t be saved. Check your free space.'));
+        dispatch(
+          showNotice(
+            'The file couldn’t be saved to Photos. Check your free space and try again.',
+          ),
+        );
       }
     }
   }
