@@ -5,6 +5,11 @@ import {colors} from '../theme';
 /** Shows that work of unknown length is under way. */
 export default function Spinner({label, style}) {
   return (
-    <ActivityIndicator aria-label={label} color={colors.accent} style={style} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={label}
+      color={colors.accent}
+      style={style}
+    />
   );
 }

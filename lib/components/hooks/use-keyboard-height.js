@@ -10,7 +10,10 @@ const [SHOW_EVENT, HIDE_EVENT] = Platform.select({
 /** @returns {number} In points. The window is edge to edge, so the keyboard does not resize it. */
 export function useKeyboardHeight() {
   const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
+  // Android emits no event when the focus moves while the keyboard is open.
+  const [height, setHeight] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics().height : 0,
+  );
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener(SHOW_EVENT, ({endCoordinates}) =>

@@ -1,9 +1,11 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {useKeyboardHeight} from '../../../components';
+import {useKeyboardHeight, useStableCallback} from '../../../components';
 import {selectOpenSheet, setOpenSheet} from '../../../store/editor';
 import {colors, radii, sizes, spacing, TRANSITION_MS} from '../../../theme';
 import BendsSheet from './bends/BendsSheet';
@@ -91,17 +93,29 @@ export default function SheetHost({layout}) {
     }
   }, [openSheet]);
 
-  /** The sheet ignores `close` before its first layout. */
-  function repeatIgnoredClose(snapIndex) {
+  // The sheet ignores `close` until it has begun to open. A running animation keeps the callbacks
+  // that it started with.
+  const repeatIgnoredClose = useStableCallback((snapIndex) => {
     if (snapIndex === 0 && openSheet === null) {
-      sheetRef.current.close();
+      sheetRef.current?.close();
     }
-  }
+  });
 
-  function unmountSheet() {
+  const unmountSheet = useStableCallback(() => {
     dispatch(setOpenSheet(null));
     setMountedSheet(null);
-  }
+  });
+
+  // `onClose` follows an animation, and a sheet that is dragged fully out of view needs none.
+  const animatedIndex = useSharedValue(-1);
+  useAnimatedReaction(
+    () => animatedIndex.get() > -1,
+    (isVisible, wasVisible) => {
+      if (wasVisible && !isVisible) {
+        scheduleOnRN(unmountSheet);
+      }
+    },
+  );
 
   if (mountedSheet === null) {
     return null;
@@ -116,6 +130,7 @@ export default function SheetHost({layout}) {
       ]}>
       <BottomSheet
         ref={sheetRef}
+        animatedIndex={animatedIndex}
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
         enableOverDrag={false}
