@@ -5,8 +5,8 @@ import {useServices} from '../services-context';
 import RenderFailure from './RenderFailure';
 import {useLiveRender} from './use-live-render';
 
-/** Fills a parent whose `size` is known with a live render of `project`. */
-export default function LivePixels({project, size, isTransparent}) {
+/** Fills a parent whose `size` is known with a live render of `project`, under `children`. */
+export default function LivePixels({project, size, isTransparent, children}) {
   const {PixelView} = useServices();
   const {pixelViewRef, status, showProject, retryRender} = useLiveRender(
     size,
@@ -22,7 +22,11 @@ export default function LivePixels({project, size, isTransparent}) {
         style={StyleSheet.absoluteFill}>
         <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
       </View>
-      {status.phase === 'failed' && <RenderFailure onRetry={retryRender} />}
+      {status.phase === 'failed' ? (
+        <RenderFailure onRetry={retryRender} />
+      ) : (
+        children
+      )}
     </>
   );
 }

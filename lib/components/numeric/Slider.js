@@ -23,7 +23,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.selected,
   },
-  gradientTrack: {height: 10, marginHorizontal: -6, borderRadius: radii.round},
+  gradientTrack: {
+    height: 10,
+    marginHorizontal: -6,
+    borderRadius: radii.round,
+    boxShadow: `0 0 0 1px ${colors.hairline}`,
+  },
   fill: {
     position: 'absolute',
     height: 4,

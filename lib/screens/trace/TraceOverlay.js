@@ -7,7 +7,6 @@ import {
   Header,
   LivePixels,
   RenderFailure,
-  Spinner,
   TopScrim,
   useFontScale,
   useLayoutSize,
@@ -16,6 +15,7 @@ import {
 import {insetViewport} from '../../engine/camera';
 import {sizes} from '../../theme';
 import TracePlayer from './TracePlayer';
+import TraceProgress from './TraceProgress';
 
 /** Reserved for the card. It is constant, so that the picture does not move between steps. */
 const CARD_HEIGHT = 230;
@@ -55,18 +55,19 @@ export default function TraceOverlay({navigation, route}) {
         styles.screen,
         {paddingTop: insets.top, backgroundColor: project.background},
       ]}>
-      {size && !hasFailed && <LivePixels project={project} size={size} />}
-      {size && trace && (
-        <TracePlayer
-          project={project}
-          trace={trace}
-          size={size}
-          onFinish={navigation.goBack}
-        />
+      {size && !hasFailed && (
+        <LivePixels project={project} size={size}>
+          {trace && (
+            <TracePlayer
+              project={project}
+              trace={trace}
+              size={size}
+              onFinish={navigation.goBack}
+            />
+          )}
+        </LivePixels>
       )}
-      {isPending && (
-        <Spinner label="Tracing the piece" style={StyleSheet.absoluteFill} />
-      )}
+      {isPending && <TraceProgress />}
       {hasFailed && <RenderFailure onRetry={retryRequest} />}
       <TopScrim background={project.background} />
       <Header title="See how" backIcon={X} backLabel="Close" />

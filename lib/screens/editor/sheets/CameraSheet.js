@@ -1,9 +1,12 @@
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {Button, NumberField, Section} from '../../../components';
+import {Button, NumberField, Text} from '../../../components';
 import {LIMITS} from '../../../project/limits';
 import {setOpenSheet} from '../../../store/editor';
+import {spacing} from '../../../theme';
 import {GEOMETRY_FIELDS} from './geometry-fields';
+import SheetHeader from './SheetHeader';
 import SheetScrollView from './SheetScrollView';
 import {useProjectField} from './use-project-field';
 
@@ -14,30 +17,41 @@ const CAMERA_FIELDS = {
   cy: GEOMETRY_FIELDS.positionY,
 };
 
+const styles = StyleSheet.create({
+  title: {flex: 1},
+  doneButton: {marginRight: -spacing.md},
+});
+
 /** Exact values for everything that the camera gestures change. */
 export default function CameraSheet() {
   const dispatch = useDispatch();
   const [camera, setCamera] = useProjectField('camera');
-  const doneButton = (
-    <Button
-      isCompact
-      variant="text"
-      label="Done"
-      onPress={() => dispatch(setOpenSheet(null))}
-    />
-  );
   return (
-    <SheetScrollView>
-      <Section title="Zoom and position" action={doneButton}>
-        {Object.entries(CAMERA_FIELDS).map(([name, fieldProps]) => (
-          <NumberField
-            key={name}
-            {...fieldProps}
-            value={camera[name]}
-            onChange={(value) => setCamera({...camera, [name]: value})}
-          />
-        ))}
-      </Section>
-    </SheetScrollView>
+    <>
+      <SheetHeader>
+        <Text role="heading" variant="bodyBold" style={styles.title}>
+          Zoom and position
+        </Text>
+        <Button
+          isCompact
+          variant="text"
+          label="Done"
+          onPress={() => dispatch(setOpenSheet(null))}
+          style={styles.doneButton}
+        />
+      </SheetHeader>
+      <SheetScrollView>
+        <View>
+          {Object.entries(CAMERA_FIELDS).map(([name, fieldProps]) => (
+            <NumberField
+              key={name}
+              {...fieldProps}
+              value={camera[name]}
+              onChange={(value) => setCamera({...camera, [name]: value})}
+            />
+          ))}
+        </View>
+      </SheetScrollView>
+    </>
   );
 }

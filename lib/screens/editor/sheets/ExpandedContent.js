@@ -6,7 +6,7 @@ import {sizes, spacing} from '../../../theme';
 import {SheetScrollContext} from './SheetScrollView';
 
 /** Keeps the control that expanded the content in view. */
-const SCROLL_MARGIN = sizes.button + spacing.xs;
+const SCROLL_MARGIN = sizes.button + spacing.sm;
 
 const styles = StyleSheet.create({
   content: {gap: spacing.sm},

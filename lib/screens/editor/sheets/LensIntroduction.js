@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
   },
-  text: {maxWidth: 340, textAlign: 'center'},
+  text: {maxWidth: 320, textAlign: 'center'},
 });
 
 /** Fills the Lens sheet while the Lens is off. */
@@ -25,8 +25,8 @@ export default function LensIntroduction() {
         <BendPicture type="bubble" />
       </Row>
       <Text variant="caption" color="secondary" style={styles.text}>
-        The Lens is like curved glass in front of the piece. It has its own
-        frame and one bend, and it keeps them while it is off.
+        The Lens is like curved glass in front of the piece. It has a frame and
+        one bend of its own, and keeps both while it is off.
       </Text>
     </View>
   );

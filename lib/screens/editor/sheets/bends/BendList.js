@@ -12,11 +12,14 @@ import {getAddDisabledReason} from './add-disabled-reason';
 import {createBendListItems} from './bend-list';
 import BendRow from './BendRow';
 
+/** Leaves room to scroll the last row up before its panel has been laid out. */
+const END_PADDING = 120;
+
 const styles = StyleSheet.create({
   content: {
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingBottom: 120,
+    paddingBottom: END_PADDING,
   },
   heading: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
   empty: {padding: spacing.screen, textAlign: 'center'},

@@ -41,7 +41,7 @@ export default function BendsSheet({onSearchingChange}) {
 
   return (
     <>
-      {!isSearching ? (
+      {query === null ? (
         <TargetPicker targetIds={targetIds} selectedTargetId={targetId}>
           <Text variant="caption" color="secondary" style={styles.count}>
             {countText}
