@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createSimilarity} from '../../lib/engine/affine';
 import {createLens, createMove} from '../../lib/project/create-project';
@@ -9,9 +9,7 @@ import {
   getHandlePosition,
   renderEditor,
 } from '../../test/editor-driver';
-import {createInProcessWorker} from '../../test/in-process-worker';
 import {matchApproximately} from '../../test/matchers';
-import {createTestServices} from '../../test/services';
 import {dragFingers, pressControl} from '../../test/touch-driver';
 
 /** Points for each world unit. */
@@ -259,26 +257,20 @@ describe('messages', () => {
     await expectSavedProject(services, {camera: {cx: 40}});
   });
 
-  it('draws again on Retry after a worker failed', async () => {
-    const failingWorker = {
-      sendRequest: () => Promise.reject(new Error('Out of memory')),
-      terminate() {},
-    };
-    const createWorker = jest.fn(() => failingWorker);
-    const services = createTestServices({createWorker});
-    await renderCanvas({}, {services});
-    await screen.findByText('The picture stopped drawing');
-    createWorker.mockImplementation(createInProcessWorker);
-
-    await pressControl('Retry');
-
-    await waitFor(() => expect(services.drawFrame).toHaveBeenCalled());
-  });
-
   it('shows hints on the first visit', async () => {
     await renderCanvas({}, {settings: {hasSeenEditorHints: false}});
 
     expect(screen.getByText('Drag a dot or an arrow')).toBeOnTheScreen();
+  });
+
+  it('returns to the same hint after a sheet closes', async () => {
+    await renderCanvas({}, {settings: {hasSeenEditorHints: false}});
+    await pressControl('Next tip');
+    await pressControl('Symmetry');
+
+    await pressControl('Symmetry');
+
+    expect(screen.getByText('Pull the diamond')).toBeOnTheScreen();
   });
 
   it('shows no hints on the second visit', async () => {

@@ -1,7 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {expectSavedProject, renderEditor} from '../../test/editor-driver';
+import {createInProcessWorker} from '../../test/in-process-worker';
 import {readSavedProject} from '../../test/render-app';
+import {createTestServices} from '../../test/services';
 import {enterText, pressControl, typeNumber} from '../../test/touch-driver';
 
 it('redoes an undone edit', async () => {
@@ -58,6 +60,42 @@ describe('the overflow menu', () => {
     await pressControl('Revert to when opened');
 
     await expectSavedProject(services, {symmetry: 1});
+  });
+});
+
+describe('Retry after the workers failed', () => {
+  let services;
+  beforeEach(async () => {
+    const createWorker = jest.fn(() => ({
+      sendRequest: () => Promise.reject(new Error('Out of memory')),
+      terminate() {},
+    }));
+    services = await renderEditor(
+      {},
+      {services: createTestServices({createWorker})},
+    );
+  });
+
+  async function restoreWorkers() {
+    await screen.findByText('The picture stopped drawing');
+    services.createWorker.mockImplementation(createInProcessWorker);
+  }
+
+  it('draws the picture in the Editor', async () => {
+    await restoreWorkers();
+
+    await pressControl('Retry');
+
+    await waitFor(() => expect(services.drawFrame).toHaveBeenCalled());
+  });
+
+  it('shows the first step in See how', async () => {
+    await pressControl('See how');
+    await restoreWorkers();
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('One point draws it all')).toBeOnTheScreen();
   });
 });
 

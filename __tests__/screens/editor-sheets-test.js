@@ -3,6 +3,10 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {getBendDefinition} from '../../lib/engine/bends';
 import {createLens, createMove} from '../../lib/project/create-project';
 import {
+  getSheetBounds,
+  getSheetLayout,
+} from '../../lib/screens/editor/sheets/sheet-layout';
+import {
   expectSavedProject,
   getHandlePosition,
   renderEditor,
@@ -22,6 +26,18 @@ async function renderSheet(tabLabel, fields) {
 }
 
 const getButton = (name) => screen.getByRole('button', {name});
+
+it('shortens a sheet that the keyboard would push over the header', () => {
+  const layout = getSheetLayout(
+    {width: 360, height: 640},
+    {topInset: 24, tabBarHeight: 58},
+  );
+
+  const {bottom, height} = getSheetBounds(layout, 340);
+
+  // The header ends 84 points below the top of the screen.
+  expect(640 - bottom - height).toBe(84);
+});
 
 describe('Moves', () => {
   it("shows each Move's share of the weights", async () => {

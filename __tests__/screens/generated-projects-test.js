@@ -91,6 +91,25 @@ describe('Explore', () => {
     },
   );
 
+  it('keeps a mutation disabled while its picture is not drawn', async () => {
+    const mutateProject = jest.fn(async () => buildProject());
+    const services = createTestServices({
+      createWorker: () => ({
+        sendRequest: ({type}) =>
+          type === 'mutateProject' ? mutateProject() : new Promise(() => {}),
+        terminate() {},
+      }),
+    });
+    // The unanswered render requests must not occupy every worker.
+    services.deviceCapabilities.workerCount = 8;
+    await renderEditor({}, {services});
+
+    await pressControl('Explore');
+
+    await waitFor(() => expect(mutateProject).toHaveBeenCalledTimes(8));
+    expect(screen.getByRole('button', {name: 'Variation 1'})).toBeDisabled();
+  });
+
   it('saves the kept mutation', async () => {
     const services = await exploreTwice();
 

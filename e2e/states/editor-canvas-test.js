@@ -2,22 +2,19 @@ import {createSimilarity} from '../../lib/engine/affine';
 import {createMove} from '../../lib/project/create-project';
 import {buildProject} from '../../test/builders';
 import {openPreset} from '../support/app';
+import {failWorkers, setDiskCapacity} from '../support/faults';
+import {holdNotices} from '../support/notices';
+import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {
   getCenter,
   getControl,
   openTouchSession,
   tapControl,
+  tapDisabledControl,
   typeNumber,
 } from '../support/touch';
-import {
-  copyPreset,
-  failWorkers,
-  LONG_NAME,
-  openProject,
-  tapDisabledControl,
-  waitForPicture,
-} from './editor-setup';
+import {openProject, waitForPicture} from './editor-setup';
 
 test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
   await openPreset(page, 'Elliptic Flower');
@@ -42,6 +39,7 @@ test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
 
   await tapControl(page, 'View', 'radio');
   await inspectState('editor-view-mode', getControl(page, 'View', 'radio'));
+  await holdNotices(page);
   await tapDisabledControl(page, 'Redo');
   await inspectState(
     'editor-nothing-to-redo',
@@ -76,6 +74,7 @@ test('white art with a long name, and the overflow menu', async ({
   await tapControl(page, 'Increase Zoom');
   await inspectState('editor-camera', getControl(page, 'Zoom', 'slider'));
   await tapControl(page, 'More');
+  await holdNotices(page);
   await tapControl(page, 'Revert to when opened');
   await inspectState('editor-reverted', page.getByText('Reverted.'));
   await tapControl(page, 'More');
@@ -88,6 +87,11 @@ test('a collapsed and an empty canvas', async ({page, inspectState}) => {
   await openProject(page, buildProject({moves}));
   await inspectState('editor-collapsed', page.getByText('a dot'));
   await tapControl(page, 'Moves');
+  await tapControl(page, 'Increase Weight');
+  await inspectState(
+    'editor-collapsed-over-sheet',
+    getControl(page, 'Undo the last change'),
+  );
   await tapControl(page, 'Size', 'radio');
   await typeNumber(page, 'Size', '900');
   await inspectState(
@@ -96,6 +100,7 @@ test('a collapsed and an empty canvas', async ({page, inspectState}) => {
   );
   await tapControl(page, 'Moves');
   await inspectState('editor-empty', getControl(page, 'View', 'radio'));
+  await holdNotices(page);
   await tapControl(page, 'Fit');
   await inspectState('editor-nothing-to-fit', page.getByText('nothing to fit'));
 });
@@ -106,13 +111,14 @@ test('a failed picture and a failed save', async ({page, inspectState}) => {
   await failWorkers(page);
   await tapControl(page, 'Increase Symmetry');
   await inspectState('editor-picture-failed', page.getByText('stopped'));
-  await page.evaluate(() => window.services.fileSystem.setCapacity(0));
+  await setDiskCapacity(page, 0);
   await tapControl(page, 'Increase Symmetry');
   await inspectState('editor-save-failed', page.getByText('Free up'));
   await tapControl(page, 'Save and exit');
   await inspectState('editor-leave-unsaved', getControl(page, 'Stay'));
   await tapControl(page, 'Stay');
   await tapControl(page, 'Symmetry');
+  await holdNotices(page);
   await tapControl(page, 'Fit');
   await inspectState('editor-fit-failed', page.getByText('Fit didn’t work.'));
   await tapControl(page, 'More');

@@ -1,13 +1,10 @@
+import {failWorkers, stallWorkers} from '../support/faults';
 import {expect} from '../support/fixtures';
+import {holdNotices} from '../support/notices';
+import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
-import {getControl, tapControl} from '../support/touch';
-import {
-  copyPreset,
-  failWorkers,
-  openProject,
-  stallWorkers,
-  tapDisabledControl,
-} from './editor-setup';
+import {getControl, tapControl, tapDisabledControl} from '../support/touch';
+import {openProject} from './editor-setup';
 
 const waitForCandidates = (page) =>
   expect(
@@ -24,11 +21,14 @@ test('Explore', async ({page, inspectState}) => {
   await inspectState('mutation-chosen', getControl(page, 'Variation 8'));
   await stallWorkers(page);
   await tapControl(page, 'Wild', 'radio');
-  await inspectState('mutation-replacing', getControl(page, 'Variation 8'));
+  const dismissNotice = await holdNotices(page);
+  await tapDisabledControl(page, 'Variation 8');
+  await inspectState('mutation-replacing', page.getByText('still being made'));
+  await dismissNotice();
   await failWorkers(page);
   await inspectState('mutation-failed', getControl(page, 'Retry Variation 8'));
   await stallWorkers(page);
-  await tapControl(page, 'New variations');
-  await tapDisabledControl(page, 'Variation 8');
-  await inspectState('mutation-loading', page.getByText('still being made'));
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Explore');
+  await inspectState('mutation-loading', getControl(page, 'Variation 8'));
 });

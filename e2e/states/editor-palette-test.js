@@ -1,14 +1,11 @@
 import {BUILT_IN_PALETTES} from '../../lib/project/built-in-palettes';
 import {buildPalette} from '../../test/builders';
+import {failWorkers, setDiskCapacity} from '../support/faults';
+import {holdNotices} from '../support/notices';
+import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
-import {getControl, tapControl} from '../support/touch';
-import {
-  copyPreset,
-  failWorkers,
-  LONG_NAME,
-  openProject,
-  tapDisabledControl,
-} from './editor-setup';
+import {getControl, tapControl, tapDisabledControl} from '../support/touch';
+import {openProject, waitForPicture} from './editor-setup';
 
 const COLORS = BUILT_IN_PALETTES.flatMap(({stops}) =>
   stops.map(({color}) => color),
@@ -18,6 +15,8 @@ async function openPalette(page, fields, settings) {
   await openProject(page, copyPreset('Elliptic Flower', fields), settings);
   await tapControl(page, 'Color');
   await tapControl(page, 'Palette');
+  await getControl(page, 'Library').waitFor();
+  await waitForPicture(page);
 }
 
 test('the stops, a typed color and the library', async ({
@@ -48,7 +47,8 @@ test('the stops, a typed color and the library', async ({
   );
   await tapControl(page, `Delete ${LONG_NAME}`);
   await inspectState('palette-delete', getControl(page, 'Delete'));
-  await page.evaluate(() => window.services.fileSystem.setCapacity(0));
+  await setDiskCapacity(page, 0);
+  await holdNotices(page);
   await tapControl(page, 'Delete');
   await inspectState(
     'palette-library-save-failed',
@@ -72,8 +72,10 @@ test('32 stops, recent colors and a failed picture', async ({
     getControl(page, 'Position', 'slider'),
   );
   await getControl(page, 'Position', 'slider').scrollIntoViewIfNeeded();
+  const dismissNotice = await holdNotices(page);
   await tapDisabledControl(page, 'Add stop');
   await inspectState('palette-stop-limit', page.getByText('up to 32 stops'));
+  await dismissNotice();
   await failWorkers(page);
   await tapControl(page, 'Reverse palette');
   await inspectState('palette-picture-failed', getControl(page, 'Retry'));

@@ -1,9 +1,11 @@
 import {createBend} from '../../lib/engine/bends';
 import {createLens} from '../../lib/project/create-project';
 import {buildProject} from '../../test/builders';
+import {holdNotices} from '../support/notices';
+import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
-import {getControl, tapControl} from '../support/touch';
-import {copyPreset, openProject, tapDisabledControl} from './editor-setup';
+import {getControl, tapControl, tapDisabledControl} from '../support/touch';
+import {openProject} from './editor-setup';
 
 const searchBends = (page, query) =>
   getControl(page, 'Search bends', 'textbox').fill(query);
@@ -85,6 +87,7 @@ test('12 Moves, 4 bends and a Lens with a bend', async ({
   await tapControl(page, 'Search bends');
   await searchBends(page, 'noise');
   await tapControl(page, 'Noise');
+  await holdNotices(page);
   await tapDisabledControl(page, 'Add Noise');
   await inspectState(
     'bends-refused-by-lens',

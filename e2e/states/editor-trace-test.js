@@ -1,19 +1,16 @@
 import {buildProject} from '../../test/builders';
+import {failWorkers, stallWorkers} from '../support/faults';
+import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
-import {
-  copyPreset,
-  failWorkers,
-  openProject,
-  stallWorkers,
-} from './editor-setup';
+import {openProject} from './editor-setup';
 
 const getHeading = (page, name) => getControl(page, name, 'heading');
 
 test('each kind of step', async ({page, inspectState}) => {
   await openProject(
     page,
-    copyPreset('Coronet', {symmetry: 3, isMirrored: true}),
+    copyPreset('Coronet', {symmetry: 2, isMirrored: true}),
   );
   await tapControl(page, 'See how');
   await inspectState('trace-introduction', getHeading(page, /^One point/));
