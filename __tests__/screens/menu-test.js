@@ -134,6 +134,17 @@ describe('the actions of a project', () => {
     expect(await listStoredNames(services)).toEqual(['Bracken']);
   });
 
+  it('keeps a typed name that cannot be stored', async () => {
+    await chooseAction('Rename');
+    services.fileSystem.setCapacity(0);
+
+    await enterText('Name', 'Bracken');
+    await pressControl('Save');
+
+    await screen.findByText(/couldn’t be renamed/);
+    expect(await screen.findByDisplayValue('Bracken')).toBeOnTheScreen();
+  });
+
   it.each([
     ['Delete', []],
     ['Cancel', ['Fern']],

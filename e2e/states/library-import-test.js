@@ -82,8 +82,8 @@ test('Import of a flame pack', async ({page, inspectState}) => {
   await tapDisabledControl(page, 'Choose what to save');
   await inspectState('import-pack-no-selection', page.getByRole('status'));
   await dismissNotice();
-  await tapControl(page, 'Preview Fern & frost');
-  await getControl(page, 'Preview of Fern & frost', 'img').waitFor();
+  await tapControl(page, 'Preview Lantern');
+  await getControl(page, 'Preview of Lantern', 'img').waitFor();
   await waitForPictures(page);
   await inspectState(
     'import-pack-preview',
@@ -93,7 +93,7 @@ test('Import of a flame pack', async ({page, inspectState}) => {
   await inspectState('import-pack-selection', getControl(page, 'Save 1 piece'));
 
   await failWorkers(page);
-  await tapControl(page, 'Preview Fern & frost');
+  await tapControl(page, 'Preview Lantern');
   await inspectState('import-pack-preview-failure', getControl(page, 'Retry'));
   await tapControl(page, 'Close');
   await tapControl(page, 'Select all');

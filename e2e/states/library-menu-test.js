@@ -103,6 +103,7 @@ test('the actions of a project', async ({page, inspectState}) => {
     'menu-rename-failure',
     page.getByText('couldn’t be renamed'),
   );
+  await tapControl(page, 'Cancel');
   await rejectMethod(page, 'fileSystem', 'deletePath');
   await chooseAction('Delete');
   await tapControl(page, 'Delete');

@@ -1,11 +1,12 @@
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import TextField from '../TextField';
 import Dialog from './Dialog';
 
 /**
  * Asks for one value. `parseText` returns `{value}` or `{error}`; the dialog stays open until the
- * text is valid. Other props go to the text field.
+ * text is valid, and also if `onSubmit` resolves with `false`. Other props go to the text field.
  */
 export default function InputDialog({
   title,
@@ -24,12 +25,18 @@ export default function InputDialog({
     setError(null);
   }
 
-  function submitText() {
+  async function submitText() {
     const result = parseText(text.trim());
     setError(result.error);
-    if (!result.error) {
+    if (result.error) {
+      return;
+    }
+    const hasFailed = (await onSubmit(result.value)) === false;
+    if (hasFailed) {
+      // The dialog then moves down, clear of the failure's notice.
+      Keyboard.dismiss();
+    } else {
       onDismiss();
-      onSubmit(result.value);
     }
   }
 
