@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {sizes, spacing} from '../theme';
+import {useFooterInset} from './hooks/use-footer-inset';
 import {useIsTablet} from './hooks/use-is-tablet';
 
 const styles = StyleSheet.create({
@@ -39,7 +40,7 @@ export default function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const paddingBottom = Math.max(insets.bottom + spacing.sm, spacing.lg);
+  const paddingBottom = useFooterInset();
   return (
     <View style={[styles.fill, padding]}>
       {header}

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.screen,
   },
-  row: {gap: spacing.md, paddingBottom: spacing.md},
+  row: {gap: spacing.md, paddingBottom: spacing.lg},
 });
 
 function Grid({width, bottomPadding = spacing.lg, renderTile, ...props}) {

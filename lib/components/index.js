@@ -48,6 +48,7 @@ export {useCameraListeners} from './gestures/use-camera-listeners';
 export {useAnimationFrames} from './hooks/use-animation-frames';
 export {useBackButton} from './hooks/use-back-button';
 export {useFontScale} from './hooks/use-font-scale';
+export {useFooterInset} from './hooks/use-footer-inset';
 export {useIsAppActive} from './hooks/use-is-app-active';
 export {useIsNarrowWindow} from './hooks/use-is-narrow-window';
 export {useIsScreenVisible} from './hooks/use-is-screen-visible';

@@ -11,7 +11,7 @@ import {
 
 const MESSAGES = {
   pending: 'Saving your work…',
-  saved: 'Your work is saved. You can carry on from your pieces.',
+  saved: 'Your work is saved, so you can carry on.',
   failed:
     'Your latest changes couldn’t be saved. Free up some space, then try again.',
 };

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Gradient, useFontScale} from '../../components';
+import {Gradient, useFontScale, useFooterInset} from '../../components';
 import {colors, sizes, spacing} from '../../theme';
 import NewProjectButton from './NewProjectButton';
 
@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
 /** Floats the "New piece" button over the bottom of the grid, which fades out behind it. */
 export default function GridFooter() {
   const insets = useSafeAreaInsets();
+  const bottom = useFooterInset();
   const minWidth = BUTTON_WIDTH * useFontScale();
   return (
     <>
@@ -36,9 +37,7 @@ export default function GridFooter() {
         stops={FADE_STOPS}
         style={[styles.fade, {height: insets.bottom + GRID_FOOTER_HEIGHT}]}
       />
-      <NewProjectButton
-        style={[styles.button, {minWidth, bottom: insets.bottom + spacing.lg}]}
-      />
+      <NewProjectButton style={[styles.button, {minWidth, bottom}]} />
     </>
   );
 }
