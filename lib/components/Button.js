@@ -11,6 +11,7 @@ import {
 } from '../theme';
 import {useDisabledProps} from './hooks/use-disabled-props';
 import {createIconRenderer} from './icon-renderer';
+import Spinner from './Spinner';
 
 const styles = StyleSheet.create({
   button: {borderRadius: radii.button},
@@ -27,6 +28,9 @@ const VARIANTS = {
   destructive: {buttonColor: colors.destructive, textColor: colors.background},
   text: {mode: 'text', textColor: colors.accent},
 };
+
+// Paper's own `loading` indicator has no accessible name.
+const renderSpinner = ({color}) => <Spinner label="Working" color={color} />;
 
 /**
  * A button with a text label. `variant` is `primary` (one for each screen), `secondary`,
@@ -45,6 +49,8 @@ export default function Button({
   style,
 }) {
   const disabledProps = useDisabledProps(disabledReason);
+  const renderIcon =
+    icon && createIconRenderer(icon, isCompact ? 18 : sizes.icon);
   return (
     <PaperButton
       compact
@@ -52,8 +58,7 @@ export default function Button({
       {...VARIANTS[variant]}
       {...disabledProps}
       accessibilityLabel={accessibilityLabel}
-      icon={icon && createIconRenderer(icon, isCompact ? 18 : sizes.icon)}
-      loading={isBusy}
+      icon={isBusy ? renderSpinner : renderIcon}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={() => (isBusy ? undefined : onPress())}
       style={[isCompact ? styles.compactButton : styles.button, style]}
