@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {flushAutosave, selectSaveStatus} from '../../../store/autosave';
-import {spacing} from '../../../theme';
+import {sizes, spacing} from '../../../theme';
 import Banner from './Banner';
 import CoverageBanner from './CoverageBanner';
 import FailureBanner from './FailureBanner';
@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   container: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 420,
+    maxWidth: sizes.maxContentWidth,
     paddingBottom: spacing.sm,
   },
 });

@@ -1,6 +1,7 @@
 import {SegmentedControl, SwitchRow, Text} from '../../../components';
 import ProjectField from './ProjectField';
 import SheetScrollView from './SheetScrollView';
+import SymmetryDiagram from './SymmetryDiagram';
 import {useProjectField} from './use-project-field';
 
 const MODE_OPTIONS = [
@@ -43,6 +44,7 @@ export default function SymmetrySheet() {
         value={isMirrored}
         onChange={setIsMirrored}
       />
+      <SymmetryDiagram symmetry={symmetry} isMirrored={isMirrored} />
     </SheetScrollView>
   );
 }
