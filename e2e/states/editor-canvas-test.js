@@ -1,7 +1,8 @@
 import {createSimilarity} from '../../lib/engine/affine';
 import {createMove} from '../../lib/project/create-project';
 import {buildProject} from '../../test/builders';
-import {openPreset} from '../support/app';
+import {openPreset, openProject} from '../support/app';
+import {waitForPicture} from '../support/canvas';
 import {failWorkers, setDiskCapacity} from '../support/faults';
 import {holdNotices} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
@@ -14,7 +15,6 @@ import {
   tapDisabledControl,
   typeNumber,
 } from '../support/touch';
-import {openProject, waitForPicture} from './editor-setup';
 
 test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
   await openPreset(page, 'Elliptic Flower');
@@ -68,9 +68,9 @@ test('white art with a long name, and the overflow menu', async ({
   );
   await tapControl(page, 'Cancel');
 
+  await tapControl(page, 'View', 'radio');
   await tapControl(page, 'More');
   await tapControl(page, 'Zoom and position');
-  await tapControl(page, 'Switch to View mode');
   await tapControl(page, 'Increase Zoom');
   await inspectState('editor-camera', getControl(page, 'Zoom', 'slider'));
   await tapControl(page, 'More');

@@ -1,10 +1,10 @@
+import {openProject} from '../support/app';
 import {failWorkers, stallWorkers} from '../support/faults';
 import {expect} from '../support/fixtures';
 import {holdNotices} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
-import {openProject} from './editor-setup';
 
 const waitForCandidates = (page) =>
   expect(

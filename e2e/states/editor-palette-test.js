@@ -1,11 +1,12 @@
 import {BUILT_IN_PALETTES} from '../../lib/project/built-in-palettes';
 import {buildPalette} from '../../test/builders';
+import {openProject} from '../support/app';
+import {waitForPicture} from '../support/canvas';
 import {failWorkers, setDiskCapacity} from '../support/faults';
 import {holdNotices} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
-import {openProject, waitForPicture} from './editor-setup';
 
 const COLORS = BUILT_IN_PALETTES.flatMap(({stops}) =>
   stops.map(({color}) => color),

@@ -1,11 +1,11 @@
 import {createBend} from '../../lib/engine/bends';
 import {createLens} from '../../lib/project/create-project';
 import {buildProject} from '../../test/builders';
+import {openProject} from '../support/app';
 import {holdNotices} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
-import {openProject} from './editor-setup';
 
 const searchBends = (page, query) =>
   getControl(page, 'Search bends', 'textbox').fill(query);

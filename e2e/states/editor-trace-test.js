@@ -1,9 +1,9 @@
 import {buildProject} from '../../test/builders';
+import {openProject} from '../support/app';
 import {failWorkers, stallWorkers} from '../support/faults';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
-import {openProject} from './editor-setup';
 
 const getHeading = (page, name) => getControl(page, name, 'heading');
 

@@ -1,3 +1,4 @@
+import {waitForPicture} from './canvas';
 import {expect} from './fixtures';
 import {getControl, tapControl} from './touch';
 
@@ -22,6 +23,19 @@ export async function startWithDocuments(page, textsByPath) {
     }
   }, Object.entries(textsByPath));
   await page.reload();
+}
+
+/** Starts the preview in the Editor, on the stored `project` and with the stored `settings`. */
+export async function openProject(page, project, settings) {
+  await startWithDocuments(page, {
+    [`projects/${project.id}.json`]: JSON.stringify(project),
+    'projects/open-project-id.txt': project.id,
+    'settings/settings.json': JSON.stringify({
+      hasSeenEditorHints: true,
+      ...settings,
+    }),
+  });
+  await waitForPicture(page);
 }
 
 /** Resolves with the contents of the stored project files. */

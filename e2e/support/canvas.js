@@ -1,4 +1,5 @@
 import {decodePng} from '../../test/render-project';
+import {expect} from './fixtures';
 
 /** Resolves with the `Frame` that the visible canvas shows. */
 export async function readCanvasFrame(page) {
@@ -11,4 +12,11 @@ export async function readCanvasFrame(page) {
 export async function waitForConvergence(page) {
   await page.getByText('Sharpening…').waitFor();
   await page.getByText('Saved', {exact: true}).waitFor({timeout: 120000});
+}
+
+/** Waits until the visible picture is past its low-resolution drafts. */
+export function waitForPicture(page) {
+  const canvas = page.locator('canvas[width]').filter({visible: true});
+  const getResolution = (element) => element.width / element.clientWidth;
+  return expect.poll(() => canvas.evaluate(getResolution)).toBeGreaterThan(0.6);
 }

@@ -33,6 +33,7 @@ export {default as Dialog} from './dialogs/Dialog';
 export {default as InputDialog} from './dialogs/InputDialog';
 export {default as NameDialog} from './dialogs/NameDialog';
 export {default as FlameTile} from './flame/FlameTile';
+export {default as LabelledPixels} from './flame/LabelledPixels';
 export {default as LiveFlame} from './flame/LiveFlame';
 export {default as LivePixels} from './flame/LivePixels';
 export {default as RenderFailure} from './flame/RenderFailure';

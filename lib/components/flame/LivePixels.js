@@ -1,13 +1,11 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {useServices} from '../services-context';
+import LabelledPixels from './LabelledPixels';
 import RenderFailure from './RenderFailure';
 import {useLiveRender} from './use-live-render';
 
 /** Fills a parent whose `size` is known with a live render of `project`, under `children`. */
 export default function LivePixels({project, size, isTransparent, children}) {
-  const {PixelView} = useServices();
   const {pixelViewRef, status, showProject, retryRender} = useLiveRender(
     size,
     isTransparent,
@@ -15,13 +13,7 @@ export default function LivePixels({project, size, isTransparent, children}) {
   useEffect(() => showProject(project), [project, showProject]);
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={`Preview of ${project.name}`}
-        style={StyleSheet.absoluteFill}>
-        <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
-      </View>
+      <LabelledPixels ref={pixelViewRef} label={`Preview of ${project.name}`} />
       {status.phase === 'failed' ? (
         <RenderFailure onRetry={retryRender} />
       ) : (

@@ -1,6 +1,5 @@
 // The parts that the Render, Animate and Result screens share.
 export {default as ExportFooter} from './ExportFooter';
-export {default as LabelledPixels} from './LabelledPixels';
 export {default as OptionTile} from './OptionTile';
 export {default as PictureFrame} from './PictureFrame';
 export {default as PlaybackButton} from './PlaybackButton';

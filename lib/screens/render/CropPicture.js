@@ -1,8 +1,13 @@
 import {useEffect, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {cardStyles, RenderFailure, useLiveRender} from '../../components';
-import {LabelledPixels, PictureFrame} from '../export';
+import {
+  cardStyles,
+  LabelledPixels,
+  RenderFailure,
+  useLiveRender,
+} from '../../components';
+import {PictureFrame} from '../export';
 
 /**
  * A live render of `request` in a frame of `width` × `height` points. A failure fills the parent,

@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 
-import {Button, Header} from '../../components';
+import {Button, Header, LabelledPixels} from '../../components';
 import {planOutput} from '../../store/render-job';
-import {LabelledPixels, PictureFrame, useIsWallpaperSupported} from '../export';
+import {PictureFrame, useIsWallpaperSupported} from '../export';
 import ClipPlayer from './ClipPlayer';
 import JobFailure from './JobFailure';
 import JobProgress from './JobProgress';
