@@ -1,9 +1,9 @@
+import {openProject} from '../support/app';
 import {rejectMethod, suspendMethod} from '../support/faults';
 import {holdNotices} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
-import {openRenderScreen} from './output-support';
 
 const QUICK_CLIP = {
   durationSec: 1,
@@ -14,10 +14,11 @@ const QUICK_CLIP = {
 };
 
 async function openAnimateScreen(page, presetName, changes) {
-  await openRenderScreen(
+  await openProject(
     page,
     copyPreset(presetName, {clip: {...QUICK_CLIP, changes}}),
   );
+  await tapControl(page, 'Render');
   await tapControl(page, 'Animate', 'radio');
 }
 
@@ -67,7 +68,7 @@ test('a clip from a starter to its export', async ({page, inspectState}) => {
   await tapDisabledControl(page, /^Story/, 'radio');
   await inspectState(
     'animate-size-disabled',
-    page.getByText('too large for a GIF'),
+    page.getByText('Too large for a GIF'),
   );
   await dismissNotice();
 

@@ -1,4 +1,5 @@
 import {openPreset} from '../support/app';
+import {waitForPicture} from '../support/canvas';
 import {test} from '../support/states';
 import {dragFingers, getCenter, getControl, tapControl} from '../support/touch';
 
@@ -21,6 +22,7 @@ test('the output types and sizes of Render', async ({page, inspectState}) => {
     ['Square', 1080, 1080],
   ]) {
     await tapControl(page, label, 'radio');
+    await waitForPicture(page);
     await inspectState(
       `render-${label.toLowerCase()}`,
       getSummary(page, width, height),

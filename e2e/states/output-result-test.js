@@ -1,10 +1,10 @@
+import {openProject} from '../support/app';
 import {rejectMethod, setDiskCapacity, suspendMethod} from '../support/faults';
 import {expect} from '../support/fixtures';
 import {holdNotices} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
-import {openRenderScreen} from './output-support';
 
 async function chooseQuickOptions(page) {
   await tapControl(page, 'Custom', 'radio');
@@ -18,7 +18,8 @@ async function chooseQuickOptions(page) {
 const getPartialProgress = (page) => page.getByText(/^[5-9]\d%$/);
 
 test('an image job and its destinations', async ({page, inspectState}) => {
-  await openRenderScreen(page, copyPreset('Hoarfrost'));
+  await openProject(page, copyPreset('Hoarfrost'));
+  await tapControl(page, 'Render');
   await chooseQuickOptions(page);
   const resumeStart = await suspendMethod(page, 'fileSystem', 'getFreeSpace');
   const resumeWrites = await suspendMethod(page, 'fileSystem', 'appendBytes');
@@ -88,7 +89,8 @@ test('a full disk, a wallpaper and a time-lapse, with a long name', async ({
   page,
   inspectState,
 }) => {
-  await openRenderScreen(page, copyPreset('Hoarfrost', {name: LONG_NAME}));
+  await openProject(page, copyPreset('Hoarfrost', {name: LONG_NAME}));
+  await tapControl(page, 'Render');
   await chooseQuickOptions(page);
   const noSpaceHeading = getControl(page, 'Not enough space', 'heading');
   await setDiskCapacity(page, 1e7);
