@@ -35,7 +35,7 @@ const STRENGTH_OPTIONS = [
 const RESERVED_HEIGHT = 266;
 
 const styles = StyleSheet.create({
-  controls: {gap: spacing.sm},
+  controls: {justifyContent: 'flex-end', gap: spacing.sm},
 });
 
 /** Explores mutations of the open project. Only Keep edits it, as one undo step. */

@@ -6,12 +6,17 @@ import {createSymmetryAffines} from '../../../engine/symmetry';
 import {colors} from '../../../theme';
 
 /** A petal that curls to one side, so that its mirror image differs from it. */
-const PETAL_PATH = 'M1 -8Q-2 -34 12 -47Q17 -24 1 -8Z';
+const PETAL_PATH = 'M1 -8C-3 -22 -6 -46 10 -46C28 -45 16 -22 1 -8Z';
 
 const SIDE_RANGE = {min: 64, max: 180};
 
 const styles = StyleSheet.create({
-  container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
+  container: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   diagram: {position: 'absolute'},
 });
 
@@ -33,7 +38,7 @@ export default function SymmetryDiagram({symmetry, isMirrored}) {
                 key={index}
                 d={PETAL_PATH}
                 transform={`matrix(${[a, d, b, e].map((value) => value.toFixed(4)).join(' ')} 0 0)`}
-                fill={colors.accent}
+                fill={index === 0 ? colors.accent : colors.secondary}
                 fillOpacity={index === 0 ? 1 : 0.3}
               />
             ),

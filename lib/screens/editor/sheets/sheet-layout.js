@@ -1,5 +1,5 @@
 import {canFitSidebar} from '../../../components';
-import {sizes} from '../../../theme';
+import {sizes, spacing} from '../../../theme';
 
 /** The fraction of the screen's height that a sheet and the tab bar may cover together. */
 const MAX_COVERED_FRACTION = 0.495;
@@ -10,7 +10,7 @@ const MAX_SHEET_HEIGHT = 456;
  * @property {boolean} isSidebar The sheet opens beside the picture instead of below it.
  * @property {number} bottom Distance from the bottom of the screen.
  * @property {number} height
- * @property {number} maxTop Distance of the header from the bottom of the screen.
+ * @property {number} maxTop Bounds `bottom + height`, so that the sheet stays below the header.
  */
 
 /**
@@ -20,7 +20,7 @@ const MAX_SHEET_HEIGHT = 456;
  */
 export function getSheetLayout(screenSize, {topInset, tabBarHeight}) {
   const isSidebar = canFitSidebar(screenSize);
-  const maxTop = screenSize.height - topInset - sizes.header;
+  const maxTop = screenSize.height - topInset - sizes.header - spacing.sm;
   const height = isSidebar
     ? maxTop - tabBarHeight
     : Math.min(
