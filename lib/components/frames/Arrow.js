@@ -16,7 +16,7 @@ const HEAD_POINTS = [
 ];
 
 /** Beside the tip, so that a letter stays in view when its handle is at the edge of the canvas. */
-const LABEL_POSITIONS = {x: {x: 11, y: -24}, y: {x: 11, y: 24}};
+const LABEL_POSITIONS = {x: {x: 9, y: -27}, y: {x: 9, y: 27}};
 
 const AXIS_COLORS = {x: colors.xAxis, y: colors.yAxis};
 
@@ -28,6 +28,7 @@ export default function Arrow({axis, origin, tip, isSelected, isDashed}) {
     angle: getAngle(subtractVectors(tip, origin)),
   });
   const color = isSelected ? AXIS_COLORS[axis] : colors.text;
+  const labelPosition = applyAffine(tipAffine, LABEL_POSITIONS[axis]);
   const headPath = `${formatPolyline(HEAD_POINTS.map((point) => applyAffine(tipAffine, point)))}Z`;
   return (
     <>
@@ -49,9 +50,13 @@ export default function Arrow({axis, origin, tip, isSelected, isDashed}) {
             stroke={color}
             strokeOpacity={0.7}
           />
-          <OutlinedText
-            position={applyAffine(tipAffine, LABEL_POSITIONS[axis])}
-            color={color}>
+          <Circle
+            cx={labelPosition.x}
+            cy={labelPosition.y + 1}
+            r={9}
+            fill={colors.canvas}
+          />
+          <OutlinedText position={labelPosition} color={color}>
             {axis}
           </OutlinedText>
         </>
