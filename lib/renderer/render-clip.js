@@ -7,8 +7,8 @@ import {renderFrame} from './render-frame';
 const PALETTE_FRAME_COUNT = 8;
 const PALETTE_FRAME_PIXEL_COUNT = 128 ** 2;
 
-/** Tone mapping and encoding a pixel take about as long as this many samples. */
-const ENCODING_COST_IN_PASSES = {gif: 2, mp4: 1};
+/** Tone mapping and encoding one pixel, in the units of `RenderSpeed`. */
+const PIXEL_COSTS = {gif: 8, mp4: 5};
 
 /**
  * What the clip and time-lapse jobs share.
@@ -25,12 +25,12 @@ const ENCODING_COST_IN_PASSES = {gif: 2, mp4: 1};
 
 /**
  * @param {import('../project/types').Clip} clip
- * @param {{width: number, height: number, passes: number}} options
- * @returns {number} The work of `renderClip`, in samples.
+ * @param {{width: number, height: number, passes: number, sampleCost?: number}} options
+ * @returns {number} The work of `renderClip`, in the units of `RenderSpeed`.
  */
-export function getClipWorkSize(clip, {width, height, passes}) {
-  const passesPerFrame = passes + ENCODING_COST_IN_PASSES[clip.format];
-  return getFrameCount(clip) * width * height * passesPerFrame;
+export function getClipWorkSize(clip, {width, height, passes, sampleCost = 1}) {
+  const workPerPixel = passes * sampleCost + PIXEL_COSTS[clip.format];
+  return getFrameCount(clip) * width * height * workPerPixel;
 }
 
 /** @returns {import('./clip-encoder').FrameSource} */

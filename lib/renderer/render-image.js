@@ -7,16 +7,16 @@ const MAX_PREVIEW_DIMENSION = 1350;
 /** Shares of a band's samples after which the preview is refreshed. */
 const PREVIEW_FRACTIONS = [0.002, 0.01, 0.04, 0.12, 0.3, 0.6, 1];
 
-/** Tone mapping and compressing a pixel take about as long as this many iterations on all workers. */
-const ENCODING_COST_IN_PASSES = 4;
+/** Tone mapping and compressing one pixel, in the units of `RenderSpeed`. */
+const PIXEL_COST = 8;
 
 /**
- * @param {{width: number, height: number, passes: number}} options
- * @returns {number} The work of `renderImage`, in iterations.
+ * @param {{width: number, height: number, passes: number, sampleCost?: number}} options
+ * @returns {number} The work of `renderImage`, in the units of `RenderSpeed`.
  */
-export function getImageWorkSize({width, height, passes}) {
+export function getImageWorkSize({width, height, passes, sampleCost = 1}) {
   const bandCount = getBandCount({width, height});
-  return width * height * (passes * bandCount + ENCODING_COST_IN_PASSES);
+  return width * height * (passes * bandCount * sampleCost + PIXEL_COST);
 }
 
 /** Each range starts at a multiple of `stride`, so that its rows line up in the preview. */
@@ -62,6 +62,7 @@ function createPreviewUpdater({width, height, onPreview}, stride) {
  * @param {number} options.passes Iterations for each pixel.
  * @param {(bytes: Uint8Array) => unknown} options.writeBytes Awaited with each part of the file.
  * @param {boolean} [options.isTransparent]
+ * @param {number} [options.sampleCost] Keeps the progress proportional to time. See `RenderSpeed`.
  * @param {import('./job-control').JobControl} [options.control]
  * @param {(status: {progress: number, isEncoding: boolean}) => void} [options.onProgress]
  *   `isEncoding` becomes true when the last band has all its samples.
@@ -73,7 +74,7 @@ export async function renderImage(workerPool, project, options) {
   assertImageSize(options);
   const {width, height, passes, writeBytes, control, onProgress, onPreview} =
     options;
-  const {isTransparent = false} = options;
+  const {isTransparent = false, sampleCost = 1} = options;
   const sampleCount = width * height * passes;
   const stride = Math.ceil(Math.max(width, height) / MAX_PREVIEW_DIMENSION);
   const rowRanges = splitRows(height, getBandCount(options), stride);
@@ -91,7 +92,7 @@ export async function renderImage(workerPool, project, options) {
 
   const accumulator = createAccumulator(workerPool, project, {
     control,
-    onBatch: reportWork,
+    onBatch: (iterationCount) => reportWork(iterationCount * sampleCost),
   });
   const format = {width, height, hasAlpha: isTransparent};
   const pngWriter = createPngWriter(format);
@@ -123,7 +124,7 @@ export async function renderImage(workerPool, project, options) {
       async (compressedRows) => {
         await writeBytes(pngWriter.appendRows(compressedRows));
         reportWork(
-          compressedRows.rowCount * width * ENCODING_COST_IN_PASSES,
+          compressedRows.rowCount * width * PIXEL_COST,
           rows.endRow === height,
         );
       },

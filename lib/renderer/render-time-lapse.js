@@ -15,8 +15,8 @@ const FRAMES_PER_CAPTURE = 2;
 /** Samples for each pixel from which the geometric growth starts: a few scattered dots. */
 const BASE_DENSITY = 0.001;
 
-/** Tone mapping a pixel on one worker takes about as long as this many iterations on all. */
-const CAPTURE_COST_IN_PASSES = 1;
+/** Tone mapping one pixel of a capture, in the units of `RenderSpeed`. */
+const PIXEL_COST = 3.5;
 
 /** What the H.264 encoders of phones accept. */
 const VIDEO_LIMITS = {minSide: 128, maxShortSide: 1080, maxLongSide: 1920};
@@ -54,13 +54,18 @@ function getSampleCount(options, captureIndex) {
 }
 
 function getCompletedWorkSize(options, captureIndex) {
-  const captureCost = options.width * options.height * CAPTURE_COST_IN_PASSES;
-  return getSampleCount(options, captureIndex) + captureCost * captureIndex;
+  const {width, height, sampleCost = 1} = options;
+  const captureCost = width * height * PIXEL_COST;
+  return (
+    sampleCost * getSampleCount(options, captureIndex) +
+    captureCost * captureIndex
+  );
 }
 
 /**
- * @param {{width: number, height: number, passes: number, durationSec: number}} options
- * @returns {number} The work of `renderTimeLapse`, in iterations.
+ * @param {{width: number, height: number, passes: number, durationSec: number,
+ *   sampleCost?: number}} options
+ * @returns {number} The work of `renderTimeLapse`, in the units of `RenderSpeed`.
  */
 export function getTimeLapseWorkSize(options) {
   return getCompletedWorkSize(options, getCaptureCount(options.durationSec));

@@ -3,7 +3,7 @@ import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {Header, PreviewScreen, UndoButton} from '../../components';
 import {DEFAULT_CLIP, hasProperty} from '../../project/clip';
 import {selectProject, updateProject} from '../../store/editor';
-import {ExportFooter, useSampleRate} from '../export';
+import {ExportFooter, useRenderSpeed} from '../export';
 import {createExportRequest} from './clip-requests';
 import ClipControls from './ClipControls';
 import ClipPreview from './ClipPreview';
@@ -24,7 +24,7 @@ export default function AnimateScreen() {
   // Without its clip, the project keeps its identity through the edits of this screen.
   const project = useSelector(selectProjectWithoutClip, shallowEqual);
   const clip = useSelector(selectClip);
-  const sampleRate = useSampleRate(project);
+  const renderSpeed = useRenderSpeed(project, {isEveryCopyPlotted: true});
   const request = createExportRequest(project, clip);
   const hasMotion = clip.changes.some((change) => hasProperty(project, change));
 
@@ -40,7 +40,7 @@ export default function AnimateScreen() {
         <ExportFooter
           label="Export clip"
           request={request}
-          sampleRate={sampleRate}
+          renderSpeed={renderSpeed}
           disabledReason={!hasMotion && 'Add a change first.'}
         />
       }>

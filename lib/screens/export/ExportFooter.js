@@ -12,11 +12,12 @@ const styles = StyleSheet.create({
 
 const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
 
-/** Sums up `request`, with a time estimate if `sampleRate` is known, and starts it. */
-export default function ExportFooter({request, sampleRate, ...buttonProps}) {
+/** Sums up `request`, with a time estimate if `renderSpeed` is known, and starts it. */
+export default function ExportFooter({request, renderSpeed, ...buttonProps}) {
   const navigation = useNavigation();
-  const {frameCount, workSize} = planOutput(request);
-  const estimatedSec = sampleRate ? workSize / sampleRate : null;
+  const measuredRequest = {...request, sampleCost: renderSpeed?.sampleCost};
+  const {frameCount, workSize} = planOutput(measuredRequest);
+  const estimatedSec = renderSpeed && workSize / renderSpeed.workRate;
   const isTextEnlarged = useFontScale() > 1;
   const countText =
     frameCount > 1 ? `${frameCount} frames` : `${request.passes} passes`;
@@ -33,7 +34,12 @@ export default function ExportFooter({request, sampleRate, ...buttonProps}) {
       </Text>
       <Button
         variant="primary"
-        onPress={() => navigation.navigate('Result', {request, estimatedSec})}
+        onPress={() =>
+          navigation.navigate('Result', {
+            request: measuredRequest,
+            estimatedSec,
+          })
+        }
         {...buttonProps}
       />
     </>

@@ -8,4 +8,4 @@ export {fitSize} from './fit-size';
 export {describeFile, formatEstimate} from './output-text';
 export {useIsWallpaperSupported} from './use-is-wallpaper-supported';
 export {usePlayback} from './use-playback';
-export {useSampleRate} from './use-sample-rate';
+export {useRenderSpeed} from './use-render-speed';

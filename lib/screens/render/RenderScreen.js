@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {Button, Header, PreviewScreen, useSetting} from '../../components';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
 import {selectProject} from '../../store/editor';
-import {ExportFooter, useSampleRate} from '../export';
+import {ExportFooter, useRenderSpeed} from '../export';
 import CropPreview from './CropPreview';
 import {getOutputSize, getPassesByQuality} from './render-sizes';
 import RenderControls from './RenderControls';
@@ -44,7 +44,7 @@ function createRequest(project, options, sizeId) {
 export default function RenderScreen() {
   const project = useSelector(selectProject);
   const [sizeId] = useSetting('lastRenderSize');
-  const sampleRate = useSampleRate(project);
+  const renderSpeed = useRenderSpeed(project, {isEveryCopyPlotted: false});
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [camera, setCamera] = useState(null);
   const request = createRequest(
@@ -71,7 +71,7 @@ export default function RenderScreen() {
         <ExportFooter
           label={START_LABELS[options.outputType]}
           request={request}
-          sampleRate={sampleRate}
+          renderSpeed={renderSpeed}
         />
       }>
       <RenderControls options={options} onChange={setOptions} />

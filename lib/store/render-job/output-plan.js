@@ -21,6 +21,7 @@ const FILE_FORMATS = {
  * @property {number} width
  * @property {number} height
  * @property {number} passes
+ * @property {number} [sampleCost] See `RenderSpeed`.
  * @property {boolean} [isTransparent] For an image.
  * @property {number} [durationSec] For a time-lapse.
  */
@@ -30,7 +31,7 @@ const FILE_FORMATS = {
  * @property {{extension: string, mimeType: string, bytesPerPixel: number}} format
  * @property {number} frameCount
  * @property {number} [durationSec] Of a clip or a time-lapse.
- * @property {number} workSize In samples.
+ * @property {number} workSize In the units of `RenderSpeed`.
  * @property {typeof renderImage | typeof renderClip} renderOutput
  */
 

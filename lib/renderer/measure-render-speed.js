@@ -1,0 +1,92 @@
+import {createFullBand} from '../engine/plotter';
+import {getSamplesPerRound} from '../engine/sample-batch';
+import {createStream} from '../engine/sampler';
+import {createProject} from '../project/create-project';
+import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
+
+const BAND = createFullBand({width: 480, height: 480});
+const REQUEST_COUNT = 6;
+
+/** In a job, a sample also pays for its transport, the density grid and the burn-in. */
+const SAMPLE_OVERHEAD_FACTOR = 1.25;
+
+/**
+ * A unit of work is one sample of the Blank project.
+ * @typedef {object} RenderSpeed
+ * @property {number} workRate The units of work that this device does in a second.
+ * @property {number} sampleCost The units of work in one sample of a project. It varies several
+ *   times over with the bends.
+ */
+
+async function measureWorkerRate(session, project, isEveryCopyPlotted) {
+  const samplesPerRound = getSamplesPerRound(project, isEveryCopyPlotted);
+  const rates = [];
+  let stream = createStream(0, 0);
+  let sampleCount = INITIAL_SAMPLE_COUNT;
+  await session.sendRequest({
+    type: 'createHistogram',
+    band: BAND,
+    palette: project.palette,
+  });
+  while (rates.length < REQUEST_COUNT) {
+    const reply = await session.sendRequest({
+      type: 'sampleIntoHistogram',
+      project,
+      stream,
+      band: BAND,
+      roundCount: Math.ceil(sampleCount / samplesPerRound),
+      densityHitQuota: 0,
+      isEveryCopyPlotted,
+    });
+    rates.push(
+      (1000 * reply.batch.sampleCount) / Math.max(reply.durationMs, 1),
+    );
+    stream = reply.stream;
+    sampleCount = adaptSampleCount(sampleCount, reply.durationMs);
+  }
+  // The median ignores a request that a garbage collection or a screen transition slowed down.
+  return rates.sort((first, second) => first - second)[REQUEST_COUNT / 2];
+}
+
+/** Resolves with the samples of `project` that all workers make in a second. */
+async function measureSampleRate(
+  workerPool,
+  project,
+  {isEveryCopyPlotted, control},
+) {
+  const sessions = Array.from({length: workerPool.workerCount}, () =>
+    workerPool.openSession(control),
+  );
+  try {
+    const rates = await Promise.all(
+      sessions.map((session) =>
+        measureWorkerRate(session, project, isEveryCopyPlotted),
+      ),
+    );
+    return rates.reduce((sum, rate) => sum + rate, 0);
+  } finally {
+    sessions.forEach((session) => session.close());
+  }
+}
+
+/**
+ * Samples the Blank project, then `project`, each for about a tenth of a second.
+ * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../project/types').Project} project
+ * @param {object} options
+ * @param {boolean} options.isEveryCopyPlotted As in a clip.
+ * @param {import('./job-control').JobControl} [options.control]
+ * @returns {Promise<RenderSpeed>}
+ */
+export async function measureRenderSpeed(workerPool, project, options) {
+  const workRate = await measureSampleRate(
+    workerPool,
+    createProject(),
+    options,
+  );
+  const sampleRate = await measureSampleRate(workerPool, project, options);
+  return {
+    workRate,
+    sampleCost: (SAMPLE_OVERHEAD_FACTOR * workRate) / sampleRate,
+  };
+}
