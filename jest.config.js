@@ -28,8 +28,15 @@ module.exports = {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
-  // A global lookup inside Jest's sandbox is slow, and the engine reads Math in every loop.
-  sandboxInjectedGlobals: ['Math'],
+  // A global lookup inside Jest's sandbox is slow, and these are read in hot loops.
+  sandboxInjectedGlobals: [
+    'Array',
+    'ArrayBuffer',
+    'Float64Array',
+    'Math',
+    'Number',
+    'Object',
+  ],
   maxWorkers: '100%',
   testTimeout: 120000,
   // A pending autosave or notice keeps a timer for a few seconds after the last test.
