@@ -3,13 +3,16 @@ import {useEffect, useRef, useState} from 'react';
 import {createJobControl} from '../../renderer/job-control';
 import {renderFrame} from '../../renderer/render-frame';
 import {useIsScreenVisible} from '../hooks/use-is-screen-visible';
+import {useIsTablet} from '../hooks/use-is-tablet';
 import {useServices} from '../services-context';
 
 /** A low-resolution picture first, so that a whole grid of tiles fills quickly. */
-const RENDER_STAGES = [
+const PHONE_STAGES = [
   {width: 96, height: 96, passes: 4},
   {width: 288, height: 288, passes: 8},
 ];
+
+const TABLET_STAGES = [...PHONE_STAGES, {width: 512, height: 512, passes: 8}];
 
 /**
  * Renders a small square picture into a `PixelView` while the screen is visible.
@@ -20,6 +23,7 @@ const RENDER_STAGES = [
 export function useTileRender(project) {
   const {workerPool} = useServices();
   const isVisible = useIsScreenVisible();
+  const stages = useIsTablet() ? TABLET_STAGES : PHONE_STAGES;
   const pixelViewRef = useRef(null);
   const completedProjectRef = useRef(null);
   const [outcome, setOutcome] = useState(null);
@@ -31,7 +35,7 @@ export function useTileRender(project) {
     const control = createJobControl();
     async function renderStages() {
       completedProjectRef.current = null;
-      for (const stage of RENDER_STAGES) {
+      for (const stage of stages) {
         const frame = await renderFrame(workerPool, project, {
           ...stage,
           control,
@@ -47,7 +51,7 @@ export function useTileRender(project) {
       }
     });
     return control.cancel;
-  }, [isVisible, project, workerPool]);
+  }, [isVisible, project, stages, workerPool]);
 
   return {
     pixelViewRef,
