@@ -5,7 +5,13 @@ import {openProject} from '../support/app';
 import {holdNotices} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
-import {getControl, tapControl, tapDisabledControl} from '../support/touch';
+import {
+  getCenter,
+  getControl,
+  openTouchSession,
+  tapControl,
+  tapDisabledControl,
+} from '../support/touch';
 
 const searchBends = (page, query) =>
   getControl(page, 'Search bends', 'textbox').fill(query);
@@ -41,6 +47,17 @@ test('Moves and Bends', async ({page, inspectState}) => {
   await inspectState('bends-search', getControl(page, 'Gap'));
   await tapControl(page, 'Split');
   await inspectState('bends-unused', getControl(page, 'Add Split'));
+});
+
+test('a held Move', async ({page, inspectState}) => {
+  await openProject(page, copyPreset('Elliptic Flower'));
+  await tapControl(page, 'Moves');
+  await tapControl(page, /^Move 2/, 'radio');
+  const chipCenter = await getCenter(getControl(page, /^Move 2/, 'radio'));
+  const dispatchTouches = await openTouchSession(page);
+  await page.getByText('Saved', {exact: true}).waitFor();
+  await dispatchTouches('touchStart', [chipCenter]);
+  await inspectState('moves-solo', page.getByText('Sharpening…'));
 });
 
 test('Color, Symmetry and Lens', async ({page, inspectState}) => {

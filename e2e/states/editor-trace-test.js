@@ -1,6 +1,6 @@
 import {buildProject} from '../../test/builders';
 import {openProject} from '../support/app';
-import {failWorkers, stallWorkers} from '../support/faults';
+import {failWorkerRequests, failWorkers, stallWorkers} from '../support/faults';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
@@ -40,4 +40,12 @@ test('12 Moves on white, loading and a failure', async ({
   await inspectState('trace-loading', page.getByLabel('Tracing the piece'));
   await failWorkers(page);
   await inspectState('trace-failed', getControl(page, 'Retry').last());
+});
+
+test('a failed picture', async ({page, inspectState}) => {
+  await openProject(page, copyPreset('Coronet'));
+  await failWorkerRequests(page, 'createHistogram');
+  await tapControl(page, 'See how');
+  await getControl(page, 'Close').waitFor();
+  await inspectState('trace-picture-failed', getControl(page, 'Retry').last());
 });

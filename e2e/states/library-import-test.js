@@ -2,7 +2,12 @@ import {readFile} from 'node:fs/promises';
 
 import {buildLoci, buildZip} from '../../test/import-helpers';
 import {readSavedProjects} from '../support/app';
-import {failWorkers, setDiskCapacity, suspendMethod} from '../support/faults';
+import {
+  failWorkerRequests,
+  failWorkers,
+  setDiskCapacity,
+  suspendMethod,
+} from '../support/faults';
 import {importFile} from '../support/files';
 import {expect} from '../support/fixtures';
 import {holdNotices} from '../support/notices';
@@ -101,6 +106,17 @@ test('Import of a flame pack', async ({page, inspectState}) => {
   await inspectState(
     'import-pack-saved',
     getControl(page, 'Actions for Lantern'),
+  );
+});
+
+test('Import of a pack whose tiles fail', async ({page, inspectState}) => {
+  const pack = await readFile('test/fixtures/apophysis-pack.flame');
+  await page.goto('/');
+  await failWorkerRequests(page, 'createHistogram');
+  await importFile(page, pack, 'pack.flame');
+  await inspectState(
+    'import-pack-tile-failure',
+    getControl(page, 'Select all'),
   );
 });
 

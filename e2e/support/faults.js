@@ -64,3 +64,17 @@ export function failWorkers(page) {
     window.stalledWorkers?.forEach((worker) => worker.postMessage());
   });
 }
+
+/** Fails every later worker request of type `requestType`. */
+export function failWorkerRequests(page, requestType) {
+  return page.evaluate((type) => {
+    const {postMessage} = Worker.prototype;
+    Worker.prototype.postMessage = function postOrEmitError(request) {
+      if (request.type === type) {
+        this.dispatchEvent(new ErrorEvent('error', {message: 'Out of memory'}));
+      } else {
+        postMessage.call(this, request);
+      }
+    };
+  }, requestType);
+}
