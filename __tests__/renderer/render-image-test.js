@@ -1,13 +1,10 @@
-import {createFullBand} from '../../lib/engine/plotter';
 import {ERROR_CODES} from '../../lib/errors';
 import {createLens} from '../../lib/project/create-project';
 import {PRESETS} from '../../lib/project/presets';
-import {createAccumulator} from '../../lib/renderer/accumulator';
 import * as imageSize from '../../lib/renderer/image-size';
 import {createJobControl} from '../../lib/renderer/job-control';
 import {buildProject} from '../../test/builders';
 import {getMeanBrightness, getPixel} from '../../test/frame-metrics';
-import {createInProcessPool} from '../../test/in-process-worker';
 import {decodePng, renderPng, renderProject} from '../../test/render-project';
 
 const SMALL_IMAGE = {width: 96, height: 80, passes: 10};
@@ -15,22 +12,10 @@ const SMALL_IMAGE = {width: 96, height: 80, passes: 10};
 const mockBandCount = (bandCount) =>
   jest.spyOn(imageSize, 'getBandCount').mockReturnValue(bandCount);
 
-/** Returns the mean brightness of one histogram after each of the ascending `passCounts`. */
-async function measureBrightnesses(project, passCounts) {
-  const side = 56;
-  const accumulator = createAccumulator(createInProcessPool(), project, {
-    streamCount: 1,
-  });
-  await accumulator.startBand(createFullBand({width: side, height: side}));
-  const brightnesses = [];
-  for (const passCount of passCounts) {
-    await accumulator.sampleUntil(passCount * side ** 2);
-    const {frame} = await accumulator.readFrame({isFiltered: true});
-    brightnesses.push(getMeanBrightness(frame));
-  }
-  accumulator.close();
-  return brightnesses;
-}
+const renderMeanBrightness = async (project, passes) =>
+  getMeanBrightness(
+    await renderProject(project, {width: 96, height: 96, passes}),
+  );
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -113,7 +98,8 @@ it.each([
   async (id, fields) => {
     const project = {...PRESETS.find((preset) => preset.id === id), ...fields};
 
-    const [early, late] = await measureBrightnesses(project, [10, 300]);
+    const early = await renderMeanBrightness(project, 10);
+    const late = await renderMeanBrightness(project, 300);
 
     expect(Math.abs(early / late - 1)).toBeLessThan(0.12);
   },
