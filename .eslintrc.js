@@ -1,11 +1,16 @@
 /** Layers of lib/, lowest first. A module imports only from its own layer and earlier ones. */
 const LAYERS = [
+  ['math'],
   ['engine'],
   ['project'],
   ['formats'],
-  ['renderer', 'storage'],
+  ['storage'],
+  ['workers'],
+  ['renderer'],
+  ['exporter'],
   ['importer'],
   ['store'],
+  ['hooks'],
   ['components'],
   ['color-picker'],
   ['screens'],
@@ -21,6 +26,7 @@ const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
 module.exports = {
   root: true,
   extends: ['airbnb', 'airbnb/hooks', 'prettier'],
+  plugins: ['simple-import-sort'],
   parser: '@babel/eslint-parser',
   parserOptions: {
     requireConfigFile: false,
@@ -42,7 +48,12 @@ module.exports = {
         zones: [
           ...layerZones,
           {
-            target: ['./App.js', './dev', ...getLayerPaths(LAYERS.flat())],
+            target: [
+              './App.js',
+              './dev',
+              './lib/*.js',
+              ...getLayerPaths(LAYERS.flat()),
+            ],
             from: './lib/native',
           },
           {
@@ -57,6 +68,7 @@ module.exports = {
       'error',
       {commonjs: true, ignore: ['^lucide-react-native/', '^@react-native/']},
     ],
+    'import/order': 'off',
     'import/prefer-default-export': 'off',
     // Render jobs and file operations are sequential by design.
     'no-await-in-loop': 'off',
@@ -82,10 +94,13 @@ module.exports = {
     'react/prop-types': 'off',
     'react/react-in-jsx-scope': 'off',
     'react/require-default-props': 'off',
+    'simple-import-sort/imports': 'error',
   },
   overrides: [
     {
-      files: ['lib/{engine,project,formats,renderer,storage,importer}/**'],
+      files: [
+        'lib/{math,engine,project,formats,storage,workers,renderer,exporter,importer}/**',
+      ],
       rules: {
         'no-restricted-imports': [
           'error',
@@ -95,7 +110,7 @@ module.exports = {
     },
     {
       // Sample records, pixels and file headers are packed into bits.
-      files: ['lib/{engine,formats}/**'],
+      files: ['lib/{math,engine,formats}/**'],
       rules: {'no-bitwise': 'off'},
     },
     {

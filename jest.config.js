@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@dr.pogodin',
+  '@exodus',
   '@gorhom',
   '@react-navigation',
   '@reduxjs',
@@ -12,22 +13,27 @@ const TRANSFORMED_PACKAGES = [
   'entities',
   'htmlparser2',
   'immer',
+  'nanoid',
+  'p-limit',
+  'p-map',
+  'react-error-boundary',
   'react-redux',
+  'yocto-queue',
 ];
 
-module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/__tests__'],
+/** The directories of __tests__/ whose suites import React Native. */
+const REACT_NATIVE_DIRECTORIES = [
+  'app',
+  'components',
+  'hooks',
+  'native',
+  'screens',
+];
+
+const getSuitePath = (directory) => `<rootDir>/__tests__/${directory}/`;
+
+const baseProject = {
   testMatch: ['**/*-test.js'],
-  testPathIgnorePatterns: ['<rootDir>/__tests__/reference/'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/jest-setup.js'],
-  // Jest cannot load the package's .mjs build.
-  moduleNameMapper: {
-    '^lucide-react-native/icons/(.*)$':
-      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-  },
   // A global lookup inside Jest's sandbox is slow, and these are read in hot loops.
   sandboxInjectedGlobals: [
     'Array',
@@ -37,11 +43,52 @@ module.exports = {
     'Number',
     'Object',
   ],
-  maxWorkers: '100%',
-  testTimeout: 120000,
-  // A pending autosave or notice keeps a timer for a few seconds after the last test.
-  workerGracefulExitTimeout: 5000,
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
   ],
+};
+
+const nodeProject = {
+  ...baseProject,
+  displayName: 'node',
+  roots: ['<rootDir>/__tests__'],
+  testPathIgnorePatterns: [...REACT_NATIVE_DIRECTORIES, 'reference'].map(
+    getSuitePath,
+  ),
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+};
+
+const reactNativeProject = {
+  ...baseProject,
+  displayName: 'react-native',
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: REACT_NATIVE_DIRECTORIES.map(getSuitePath),
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/jest-setup.js'],
+  // Jest cannot load the package's .mjs build.
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+};
+
+module.exports = {
+  projects: [nodeProject, reactNativeProject],
+  // With an empty cache, each worker transforms React Native for itself.
+  maxWorkers: 2,
+  testTimeout: 120000,
+  // A pending autosave or notice keeps a timer for a few seconds after the last test.
+  workerGracefulExitTimeout: 5000,
 };

@@ -1,16 +1,10 @@
-const {
-  sandboxInjectedGlobals,
-  testMatch,
-  testTimeout,
-  transformIgnorePatterns,
-} = require('./jest.config');
+const {projects, testTimeout} = require('./jest.config');
 
 /** Suites that compare the app's output with independent tools: flam3 and ffmpeg. */
 module.exports = {
+  ...projects.find(({displayName}) => displayName === 'node'),
+  displayName: 'reference',
   roots: ['<rootDir>/__tests__/reference'],
-  sandboxInjectedGlobals,
-  testEnvironment: 'node',
-  testMatch,
+  testPathIgnorePatterns: [],
   testTimeout,
-  transformIgnorePatterns,
 };

@@ -1,7 +1,7 @@
 import {openPreset} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
-  dragFingers,
+  dragPointers,
   getCenter,
   MOVE_STEP_COUNT,
   tapControl,
@@ -43,11 +43,14 @@ test('a drag renders only the dragged frame and its readout', async ({
   const from = await getCenter(page.getByTestId('handle-origin'));
   await page.evaluate(installRenderCounter);
 
-  await dragFingers(page, {from, to: {x: from.x + 160, y: from.y}});
+  await dragPointers(page, {from, to: {x: from.x + 160, y: from.y}});
 
   const renderCounts = await page.evaluate(() => window.renderCounts);
   const repeatedNames = Object.keys(renderCounts).filter(
     (name) => renderCounts[name] > MOVE_STEP_COUNT / 2,
   );
-  expect(repeatedNames.sort()).toEqual(['FramePropertyField', 'SelectedFrame']);
+  expect(repeatedNames.sort()).toEqual([
+    'AffinePropertyField',
+    'SelectedHandles',
+  ]);
 });

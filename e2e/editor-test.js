@@ -1,11 +1,11 @@
-import {extractDisc} from '../test/frame-metrics';
+import {extractDisc} from '../test/drivers/frame-metrics';
 import {correlateFrames} from '../test/reference/correlation';
 import {expectSavedProject, openPreset} from './support/app';
 import {readCanvasFrame, waitForConvergence} from './support/canvas';
 import {expect, test} from './support/fixtures';
 import {
-  dragFingers,
   dragHandle,
+  dragPointers,
   getCenter,
   getControl,
   openTouchSession,
@@ -33,30 +33,30 @@ test('acceptance 2: a preset opens in the Editor and sharpens', async ({
 
   await waitForConvergence(page);
 
-  const measureGrain = ({pixels}) =>
+  const measureNoise = ({pixels}) =>
     pixels
       .subarray(4)
       .reduce((sum, value, index) => sum + Math.abs(value - pixels[index]), 0);
-  expect(measureGrain(await readCanvasFrame(page))).toBeLessThan(
-    0.9 * measureGrain(earlyFrame),
+  expect(measureNoise(await readCanvasFrame(page))).toBeLessThan(
+    0.9 * measureNoise(earlyFrame),
   );
 });
 
 test.describe('acceptance 3: dragging the origin of a Move', () => {
   test.beforeEach(({page}) => openPreset(page, 'Elliptic Flower'));
 
-  test('keeps the handle under the finger', async ({page}) => {
-    const fingerPosition = await dragOrigin(page);
+  test('keeps the handle under the pointer', async ({page}) => {
+    const pointerPosition = await dragOrigin(page);
 
     await expect
       .poll(() => getOriginCenter(page))
       .toEqual({
-        x: expect.closeTo(fingerPosition.x, 0),
-        y: expect.closeTo(fingerPosition.y, 0),
+        x: expect.closeTo(pointerPosition.x, 0),
+        y: expect.closeTo(pointerPosition.y, 0),
       });
   });
 
-  test('changes the picture until Undo restores it', async ({page}) => {
+  test('changes the image until Undo restores it', async ({page}) => {
     const originalFrame = await waitForFullResolution(page);
     await dragOrigin(page);
     await pollSimilarity(page, originalFrame).toBeLessThan(0.9);
@@ -67,10 +67,10 @@ test.describe('acceptance 3: dragging the origin of a Move', () => {
   });
 });
 
-test('two fingers rotate and scale the selected frame', async ({page}) => {
+test('two pointers rotate and scale the selected frame', async ({page}) => {
   await openPreset(page, 'Blank');
 
-  await dragFingers(
+  await dragPointers(
     page,
     {from: {x: 160, y: 520}, to: {x: 200, y: 460}},
     {from: {x: 240, y: 520}, to: {x: 200, y: 580}},
@@ -85,7 +85,7 @@ test('a pinch in View mode zooms the camera', async ({page}) => {
   await openPreset(page, 'Elliptic Flower');
   await tapControl(page, 'View', 'radio');
 
-  await dragFingers(
+  await dragPointers(
     page,
     {from: {x: 160, y: 400}, to: {x: 120, y: 400}},
     {from: {x: 240, y: 400}, to: {x: 280, y: 400}},
@@ -132,7 +132,7 @@ test.describe('dragging the amount of an unused bend', () => {
     await tapControl(page, 'Bends');
     await tapControl(page, 'Swirl');
     const from = await getCenter(getControl(page, 'Amount', 'slider'));
-    await dragFingers(page, {from, to: {x: 380, y: from.y}});
+    await dragPointers(page, {from, to: {x: 380, y: from.y}});
   });
 
   test('adds the bend in the same gesture', async ({page}) => {
@@ -148,7 +148,7 @@ test.describe('dragging the amount of an unused bend', () => {
   });
 });
 
-test('holding a Move shows only its part, until the finger lifts', async ({
+test('holding a Move shows only its part, until the pointer lifts', async ({
   page,
 }) => {
   await openPreset(page, 'Blank');
@@ -166,7 +166,7 @@ test('holding a Move shows only its part, until the finger lifts', async ({
   await pollSimilarity(page, wholeFrame).toBeGreaterThan(0.99);
 });
 
-test('acceptance 6: at symmetry 6 the picture equals itself turned by 60°', async ({
+test('acceptance 6: at symmetry 6 the image equals itself turned by 60°', async ({
   page,
 }) => {
   await openPreset(page, 'Elliptic Flower');
@@ -208,7 +208,7 @@ test('acceptance 8: recoloring the stop at 0 changes the start of the gradient',
   await tapControl(page, 'Start stop', 'radio');
   const from = await getCenter(getControl(page, 'Lightness', 'slider'));
 
-  await dragFingers(page, {from, to: {x: 389, y: from.y}});
+  await dragPointers(page, {from, to: {x: 389, y: from.y}});
 
   await expect(
     page.getByTestId('stop-bar').locator('stop').first(),
@@ -221,7 +221,7 @@ test('a slider in a sheet follows a drag', async ({page}) => {
   await tapControl(page, 'Symmetry', 'slider');
   const from = await getCenter(getControl(page, 'Symmetry', 'slider'));
 
-  await dragFingers(page, {from, to: {x: 380, y: from.y + 12}});
+  await dragPointers(page, {from, to: {x: 380, y: from.y + 12}});
 
   await expectSavedProject(page, {symmetry: 12});
 });

@@ -1,7 +1,7 @@
 import {openPreset} from './support/app';
 import {expect, test} from './support/fixtures';
 import {
-  dragFingers,
+  dragPointers,
   getCenter,
   getControl,
   tapControl,
@@ -26,7 +26,7 @@ test('dragging a sheet fully out of view closes it', async ({page}) => {
   await firstRow.tap({trial: true});
   const handleY = (await firstRow.boundingBox()).y - 20;
 
-  await dragFingers(page, {from: {x: 195, y: handleY}, to: {x: 195, y: 843}});
+  await dragPointers(page, {from: {x: 195, y: handleY}, to: {x: 195, y: 843}});
 
   await expect(getControl(page, 'Lens')).toHaveAttribute(
     'aria-expanded',
@@ -99,7 +99,7 @@ test.describe('on a small phone', () => {
 test.describe('on a tablet', () => {
   test.use({viewport: {width: 820, height: 1180}});
 
-  test('turning to landscape moves the open sheet beside the picture', async ({
+  test('turning to landscape moves the open sheet beside the image', async ({
     page,
   }) => {
     await openPreset(page, 'Blank');

@@ -2,9 +2,9 @@ import {isDeepStrictEqual} from 'node:util';
 
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 
-import {extractDisc, getMeanBrightness} from '../test/frame-metrics';
+import {extractDisc, getMeanBrightness} from '../test/drivers/frame-metrics';
+import {decodePng} from '../test/drivers/render-project';
 import {correlateFrames} from '../test/reference/correlation';
-import {decodePng} from '../test/render-project';
 import {expectSavedProject, openPreset, readSavedProjects} from './support/app';
 import {readCanvasFrame} from './support/canvas';
 import {importFile, receiveSharedFile} from './support/files';
@@ -55,10 +55,10 @@ function correlateColors(...frames) {
 }
 
 /**
- * Waits until the canvas shows the picture in `frame`. A live render has another size and other
+ * Waits until the canvas shows the image in `frame`. A live render has another size and other
  * samples, so it correlates by 0.995 instead of 1. With 5% more zoom it correlates by 0.81.
  */
-function expectCanvasPicture(page, frame) {
+function expectCanvasImage(page, frame) {
   const expectedDisc = extractDisc(frame);
   return expect(async () => {
     const disc = extractDisc(await readCanvasFrame(page));
@@ -102,7 +102,7 @@ test('acceptance 11: a shared project has the same preview and thumbnail in a se
   // Without the sender's thumbnail, the pixels can only come from the project's data.
   await importFile(page, zipSync({...sentFiles, 'thumbnail.png': strToU8('')}));
   await getControl(page, 'Preview of Elliptic Flower', 'img').waitFor();
-  await expectCanvasPicture(page, sentThumbnail);
+  await expectCanvasImage(page, sentThumbnail);
   await tapControl(page, 'Save as a new piece');
   const receivedFiles = await exitAndShareProject(page);
 

@@ -6,7 +6,7 @@ import {
   readPng,
   tapForDownload,
 } from './support/output';
-import {dragFingers, getCenter, getControl, tapControl} from './support/touch';
+import {dragPointers, getCenter, getControl, tapControl} from './support/touch';
 
 async function openRenderScreen(page, query) {
   await openPreset(page, 'Spiral', query);
@@ -33,14 +33,14 @@ test('dragging the preview down empties the top of the export', async ({
   await chooseSmallSize(page);
   const from = await getCenter(page.getByTestId('crop-preview'));
 
-  await dragFingers(page, {from, to: {x: from.x, y: from.y + 130}});
+  await dragPointers(page, {from, to: {x: from.x, y: from.y + 130}});
   await tapControl(page, 'Render image');
 
   const {data} = await readPng(await tapForDownload(page, 'Share'));
-  const firstLitIndex = data.findIndex(
+  const firstNonzeroIndex = data.findIndex(
     (value, index) => index % 4 < 3 && value > 0,
   );
-  expect(firstLitIndex).toBeGreaterThan(data.length / 2);
+  expect(firstNonzeroIndex).toBeGreaterThan(data.length / 2);
 });
 
 test('Cancel stops a large render and leaves no file', async ({page}) => {

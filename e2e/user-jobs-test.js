@@ -8,7 +8,7 @@ import {readPng, tapForDownload} from './support/output';
 import {dragHandle, getControl, tapControl, typeNumber} from './support/touch';
 
 /** Resets the selected frame, then types each of `valuesByLabel` under Nudge. */
-async function typeFrameValues(page, valuesByLabel) {
+async function typeAffineValues(page, valuesByLabel) {
   await tapControl(page, 'Reset');
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await tapControl(page, label, 'radio');
@@ -54,10 +54,10 @@ test('an experienced maker builds elliptic splits from Blank and exports it in 4
   await test.step('type the frames', async () => {
     await tapControl(page, 'Moves');
     await tapControl(page, 'Delete Move');
-    await typeFrameValues(page, {Size: '1.045', 'Left–right': '-0,02'});
+    await typeAffineValues(page, {Size: '1.045', 'Left–right': '-0,02'});
     await tapControl(page, /^Move 2/, 'radio');
     await typeNumber(page, 'Weight', '1.3');
-    await typeFrameValues(page, {Rotation: '90', Size: '1.296'});
+    await typeAffineValues(page, {Rotation: '90', Size: '1.296'});
   });
 
   await test.step('add the bends and the Lens', async () => {

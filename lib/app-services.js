@@ -1,27 +1,35 @@
-import {createWorkerPool} from './renderer/worker-pool';
+import {createRenderer} from './renderer';
 import {createProjectStore} from './storage/project-store';
 import {createSettingsStore} from './storage/settings-store';
+import {createWorkerPool} from './workers/worker-pool';
 
 /**
  * What thunks receive as their extra argument, and components from `useServices`.
  * @typedef {import('./service-types').Services & {
- *   workerPool: import('./renderer/worker-pool').WorkerPool,
+ *   workerPool: import('./workers/worker-pool').WorkerPool,
+ *   renderer: import('./renderer').Renderer,
  *   projectStore: import('./storage/project-store').ProjectStore,
  *   settingsStore: ReturnType<typeof createSettingsStore>,
  * }} AppServices
  */
 
 /**
- * Adds the platform-independent services that are built on the entry point's.
+ * Adds the platform-independent services that are built on the entry point's. `services` can
+ * hand in its own `renderer` and `projectStore`.
  * @param {import('./service-types').Services} services
  * @returns {AppServices}
  */
 export function createAppServices(services) {
   const {createWorker, deviceCapabilities, fileSystem} = services;
+  const workerPool = createWorkerPool(
+    createWorker,
+    deviceCapabilities.workerCount,
+  );
   return {
-    ...services,
-    workerPool: createWorkerPool(createWorker, deviceCapabilities.workerCount),
+    workerPool,
+    renderer: createRenderer(workerPool),
     projectStore: createProjectStore(fileSystem),
     settingsStore: createSettingsStore(services),
+    ...services,
   };
 }

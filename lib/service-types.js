@@ -8,7 +8,7 @@
  * @property {Archiver} archiver
  * @property {() => WorkerHandle} createWorker
  * @property {React.ComponentType<PixelViewProps>} PixelView
- * @property {import('./renderer/clip-encoder').ClipEncoder} clipEncoder
+ * @property {import('./exporter/clip-encoder').ClipEncoder} clipEncoder
  * @property {React.ComponentType<VideoPlayerProps>} VideoPlayer
  * @property {ShareSheet} shareSheet
  * @property {PhotoLibrary} photoLibrary
@@ -37,15 +37,15 @@
  * @property {(sourcePath: string, destinationPath: string) => Promise<void>} copyFile Rejects on
  *   iOS if `destinationPath` exists.
  * @property {(path: string) => Promise<void>} deletePath Recursive; accepts a missing path.
- * @property {() => Promise<number>} getFreeSpace In bytes.
- * @property {(path: string) => string} getFileUri For an `Image` source.
+ * @property {() => Promise<number>} getFreeSpace Resolves with a byte count.
+ * @property {(path: string) => string} getFileUri Returns the `uri` of an `Image` source.
  */
 
 /**
  * @typedef {object} DirectoryEntry
  * @property {string} name
  * @property {string} path
- * @property {number} size In bytes.
+ * @property {number} size The file size in bytes.
  * @property {number} modifiedAt Milliseconds since the epoch.
  * @property {boolean} isDirectory
  */

@@ -2,7 +2,7 @@
 import {mkdir} from 'node:fs/promises';
 import path from 'node:path';
 
-import {createSimilarity} from '../lib/engine/affine';
+import {createSimilarity} from '../lib/math/affine';
 import {createMove, createProject} from '../lib/project/create-project';
 import {runWithWorkerPool} from './node/worker-pool';
 import {writeImage} from './node/write-image';
@@ -18,7 +18,7 @@ const WHITE_STOPS = [
   {pos: 1, color: '#ffffff'},
 ];
 
-/** The picture has radius 1, so `zoom` is the share of the icon's width that it spans. */
+/** The image has radius 1, so `zoom` is the fraction of the icon's width that it spans. */
 const OPAQUE_STYLE = {stops: COLOR_STOPS, zoom: 0.82, isTransparent: false};
 /** Launchers can mask everything outside the central 66 of a layer's 108 dp. */
 const LAYER_STYLE = {stops: COLOR_STOPS, zoom: 0.56, isTransparent: true};

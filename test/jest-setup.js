@@ -7,7 +7,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native/Libraries/Components/View/View', () =>
-  jest.requireActual('./LayoutView'),
+  jest.requireActual('./fakes/LayoutView'),
 );
 
 // Under Reduce Motion every transition ends at once, so no test depends on animation frames.

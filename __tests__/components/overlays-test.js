@@ -9,7 +9,7 @@ import {Provider} from 'react-redux';
 import NameDialog from '../../lib/components/dialogs/NameDialog';
 import NoticeHost from '../../lib/components/NoticeHost';
 import {noticeReducer} from '../../lib/store/notice-slice';
-import {enterText, pressControl} from '../../test/touch-driver';
+import {enterText, pressControl} from '../../test/drivers/touch';
 
 const INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 const SHORT_NOTICE = 'Saved to Photos';

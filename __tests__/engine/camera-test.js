@@ -1,9 +1,9 @@
-import {applyAffine, createSimilarity} from '../../lib/engine/affine';
 import {createViewAffine, insetViewport} from '../../lib/engine/camera';
 import {fitCamera} from '../../lib/engine/fit-camera';
+import {applyAffine, createSimilarity} from '../../lib/math/affine';
 import {createMove} from '../../lib/project/create-project';
-import {buildDotMove, buildProject} from '../../test/builders';
-import {matchApproximately} from '../../test/matchers';
+import {buildDotMove, buildProject} from '../../test/builders/project';
+import {matchApproximately} from '../../test/drivers/matchers';
 
 const CAMERA = {cx: 0, cy: 0, zoom: 1, rotation: 0};
 const SIZE = {width: 200, height: 400};
@@ -27,14 +27,14 @@ describe('createViewAffine', () => {
     );
   });
 
-  it('fits the picture between the insets of a viewport', () => {
+  it('fits the image between the insets of a viewport', () => {
     const viewAffine = createViewAffine(CAMERA, insetViewport(SIZE, 50, 250));
 
     expect(applyAffine(viewAffine, {x: 1, y: 1})).toEqual({x: 150, y: 150});
   });
 
   it.each([200, 300])(
-    'keeps a tenth of the height for the picture between two insets of %d',
+    'keeps a tenth of the height for the image between two insets of %d',
     (inset) => {
       const size = insetViewport(SIZE, inset, inset);
 
@@ -50,7 +50,7 @@ describe('fitCamera', () => {
     moves: [buildDotMove({x: 10, y: 3}), buildDotMove({x: 14, y: 4})],
   });
 
-  it('centers on the picture', () => {
+  it('centers on the image', () => {
     expect(fitCamera(TWO_DOTS)).toMatchObject({cx: 12, cy: 3.5});
   });
 

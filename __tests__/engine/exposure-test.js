@@ -1,7 +1,11 @@
 import {createBend} from '../../lib/engine/bends';
 import {renderFrameSync} from '../../lib/engine/frame-render';
-import {buildDotMove, buildPalette, buildProject} from '../../test/builders';
-import {getPixel} from '../../test/frame-metrics';
+import {
+  buildDotMove,
+  buildPalette,
+  buildProject,
+} from '../../test/builders/project';
+import {getPixel} from '../../test/drivers/frame-metrics';
 
 describe('coverage', () => {
   it.each([
@@ -26,7 +30,7 @@ describe('at the limits of a project', () => {
   }));
   const buildMoves = (moveCount, fields) =>
     buildProject({moveCount}).moves.map((move) => ({...move, ...fields}));
-  // (0.8, 0) is the fixed point of the first Move, so it is in the picture at any zoom.
+  // (0.8, 0) is the fixed point of the first Move, so it is in the image at any zoom.
   const buildCamera = (zoom) => ({cx: 0.8, cy: 0, zoom});
 
   it.each([
@@ -71,7 +75,7 @@ describe('the exposure of two dots, of which the heavier is in the central squar
   });
 });
 
-it('shows a picture that lies wholly outside the central square', () => {
+it('shows an image that lies wholly outside the central square', () => {
   const project = buildProject({
     moves: [buildDotMove({x: 1.55, y: 0.05})],
     camera: {cx: 0, cy: 0, zoom: 1},

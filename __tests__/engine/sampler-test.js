@@ -1,15 +1,19 @@
-import {createSimilarity, IDENTITY_AFFINE} from '../../lib/engine/affine';
 import {sampleHistogram} from '../../lib/engine/frame-render';
 import {readPixelSums} from '../../lib/engine/histogram';
 import {createFullBand} from '../../lib/engine/plotter';
-import {bindRandomState} from '../../lib/engine/random';
 import {sampleBatch} from '../../lib/engine/sample-batch';
 import {createStream} from '../../lib/engine/sampler';
 import {WALKER_COUNT} from '../../lib/engine/walkers';
+import {createSimilarity, IDENTITY_AFFINE} from '../../lib/math/affine';
+import {bindRandomState} from '../../lib/math/random';
 import {createLens, createMove} from '../../lib/project/create-project';
 import {PRESETS} from '../../lib/project/presets';
-import {buildDotMove, buildPalette, buildProject} from '../../test/builders';
-import {runLiteralLoop} from '../../test/literal-loop';
+import {
+  buildDotMove,
+  buildPalette,
+  buildProject,
+} from '../../test/builders/project';
+import {runLiteralLoop} from '../../test/reference/literal-loop';
 
 const SIDE = 16;
 const ITERATION_COUNT = 400 * WALKER_COUNT;

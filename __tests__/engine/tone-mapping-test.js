@@ -2,8 +2,8 @@ import {addBatch, createHistogram} from '../../lib/engine/histogram';
 import {createColorTable} from '../../lib/engine/palette';
 import {createFullBand} from '../../lib/engine/plotter';
 import {createTone, toneMapRows} from '../../lib/engine/tone-mapping';
-import {buildPalette, buildProject} from '../../test/builders';
-import {getPixel} from '../../test/frame-metrics';
+import {buildPalette, buildProject} from '../../test/builders/project';
+import {getPixel} from '../../test/drivers/frame-metrics';
 
 const SIZE = {width: 5, height: 5};
 const CENTER_PIXEL_INDEX = 12;

@@ -1,7 +1,7 @@
 import {traceOrbit} from '../../lib/engine/trace-orbit';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {buildProject} from '../../test/builders';
-import {matchApproximately} from '../../test/matchers';
+import {buildProject} from '../../test/builders/project';
+import {matchApproximately} from '../../test/drivers/matchers';
 
 const matchSegment = (from, to) => ({
   from: matchApproximately(from),

@@ -7,7 +7,7 @@ import {
   splitPaletteFile,
 } from '../../lib/formats/palette-files';
 import {paletteSchema} from '../../lib/project/schema';
-import {readFixtureText} from '../../test/flame-builders';
+import {readFixtureText} from '../../test/builders/flame';
 
 const UGR_TEXT = readFixtureText('gradients.ugr');
 const MAP_TEXT = readFixtureText('sunrise.map');

@@ -1,15 +1,15 @@
 import {strToU8, zipSync} from 'fflate';
 
 import {createLens} from '../../lib/project/create-project';
-import {buildProject} from '../../test/builders';
-import {buildFlame, readFixtureText} from '../../test/flame-builders';
+import {buildFlame, readFixtureText} from '../../test/builders/flame';
+import {buildProject} from '../../test/builders/project';
 import {
   buildLoci,
   buildZip,
   createArchiveServices,
   importContent,
-} from '../../test/import-helpers';
-import {createInProcessPool} from '../../test/in-process-worker';
+} from '../../test/drivers/import';
+import {createInProcessPool} from '../../test/fakes/in-process-worker';
 
 const PROJECT = buildProject();
 const PROJECT_JSON = JSON.stringify(PROJECT, null, 2);
@@ -220,9 +220,9 @@ describe('a file from a desktop editor', () => {
     ['an invalid color', 'b {\ngradient:\n index=0 color=red\n}'],
     ['no colors', 'b {\ngradient:\n smooth=no\n}'],
     ['no closing brace', 'b {\ngradient:\n index=0 color=1'],
-  ])('skips and counts a gradient with %s', async (_, damagedText) => {
+  ])('skips and counts a gradient with %s', async (_, corruptText) => {
     const buildGradient = (name) => `${name} {\ngradient:\n index=0 color=1\n}`;
-    const text = [buildGradient('a'), damagedText, buildGradient('c')].join(
+    const text = [buildGradient('a'), corruptText, buildGradient('c')].join(
       '\n',
     );
 

@@ -8,7 +8,7 @@ import {
   buildXform,
   importFlameText,
   readFixtureText,
-} from '../../test/flame-builders';
+} from '../../test/builders/flame';
 
 const PACK_TEXT = readFixtureText('apophysis-pack.flame');
 const SHEEP_TEXT = readFixtureText('sheep.flam3');

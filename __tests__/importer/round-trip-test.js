@@ -1,17 +1,17 @@
 import fc from 'fast-check';
 import {strFromU8, unzipSync} from 'fflate';
 
+import {packLibrary, packProject} from '../../lib/exporter/loci-file';
 import {describeImportError} from '../../lib/importer';
 import {projectSchema} from '../../lib/project/schema';
-import {packLibrary, packProject} from '../../lib/storage/loci-file';
 import {createProjectStore} from '../../lib/storage/project-store';
-import {projectArbitrary} from '../../test/arbitraries';
-import {buildProject} from '../../test/builders';
+import {projectArbitrary} from '../../test/builders/arbitraries';
+import {buildProject} from '../../test/builders/project';
 import {
   buildZip,
   createArchiveServices,
   importContent,
-} from '../../test/import-helpers';
+} from '../../test/drivers/import';
 
 const SEED = 20270109;
 const PNG_BYTES = Uint8Array.of(137, 80, 78, 71);
@@ -48,7 +48,7 @@ describe('a .loci file', () => {
     });
   });
 
-  it('has fileVersion 1 and every field of the data model', async () => {
+  it('has fileVersion 2 and every field of the data model', async () => {
     const fields = {
       symmetry: 6,
       camera: {cx: 1, cy: 2, zoom: 3},
@@ -61,7 +61,7 @@ describe('a .loci file', () => {
 
     expect(JSON.parse(strFromU8(files['project.json']))).toMatchObject({
       ...fields,
-      fileVersion: 1,
+      fileVersion: 2,
       id: 'project-1',
       name: 'Test piece',
       createdAt: '2027-01-01T00:00:00.000Z',

@@ -1,4 +1,4 @@
-import '../../test/native/mock-device-libraries';
+import '../../test/fakes/native/mock-device-libraries';
 
 import {pick} from '@react-native-documents/picker';
 import {Linking} from 'react-native';
@@ -6,13 +6,13 @@ import {Linking} from 'react-native';
 import {createFileImportSource} from '../../lib/native/file-import-source';
 import {
   CACHES_DIRECTORY,
-  DOCUMENTS_DIRECTORY,
   createNativeError,
   device,
+  DOCUMENTS_DIRECTORY,
   emitUrl,
   provideExternalFile,
   resetDevice,
-} from '../../test/native/device';
+} from '../../test/fakes/native/device';
 
 const FILE_NAME = 'Rosé #1 (100%) 🔥.loci';
 const FILE_BYTES = Uint8Array.of(1, 2, 3);

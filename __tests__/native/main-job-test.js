@@ -1,4 +1,4 @@
-import '../../test/native/mock-device-libraries';
+import '../../test/fakes/native/mock-device-libraries';
 
 import {pick} from '@react-native-documents/picker';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
@@ -6,19 +6,19 @@ import {strToU8} from 'fflate';
 import {AppRegistry, Linking} from 'react-native';
 
 import {createNativeServices} from '../../lib/native';
-import {buildProject} from '../../test/builders';
-import {buildClipProject} from '../../test/clip-builders';
-import {buildFlame} from '../../test/flame-builders';
+import {buildClipProject} from '../../test/builders/clip';
+import {buildFlame} from '../../test/builders/flame';
+import {buildProject} from '../../test/builders/project';
+import {renderApp} from '../../test/drivers/render-app';
+import {decodePng} from '../../test/drivers/render-project';
+import {pressControl, typeNumber} from '../../test/drivers/touch';
 import {
-  DOCUMENTS_DIRECTORY,
   device,
+  DOCUMENTS_DIRECTORY,
   emitUrl,
   provideExternalFile,
   resetDevice,
-} from '../../test/native/device';
-import {renderApp} from '../../test/render-app';
-import {decodePng} from '../../test/render-project';
-import {pressControl, typeNumber} from '../../test/touch-driver';
+} from '../../test/fakes/native/device';
 
 function launchApp(options) {
   return renderApp({

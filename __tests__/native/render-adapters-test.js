@@ -1,4 +1,4 @@
-import '../../test/native/mock-device-libraries';
+import '../../test/fakes/native/mock-device-libraries';
 
 import {
   fireEvent,
@@ -14,8 +14,8 @@ import PixelView from '../../lib/native/PixelView';
 import VideoPlayer from '../../lib/native/VideoPlayer';
 import {createProject} from '../../lib/project/create-project';
 import {renderFrame} from '../../lib/renderer/render-frame';
-import {createWorkerPool} from '../../lib/renderer/worker-pool';
-import {device, resetDevice} from '../../test/native/device';
+import {createWorkerPool} from '../../lib/workers/worker-pool';
+import {device, resetDevice} from '../../test/fakes/native/device';
 
 beforeEach(() => resetDevice('ios'));
 

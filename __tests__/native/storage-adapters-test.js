@@ -1,4 +1,4 @@
-import '../../test/native/mock-device-libraries';
+import '../../test/fakes/native/mock-device-libraries';
 
 import {mkdir, unlink} from '@dr.pogodin/react-native-fs';
 import {strToU8, unzipSync, zipSync} from 'fflate';
@@ -10,7 +10,7 @@ import {
   createNativeError,
   device,
   resetDevice,
-} from '../../test/native/device';
+} from '../../test/fakes/native/device';
 
 const FILE_PATH = `${CACHES_DIRECTORY}/file`;
 const DIRECTORY = `${CACHES_DIRECTORY}/directory`;

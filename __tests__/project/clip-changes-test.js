@@ -7,8 +7,8 @@ import {
 } from '../../lib/project/clip';
 import {createLens, createMove} from '../../lib/project/create-project';
 import {PRESETS} from '../../lib/project/presets';
-import {buildProject} from '../../test/builders';
-import {FULL_ROTATION} from '../../test/clip-builders';
+import {FULL_ROTATION} from '../../test/builders/clip';
+import {buildProject} from '../../test/builders/project';
 
 const project = buildProject({
   moves: [

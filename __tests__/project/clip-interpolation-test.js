@@ -1,7 +1,7 @@
 import {getFrameProject} from '../../lib/project/clip';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {buildClipProject, FULL_ROTATION} from '../../test/clip-builders';
-import {matchApproximately} from '../../test/matchers';
+import {buildClipProject, FULL_ROTATION} from '../../test/builders/clip';
+import {matchApproximately} from '../../test/drivers/matchers';
 
 const MOVE = createMove({
   id: 'move-1',

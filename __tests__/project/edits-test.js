@@ -1,7 +1,7 @@
-import {applyAffine} from '../../lib/engine/affine';
 import {createViewAffine} from '../../lib/engine/camera';
+import {applyAffine} from '../../lib/math/affine';
+import {AFFINE_PROPERTIES, flipAxis} from '../../lib/project/affine-edits';
 import {moveCamera} from '../../lib/project/camera-edits';
-import {flipAxis, FRAME_PROPERTIES} from '../../lib/project/frame-edits';
 import {createUniqueName} from '../../lib/project/names';
 import {
   findWidestGapCenter,
@@ -9,27 +9,27 @@ import {
   moveStop,
   reverseStops,
 } from '../../lib/project/stop-edits';
-import {matchApproximately} from '../../test/matchers';
+import {matchApproximately} from '../../test/drivers/matchers';
 
-describe('frame properties', () => {
+describe('affine properties', () => {
   const AFFINE = {a: 2, b: 0, c: 5, d: 0, e: 1, f: 6};
 
   it.each([
-    ['frame', 'positionX', 9, {c: 9}],
-    ['frame', 'positionY', 9, {f: 9}],
-    ['frame', 'rotation', 90, {a: 0, d: 2, b: -1, e: 0}],
-    ['frame', 'size', 3, {a: 4, e: 2}],
+    ['affine', 'positionX', 9, {c: 9}],
+    ['affine', 'positionY', 9, {f: 9}],
+    ['affine', 'rotation', 90, {a: 0, d: 2, b: -1, e: 0}],
+    ['affine', 'size', 3, {a: 4, e: 2}],
     ['x', 'positionY', 3, {d: 3}],
     ['x', 'rotation', -90, {a: 0, d: -2}],
     ['y', 'size', 4, {e: 4}],
   ])('sets the %s %s to %p', (part, property, value, expectedChanges) => {
-    const affine = FRAME_PROPERTIES[part][property].setValue(AFFINE, value);
+    const affine = AFFINE_PROPERTIES[part][property].setValue(AFFINE, value);
 
     expect(affine).toEqual(matchApproximately({...AFFINE, ...expectedChanges}));
   });
 
   it('grows an axis of length 0 perpendicular to the other', () => {
-    const affine = FRAME_PROPERTIES.x.size.setValue({...AFFINE, a: 0}, 2);
+    const affine = AFFINE_PROPERTIES.x.size.setValue({...AFFINE, a: 0}, 2);
 
     expect(affine).toEqual(matchApproximately(AFFINE));
   });

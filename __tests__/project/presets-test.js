@@ -2,7 +2,7 @@ import {serializeFlame} from '../../lib/formats/flame';
 import {BUILT_IN_PALETTES} from '../../lib/project/built-in-palettes';
 import {PRESETS} from '../../lib/project/presets';
 import {paletteSchema} from '../../lib/project/schema';
-import {measureLitShare} from '../../test/lit-pixels';
+import {measureVisibleFraction} from '../../test/drivers/visible-pixels';
 
 const countDistinctValues = (items, key) =>
   new Set(items.map((item) => JSON.stringify(item[key]))).size;
@@ -26,7 +26,7 @@ describe('PRESETS', () => {
 
   describe.each(PRESETS)('$name', (preset) => {
     it('is visible after ten passes', () => {
-      expect(measureLitShare(preset)).toBeGreaterThan(0.12);
+      expect(measureVisibleFraction(preset)).toBeGreaterThan(0.12);
     });
 
     it('uses a built-in palette', () => {

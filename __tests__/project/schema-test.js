@@ -1,7 +1,7 @@
 import {ERROR_CODES} from '../../lib/errors';
 import {createLens} from '../../lib/project/create-project';
 import {parseProject} from '../../lib/project/parse-project';
-import {buildProject} from '../../test/builders';
+import {buildProject} from '../../test/builders/project';
 
 const PROJECT = buildProject();
 const [MOVE] = PROJECT.moves;

@@ -1,12 +1,12 @@
-import {createSimilarity} from '../../lib/engine/affine';
 import {BEND_DEFINITIONS, getBendDefinition} from '../../lib/engine/bends';
 import {swapAxes} from '../../lib/engine/bends/swap-axes';
 import {serializeFlame} from '../../lib/formats/flame';
+import {createSimilarity} from '../../lib/math/affine';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {buildProject} from '../../test/builders';
+import {buildProject} from '../../test/builders/project';
+import {renderProject} from '../../test/drivers/render-project';
 import {correlateFrames} from '../../test/reference/correlation';
 import {renderWithFlam3} from '../../test/reference/flam3';
-import {renderProject} from '../../test/render-project';
 
 const MIN_CORRELATION = 0.99;
 const SIZE = {width: 96, height: 96};

@@ -5,14 +5,14 @@ import path from 'node:path';
 import {chromium} from '@playwright/test';
 import which from 'which';
 
+import {createClipEncoder} from '../../lib/exporter/clip-encoder';
 import {getFrameProject} from '../../lib/project/clip';
-import {createClipEncoder} from '../../lib/renderer/clip-encoder';
 import {renderClip} from '../../lib/renderer/render-clip';
 import {renderFrame} from '../../lib/renderer/render-frame';
 import {renderTimeLapse} from '../../lib/renderer/render-time-lapse';
 import {writeClip} from '../../scripts/node/write-clip';
-import {buildClipProject} from '../../test/clip-builders';
-import {createInProcessPool} from '../../test/in-process-worker';
+import {buildClipProject} from '../../test/builders/clip';
+import {createInProcessPool} from '../../test/fakes/in-process-worker';
 import {createChromiumMp4Encoder} from '../../test/reference/chromium-mp4-encoder';
 import {decodeClipFrame, probeClip} from '../../test/reference/ffmpeg';
 

@@ -2,11 +2,11 @@ import {createBend} from '../../lib/engine/bends';
 import {serializeFlame} from '../../lib/formats/flame';
 import {createLens, createMove} from '../../lib/project/create-project';
 import {PRESETS} from '../../lib/project/presets';
-import {buildProject} from '../../test/builders';
-import {importFlameText, readFixtureText} from '../../test/flame-builders';
+import {importFlameText, readFixtureText} from '../../test/builders/flame';
+import {buildProject} from '../../test/builders/project';
+import {renderProject} from '../../test/drivers/render-project';
 import {correlateFrames} from '../../test/reference/correlation';
 import {renderWithFlam3} from '../../test/reference/flam3';
-import {renderProject} from '../../test/render-project';
 
 const SIZE = {width: 96, height: 96};
 const PASS_COUNT = 60;
@@ -61,7 +61,7 @@ async function compareExport(project) {
   return {warnings, ...(await compareWithFlam3(project, text, {qs: 0.4}))};
 }
 
-describe('flam3 draws the picture of an exported project', () => {
+describe('flam3 draws the image of an exported project', () => {
   it.each(PRESETS)('preset $name', async (preset) => {
     const {correlation, warnings} = await compareExport(preset);
 

@@ -5,7 +5,7 @@ import {
 } from '../../lib/engine/histogram';
 import {createFullBand} from '../../lib/engine/plotter';
 import {createTone, toneMapRows} from '../../lib/engine/tone-mapping';
-import {buildPalette, buildProject} from '../../test/builders';
+import {buildPalette, buildProject} from '../../test/builders/project';
 
 describe('a pixel with 10⁹ hits', () => {
   const band = createFullBand({width: 1, height: 1});

@@ -1,15 +1,14 @@
 import {setImmediate} from 'node:timers/promises';
 
-import {createClipEncoder} from '../../lib/renderer/clip-encoder';
-import {createJobControl} from '../../lib/renderer/job-control';
+import {createClipEncoder} from '../../lib/exporter/clip-encoder';
 import {renderClip} from '../../lib/renderer/render-clip';
 import {renderImage} from '../../lib/renderer/render-image';
 import {renderTimeLapse} from '../../lib/renderer/render-time-lapse';
-import {createWorkerPool} from '../../lib/renderer/worker-pool';
+import {createWorkerPool} from '../../lib/workers/worker-pool';
 import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
-import {buildClipProject} from '../../test/clip-builders';
-import {createInProcessWorker} from '../../test/in-process-worker';
-import {createRecordingMp4Encoder} from '../../test/recording-mp4-encoder';
+import {buildClipProject} from '../../test/builders/clip';
+import {createInProcessWorker} from '../../test/fakes/in-process-worker';
+import {createRecordingMp4Encoder} from '../../test/fakes/recording-mp4-encoder';
 
 const JOBS = {
   image: {renderOutput: renderImage, format: 'mp4'},
@@ -53,28 +52,29 @@ function createObservedPool(onRequest) {
   };
 }
 
-/** Starts a job, and calls `interruptJob` with its control at the first request of `requestType`. */
+/** Starts a job, and calls `interruptJob` with its controller and pool at the first request of `requestType`. */
 function startJob(jobName, requestType, interruptJob) {
   const {renderOutput, format} = JOBS[jobName];
   const fileSystem = createMemoryFileSystem();
   const mp4Encoder = createRecordingMp4Encoder(fileSystem);
   const outputPath = `${fileSystem.cachesDirectory}/output`;
-  const control = createJobControl();
+  const controller = new AbortController();
   const interruptOnce = jest.fn().mockImplementationOnce(interruptJob);
   const pool = createObservedPool(
-    ({type}) => type === requestType && interruptOnce(control),
+    ({type}) =>
+      type === requestType && interruptOnce(controller, pool.workerPool),
   );
   const result = renderOutput(pool.workerPool, buildClipProject({format}), {
     width: 16,
     height: 16,
     passes: 30,
     durationSec: 10,
-    control,
+    signal: controller.signal,
     outputPath,
     clipEncoder: createClipEncoder({fileSystem, mp4Encoder}),
     writeBytes: (bytes) => fileSystem.appendBytes(outputPath, bytes),
   }).then(() => fileSystem.readBytes(outputPath));
-  return {...pool, control, result};
+  return {...pool, result};
 }
 
 describe.each([
@@ -91,7 +91,7 @@ describe.each([
   ['MP4', 'sampleIntoHistogram'],
   ['MP4', 'measureExposure'],
 ])('the %s job at the request %s', (jobName, requestType) => {
-  const cancelJob = (control) => control.cancel();
+  const cancelJob = (controller) => controller.abort();
   const failWorker = () => {
     throw new Error('Out of memory');
   };
@@ -126,8 +126,8 @@ describe.each([
   async function startPausedJob() {
     let job;
     await new Promise((resolve) => {
-      job = startJob(jobName, requestType, (control) =>
-        resolve(control.pause()),
+      job = startJob(jobName, requestType, (_, workerPool) =>
+        resolve(workerPool.pause()),
       );
     });
     await job.waitUntilIdle();
@@ -144,9 +144,9 @@ describe.each([
 
   it('writes the bytes of an uninterrupted job once it is resumed', async () => {
     const expectedBytes = await startJob(jobName, requestType, () => {}).result;
-    const {control, result} = await startPausedJob();
+    const {workerPool, result} = await startPausedJob();
 
-    control.resume();
+    workerPool.resume();
 
     expect(await result).toEqual(expectedBytes);
   });

@@ -1,10 +1,10 @@
 import {createLiveRender} from '../../lib/renderer/live';
 import {INITIAL_SAMPLE_COUNT} from '../../lib/renderer/request-size';
-import {handleRequest} from '../../lib/renderer/worker/handle-request';
-import {createWorkerPool} from '../../lib/renderer/worker-pool';
-import {buildDotMove, buildProject} from '../../test/builders';
-import {getPixel} from '../../test/frame-metrics';
-import {transferMessage} from '../../test/in-process-worker';
+import {handleRequest} from '../../lib/workers/handle-request';
+import {createWorkerPool} from '../../lib/workers/worker-pool';
+import {buildDotMove, buildProject} from '../../test/builders/project';
+import {getPixel} from '../../test/drivers/frame-metrics';
+import {transferMessage} from '../../test/fakes/in-process-worker';
 
 const SMALL_SCENE = {
   project: buildProject(),
@@ -75,7 +75,7 @@ it('raises the resolution in steps to that of the view', async () => {
   ]);
 });
 
-it('does not follow a draft at full resolution with a grainier frame', async () => {
+it('does not follow a draft at full resolution with a noisier frame', async () => {
   const {frames, getRequests} = startLiveRender(SMALL_SCENE);
 
   await advanceUntil(() => frames.length >= 2);

@@ -1,10 +1,9 @@
 import {ERROR_CODES} from '../../lib/errors';
 import {PRESETS} from '../../lib/project/presets';
 import * as imageSize from '../../lib/renderer/image-size';
-import {createJobControl} from '../../lib/renderer/job-control';
-import {buildProject} from '../../test/builders';
-import {getMeanBrightness, getPixel} from '../../test/frame-metrics';
-import {renderPng, renderProject} from '../../test/render-project';
+import {buildProject} from '../../test/builders/project';
+import {getMeanBrightness, getPixel} from '../../test/drivers/frame-metrics';
+import {renderPng, renderProject} from '../../test/drivers/render-project';
 
 const SMALL_IMAGE = {width: 96, height: 80, passes: 10};
 
@@ -135,13 +134,13 @@ it('ends with a progress of 1', async () => {
 });
 
 it('rejects with CANCELLED once it is cancelled', async () => {
-  const control = createJobControl();
+  const controller = new AbortController();
 
   const job = renderPng(buildProject(), {
     ...SMALL_IMAGE,
     passes: 1e6,
-    control,
-    onProgress: control.cancel,
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
   });
 
   await expect(job).rejects.toMatchObject({code: ERROR_CODES.CANCELLED});

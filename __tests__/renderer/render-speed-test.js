@@ -1,6 +1,6 @@
 import {measureRenderSpeed} from '../../lib/renderer/measure-render-speed';
 import {getImageWorkSize} from '../../lib/renderer/render-image';
-import {buildProject} from '../../test/builders';
+import {buildProject} from '../../test/builders/project';
 
 const SLOW_PROJECT = buildProject({moveCount: 12});
 const OPTIONS = {isEveryCopyPlotted: false};

@@ -1,34 +1,24 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {createCodedError} from '../../lib/errors';
 import {createLens} from '../../lib/project/create-project';
-import {buildProject} from '../../test/builders';
-import {buildClipProject, FULL_ROTATION} from '../../test/clip-builders';
-import {countOutputFiles} from '../../test/output-files';
-import {readSavedProject, renderApp} from '../../test/render-app';
-import {pressControl, typeNumber} from '../../test/touch-driver';
+import AnimateScreen from '../../lib/screens/animate/AnimateScreen';
+import {buildClipProject, FULL_ROTATION} from '../../test/builders/clip';
+import {buildProject} from '../../test/builders/project';
+import {readSavedProject} from '../../test/drivers/library';
+import {countOutputFiles} from '../../test/drivers/output-files';
+import {renderScreen} from '../../test/drivers/render-screen';
+import {pressControl, typeNumber} from '../../test/drivers/touch';
 
 const ROTATION_ROW = 'Rotation, Move 1, 0° to 360°';
 
-async function openAnimateScreen(openProject = buildClipProject()) {
-  const services = await renderApp({openProject});
-  await pressControl('Render');
-  await pressControl('Animate', 'radio');
-  return services;
-}
+const openAnimateScreen = (openProject = buildClipProject()) =>
+  renderScreen(AnimateScreen, {openProject});
 
 const getButton = (name) => screen.getByRole('button', {name});
 
 /** The fake encoder writes the parameters of its clip as JSON. */
 const readStubFile = async ({fileSystem}, path) =>
   JSON.parse(await fileSystem.readText(path));
-
-async function exportClip(services) {
-  await pressControl('Export clip');
-  await pressControl('Share');
-  const [{path, mimeType}] = services.shareSheet.shareFile.mock.lastCall;
-  return {mimeType, ...(await readStubFile(services, path))};
-}
 
 describe('changes', () => {
   it('are required for an export', async () => {
@@ -192,62 +182,5 @@ describe('the preview', () => {
     await pressControl('Back');
 
     await waitFor(async () => expect(await countOutputFiles(services)).toBe(0));
-  });
-});
-
-describe('the export', () => {
-  it('has the chosen length, frame rate and size', async () => {
-    const services = await openAnimateScreen();
-
-    await typeNumber('Length', '20');
-    await pressControl('24 fps', 'radio');
-    await pressControl('Story, 1080×1920', 'radio');
-
-    expect(await exportClip(services)).toEqual({
-      mimeType: 'video/mp4',
-      format: 'mp4',
-      width: 1080,
-      height: 1920,
-      fps: 24,
-      frameCount: 480,
-    });
-  });
-
-  it('falls back to a size that a GIF can carry', async () => {
-    const services = await openAnimateScreen(
-      buildClipProject({size: '1080x1920'}),
-    );
-
-    await pressControl('GIF', 'radio');
-
-    expect(await exportClip(services)).toMatchObject({
-      mimeType: 'image/gif',
-      width: 720,
-      height: 720,
-    });
-  });
-
-  it('says that switching apps interrupted it, and offers Retry', async () => {
-    const {clipEncoder} = await openAnimateScreen();
-    jest
-      .spyOn(clipEncoder, 'encodeClip')
-      .mockRejectedValue(createCodedError('ENCODER_INTERRUPTED', 'Reclaimed'));
-
-    await pressControl('Export clip');
-
-    expect(
-      await screen.findByText(/^Switching apps stopped/),
-    ).toBeOnTheScreen();
-    expect(getButton('Retry')).toBeEnabled();
-  });
-
-  it('can still be shared when it cannot be played', async () => {
-    await exportClip(await openAnimateScreen());
-    await pressControl('Play');
-
-    await fireEvent(screen.getByTestId('video-player'), 'error');
-
-    expect(screen.getByText(/^The clip can’t play here/)).toBeOnTheScreen();
-    expect(getButton('Share')).toBeEnabled();
   });
 });

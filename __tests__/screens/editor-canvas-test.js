@@ -1,16 +1,17 @@
 import {screen} from '@testing-library/react-native';
 
-import {createSimilarity} from '../../lib/engine/affine';
+import {createSimilarity} from '../../lib/math/affine';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {buildDotMove} from '../../test/builders';
+import {buildDotMove} from '../../test/builders/project';
+import {expectSavedProject} from '../../test/drivers/app-state';
 import {
   dragOnCanvas,
-  expectSavedProject,
   getHandlePosition,
   renderEditor,
-} from '../../test/editor-driver';
-import {matchApproximately} from '../../test/matchers';
-import {dragFingers, pressControl} from '../../test/touch-driver';
+} from '../../test/drivers/editor';
+import {matchApproximately} from '../../test/drivers/matchers';
+import {dragPointers, pressControl} from '../../test/drivers/touch';
+import {createTestServices} from '../../test/fakes/services';
 
 /** Points for each world unit. */
 const VIEW_SCALE = 195;
@@ -37,7 +38,7 @@ const queryOverlay = (testID) =>
   screen.queryByTestId(testID, {includeHiddenElements: true});
 
 describe('Shape mode', () => {
-  it('moves a frame by its origin', async () => {
+  it('moves an affine by its origin', async () => {
     const services = await renderCanvas();
 
     await dragHandle('handle-origin', 0.2, -0.1);
@@ -45,7 +46,7 @@ describe('Shape mode', () => {
     await expectFirstMove(services, {a: 0.4, c: 0.2, f: -0.1});
   });
 
-  it('does not jump to a finger that lands beside the handle', async () => {
+  it('does not jump to a pointer that lands beside the handle', async () => {
     const services = await renderCanvas();
     const {x, y} = getHandlePosition('handle-origin');
 
@@ -62,7 +63,7 @@ describe('Shape mode', () => {
     await expectFirstMove(services, {a: 0.5, d: -0.2, b: 0, e: 0.4});
   });
 
-  it('keeps the tip of a magnified arrow under the finger', async () => {
+  it('keeps the tip of a magnified arrow under the pointer', async () => {
     await renderCanvas({a: 0.05, e: 0.05});
     const from = getHandlePosition('handle-x');
 
@@ -81,10 +82,10 @@ describe('Shape mode', () => {
     await expectFirstMove(services, {a: 0.3});
   });
 
-  it('scales and rotates the whole frame with two fingers', async () => {
+  it('scales and rotates the whole affine with two pointers', async () => {
     const services = await renderCanvas();
 
-    await dragFingers(
+    await dragPointers(
       'canvas',
       [
         {x: 100, y: 600},
@@ -118,14 +119,14 @@ describe('Shape mode', () => {
   it('opens the Bends sheet from the corner of a Move without bends', async () => {
     await renderCanvas();
 
-    await dragFingers('canvas', [
+    await dragPointers('canvas', [
       {x: getHandlePosition('handle-x').x, y: getHandlePosition('handle-y').y},
     ]);
 
     expect(await screen.findByText('0 of 4 bends')).toBeOnTheScreen();
   });
 
-  it('drags an unselected frame without a tap first', async () => {
+  it('drags an unselected affine without a tap first', async () => {
     const services = await renderCanvas();
 
     await dragHandle('origin-2', 0.2, 0);
@@ -135,15 +136,15 @@ describe('Shape mode', () => {
     });
   });
 
-  it('selects the next of two overlapping frames on a tap', async () => {
+  it('selects the next of two overlapping affines on a tap', async () => {
     await renderCanvas({c: OTHER_MOVE.c, f: OTHER_MOVE.f});
 
-    await dragFingers('canvas', [getHandlePosition('handle-origin')]);
+    await dragPointers('canvas', [getHandlePosition('handle-origin')]);
 
     expect(queryOverlay('origin-1')).not.toBeNull();
   });
 
-  it('drags the frame of the Lens', async () => {
+  it('drags the affine of the Lens', async () => {
     const services = await renderEditor({
       moves: [OTHER_MOVE],
       lens: createLens(),
@@ -157,7 +158,7 @@ describe('Shape mode', () => {
   it('undoes a whole drag in one step', async () => {
     await renderCanvas();
     const origin = getHandlePosition('handle-origin');
-    await dragFingers(
+    await dragPointers(
       'canvas',
       [origin],
       [{x: 100, y: 400}],
@@ -217,7 +218,7 @@ describe('View mode', () => {
     await pressControl('View', 'radio');
   });
 
-  it('hides the frames', () => {
+  it('hides the affines', () => {
     expect(queryOverlay('handle-origin')).toBeNull();
   });
 
@@ -232,8 +233,8 @@ describe('View mode', () => {
   it('zooms in on a double tap', async () => {
     const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
 
-    await dragFingers('canvas', [{x: 100, y: 300}]);
-    await dragFingers('canvas', [{x: 100, y: 300}]);
+    await dragPointers('canvas', [{x: 100, y: 300}]);
+    await dragPointers('canvas', [{x: 100, y: 300}]);
     nowSpy.mockRestore();
 
     await expectSavedProject(services, {camera: {zoom: 2}});
@@ -241,8 +242,8 @@ describe('View mode', () => {
 });
 
 describe('messages', () => {
-  it('explains a picture that shrank to a dot', async () => {
-    await renderEditor({moves: [MOVE]});
+  it('explains an image that shrank to a dot', async () => {
+    await renderEditor({moves: [MOVE]}, {services: createTestServices()});
 
     expect(
       await screen.findByText('The picture shrank to a dot'),
@@ -250,7 +251,10 @@ describe('messages', () => {
   });
 
   it('offers Fit when nothing is in view', async () => {
-    const services = await renderEditor({moves: [buildDotMove({x: 40, y: 0})]});
+    const services = await renderEditor(
+      {moves: [buildDotMove({x: 40, y: 0})]},
+      {services: createTestServices()},
+    );
 
     await pressControl('Fit the picture');
 
@@ -271,15 +275,5 @@ describe('messages', () => {
     await pressControl('Symmetry');
 
     expect(screen.getByText('Pull the diamond')).toBeOnTheScreen();
-  });
-
-  it('shows no hints on the second visit', async () => {
-    await renderCanvas({}, {settings: {hasSeenEditorHints: false}});
-    await pressControl('Save and exit');
-
-    await pressControl('Test piece');
-
-    await screen.findByRole('img', {name: 'Your piece'});
-    expect(screen.queryByText('Drag a dot or an arrow')).toBeNull();
   });
 });

@@ -6,18 +6,15 @@ import {
   getSheetBounds,
   getSheetLayout,
 } from '../../lib/screens/editor/sheets/sheet-layout';
+import {expectSavedProject} from '../../test/drivers/app-state';
+import {getHandlePosition, renderEditor} from '../../test/drivers/editor';
 import {
-  expectSavedProject,
-  getHandlePosition,
-  renderEditor,
-} from '../../test/editor-driver';
-import {
-  dragFingers,
   dragHorizontally,
+  dragPointers,
   enterText,
   pressControl,
   typeNumber,
-} from '../../test/touch-driver';
+} from '../../test/drivers/touch';
 
 async function renderSheet(tabLabel, fields) {
   const services = await renderEditor({moveCount: 2, ...fields});
@@ -40,7 +37,7 @@ it('shortens a sheet that the keyboard would push over the header', () => {
 });
 
 describe('Moves', () => {
-  it("shows each Move's share of the weights", async () => {
+  it("shows each Move's fraction of the weights", async () => {
     await renderSheet('Moves');
 
     await typeNumber('Weight', '3');
@@ -130,7 +127,7 @@ describe('Moves', () => {
   it.each([
     ['Flip x', {a: -0.5, c: 0.4}],
     ['Reset', {a: 1, c: 0}],
-  ])('applies %s to the frame', async (label, expectedFields) => {
+  ])('applies %s to the affine', async (label, expectedFields) => {
     const services = await renderSheet('Moves');
 
     await pressControl(label);
@@ -273,10 +270,10 @@ describe('Lens', () => {
     });
   });
 
-  it('opens its own bends from the corner of its frame', async () => {
+  it('opens its own bends from the corner of its affine', async () => {
     await renderSheet('Lens', {lens: createLens()});
 
-    await dragFingers('canvas', [
+    await dragPointers('canvas', [
       {x: getHandlePosition('handle-x').x, y: getHandlePosition('handle-y').y},
     ]);
 

@@ -1,14 +1,16 @@
 import {screen} from '@testing-library/react-native';
 
 import {BUILT_IN_PALETTES} from '../../lib/project/built-in-palettes';
-import {buildPalette} from '../../test/builders';
-import {expectSavedProject, renderEditor} from '../../test/editor-driver';
+import PaletteScreen from '../../lib/screens/palette/PaletteScreen';
+import {buildPalette, buildProject} from '../../test/builders/project';
+import {expectSavedProject} from '../../test/drivers/app-state';
+import {renderScreen} from '../../test/drivers/render-screen';
 import {
   dragHorizontally,
   emitGestureEvent,
   enterText,
   pressControl,
-} from '../../test/touch-driver';
+} from '../../test/drivers/touch';
 
 const PALETTE = buildPalette('#ff0000', '#00c800', '#0000c8');
 const SAVED_PALETTE = {...buildPalette('#111111', '#eeeeee'), name: 'Ash'};
@@ -16,11 +18,11 @@ const SAVED_PALETTE = {...buildPalette('#111111', '#eeeeee'), name: 'Ash'};
 /** The gradient runs from x = 36 to x = 354. */
 const getBarX = (position) => 36 + 318 * position;
 
-async function renderPalette({palette = PALETTE, ...settings} = {}) {
-  const services = await renderEditor({palette}, {settings});
-  await pressControl('Color');
-  await pressControl('Palette');
-  return services;
+function renderPalette({palette = PALETTE, ...settings} = {}) {
+  return renderScreen(PaletteScreen, {
+    openProject: buildProject({palette}),
+    settings,
+  });
 }
 
 async function typeColor(text) {

@@ -1,14 +1,17 @@
 import {screen} from '@testing-library/react-native';
 
-import {createSimilarity} from '../../lib/engine/affine';
 import {traceOrbit} from '../../lib/engine/trace-orbit';
+import {createSimilarity} from '../../lib/math/affine';
 import {createLens, createMove} from '../../lib/project/create-project';
 import {describeFrequency} from '../../lib/screens/trace/describe-frequency';
 import {describeTarget} from '../../lib/screens/trace/describe-target';
 import {createTraceSteps} from '../../lib/screens/trace/trace-steps';
-import {buildProject} from '../../test/builders';
-import {renderEditor} from '../../test/editor-driver';
-import {pressControl} from '../../test/touch-driver';
+import TraceOverlay from '../../lib/screens/trace/TraceOverlay';
+import {buildProject} from '../../test/builders/project';
+import {renderScreen} from '../../test/drivers/render-screen';
+import {pressControl} from '../../test/drivers/touch';
+import {createInProcessWorker} from '../../test/fakes/in-process-worker';
+import {createScreenServices} from '../../test/fakes/services';
 
 describe('the text', () => {
   it.each([
@@ -57,8 +60,9 @@ describe('the text', () => {
 
 describe('the overlay', () => {
   beforeEach(async () => {
-    await renderEditor({moveCount: 2});
-    await pressControl('See how');
+    await renderScreen(TraceOverlay, {
+      params: {project: buildProject({moveCount: 2})},
+    });
     await pressControl('Next');
   });
 
@@ -80,13 +84,21 @@ describe('the overlay', () => {
 
     expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
   });
+});
 
-  it('returns to an unchanged project', async () => {
-    await pressControl('Next');
-    await pressControl('Next');
-
-    await pressControl('Done');
-
-    expect(await screen.findByRole('button', {name: 'Undo'})).toBeDisabled();
+it('shows the first step on Retry after the workers failed', async () => {
+  const createWorker = jest.fn(() => ({
+    sendRequest: () => Promise.reject(new Error('Out of memory')),
+    terminate() {},
+  }));
+  await renderScreen(TraceOverlay, {
+    services: createScreenServices({createWorker}),
+    params: {project: buildProject()},
   });
+  await screen.findByText('The picture stopped drawing');
+  createWorker.mockImplementation(createInProcessWorker);
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('One point draws it all')).toBeOnTheScreen();
 });

@@ -11,8 +11,8 @@ import {
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import {buildProject} from '../../test/builders';
-import {renderPng} from '../../test/render-project';
+import {buildProject} from '../../test/builders/project';
+import {renderPng} from '../../test/drivers/render-project';
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'filigree-render-'));
 

@@ -1,7 +1,7 @@
 import {createProjectStore} from '../../lib/storage/project-store';
 import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
-import {buildProject} from '../../test/builders';
-import {createFaultyFileSystem} from '../../test/faulty-file-system';
+import {buildProject} from '../../test/builders/project';
+import {createFaultyFileSystem} from '../../test/fakes/faulty-file-system';
 
 /** An upper bound on the file operations of a save or a recovery. */
 const OPERATION_COUNT = 10;
@@ -25,9 +25,9 @@ async function saveVersionWithFault(fileSystem, name, fault) {
 }
 
 async function listAfterRestart(fileSystem) {
-  const {entries, damagedFiles} =
+  const {entries, corruptFiles} =
     await createProjectStore(fileSystem).listProjects();
-  return {names: entries.map(({project}) => project.name), damagedFiles};
+  return {names: entries.map(({project}) => project.name), corruptFiles};
 }
 
 describe.each(['ios', 'android'])('an interrupted save on %s', (platform) => {
@@ -64,16 +64,16 @@ describe.each(['ios', 'android'])('an interrupted save on %s', (platform) => {
 
         expect(await listAfterRestart(fileSystem)).toEqual({
           names: [isSaved ? 'New' : 'Old'],
-          damagedFiles: [],
+          corruptFiles: [],
         });
       });
 
-      it('leaves no damaged file if it is the first save', async () => {
+      it('leaves no corrupt file if it is the first save', async () => {
         const isSaved = await saveVersionWithFault(fileSystem, 'New', fault);
 
         expect(await listAfterRestart(fileSystem)).toEqual({
           names: isSaved ? ['New'] : [],
-          damagedFiles: [],
+          corruptFiles: [],
         });
       });
 
@@ -118,7 +118,7 @@ describe.each(['ios', 'android'])('an interrupted save on %s', (platform) => {
 
     expect(await listAfterRestart(fileSystem)).toEqual({
       names: ['Old'],
-      damagedFiles: [],
+      corruptFiles: [],
     });
   });
 

@@ -1,7 +1,7 @@
 import {createProjectStore} from '../../lib/storage/project-store';
 import {hasCurrentThumbnail} from '../../lib/storage/thumbnail-files';
 import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
-import {buildProject} from '../../test/builders';
+import {buildProject} from '../../test/builders/project';
 
 const PNG_BYTES = Uint8Array.of(137, 80, 78, 71);
 const LATER_TIMESTAMP = '2027-02-01T00:00:00.000Z';
@@ -28,7 +28,7 @@ describe('listProjects', () => {
   it('is empty in a fresh install', async () => {
     expect(await projectStore.listProjects()).toEqual({
       entries: [],
-      damagedFiles: [],
+      corruptFiles: [],
     });
   });
 
@@ -41,7 +41,7 @@ describe('listProjects', () => {
     expect(await listFileNames('projects')).toEqual(['project-1.json']);
   });
 
-  describe('with a damaged file', () => {
+  describe('with a corrupt file', () => {
     beforeEach(async () => {
       await projectStore.saveProject(buildProject());
       await fileSystem.writeText(
@@ -53,7 +53,7 @@ describe('listProjects', () => {
     it('lists it separately from the projects', async () => {
       expect(await projectStore.listProjects()).toMatchObject({
         entries: [{project: {id: 'project-1'}}],
-        damagedFiles: [{id: 'damaged', isNewerVersion: false}],
+        corruptFiles: [{id: 'damaged', isNewerVersion: false}],
       });
     });
 
@@ -68,12 +68,12 @@ describe('listProjects', () => {
     await fileSystem.makeDirectory(getPath('projects'));
     await fileSystem.writeText(
       getPath('projects/newer.json'),
-      '{"fileVersion": 2}',
+      '{"fileVersion": 3}',
     );
 
-    const {damagedFiles} = await projectStore.listProjects();
+    const {corruptFiles} = await projectStore.listProjects();
 
-    expect(damagedFiles).toMatchObject([{id: 'newer', isNewerVersion: true}]);
+    expect(corruptFiles).toMatchObject([{id: 'newer', isNewerVersion: true}]);
   });
 
   it('takes the id from the file name, not from the content', async () => {
@@ -238,7 +238,7 @@ describe('loadOpenProject', () => {
     expect(await projectStore.loadOpenProject()).toBeNull();
   });
 
-  it('returns null if the project is damaged', async () => {
+  it('returns null if the project is corrupt', async () => {
     await fileSystem.writeText(getPath('projects/project-1.json'), '{');
 
     expect(await projectStore.loadOpenProject()).toBeNull();

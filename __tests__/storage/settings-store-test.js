@@ -1,6 +1,6 @@
 import {createSettingsStore} from '../../lib/storage/settings-store';
-import {createFaultyFileSystem} from '../../test/faulty-file-system';
-import {createTestServices} from '../../test/services';
+import {createFaultyFileSystem} from '../../test/fakes/faulty-file-system';
+import {createTestServices} from '../../test/fakes/services';
 
 const PALETTE = {
   name: 'Ember',

@@ -7,10 +7,10 @@ import {
   stopEditing,
 } from '../../lib/store/autosave';
 import {selectProject, undoEdit, updateProject} from '../../lib/store/editor';
-import {buildProject} from '../../test/builders';
-import {editArbitrary} from '../../test/edit-arbitrary';
-import {launchStore, listStoredProjects} from '../../test/library-helpers';
-import {createTestServices} from '../../test/services';
+import {editArbitrary} from '../../test/builders/edit-arbitrary';
+import {buildProject} from '../../test/builders/project';
+import {launchStore, listStoredProjects} from '../../test/drivers/library';
+import {createTestServices} from '../../test/fakes/services';
 
 const NOW = '2027-03-01T00:00:00.000Z';
 const PROJECT = buildProject({name: 'A', symmetry: 1});

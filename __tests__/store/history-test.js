@@ -1,4 +1,4 @@
-import {createSimilarity} from '../../lib/engine/affine';
+import {createSimilarity} from '../../lib/math/affine';
 import {
   addMove,
   beginGesture,
@@ -12,11 +12,11 @@ import {
   setOpenSheet,
   setSelectedTarget,
   undoEdit,
-  updateFrame,
+  updateEditedAffine,
   updateProject,
 } from '../../lib/store/editor';
-import {buildProject} from '../../test/builders';
-import {createStoreWithProject} from '../../test/editor-store';
+import {buildProject} from '../../test/builders/project';
+import {createStoreWithProject} from '../../test/drivers/editor-store';
 
 describe('undo', () => {
   function dragGamma({dispatch}, values) {
@@ -38,7 +38,7 @@ describe('undo', () => {
   it('keeps 100 snapshots', () => {
     const store = createStoreWithProject();
     for (let x = 1; x <= 130; x++) {
-      store.dispatch(updateFrame('move-1', createSimilarity({x})));
+      store.dispatch(updateEditedAffine('move-1', createSimilarity({x})));
     }
 
     while (selectCanUndo(store.getState())) {

@@ -1,15 +1,11 @@
 import {createFakeClipEncoder} from '../../dev/services/fake-clip-encoder';
-import {createJobControl} from '../../lib/renderer/job-control';
+import {writeOutput} from '../../lib/exporter/write-output';
 import {createStore} from '../../lib/store';
-import {
-  runRenderJob,
-  selectRenderJob,
-  writeOutput,
-} from '../../lib/store/render-job';
+import {runRenderJob, selectRenderJob} from '../../lib/store/render-job';
 import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
-import {buildClipProject} from '../../test/clip-builders';
-import {createInProcessPool} from '../../test/in-process-worker';
-import {countOutputFiles} from '../../test/output-files';
+import {buildClipProject} from '../../test/builders/clip';
+import {countOutputFiles} from '../../test/drivers/output-files';
+import {createInProcessPool} from '../../test/fakes/in-process-worker';
 
 const IMAGE_REQUEST = {
   outputType: 'image',
@@ -34,9 +30,7 @@ function createServices({capacity, failureCode} = {}) {
 }
 
 const startJob = (store, request, onPreview) =>
-  store.dispatch(
-    runRenderJob({request, control: createJobControl(), onPreview}),
-  );
+  store.dispatch(runRenderJob({request, onPreview}));
 
 const getJob = (store) => selectRenderJob(store.getState());
 
@@ -159,10 +153,13 @@ describe('a cancelled job', () => {
 
   it('leaves no file, even when the last bytes were already written', async () => {
     const services = createServices();
-    const control = createJobControl();
-    const onProgress = ({progress}) => progress === 1 && control.cancel();
+    const controller = new AbortController();
+    const onProgress = ({progress}) => progress === 1 && controller.abort();
 
-    const promise = writeOutput(services, IMAGE_REQUEST, {control, onProgress});
+    const promise = writeOutput(services, IMAGE_REQUEST, {
+      signal: controller.signal,
+      onProgress,
+    });
 
     await expect(promise).rejects.toMatchObject({code: 'CANCELLED'});
     expect(await countOutputFiles(services)).toBe(0);

@@ -1,6 +1,6 @@
-import Head from 'next/head';
-
 import '../preview.css';
+
+import Head from 'next/head';
 
 /** Gives the page its title, viewport and style sheet. */
 export default function PreviewRoot({Component}) {

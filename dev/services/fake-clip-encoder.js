@@ -1,3 +1,4 @@
+import {waitForDuration} from '../../lib/cancellation';
 import {createCodedError} from '../../lib/errors';
 
 /** Long enough to see the `encoding` state. */
@@ -10,7 +11,7 @@ const DEFAULT_ENCODING_DURATION_MS = 1000;
  * @param {import('../../lib/service-types').FileSystem} options.fileSystem
  * @param {string | null} [options.failureCode] The `code` of the error to reject with.
  * @param {number} [options.encodingDurationMs]
- * @returns {import('../../lib/renderer/clip-encoder').ClipEncoder}
+ * @returns {import('../../lib/exporter/clip-encoder').ClipEncoder}
  */
 export function createFakeClipEncoder({
   fileSystem,
@@ -19,13 +20,13 @@ export function createFakeClipEncoder({
 }) {
   return {
     async encodeClip({width, height, fps, frameCount}, options) {
-      const {format, outputPath, control, onEncoding} = options;
+      const {format, outputPath, signal, onEncoding} = options;
       onEncoding();
       await fileSystem.writeText(
         outputPath,
         JSON.stringify({format, width, height, fps, frameCount}),
       );
-      await control.waitForDuration(encodingDurationMs);
+      await waitForDuration(encodingDurationMs, signal);
       if (failureCode) {
         throw createCodedError(failureCode, `failureCode is ${failureCode}`);
       }

@@ -1,5 +1,6 @@
+import {nanoid} from 'nanoid/non-secure';
+
 import {getBaseName, getIncomingDirectory} from '../../lib/storage/paths';
-import {createUniqueId} from '../../lib/storage/unique-id';
 
 /**
  * Stands in for the share sheet, the photo library and the wallpaper chooser.
@@ -22,7 +23,7 @@ export async function downloadFile(fileSystem, path) {
 export function createFileImportSource(fileSystem) {
   async function copyToCaches(file) {
     const directory = getIncomingDirectory(fileSystem);
-    const path = `${directory}/${createUniqueId()}`;
+    const path = `${directory}/${nanoid()}`;
     await fileSystem.makeDirectory(directory);
     await fileSystem.writeBytes(path, new Uint8Array(await file.arrayBuffer()));
     return {path, name: file.name};

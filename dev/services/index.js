@@ -1,6 +1,6 @@
-import {clampToRange} from '../../lib/engine/math';
 import {createCodedError, ERROR_CODES} from '../../lib/errors';
-import {createClipEncoder} from '../../lib/renderer/clip-encoder';
+import {createClipEncoder} from '../../lib/exporter/clip-encoder';
+import {clampToRange} from '../../lib/math/scalar';
 import packageJson from '../../package.json';
 import {createFflateArchiver} from '../../scripts/services/fflate-archiver';
 import {writeSampleLibrary} from '../sample-library';

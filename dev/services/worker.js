@@ -1,3 +1,3 @@
-import {handleRequest} from '../../lib/renderer/worker/handle-request';
+import {handleRequest} from '../../lib/workers/handle-request';
 
 globalThis.onmessage = ({data}) => globalThis.postMessage(handleRequest(data));

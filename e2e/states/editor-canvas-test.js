@@ -1,10 +1,10 @@
-import {createSimilarity} from '../../lib/engine/affine';
+import {createSimilarity} from '../../lib/math/affine';
 import {createMove} from '../../lib/project/create-project';
-import {buildProject} from '../../test/builders';
+import {buildProject} from '../../test/builders/project';
 import {openPreset, openProject} from '../support/app';
-import {waitForPicture} from '../support/canvas';
+import {waitForImage} from '../support/canvas';
 import {failWorkers, setDiskCapacity} from '../support/faults';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {
@@ -18,7 +18,7 @@ import {
 
 test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
   await openPreset(page, 'Elliptic Flower');
-  await waitForPicture(page);
+  await waitForImage(page);
   await inspectState('editor-hint-frames', getControl(page, 'Next tip'));
   await tapControl(page, 'Next tip');
   await inspectState('editor-hint-diamond', page.getByText('Pull the diamond'));
@@ -39,7 +39,7 @@ test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
 
   await tapControl(page, 'View', 'radio');
   await inspectState('editor-view-mode', getControl(page, 'View', 'radio'));
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await tapDisabledControl(page, 'Redo');
   await inspectState(
     'editor-nothing-to-redo',
@@ -74,7 +74,7 @@ test('white art with a long name, and the overflow menu', async ({
   await tapControl(page, 'Increase Zoom');
   await inspectState('editor-camera', getControl(page, 'Zoom', 'slider'));
   await tapControl(page, 'More');
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await tapControl(page, 'Revert to when opened');
   await inspectState('editor-reverted', page.getByText('Reverted.'));
   await tapControl(page, 'More');
@@ -100,12 +100,12 @@ test('a collapsed and an empty canvas', async ({page, inspectState}) => {
   );
   await tapControl(page, 'Moves');
   await inspectState('editor-empty', getControl(page, 'View', 'radio'));
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await tapControl(page, 'Fit');
   await inspectState('editor-nothing-to-fit', page.getByText('nothing to fit'));
 });
 
-test('a failed picture and a failed save', async ({page, inspectState}) => {
+test('a failed image and a failed save', async ({page, inspectState}) => {
   await openProject(page, copyPreset('Spiral'));
   await tapControl(page, 'Symmetry');
   await failWorkers(page);
@@ -118,7 +118,7 @@ test('a failed picture and a failed save', async ({page, inspectState}) => {
   await inspectState('editor-leave-unsaved', getControl(page, 'Stay'));
   await tapControl(page, 'Stay');
   await tapControl(page, 'Symmetry');
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await tapControl(page, 'Fit');
   await inspectState('editor-fit-failed', page.getByText('Fit didn’t work.'));
   await tapControl(page, 'More');

@@ -1,7 +1,7 @@
 import {openProject} from '../support/app';
 import {failWorkers, stallWorkers} from '../support/faults';
 import {expect} from '../support/fixtures';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
@@ -21,7 +21,7 @@ test('Explore', async ({page, inspectState}) => {
   await inspectState('mutation-chosen', getControl(page, 'Variation 8'));
   await stallWorkers(page);
   await tapControl(page, 'Wild', 'radio');
-  const dismissNotice = await holdNotices(page);
+  const dismissNotice = await pauseNoticeTimers(page);
   await tapDisabledControl(page, 'Variation 8');
   await inspectState('mutation-replacing', page.getByText('still being made'));
   await dismissNotice();

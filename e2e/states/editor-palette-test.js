@@ -1,9 +1,9 @@
 import {BUILT_IN_PALETTES} from '../../lib/project/built-in-palettes';
-import {buildPalette} from '../../test/builders';
+import {buildPalette} from '../../test/builders/project';
 import {openProject} from '../support/app';
-import {waitForPicture} from '../support/canvas';
+import {waitForImage} from '../support/canvas';
 import {failWorkers, setDiskCapacity} from '../support/faults';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
@@ -17,7 +17,7 @@ async function openPalette(page, fields, settings) {
   await tapControl(page, 'Color');
   await tapControl(page, 'Palette');
   await getControl(page, 'Library').waitFor();
-  await waitForPicture(page);
+  await waitForImage(page);
 }
 
 test('the stops, a typed color and the library', async ({
@@ -49,7 +49,7 @@ test('the stops, a typed color and the library', async ({
   await tapControl(page, `Delete ${LONG_NAME}`);
   await inspectState('palette-delete', getControl(page, 'Delete'));
   await setDiskCapacity(page, 0);
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await tapControl(page, 'Delete');
   await inspectState(
     'palette-library-save-failed',
@@ -57,7 +57,7 @@ test('the stops, a typed color and the library', async ({
   );
 });
 
-test('32 stops, recent colors and a failed picture', async ({
+test('32 stops, recent colors and a failed image', async ({
   page,
   inspectState,
 }) => {
@@ -73,7 +73,7 @@ test('32 stops, recent colors and a failed picture', async ({
     getControl(page, 'Position', 'slider'),
   );
   await getControl(page, 'Position', 'slider').scrollIntoViewIfNeeded();
-  const dismissNotice = await holdNotices(page);
+  const dismissNotice = await pauseNoticeTimers(page);
   await tapDisabledControl(page, 'Add stop');
   await inspectState('palette-stop-limit', page.getByText('up to 32 stops'));
   await dismissNotice();

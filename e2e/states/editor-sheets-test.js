@@ -1,8 +1,8 @@
 import {createBend} from '../../lib/engine/bends';
 import {createLens} from '../../lib/project/create-project';
-import {buildProject} from '../../test/builders';
+import {buildProject} from '../../test/builders/project';
 import {openProject} from '../support/app';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {
@@ -104,7 +104,7 @@ test('12 Moves, 4 bends and a Lens with a bend', async ({
   await tapControl(page, 'Search bends');
   await searchBends(page, 'noise');
   await tapControl(page, 'Noise');
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await tapDisabledControl(page, 'Add Noise');
   await inspectState(
     'bends-refused-by-lens',

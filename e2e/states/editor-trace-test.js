@@ -1,4 +1,4 @@
-import {buildProject} from '../../test/builders';
+import {buildProject} from '../../test/builders/project';
 import {openProject} from '../support/app';
 import {failWorkerRequests, failWorkers, stallWorkers} from '../support/faults';
 import {copyPreset} from '../support/projects';
@@ -42,7 +42,7 @@ test('12 Moves on white, loading and a failure', async ({
   await inspectState('trace-failed', getControl(page, 'Retry').last());
 });
 
-test('a failed picture', async ({page, inspectState}) => {
+test('a failed image', async ({page, inspectState}) => {
   await openProject(page, copyPreset('Coronet'));
   await failWorkerRequests(page, 'createHistogram');
   await tapControl(page, 'See how');

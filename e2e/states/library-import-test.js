@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 
-import {buildLoci, buildZip} from '../../test/import-helpers';
+import {buildLoci, buildZip} from '../../test/drivers/import';
 import {readSavedProjects} from '../support/app';
 import {
   failWorkerRequests,
@@ -10,16 +10,16 @@ import {
 } from '../support/faults';
 import {importFile} from '../support/files';
 import {expect} from '../support/fixtures';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
 
 const ORRERY = copyPreset('Orrery');
 
-/** Waits until every picture has at least one pixel for each point. */
-function waitForPictures(page) {
-  const countCoarsePictures = () =>
+/** Waits until every image has at least one pixel for each point. */
+function waitForImages(page) {
+  const countCoarseImages = () =>
     page
       .locator('canvas')
       .evaluateAll(
@@ -27,7 +27,7 @@ function waitForPictures(page) {
           canvases.filter(({width, clientWidth}) => width < clientWidth - 1)
             .length,
       );
-  return expect.poll(countCoarsePictures).toBe(0);
+  return expect.poll(countCoarseImages).toBe(0);
 }
 
 test('Import of one project', async ({page, inspectState}) => {
@@ -39,7 +39,7 @@ test('Import of one project', async ({page, inspectState}) => {
   await inspectState('import-opening', page.getByText('Opening the file…'));
   await resumeReading();
   await page.locator('canvas').waitFor();
-  await waitForPictures(page);
+  await waitForImages(page);
   await inspectState('import-project', saveButton);
   await tapControl(page, 'Back');
 
@@ -59,10 +59,10 @@ test('Import of one project', async ({page, inspectState}) => {
   });
   await importFile(page, archive, `${LONG_NAME}.zip`);
   await page.locator('canvas').waitFor();
-  await waitForPictures(page);
+  await waitForImages(page);
   await inspectState('import-project-warnings', page.getByText('“crackle”'));
 
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   const resumeSaving = await suspendMethod(page, 'fileSystem', 'writeText');
   await saveButton.tap();
   await inspectState(
@@ -79,17 +79,17 @@ test('Import of a flame pack', async ({page, inspectState}) => {
   // The unknown variation gives the first flame a warning.
   const pack = packText.replace('<xform ', '<xform crackle="0.01" ');
   await page.goto('/');
-  const dismissNotice = await holdNotices(page);
+  const dismissNotice = await pauseNoticeTimers(page);
   await importFile(page, pack, 'pack.flame');
   await getControl(page, 'Lantern', 'checkbox').waitFor();
-  await waitForPictures(page);
+  await waitForImages(page);
   await inspectState('import-pack', getControl(page, 'Select all'));
   await tapDisabledControl(page, 'Choose what to save');
   await inspectState('import-pack-no-selection', page.getByRole('status'));
   await dismissNotice();
   await tapControl(page, 'Preview Lantern');
   await getControl(page, 'Preview of Lantern', 'img').waitFor();
-  await waitForPictures(page);
+  await waitForImages(page);
   await inspectState(
     'import-pack-preview',
     getControl(page, 'Select this piece'),
@@ -145,9 +145,9 @@ test('Import of palettes and of a library archive', async ({
   });
   await importFile(page, archive, 'Filigree pieces 2027-01-09.loci');
   await page.getByText('Already saved').waitFor();
-  await waitForPictures(page);
+  await waitForImages(page);
   await inspectState('import-library', page.getByText('Already saved'));
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await tapControl(page, 'Save 1 piece and 1 palette');
   await inspectState('import-saved-in-editor', getControl(page, 'Render'));
 });

@@ -6,7 +6,7 @@ import {
   stallWorkers,
   stallWorkersOnLoad,
 } from '../support/faults';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
@@ -38,7 +38,7 @@ test('the empty Menu and the preset picker', async ({page, inspectState}) => {
   await tapControl(page, 'New piece');
   await inspectState('presets-grid', getControl(page, 'Blank'));
 
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await stallWorkers(page);
   await tapControl(page, 'Surprise me');
   await inspectState('presets-busy', page.getByLabel('Creating the piece'));
@@ -83,7 +83,7 @@ test('the actions of a project', async ({page, inspectState}) => {
   await inspectState('menu-delete', getControl(page, /^Delete/, 'dialog'));
   await tapControl(page, 'Cancel');
 
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await chooseAction('Share project file');
   await inspectState('menu-share-busy', page.getByText('Preparing the file…'));
   await setDiskCapacity(page, 0);

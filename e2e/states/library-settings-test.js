@@ -1,5 +1,5 @@
 import {setDiskCapacity, suspendMethod} from '../support/faults';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
 
@@ -26,7 +26,7 @@ test('Settings with pieces to export', async ({page, inspectState}) => {
   await page.goto('/?samples=3');
   await tapControl(page, 'Settings');
   await inspectState('settings-default', page.getByText('3 pieces'));
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await suspendMethod(page, 'archiver', 'zipDirectory');
   await tapControl(page, 'Export all pieces');
   await inspectState('settings-exporting', page.getByLabel('Exporting'));

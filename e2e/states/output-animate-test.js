@@ -1,6 +1,6 @@
 import {openProject} from '../support/app';
 import {rejectMethod, suspendMethod} from '../support/faults';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
@@ -24,7 +24,7 @@ async function openAnimateScreen(page, presetName, changes) {
 
 test('a clip from a starter to its export', async ({page, inspectState}) => {
   await openAnimateScreen(page, 'Marigold', []);
-  const dismissNotice = await holdNotices(page);
+  const dismissNotice = await pauseNoticeTimers(page);
   await inspectState('animate-starters', getControl(page, 'Spin'));
   await tapDisabledControl(page, 'Export clip');
   await inspectState(
@@ -132,7 +132,7 @@ test('seven changes and their pickers', async ({page, inspectState}) => {
   await tapControl(page, 'Cancel');
   await tapControl(page, /^Story/, 'radio');
   await tapControl(page, /^Best/, 'radio');
-  await holdNotices(page);
+  await pauseNoticeTimers(page);
   await tapDisabledControl(page, 'Add change');
   await inspectState(
     'animate-add-disabled',

@@ -1,7 +1,12 @@
 import {openPreset} from '../support/app';
-import {waitForPicture} from '../support/canvas';
+import {waitForImage} from '../support/canvas';
 import {test} from '../support/states';
-import {dragFingers, getCenter, getControl, tapControl} from '../support/touch';
+import {
+  dragPointers,
+  getCenter,
+  getControl,
+  tapControl,
+} from '../support/touch';
 
 async function submitSize(page, widthText, heightText) {
   await getControl(page, 'Width', 'textbox').fill(widthText);
@@ -22,7 +27,7 @@ test('the output types and sizes of Render', async ({page, inspectState}) => {
     ['Square', 1080, 1080],
   ]) {
     await tapControl(page, label, 'radio');
-    await waitForPicture(page);
+    await waitForImage(page);
     await inspectState(
       `render-${label.toLowerCase()}`,
       getSummary(page, width, height),
@@ -44,7 +49,7 @@ test('the output types and sizes of Render', async ({page, inspectState}) => {
   await tapControl(page, 'Image', 'radio');
 
   const from = await getCenter(page.getByTestId('crop-preview'));
-  await dragFingers(page, {from, to: {x: from.x + 40, y: from.y + 20}});
+  await dragPointers(page, {from, to: {x: from.x + 40, y: from.y + 20}});
   await inspectState('render-reframed', getControl(page, 'Reset framing'));
 
   await tapControl(page, 'Custom', 'radio');

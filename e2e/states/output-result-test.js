@@ -1,7 +1,7 @@
 import {openProject} from '../support/app';
 import {rejectMethod, setDiskCapacity, suspendMethod} from '../support/faults';
 import {expect} from '../support/fixtures';
-import {holdNotices} from '../support/notices';
+import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
@@ -36,7 +36,7 @@ test('an image job and its destinations', async ({page, inspectState}) => {
   await resumeEnd();
   await inspectState('result-image', getControl(page, 'Share'));
 
-  const dismissNotice = await holdNotices(page);
+  const dismissNotice = await pauseNoticeTimers(page);
   // A dismissed share sheet resolves without sending the file.
   await page.evaluate(() => {
     window.services.shareSheet.shareFile = async () => {};

@@ -1,4 +1,4 @@
-import {waitForPicture} from './canvas';
+import {waitForImage} from './canvas';
 import {expect} from './fixtures';
 import {getControl, tapControl} from './touch';
 
@@ -35,7 +35,7 @@ export async function openProject(page, project, settings) {
       ...settings,
     }),
   });
-  await waitForPicture(page);
+  await waitForImage(page);
 }
 
 /** Resolves with the contents of the stored project files. */

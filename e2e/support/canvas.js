@@ -1,4 +1,4 @@
-import {decodePng} from '../../test/render-project';
+import {decodePng} from '../../test/drivers/render-project';
 import {expect} from './fixtures';
 
 /** Resolves with the `Frame` that the visible canvas shows. */
@@ -8,14 +8,14 @@ export async function readCanvasFrame(page) {
   return decodePng(Buffer.from(dataUrl.split(',')[1], 'base64'));
 }
 
-/** Waits until the Editor's picture has converged and its project is saved. */
+/** Waits until the Editor's image has converged and its project is saved. */
 export async function waitForConvergence(page) {
   await page.getByText('Sharpening…').waitFor();
   await page.getByText('Saved', {exact: true}).waitFor({timeout: 120000});
 }
 
-/** Waits until the visible picture is past its low-resolution drafts. */
-export function waitForPicture(page) {
+/** Waits until the visible image is past its low-resolution drafts. */
+export function waitForImage(page) {
   const canvas = page.locator('canvas[width]').filter({visible: true});
   const getResolution = (element) => element.width / element.clientWidth;
   return expect.poll(() => canvas.evaluate(getResolution)).toBeGreaterThan(0.6);

@@ -50,15 +50,15 @@ export async function openTouchSession(page) {
 }
 
 /**
- * Moves fingers in straight lines, then lifts them.
+ * Moves pointers in straight lines, then lifts them.
  * @param {import('@playwright/test').Page} page
- * @param {...{from: {x: number, y: number}, to: {x: number, y: number}}} fingers
+ * @param {...{from: {x: number, y: number}, to: {x: number, y: number}}} pointers
  */
-export async function dragFingers(page, ...fingers) {
+export async function dragPointers(page, ...pointers) {
   await waitForTouchInput(page);
   const dispatchTouches = await openTouchSession(page);
   const getTouchPoints = (fraction) =>
-    fingers.map(({from, to}, id) => ({
+    pointers.map(({from, to}, id) => ({
       id,
       x: from.x + (to.x - from.x) * fraction,
       y: from.y + (to.y - from.y) * fraction,
@@ -68,7 +68,7 @@ export async function dragFingers(page, ...fingers) {
   for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
     await dispatchTouches('touchMove', getTouchPoints(step / MOVE_STEP_COUNT));
   }
-  // Fingers that lift at speed start a fling, and Chromium drops the tap that follows one.
+  // Pointers that lift at speed start a fling, and Chromium drops the tap that follows one.
   await dispatchTouches(
     'touchEnd',
     [],
@@ -76,10 +76,10 @@ export async function dragFingers(page, ...fingers) {
   );
 }
 
-/** Drags the frame handle `testId` by `offset`, and resolves with where the finger was lifted. */
+/** Drags the frame handle `testId` by `offset`, and resolves with where the pointer was lifted. */
 export async function dragHandle(page, testId, offset) {
   const from = await getCenter(page.getByTestId(testId));
   const to = {x: from.x + offset.x, y: from.y + offset.y};
-  await dragFingers(page, {from, to});
+  await dragPointers(page, {from, to});
   return to;
 }

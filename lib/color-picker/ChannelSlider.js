@@ -1,5 +1,6 @@
-import {Row, Slider, Text, useFontScale} from '../components';
-import {clampToRange} from '../engine/math';
+import {Row, Slider, Text} from '../components';
+import {useFontScale} from '../hooks';
+import {clampToRange} from '../math/scalar';
 import {convertToHex} from './hsl';
 
 /** `stopCount` is the number of evenly spaced colors between which the channel is linear. */
@@ -18,7 +19,12 @@ const SCREEN_READER_INCREMENT = 5;
 const LABEL_WIDTH = 68;
 
 /** Edits one channel of `hsl`, on a track that shows the colors it leads to. */
-export default function ChannelSlider({channel, hsl, onChange, onRelease}) {
+export default function ChannelSlider({
+  channel,
+  hsl,
+  onChange,
+  ...sliderProps
+}) {
   const {label, range, unit, stopCount} = CHANNELS[channel];
   const minWidth = LABEL_WIDTH * useFontScale();
   const value = hsl[channel];
@@ -48,7 +54,7 @@ export default function ChannelSlider({channel, hsl, onChange, onRelease}) {
         onStep={(direction) =>
           changeValue(value + direction * SCREEN_READER_INCREMENT)
         }
-        onRelease={onRelease}
+        {...sliderProps}
       />
     </Row>
   );

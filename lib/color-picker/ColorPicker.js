@@ -1,7 +1,8 @@
 import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Card, Section, useSetting} from '../components';
+import {Card, Section} from '../components';
+import {useSetting} from '../hooks';
 import {spacing} from '../theme';
 import ChannelSlider from './ChannelSlider';
 import ColorValue from './ColorValue';
@@ -19,7 +20,7 @@ const styles = StyleSheet.create({
 });
 
 /** Edits `color`, a `#rrggbb` string, with HSL sliders, a typed value and the recent colors. */
-export default function ColorPicker({color, onChange}) {
+export default function ColorPicker({color, onChange, onDragStart, onDragEnd}) {
   const [recentColors, setRecentColors] = useSetting('recentColors');
   // A gray has no hue, so the sliders keep their own values while these still give `color`.
   const [sliderHsl, setSliderHsl] = useState(() => convertToHsl(color));
@@ -39,6 +40,11 @@ export default function ColorPicker({color, onChange}) {
     onChange(sliderColorRef.current);
   }
 
+  function endDrag() {
+    onDragEnd?.();
+    addRecentColor(sliderColorRef.current);
+  }
+
   function submitTypedColor(typedColor) {
     onChange(typedColor);
     addRecentColor(typedColor);
@@ -54,7 +60,8 @@ export default function ColorPicker({color, onChange}) {
             channel={channel}
             hsl={hsl}
             onChange={changeHsl}
-            onRelease={() => addRecentColor(sliderColorRef.current)}
+            onDragStart={onDragStart}
+            onDragEnd={endDrag}
           />
         ))}
       </Card>

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Button as PaperButton} from 'react-native-paper';
 
+import {useDisabledProps} from '../hooks';
 import {
   colors,
   MAX_FONT_SCALE,
@@ -9,7 +10,6 @@ import {
   spacing,
   typography,
 } from '../theme';
-import {useDisabledProps} from './hooks/use-disabled-props';
 import {createIconRenderer} from './icon-renderer';
 import Spinner from './Spinner';
 

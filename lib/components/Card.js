@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing} from '../theme';
 
-/** The look of a card, and of a picture's frame, for components that are not a plain `Card`. */
+/** The look of a card, and of an image's frame, for components that are not a plain `Card`. */
 export const cardStyles = StyleSheet.create({
   card: {
     padding: spacing.lg,
@@ -11,7 +11,7 @@ export const cardStyles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  picture: {
+  image: {
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {IconButton as PaperIconButton} from 'react-native-paper';
 
+import {useDisabledProps} from '../hooks';
 import {colors, radii, sizes} from '../theme';
-import {useDisabledProps} from './hooks/use-disabled-props';
 import {createIconRenderer} from './icon-renderer';
 
 /** The icon's view fills the button, so that all of a disabled button receives touches. */

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {useFontScale} from './hooks/use-font-scale';
+import {useFontScale} from '../hooks';
 import Row from './Row';
 import SegmentedControl from './SegmentedControl';
 import Text from './Text';

@@ -3,7 +3,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {clampToRange} from '../engine/math';
+import {clampToRange} from '../math/scalar';
 import {dismissNotice, selectNotice} from '../store/notice-slice';
 import {colors, radii, sizes, spacing} from '../theme';
 import Text from './Text';

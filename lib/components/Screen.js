@@ -1,9 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useFooterInset, useIsTablet} from '../hooks';
 import {sizes, spacing} from '../theme';
-import {useFooterInset} from './hooks/use-footer-inset';
-import {useIsTablet} from './hooks/use-is-tablet';
 
 const styles = StyleSheet.create({
   fill: {flex: 1},

@@ -1,4 +1,4 @@
-import {useSetting} from './hooks/use-setting';
+import {useSetting} from '../hooks';
 import SwitchRow from './SwitchRow';
 
 /** Switches the `isSnappingEnabled` setting. */

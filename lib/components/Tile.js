@@ -7,7 +7,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const styles = StyleSheet.create({
-  picture: {
+  image: {
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 });
 
 /**
- * A cell of a `TileGrid`: a picture (`children`) over a title and a caption. `action`, which is
+ * A cell of a `TileGrid`: an image (`children`) over a title and a caption. `action`, which is
  * `{label, icon, onPress}`, adds a second button. Other props go to the `Touchable`.
  */
 export default function Tile({
@@ -26,14 +26,14 @@ export default function Tile({
   caption,
   captionColor = 'secondary',
   action,
-  pictureStyle,
+  imageStyle,
   children,
   ...props
 }) {
   return (
     <View>
       <Touchable label={title} accessibilityHint={caption} {...props}>
-        <View style={[cardStyles.picture, styles.picture, pictureStyle]}>
+        <View style={[cardStyles.image, styles.image, imageStyle]}>
           {children}
         </View>
         <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle">

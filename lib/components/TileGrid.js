@@ -1,8 +1,8 @@
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useLayoutSize} from '../hooks';
 import {spacing} from '../theme';
-import {useLayoutSize} from './hooks/use-layout-size';
 
 const MAX_TILE_WIDTH = 220;
 

@@ -1,7 +1,7 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 
+import {useDisabledProps} from '../hooks';
 import {sizes} from '../theme';
-import {useDisabledProps} from './hooks/use-disabled-props';
 
 const styles = StyleSheet.create({
   target: {minWidth: sizes.touchTarget, minHeight: sizes.touchTarget},

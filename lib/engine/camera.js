@@ -1,16 +1,16 @@
-import {composeAffines, createSimilarity} from './affine';
-import {convertToRadians} from './math';
+import {composeAffines, createSimilarity} from '../math/affine';
+import {convertToRadians} from '../math/scalar';
 
 /**
  * @typedef {object} Camera
  * @property {number} cx World x at the center of the image.
  * @property {number} cy World y at the center of the image.
  * @property {number} zoom At 1, the shorter side of the image spans 2 world units.
- * @property {number} rotation Degrees by which the picture turns clockwise.
+ * @property {number} rotation Degrees by which the image turns clockwise.
  */
 
 /**
- * The rows that the camera frames, as fractions of the height. The picture continues outside them,
+ * The rows that the camera frames, as fractions of the height. The image continues outside them,
  * under the Editor's controls.
  * @typedef {{top: number, bottom: number}} Viewport
  */
@@ -37,8 +37,8 @@ export function getCentralSquare({width, height, viewport = FULL_VIEWPORT}) {
 
 /**
  * @param {Camera} camera
- * @param {Size} size Of the image, in pixels or points.
- * @returns {import('./affine').Affine} The map from world to image coordinates.
+ * @param {Size} size The size of the image, in pixels or points.
+ * @returns {import('../math/affine').Affine} The map from world to image coordinates.
  */
 export function createViewAffine({cx, cy, zoom, rotation}, size) {
   const {x, y, side} = getCentralSquare(size);

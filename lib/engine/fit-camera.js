@@ -1,8 +1,8 @@
-import {applyAffine, createSimilarity, invertAffine} from './affine';
-import {convertToRadians} from './math';
+import {applyAffine, createSimilarity, invertAffine} from '../math/affine';
+import {convertToRadians} from '../math/scalar';
 import {samplePoints} from './sample-points';
 
-/** Share of the points ignored at each end of each axis, since many bends yield distant outliers. */
+/** Fraction of the points ignored at each end of each axis, since many bends yield distant outliers. */
 const OUTLIER_FRACTION = 0.02;
 
 /** Bounds of the ratio of the view's extent to the inliers' extent. */

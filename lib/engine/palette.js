@@ -1,6 +1,6 @@
 import tinycolor from 'tinycolor2';
 
-import {interpolateLinear} from './math';
+import {interpolateLinear} from '../math/scalar';
 
 /** Number of steps in a palette's gradient. */
 export const PALETTE_SIZE = 256;
@@ -32,7 +32,7 @@ function parseStops(stops) {
 
 /**
  * @param {PaletteStop[]} stops Sorted by position.
- * @param {number} position From 0 to 1.
+ * @param {number} position A fraction from 0 to 1.
  * @returns {string} The gradient's color at `position`, as `#rrggbb`.
  */
 export function getGradientColor(stops, position) {

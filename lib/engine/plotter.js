@@ -1,4 +1,4 @@
-import {composeAffines} from './affine';
+import {composeAffines} from '../math/affine';
 import {createViewAffine} from './camera';
 
 /**
@@ -48,7 +48,7 @@ function writeRecords(samples, start, end, affine, band, records, recordCount) {
  * @param {object} options
  * @param {import('./camera').Camera} options.camera
  * @param {Band} options.band
- * @param {import('./affine').Affine[]} options.copyAffines From the sampler.
+ * @param {import('../math/affine').Affine[]} options.copyAffines From the sampler.
  * @param {Int32Array} options.records Scratch memory for the largest number of records.
  * @returns {{plotSamples: import('./sampler').SampleVisitor, getSampleCount: () => number,
  *   getRecordCount: () => number, getRecords: () => Int32Array}}

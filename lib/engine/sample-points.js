@@ -1,11 +1,11 @@
-import {applyAffine} from './affine';
+import {applyAffine} from '../math/affine';
 import {PALETTE_SIZE} from './palette';
 import {createSampler, createStream} from './sampler';
 
 const BURN_IN_ROUND_COUNT = 28;
 const SAMPLED_ROUND_COUNT = 8;
 
-/** @typedef {import('./affine').Point & {colorIndex: number}} ColoredPoint */
+/** @typedef {import('../math/affine').Point & {colorIndex: number}} ColoredPoint */
 
 /**
  * @param {import('../project/types').Project} project

@@ -1,5 +1,5 @@
-import {composeAffines, IDENTITY_AFFINE} from './affine';
-import {bindRandomState, createRandomState} from './random';
+import {composeAffines, IDENTITY_AFFINE} from '../math/affine';
+import {bindRandomState, createRandomState} from '../math/random';
 import {createSymmetryAffines} from './symmetry';
 import {
   applyBends,
@@ -12,8 +12,8 @@ import {
   createPermutation,
   createWalkers,
   createWalkerStep,
-  SKIPPED_ITERATION_COUNT,
   skipNextPlot,
+  SKIPPED_ITERATION_COUNT,
   stepWalkers,
   transformWalkers,
   WALKER_COUNT,
@@ -25,7 +25,7 @@ const IDENTITY_LENS = {...IDENTITY_AFFINE, bend: null, post: null};
  * An independent, serializable sequence of rounds. A round iterates every walker once.
  * @typedef {object} Stream
  * @property {import('./walkers').Walkers} walkers
- * @property {import('./random').RandomState} randomState
+ * @property {import('../math/random').RandomState} randomState
  * @property {number} roundIndex Negative during the burn-in, whose rounds yield no samples.
  */
 
@@ -38,7 +38,7 @@ const IDENTITY_LENS = {...IDENTITY_AFFINE, bend: null, post: null};
 
 /**
  * @typedef {object} Sampler
- * @property {import('./affine').Affine[]} copyAffines One for each symmetric copy.
+ * @property {import('../math/affine').Affine[]} copyAffines One for each symmetric copy.
  * @property {(visitSamples: SampleVisitor) => void} runRound
  * @property {() => Stream} getStream The state from which another sampler continues.
  */

@@ -1,10 +1,10 @@
-import {applyAffine} from './affine';
+import {applyAffine} from '../math/affine';
+import {createRandom} from '../math/random';
+import {getDistance} from '../math/vector';
 import {createViewAffine} from './camera';
-import {createRandom} from './random';
 import {samplePoints} from './sample-points';
 import {createSymmetryAffines} from './symmetry';
-import {compileTransform, pickMove, transformPoints} from './transform';
-import {getDistance} from './vector';
+import {compileTransform, pickRandomMove, transformPoints} from './transform';
 
 const MAX_SEGMENT_COUNT = 5;
 
@@ -16,13 +16,13 @@ const MIN_SEGMENT_LENGTH = 0.08;
 
 const NO_SYMMETRY = {symmetry: 1, isMirrored: false};
 
-/** @typedef {{from: import('./affine').Point, to: import('./affine').Point}} Segment */
+/** @typedef {{from: import('../math/affine').Point, to: import('../math/affine').Point}} Segment */
 
 /**
  * Real steps of the iteration, in world coordinates.
  * @typedef {object} Trace
  * @property {Segment[]} orbitSegments One point through a random sequence of Moves.
- * @property {Segment[][]} moveSegments For each Move, points of the picture and where it sends them.
+ * @property {Segment[][]} moveSegments For each Move, points of the image and where it sends them.
  * @property {Segment[]} symmetrySegments From one point through its symmetric copies.
  * @property {Segment[]} lensSegments Points before and after the Lens.
  * @property {import('./sample-points').ColoredPoint[]} samples Plotted points.
@@ -119,7 +119,10 @@ export function traceOrbit(project) {
       {isSegmentVisible, isRepeated},
     );
   return {
-    orbitSegments: traceTargets(() => pickMove(project.moves, random), true),
+    orbitSegments: traceTargets(
+      () => pickRandomMove(project.moves, random),
+      true,
+    ),
     moveSegments: project.moves.map((move) => traceTargets(() => move, true)),
     symmetrySegments: traceSymmetry(
       project,

@@ -4,10 +4,10 @@ import {
   createSimilarity,
   extractAffine,
   IDENTITY_AFFINE,
-} from './affine';
+} from '../math/affine';
 import {createBend, getBendDefinition} from './bends';
 
-/** @typedef {import('./affine').Affine} Affine */
+/** @typedef {import('../math/affine').Affine} Affine */
 /** @typedef {import('./bends').PointBuffer} PointBuffer */
 
 /**
@@ -48,10 +48,10 @@ export function getTotalWeight(moves) {
 
 /**
  * @param {import('../project/types').Move[]} moves
- * @param {import('./random').Random} random
+ * @param {import('../math/random').Random} random
  * @returns {import('../project/types').Move} Each with a probability in proportion to its weight.
  */
-export function pickMove(moves, random) {
+export function pickRandomMove(moves, random) {
   let remainingWeight = random() * getTotalWeight(moves);
   return moves.find((move) => {
     remainingWeight -= move.weight;
@@ -79,7 +79,7 @@ function foldLinearBends(target, bends) {
 
 /**
  * @param {import('../project/types').Move | import('../project/types').Lens} target
- * @param {import('./random').Random} [random] Needed to apply stochastic bends.
+ * @param {import('../math/random').Random} [random] Needed to apply stochastic bends.
  * @returns {Transform}
  */
 export function compileTransform(target, random) {
@@ -138,8 +138,8 @@ export function applyBends(transform, input, output, start, end) {
 /**
  * Applies all of `transform` to a few points, for overlays and traces.
  * @param {Transform} transform
- * @param {import('./affine').Point[]} points
- * @returns {import('./affine').Point[]} Coordinates can be non-finite.
+ * @param {import('../math/affine').Point[]} points
+ * @returns {import('../math/affine').Point[]} Coordinates can be non-finite.
  */
 export function transformPoints(transform, points) {
   const affinePoints = points.map((point) =>

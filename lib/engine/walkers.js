@@ -20,7 +20,7 @@ const MAX_COORDINATE = 1e10;
 /**
  * The start of one iteration: an affine, and the blend of the walker's color.
  * @typedef {object} WalkerStep
- * @property {import('./affine').Affine} affine
+ * @property {import('../math/affine').Affine} affine
  * @property {number} colorScale
  * @property {number} colorOffset
  */
@@ -42,7 +42,7 @@ export function cloneWalkers({x, y, color}) {
 }
 
 /**
- * @param {import('./random').Random} random
+ * @param {import('../math/random').Random} random
  * @returns {Permutation} Gives each walker a uniformly random index.
  */
 export function createPermutation(random) {
@@ -53,7 +53,7 @@ export function createPermutation(random) {
 }
 
 /**
- * @param {import('./affine').Affine} affine
+ * @param {import('../math/affine').Affine} affine
  * @param {{colorIndex: number, colorSpeed: number}} move
  * @returns {WalkerStep}
  */
@@ -75,7 +75,7 @@ export function createWalkerStep(affine, {colorIndex, colorSpeed}) {
  * @param {number} end Exclusive.
  * @param {WalkerStep} step
  * @param {Permutation} permutation
- * @param {import('./random').Random} random
+ * @param {import('../math/random').Random} random
  */
 export function stepWalkers(
   walkers,
@@ -127,7 +127,7 @@ export function stepWalkers(
  * @param {Walkers} output
  * @param {number} start
  * @param {number} end Exclusive.
- * @param {import('./affine').Affine} affine
+ * @param {import('../math/affine').Affine} affine
  */
 export function transformWalkers(walkers, output, start, end, affine) {
   const {x: inputX, y: inputY, color: inputColor} = walkers;

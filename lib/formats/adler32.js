@@ -26,7 +26,7 @@ export function computeAdlerSums(bytes) {
 /**
  * @param {AdlerSums} first
  * @param {AdlerSums} second
- * @returns {AdlerSums} Of the two runs in sequence.
+ * @returns {AdlerSums} The sums of the two runs in sequence.
  */
 export function joinAdlerSums(first, second) {
   return {

@@ -1,9 +1,9 @@
-import {interpolateLinear} from '../engine/math';
 import {PALETTE_SIZE} from '../engine/palette';
+import {interpolateLinear} from '../math/scalar';
 
 /** @typedef {[number, number, number]} Rgb Channels from 0 to 255. */
 
-/** @type {import('../engine/math').Range} */
+/** @type {import('../math/scalar').Range} */
 export const CHANNEL_RANGE = {min: 0, max: 255};
 
 /**

@@ -1,6 +1,6 @@
 import tinycolor from 'tinycolor2';
 
-import {clampToRange, interpolateLinear, roundToDecimals} from '../engine/math';
+import {clampToRange, interpolateLinear, roundToDecimals} from '../math/scalar';
 import {LIMITS} from '../project/limits';
 import {CHANNEL_RANGE} from './color-table';
 

@@ -57,7 +57,7 @@ function getDelayMs(frameIndex, fps) {
 
 /**
  * Encodes one frame of a looping GIF, independently of the others.
- * @param {Uint8Array} indices From `mapToGifPalette`.
+ * @param {Uint8Array} indices The result of `mapToGifPalette`.
  * @param {number} frameIndex
  * @param {{width: number, height: number, fps: number, frameCount: number, palette: GifPalette}}
  *   format

@@ -50,7 +50,7 @@ function copyRgb(rgba, rgb) {
   }
 }
 
-/** Each scanline starts with filter type 0, "none": prediction does not help on grain. */
+/** Each scanline starts with filter type 0, "none": prediction does not help on noise. */
 function createScanlines(pixels, {width, hasAlpha}) {
   const rowLength = 4 * width;
   const rowCount = pixels.length / rowLength;

@@ -1,5 +1,5 @@
 import {ERROR_CODES} from '../errors';
-import {assertWellFormed} from '../formats/well-formed';
+import {assertWellFormed} from '../formats/assertions';
 import {detectFullDisk} from '../storage/free-space';
 
 const IMPORTABLE_EXTENSIONS = [
@@ -56,12 +56,12 @@ async function listExtractedFiles(fileSystem, directory) {
 /**
  * Extracts the entries that are not corrupt. One corrupt entry fails a whole call of the archiver,
  * so after a failure each half of `entryPaths` is extracted separately.
- * @param {import('../storage/loci-file').ArchiveServices} services
+ * @param {import('../exporter/loci-file').ArchiveServices} services
  * @param {{archivePath: string, directory: string, entryPaths: string[]}} extraction
  * @returns {Promise<import('../service-types').DirectoryEntry[]>} The files, at any depth under
  *   `directory`. Rejects with `NO_SPACE` if the disk is full.
  */
-export async function extractIntactEntries(
+export async function extractValidEntries(
   services,
   {archivePath, directory, entryPaths},
 ) {
@@ -82,7 +82,7 @@ export async function extractIntactEntries(
     return [];
   }
   const extractRange = (start, end) =>
-    extractIntactEntries(services, {
+    extractValidEntries(services, {
       archivePath,
       directory: `${directory}/${start}`,
       entryPaths: entryPaths.slice(start, end),

@@ -1,8 +1,7 @@
 import {ERROR_CODES} from '../errors';
-import {assertSizeLimit} from '../formats/size-limit';
-import {assertWellFormed} from '../formats/well-formed';
+import {assertSizeLimit, assertWellFormed} from '../formats/assertions';
 import {runInTemporaryDirectory} from '../storage/output-files';
-import {extractIntactEntries, selectEntryPaths} from './archive-entries';
+import {extractValidEntries, selectEntryPaths} from './archive-entries';
 import {importText} from './import-text';
 import {IMPORT_LIMITS} from './limits';
 
@@ -15,7 +14,7 @@ import {IMPORT_LIMITS} from './limits';
  * @property {ImportEntry[]} entries
  * @property {import('../project/types').Palette[]} palettes
  * @property {number} skippedFileCount Files in an archive that could not be opened.
- * @property {number} skippedPaletteCount Damaged palettes in a file whose others opened.
+ * @property {number} skippedPaletteCount Corrupt palettes in a file whose others opened.
  * @property {boolean} isLibrary Whether the file is an archive from `packLibrary`.
  */
 
@@ -89,7 +88,7 @@ async function importPath(context, {path, name}, archiveDepth) {
   assertTotals(totals);
   const entryPaths = selectEntryPaths(archiveEntries);
   return runInTemporaryDirectory(fileSystem, async (directory) => {
-    const files = await extractIntactEntries(context, {
+    const files = await extractValidEntries(context, {
       archivePath: path,
       directory,
       entryPaths,
@@ -113,7 +112,7 @@ async function importPath(context, {path, name}, archiveDepth) {
  * @param {object} services
  * @param {import('../service-types').FileSystem} services.fileSystem
  * @param {import('../service-types').Archiver} services.archiver
- * @param {Pick<import('../renderer/worker-pool').WorkerPool, 'sendRequest'>} services.workerPool
+ * @param {Pick<import('../workers/worker-pool').WorkerPool, 'sendRequest'>} services.workerPool
  *   Converts flames and gradients.
  * @param {import('../service-types').IncomingFile} file
  * @returns {Promise<ImportResult>} Holds at least one entry or palette. Pass a rejection to

@@ -1,18 +1,19 @@
+import {assertWellFormed} from '../formats/assertions';
 import {
   createFileWarnings,
   readFlameElements,
   readFlameName,
 } from '../formats/flame';
-import {assertWellFormed} from '../formats/well-formed';
 import {createValidName} from '../project/names';
+import {requestConvertFlame} from '../workers/requests';
 
 /** Tells the user why no flame opened. */
-function describeFailure({damagedNames, isTruncated}) {
+function describeFailure({corruptNames, isTruncated}) {
   if (isTruncated) {
     return 'It ends early. It may not have finished copying.';
   }
-  return damagedNames.length > 0
-    ? `A value in “${damagedNames[0]}” is missing or not allowed.`
+  return corruptNames.length > 0
+    ? `A value in “${corruptNames[0]}” is missing or not allowed.`
     : undefined;
 }
 
@@ -27,8 +28,7 @@ function describeFailure({damagedNames, isTruncated}) {
 export async function importFlames(text, {workerPool, defaultName}) {
   async function requestConversion(flame) {
     const name = createValidName(readFlameName(flame) ?? defaultName);
-    const reply = await workerPool.sendRequest({
-      type: 'convertFlame',
+    const reply = await requestConvertFlame(workerPool, {
       flame,
       name,
     });
@@ -42,16 +42,16 @@ export async function importFlames(text, {workerPool, defaultName}) {
 
   const conversions = results.filter((result) => result.project);
   const failures = results.filter((result) => !result.project);
-  const damage = {
-    damagedNames: failures.map((failure) => failure.name),
+  const corruption = {
+    corruptNames: failures.map((failure) => failure.name),
     isTruncated,
   };
   assertWellFormed(
     conversions.length > 0,
     failures[0]?.errorMessage ?? 'text has no <flame> element',
-    describeFailure(damage),
+    describeFailure(corruption),
   );
-  const fileWarnings = createFileWarnings(damage);
+  const fileWarnings = createFileWarnings(corruption);
   return conversions.map(({project, warnings}) => ({
     project,
     warnings: [...warnings, ...fileWarnings],

@@ -1,6 +1,7 @@
+import {assertWellFormed} from '../formats/assertions';
 import {splitPaletteFile} from '../formats/palette-files';
-import {assertWellFormed} from '../formats/well-formed';
 import {paletteSchema} from '../project/schema';
+import {requestConvertGradient} from '../workers/requests';
 
 /** Requests sent at once: enough to keep the workers busy without delaying other jobs. */
 const REQUEST_BATCH_SIZE = 16;
@@ -9,14 +10,14 @@ const REQUEST_BATCH_SIZE = 16;
 
 /**
  * Opens a .ugr, .gradient or .map file. The workers convert the gradients.
- * @param {string} text For which `isPaletteText` is true.
+ * @param {string} text `isPaletteText(text)` must be true.
  * @param {import('./import-text').ConversionOptions} options
  * @returns {Promise<PaletteResult>}
  * @throws An error with the code `MALFORMED_FILE` if no gradient opens, or `FILE_TOO_LARGE`.
  */
 export async function importPaletteFile(text, {workerPool, defaultName}) {
   const requestConversion = (source) =>
-    workerPool.sendRequest({type: 'convertGradient', source, defaultName});
+    requestConvertGradient(workerPool, {source, defaultName});
 
   const sources = splitPaletteFile(text);
   const replies = [];

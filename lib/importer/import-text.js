@@ -1,9 +1,9 @@
+import {PALETTES_ENTRY_NAME} from '../exporter/loci-file';
+import {assertWellFormed} from '../formats/assertions';
 import {isFlameText} from '../formats/flame';
 import {isPaletteText} from '../formats/palette-files';
-import {assertWellFormed} from '../formats/well-formed';
 import {parseProject} from '../project/parse-project';
 import {parseJson} from '../storage/json-file';
-import {PALETTES_ENTRY_NAME} from '../storage/loci-file';
 import {importFlames} from './import-flames';
 import {importPaletteFile, importSavedPalettes} from './import-palettes';
 
@@ -12,7 +12,7 @@ const JSON_SYNTAX_DETAIL =
 
 /**
  * @typedef {object} ConversionOptions
- * @property {Pick<import('../renderer/worker-pool').WorkerPool, 'sendRequest'>} workerPool
+ * @property {Pick<import('../workers/worker-pool').WorkerPool, 'sendRequest'>} workerPool
  * @property {string} defaultName The name of a flame or gradient that has none.
  */
 

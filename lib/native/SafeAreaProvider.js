@@ -1,6 +1,6 @@
 import {
-  SafeAreaProvider as InsetsProvider,
   initialWindowMetrics,
+  SafeAreaProvider as InsetsProvider,
 } from 'react-native-safe-area-context';
 
 /** Without `initialMetrics`, the provider renders nothing until it has measured the insets. */

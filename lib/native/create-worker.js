@@ -4,7 +4,7 @@ import {
   runOnRuntimeAsync,
 } from 'react-native-worklets';
 
-import {handleRequest} from '../renderer/worker/handle-request';
+import {handleRequest} from '../workers/handle-request';
 
 /**
  * `importForwarding` in babel.config.js makes each runtime require its own instance of

@@ -10,7 +10,7 @@ import {
 import {trigger} from 'react-native-haptic-feedback';
 
 import NativeWallpaper from '../../specs/NativeWallpaper';
-import {clampToRange} from '../engine/math';
+import {clampToRange} from '../math/scalar';
 
 /** React Native does not report the core count, so the pool is sized by total memory. */
 const MEMORY_PER_WORKER = 1024 ** 3;

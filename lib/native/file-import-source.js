@@ -3,7 +3,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {Linking, Platform} from 'react-native';
 
 import NativeContentMetadata from '../../specs/NativeContentMetadata';
-import {assertSizeLimit} from '../formats/size-limit';
+import {assertSizeLimit} from '../formats/assertions';
 import {IMPORT_LIMITS} from '../importer/limits';
 import {getBaseName, getIncomingDirectory} from '../storage/paths';
 import {fileSystem} from './file-system';

@@ -1,8 +1,8 @@
 import {
-  CachesDirectoryPath,
-  DocumentDirectoryPath,
   appendFile,
+  CachesDirectoryPath,
   copyFile,
+  DocumentDirectoryPath,
   exists,
   getFSInfo,
   mkdir,

@@ -1,6 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
-import {createClipEncoder} from '../renderer/clip-encoder';
+import {createClipEncoder} from '../exporter/clip-encoder';
 import {archiver} from './archiver';
 import {createWorker} from './create-worker';
 import {createDeviceCapabilities} from './device-capabilities';

@@ -1,9 +1,9 @@
 import NativeMp4Encoder from '../../specs/NativeMp4Encoder';
-import {clampToRange} from '../engine/math';
 import {ERROR_CODES} from '../errors';
+import {clampToRange} from '../math/scalar';
 import {convertNativeError} from './native-error';
 
-/** Thin filaments and grain need more bits than camera footage. */
+/** Thin filaments and noise need more bits than camera footage. */
 const BITS_PER_PIXEL = 0.3;
 /** `max` is the limit of H.264 level 4, the lowest level that carries 1080 × 1920 at 30 fps. */
 const BIT_RATE_RANGE = {min: 1e6, max: 20e6};

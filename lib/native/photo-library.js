@@ -1,7 +1,7 @@
 import {CameraRoll} from '@react-native-camera-roll/camera-roll';
 import {Linking, PermissionsAndroid, Platform} from 'react-native';
 
-import {ERROR_CODES, createCodedError} from '../errors';
+import {createCodedError, ERROR_CODES} from '../errors';
 import {convertPathToUri} from './file-uri';
 import {convertNativeError} from './native-error';
 

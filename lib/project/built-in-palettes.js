@@ -1,6 +1,6 @@
-import {roundToDecimals} from '../engine/math';
+import {roundToDecimals} from '../math/scalar';
 
-/** The colors of each palette, by name. No color is near black, which would hide part of a picture. */
+/** The colors of each palette, by name. No color is near black, which would hide part of an image. */
 const COLORS_BY_NAME = {
   Lagoon: ['#247ba0', '#70c1b3', '#f3ffbd', '#ff1654'],
   Orchid: ['#3a0ca3', '#f72585', '#ff9e40', '#fff3c4'],

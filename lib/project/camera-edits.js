@@ -1,6 +1,6 @@
-import {applyAffine, invertAffine} from '../engine/affine';
 import {createViewAffine} from '../engine/camera';
-import {clampToRange, convertToDegrees, snapToMultiple} from '../engine/math';
+import {applyAffine, invertAffine} from '../math/affine';
+import {clampToRange, convertToDegrees, snapToMultiple} from '../math/scalar';
 import {LIMITS} from './limits';
 
 /** A pinch always rotates slightly, so a rotation snaps to a right angle within this many degrees. */
@@ -11,19 +11,19 @@ const convertToWorld = (camera, size, point) =>
 
 /**
  * @param {import('../engine/camera').Camera} camera
- * @returns {import('../engine/camera').Camera} With `zoom` inside its limits.
+ * @returns {import('../engine/camera').Camera} `camera` with its `zoom` inside `LIMITS.zoom`.
  */
 export function clampZoom(camera) {
   return {...camera, zoom: clampToRange(camera.zoom, LIMITS.zoom)};
 }
 
 /**
- * Zooms and rotates the picture, and moves the part of it that was at `from` to `to`.
+ * Zooms and rotates the image, and moves the part of it that was at `from` to `to`.
  * @param {import('../engine/camera').Camera} camera
- * @param {import('../engine/camera').Size} size Of the view.
+ * @param {import('../engine/camera').Size} size The size of the view.
  * @param {object} motion
- * @param {import('../engine/affine').Point} motion.from In view coordinates.
- * @param {import('../engine/affine').Point} motion.to
+ * @param {import('../math/affine').Point} motion.from The start point in view coordinates.
+ * @param {import('../math/affine').Point} motion.to
  * @param {number} motion.scale
  * @param {number} motion.angle Radians, clockwise on screen.
  * @returns {import('../engine/camera').Camera}

@@ -1,4 +1,4 @@
-import {createSimilarity, IDENTITY_AFFINE} from '../engine/affine';
+import {createSimilarity, IDENTITY_AFFINE} from '../math/affine';
 import {BUILT_IN_PALETTES} from './built-in-palettes';
 import {FILE_VERSION, UNKNOWN_TIMESTAMP} from './limits';
 import {DEFAULT_NAME} from './names';

@@ -8,6 +8,17 @@ export function formatCount(count, noun) {
 }
 
 /**
+ * @param {Record<string, number>} countsByNoun
+ * @returns {string} Such as "3 pieces and 1 palette"; empty if every count is 0.
+ */
+export function describeCounts(countsByNoun) {
+  return Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun))
+    .join(' and ');
+}
+
+/**
  * @param {import('./types').Project} project
  * @returns {string} Such as "2 Moves · 8-fold · Lens".
  */

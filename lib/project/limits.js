@@ -1,5 +1,5 @@
 /** Version of the project JSON that this release writes. */
-export const FILE_VERSION = 1;
+export const FILE_VERSION = 2;
 
 /** The `targetId` that addresses the Lens. No Move has this id. */
 export const LENS_ID = 'lens';
@@ -9,7 +9,7 @@ export const UNKNOWN_TIMESTAMP = new Date(0).toISOString();
 
 /**
  * Inclusive bounds of the data model. The schema and the controls both read them.
- * @type {Record<string, import('../engine/math').Range>}
+ * @type {Record<string, import('../math/scalar').Range>}
  */
 export const LIMITS = {
   nameLength: {min: 1, max: 60},

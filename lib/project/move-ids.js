@@ -1,10 +1,14 @@
+import {nanoid} from 'nanoid/non-secure';
+
 import {LENS_ID} from './limits';
 
-/**
- * @param {string[]} usedIds
- * @returns {string} The first id of the form `move-N` that is not in `usedIds`.
- */
-export function createMoveId(usedIds) {
+/** @returns {string} A random id, so that a new Move never has the id of a deleted one. */
+export function createMoveId() {
+  return `move-${nanoid()}`;
+}
+
+/** Returns the first `move-N` that is not in `usedIds`, so that parsing is deterministic. */
+function findUnusedId(usedIds) {
   let number = 1;
   while (usedIds.includes(`move-${number}`)) {
     number++;
@@ -26,7 +30,7 @@ export function assignUniqueMoveIds(moves) {
     ) {
       return move;
     }
-    const id = createMoveId(usedIds);
+    const id = findUnusedId(usedIds);
     usedIds.push(id);
     return {...move, id};
   });

@@ -23,7 +23,7 @@ export function truncateName(name, maxLength = LIMITS.nameLength.max) {
 }
 
 /**
- * @param {string} text Of any length.
+ * @param {string} text Can exceed `LIMITS.nameLength`.
  * @returns {string} The start of `text`, or `DEFAULT_NAME` if it is blank.
  */
 export function createValidName(text) {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {getBendDefinition} from '../engine/bends';
 import {createCodedError, ERROR_CODES} from '../errors';
-import {FILE_VERSION} from './limits';
+import {migrateProject} from './migrate-project';
 import {truncateName} from './names';
 import {projectSchema} from './schema';
 
@@ -57,15 +57,8 @@ function replaceUnknownBends(data) {
  * @throws An error with the code `UNSUPPORTED_VERSION` or `MALFORMED_FILE`.
  */
 export function parseProject(input) {
-  const fileVersion = input?.fileVersion;
-  if (Number.isInteger(fileVersion) && fileVersion > FILE_VERSION) {
-    throw createCodedError(
-      ERROR_CODES.UNSUPPORTED_VERSION,
-      `fileVersion must be at most ${FILE_VERSION}, got ${fileVersion}`,
-    );
-  }
   const {data, warnings} = replaceUnknownBends(
-    validateData(looseProjectSchema, input),
+    validateData(looseProjectSchema, migrateProject(input)),
   );
   return {project: validateData(projectSchema, data), warnings};
 }

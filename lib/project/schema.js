@@ -2,7 +2,7 @@ import tinycolor from 'tinycolor2';
 import * as z from 'zod';
 
 import {BEND_DEFINITIONS} from '../engine/bends';
-import {clampToRange} from '../engine/math';
+import {clampToRange} from '../math/scalar';
 import {
   CHANGE_PARAMS,
   CLIP_FRAME_RATES,
@@ -127,6 +127,7 @@ const changeSchema = z.object({
 });
 
 const clipSchema = z.object({
+  projectId: z.string().catch(''),
   changes: createArraySchema(changeSchema, LIMITS.changeCount),
   durationSec: createNumberSchema(LIMITS.clipDuration),
   fps: z.literal(CLIP_FRAME_RATES),
@@ -140,8 +141,7 @@ const timestampSchema = z.iso
   .datetime({offset: true, local: true})
   .catch(UNKNOWN_TIMESTAMP);
 
-/** Validates a `Project`, fills in its optional fields and drops unknown keys. */
-export const projectSchema = z.object({
+const projectFieldsSchema = z.object({
   fileVersion: z.literal(FILE_VERSION),
   id: z.string().catch(''),
   name: z.string().trim().refine(isValidName),
@@ -167,3 +167,12 @@ export const projectSchema = z.object({
   clip: clipSchema.nullable().default(null),
   thumbnailPath: z.string().catch(''),
 });
+
+/** A clip is stored inside its project, so `clip.projectId` follows the project's `id`. */
+const linkClip = (project) => ({
+  ...project,
+  clip: project.clip && {...project.clip, projectId: project.id},
+});
+
+/** Validates a `Project`, fills in its optional fields and drops unknown keys. */
+export const projectSchema = projectFieldsSchema.transform(linkClip);

@@ -1,5 +1,5 @@
-import {clampToRange, roundToDecimals} from '../engine/math';
 import {getGradientColor} from '../engine/palette';
+import {clampToRange, roundToDecimals} from '../math/scalar';
 
 /** @typedef {import('../engine/palette').PaletteStop} PaletteStop */
 

@@ -1,10 +1,10 @@
-import {extractAffine, IDENTITY_AFFINE} from '../engine/affine';
 import {getTotalWeight} from '../engine/transform';
+import {extractAffine, IDENTITY_AFFINE} from '../math/affine';
 import {LENS_ID} from './limits';
 
 /** @typedef {import('./types').Move | import('./types').Lens} Target */
 
-/** @typedef {{targetId: string, isPost: boolean}} FrameAddress One of a target's two affines. */
+/** @typedef {{targetId: string, isPost: boolean}} AffineAddress One of a target's two affines. */
 
 /**
  * @param {import('./types').Project} project
@@ -42,15 +42,15 @@ export function getTargetLabel(project, targetId) {
  * @param {string} moveId
  * @returns {number} The probability that an iteration picks the Move.
  */
-export function getMoveShare(project, moveId) {
+export function getMoveProbability(project, moveId) {
   return findTarget(project, moveId).weight / getTotalWeight(project.moves);
 }
 
 /**
  * @param {Target} target
  * @param {boolean} isPost
- * @returns {import('../engine/affine').Affine} A missing post affine is the identity.
+ * @returns {import('../math/affine').Affine} A missing post affine is the identity.
  */
-export function getFrameAffine(target, isPost) {
+export function getTargetAffine(target, isPost) {
   return isPost ? (target.post ?? IDENTITY_AFFINE) : extractAffine(target);
 }

@@ -63,6 +63,7 @@
 
 /**
  * @typedef {object} Clip
+ * @property {string} projectId The `id` of the project that holds the clip.
  * @property {Change[]} changes
  * @property {number} durationSec
  * @property {15 | 24 | 30} fps
@@ -77,4 +78,4 @@
  * @typedef {{title: string, message: string}} Warning
  */
 
-/** @typedef {import('../engine/affine').Affine} Affine */
+/** @typedef {import('../math/affine').Affine} Affine */

@@ -3,6 +3,12 @@ import {DENSITY_HIT_QUOTA} from '../engine/exposure';
 import {getSamplesPerRound} from '../engine/sample-batch';
 import {createStream} from '../engine/sampler';
 import {WALKER_COUNT} from '../engine/walkers';
+import {
+  requestAddBatch,
+  requestCreateHistogram,
+  requestSampleBatch,
+  requestSampleIntoHistogram,
+} from '../workers/requests';
 import {createHistogramReader} from './histogram-reader';
 import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
@@ -32,11 +38,11 @@ const resetRoundIndex = (stream) => ({
 });
 
 /**
- * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
  * @param {number} [options.burnInRoundCount]
- * @param {import('./job-control').JobControl} [options.control]
+ * @param {AbortSignal} [options.signal]
  * @param {number} [options.streamCount] At most this many workers sample at once.
  * @param {boolean} [options.isEveryCopyPlotted] Otherwise each iteration yields one sample.
  * @param {(iterationCount: number) => unknown} [options.onBatch] Awaited after each batch, with
@@ -45,14 +51,14 @@ const resetRoundIndex = (stream) => ({
  */
 export function createAccumulator(workerPool, project, options) {
   const {
-    control,
+    signal,
     onBatch,
     streamCount = DEFAULT_STREAM_COUNT,
     burnInRoundCount = BURN_IN_ROUND_RANGE.max,
     isEveryCopyPlotted = false,
   } = options;
-  const session = workerPool.openSession(control);
-  const reader = createHistogramReader(workerPool, project, {session, control});
+  const session = workerPool.openSession(signal);
+  const reader = createHistogramReader(workerPool, project, {session, signal});
   const samplesPerRound = getSamplesPerRound(project, isEveryCopyPlotted);
 
   let samplesPerRequest = INITIAL_SAMPLE_COUNT;
@@ -72,8 +78,7 @@ export function createAccumulator(workerPool, project, options) {
     densityHitQuotas = streams.map(() =>
       Math.ceil(DENSITY_HIT_QUOTA / streamCount),
     );
-    await session.sendRequest({
-      type: 'createHistogram',
+    await requestCreateHistogram(session, {
       band,
       palette: project.palette,
     });
@@ -82,13 +87,10 @@ export function createAccumulator(workerPool, project, options) {
   /** A single stream cannot run in parallel, so the worker that holds the histogram samples it. */
   async function accumulateBatch(request) {
     if (streamCount === 1) {
-      return session.sendRequest({...request, type: 'sampleIntoHistogram'});
+      return requestSampleIntoHistogram(session, request);
     }
-    const reply = await workerPool.sendRequest(
-      {...request, type: 'sampleBatch'},
-      control,
-    );
-    await session.sendRequest({type: 'addBatch', batch: reply.batch});
+    const reply = await requestSampleBatch(workerPool, request, signal);
+    await requestAddBatch(session, {batch: reply.batch});
     return reply;
   }
 

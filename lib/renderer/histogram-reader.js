@@ -1,12 +1,19 @@
+import {pMapIterable} from 'p-map';
+
 import {createTone} from '../engine/tone-mapping';
-import {runPipeline} from './pipeline';
+import {
+  requestFinishRows,
+  requestMeasureExposure,
+  requestShadeRows,
+  requestToneMapRows,
+} from '../workers/requests';
 
 /** Keeps each request short, because a running request cannot be interrupted. */
 const PIXELS_PER_REQUEST = 2 ** 16;
 
 /**
  * @typedef {object} ReadOptions
- * @property {number} width Of the image.
+ * @property {number} width The width of the image in pixels.
  * @property {number} startRow
  * @property {number} endRow Exclusive.
  * @property {number} [stride] Takes every `stride`th row and column.
@@ -26,49 +33,53 @@ const PIXELS_PER_REQUEST = 2 ** 16;
  */
 
 /**
- * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
- * @param {import('./worker-pool').WorkerSession} options.session Holds the histogram.
- * @param {import('./job-control').JobControl} [options.control]
+ * @param {import('../workers/worker-pool').WorkerSession} options.session Holds the histogram.
+ * @param {AbortSignal} [options.signal]
  * @returns {HistogramReader}
  */
-export function createHistogramReader(workerPool, project, {session, control}) {
+export function createHistogramReader(workerPool, project, {session, signal}) {
   /** The filter takes most of the time and needs no histogram, so any worker can apply it. */
   async function toneMapRows(tone, rows) {
     if (!rows.isFiltered) {
-      return session.sendRequest({type: 'toneMapRows', tone, rows});
+      return requestToneMapRows(session, {tone, rows});
     }
-    const shadedRows = await session.sendRequest({
-      type: 'shadeRows',
+    const shadedRows = await requestShadeRows(session, {
       tone,
       rows,
     });
-    return workerPool.sendRequest({type: 'finishRows', shadedRows}, control);
+    return requestFinishRows(workerPool, {shadedRows}, signal);
   }
 
   async function readRows(options, onRows) {
     const {width, startRow, endRow, stride = 1, isFiltered = false} = options;
     const {mapPixels = (pixels) => pixels} = options;
-    const exposure = await session.sendRequest({type: 'measureExposure'});
+    const exposure = await requestMeasureExposure(session);
     const tone = createTone(project, exposure, options.isTransparent);
     // A multiple of `stride`, with about `PIXELS_PER_REQUEST` pixels left after the striding.
     const rowsPerGroup =
       stride * Math.ceil((stride * PIXELS_PER_REQUEST) / width);
-    const getGroupStart = (index) =>
-      Math.min(startRow + index * rowsPerGroup, endRow);
-    await runPipeline({
-      count: Math.ceil((endRow - startRow) / rowsPerGroup),
-      concurrency: workerPool.workerCount + 1,
-      produceItem: (index) =>
-        toneMapRows(tone, {
-          startRow: getGroupStart(index),
-          endRow: getGroupStart(index + 1),
-          stride,
-          isFiltered,
-        }).then(({pixels}) => mapPixels(pixels)),
-      consumeItem: (group, index) => onRows(group, getGroupStart(index)),
-    });
+    const groupStartRows = Array.from(
+      {length: Math.ceil((endRow - startRow) / rowsPerGroup)},
+      (_, index) => startRow + index * rowsPerGroup,
+    );
+    async function readGroup(row) {
+      const {pixels} = await toneMapRows(tone, {
+        startRow: row,
+        endRow: Math.min(row + rowsPerGroup, endRow),
+        stride,
+        isFiltered,
+      });
+      return {row, group: await mapPixels(pixels)};
+    }
+    const concurrency = workerPool.workerCount + 1;
+    for await (const {row, group} of pMapIterable(groupStartRows, readGroup, {
+      concurrency,
+    })) {
+      await onRows(group, row);
+    }
     return exposure;
   }
 

@@ -2,6 +2,10 @@ import {createFullBand} from '../engine/plotter';
 import {getSamplesPerRound} from '../engine/sample-batch';
 import {createStream} from '../engine/sampler';
 import {createProject} from '../project/create-project';
+import {
+  requestCreateHistogram,
+  requestSampleIntoHistogram,
+} from '../workers/requests';
 import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
 const BAND = createFullBand({width: 480, height: 480});
@@ -23,14 +27,12 @@ async function measureWorkerRate(session, project, isEveryCopyPlotted) {
   const rates = [];
   let stream = createStream(0, 0);
   let sampleCount = INITIAL_SAMPLE_COUNT;
-  await session.sendRequest({
-    type: 'createHistogram',
+  await requestCreateHistogram(session, {
     band: BAND,
     palette: project.palette,
   });
   while (rates.length < REQUEST_COUNT) {
-    const reply = await session.sendRequest({
-      type: 'sampleIntoHistogram',
+    const reply = await requestSampleIntoHistogram(session, {
       project,
       stream,
       band: BAND,
@@ -52,10 +54,10 @@ async function measureWorkerRate(session, project, isEveryCopyPlotted) {
 async function measureSampleRate(
   workerPool,
   project,
-  {isEveryCopyPlotted, control},
+  {isEveryCopyPlotted, signal},
 ) {
   const sessions = Array.from({length: workerPool.workerCount}, () =>
-    workerPool.openSession(control),
+    workerPool.openSession(signal),
   );
   try {
     const rates = await Promise.all(
@@ -71,11 +73,11 @@ async function measureSampleRate(
 
 /**
  * Samples the Blank project, then `project`, each for about a tenth of a second.
- * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
  * @param {boolean} options.isEveryCopyPlotted As in a clip.
- * @param {import('./job-control').JobControl} [options.control]
+ * @param {AbortSignal} [options.signal]
  * @returns {Promise<RenderSpeed>}
  */
 export async function measureRenderSpeed(workerPool, project, options) {

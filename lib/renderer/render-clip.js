@@ -1,6 +1,6 @@
 import {getFrameCount, getFrameProject} from '../project/clip';
+import {requestCreateGifPalette} from '../workers/requests';
 import {assertImageSize, scaleSize} from './image-size';
-import {createJobControl} from './job-control';
 import {renderFrame} from './render-frame';
 
 /** A GIF's palette comes from this many small frames, spread evenly over the clip. */
@@ -15,10 +15,10 @@ const PIXEL_COSTS = {gif: 8, mp4: 5};
  * @typedef {object} ClipJobOptions
  * @property {number} width Even, for an MP4.
  * @property {number} height
- * @property {number} passes Samples for each pixel of a finished picture.
- * @property {import('./clip-encoder').ClipEncoder} clipEncoder
+ * @property {number} passes Samples for each pixel of a finished image.
+ * @property {import('../exporter/clip-encoder').ClipEncoder} clipEncoder
  * @property {string} outputPath
- * @property {import('./job-control').JobControl} [control]
+ * @property {AbortSignal} [signal]
  * @property {(status: {progress: number, isEncoding: boolean}) => void} [onProgress]
  * @property {(frame: import('../service-types').Frame) => void} [onPreview] Receives each frame.
  */
@@ -33,15 +33,15 @@ export function getClipWorkSize(clip, {width, height, passes, sampleCost = 1}) {
   return getFrameCount(clip) * width * height * workPerPixel;
 }
 
-/** @returns {import('./clip-encoder').FrameSource} */
+/** @returns {import('../exporter/clip-encoder').FrameSource} */
 function createFrameSource(workerPool, project, options) {
-  const {width, height, passes, control} = options;
+  const {width, height, passes, signal} = options;
   const frameCount = getFrameCount(project.clip);
   const renderClipFrame = (frameIndex, size) =>
     renderFrame(workerPool, getFrameProject(project, frameIndex), {
       ...size,
       passes,
-      control,
+      signal,
     });
 
   async function createPalette() {
@@ -56,9 +56,10 @@ function createFrameSource(workerPool, project, options) {
       ),
     );
     const samples = frames.map(({pixels}) => pixels);
-    const {palette} = await workerPool.sendRequest(
-      {type: 'createGifPalette', samples, background: project.background},
-      control,
+    const {palette} = await requestCreateGifPalette(
+      workerPool,
+      {samples, background: project.background},
+      signal,
     );
     return palette;
   }
@@ -77,22 +78,21 @@ function createFrameSource(workerPool, project, options) {
 
 /**
  * Renders `project.clip` to a file in the clip's format. Every frame has the same seed and sample
- * count, so the parts of the picture that stand still do not flicker.
- * @param {import('./worker-pool').WorkerPool} workerPool
+ * count, so the parts of the image that stand still do not flicker.
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project Its `clip` is not null.
  * @param {ClipJobOptions} options
  * @returns {Promise<void>}
  */
 export async function renderClip(workerPool, project, options) {
   assertImageSize(options);
-  const {clipEncoder, outputPath, onProgress, onPreview} = options;
-  const {control = createJobControl()} = options;
-  const source = createFrameSource(workerPool, project, {...options, control});
+  const {clipEncoder, outputPath, onProgress, onPreview, signal} = options;
+  const source = createFrameSource(workerPool, project, options);
   await clipEncoder.encodeClip(source, {
     format: project.clip.format,
     outputPath,
     workerPool,
-    control,
+    signal,
     onFrame(frame, frameIndex) {
       const progress = (frameIndex + 1) / source.frameCount;
       onPreview?.(frame);

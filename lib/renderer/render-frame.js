@@ -3,26 +3,26 @@ import {createFullBand} from '../engine/plotter';
 import {createAccumulator} from './accumulator';
 
 /**
- * Renders a small or medium picture, such as a tile or a frame of a clip, from a single stream. It
+ * Renders a small or medium image, such as a tile or a frame of a clip, from a single stream. It
  * keeps about one worker busy, so render several at once. Equal inputs give equal pixels.
- * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
  * @param {number} options.width
  * @param {number} options.height
  * @param {number} options.passes Samples for each pixel; every symmetric copy is plotted.
- * @param {import('./job-control').JobControl} [options.control]
+ * @param {AbortSignal} [options.signal]
  * @returns {Promise<import('../service-types').Frame>}
  */
 export async function renderFrame(
   workerPool,
   project,
-  {width, height, passes, control},
+  {width, height, passes, signal},
 ) {
   const sampleCount = width * height * passes;
   const accumulator = createAccumulator(workerPool, project, {
     burnInRoundCount: getBurnInRoundCount(sampleCount),
-    control,
+    signal,
     streamCount: 1,
     isEveryCopyPlotted: true,
   });

@@ -1,10 +1,11 @@
 import {createPngWriter} from '../formats/png';
+import {requestCompressPngRows} from '../workers/requests';
 import {createAccumulator} from './accumulator';
 import {assertImageSize, getBandCount} from './image-size';
 
 const MAX_PREVIEW_DIMENSION = 1350;
 
-/** Shares of a band's samples after which the preview is refreshed. */
+/** Fractions of a band's samples after which the preview is refreshed. */
 const PREVIEW_FRACTIONS = [0.002, 0.01, 0.04, 0.12, 0.3, 0.6, 1];
 
 /** Tone mapping and compressing one pixel, in the units of `RenderSpeed`. */
@@ -29,7 +30,7 @@ function splitRows(height, bandCount, stride) {
 }
 
 /**
- * Adds one row above and one below `rows`, which the grain filter reads. The first band gets two
+ * Adds one row above and one below `rows`, which the noise filter reads. The first band gets two
  * below instead, so that no later band is larger and its buffer can be reused.
  */
 function createOverlappingBand({width, height}, rows) {
@@ -54,7 +55,7 @@ function createPreviewUpdater({width, height, onPreview}, stride) {
 /**
  * Renders `project` to a PNG, band by band, without holding the whole image in memory. The bytes
  * do not depend on the number of workers.
- * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
  * @param {number} options.width
@@ -63,16 +64,16 @@ function createPreviewUpdater({width, height, onPreview}, stride) {
  * @param {(bytes: Uint8Array) => unknown} options.writeBytes Awaited with each part of the file.
  * @param {boolean} [options.isTransparent]
  * @param {number} [options.sampleCost] Keeps the progress proportional to time. See `RenderSpeed`.
- * @param {import('./job-control').JobControl} [options.control]
+ * @param {AbortSignal} [options.signal]
  * @param {(status: {progress: number, isEncoding: boolean}) => void} [options.onProgress]
  *   `isEncoding` becomes true when the last band has all its samples.
  * @param {(frame: import('../service-types').Frame) => void} [options.onPreview] Receives the
- *   picture so far, downscaled.
+ *   image so far, downscaled.
  * @returns {Promise<void>}
  */
 export async function renderImage(workerPool, project, options) {
   assertImageSize(options);
-  const {width, height, passes, writeBytes, control, onProgress, onPreview} =
+  const {width, height, passes, writeBytes, signal, onProgress, onPreview} =
     options;
   const {isTransparent = false, sampleCost = 1} = options;
   const sampleCount = width * height * passes;
@@ -91,7 +92,7 @@ export async function renderImage(workerPool, project, options) {
   }
 
   const accumulator = createAccumulator(workerPool, project, {
-    control,
+    signal,
     onBatch: (iterationCount) => reportWork(iterationCount * sampleCost),
   });
   const format = {width, height, hasAlpha: isTransparent};
@@ -115,10 +116,7 @@ export async function renderImage(workerPool, project, options) {
 
   async function encodeBand(rows) {
     const mapPixels = (pixels) =>
-      workerPool.sendRequest(
-        {type: 'compressPngRows', pixels, format},
-        control,
-      );
+      requestCompressPngRows(workerPool, {pixels, format}, signal);
     await accumulator.readRows(
       {...rows, isFiltered: true, isTransparent, mapPixels},
       async (compressedRows) => {

@@ -4,16 +4,16 @@ import {renderImage} from './render-image';
 const THUMBNAIL_OPTIONS = {width: 384, height: 384, passes: 12};
 
 /**
- * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
- * @param {import('./job-control').JobControl} [control]
+ * @param {AbortSignal} [signal]
  * @returns {Promise<Uint8Array>} A square PNG.
  */
-export async function renderThumbnail(workerPool, project, control) {
+export async function renderThumbnail(workerPool, project, signal) {
   const chunks = [];
   await renderImage(workerPool, project, {
     ...THUMBNAIL_OPTIONS,
-    control,
+    signal,
     writeBytes: (bytes) => chunks.push(bytes),
   });
   return concatenateBytes(chunks);

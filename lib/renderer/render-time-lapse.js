@@ -1,12 +1,11 @@
 import {createFullBand} from '../engine/plotter';
 import {getFrameCount} from '../project/clip';
 import {createAccumulator} from './accumulator';
-import {createJobControl} from './job-control';
 
 /** The frame rate of every time-lapse. */
 export const TIME_LAPSE_FPS = 30;
 
-/** In seconds. */
+/** The bounds of `durationSec`. */
 export const TIME_LAPSE_DURATION_RANGE = {min: 10, max: 30};
 
 /** A capture is one step of sampling, followed by tone mapping. */
@@ -71,7 +70,7 @@ export function getTimeLapseWorkSize(options) {
   return getCompletedWorkSize(options, getCaptureCount(options.durationSec));
 }
 
-/** @returns {import('./clip-encoder').FrameSource} */
+/** @returns {import('../exporter/clip-encoder').FrameSource} */
 function createFrameSource(accumulator, options) {
   let capture = null;
   return {
@@ -95,16 +94,15 @@ function createFrameSource(accumulator, options) {
 /**
  * Renders an MP4 in which `project` emerges from its background. The last frame has the pixels
  * of `renderImage` at the same size and passes.
- * @param {import('./worker-pool').WorkerPool} workerPool
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {import('./render-clip').ClipJobOptions & {durationSec: number}} options The size is a
  *   result of `fitVideoSize`.
  * @returns {Promise<void>}
  */
 export async function renderTimeLapse(workerPool, project, options) {
-  const {clipEncoder, outputPath} = options;
-  const {control = createJobControl(), onProgress, onPreview} = options;
-  const accumulator = createAccumulator(workerPool, project, {control});
+  const {clipEncoder, outputPath, signal, onProgress, onPreview} = options;
+  const accumulator = createAccumulator(workerPool, project, {signal});
 
   function reportFrame(frame, frameIndex) {
     const captureIndex = getCaptureIndex(frameIndex);
@@ -121,7 +119,7 @@ export async function renderTimeLapse(workerPool, project, options) {
       format: 'mp4',
       outputPath,
       workerPool,
-      control,
+      signal,
       onFrame: reportFrame,
       onEncoding: () => onProgress?.({progress: 1, isEncoding: true}),
     });

@@ -1,7 +1,8 @@
+import {nanoid} from 'nanoid/non-secure';
+
 import {truncateName} from '../project/names';
 import {detectFullDisk} from './free-space';
 import {getParentDirectory} from './paths';
-import {createUniqueId} from './unique-id';
 
 /** A receiving app can read a shared file long after the share sheet closes. */
 const OUTPUT_RETENTION_MS = 24 * 60 * 60 * 1000;
@@ -25,7 +26,7 @@ function createFileName(name, extension) {
 }
 
 async function createOutputDirectory(fileSystem) {
-  const directory = `${getOutputRoot(fileSystem)}/${createUniqueId()}`;
+  const directory = `${getOutputRoot(fileSystem)}/${nanoid()}`;
   await detectFullDisk(fileSystem, () => fileSystem.makeDirectory(directory));
   return directory;
 }
@@ -34,7 +35,7 @@ async function createOutputDirectory(fileSystem) {
  * Deletes a temporary file or directory. Never rejects, so that it cannot replace the result of
  * the operation that it follows; the system purges what remains in the caches.
  * @param {import('../service-types').FileSystem} fileSystem
- * @param {string} path In `cachesDirectory`.
+ * @param {string} path A path in `cachesDirectory`.
  * @returns {Promise<void>}
  */
 export function discardPath(fileSystem, path) {

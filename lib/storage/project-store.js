@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import {ERROR_CODES} from '../errors';
 import {parseProject} from '../project/parse-project';
 import {
@@ -7,7 +9,6 @@ import {
   recoverJsonFile,
   writeJsonFile,
 } from './json-file';
-import {createTaskQueue} from './task-queue';
 import {
   deleteThumbnails,
   getRelativeThumbnailPath,
@@ -22,8 +23,8 @@ const READ_BATCH_SIZE = 24;
  * @typedef {import('../project/types').Project} Project
  * @typedef {import('./thumbnail-files').Thumbnail} Thumbnail
  * @typedef {{project: Project, thumbnail: Thumbnail | null}} LibraryEntry
- * @typedef {{id: string, path: string, isNewerVersion: boolean}} DamagedFile
- * @typedef {{entries: LibraryEntry[], damagedFiles: DamagedFile[]}} Listing
+ * @typedef {{id: string, path: string, isNewerVersion: boolean}} CorruptFile
+ * @typedef {{entries: LibraryEntry[], corruptFiles: CorruptFile[]}} Listing
  */
 
 /**
@@ -33,7 +34,7 @@ const READ_BATCH_SIZE = 24;
  *   listProjects In a large library, `onFirstBatch` gets the most recently saved projects early.
  * @property {(project: Project) => Promise<Project>} saveProject Resolves with the project as
  *   stored. Rejects an invalid project, which could not be read back.
- * @property {(id: string) => Promise<void>} deleteProject Also deletes a damaged file.
+ * @property {(id: string) => Promise<void>} deleteProject Also deletes a corrupt file.
  * @property {(project: Project, pngBytes: Uint8Array) => Promise<Thumbnail>} saveThumbnail
  * @property {(project: Project, source: Thumbnail) => Promise<Thumbnail>} copyThumbnail
  * @property {(id: string | null) => Promise<void>} setOpenProjectId
@@ -49,7 +50,8 @@ export function createProjectStore(fileSystem) {
   const directory = `${fileSystem.documentsDirectory}/projects`;
   const openProjectIdPath = `${directory}/open-project-id.txt`;
   const getProjectPath = (id) => `${directory}/${id}.json`;
-  const serializeCalls = createTaskQueue();
+  const runSerially = pLimit(1);
+  const serializeCalls = (task) => runSerially.bind(null, task);
 
   /** Returns `null` if the project's first save was interrupted. The file name gives the id. */
   async function readProject(id, {needsRecovery}) {
@@ -67,7 +69,7 @@ export function createProjectStore(fileSystem) {
       listThumbnails(fileSystem),
     ]);
     const entries = [];
-    const damagedFiles = [];
+    const corruptFiles = [];
 
     async function readEntry({stem: id, needsRecovery}) {
       try {
@@ -77,7 +79,7 @@ export function createProjectStore(fileSystem) {
         }
       } catch (error) {
         const isNewerVersion = error.code === ERROR_CODES.UNSUPPORTED_VERSION;
-        damagedFiles.push({id, path: getProjectPath(id), isNewerVersion});
+        corruptFiles.push({id, path: getProjectPath(id), isNewerVersion});
       }
     }
 
@@ -85,14 +87,14 @@ export function createProjectStore(fileSystem) {
       if (start === READ_BATCH_SIZE) {
         onFirstBatch?.({
           entries: [...entries],
-          damagedFiles: [...damagedFiles],
+          corruptFiles: [...corruptFiles],
         });
       }
       await Promise.all(
         files.slice(start, start + READ_BATCH_SIZE).map(readEntry),
       );
     }
-    return {entries, damagedFiles};
+    return {entries, corruptFiles};
   }
 
   async function saveProject(fields) {
@@ -134,7 +136,7 @@ export function createProjectStore(fileSystem) {
       const id = await fileSystem.readText(openProjectIdPath);
       return await readProject(id, {needsRecovery: true});
     } catch {
-      // No project was open, or its file is damaged, which `listProjects` reports.
+      // No project was open, or its file is corrupt, which `listProjects` reports.
       return null;
     }
   }

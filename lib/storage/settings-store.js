@@ -1,9 +1,9 @@
+import {nanoid} from 'nanoid/non-secure';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import {colorSchema, paletteSchema} from '../project/schema';
 import {parseJson, recoverJsonFile, writeJsonFile} from './json-file';
-import {createTaskQueue} from './task-queue';
-import {createUniqueId} from './unique-id';
 
 const STEP_SIZE_KEY = 'stepSize';
 
@@ -43,7 +43,7 @@ const settingsSchema = z.object({
 const fileSchema = settingsSchema.omit({stepSize: true});
 
 /** Matches a settings file that `fileSchema` can parse without losing a palette. */
-const intactFileSchema = z.object({
+const validFileSchema = z.object({
   savedPalettes: z.array(paletteSchema).optional(),
 });
 
@@ -51,7 +51,7 @@ const intactFileSchema = z.object({
 export const DEFAULT_SETTINGS = settingsSchema.parse({});
 
 /**
- * Stores `stepSize` in `keyValueStorage` and the other settings in one JSON file. A damaged
+ * Stores `stepSize` in `keyValueStorage` and the other settings in one JSON file. A corrupt
  * file can hold the user's palettes, so a copy of it is kept before it is replaced. Changes
  * that fail to reach the file are written with the next save.
  * @param {Pick<import('../service-types').Services, 'fileSystem' | 'keyValueStorage'>} services
@@ -63,7 +63,8 @@ export const DEFAULT_SETTINGS = settingsSchema.parse({});
 export function createSettingsStore({fileSystem, keyValueStorage}) {
   const directory = `${fileSystem.documentsDirectory}/settings`;
   const path = `${directory}/settings.json`;
-  const serializeCalls = createTaskQueue();
+  const runSerially = pLimit(1);
+  const serializeCalls = (task) => runSerially.bind(null, task);
   let unsavedChanges = {};
 
   /** Resolves with `undefined` if the file is not JSON. */
@@ -74,11 +75,8 @@ export function createSettingsStore({fileSystem, keyValueStorage}) {
 
   async function updateFile(changes) {
     const storedValues = await readFile();
-    if (!intactFileSchema.safeParse(storedValues).success) {
-      await fileSystem.copyFile(
-        path,
-        `${directory}/damaged-${createUniqueId()}.json`,
-      );
+    if (!validFileSchema.safeParse(storedValues).success) {
+      await fileSystem.copyFile(path, `${directory}/damaged-${nanoid()}.json`);
     }
     const values = fileSchema.parse({...storedValues, ...changes});
     await writeJsonFile(fileSystem, path, values);

@@ -5,7 +5,7 @@ const DIRECTORY_NAME = 'thumbnails';
 const FILE_NAME_PATTERN = /^(.+)\.(-?\d+)\.png$/;
 
 /**
- * The file name holds `revision`, so a new picture has a new URI and bypasses the image cache.
+ * The file name holds `revision`, so a new image has a new URI and bypasses the image cache.
  * @typedef {object} Thumbnail
  * @property {string} path Valid until the app exits: iOS moves the container on an update.
  * @property {number} revision `updatedAt` of the project that it shows, in milliseconds.

@@ -89,7 +89,7 @@ export const stopEditing =
 
 /**
  * Saves the open project one second after its last edit.
- * @param {Function} startListening Of the store's listener middleware.
+ * @param {Function} startListening The function of the store's listener middleware.
  */
 export function startAutosave(startListening) {
   startListening({

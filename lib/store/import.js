@@ -10,13 +10,13 @@ import {selectSettings, updateSettings} from './settings';
 
 /**
  * Reads an `IncomingFile` and deletes it. Resolves with its `ImportResult` once the library has
- * loaded, so that the preview can compare the two. `control` cancels the conversion of flames.
+ * loaded, so that the preview can compare the two. `signal` cancels the conversion of flames.
  */
 export const readIncomingFile =
-  (file, control) => async (dispatch, _, services) => {
+  (file, signal) => async (dispatch, _, services) => {
     const workerPool = {
       sendRequest: (request) =>
-        services.workerPool.sendRequest(request, control),
+        services.workerPool.sendRequest(request, signal),
     };
     try {
       const result = await importFile({...services, workerPool}, file);

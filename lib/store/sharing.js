@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
 
-import {packLibrary, packProject} from '../storage/loci-file';
+import {packLibrary, packProject} from '../exporter/loci-file';
 import {writeOutputFile} from '../storage/output-files';
 import {flushAutosave} from './autosave';
 import {
@@ -57,11 +57,11 @@ export const shareFlameFile = ({name, text}) =>
     (fileSystem, path) => fileSystem.writeText(path, text),
   );
 
-/** Shares an unchanged copy of a `DamagedFile`, so that it can be repaired elsewhere. */
-export const shareDamagedFile = (damagedFile) =>
+/** Shares an unchanged copy of a `CorruptFile`, so that it can be repaired elsewhere. */
+export const shareCorruptFile = (corruptFile) =>
   shareNewFile(
-    {name: damagedFile.id, extension: 'json', mimeType: 'application/json'},
-    (fileSystem, path) => fileSystem.copyFile(damagedFile.path, path),
+    {name: corruptFile.id, extension: 'json', mimeType: 'application/json'},
+    (fileSystem, path) => fileSystem.copyFile(corruptFile.path, path),
   );
 
 /** Shares every project and saved palette as one archive. */

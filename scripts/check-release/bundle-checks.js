@@ -127,7 +127,7 @@ for (const platform of ['android', 'ios']) {
 
     it('lets worker runtimes require the request handler', () => {
       assert.deepEqual(findSourcePaths(findWorkerModules(), /handle-request/), [
-        'lib/renderer/worker/handle-request.js',
+        'lib/workers/handle-request.js',
       ]);
     });
 

@@ -24,7 +24,7 @@ async function importPath(workerPool, inputPath) {
 
 /**
  * Reads the first project of any file that the app imports.
- * @param {import('../../lib/renderer/worker-pool').WorkerPool} workerPool
+ * @param {import('../../lib/workers/worker-pool').WorkerPool} workerPool
  * @param {string} inputPath
  * @returns {Promise<{project: import('../../lib/project/types').Project, warnings: string[]}>}
  *   Rejects with the message that the app would show.

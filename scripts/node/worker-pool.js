@@ -2,7 +2,7 @@ import {availableParallelism} from 'node:os';
 import path from 'node:path';
 import {Worker} from 'node:worker_threads';
 
-import {createWorkerPool} from '../../lib/renderer/worker-pool';
+import {createWorkerPool} from '../../lib/workers/worker-pool';
 import {limitBufferGarbage} from './garbage-collection';
 import {getTransferList} from './transfer-list';
 
@@ -36,7 +36,7 @@ function createThreadWorker() {
 /**
  * Runs `task` with a pool of Node threads, and terminates the pool afterwards.
  * @template T
- * @param {(workerPool: import('../../lib/renderer/worker-pool').WorkerPool) => Promise<T>} task
+ * @param {(workerPool: import('../../lib/workers/worker-pool').WorkerPool) => Promise<T>} task
  * @param {number} [workerCount]
  * @returns {Promise<T>}
  */

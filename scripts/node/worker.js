@@ -1,6 +1,6 @@
 import {parentPort} from 'node:worker_threads';
 
-import {handleRequest} from '../../lib/renderer/worker/handle-request';
+import {handleRequest} from '../../lib/workers/handle-request';
 import {limitBufferGarbage} from './garbage-collection';
 import {getTransferList} from './transfer-list';
 

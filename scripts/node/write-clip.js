@@ -1,11 +1,11 @@
 import {appendFile, writeFile} from 'node:fs/promises';
 
-import {createClipEncoder} from '../../lib/renderer/clip-encoder';
+import {createClipEncoder} from '../../lib/exporter/clip-encoder';
 import {renderClip} from '../../lib/renderer/render-clip';
 
 /**
  * Renders the clip of `project` to the GIF file `options.outputPath`, whatever the clip's format.
- * @param {import('../../lib/renderer/worker-pool').WorkerPool} workerPool
+ * @param {import('../../lib/workers/worker-pool').WorkerPool} workerPool
  * @param {import('../../lib/project/types').Project} project Its `clip` is not null.
  * @param {{width: number, height: number, passes: number, outputPath: string}} options
  * @returns {Promise<void>}

@@ -4,7 +4,7 @@ import {renderImage} from '../../lib/renderer/render-image';
 
 /**
  * Renders `project` to the PNG file `options.outputPath`.
- * @param {import('../../lib/renderer/worker-pool').WorkerPool} workerPool
+ * @param {import('../../lib/workers/worker-pool').WorkerPool} workerPool
  * @param {import('../../lib/project/types').Project} project
  * @param {object} options Those of `renderImage`, with `outputPath` in place of `writeBytes`.
  * @returns {Promise<void>}

@@ -25,7 +25,7 @@ function computeDotProduct(first, second) {
 }
 
 /**
- * Compares two pictures of the same view. Their sizes in pixels may differ.
+ * Compares two images of the same view. Their sizes in pixels may differ.
  * @param {import('../../lib/service-types').Frame} firstFrame
  * @param {import('../../lib/service-types').Frame} secondFrame
  * @param {number} [gridSize] Cells per side after downsampling; at most the shortest side.

@@ -6,12 +6,12 @@ import {
   createBend,
   getBendDefinition,
 } from '../../../lib/engine/bends';
-import {createRandom} from '../../../lib/engine/random';
+import {createRandom} from '../../../lib/math/random';
 import {
   applyBendToPoint,
   buildBendContext,
   createPointBuffer,
-} from '../../../test/apply-bend';
+} from '../../../test/drivers/apply-bend';
 
 /** One point in each quadrant, inside and outside the unit circle. */
 const POINTS = [

@@ -3,7 +3,7 @@ import {
   applyBendToPoint,
   buildBendContext,
   createPointBuffer,
-} from '../../../test/apply-bend';
+} from '../../../test/drivers/apply-bend';
 
 const matchPoint = (point) => point.map((value) => expect.closeTo(value, 5));
 

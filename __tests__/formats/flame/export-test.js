@@ -4,8 +4,8 @@ import {DomUtils, parseDocument} from 'htmlparser2';
 import {BEND_DEFINITIONS, createBend} from '../../../lib/engine/bends';
 import {serializeFlame} from '../../../lib/formats/flame';
 import {createLens, createMove} from '../../../lib/project/create-project';
-import {buildProject} from '../../../test/builders';
-import {importFlameText} from '../../../test/flame-builders';
+import {importFlameText} from '../../../test/builders/flame';
+import {buildProject} from '../../../test/builders/project';
 
 function findAttributes(text, tag) {
   const document = parseDocument(text, {xmlMode: true});

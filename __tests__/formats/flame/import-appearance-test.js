@@ -1,5 +1,5 @@
 import {getGradientColor} from '../../../lib/engine/palette';
-import {buildXform, importBuiltFlame} from '../../../test/flame-builders';
+import {buildXform, importBuiltFlame} from '../../../test/builders/flame';
 
 const importFinalXforms = (...attributeLists) =>
   importBuiltFlame({

@@ -1,4 +1,4 @@
-import {buildXform, importBuiltFlame} from '../../../test/flame-builders';
+import {buildXform, importBuiltFlame} from '../../../test/builders/flame';
 
 async function importXform(attributes, flameAttributes) {
   const {project, warningText} = await importBuiltFlame({

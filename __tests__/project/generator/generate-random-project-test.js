@@ -1,15 +1,15 @@
+import {createRandomSource} from '../../../lib/math/random-source';
 import {generateRandomProject} from '../../../lib/project/generator';
 import {
   measureDistance,
-  measurePicture,
-} from '../../../lib/project/generator/measure-picture';
-import {createRandomSource} from '../../../lib/project/generator/random-source';
+  measureImage,
+} from '../../../lib/project/generator/measure-image';
 import {RECIPES} from '../../../lib/project/generator/recipes';
 import {selectCandidate} from '../../../lib/project/generator/select-candidate';
 import {projectSchema} from '../../../lib/project/schema';
-import generatorHandlers from '../../../lib/renderer/worker/generator-handlers';
-import {buildProject} from '../../../test/builders';
-import {measureLitShare} from '../../../test/lit-pixels';
+import generatorHandlers from '../../../lib/workers/handlers/generator-handlers';
+import {buildProject} from '../../../test/builders/project';
+import {measureVisibleFraction} from '../../../test/drivers/visible-pixels';
 
 const createSeeds = (length) => Array.from({length}, (_, index) => index + 1);
 
@@ -27,10 +27,10 @@ describe('generateRandomProject', () => {
   });
 
   it('lights part of the view, and not all of it', () => {
-    const litShares = projects.map(measureLitShare);
+    const visibleFractions = projects.map(measureVisibleFraction);
 
-    expect(Math.min(...litShares)).toBeGreaterThan(0.15);
-    expect(Math.max(...litShares)).toBeLessThan(0.9);
+    expect(Math.min(...visibleFractions)).toBeGreaterThan(0.15);
+    expect(Math.max(...visibleFractions)).toBeLessThan(0.9);
   });
 
   it('returns different Moves for each seed', () => {
@@ -59,12 +59,12 @@ describe('generateRandomProject', () => {
 describe('recipes', () => {
   it.each(RECIPES)(
     '$nouns.0 stays within the limits of the schema',
-    ({drawFields}) => {
+    ({sampleFields}) => {
       const randomSource = createRandomSource(1);
       const project = buildProject();
 
       const issues = Array.from({length: 100}, () =>
-        drawFields(randomSource),
+        sampleFields(randomSource),
       ).flatMap((fields) => {
         const camera = {...project.camera, ...fields.camera};
         return (
@@ -78,7 +78,7 @@ describe('recipes', () => {
   );
 });
 
-describe('measurePicture', () => {
+describe('measureImage', () => {
   /** Fills the square from −1 to 1 uniformly. */
   function buildSquare(camera) {
     const {moves} = buildProject({moveCount: 4});
@@ -94,31 +94,31 @@ describe('measurePicture', () => {
     });
   }
 
-  it('finds no detail in a uniform picture', () => {
-    expect(Math.abs(measurePicture(buildSquare()).detail)).toBeLessThan(0.02);
+  it('finds no detail in a uniform image', () => {
+    expect(Math.abs(measureImage(buildSquare()).detail)).toBeLessThan(0.02);
   });
 
   it('finds detail in a Sierpinski triangle', () => {
-    expect(measurePicture(buildProject()).detail).toBeGreaterThan(0.3);
+    expect(measureImage(buildProject()).detail).toBeGreaterThan(0.3);
   });
 
   it('measures the coverage of a half-size square as a quarter', () => {
-    expect(measurePicture(buildSquare({zoom: 0.5})).coverage).toBeCloseTo(0.25);
+    expect(measureImage(buildSquare({zoom: 0.5})).coverage).toBeCloseTo(0.25);
   });
 
-  it('measures the visible share of a double-size square as a quarter', () => {
-    expect(measurePicture(buildSquare({zoom: 2})).visibleShare).toBeCloseTo(
+  it('measures the visible fraction of a double-size square as a quarter', () => {
+    expect(measureImage(buildSquare({zoom: 2})).visibleFraction).toBeCloseTo(
       0.25,
       1,
     );
   });
 
   it('measures the color spread of two halves at the ends of the palette as 0.5', () => {
-    expect(measurePicture(buildSquare()).colorSpread).toBeCloseTo(0.5);
+    expect(measureImage(buildSquare()).colorSpread).toBeCloseTo(0.5);
   });
 
-  it('returns null when the picture is outside the view', () => {
-    expect(measurePicture(buildSquare({cx: 10}))).toBeNull();
+  it('returns null when the image is outside the view', () => {
+    expect(measureImage(buildSquare({cx: 10}))).toBeNull();
   });
 
   it.each([
@@ -127,8 +127,8 @@ describe('measurePicture', () => {
   ])(
     'measures the distance between squares seen from x = -1 and x = %d as %d',
     (cx, expected) => {
-      const first = measurePicture(buildSquare({cx: -1, zoom: 0.5}));
-      const second = measurePicture(buildSquare({cx, zoom: 0.5}));
+      const first = measureImage(buildSquare({cx: -1, zoom: 0.5}));
+      const second = measureImage(buildSquare({cx, zoom: 0.5}));
 
       expect(measureDistance(first, second)).toBeCloseTo(expected);
     },

@@ -1,16 +1,19 @@
 import fc from 'fast-check';
 
 import {createBend} from '../../../lib/engine/bends';
+import {createRandomSource} from '../../../lib/math/random-source';
 import {mutateProject} from '../../../lib/project/generator';
 import {mutateBends} from '../../../lib/project/generator/mutations/mutate-bends';
 import {mutateColor} from '../../../lib/project/generator/mutations/mutate-color';
 import {mutateShape} from '../../../lib/project/generator/mutations/mutate-shape';
-import {createRandomSource} from '../../../lib/project/generator/random-source';
 import {PRESETS} from '../../../lib/project/presets';
 import {projectSchema} from '../../../lib/project/schema';
-import generatorHandlers from '../../../lib/renderer/worker/generator-handlers';
-import {buildProject} from '../../../test/builders';
-import {measureLitShare, renderLitMask} from '../../../test/lit-pixels';
+import generatorHandlers from '../../../lib/workers/handlers/generator-handlers';
+import {buildProject} from '../../../test/builders/project';
+import {
+  measureVisibleFraction,
+  renderVisibilityMask,
+} from '../../../test/drivers/visible-pixels';
 
 const ASPECTS = ['shape', 'bends', 'color'];
 const SEEDS = [1, 2, 3, 4, 5, 6];
@@ -42,11 +45,11 @@ function mutateWithEachSeed(project, options) {
 /** Returns, for each seed, how many pixels a mutation of the default project lights or darkens. */
 function countChangedPixels(options) {
   const project = buildProject();
-  const originalMask = renderLitMask(project);
+  const originalMask = renderVisibilityMask(project);
   return mutateWithEachSeed(project, options).map(
     (mutated) =>
-      renderLitMask(mutated).filter(
-        (isLit, index) => isLit !== originalMask[index],
+      renderVisibilityMask(mutated).filter(
+        (isVisible, index) => isVisible !== originalMask[index],
       ).length,
   );
 }
@@ -99,7 +102,7 @@ describe.each(ASPECTS)('mutateProject with aspect %s', (aspect) => {
 });
 
 describe.each(['shape', 'bends'])(
-  'the picture after a mutation of %s',
+  'the image after a mutation of %s',
   (aspect) => {
     it('differs visibly at strength 0', () => {
       const changedPixelCounts = countChangedPixels({strength: 0, aspect});
@@ -108,11 +111,13 @@ describe.each(['shape', 'bends'])(
     });
 
     it('is neither empty nor a dot at strength 1', () => {
-      const litShares = PRESETS.slice(0, 12).map((preset, seed) =>
-        measureLitShare(mutateProject(preset, {seed, strength: 1, aspect})),
+      const visibleFractions = PRESETS.slice(0, 12).map((preset, seed) =>
+        measureVisibleFraction(
+          mutateProject(preset, {seed, strength: 1, aspect}),
+        ),
       );
 
-      expect(Math.min(...litShares)).toBeGreaterThan(0.08);
+      expect(Math.min(...visibleFractions)).toBeGreaterThan(0.08);
     });
 
     it('is brought back into view', () => {
@@ -120,13 +125,13 @@ describe.each(['shape', 'bends'])(
 
       const mutated = mutateProject(project, {seed: 1, strength: 0, aspect});
 
-      expect(measureLitShare(mutated)).toBeGreaterThan(0.08);
+      expect(measureVisibleFraction(mutated)).toBeGreaterThan(0.08);
     });
   },
 );
 
 describe('mutateProject', () => {
-  it('keeps a camera that crops the picture', () => {
+  it('keeps a camera that crops the image', () => {
     const spiral = PRESETS.find(({id}) => id === 'spiral');
     const camera = {cx: 0, cy: 0, zoom: 3, rotation: 20};
 

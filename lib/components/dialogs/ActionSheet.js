@@ -1,9 +1,9 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 
+import {useIsTablet} from '../../hooks';
 import {colors, radii, sizes, spacing} from '../../theme';
 import DoubleTapGuard from '../gestures/DoubleTapGuard';
-import {useIsTablet} from '../hooks/use-is-tablet';
 import ListRow from '../ListRow';
 import Text from '../Text';
 import {useIsModalVisible} from './use-is-modal-visible';

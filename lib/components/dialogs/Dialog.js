@@ -1,11 +1,11 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Dialog as PaperDialog, Portal} from 'react-native-paper';
 
+import {useKeyboardHeight} from '../../hooks';
 import {colors, radii, spacing} from '../../theme';
 import Button from '../Button';
 import DoubleTapGuard from '../gestures/DoubleTapGuard';
 import TouchBlocker from '../gestures/TouchBlocker';
-import {useKeyboardHeight} from '../hooks/use-keyboard-height';
 import Text from '../Text';
 import {useIsModalVisible} from './use-is-modal-visible';
 import {useModalWidth} from './use-modal-width';

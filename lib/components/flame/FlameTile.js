@@ -2,9 +2,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useServices, useTileRender} from '../../hooks';
 import Icon from '../Icon';
-import {useServices} from '../services-context';
-import {useTileRender} from './use-tile-render';
 
 const styles = StyleSheet.create({
   tile: {
@@ -15,7 +14,7 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A small square picture of `project`, cheap enough for a grid. */
+/** A small square image of `project`, cheap enough for a grid. */
 function FlameTile({project, style}) {
   const {PixelView} = useServices();
   const {pixelViewRef, status} = useTileRender(project);

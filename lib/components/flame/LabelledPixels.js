@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {useServices} from '../services-context';
+import {useServices} from '../../hooks';
 
 /** Fills its parent with the `PixelView` of `ref`, which a screen reader calls `label`. */
 export default function LabelledPixels({ref, label}) {

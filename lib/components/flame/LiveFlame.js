@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {useLayoutSize} from '../hooks/use-layout-size';
+import {useLayoutSize} from '../../hooks';
 import LivePixels from './LivePixels';
 
 /** Shows `project` within the bounds that `style` gives, sharpening while it is unchanged. */

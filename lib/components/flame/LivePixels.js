@@ -1,8 +1,8 @@
 import {useEffect} from 'react';
 
+import {useLiveRender} from '../../hooks';
 import LabelledPixels from './LabelledPixels';
 import RenderFailure from './RenderFailure';
-import {useLiveRender} from './use-live-render';
 
 /** Fills a parent whose `size` is known with a live render of `project`, under `children`. */
 export default function LivePixels({project, size, isTransparent, children}) {

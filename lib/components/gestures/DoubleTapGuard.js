@@ -5,7 +5,7 @@ import TouchBlocker from './TouchBlocker';
 
 /**
  * Blocks touches just after it mounts, so that the second tap of a double tap does not press
- * whatever the first one put under the finger.
+ * whatever the first one put under the pointer.
  */
 export default function DoubleTapGuard() {
   const [isBlocking, setIsBlocking] = useState(true);

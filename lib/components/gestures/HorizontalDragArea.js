@@ -6,29 +6,26 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
-
-import {useStableCallback} from '../hooks/use-stable-callback';
-import {useUndoStep} from '../hooks/use-undo-step';
+import useLatestCallback from 'use-latest-callback';
 
 /** A touch that first moves vertically is left to the enclosing scroll view. */
 const PAN_THRESHOLDS = {activeOffsetX: [-4, 4], failOffsetY: [-10, 10]};
 
 /**
- * A view that takes taps and horizontal drags. `onGrab(startX)` returns the function that receives
- * each later x, or `null`. A drag is one undo step. `onRelease` follows a drag or a tap.
+ * A view that takes taps and horizontal drags. `onDragStart(startX)` returns the function that receives
+ * each later x, or `null`.
  */
 export default function HorizontalDragArea({
-  onGrab,
+  onDragStart,
+  onDragEnd,
   onTap,
-  onRelease,
   testID,
   ...props
 }) {
-  const {beginUndoStep, endUndoStep} = useUndoStep();
   const dragRef = useRef({startX: 0, handleMove: null});
-  const handleGrab = useStableCallback(onGrab);
-  const handleTap = useStableCallback(onTap);
-  const handleRelease = useStableCallback(onRelease);
+  const handleDragStart = useLatestCallback(onDragStart);
+  const handleTap = useLatestCallback(onTap);
+  const handleDragEnd = useLatestCallback(() => onDragEnd?.());
 
   const panConfig = useMemo(
     () => ({
@@ -39,29 +36,22 @@ export default function HorizontalDragArea({
         dragRef.current.startX = x;
       },
       onActivate({x}) {
-        beginUndoStep();
-        dragRef.current.handleMove = handleGrab(dragRef.current.startX);
+        dragRef.current.handleMove = handleDragStart(dragRef.current.startX);
         dragRef.current.handleMove?.(x);
       },
       onUpdate: ({x}) => dragRef.current.handleMove?.(x),
-      onDeactivate() {
-        endUndoStep();
-        handleRelease();
-      },
+      onDeactivate: handleDragEnd,
     }),
-    [beginUndoStep, endUndoStep, handleGrab, handleRelease, testID],
+    [handleDragEnd, handleDragStart, testID],
   );
   const tapConfig = useMemo(
     () => ({
       maxDistance: 10,
       disableReanimated: true,
       testID: `${testID}-tap`,
-      onActivate({x}) {
-        handleTap(x);
-        handleRelease();
-      },
+      onActivate: ({x}) => handleTap(x),
     }),
-    [handleRelease, handleTap, testID],
+    [handleTap, testID],
   );
   const gesture = useCompetingGestures(
     usePanGesture(panConfig),

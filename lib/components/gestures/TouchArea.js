@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
-import {useStableCallback} from '../hooks/use-stable-callback';
 import {createTouchTracker} from './touch-tracker';
 
 /**
@@ -11,7 +11,7 @@ import {createTouchTracker} from './touch-tracker';
  * Android, gesture-handler's hit test passes through a view that has none.
  */
 export default function TouchArea({listeners, testID, ...props}) {
-  const getListeners = useStableCallback(() => listeners);
+  const getListeners = useLatestCallback(() => listeners);
   const config = useMemo(
     () => ({
       ...createTouchTracker(getListeners),

@@ -3,15 +3,15 @@ import {
   getDistance,
   getMidpoint,
   subtractVectors,
-} from '../../engine/vector';
+} from '../../math/vector';
 
 /** A touch that moves less than this many points is a tap. */
 const TAP_TOLERANCE = 4;
 
-/** @typedef {import('../../engine/affine').Point} Point */
+/** @typedef {import('../../math/affine').Point} Point */
 
 /**
- * How one or two fingers have moved since their number last changed.
+ * How one or two pointers have moved since their number last changed.
  * @typedef {object} Motion
  * @property {Point} from Their center then.
  * @property {Point} to Their center now.
@@ -21,11 +21,11 @@ const TAP_TOLERANCE = 4;
 
 /**
  * @typedef {object} TouchListeners
- * @property {() => void} [onBegin] The first finger is down.
- * @property {(points: Point[]) => ((motion: Motion) => void) | null} onGrab The number of fingers
+ * @property {() => void} [onBegin] The first pointer is down.
+ * @property {(points: Point[]) => ((motion: Motion) => void) | null} onDragStart The number of pointers
  *   changed. Returns the function that receives their motion.
  * @property {(point: Point) => void} [onTap]
- * @property {() => void} [onEnd] The last finger is up, or the system took the touches.
+ * @property {() => void} [onEnd] The last pointer is up, or the system took the touches.
  */
 
 function getMotion([startFirst, startSecond], [first, second]) {
@@ -46,7 +46,7 @@ function getMotion([startFirst, startSecond], [first, second]) {
 
 /**
  * Derives drags, pinches and taps from raw touches. The library's own pan and pinch values have
- * activation thresholds, which would separate a handle from the finger.
+ * activation thresholds, which would separate a handle from the pointer.
  * @param {() => TouchListeners} getListeners
  * @returns {object} Callbacks for the configuration of a gesture.
  */
@@ -61,7 +61,7 @@ export function createTouchTracker(getListeners) {
 
   function restartMotion() {
     startPoints = getPoints();
-    handleMotion = getListeners().onGrab(startPoints);
+    handleMotion = getListeners().onDragStart(startPoints);
   }
 
   function endGesture() {

@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 
-import {roundToDecimals} from '../../engine/math';
+import {roundToDecimals} from '../../math/scalar';
 import InputDialog from '../dialogs/InputDialog';
 import {parseNumber} from './number-text';
 

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
-import {clampToRange, roundToDecimals} from '../../engine/math';
+import {useSetting} from '../../hooks';
+import {clampToRange, roundToDecimals} from '../../math/scalar';
 import {colors, spacing} from '../../theme';
-import {useSetting} from '../hooks/use-setting';
-import {useStableCallback} from '../hooks/use-stable-callback';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import {formatNumber, getIncrement} from './number-text';
@@ -31,12 +31,14 @@ const styles = StyleSheet.create({
  * @param {object} props Others go to the `Slider`.
  * @param {string} props.label
  * @param {number} props.value
- * @param {import('../../engine/math').Range} props.range Bounds every value passed to `onChange`.
- * @param {import('../../engine/math').Range} [props.sliderRange] The part that the slider covers.
+ * @param {import('../../math/scalar').Range} props.range Bounds every value passed to `onChange`.
+ * @param {import('../../math/scalar').Range} [props.sliderRange] The part that the slider covers.
  * @param {import('./number-text').NumberFormat} [props.format]
  * @param {string} [props.hint] Shown after the label.
  * @param {boolean} [props.isLabelHidden] The label is only read by screen readers.
  * @param {(value: number) => void} props.onChange
+ * @param {() => void} [props.onDragStart] Precedes the changes of a drag, or of a long press on − or +.
+ * @param {() => void} [props.onDragEnd] Follows those changes.
  */
 export default function NumberField({
   label,
@@ -47,6 +49,8 @@ export default function NumberField({
   hint,
   isLabelHidden = false,
   onChange,
+  onDragStart,
+  onDragEnd,
   ...sliderProps
 }) {
   const [isTyping, setIsTyping] = useState(false);
@@ -64,12 +68,19 @@ export default function NumberField({
     }
   }
 
-  const stepValue = useStableCallback((direction) =>
+  const stepValue = useLatestCallback((direction) =>
     changeValue(
       value + direction * getIncrement(stepSize, format),
       format.isInteger ? 0 : 6,
     ),
   );
+
+  const stepProps = {
+    label,
+    onStep: stepValue,
+    onRepeatStart: onDragStart,
+    onRepeatEnd: onDragEnd,
+  };
 
   return (
     <View>
@@ -80,12 +91,7 @@ export default function NumberField({
         </Text>
       )}
       <View style={styles.controls}>
-        <StepButton
-          label={label}
-          direction={-1}
-          onStep={stepValue}
-          style={styles.decrement}
-        />
+        <StepButton {...stepProps} direction={-1} style={styles.decrement} />
         <Slider
           label={label}
           value={value}
@@ -93,9 +99,11 @@ export default function NumberField({
           range={sliderRange}
           onChange={(nextValue) => changeValue(nextValue, sliderDecimalCount)}
           onStep={stepValue}
+          onDragStart={onDragStart}
+          onDragEnd={onDragEnd}
           {...sliderProps}
         />
-        <StepButton label={label} direction={1} onStep={stepValue} />
+        <StepButton {...stepProps} direction={1} />
         <Touchable
           label={`Type ${label}, ${valueText}`}
           onPress={() => setIsTyping(true)}

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
+import {useLayoutSize} from '../../hooks';
 import {colors, radii, sizes} from '../../theme';
 import HorizontalDragArea from '../gestures/HorizontalDragArea';
 import Gradient from '../Gradient';
-import {useLayoutSize} from '../hooks/use-layout-size';
-import {useStableCallback} from '../hooks/use-stable-callback';
 import {createSliderScale} from './slider-scale';
 
 const THUMB_SIZE = 24;
@@ -62,7 +62,8 @@ function FilledTrack({zeroFraction, fraction}) {
 
 /**
  * Fills the rest of a row with a track for `value`. `onStep(1 | -1)` serves screen readers.
- * `gradientStops` and `thumbColor` make it a color slider.
+ * `gradientStops` and `thumbColor` make it a color slider. `onDragStart` and `onDragEnd` enclose
+ * the changes of each drag or tap.
  */
 export default function Slider({
   label,
@@ -74,17 +75,25 @@ export default function Slider({
   thumbColor = colors.text,
   onChange,
   onStep,
-  onRelease,
+  onDragStart,
+  onDragEnd,
 }) {
   const [size, handleLayout] = useLayoutSize();
   const {getFraction, getValue} = createSliderScale(range, isLogarithmic);
   const fraction = getFraction(value);
   const getTrackWidth = () => size.width - THUMB_SIZE;
-  const moveThumb = useStableCallback((x) =>
+  const moveThumb = useLatestCallback((x) =>
     onChange(getValue((x - THUMB_SIZE / 2) / getTrackWidth())),
   );
 
-  function grabThumb(startX) {
+  function handleTap(x) {
+    onDragStart?.();
+    moveThumb(x);
+    onDragEnd?.();
+  }
+
+  function startThumbDrag(startX) {
+    onDragStart?.();
     const offset = startX - THUMB_SIZE / 2 - fraction * getTrackWidth();
     const isOnThumb = Math.abs(offset) <= sizes.touchTarget / 2;
     return (x) => moveThumb(isOnThumb ? x - offset : x);
@@ -105,9 +114,9 @@ export default function Slider({
           onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
         }
         testID={`slider-${label}`}
-        onGrab={grabThumb}
-        onTap={moveThumb}
-        onRelease={onRelease}
+        onDragStart={startThumbDrag}
+        onDragEnd={onDragEnd}
+        onTap={handleTap}
         onLayout={handleLayout}
         style={styles.area}>
         <View style={styles.rail}>

@@ -2,29 +2,37 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {memo, useEffect, useState} from 'react';
 
-import {useUndoStep} from '../hooks/use-undo-step';
 import IconButton from '../IconButton';
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 80;
 
-/** Calls `onStep(direction)` on a tap, and repeatedly, as one undo step, while it is held. */
-function StepButton({label, direction, onStep, style}) {
+/**
+ * Calls `onStep(direction)` on a tap, and repeatedly during a long press, which `onRepeatStart` and
+ * `onRepeatEnd` enclose. All three must keep their identity.
+ */
+function StepButton({
+  label,
+  direction,
+  onStep,
+  onRepeatStart,
+  onRepeatEnd,
+  style,
+}) {
   const [isRepeating, setIsRepeating] = useState(false);
-  const {beginUndoStep, endUndoStep} = useUndoStep();
 
   useEffect(() => {
     if (!isRepeating) {
       return undefined;
     }
-    beginUndoStep();
+    onRepeatStart?.();
     onStep(direction);
     const timer = setInterval(() => onStep(direction), REPEAT_INTERVAL_MS);
     return () => {
       clearInterval(timer);
-      endUndoStep();
+      onRepeatEnd?.();
     };
-  }, [beginUndoStep, direction, endUndoStep, isRepeating, onStep]);
+  }, [direction, isRepeating, onRepeatEnd, onRepeatStart, onStep]);
 
   return (
     <IconButton

@@ -1,10 +1,10 @@
-import {roundToDecimals} from '../../engine/math';
+import {roundToDecimals} from '../../math/scalar';
 
 /**
  * How a number is shown and stepped.
  * @typedef {object} NumberFormat
  * @property {boolean} [isInteger]
- * @property {boolean} [isAngle] In degrees.
+ * @property {boolean} [isAngle] Whether the value is in degrees.
  * @property {string} [unit] Appended as it is.
  */
 
@@ -39,7 +39,7 @@ export function getIncrement(stepSize, {isInteger, isAngle}) {
 /**
  * Reads a typed number. A decimal comma and a typographic minus are accepted.
  * @param {string} text
- * @param {import('../../engine/math').Range} range
+ * @param {import('../../math/scalar').Range} range
  * @param {NumberFormat} format
  * @returns {{value: number} | {error: string}}
  */

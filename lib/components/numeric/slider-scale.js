@@ -1,9 +1,9 @@
-import {clampToRange, interpolateLinear} from '../../engine/math';
+import {clampToRange, interpolateLinear} from '../../math/scalar';
 
 const FRACTION_RANGE = {min: 0, max: 1};
 
 /**
- * @param {import('../../engine/math').Range} range
+ * @param {import('../../math/scalar').Range} range
  * @param {boolean} isLogarithmic
  * @returns {{getFraction: (value: number) => number, getValue: (fraction: number) => number}}
  *   Conversions between a value and its position along the track, both clamped.

@@ -27,8 +27,8 @@ import waves from './waves';
  * @typedef {object} BendContext
  * @property {number} amount
  * @property {Record<string, number>} params
- * @property {import('../affine').Affine} affine The affine that produced the input points.
- * @property {import('../random').Random} random
+ * @property {import('../../math/affine').Affine} affine The affine that produced the input points.
+ * @property {import('../../math/random').Random} random
  */
 
 /**
@@ -42,7 +42,7 @@ import waves from './waves';
  * @property {boolean} [isPreBend] Runs before the other bends, with `output` equal to `input`.
  * @property {boolean} [isNonlinearInAmount] The result is not proportional to `amount`.
  * @property {boolean} [isStochastic] The formula calls `random`.
- * @property {boolean} [needsLinearBase] The result is only a random offset, so the picture is lost
+ * @property {boolean} [needsLinearBase] The result is only a random offset, so the image is lost
  *   unless another bend supplies the position.
  * @property {(input: PointBuffer, output: PointBuffer, start: number, end: number,
  *   context: BendContext) => void} applyBend Adds the result for each index from `start` to

@@ -5,7 +5,7 @@ export const OPACITY_EXPONENT = Math.log2(10);
 const BRIGHTNESS_FACTOR = 268 / 256;
 
 /**
- * @param {number} density The share of all iterations that lands in a unit of world area.
+ * @param {number} density The fraction of all iterations that lands in a unit of world area.
  * @returns {number} flam3's pixel intensity at brightness 1, before gamma.
  */
 export function getFlameIntensity(density) {

@@ -16,7 +16,7 @@ function isAdditive({type}) {
 }
 
 /**
- * Sums the amounts of equal bends, wherever that keeps the picture.
+ * Sums the amounts of equal bends, wherever that keeps the image.
  * @param {Bend[]} bends
  * @returns {Bend[]}
  */

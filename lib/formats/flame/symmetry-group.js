@@ -1,13 +1,9 @@
-import {
-  composeAffines,
-  IDENTITY_AFFINE,
-  invertAffine,
-} from '../../engine/affine';
 import {createSymmetryAffines} from '../../engine/symmetry';
 import {getTotalWeight} from '../../engine/transform';
+import {composeAffines, IDENTITY_AFFINE, invertAffine} from '../../math/affine';
 import {createLinearBend} from './merge-bends';
 
-/** @typedef {import('../../engine/affine').Affine} Affine */
+/** @typedef {import('../../math/affine').Affine} Affine */
 
 /** @typedef {{symmetry: number, isMirrored: boolean}} SymmetryGroup */
 
@@ -75,9 +71,13 @@ export function createSymmetricCopies(xforms, group) {
 export function createXaosCopies(xforms, group) {
   const affines = createSymmetryAffines(group);
   const totalWeight = getTotalWeight(xforms);
-  const createChaos = ({xformShare = 0, elementShare = 0, inverseIndex}) => [
-    ...xforms.map(() => xformShare / totalWeight),
-    ...affines.map(() => elementShare / affines.length),
+  const createChaos = ({
+    xformProbability = 0,
+    elementProbability = 0,
+    inverseIndex,
+  }) => [
+    ...xforms.map(() => xformProbability / totalWeight),
+    ...affines.map(() => elementProbability / affines.length),
     ...affines.map((_, index) => (index === inverseIndex ? 1 : 0)),
   ];
   return [
@@ -85,8 +85,8 @@ export function createXaosCopies(xforms, group) {
       ...xform,
       opacity: 0,
       chaos: createChaos({
-        xformShare: 1 - xform.opacity,
-        elementShare: xform.opacity,
+        xformProbability: 1 - xform.opacity,
+        elementProbability: xform.opacity,
       }),
     })),
     ...affines.map((affine, inverseIndex) => ({
@@ -96,7 +96,7 @@ export function createXaosCopies(xforms, group) {
     ...affines.map((affine) => ({
       ...createSymmetryXform(invertAffine(affine)),
       opacity: 0,
-      chaos: createChaos({xformShare: 1}),
+      chaos: createChaos({xformProbability: 1}),
     })),
   ];
 }

@@ -1,7 +1,7 @@
 import {measureExposure} from '../../engine/exposure';
 import {sampleHistogram} from '../../engine/frame-render';
 import {readPixelSums} from '../../engine/histogram';
-import {clampToRange, roundToDecimals} from '../../engine/math';
+import {clampToRange, roundToDecimals} from '../../math/scalar';
 
 const SAMPLE_COUNT = 16384;
 const IMAGE_SIZE = 64;
@@ -15,14 +15,14 @@ const ALPHA_ERROR_FLOOR = 0.5;
 
 /**
  * The pixel counts of a short render. Tone settings convert to and from flam3's only for a given
- * picture, because only our tone mapping divides by the peak.
+ * image, because only our tone mapping divides by the peak.
  * @typedef {object} CountDistribution
  * @property {{count: number, pixelCount: number}[]} groups Empty if no sample lands in the view.
  * @property {import('../../engine/exposure').Exposure} exposure
- * @property {number} densityScale Converts a count to a share of all samples in a unit of world area.
+ * @property {number} densityScale Converts a count to a fraction of all samples in a unit of world area.
  */
 
-/** Groups the lit pixels of `histogram` by the octave of their count. */
+/** Groups the nonzero pixels of `histogram` by the octave of their count. */
 function groupPixelCounts(histogram) {
   const octaves = [];
   for (let pixelIndex = 0; pixelIndex < IMAGE_SIZE ** 2; pixelIndex++) {
@@ -83,7 +83,7 @@ function fitBrightness(levels, gamma, brightnessRange) {
 
 /**
  * Fits (intensity · brightness) ^ (1 / gamma) to the `targetAlpha` of each level.
- * @param {{intensity: number, targetAlpha: number, pixelCount: number}[]} levels At least one.
+ * @param {{intensity: number, targetAlpha: number, pixelCount: number}[]} levels Must not be empty.
  * @param {Record<'brightness' | 'gamma', {min: number, max: number}>} limits
  * @returns {{brightness: number, gamma: number}}
  */

@@ -19,7 +19,7 @@ function formatList(subjects) {
 }
 
 /**
- * @param {string} name Of any length.
+ * @param {string} name A name from a file, which can exceed `LIMITS.nameLength`.
  * @returns {string} The start of `name`, in quotation marks.
  */
 export function quoteName(name) {

@@ -1,5 +1,5 @@
+import {assertWellFormed} from '../assertions';
 import {CHANNEL_RANGE} from '../color-table';
-import {assertWellFormed} from '../well-formed';
 
 /** Red, green and blue. The rest of the line is a comment. */
 const COLOR_LINE_PATTERN =
@@ -46,7 +46,7 @@ function parseColorLine(line, index) {
 }
 
 /**
- * @param {import('.').GradientSource} source For whose text `isMapText` is true.
+ * @param {import('.').GradientSource} source `isMapText(source.text)` must be true.
  * @returns {import('.').Gradient}
  * @throws An error with the code `MALFORMED_FILE`.
  */

@@ -1,7 +1,7 @@
 import {createValidName} from '../../project/names';
+import {assertSizeLimit} from '../assertions';
 import {sampleCyclicGradient} from '../color-table';
 import {fitStops} from '../fit-stops';
-import {assertSizeLimit} from '../size-limit';
 import {isMapText, parseMapGradient} from './fractint-map';
 import {
   isUltraFractalText,
@@ -39,8 +39,8 @@ export function isPaletteText(text) {
 }
 
 /**
- * @param {string} text For which `isPaletteText` is true.
- * @returns {GradientSource[]} At least one.
+ * @param {string} text `isPaletteText(text)` must be true.
+ * @returns {GradientSource[]} One or more gradients.
  * @throws An error with the code `MALFORMED_FILE` or `FILE_TOO_LARGE`.
  */
 export function splitPaletteFile(text) {

@@ -1,4 +1,4 @@
-import {assertWellFormed} from '../well-formed';
+import {assertWellFormed} from '../assertions';
 
 /** The number of indexes in an Ultra Fractal gradient. */
 const INDEX_COUNT = 400;
@@ -22,7 +22,7 @@ export function isUltraFractalText(text) {
 /**
  * Finds the `name { … }` blocks that hold a gradient. The name is on the opening brace's line.
  * @param {string} text Of a .ugr or .gradient file.
- * @returns {import('.').GradientSource[]} At least one.
+ * @returns {import('.').GradientSource[]} One or more gradients.
  * @throws An error with the code `MALFORMED_FILE`.
  */
 export function splitUltraFractalText(text) {

@@ -1,3 +1,4 @@
+import {getBends} from '../../engine/transform';
 import {
   applyAffine,
   createSimilarity,
@@ -6,9 +7,8 @@ import {
   resizeAffine,
   rotateAffine,
   setOrigin,
-} from '../../engine/affine';
-import {clampToRange, convertToRadians} from '../../engine/math';
-import {getBends} from '../../engine/transform';
+} from '../../math/affine';
+import {clampToRange, convertToRadians} from '../../math/scalar';
 import {LIMITS} from '../limits';
 
 /** One full turn, in degrees. */
@@ -18,8 +18,8 @@ export const FULL_TURN = 360;
 
 /**
  * @typedef {object} ParamDefinition
- * @property {import('../../engine/math').Range} range Of typed values.
- * @property {import('../../engine/math').Range} [sliderRange] Defaults to `range`.
+ * @property {import('../../math/scalar').Range} range Bounds typed values.
+ * @property {import('../../math/scalar').Range} [sliderRange] Defaults to `range`.
  * @property {boolean} [isAngle] The value is in degrees, relative to the project.
  * @property {(target: Target, bendType?: string) => number | undefined} getValue `undefined` if
  *   `target` lacks the parameter.
@@ -86,7 +86,7 @@ export const PARAM_DEFINITIONS = {
     range: {min: 0, max: 100},
     sliderRange: {min: 0, max: 2},
     getValue: getMeanAxisLength,
-    // A large frame shrinks, because a Move that expands can scatter the picture.
+    // A large affine shrinks, because a Move that expands can scatter the image.
     getDefaultDelta: (size) => (size > 0.6 ? -size / 4 : 0.15),
     createFields: (target, size) => resizeAffine(target, Math.max(size, 0)),
   },

@@ -1,9 +1,9 @@
-import {roundToDecimals} from '../../engine/math';
 import {getBends} from '../../engine/transform';
+import {roundToDecimals} from '../../math/scalar';
 import {CHANGE_PARAMS, LENS_ID} from '../limits';
 import {PARAM_DEFINITIONS} from './change-params';
 
-/** Rounding the current value to this many decimals does not visibly change the picture. */
+/** Rounding the current value to this many decimals does not visibly change the image. */
 const DECIMAL_COUNT = 4;
 
 /** @typedef {import('../types').Project} Project */
@@ -38,7 +38,7 @@ export function hasProperty(project, property) {
 /**
  * @param {Project} project
  * @param {Property} property Present in `project`.
- * @returns {boolean} False for the direction of a frame whose origin is the center.
+ * @returns {boolean} False for the direction of an affine whose origin is the center.
  */
 export function hasVisibleEffect(project, {targetId, param}) {
   const {c, f} = getClipTargets(project).get(targetId);

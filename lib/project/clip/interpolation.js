@@ -1,4 +1,4 @@
-import {interpolateLinear, roundToDecimals} from '../../engine/math';
+import {interpolateLinear, roundToDecimals} from '../../math/scalar';
 import {LENS_ID} from '../limits';
 import {FULL_TURN, PARAM_DEFINITIONS} from './change-params';
 import {hasProperty} from './changes';

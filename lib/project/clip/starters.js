@@ -30,7 +30,7 @@ const STARTER_LOOP_MODES = {
 const hasNonlinearBend = ({bends}) => bends.some(({type}) => type !== 'linear');
 
 /**
- * Sorts nonlinear Moves first, by descending weight, because they change the whole picture. Linear
+ * Sorts nonlinear Moves first, by descending weight, because they change the whole image. Linear
  * Moves follow by ascending weight: a frequent one compounds a change until the clip flickers.
  */
 function rankMoves(moves) {

@@ -1,6 +1,6 @@
 import {REFERENCE_DENSITY} from '../../engine/exposure';
 import {fitCamera} from '../../engine/fit-camera';
-import {clampToRange} from '../../engine/math';
+import {clampToRange} from '../../math/scalar';
 import {clampZoom} from '../camera-edits';
 import {LIMITS} from '../limits';
 
@@ -16,7 +16,7 @@ export function fitProjectCamera(project) {
 }
 
 /**
- * @param {import('./measure-picture').PictureMetrics} metrics
+ * @param {import('./measure-image').ImageMetrics} metrics
  * @returns {number} The brightness that tone maps the highlights to `HIGHLIGHT_ALPHA` at gamma 1.
  */
 export function computeBrightness({highlightDensity, peakDensity}) {

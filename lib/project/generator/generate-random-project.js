@@ -1,14 +1,14 @@
+import {createRandomSource} from '../../math/random-source';
 import {BUILT_IN_PALETTES} from '../built-in-palettes';
 import {createProject} from '../create-project';
 import {computeBrightness, fitProjectCamera} from './fit-view';
-import {measurePicture} from './measure-picture';
-import {createRandomSource} from './random-source';
+import {measureImage} from './measure-image';
 import {RECIPES} from './recipes';
 import {selectCandidate} from './select-candidate';
 
 const MAX_ATTEMPT_COUNT = 6;
 
-/** Below these, a picture is sparse, a featureless cloud or of one color. */
+/** Below these, an image is sparse, a featureless cloud or of one color. */
 const MIN_METRICS = {coverage: 0.27, detail: 0.17, colorSpread: 0.15};
 
 /** None names a color, so each suits every palette. */
@@ -47,12 +47,12 @@ const ADJECTIVES = [
   'Wild',
 ];
 
-function drawCandidate(recipe, randomSource) {
-  const fields = recipe.drawFields(randomSource);
+function sampleCandidate(recipe, randomSource) {
+  const fields = recipe.sampleFields(randomSource);
   const camera = {cx: 0, cy: 0, zoom: 1, ...fields.camera};
   const draft = createProject({...fields, camera});
   const project = fields.camera?.zoom ? draft : fitProjectCamera(draft);
-  return {project, metrics: measurePicture(project)};
+  return {project, metrics: measureImage(project)};
 }
 
 /**
@@ -63,16 +63,16 @@ function drawCandidate(recipe, randomSource) {
  */
 export function generateRandomProject(seed) {
   const randomSource = createRandomSource(seed);
-  const {drawItem} = randomSource;
-  const recipe = drawItem(RECIPES);
+  const {pickRandomItem} = randomSource;
+  const recipe = pickRandomItem(RECIPES);
   const {project, metrics} = selectCandidate(
-    () => drawCandidate(recipe, randomSource),
+    () => sampleCandidate(recipe, randomSource),
     {minMetrics: MIN_METRICS, maxAttemptCount: MAX_ATTEMPT_COUNT},
   );
   return {
     ...project,
-    name: `${drawItem(ADJECTIVES)} ${drawItem(recipe.nouns)}`,
-    palette: drawItem(BUILT_IN_PALETTES),
+    name: `${pickRandomItem(ADJECTIVES)} ${pickRandomItem(recipe.nouns)}`,
+    palette: pickRandomItem(BUILT_IN_PALETTES),
     brightness: metrics ? computeBrightness(metrics) : project.brightness,
   };
 }

@@ -1,11 +1,11 @@
-import {clampToRange, interpolateLinear} from '../../engine/math';
+import {createRandomSource} from '../../math/random-source';
+import {clampToRange, interpolateLinear} from '../../math/scalar';
 import {LIMITS} from '../limits';
 import {computeBrightness, fitProjectCamera} from './fit-view';
-import {measureDistance, measurePicture} from './measure-picture';
+import {measureDistance, measureImage} from './measure-image';
 import {mutateBends} from './mutations/mutate-bends';
 import {mutateColor} from './mutations/mutate-color';
 import {mutateShape} from './mutations/mutate-shape';
-import {createRandomSource} from './random-source';
 import {selectCandidate} from './select-candidate';
 
 /** @typedef {import('../types').Project} Project */
@@ -13,7 +13,7 @@ import {selectCandidate} from './select-candidate';
 /**
  * Returns the fields that change. `magnitude` is above 0 and at most 1.
  * @typedef {(project: Project, magnitude: number,
- *   randomSource: import('./random-source').RandomSource) => Partial<Project>} Mutation
+ *   randomSource: import('../../math/random-source').RandomSource) => Partial<Project>} Mutation
  */
 
 const MUTATIONS_BY_ASPECT = new Map([
@@ -33,23 +33,23 @@ const MAX_ATTEMPT_COUNT = 4;
 /** The least distance from the original at strength 0 and 1. */
 const DISTANCE_BOUND_RANGE = {min: 0.15, max: 0.3};
 
-/** A candidate must keep this share of the original's coverage, detail and visible samples. */
-const MIN_KEPT_SHARE = 0.6;
+/** A candidate must keep this fraction of the original's coverage, detail and visible samples. */
+const MIN_RETAINED_FRACTION = 0.6;
 
 /** Keeps a few samples outside the view from counting as lost framing. */
 const NOISE_MARGIN = 0.998;
 
-/** The bounds are relative, so that a deliberately sparse, soft or cropped picture can vary. */
+/** The bounds are relative, so that a deliberately sparse, soft or cropped image can vary. */
 function getMinMetrics(originalMetrics, strength) {
   const getBound = (name, max) =>
-    clampToRange(MIN_KEPT_SHARE * (originalMetrics?.[name] ?? 1), {
+    clampToRange(MIN_RETAINED_FRACTION * (originalMetrics?.[name] ?? 1), {
       min: 0.01,
       max,
     });
   return {
     coverage: getBound('coverage', 0.2),
     detail: getBound('detail', 0.15),
-    visibleShare: getBound('visibleShare', 0.3),
+    visibleFraction: getBound('visibleFraction', 0.3),
     distance: interpolateLinear(
       DISTANCE_BOUND_RANGE.min,
       DISTANCE_BOUND_RANGE.max,
@@ -59,31 +59,32 @@ function getMinMetrics(originalMetrics, strength) {
 }
 
 /**
- * Detects a picture that shrank, or that has about twice as many samples outside the view: squaring
- * a visible share near 1 doubles its complement.
+ * Detects an image that shrank, or that has about twice as many samples outside the view: squaring
+ * a visible fraction near 1 doubles its complement.
  */
 function isFramingLost(metrics, originalMetrics) {
   return (
     !metrics ||
     !originalMetrics ||
-    metrics.coverage < MIN_KEPT_SHARE * originalMetrics.coverage ||
-    metrics.visibleShare < NOISE_MARGIN * originalMetrics.visibleShare ** 2
+    metrics.coverage < MIN_RETAINED_FRACTION * originalMetrics.coverage ||
+    metrics.visibleFraction <
+      NOISE_MARGIN * originalMetrics.visibleFraction ** 2
   );
 }
 
 function createCandidate(draft, originalMetrics) {
-  const draftMetrics = measurePicture(draft);
+  const draftMetrics = measureImage(draft);
   const project = isFramingLost(draftMetrics, originalMetrics)
     ? fitProjectCamera(draft)
     : draft;
-  const metrics = project === draft ? draftMetrics : measurePicture(project);
+  const metrics = project === draft ? draftMetrics : measureImage(project);
   if (!metrics) {
     return {project: draft, metrics: null};
   }
   if (!originalMetrics) {
     return {project, metrics: {...metrics, distance: 1}};
   }
-  // Scaling, instead of replacing, keeps a deliberately dim or bright picture that way.
+  // Scaling, instead of replacing, keeps a deliberately dim or bright image that way.
   const brightness = clampToRange(
     (project.brightness * computeBrightness(metrics)) /
       computeBrightness(originalMetrics),
@@ -97,12 +98,12 @@ function createCandidate(draft, originalMetrics) {
 
 /**
  * Creates a random variation of `project` with the same id, name, Move ids and clip. A change of
- * shape or bends also corrects the brightness, and the camera if the picture left the view. It
+ * shape or bends also corrects the brightness, and the camera if the image left the view. It
  * iterates, so the app calls it on a worker.
  * @param {Project} project Not modified.
  * @param {object} options
  * @param {number} options.seed An integer. Equal arguments give equal results.
- * @param {number} options.strength From 0 (subtle) to 1.
+ * @param {number} options.strength Ranges from 0 (subtle) to 1.
  * @param {'shape' | 'bends' | 'color'} options.aspect
  * @returns {Project}
  * @throws {RangeError} If `strength` or `aspect` is invalid.
@@ -125,15 +126,15 @@ export function mutateProject(project, {seed, strength, aspect}) {
     // Colors do not affect the density, so there is nothing to measure.
     return drawDraft();
   }
-  const originalMetrics = measurePicture(project);
+  const originalMetrics = measureImage(project);
   const minMetrics = getMinMetrics(originalMetrics, strength);
-  const drawCandidate = (rejected) => {
+  const sampleCandidate = (rejected) => {
     if (rejected?.metrics && rejected.metrics.distance < minMetrics.distance) {
       magnitude = Math.min(1, MAGNITUDE_GROWTH * magnitude);
     }
     return createCandidate(drawDraft(), originalMetrics);
   };
-  return selectCandidate(drawCandidate, {
+  return selectCandidate(sampleCandidate, {
     minMetrics,
     maxAttemptCount: MAX_ATTEMPT_COUNT,
   }).project;

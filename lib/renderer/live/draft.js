@@ -1,3 +1,4 @@
+import {requestRenderFrameSync} from '../../workers/requests';
 import {scaleSize} from '../image-size';
 import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from '../request-size';
 
@@ -17,7 +18,7 @@ const DRAFT_DENSITY = 1;
  */
 
 /**
- * @param {import('../../engine/camera').Size} viewSize In physical pixels.
+ * @param {import('../../engine/camera').Size} viewSize The size of the view in physical pixels.
  * @param {number} sampleCount
  * @returns {import('../../engine/camera').Size} The largest size that `sampleCount` fills.
  */
@@ -28,8 +29,8 @@ export function getDraftSize(viewSize, sampleCount) {
 }
 
 /**
- * @param {number} sampleCount Of the last draft.
- * @param {number} durationMs Of the last draft.
+ * @param {number} sampleCount The samples of the last draft.
+ * @param {number} durationMs The duration of the last draft.
  * @returns {number} The samples of the next draft.
  */
 export function adaptDraftSampleCount(sampleCount, durationMs) {
@@ -38,7 +39,7 @@ export function adaptDraftSampleCount(sampleCount, durationMs) {
 
 /**
  * Renders each draft in one request, with as many samples and pixels as fit in a display frame.
- * @param {import('../worker-pool').WorkerPool} workerPool
+ * @param {import('../../workers/worker-pool').WorkerPool} workerPool
  * @returns {DraftRenderer}
  */
 export function createDraftRenderer(workerPool) {
@@ -49,8 +50,7 @@ export function createDraftRenderer(workerPool) {
 
   return {
     async renderDraft({project, size, isTransparent = false}) {
-      const reply = await workerPool.sendRequest({
-        type: 'renderFrameSync',
+      const reply = await requestRenderFrameSync(workerPool, {
         project,
         options: {
           ...getDraftSize(size, sampleCount),

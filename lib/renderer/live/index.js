@@ -1,4 +1,4 @@
-import {createJobControl} from '../job-control';
+import {createPauseController, waitForDuration} from '../../cancellation';
 import {createDraftRenderer} from './draft';
 import {refineScene} from './refinement';
 
@@ -8,7 +8,7 @@ const REFINEMENT_DELAY_MS = 80;
 /**
  * @typedef {object} LiveScene
  * @property {import('../../project/types').Project} project
- * @property {import('../../engine/camera').Size} size Of the view, in physical pixels.
+ * @property {import('../../engine/camera').Size} size The size of the view, in physical pixels.
  * @property {'low' | 'med' | 'high'} liveQuality
  * @property {boolean} [isTransparent]
  */
@@ -33,7 +33,7 @@ export const INITIAL_LIVE_STATUS = {phase: 'accumulating', coverage: 'normal'};
 /**
  * Keeps a view up to date with an edited project. Each scene first gets a draft, which one worker
  * renders within a display frame, and then sharpens on all workers until it has converged.
- * @param {import('../worker-pool').WorkerPool} workerPool
+ * @param {import('../../workers/worker-pool').WorkerPool} workerPool
  * @param {object} listeners
  * @param {(frame: import('../../service-types').Frame) => void} listeners.onFrame
  * @param {(status: LiveStatus) => void} listeners.onStatusChange
@@ -41,12 +41,12 @@ export const INITIAL_LIVE_STATUS = {phase: 'accumulating', coverage: 'normal'};
  */
 export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   const {renderDraft, resetDrafts} = createDraftRenderer(workerPool);
+  const pauseController = createPauseController();
   let status = INITIAL_LIVE_STATUS;
   let latestScene = null;
   let draftedScene = null;
   let isDrafting = false;
-  let isPaused = false;
-  let refinementControl = null;
+  let refinementController = null;
 
   function updateStatus(changes) {
     const next = {...status, ...changes};
@@ -63,21 +63,20 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   }
 
   async function runRefinement(scene, draft) {
-    const control = createJobControl();
-    refinementControl = control;
-    if (isPaused) {
-      control.pause();
-    }
+    refinementController = new AbortController();
+    const {signal} = refinementController;
     try {
-      await control.waitForDuration(REFINEMENT_DELAY_MS);
+      await waitForDuration(REFINEMENT_DELAY_MS, signal);
+      await pauseController.waitUntilResumed(signal);
       await refineScene(workerPool, scene, {
         draft,
-        control,
+        signal,
+        pauseController,
         onResult: showRefinedResult,
       });
       updateStatus({phase: 'converged'});
     } catch {
-      if (!control.isCancelled()) {
+      if (!signal.aborted) {
         updateStatus({phase: 'failed'});
       }
     }
@@ -101,7 +100,7 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   }
 
   const needsDraft = () =>
-    latestScene && latestScene !== draftedScene && !isPaused;
+    latestScene && latestScene !== draftedScene && !pauseController.isPaused();
 
   /** Renders one draft at a time, until a draft shows the latest scene. */
   async function runDrafts() {
@@ -118,7 +117,7 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
 
   function stop() {
     latestScene = null;
-    refinementControl?.cancel();
+    refinementController?.abort();
   }
 
   return {
@@ -128,13 +127,9 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
       updateStatus({phase: 'accumulating'});
       runDrafts();
     },
-    pause() {
-      isPaused = true;
-      refinementControl?.pause();
-    },
+    pause: pauseController.pause,
     resume() {
-      isPaused = false;
-      refinementControl?.resume();
+      pauseController.resume();
       runDrafts();
     },
     stop,

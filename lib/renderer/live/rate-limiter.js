@@ -1,13 +1,15 @@
+import {waitForDuration} from '../../cancellation';
+
 /** Idle time that later batches may make up for, in milliseconds. */
 const MAX_CREDIT_MS = 250;
 
 /**
  * @param {number} iterationsPerSecond
- * @param {import('../job-control').JobControl} control
+ * @param {AbortSignal} signal
  * @returns {(iterationCount: number) => Promise<void>} Counts a finished batch, and resolves when
  *   the next one may start.
  */
-export function createRateLimiter(iterationsPerSecond, control) {
+export function createRateLimiter(iterationsPerSecond, signal) {
   let nextBatchTime = -Infinity;
   return async (iterationCount) => {
     const now = performance.now();
@@ -15,7 +17,7 @@ export function createRateLimiter(iterationsPerSecond, control) {
       Math.max(nextBatchTime, now - MAX_CREDIT_MS) +
       (1000 * iterationCount) / iterationsPerSecond;
     if (nextBatchTime > now) {
-      await control.waitForDuration(nextBatchTime - now);
+      await waitForDuration(nextBatchTime - now, signal);
     }
   };
 }

@@ -12,20 +12,21 @@ const MIN_CONVERGENCE_MS = 5000;
 /** Each frame has this many times the samples for each pixel of the frame before it. */
 const DENSITY_GROWTH = 1.4;
 
-/** The resolutions below the view's own, as shares of it. Each shows one frame. */
+/** The resolutions below the view's own, as fractions of it. Each shows one frame. */
 const INTERMEDIATE_SCALES = [1 / 6, 1 / 3, 1 / 2];
 
 /** A density is the samples for each pixel of the largest square that fits in the frame. */
 const getSquareArea = ({width, height}) => Math.min(width, height) ** 2;
 
 /**
- * Sharpens a picture until it has converged: first in steps of resolution, then at the view's own.
+ * Sharpens an image until it has converged: first in steps of resolution, then at the view's own.
  * No frame has fewer samples for each pixel than the one before it.
- * @param {import('../worker-pool').WorkerPool} workerPool
+ * @param {import('../../workers/worker-pool').WorkerPool} workerPool
  * @param {import('.').LiveScene} scene
  * @param {object} options
  * @param {import('./draft').Draft} options.draft The frame on display.
- * @param {import('../job-control').JobControl} options.control
+ * @param {AbortSignal} options.signal
+ * @param {import('../../cancellation').PauseController} options.pauseController
  * @param {(result: {frame: import('../../service-types').Frame,
  *   exposure: import('../../engine/exposure').Exposure}) => void} options.onResult
  * @returns {Promise<void>}
@@ -33,7 +34,7 @@ const getSquareArea = ({width, height}) => Math.min(width, height) ** 2;
 export async function refineScene(
   workerPool,
   scene,
-  {draft, control, onResult},
+  {draft, signal, pauseController, onResult},
 ) {
   const {project, size, liveQuality, isTransparent} = scene;
   const startTime = performance.now();
@@ -42,11 +43,18 @@ export async function refineScene(
   const intermediateSizes = INTERMEDIATE_SCALES.map((scale) =>
     scaleSize(size, scale),
   ).filter(({width}) => width > draft.frame.width);
+  const limitRate = createRateLimiter(
+    LIVE_ITERATION_RATES[liveQuality],
+    signal,
+  );
   const accumulator = createAccumulator(workerPool, project, {
-    control,
+    signal,
     streamCount: workerPool.workerCount + 1,
     isEveryCopyPlotted: true,
-    onBatch: createRateLimiter(LIVE_ITERATION_RATES[liveQuality], control),
+    async onBatch(iterationCount) {
+      await limitRate(iterationCount);
+      await pauseController.waitUntilResumed(signal);
+    },
   });
   let density = draft.sampleCount / getSquareArea(draft.frame);
 

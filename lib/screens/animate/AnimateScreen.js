@@ -1,9 +1,10 @@
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {Header, PreviewScreen, UndoButton} from '../../components';
+import {ExportFooter} from '../../components/output';
+import {useRenderSpeed} from '../../hooks';
 import {DEFAULT_CLIP, hasProperty} from '../../project/clip';
 import {selectProject, updateProject} from '../../store/editor';
-import {ExportFooter, useRenderSpeed} from '../export';
 import {createExportRequest} from './clip-requests';
 import ClipControls from './ClipControls';
 import ClipPreview from './ClipPreview';

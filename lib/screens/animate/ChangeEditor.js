@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {NumberField, Row} from '../../components';
+import {Row, UndoableNumberField} from '../../components';
 import {
   createChange,
   getClipTargets,
@@ -67,13 +67,13 @@ export default function ChangeEditor({project, change, onChange, children}) {
         />
         {children}
       </Row>
-      <NumberField
+      <UndoableNumberField
         label="Start"
         value={change.from}
         onChange={(from) => onChange({...change, from})}
         {...fieldProps}
       />
-      <NumberField
+      <UndoableNumberField
         label="End"
         value={change.to}
         onChange={(to) => onChange({...change, to})}

@@ -1,9 +1,10 @@
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {LiveFlame, RenderFailure, Spinner, useServices} from '../../components';
+import {LiveFlame, RenderFailure, Spinner} from '../../components';
+import {ImageBox, PlaybackButton} from '../../components/output';
+import {usePlayback, useServices} from '../../hooks';
 import {colors, radii, sizes, spacing} from '../../theme';
-import {PictureFrame, PlaybackButton, usePlayback} from '../export';
 import {createPreviewRequests} from './clip-requests';
 import {useClipPreview} from './use-clip-preview';
 
@@ -40,7 +41,7 @@ export default function ClipPreview({project, clip, size}) {
     phase === 'rendering' || (phase === 'idle' && requests.length > 0);
 
   return (
-    <PictureFrame size={phase === 'failed' ? FAILURE_FRAME_SIZE : size}>
+    <ImageBox size={phase === 'failed' ? FAILURE_FRAME_SIZE : size}>
       <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
       {phase === 'idle' && (
         <LiveFlame project={project} style={StyleSheet.absoluteFill} />
@@ -60,6 +61,6 @@ export default function ClipPreview({project, clip, size}) {
         </>
       )}
       {phase === 'failed' && <RenderFailure onRetry={retryPreview} />}
-    </PictureFrame>
+    </ImageBox>
   );
 }

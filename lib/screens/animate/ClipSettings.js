@@ -1,15 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 
 import {
-  NumberField,
   Row,
   Section,
   SegmentedControl,
   SwitchRow,
+  UndoableNumberField,
 } from '../../components';
+import {QualityPicker} from '../../components/output';
 import {CLIP_FRAME_RATES, CLIP_SIZES, LIMITS} from '../../project/limits';
 import {spacing} from '../../theme';
-import {QualityPicker} from '../export';
 import {CLIP_PASSES, getSupportedSize, SIZES_BY_FORMAT} from './clip-requests';
 
 const styles = StyleSheet.create({
@@ -49,7 +49,7 @@ const createSizeOptions = (format) =>
 export default function ClipSettings({clip, onChange}) {
   return (
     <View style={styles.settings}>
-      <NumberField
+      <UndoableNumberField
         label="Length"
         value={clip.durationSec}
         range={LIMITS.clipDuration}

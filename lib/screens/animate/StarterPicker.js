@@ -5,8 +5,8 @@ import Spline from 'lucide-react-native/icons/spline';
 import {StyleSheet} from 'react-native';
 
 import {Icon, Row, Text} from '../../components';
+import {OptionTile} from '../../components/output';
 import {listStarters} from '../../project/clip';
-import {OptionTile} from '../export';
 import {PARAM_TEXTS} from './change-text';
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import {formatNumber} from '../../components';
 import {getBendDefinition} from '../../engine/bends';
-import {roundToDecimals} from '../../engine/math';
 import {getBends} from '../../engine/transform';
+import {roundToDecimals} from '../../math/scalar';
 import {
   hasProperty,
   hasVisibleEffect,

@@ -1,7 +1,7 @@
 import {CLIP_SIZES} from '../../project/limits';
 import {parseSize, scaleSize} from '../../renderer/image-size';
 
-/** Fewer than for an image, because motion hides grain and every frame repeats them. */
+/** Fewer than for an image, because motion hides noise and every frame repeats them. */
 export const CLIP_PASSES = {draft: 2, good: 6, fine: 16, best: 40};
 
 /** A larger GIF takes hundreds of megabytes, and messaging apps refuse it. */
@@ -17,7 +17,7 @@ const PREVIEW_STAGES = [
 ];
 const PREVIEW_FPS = 15;
 
-/** @typedef {import('../../store/render-job/output-plan').RenderRequest} RenderRequest */
+/** @typedef {import('../../exporter/output-plan').RenderRequest} RenderRequest */
 
 /**
  * @param {import('../../project/types').Clip} clip

@@ -1,10 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 
-import {useIsScreenVisible, useServices} from '../../components';
-import {ERROR_CODES} from '../../errors';
-import {createJobControl} from '../../renderer/job-control';
+import {waitForDuration} from '../../cancellation';
+import {writeOutput} from '../../exporter/write-output';
+import {useIsScreenVisible, useJob, useServices} from '../../hooks';
 import {deleteOutputFile} from '../../storage/output-files';
-import {writeOutput} from '../../store/render-job';
 
 /** Rendering starts after this long without an edit, so that a slider drag restarts nothing. */
 const DEBOUNCE_MS = 120;
@@ -16,7 +15,7 @@ const FAILED_PREVIEW = {phase: 'failed'};
 /**
  * Renders each of `requests` in turn while the screen is visible, and deletes each file once it is
  * replaced. Until the first file is complete, its frames go to the `PixelView` of `pixelViewRef`.
- * @param {import('../../store/render-job/output-plan').RenderRequest[]} requests A new array
+ * @param {import('../../exporter/output-plan').RenderRequest[]} requests A new array
  *   starts again.
  * @returns {{
  *   phase: 'idle' | 'rendering' | 'ready' | 'failed',
@@ -32,44 +31,36 @@ export function useClipPreview(requests) {
   const pixelViewRef = useRef(null);
   const completedRequestsRef = useRef(new WeakSet());
   const [{phase, path}, setPreview] = useState(IDLE_PREVIEW);
-  const [attemptIndex, setAttemptIndex] = useState(0);
 
-  useEffect(() => {
-    const control = createJobControl();
+  const renderRequests = useCallback(
+    async (signal) => {
+      function showFrame(frame) {
+        pixelViewRef.current?.drawFrame(frame);
+        setPreview(RENDERING_PREVIEW);
+      }
 
-    function showFrame(frame) {
-      pixelViewRef.current?.drawFrame(frame);
-      setPreview(RENDERING_PREVIEW);
-    }
-
-    async function renderRequests() {
+      if (requests.length === 0) {
+        setPreview(IDLE_PREVIEW);
+        return;
+      }
+      await waitForDuration(DEBOUNCE_MS, signal);
       const completedRequests = completedRequestsRef.current;
-      await control.waitForDuration(DEBOUNCE_MS);
       const pendingRequests = requests.filter(
         (request) => !completedRequests.has(request),
       );
       for (const request of pendingRequests) {
         const onPreview = request === requests[0] ? showFrame : undefined;
         const {outputPath} = await writeOutput(services, request, {
-          control,
+          signal,
           onPreview,
         });
         completedRequests.add(request);
         setPreview({phase: 'ready', path: outputPath});
       }
-    }
-
-    if (requests.length === 0) {
-      setPreview(IDLE_PREVIEW);
-    } else if (isVisible) {
-      renderRequests().catch((error) => {
-        if (error.code !== ERROR_CODES.CANCELLED) {
-          setPreview(FAILED_PREVIEW);
-        }
-      });
-    }
-    return control.cancel;
-  }, [attemptIndex, isVisible, requests, services]);
+    },
+    [requests, services],
+  );
+  const {status, retryJob} = useJob(renderRequests, isVisible);
 
   useEffect(
     () => () => {
@@ -83,10 +74,16 @@ export function useClipPreview(requests) {
   function retryPreview() {
     completedRequestsRef.current = new WeakSet();
     setPreview(RENDERING_PREVIEW);
-    setAttemptIndex(attemptIndex + 1);
+    retryJob();
   }
 
   const reportFailure = () => setPreview(FAILED_PREVIEW);
 
-  return {phase, path, pixelViewRef, reportFailure, retryPreview};
+  return {
+    phase: status === 'failed' ? status : phase,
+    path,
+    pixelViewRef,
+    reportFailure,
+    retryPreview,
+  };
 }

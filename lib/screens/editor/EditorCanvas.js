@@ -1,14 +1,14 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
-import {TopScrim, useServices} from '../../components';
-import {selectProject} from '../../store/editor';
+import {TopScrim} from '../../components';
+import {useLiveRender, useServices} from '../../hooks';
+import {selectDisplayedProject, selectProject} from '../../store/editor';
 import {sizes, spacing} from '../../theme';
 import StartThumbnail from './canvas/StartThumbnail';
 import TouchLayer from './canvas/TouchLayer';
-import {useCanvasRender} from './canvas/use-canvas-render';
 import EditorHeader from './EditorHeader';
 import CanvasMessage from './messages/CanvasMessage';
 import {useHints} from './messages/use-hints';
@@ -27,7 +27,23 @@ const styles = StyleSheet.create({
   footerAboveSheet: {maxWidth: sizes.maxContentWidth},
 });
 
-/** The picture, its frames and the floating controls, in the space that the sheet leaves free. */
+/**
+ * `useLiveRender` for the open project. Edits go from the store straight to the workers, without
+ * waiting for React.
+ */
+function useCanvasRender(size) {
+  const store = useStore();
+  const {showProject, ...liveRender} = useLiveRender(size);
+  useEffect(() => {
+    const showStoredProject = () =>
+      showProject(selectDisplayedProject(store.getState()));
+    showStoredProject();
+    return store.subscribe(showStoredProject);
+  }, [showProject, store]);
+  return liveRender;
+}
+
+/** The image, its frames and the floating controls, in the space that the sheet leaves free. */
 export default function EditorCanvas({
   screenSize,
   sheetLayout,

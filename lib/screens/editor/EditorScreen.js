@@ -1,15 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {useBackButton, useLayoutSize} from '../../components';
+import {ConfirmDialog} from '../../components';
+import {useBackButton, useLayoutSize} from '../../hooks';
+import {stopEditing} from '../../store/autosave';
 import {selectOpenSheet, setOpenSheet} from '../../store/editor';
 import {colors} from '../../theme';
 import EditorCanvas from './EditorCanvas';
 import {getSheetLayout} from './sheets/sheet-layout';
 import SheetHost from './sheets/SheetHost';
 import TabBar, {TAB_BAR_HEIGHT} from './TabBar';
-import {useEditorExit} from './use-editor-exit';
 
 const styles = StyleSheet.create({
   screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.canvas},
@@ -21,13 +24,22 @@ export default function EditorScreen() {
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
   const isSheetOpen = useSelector(selectOpenSheet) !== null;
-  const {exitEditor, exitDialog} = useEditorExit();
+  const navigation = useNavigation();
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const sheetLayout =
     size &&
     getSheetLayout(size, {
       topInset: insets.top,
       tabBarHeight: TAB_BAR_HEIGHT + insets.bottom,
     });
+
+  async function exitEditor(options) {
+    if (await dispatch(stopEditing(options))) {
+      navigation.popTo('Menu');
+    } else {
+      setHasSaveFailed(true);
+    }
+  }
 
   useBackButton(isSheetOpen ? () => dispatch(setOpenSheet(null)) : exitEditor);
 
@@ -45,7 +57,17 @@ export default function EditorScreen() {
           <TabBar />
         </>
       )}
-      {exitDialog}
+      {hasSaveFailed && (
+        <ConfirmDialog
+          isDestructive
+          title="Leave without saving?"
+          message="Your latest changes couldn’t be saved. Stay and free up some space to keep them."
+          cancelLabel="Stay"
+          confirmLabel="Leave"
+          onConfirm={() => exitEditor({shouldDiscardEdits: true})}
+          onDismiss={() => setHasSaveFailed(false)}
+        />
+      )}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import {useState} from 'react';
 import {shallowEqual, useStore} from 'react-redux';
 
-import {ActionSheet, IconButton, NameDialog} from '../../components';
+import {IconButton, NameDialog, ProjectActionSheet} from '../../components';
 import {
   selectOpenedProject,
   selectProject,
@@ -15,16 +15,15 @@ import {
 } from '../../store/editor';
 import {addProject} from '../../store/library';
 import {showNotice} from '../../store/notice-slice';
-import {useProjectSharing} from '../project-sharing';
 
 /** The button for the less frequent commands, and their dialogs. */
 export default function OverflowMenu({name}) {
   const {dispatch, getState} = useStore();
-  const {getShareActions, dialog: sharingDialog} = useProjectSharing();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // The project as it was when the menu opened, or `null` while the menu is closed.
+  const [project, setProject] = useState(null);
   const [isRenaming, setIsRenaming] = useState(false);
 
-  async function saveCopy(project) {
+  async function saveCopy() {
     const copy = await dispatch(addProject(project));
     if (copy) {
       dispatch(showNotice(`Saved as “${copy.name}”`));
@@ -37,11 +36,10 @@ export default function OverflowMenu({name}) {
   }
 
   function createActions() {
-    const project = selectProject(getState());
     const openedProject = selectOpenedProject(getState());
     return [
       {label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true)},
-      {label: 'Save a copy', icon: Copy, onPress: () => saveCopy(project)},
+      {label: 'Save a copy', icon: Copy, onPress: saveCopy},
       {
         label: 'Zoom and position',
         icon: ZoomIn,
@@ -54,7 +52,6 @@ export default function OverflowMenu({name}) {
           shallowEqual(project, openedProject) && 'Nothing has changed yet.',
         onPress: () => revertProject(openedProject),
       },
-      ...getShareActions(project),
     ];
   }
 
@@ -63,15 +60,14 @@ export default function OverflowMenu({name}) {
       <IconButton
         label="More"
         icon={Ellipsis}
-        onPress={() => setIsMenuOpen(true)}
+        onPress={() => setProject(selectProject(getState()))}
       />
-      {isMenuOpen && (
-        <ActionSheet
-          title={name}
-          actions={createActions()}
-          onDismiss={() => setIsMenuOpen(false)}
-        />
-      )}
+      <ProjectActionSheet
+        project={project}
+        isVisible={project !== null}
+        actions={createActions()}
+        onDismiss={() => setProject(null)}
+      />
       {isRenaming && (
         <NameDialog
           title="Rename piece"
@@ -80,7 +76,6 @@ export default function OverflowMenu({name}) {
           onDismiss={() => setIsRenaming(false)}
         />
       )}
-      {sharingDialog}
     </>
   );
 }

@@ -3,7 +3,8 @@ import Move3d from 'lucide-react-native/icons/move-3d';
 import Scan from 'lucide-react-native/icons/scan';
 import {useDispatch} from 'react-redux';
 
-import {IconButton, SegmentedControl, useFontScale} from '../../components';
+import {IconButton, SegmentedControl} from '../../components';
+import {useFontScale} from '../../hooks';
 import {fitView} from '../../store/editor';
 
 const MODE_OPTIONS = [

@@ -1,14 +1,14 @@
-import {formatDots, formatPoint} from '../../components/frames';
-import {applyAffine, IDENTITY_AFFINE} from '../../engine/affine';
+import {formatDots, formatPoint} from '../../components/handles';
 import {getBendDefinition} from '../../engine/bends';
-import {createRandom} from '../../engine/random';
 import {compileTransform, transformPoints} from '../../engine/transform';
-import {getDistance, getLength} from '../../engine/vector';
+import {applyAffine, IDENTITY_AFFINE} from '../../math/affine';
+import {createRandom} from '../../math/random';
+import {getDistance, getLength} from '../../math/vector';
 
 const LINE_COUNT = 8;
 const POINTS_PER_LINE = 24;
 
-/** In units of the frame. Farther points are dropped, and a longer segment is a discontinuity. */
+/** In units of the affine. Farther points are dropped, and a longer segment is a discontinuity. */
 const MAX_RADIUS = 2.2;
 const MAX_SEGMENT_LENGTH = 0.6;
 
@@ -25,13 +25,13 @@ const isVisible = (point) => getLength(point) < MAX_RADIUS;
 
 /**
  * A grid bent by the real formulas. Stochastic bends scatter it, so it is then drawn as dots.
- * @typedef {{points: import('../../engine/affine').Point[], isDotted: boolean}} BentGrid
+ * @typedef {{points: import('../../math/affine').Point[], isDotted: boolean}} BentGrid
  */
 
 /**
  * @param {import('../../project/types').Bend[]} bends
- * @param {import('../../engine/affine').Affine} affine Not applied to the grid; some bends read it.
- * @param {import('../../engine/affine').Affine} [gridAffine] Applied to the grid before the bends.
+ * @param {import('../../math/affine').Affine} affine Not applied to the grid; some bends read it.
+ * @param {import('../../math/affine').Affine} [gridAffine] Applied to the grid before the bends.
  * @returns {BentGrid}
  */
 export function createBentGrid(bends, affine, gridAffine = IDENTITY_AFFINE) {
@@ -64,7 +64,7 @@ export function getGridBounds({points}) {
 
 /**
  * @param {BentGrid} grid
- * @param {import('../../engine/affine').Affine} displayAffine Maps the grid to the screen.
+ * @param {import('../../math/affine').Affine} displayAffine Maps the grid to the screen.
  * @returns {string} SVG path data.
  */
 export function formatGridPath({points, isDotted}, displayAffine) {

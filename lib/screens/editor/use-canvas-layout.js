@@ -1,20 +1,20 @@
 import {useMemo} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useFontScale} from '../../components';
 import {insetViewport} from '../../engine/camera';
+import {useFontScale} from '../../hooks';
 import {sizes, spacing} from '../../theme';
 import {useEasedValue} from './use-eased-value';
 
 const TOOLBAR_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
 
 /**
- * Reserved for a hint, at the default text size. Other messages cover the picture instead: they can
- * appear during a drag, when the picture must not move.
+ * Reserved for a hint, at the default text size. Other messages cover the image instead: they can
+ * appear during a drag, when the image must not move.
  */
 const HINT_HEIGHT = 80;
 
-/** Over a picture of less height, a full message would leave no space for the handles. */
+/** Over an image of less height, a full message would leave no space for the handles. */
 const MIN_HEIGHT_FOR_FULL_MESSAGE = 240;
 
 function getToolbarVariant(freeWidth, isSheetOpen) {
@@ -25,7 +25,7 @@ function getToolbarVariant(freeWidth, isSheetOpen) {
 }
 
 /**
- * Fits the picture into the space that the controls leave free, and follows the sheet.
+ * Fits the image into the space that the controls leave free, and follows the sheet.
  * @param {object} options
  * @param {import('../../engine/camera').Size} options.screenSize
  * @param {import('./sheets/sheet-layout').SheetLayout} options.sheetLayout
@@ -64,7 +64,7 @@ export function useCanvasLayout({
     isSheetOpen && !isSidebar ? bottom + height : bottom,
   );
   const bottomInset = coveredHeight + useEasedValue(toolbarHeight + hintHeight);
-  const pictureHeight = screenSize.height - headerHeight - bottomInset;
+  const imageHeight = screenSize.height - headerHeight - bottomInset;
   const messageInset = Math.max(0, messageHeight - hintHeight);
 
   const size = useMemo(
@@ -81,6 +81,6 @@ export function useCanvasLayout({
     coveredHeight,
     coveredWidth,
     toolbarVariant,
-    isMessageCompact: pictureHeight < MIN_HEIGHT_FOR_FULL_MESSAGE * fontScale,
+    isMessageCompact: imageHeight < MIN_HEIGHT_FOR_FULL_MESSAGE * fontScale,
   };
 }

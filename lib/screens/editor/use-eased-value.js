@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
-import {useAnimationFrames} from '../../components';
-import {interpolateLinear} from '../../engine/math';
+import {useAnimationFrames} from '../../hooks';
+import {interpolateLinear} from '../../math/scalar';
 import {TRANSITION_MS} from '../../theme';
 
 /** The fraction of the distance that is left after `TRANSITION_MS`. */
 const REMAINING_FRACTION = 0.005;
 
 /**
- * Follows `target` with an ease-out. It is React state, not an animated style, because the picture
+ * Follows `target` with an ease-out. It is React state, not an animated style, because the image
  * and the frames are laid out again for each value.
  * @param {number} target In points.
  * @returns {number}

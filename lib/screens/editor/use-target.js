@@ -3,14 +3,14 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {getTargetAppearance} from '../../components';
 import {
   selectBends,
-  selectFrameAffine,
+  selectEditedAffine,
   selectProject,
 } from '../../store/editor';
 
-/** @returns {import('../../engine/affine').Affine} The affine that the target's frame shows. */
-export function useFrameAffine(targetId) {
+/** @returns {import('../../math/affine').Affine} The affine that the target's affine shows. */
+export function useEditedAffine(targetId) {
   return useSelector(
-    (state) => selectFrameAffine(state, targetId),
+    (state) => selectEditedAffine(state, targetId),
     shallowEqual,
   );
 }

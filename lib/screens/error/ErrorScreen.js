@@ -17,7 +17,7 @@ const MESSAGES = {
 };
 
 /** Saves the open project after an unexpected error, and leads back to the Menu. */
-export default function ErrorScreen({onRestart}) {
+export default function ErrorScreen({resetErrorBoundary}) {
   const dispatch = useDispatch();
   const saveStatus = useSelector(selectSaveStatus);
   const hasSaveFailed = saveStatus === 'failed';
@@ -28,7 +28,7 @@ export default function ErrorScreen({onRestart}) {
 
   async function returnToMenu(options) {
     if (await dispatch(stopEditing(options))) {
-      onRestart();
+      resetErrorBoundary();
     }
   }
 

@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 
-import {Button, Header, Screen, useBackButton} from '../../components';
+import {Button, Header, Screen} from '../../components';
+import {useBackButton} from '../../hooks';
 import {colors} from '../../theme';
 import EntryPreview from './EntryPreview';
 

@@ -13,7 +13,7 @@ import {radii, sizes, spacing} from '../../theme';
 
 const styles = StyleSheet.create({
   // Takes the height that the texts leave, so that a warning is in view.
-  picture: {flexGrow: 1, minHeight: 160},
+  image: {flexGrow: 1, minHeight: 160},
   details: {
     alignSelf: 'center',
     width: '100%',
@@ -36,10 +36,7 @@ export default function EntryPreview({
   );
   return (
     <ScreenScrollView hasFooter tabIndex={0}>
-      <LiveFlame
-        project={project}
-        style={[cardStyles.picture, styles.picture]}
-      />
+      <LiveFlame project={project} style={[cardStyles.image, styles.image]} />
       <View style={styles.details}>
         <View style={styles.summary}>
           <Text role="heading" variant="title">

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 
 import {Button, Header, Screen, StatusMessage} from '../../components';
-import {useFilePicker} from './use-file-sources';
+import {useFilePicker} from '../../hooks';
 
 const DEFAULT_DETAIL =
   'It may be damaged, or of another kind. Filigree opens .loci, .flame and .flam3 files, and .ugr, .gradient and .map palettes.';

@@ -1,9 +1,9 @@
-import {useEffect, useState} from 'react';
+import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {Button, Header, Screen, StatusMessage} from '../../components';
+import {useJob} from '../../hooks';
 import {describeImportError} from '../../importer';
-import {createJobControl} from '../../renderer/job-control';
 import {readIncomingFile} from '../../store/import';
 import ImportChooser from './ImportChooser';
 import ImportFailure from './ImportFailure';
@@ -16,19 +16,12 @@ import SingleImport from './SingleImport';
 export default function ImportScreen({navigation, route}) {
   const {file} = route.params;
   const dispatch = useDispatch();
-  const [result, setResult] = useState(null);
-  const [failure, setFailure] = useState(route.params.failure);
-
-  useEffect(() => {
-    if (!file) {
-      return undefined;
-    }
-    const control = createJobControl();
-    dispatch(readIncomingFile(file, control)).then(setResult, (error) =>
-      setFailure(describeImportError(error)),
-    );
-    return control.cancel;
-  }, [dispatch, file]);
+  const readFile = useCallback(
+    (signal) => dispatch(readIncomingFile(file, signal)),
+    [dispatch, file],
+  );
+  const {result, error} = useJob(readFile, Boolean(file));
+  const failure = error ? describeImportError(error) : route.params.failure;
 
   if (failure) {
     return <ImportFailure {...failure} />;

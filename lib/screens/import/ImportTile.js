@@ -9,7 +9,7 @@ import SelectionMark from './SelectionMark';
 
 const styles = StyleSheet.create({
   flame: {width: '100%'},
-  compactPicture: {aspectRatio: 2},
+  compactImage: {aspectRatio: 2},
 });
 
 function getPaletteProps({palette}) {
@@ -39,7 +39,7 @@ function getEntryProps({entry: {project, warnings}, isStored}, onPreview) {
 
 /**
  * An `ImportItem` as a checkbox. An entry also has a button for its preview and warnings.
- * `isCompact` halves the picture's height, for a grid of palettes only.
+ * `isCompact` halves the image's height, for a grid of palettes only.
  */
 function ImportTile({item, isSelected, isCompact, onToggle, onPreview}) {
   const tileProps = item.entry
@@ -49,7 +49,7 @@ function ImportTile({item, isSelected, isCompact, onToggle, onPreview}) {
     <Tile
       role="checkbox"
       aria-checked={isSelected}
-      pictureStyle={isCompact && styles.compactPicture}
+      imageStyle={isCompact && styles.compactImage}
       onPress={() => onToggle(item)}
       {...tileProps}>
       {item.entry ? (

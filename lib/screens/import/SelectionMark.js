@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   },
 });
 
-/** Shows over a tile's picture whether the tile is selected. */
+/** Shows over a tile's image whether the tile is selected. */
 export default function SelectionMark({isSelected}) {
   if (!isSelected) {
     return <View style={styles.mark} />;

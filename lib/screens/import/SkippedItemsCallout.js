@@ -1,5 +1,5 @@
 import {Callout} from '../../components';
-import {describeCounts} from './import-items';
+import {describeCounts} from '../../project/describe-project';
 
 /** Reports the files and palettes of an `ImportResult` that could not be opened, if there are any. */
 export default function SkippedItemsCallout({result}) {

@@ -1,4 +1,4 @@
-import {formatCount} from '../../project/describe-project';
+import {describeCounts} from '../../project/describe-project';
 
 /**
  * One choice in the chooser: either an `entry` or a `palette`.
@@ -31,19 +31,8 @@ export function createImportItems({entries, palettes}, storedProjects) {
 }
 
 /**
- * @param {Record<string, number>} countsByNoun
- * @returns {string} Such as "3 pieces and 1 palette"; empty if every count is 0.
- */
-export function describeCounts(countsByNoun) {
-  return Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun))
-    .join(' and ');
-}
-
-/**
  * @param {ImportItem[]} items
- * @returns {string} How many are pieces and how many are palettes.
+ * @returns {string} How many are projects and how many are palettes.
  */
 export function describeItems(items) {
   const entryCount = items.filter((item) => item.entry).length;

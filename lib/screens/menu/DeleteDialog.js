@@ -3,7 +3,7 @@ import {useDispatch} from 'react-redux';
 import {ConfirmDialog} from '../../components';
 import {deleteProject} from '../../store/library';
 
-/** Asks before it deletes the project or the damaged file `projectId`. */
+/** Asks before it deletes the project or the corrupt file `projectId`. */
 export default function DeleteDialog({projectId, title, onDismiss}) {
   const dispatch = useDispatch();
   return (

@@ -2,8 +2,8 @@ import {Image, StyleSheet, View} from 'react-native';
 
 import illustration from '../../../assets/menu-illustration.png';
 import {Button, Screen, Text} from '../../components';
+import {useFilePicker} from '../../hooks';
 import {spacing} from '../../theme';
-import {useFilePicker} from '../import';
 import MenuHeader from './MenuHeader';
 import NewProjectButton from './NewProjectButton';
 
@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     padding: spacing.screen,
     paddingTop: spacing.sm,
   },
-  picture: {flexShrink: 1, width: '100%', aspectRatio: 1, alignSelf: 'center'},
+  imageBox: {flexShrink: 1, width: '100%', aspectRatio: 1, alignSelf: 'center'},
   image: {position: 'absolute', width: '100%', height: '100%'},
   title: {fontSize: 28, lineHeight: 34, textAlign: 'center'},
   message: {alignSelf: 'center', maxWidth: 340, textAlign: 'center'},
@@ -36,7 +36,7 @@ export default function EmptyLibrary() {
         </>
       }>
       <View style={styles.content}>
-        <View style={styles.picture}>
+        <View style={styles.imageBox}>
           <Image
             source={illustration}
             resizeMode="contain"

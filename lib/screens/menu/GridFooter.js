@@ -1,7 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Gradient, useFontScale, useFooterInset} from '../../components';
+import {Gradient} from '../../components';
+import {useFontScale, useFooterInset} from '../../hooks';
 import {colors, sizes, spacing} from '../../theme';
 import NewProjectButton from './NewProjectButton';
 

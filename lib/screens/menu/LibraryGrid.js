@@ -1,18 +1,19 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {StatusMessage, TileGrid} from '../../components';
-import {selectDamagedFiles, selectLibraryEntries} from '../../store/library';
-import DamagedFileDialog from './DamagedFileDialog';
-import DamagedFileTile from './DamagedFileTile';
+import {startEditing} from '../../store/autosave';
+import {selectCorruptFiles, selectLibraryEntries} from '../../store/library';
+import CorruptFileDialog from './CorruptFileDialog';
+import CorruptFileTile from './CorruptFileTile';
 import {filterEntries} from './filter-entries';
 import GridFooter, {GRID_FOOTER_HEIGHT} from './GridFooter';
+import ProjectActions from './ProjectActions';
 import ProjectTile from './ProjectTile';
 import SearchField from './SearchField';
 import {useCurrentTime} from './use-current-time';
-import {useProjectActions} from './use-project-actions';
-import {useThumbnailQueue} from './use-thumbnail-queue';
 
 /** The number of projects from which the search field is shown. */
 const MIN_SEARCHABLE_COUNT = 12;
@@ -22,20 +23,21 @@ const styles = StyleSheet.create({
   noMatches: {flexGrow: 0},
 });
 
-/** The damaged files, then the projects by their latest edit. */
+/** The corrupt files, then the projects by their latest edit. */
 export default function LibraryGrid() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
   const entries = useSelector(selectLibraryEntries);
-  const damagedFiles = useSelector(selectDamagedFiles);
+  const corruptFiles = useSelector(selectCorruptFiles);
   const now = useCurrentTime();
-  const requestThumbnail = useThumbnailQueue();
-  const {openProject, showActions, dialogs} = useProjectActions();
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
-  const [selectedDamagedFile, setSelectedDamagedFile] = useState(null);
+  const [selectedCorruptFile, setSelectedCorruptFile] = useState(null);
+  const [actionSheet, setActionSheet] = useState(null);
   const items = useMemo(
     () =>
-      query ? filterEntries(entries, query) : [...damagedFiles, ...entries],
-    [damagedFiles, entries, query],
+      query ? filterEntries(entries, query) : [...corruptFiles, ...entries],
+    [corruptFiles, entries, query],
   );
 
   // A new or edited project moves to the top; keep it in view.
@@ -45,19 +47,32 @@ export default function LibraryGrid() {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [latestProjectId]);
 
+  const openProject = useCallback(
+    (project) => {
+      Keyboard.dismiss();
+      dispatch(startEditing(project));
+      navigation.navigate('Editor');
+    },
+    [dispatch, navigation],
+  );
+
+  const showActions = useCallback((project) => {
+    Keyboard.dismiss();
+    setActionSheet({project, isVisible: true});
+  }, []);
+
   const renderTile = (item) =>
     item.project ? (
       <ProjectTile
         entry={item}
         now={now}
-        requestThumbnail={requestThumbnail}
         onOpen={openProject}
         onShowActions={showActions}
       />
     ) : (
-      <DamagedFileTile
+      <CorruptFileTile
         file={item}
-        onPress={() => setSelectedDamagedFile(item)}
+        onPress={() => setSelectedCorruptFile(item)}
       />
     );
 
@@ -81,11 +96,17 @@ export default function LibraryGrid() {
         }
       />
       <GridFooter />
-      {dialogs}
-      {selectedDamagedFile && (
-        <DamagedFileDialog
-          file={selectedDamagedFile}
-          onDismiss={() => setSelectedDamagedFile(null)}
+      {actionSheet && (
+        <ProjectActions
+          {...actionSheet}
+          onOpen={openProject}
+          onDismiss={() => setActionSheet({...actionSheet, isVisible: false})}
+        />
+      )}
+      {selectedCorruptFile && (
+        <CorruptFileDialog
+          file={selectedCorruptFile}
+          onDismiss={() => setSelectedCorruptFile(null)}
         />
       )}
     </>

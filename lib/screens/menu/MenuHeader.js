@@ -4,8 +4,8 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import {StyleSheet} from 'react-native';
 
 import {IconButton, Row, Text} from '../../components';
+import {useFilePicker} from '../../hooks';
 import {sizes, spacing} from '../../theme';
-import {useFilePicker} from '../import';
 
 const styles = StyleSheet.create({
   header: {minHeight: sizes.header, paddingHorizontal: spacing.screen},

@@ -1,31 +1,38 @@
+import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {Screen, Spinner} from '../../components';
+import {useServices} from '../../hooks';
 import {
-  selectDamagedFiles,
+  selectCorruptFiles,
   selectLibraryEntries,
   selectLibraryStatus,
 } from '../../store/library';
+import {requestLoadModules} from '../../workers/requests';
 import EmptyLibrary from './EmptyLibrary';
 import LibraryFailure from './LibraryFailure';
 import LibraryGrid from './LibraryGrid';
 import MenuHeader from './MenuHeader';
-import {useWorkerWarmUp} from './use-worker-warm-up';
 
 const styles = StyleSheet.create({
   spinner: {flex: 1},
 });
 
 const selectHasFiles = (state) =>
-  selectLibraryEntries(state).length + selectDamagedFiles(state).length > 0;
+  selectLibraryEntries(state).length + selectCorruptFiles(state).length > 0;
 
 /** The home screen: the stored projects, or a prompt to create the first. */
 export default function MenuScreen() {
   const status = useSelector(selectLibraryStatus);
   const hasFiles = useSelector(selectHasFiles);
 
-  useWorkerWarmUp();
+  const {workerPool} = useServices();
+
+  // Starts the first worker while the user chooses. The first real request reports a failure.
+  useEffect(() => {
+    requestLoadModules(workerPool).catch(() => {});
+  }, [workerPool]);
 
   if (status === 'failed') {
     return <LibraryFailure />;

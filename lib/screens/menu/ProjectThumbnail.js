@@ -1,42 +1,38 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import {useEffect, useRef, useState} from 'react';
+import pLimit from 'p-limit';
+import {useCallback, useRef} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
-import {
-  Icon,
-  Spinner,
-  useIsScreenVisible,
-  useServices,
-  useStableCallback,
-} from '../../components';
-import {createJobControl} from '../../renderer/job-control';
+import {Icon, Spinner} from '../../components';
+import {useIsScreenVisible, useJob, useServices} from '../../hooks';
 import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
-import {setThumbnail} from '../../store/library';
+import {refreshThumbnail, setThumbnail} from '../../store/library';
+
+/** Renders one thumbnail at a time, because each render uses every worker. */
+const runSerially = pLimit(1);
 
 /** Shows the stored thumbnail, and requests a new one if it is missing, stale or undecodable. */
-export default function ProjectThumbnail({entry, requestThumbnail}) {
+export default function ProjectThumbnail({entry}) {
   const dispatch = useDispatch();
   const {fileSystem} = useServices();
   const isVisible = useIsScreenVisible();
   const hasDiscardedThumbnailRef = useRef(false);
-  const [hasFailed, setHasFailed] = useState(false);
 
-  useEffect(() => {
-    if (!isVisible || hasCurrentThumbnail(entry)) {
-      return undefined;
-    }
-    const control = createJobControl();
-    requestThumbnail(entry.project.id, control).then((thumbnail) => {
-      if (!thumbnail && !control.isCancelled()) {
-        setHasFailed(true);
-      }
-    });
-    return control.cancel;
-  }, [entry, isVisible, requestThumbnail]);
+  const renderThumbnail = useCallback(
+    (signal) =>
+      runSerially(() => dispatch(refreshThumbnail(entry.project.id, signal))),
+    [dispatch, entry],
+  );
+  const {result} = useJob(
+    renderThumbnail,
+    isVisible && !hasCurrentThumbnail(entry),
+  );
+  const hasFailed = result === null;
 
   // Acts once, so that an error with another cause does not render in a loop.
-  const discardThumbnail = useStableCallback(() => {
+  const discardThumbnail = useLatestCallback(() => {
     if (!hasDiscardedThumbnailRef.current) {
       hasDiscardedThumbnailRef.current = true;
       dispatch(setThumbnail({id: entry.project.id, thumbnail: null}));

@@ -6,7 +6,7 @@ import {formatEditDate} from './format-edit-date';
 import ProjectThumbnail from './ProjectThumbnail';
 
 /** A stored project's thumbnail, name and edit date. */
-function ProjectTile({entry, now, requestThumbnail, onOpen, onShowActions}) {
+function ProjectTile({entry, now, onOpen, onShowActions}) {
   const {project} = entry;
   const showActions = () => onShowActions(project);
   return (
@@ -20,7 +20,7 @@ function ProjectTile({entry, now, requestThumbnail, onOpen, onShowActions}) {
       }}
       onPress={() => onOpen(project)}
       onLongPress={showActions}>
-      <ProjectThumbnail entry={entry} requestThumbnail={requestThumbnail} />
+      <ProjectThumbnail entry={entry} />
     </Tile>
   );
 }

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {useIsScreenVisible} from '../../components';
+import {useIsScreenVisible} from '../../hooks';
 
 const REFRESH_INTERVAL_MS = 60000;
 

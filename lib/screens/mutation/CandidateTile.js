@@ -1,21 +1,14 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import {useMemo} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {
-  cardStyles,
-  Icon,
-  Spinner,
-  Text,
-  Touchable,
-  useServices,
-  useTileRender,
-  useWorkerResult,
-} from '../../components';
+import {cardStyles, Icon, Spinner, Text, Touchable} from '../../components';
+import {useJob, useServices, useTileRender} from '../../hooks';
 import {colors, spacing} from '../../theme';
+import {requestMutateProject} from '../../workers/requests';
 
 const styles = StyleSheet.create({
-  picture: {flex: 1, pointerEvents: 'none'},
+  image: {flex: 1, pointerEvents: 'none'},
   spinner: {...StyleSheet.absoluteFill, backgroundColor: colors.scrim},
   failure: {
     ...StyleSheet.absoluteFill,
@@ -36,26 +29,27 @@ export default function CandidateTile({
   onChoose,
   style,
 }) {
-  const {PixelView} = useServices();
-  const request = useMemo(
-    () => ({type: 'mutateProject', project, seed, strength, aspect}),
-    [aspect, project, seed, strength],
+  const {PixelView, workerPool} = useServices();
+  const mutateProject = useCallback(
+    (signal) =>
+      requestMutateProject(
+        workerPool,
+        {project, seed, strength, aspect},
+        signal,
+      ),
+    [aspect, project, seed, strength, workerPool],
   );
-  const {
-    result: candidate,
-    hasFailed: hasRequestFailed,
-    retryRequest,
-  } = useWorkerResult(request);
+  const {result: candidate, error, retryJob} = useJob(mutateProject);
   const {pixelViewRef, status} = useTileRender(candidate);
-  const hasFailed = hasRequestFailed || status === 'failed';
+  const hasFailed = Boolean(error) || status === 'failed';
   const isPending = !hasFailed && status === 'pending';
   return (
     <Touchable
       label={hasFailed ? `Retry ${label}` : label}
       disabledReason={isPending && 'This variation is still being made.'}
-      onPress={hasFailed ? retryRequest : () => onChoose(candidate)}
-      style={[cardStyles.picture, style]}>
-      <View style={styles.picture}>
+      onPress={hasFailed ? retryJob : () => onChoose(candidate)}
+      style={[cardStyles.image, style]}>
+      <View style={styles.image}>
         <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
       </View>
       {isPending && (

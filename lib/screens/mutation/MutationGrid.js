@@ -1,12 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {
-  cardStyles,
-  FlameTile,
-  Row,
-  Text,
-  useLayoutSize,
-} from '../../components';
+import {cardStyles, FlameTile, Row, Text} from '../../components';
+import {useLayoutSize} from '../../hooks';
 import {colors, spacing} from '../../theme';
 import CandidateTile from './CandidateTile';
 
@@ -46,7 +41,7 @@ export default function MutationGrid({project, seed, ...candidateProps}) {
         accessible
         role="img"
         aria-label="Current version"
-        style={[cardStyles.picture, styles.current, tileSize]}>
+        style={[cardStyles.image, styles.current, tileSize]}>
         <FlameTile project={project} />
       </View>
     ) : (

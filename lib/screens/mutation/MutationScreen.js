@@ -12,9 +12,9 @@ import {
   PreviewScreen,
   ScreenScrollView,
   SegmentedControl,
-  useIsNarrowWindow,
 } from '../../components';
-import {createSeed} from '../../engine/random';
+import {useIsNarrowWindow} from '../../hooks';
+import {createSeed} from '../../math/random';
 import {selectProject, updateProject} from '../../store/editor';
 import {spacing} from '../../theme';
 import MutationGrid from './MutationGrid';

@@ -12,8 +12,8 @@ import {
   NameDialog,
   Section,
   Text,
-  useSetting,
 } from '../../components';
+import {useSetting} from '../../hooks';
 import {BUILT_IN_PALETTES} from '../../project/built-in-palettes';
 import {createUniqueName} from '../../project/names';
 import {spacing} from '../../theme';

@@ -11,8 +11,8 @@ import {
   LiveFlame,
   PreviewScreen,
   UndoButton,
-  useBackButton,
 } from '../../components';
+import {useBackButton} from '../../hooks';
 import {selectProject, updateProject} from '../../store/editor';
 import {spacing} from '../../theme';
 import PaletteLibrary from './PaletteLibrary';
@@ -54,7 +54,7 @@ export default function PaletteScreen() {
       preview={
         <LiveFlame
           project={project}
-          style={[cardStyles.picture, styles.preview]}
+          style={[cardStyles.image, styles.preview]}
         />
       }>
       {isLibraryOpen ? (

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 
-import {Gradient, HorizontalDragArea, useLayoutSize} from '../../components';
+import {Gradient, HorizontalDragArea} from '../../components';
+import {useLayoutSize} from '../../hooks';
 import {isEdgeStop, moveStop} from '../../project/stop-edits';
 import {radii, sizes} from '../../theme';
 import StopMarker, {EDGE_TARGET_SIZE} from './StopMarker';
@@ -34,6 +35,8 @@ export default function StopBar({
   onSelect,
   onAdd,
   onEdit,
+  onDragStart,
+  onDragEnd,
 }) {
   const [size, handleLayout] = useLayoutSize();
   const barWidth = size && size.width - 2 * BAR_MARGIN;
@@ -50,7 +53,7 @@ export default function StopBar({
     return nearest?.index;
   }
 
-  function grabStop(startX) {
+  function startStopDrag(startX) {
     const stopIndex = findStopIndex(startX);
     if (stopIndex === undefined) {
       return null;
@@ -59,6 +62,7 @@ export default function StopBar({
     if (isEdgeStop(stops, stopIndex)) {
       return null;
     }
+    onDragStart();
     return (x) =>
       onEdit(
         moveStop(
@@ -83,7 +87,8 @@ export default function StopBar({
       testID="stop-bar"
       role="radiogroup"
       aria-label="Stops"
-      onGrab={grabStop}
+      onDragStart={startStopDrag}
+      onDragEnd={onDragEnd}
       onTap={selectOrAddStop}
       onLayout={handleLayout}
       style={styles.area}>

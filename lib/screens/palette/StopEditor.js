@@ -8,11 +8,12 @@ import {useDispatch} from 'react-redux';
 import {ColorPicker} from '../../color-picker';
 import {
   IconButton,
-  NumberField,
   Row,
   ScreenScrollView,
   Text,
+  UndoableNumberField,
 } from '../../components';
+import {useUndoStep} from '../../hooks';
 import {LIMITS} from '../../project/limits';
 import {
   deleteStop,
@@ -35,6 +36,7 @@ const styles = StyleSheet.create({
 /** Adds, moves, deletes and recolors `stops`. */
 export default function StopEditor({stops, onChange}) {
   const dispatch = useDispatch();
+  const {beginUndoStep, endUndoStep} = useUndoStep();
   const [requestedIndex, setRequestedIndex] = useState(0);
   // Undo can remove the selected stop.
   const stopIndex = Math.min(requestedIndex, stops.length - 1);
@@ -73,6 +75,8 @@ export default function StopEditor({stops, onChange}) {
         onSelect={setRequestedIndex}
         onAdd={addStop}
         onEdit={applyEdit}
+        onDragStart={beginUndoStep}
+        onDragEnd={endUndoStep}
       />
       <Row style={styles.actions}>
         <Text variant="caption" color="secondary" style={styles.hint}>
@@ -100,9 +104,14 @@ export default function StopEditor({stops, onChange}) {
         />
       </Row>
       <ScreenScrollView>
-        <ColorPicker color={color} onChange={recolorStop} />
+        <ColorPicker
+          color={color}
+          onChange={recolorStop}
+          onDragStart={beginUndoStep}
+          onDragEnd={endUndoStep}
+        />
         {!isEdge && (
-          <NumberField
+          <UndoableNumberField
             label="Position"
             value={pos}
             range={INNER_STOP_RANGE}

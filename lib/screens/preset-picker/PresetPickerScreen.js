@@ -1,23 +1,27 @@
 import Dices from 'lucide-react-native/icons/dices';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {Header, Screen, Section, TileGrid, useServices} from '../../components';
-import {createSeed} from '../../engine/random';
+import {PRESET_THUMBNAILS} from '../../../assets/presets';
+import {Header, Screen, Section, Tile, TileGrid} from '../../components';
+import {useServices} from '../../hooks';
+import {createSeed} from '../../math/random';
 import {createProject} from '../../project/create-project';
+import {describeProject} from '../../project/describe-project';
 import {PRESETS} from '../../project/presets';
 import {startEditing} from '../../store/autosave';
 import {addProject} from '../../store/library';
 import {showNotice} from '../../store/notice-slice';
 import {spacing} from '../../theme';
-import PresetTile from './PresetTile';
+import {requestGenerateRandomProject} from '../../workers/requests';
 import StarterCard from './StarterCard';
 
 const styles = StyleSheet.create({
   listHeader: {gap: spacing.screen, marginBottom: spacing.sm},
   starters: {flexDirection: 'row', gap: spacing.md},
+  image: {width: '100%', height: '100%'},
 });
 
 /** Starts a new project from nothing, at random or from a preset, and opens it in the Editor. */
@@ -45,17 +49,22 @@ export default function PresetPickerScreen({navigation}) {
   }
 
   const generateRandomProject = () =>
-    workerPool.sendRequest({type: 'generateRandomProject', seed: createSeed()});
+    requestGenerateRandomProject(workerPool, {seed: createSeed()});
 
   return (
     <Screen isWide header={<Header title="New piece" />}>
       <TileGrid
         data={PRESETS}
         renderTile={(preset) => (
-          <PresetTile
-            preset={preset}
-            onPress={() => startProject(preset.id, () => preset)}
-          />
+          <Tile
+            title={preset.name}
+            caption={describeProject(preset)}
+            onPress={() => startProject(preset.id, () => preset)}>
+            <Image
+              source={PRESET_THUMBNAILS.get(preset.id)}
+              style={styles.image}
+            />
+          </Tile>
         )}
         ListHeaderComponent={
           <View style={styles.listHeader}>

@@ -1,15 +1,11 @@
 import {StyleSheet} from 'react-native';
 
-import {
-  Text,
-  TouchArea,
-  useCameraListeners,
-  useLayoutSize,
-} from '../../components';
-import {subtractVectors} from '../../engine/vector';
+import {Text, TouchArea} from '../../components';
+import {fitSize} from '../../components/output';
+import {useCameraListeners, useLayoutSize} from '../../hooks';
+import {subtractVectors} from '../../math/vector';
 import {spacing} from '../../theme';
-import {fitSize} from '../export';
-import CropPicture from './CropPicture';
+import CropImage from './CropImage';
 
 const styles = StyleSheet.create({
   area: {flex: 1},
@@ -17,11 +13,11 @@ const styles = StyleSheet.create({
 });
 
 /** Gives the listeners their points relative to `origin`. */
-function translateListeners({onGrab, onTap}, origin) {
+function translateListeners({onDragStart, onTap}, origin) {
   const translatePoint = (point) => subtractVectors(point, origin);
   return {
-    onGrab() {
-      const handleMotion = onGrab();
+    onDragStart() {
+      const handleMotion = onDragStart();
       return ({from, to, ...motion}) =>
         handleMotion({
           ...motion,
@@ -35,7 +31,7 @@ function translateListeners({onGrab, onTap}, origin) {
 
 /**
  * Shows the exact crop of `request`, and turns touches into camera changes. The space around the
- * crop takes touches too, because two fingers do not fit on a narrow one.
+ * crop takes touches too, because two pointers do not fit on a narrow one.
  */
 export default function CropPreview({request, onCameraChange}) {
   const [layoutSize, handleLayout] = useLayoutSize();
@@ -58,7 +54,7 @@ export default function CropPreview({request, onCameraChange}) {
         onLayout={handleLayout}
         style={styles.area}>
         {layoutSize && (
-          <CropPicture
+          <CropImage
             request={request}
             width={cropSize.width}
             height={cropSize.height}

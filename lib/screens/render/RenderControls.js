@@ -7,10 +7,10 @@ import {
   Section,
   SegmentedControl,
   SwitchRow,
-  useSetting,
 } from '../../components';
+import {QualityPicker} from '../../components/output';
+import {useIsWallpaperSupported, useSetting} from '../../hooks';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
-import {QualityPicker, useIsWallpaperSupported} from '../export';
 import {getOutputSize, getPassesByQuality} from './render-sizes';
 import SizePicker from './SizePicker';
 

@@ -2,10 +2,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {Button, Header, PreviewScreen, useSetting} from '../../components';
+import {Button, Header, PreviewScreen} from '../../components';
+import {ExportFooter} from '../../components/output';
+import {useRenderSpeed, useSetting} from '../../hooks';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
 import {selectProject} from '../../store/editor';
-import {ExportFooter, useRenderSpeed} from '../export';
 import CropPreview from './CropPreview';
 import {getOutputSize, getPassesByQuality} from './render-sizes';
 import RenderControls from './RenderControls';
@@ -26,7 +27,7 @@ const START_LABELS = {
   wallpaper: 'Render wallpaper',
 };
 
-/** @returns {import('../../store/render-job/output-plan').RenderRequest} */
+/** @returns {import('../../exporter/output-plan').RenderRequest} */
 function createRequest(project, options, sizeId) {
   const {outputType, quality, durationSec} = options;
   const size = getOutputSize(outputType, sizeId);

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
+import {OptionTile} from '../../components/output';
 import {scaleSize} from '../../renderer/image-size';
 import {colors} from '../../theme';
-import {OptionTile} from '../export';
 
 /** Outlines of equal area look equally large. */
 const OUTLINE_AREA = 24 ** 2;

@@ -18,7 +18,7 @@ export const SIZE_PRESETS = [
   {id: '3840x2160', label: '4K'},
 ];
 
-/** The grain of a larger image is finer, so fewer passes look as smooth. */
+/** The noise of a larger image is finer, so fewer passes look as smooth. */
 const PASS_TIERS = [
   {maxPixelCount: 1.6e6, passes: {draft: 15, good: 60, fine: 150, best: 400}},
   {maxPixelCount: 12e6, passes: {draft: 8, good: 25, fine: 80, best: 250}},
@@ -26,8 +26,8 @@ const PASS_TIERS = [
 ];
 
 /**
- * @param {string} sizeId An invalid one, from a damaged settings file, gives the square.
- * @returns {import('../../engine/camera').Size} In physical pixels.
+ * @param {string} sizeId An invalid one, from a corrupt settings file, gives the square.
+ * @returns {import('../../engine/camera').Size} The size in physical pixels.
  */
 export function resolveSize(sizeId) {
   if (sizeId === SCREEN_SIZE_ID) {

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {useServices} from '../../components';
+import {PlaybackButton} from '../../components/output';
+import {usePlayback, useServices} from '../../hooks';
 import {showNotice} from '../../store/notice-slice';
-import {PlaybackButton, usePlayback} from '../export';
 
 /**
  * Plays a finished GIF or MP4 over its last frame. That frame shows before playback starts, after

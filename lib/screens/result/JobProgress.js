@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
 import {Button, Row, Text} from '../../components';
+import {formatEstimate} from '../../components/output';
 import {colors, radii, sizes, spacing} from '../../theme';
-import {formatEstimate} from '../export';
 import {useRemainingTime} from './use-remaining-time';
 
 const styles = StyleSheet.create({
-  // As high as the button that replaces it, so that the picture stays where it is.
+  // As high as the button that replaces it, so that the image stays where it is.
   status: {minHeight: sizes.button, gap: spacing.sm},
   statusText: {flex: 1},
   track: {

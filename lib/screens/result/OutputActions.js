@@ -4,7 +4,8 @@ import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {StyleSheet} from 'react-native';
 
-import {Button, Row, useFontScale} from '../../components';
+import {Button, Row} from '../../components';
+import {useFontScale} from '../../hooks';
 import PhotoPermissionDialog from './PhotoPermissionDialog';
 import {useDestinations} from './use-destinations';
 

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
 import {Text} from '../../components';
-import {planOutput} from '../../store/render-job';
+import {describeFile} from '../../components/output';
+import {planOutput} from '../../exporter/output-plan';
 import {spacing} from '../../theme';
-import {describeFile} from '../export';
 
 /** A longer name gets a smaller font, so that all of it fits on a small phone. */
 const MAX_TITLE_LENGTH = 30;

@@ -1,6 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {canFitSidebar, Screen, useLayoutSize} from '../../components';
+import {canFitSidebar, Screen} from '../../components';
+import {useLayoutSize} from '../../hooks';
 import {sizes, spacing} from '../../theme';
 
 const styles = StyleSheet.create({
@@ -13,7 +14,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.lg,
   },
   landscapeBody: {flexDirection: 'row', marginBottom: spacing.xxl},
-  picture: {flex: 1},
+  image: {flex: 1},
   sidebar: {
     width: sizes.sidebar,
     justifyContent: 'center',
@@ -24,19 +25,19 @@ const styles = StyleSheet.create({
 });
 
 /**
- * Gives `picture` all the space that `caption` and the controls in `children` leave. They go below
+ * Gives `image` all the space that `caption` and the controls in `children` leave. They go below
  * it, or beside it in landscape.
  */
 export default function ResultLayout({
   header,
-  picture,
+  image,
   aspectRatio,
   caption,
   children,
 }) {
   const hasSidebar = canFitSidebar(useWindowDimensions());
   const [bodySize, handleLayout] = useLayoutSize();
-  // Keeps the caption next to a picture that does not need the whole height.
+  // Keeps the caption next to an image that does not need the whole height.
   const heightLimit = bodySize &&
     !hasSidebar && {maxHeight: bodySize.width / aspectRatio};
   return (
@@ -44,7 +45,7 @@ export default function ResultLayout({
       <View
         onLayout={handleLayout}
         style={[styles.body, hasSidebar && styles.landscapeBody]}>
-        <View style={[styles.picture, heightLimit]}>{picture}</View>
+        <View style={[styles.image, heightLimit]}>{image}</View>
         <View style={hasSidebar && styles.sidebar}>
           {caption}
           {hasSidebar && <View style={styles.controls}>{children}</View>}

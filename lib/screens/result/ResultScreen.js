@@ -1,16 +1,37 @@
-import {useEffect} from 'react';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 
-import {Button, Header, LabelledPixels} from '../../components';
-import {planOutput} from '../../store/render-job';
-import {PictureFrame, useIsWallpaperSupported} from '../export';
+import {Button, ConfirmDialog, Header, LabelledPixels} from '../../components';
+import {ImageBox} from '../../components/output';
+import {planOutput} from '../../exporter/output-plan';
+import {useIsWallpaperSupported} from '../../hooks';
 import ClipPlayer from './ClipPlayer';
 import JobFailure from './JobFailure';
 import JobProgress from './JobProgress';
-import LeaveGuard from './LeaveGuard';
 import OutputActions from './OutputActions';
 import OutputCaption from './OutputCaption';
 import ResultLayout from './ResultLayout';
 import {useRenderJob} from './use-render-job';
+
+/** While it is mounted, asks before any navigation that would remove the screen. */
+function LeaveGuard() {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(true, ({data}) => setBlockedAction(data.action));
+  return (
+    blockedAction && (
+      <ConfirmDialog
+        isDestructive
+        title="Stop rendering?"
+        message="The progress so far will be lost."
+        cancelLabel="Keep going"
+        confirmLabel="Stop"
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onDismiss={() => setBlockedAction(null)}
+      />
+    )
+  );
+}
 
 function listDestinations(outputType, isWallpaperSupported) {
   if (outputType === 'wallpaper') {
@@ -60,14 +81,14 @@ export default function ResultScreen({navigation, route}) {
         header={
           <Header title={file ? 'Ready' : 'Rendering'} actions={doneButton} />
         }
-        picture={
-          <PictureFrame size={request} isTransparent={request.isTransparent}>
+        image={
+          <ImageBox size={request} isTransparent={request.isTransparent}>
             <LabelledPixels
               ref={pixelViewRef}
               label={`Render of ${request.project.name}`}
             />
             {file && frameCount > 1 && <ClipPlayer file={file} />}
-          </PictureFrame>
+          </ImageBox>
         }
         aspectRatio={request.width / request.height}
         caption={<OutputCaption request={request} fileSize={job.fileSize} />}>

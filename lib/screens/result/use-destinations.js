@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {useServices} from '../../components';
 import {ERROR_CODES} from '../../errors';
+import {useServices} from '../../hooks';
 import {showNotice} from '../../store/notice-slice';
 
 /**

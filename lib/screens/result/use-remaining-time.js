@@ -1,15 +1,15 @@
 import {useEffect, useRef, useState} from 'react';
 
-import {useIsAppActive} from '../../components';
+import {useIsAppActive} from '../../hooks';
 
 /** The estimate from before the start counts as much as this many seconds of measurement. */
 const INITIAL_ESTIMATE_WEIGHT_SEC = 5;
 
 /**
  * Estimates from the job's own rate, measured since the app last became active.
- * @param {number} progress From 0 to 1.
+ * @param {number} progress A fraction from 0 to 1.
  * @param {number | null} estimatedSec The whole duration, as estimated before the start.
- * @returns {number | null} In seconds.
+ * @returns {number | null} The remaining time in seconds.
  */
 export function useRemainingTime(progress, estimatedSec) {
   const isAppActive = useIsAppActive();

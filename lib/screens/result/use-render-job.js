@@ -1,8 +1,7 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {useIsAppActive, useServices} from '../../components';
-import {createJobControl} from '../../renderer/job-control';
+import {useJob, useServices} from '../../hooks';
 import {
   resetRenderJob,
   runRenderJob,
@@ -10,45 +9,34 @@ import {
 } from '../../store/render-job';
 
 /**
- * Runs `request` while the component is mounted. The job keeps the screen awake, and pauses while
- * the app is not active.
- * @param {import('../../store/render-job/output-plan').RenderRequest} request
+ * Runs `request` while the component is mounted. The job keeps the screen awake.
+ * @param {import('../../exporter/output-plan').RenderRequest} request
  * @returns {{
- *   job: import('../../store/render-job/render-job-slice').RenderJob,
+ *   job: import('../../store/render-job').RenderJob,
  *   isInProgress: boolean,
  *   pixelViewRef: React.RefObject,
  *   cancelJob: () => void,
  *   retryJob: () => void,
- * }} The `PixelView` of `pixelViewRef` shows the picture as it forms.
+ * }} The `PixelView` of `pixelViewRef` shows the image as it forms.
  */
 export function useRenderJob(request) {
   const dispatch = useDispatch();
   const {deviceCapabilities} = useServices();
   const job = useSelector(selectRenderJob);
-  const isAppActive = useIsAppActive();
   const pixelViewRef = useRef(null);
-  const attemptRef = useRef(null);
-  const [attemptIndex, setAttemptIndex] = useState(0);
+  const [isCancelled, setIsCancelled] = useState(false);
   const isInProgress = job.state === 'running' || job.state === 'encoding';
 
-  useEffect(() => {
-    const control = createJobControl();
-    const onPreview = (frame) => pixelViewRef.current?.drawFrame(frame);
-    const {abort} = dispatch(runRenderJob({request, control, onPreview}));
-    attemptRef.current = {control, abort};
-    return () => {
-      abort();
-      dispatch(resetRenderJob());
-    };
-  }, [attemptIndex, dispatch, request]);
+  const runJob = useCallback(
+    (signal) => {
+      const onPreview = (frame) => pixelViewRef.current?.drawFrame(frame);
+      return dispatch(runRenderJob({request, onPreview}, {signal}));
+    },
+    [dispatch, request],
+  );
+  const {retryJob} = useJob(runJob, !isCancelled);
 
-  useEffect(() => {
-    const {control} = attemptRef.current;
-    if (!isAppActive) {
-      control.pause();
-    }
-    return control.resume;
-  }, [attemptIndex, isAppActive, request]);
+  useEffect(() => () => dispatch(resetRenderJob()), [dispatch]);
 
   useEffect(() => {
     deviceCapabilities.setKeepAwake(isInProgress);
@@ -59,7 +47,7 @@ export function useRenderJob(request) {
     job,
     isInProgress,
     pixelViewRef,
-    cancelJob: () => attemptRef.current.abort(),
-    retryJob: () => setAttemptIndex(attemptIndex + 1),
+    cancelJob: () => setIsCancelled(true),
+    retryJob,
   };
 }

@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet} from 'react-native';
 
-import {Icon, ListRow, Row, Text, useServices} from '../../components';
+import {Icon, ListRow, Row, Text} from '../../components';
+import {useServices} from '../../hooks';
 import {sizes} from '../../theme';
 import SettingsGroup from './SettingsGroup';
 

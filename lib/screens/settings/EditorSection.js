@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {SegmentedControl, SnapSwitch, Text, useSetting} from '../../components';
+import {SegmentedControl, SnapSwitch, Text} from '../../components';
+import {useSetting} from '../../hooks';
 import {spacing} from '../../theme';
 import SettingsGroup from './SettingsGroup';
 

@@ -4,11 +4,12 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {Icon, ListRow, Row, Spinner, Text, useSetting} from '../../components';
+import {Icon, ListRow, Row, Spinner, Text} from '../../components';
+import {useSetting} from '../../hooks';
+import {describeCounts} from '../../project/describe-project';
 import {selectLibraryEntries} from '../../store/library';
 import {shareLibrary} from '../../store/sharing';
 import {spacing} from '../../theme';
-import {describeCounts} from '../import';
 import SettingsGroup from './SettingsGroup';
 
 const styles = StyleSheet.create({

@@ -1,6 +1,5 @@
-import {Header, Screen} from '../../components';
+import {Header, Screen, ScreenScrollView, Text} from '../../components';
 import LicenseList from './LicenseList';
-import LicenseText from './LicenseText';
 
 /** Lists the fonts and packages in the app, or shows the text of the route's `license` param. */
 export default function LicensesScreen({navigation, route}) {
@@ -8,7 +7,14 @@ export default function LicensesScreen({navigation, route}) {
   return (
     <Screen header={<Header title={license ? 'License' : 'Licenses'} />}>
       {license ? (
-        <LicenseText license={license} />
+        <ScreenScrollView tabIndex={0}>
+          <Text role="heading" variant="bodyBold">
+            {license.name}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {license.text}
+          </Text>
+        </ScreenScrollView>
       ) : (
         <LicenseList
           onSelect={(item) => navigation.push('Licenses', {license: item})}

@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import {G, Path} from 'react-native-svg';
 
-import {formatDots} from '../../components/frames';
-import {applyAffine} from '../../engine/affine';
+import {formatDots} from '../../components/handles';
 import {getGradientColor} from '../../engine/palette';
+import {applyAffine} from '../../math/affine';
 
 /** Dots appear in this many groups, each drawn as one path for each color. */
 const GROUP_COUNT = 24;

@@ -1,8 +1,8 @@
 import {Circle, G} from 'react-native-svg';
 
-import {formatPolyline, OutlinedPath} from '../../components/frames';
-import {applyAffine} from '../../engine/affine';
-import {clampToRange, interpolateLinear} from '../../engine/math';
+import {formatPolyline, OutlinedPath} from '../../components/handles';
+import {applyAffine} from '../../math/affine';
+import {clampToRange, interpolateLinear} from '../../math/scalar';
 import {colors} from '../../theme';
 
 const ARC_POINT_COUNT = 20;

@@ -3,21 +3,15 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {
-  Button,
-  Card,
-  IconButton,
-  Row,
-  Text,
-  useIsNarrowWindow,
-} from '../../components';
+import {Button, Card, IconButton, Row, Text} from '../../components';
+import {useIsNarrowWindow} from '../../hooks';
 import {radii, spacing} from '../../theme';
 import StepDots from './StepDots';
 
 const styles = StyleSheet.create({
   card: {alignSelf: 'center', width: '100%', maxWidth: 520, gap: spacing.md},
   texts: {gap: spacing.xs},
-  // A longer message scrolls, so that the card leaves the picture in view.
+  // A longer message scrolls, so that the card leaves the image in view.
   message: {maxHeight: 126},
   stepNumber: {flex: 1, textAlign: 'center'},
   nextButton: {minWidth: 76, borderRadius: radii.button},

@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {getTargetAppearance, useAnimationFrames} from '../../components';
+import {getTargetAppearance} from '../../components';
 import {
-  ArrowFrame,
+  AffineHandles,
   createDefaultLayout,
   Overlay,
-} from '../../components/frames';
+} from '../../components/handles';
+import {useAnimationFrames} from '../../hooks';
 import {LENS_ID} from '../../project/limits';
 import {findTarget} from '../../project/targets';
 import SampleCloud from './SampleCloud';
@@ -17,17 +18,17 @@ const STEP_DURATION_MS = 5000;
 /** A finished trail stays this long before it starts again. */
 const LOOP_PAUSE_MS = 1200;
 
-/** Opacity of the background over the picture while a trail is shown. */
+/** Opacity of the background over the image while a trail is shown. */
 const TRAIL_COVER_OPACITY = 0.55;
 
-/** In the last step, the dots fade into the picture from this progress on. */
+/** In the last step, the dots fade into the image from this progress on. */
 const FADE_START = 0.7;
 
 const styles = StyleSheet.create({
   cover: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
 });
 
-/** Animates one `TraceStep` over the picture. A step that starts paused is shown complete. */
+/** Animates one `TraceStep` over the image. A step that starts paused is shown complete. */
 export default function TraceCanvas({project, step, samples, view, isPlaying}) {
   const {segments, targetId} = step;
   const [elapsedMs, setElapsedMs] = useState(isPlaying ? 0 : STEP_DURATION_MS);
@@ -54,7 +55,7 @@ export default function TraceCanvas({project, step, samples, view, isPlaying}) {
       />
       {targetId !== undefined && (
         <Overlay>
-          <ArrowFrame
+          <AffineHandles
             isSelected
             layout={createDefaultLayout(findTarget(project, targetId), view)}
             appearance={getTargetAppearance(project, targetId)}

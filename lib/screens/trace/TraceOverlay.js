@@ -1,23 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {
-  Header,
-  LivePixels,
-  RenderFailure,
-  TopScrim,
-  useFontScale,
-  useLayoutSize,
-  useWorkerResult,
-} from '../../components';
+import {Header, LivePixels, RenderFailure, TopScrim} from '../../components';
 import {insetViewport} from '../../engine/camera';
+import {useFontScale, useJob, useLayoutSize, useServices} from '../../hooks';
 import {sizes} from '../../theme';
+import {requestTraceOrbit} from '../../workers/requests';
 import TracePlayer from './TracePlayer';
 import TraceProgress from './TraceProgress';
 
-/** Reserved for the card. It is constant, so that the picture does not move between steps. */
+/** Reserved for the card. It is constant, so that the image does not move between steps. */
 const CARD_HEIGHT = 230;
 
 const styles = StyleSheet.create({
@@ -30,13 +24,12 @@ export default function TraceOverlay({navigation, route}) {
   const insets = useSafeAreaInsets();
   const [screenSize, handleLayout] = useLayoutSize();
   const cardHeight = CARD_HEIGHT * useFontScale();
-  const request = useMemo(() => ({type: 'traceOrbit', project}), [project]);
-  const {
-    result: trace,
-    isPending,
-    hasFailed,
-    retryRequest,
-  } = useWorkerResult(request);
+  const {workerPool} = useServices();
+  const traceOrbit = useCallback(
+    (signal) => requestTraceOrbit(workerPool, {project}, signal),
+    [project, workerPool],
+  );
+  const {result: trace, status, retryJob} = useJob(traceOrbit);
   const size = useMemo(
     () =>
       screenSize &&
@@ -55,7 +48,7 @@ export default function TraceOverlay({navigation, route}) {
         styles.screen,
         {paddingTop: insets.top, backgroundColor: project.background},
       ]}>
-      {size && !hasFailed && (
+      {size && status !== 'failed' && (
         <LivePixels project={project} size={size}>
           {trace && (
             <TracePlayer
@@ -67,8 +60,8 @@ export default function TraceOverlay({navigation, route}) {
           )}
         </LivePixels>
       )}
-      {isPending && <TraceProgress />}
-      {hasFailed && <RenderFailure onRetry={retryRequest} />}
+      {status === 'pending' && <TraceProgress />}
+      {status === 'failed' && <RenderFailure onRetry={retryJob} />}
       <TopScrim background={project.background} />
       <Header title="See how" backIcon={X} backLabel="Close" />
     </View>

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useIsScreenVisible} from '../../components';
-import {createFrameView} from '../../components/frames';
+import {createHandleView} from '../../components/handles';
+import {useIsScreenVisible} from '../../hooks';
 import {spacing} from '../../theme';
 import StepCard from './StepCard';
 import {createTraceSteps} from './trace-steps';
@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
   card: {position: 'absolute', left: spacing.lg, right: spacing.lg},
 });
 
-/** Steps through `trace`: an animation over the picture, and a card that explains it. */
+/** Steps through `trace`: an animation over the image, and a card that explains it. */
 export default function TracePlayer({project, trace, size, onFinish}) {
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
@@ -25,7 +25,7 @@ export default function TracePlayer({project, trace, size, onFinish}) {
     [project, trace],
   );
   const view = useMemo(
-    () => createFrameView(project.camera, size),
+    () => createHandleView(project.camera, size),
     [project.camera, size],
   );
   return (

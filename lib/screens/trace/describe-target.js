@@ -1,14 +1,14 @@
+import {getBendDefinition} from '../../engine/bends';
+import {getBends} from '../../engine/transform';
 import {
   getAxisVector,
   getDeterminant,
   getMeanAxisLength,
   getOrigin,
-} from '../../engine/affine';
-import {getBendDefinition} from '../../engine/bends';
-import {convertToDegrees, TAU} from '../../engine/math';
-import {getBends} from '../../engine/transform';
-import {getAngle, getLength} from '../../engine/vector';
-import {getAxisAngle} from '../../project/frame-edits';
+} from '../../math/affine';
+import {convertToDegrees, TAU} from '../../math/scalar';
+import {getAngle, getLength} from '../../math/vector';
+import {getAxisAngle} from '../../project/affine-edits';
 
 /** Smaller differences from the identity are not mentioned. */
 const TOLERANCE = 0.01;
@@ -28,7 +28,7 @@ const DIRECTIONS = [
   'up and right',
 ];
 
-/** @typedef {{verb: string, detail: string}} Effect Reads as "verb the picture detail". */
+/** @typedef {{verb: string, detail: string}} Effect Reads as "verb the image detail". */
 
 function describeOrientation(affine) {
   if (getDeterminant(affine) < 0) {

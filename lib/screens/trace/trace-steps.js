@@ -1,7 +1,7 @@
 import {createSymmetryAffines} from '../../engine/symmetry';
 import {formatCount} from '../../project/describe-project';
 import {LENS_ID} from '../../project/limits';
-import {getMoveShare} from '../../project/targets';
+import {getMoveProbability} from '../../project/targets';
 import {describeFrequency} from './describe-frequency';
 import {describeTarget} from './describe-target';
 
@@ -26,7 +26,7 @@ function createMoveStep(project, trace, moveIndex) {
   const {summary, sentence} = describeTarget(move);
   return {
     title: `Move ${moveIndex + 1} ${summary}`,
-    message: `The point picks this Move ${describeFrequency(getMoveShare(project, move.id))}. ${sentence}`,
+    message: `The point picks this Move ${describeFrequency(getMoveProbability(project, move.id))}. ${sentence}`,
     segments: trace.moveSegments[moveIndex],
     targetId: move.id,
   };

@@ -1,14 +1,14 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-import {extractAffine, isIdentityAffine} from '../../engine/affine';
 import {createBend, getBendDefinition} from '../../engine/bends';
 import {getBends} from '../../engine/transform';
+import {extractAffine, isIdentityAffine} from '../../math/affine';
 import {createLens} from '../../project/create-project';
 import {LENS_ID, LIMITS} from '../../project/limits';
 import {findTarget} from '../../project/targets';
 
 function appendBend(move, type) {
-  // An empty list means linear. Some bends would erase the picture if they replaced it.
+  // An empty list means linear. Some bends would erase the image if they replaced it.
   if (move.bends.length === 0 && getBendDefinition(type).needsLinearBase) {
     move.bends.push(createBend('linear'));
   }
@@ -45,14 +45,13 @@ const projectSlice = createSlice({
         return;
       }
       project.moves = project.moves.filter((move) => move.id !== moveId);
-      // A later Move can get the same id, and must not inherit these changes.
       if (project.clip) {
         project.clip.changes = project.clip.changes.filter(
           (change) => change.targetId !== moveId,
         );
       }
     },
-    setFrameAffine(project, {payload: {targetId, isPost, affine}}) {
+    setTargetAffine(project, {payload: {targetId, isPost, affine}}) {
       const target = findTarget(project, targetId);
       if (!target) {
         return;
@@ -98,7 +97,7 @@ const projectSlice = createSlice({
 
 /**
  * The edits of the open project. The controls keep payload values within `LIMITS`. The edits that
- * a drag repeats ignore a missing target, which a second finger can remove with Delete or Undo.
+ * a drag repeats ignore a missing target, which a second pointer can remove with Delete or Undo.
  */
 export const {
   addBend,
@@ -107,7 +106,7 @@ export const {
   removeBend,
   setBendAmount,
   setBendParameter,
-  setFrameAffine,
+  setTargetAffine,
   setLensEnabled,
   updateMove,
   updateProject,

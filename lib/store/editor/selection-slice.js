@@ -39,10 +39,7 @@ const selectionSlice = createSlice({
     builder
       .addCase(openProject, () => initialState)
       .addCase(insertMove, (selection, {payload: {id}}) => {
-        // A new Move can have the id of a deleted one, and must not inherit its state.
         selection.targetId = id;
-        selection.postTargetId = null;
-        delete selection.currentBendTypes[id];
       }),
 });
 

@@ -2,7 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {getBends} from '../../engine/transform';
 import {LENS_ID} from '../../project/limits';
-import {findTarget, getFrameAffine} from '../../project/targets';
+import {findTarget, getTargetAffine} from '../../project/targets';
 
 /** The project last opened, with its edits; `null` before the first. */
 export const selectProject = (state) => state.history.snapshots.present;
@@ -49,7 +49,7 @@ export function selectSelectedTargetId(state) {
   return targetIds.includes(targetId) ? targetId : targetIds[0];
 }
 
-/** Whether the target's frame shows its post affine. */
+/** Whether the target's handles show its post affine. */
 export const selectIsPostEdited = (state, targetId) =>
   state.selection.postTargetId === targetId;
 
@@ -57,9 +57,9 @@ export const selectIsPostEdited = (state, targetId) =>
 export const selectTarget = (state, targetId) =>
   findTarget(selectProject(state), targetId);
 
-/** The affine that the target's frame shows. Compare the result with `shallowEqual`. */
-export const selectFrameAffine = (state, targetId) =>
-  getFrameAffine(
+/** The affine that the target's handles show. Compare the result with `shallowEqual`. */
+export const selectEditedAffine = (state, targetId) =>
+  getTargetAffine(
     selectTarget(state, targetId),
     selectIsPostEdited(state, targetId),
   );

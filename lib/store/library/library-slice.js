@@ -20,7 +20,7 @@ const librarySlice = createSlice({
   name: 'library',
   initialState: entryAdapter.getInitialState({
     status: 'loading',
-    damagedFiles: [],
+    corruptFiles: [],
     /** The names of the new projects whose first save has not finished. */
     reservedNames: [],
   }),
@@ -28,9 +28,9 @@ const librarySlice = createSlice({
     setLibraryStatus(library, {payload: status}) {
       library.status = status;
     },
-    setListing(library, {payload: {entries, damagedFiles}}) {
+    setListing(library, {payload: {entries, corruptFiles}}) {
       entryAdapter.setAll(library, entries);
-      library.damagedFiles = damagedFiles;
+      library.corruptFiles = corruptFiles;
     },
     reserveNames(library, {payload: names}) {
       library.reservedNames = library.reservedNames.concat(names);
@@ -53,7 +53,7 @@ const librarySlice = createSlice({
     },
     removeEntry(library, {payload: id}) {
       entryAdapter.removeOne(library, id);
-      library.damagedFiles = library.damagedFiles.filter(
+      library.corruptFiles = library.corruptFiles.filter(
         (file) => file.id !== id,
       );
     },
@@ -82,7 +82,7 @@ export const {selectAll: selectLibraryEntries, selectById: selectLibraryEntry} =
 export const selectLibraryStatus = (state) => state.library.status;
 
 /** The project files that could not be read. */
-export const selectDamagedFiles = (state) => state.library.damagedFiles;
+export const selectCorruptFiles = (state) => state.library.corruptFiles;
 
 /** The stored projects, the latest edit first. */
 export const selectStoredProjects = createSelector(

@@ -1,9 +1,9 @@
 import {addListener} from '@reduxjs/toolkit';
+import {nanoid} from 'nanoid/non-secure';
 
+import {throwIfCancelled} from '../../cancellation';
 import {createUniqueName} from '../../project/names';
-import {renderThumbnail} from '../../renderer/render-thumbnail';
 import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
-import {createUniqueId} from '../../storage/unique-id';
 import {showFailureNotice} from '../notice-slice';
 import {
   releaseNames,
@@ -91,7 +91,7 @@ export const addProjects =
       await dispatch(waitForLibrary());
       names = dispatch(reserveUniqueNames(templates));
       for (const [index, template] of templates.entries()) {
-        const fields = {...dates, id: createUniqueId(), name: names[index]};
+        const fields = {...dates, id: nanoid(), name: names[index]};
         projects.push(await projectStore.saveProject({...template, ...fields}));
       }
     } catch (error) {
@@ -139,7 +139,7 @@ export const renameProject = (id, name) => async (dispatch, getState) => {
   }
 };
 
-/** Deletes the project or the damaged file `id`. */
+/** Deletes the project or the corrupt file `id`. */
 export const deleteProject =
   (id) =>
   async (dispatch, _, {projectStore}) => {
@@ -155,22 +155,18 @@ export const deleteProject =
  * Renders and stores the thumbnail of the project `id` if it is missing or stale.
  * Resolves with the current thumbnail, or `null` if the render failed or was cancelled.
  * @param {string} id
- * @param {import('../../renderer/job-control').JobControl} [control]
+ * @param {AbortSignal} [signal]
  */
 export const refreshThumbnail =
-  (id, control) =>
-  async (dispatch, getState, {projectStore, workerPool}) => {
+  (id, signal) =>
+  async (dispatch, getState, {projectStore, renderer}) => {
     const entry = selectLibraryEntry(getState(), id);
     if (!entry || hasCurrentThumbnail(entry)) {
       return entry?.thumbnail ?? null;
     }
     try {
-      control?.throwIfCancelled();
-      const pngBytes = await renderThumbnail(
-        workerPool,
-        entry.project,
-        control,
-      );
+      throwIfCancelled(signal);
+      const pngBytes = await renderer.renderThumbnail(entry.project, signal);
       if (selectLibraryEntry(getState(), id)?.project !== entry.project) {
         return null;
       }

@@ -1,4 +1,4 @@
-import {TAU} from '../../math';
+import {TAU} from '../../../math/scalar';
 
 /** @type {import('..').BendDefinition} */
 export default {

@@ -1,4 +1,4 @@
-import {TAU} from '../../math';
+import {TAU} from '../../../math/scalar';
 
 /**
  * Creates the formula that takes a random complex root of order `params.power`, with the radius

@@ -1,4 +1,4 @@
-import {clampToRange, TAU} from '../../math';
+import {clampToRange, TAU} from '../../../math/scalar';
 
 /** @type {import('..').BendDefinition} */
 export default {

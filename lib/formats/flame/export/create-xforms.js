@@ -1,5 +1,5 @@
-import {IDENTITY_AFFINE} from '../../../engine/affine';
 import {compileTransform, getBends} from '../../../engine/transform';
+import {IDENTITY_AFFINE} from '../../../math/affine';
 import {createMove} from '../../../project/create-project';
 import {
   createSymmetricCopies,
@@ -24,7 +24,7 @@ function createRotatingFinalXform(affine, symmetry) {
  * @param {import('../../../project/types').Project} project
  * @param {import('../warning-log').AddWarning} addWarning
  * @returns {{xforms: import('../symmetry-group').Xform[],
- *   finalXform: import('../symmetry-group').Xform | null, plottedShare: number}} `plottedShare`
+ *   finalXform: import('../symmetry-group').Xform | null, plottedFraction: number}} `plottedFraction`
  *   is the fraction of flam3's iterations that plot a point.
  */
 export function createXforms(project, addWarning) {
@@ -35,7 +35,7 @@ export function createXforms(project, addWarning) {
     return {
       xforms: createSymmetricCopies(moves, project),
       finalXform,
-      plottedShare: 1,
+      plottedFraction: 1,
     };
   }
   const {affine, isAffine} = compileTransform(lens ?? IDENTITY_AFFINE);
@@ -43,7 +43,7 @@ export function createXforms(project, addWarning) {
     return {
       xforms: moves,
       finalXform: createRotatingFinalXform(affine, symmetry),
-      plottedShare: 1,
+      plottedFraction: 1,
     };
   }
   if (lens) {
@@ -53,6 +53,6 @@ export function createXforms(project, addWarning) {
     xforms: createXaosCopies(moves, project),
     finalXform,
     // Each point takes a Move, a symmetry element and its inverse, and only the element plots.
-    plottedShare: 1 / 3,
+    plottedFraction: 1 / 3,
   };
 }

@@ -9,19 +9,19 @@ const FLAME_TONE_LIMITS = {
 };
 
 /**
- * Chooses the flam3 tone attributes that come closest to the picture of `project`.
+ * Chooses the flam3 tone attributes that come closest to the image of `project`.
  * @param {import('../../../project/types').Project} project
- * @param {number} plottedShare The share of flam3's iterations that plot a point.
+ * @param {number} plottedFraction The fraction of flam3's iterations that plot a point.
  * @returns {Record<string, number>} Empty if no sample lands in the view.
  */
-export function matchFlameTone(project, plottedShare) {
+export function matchFlameTone(project, plottedFraction) {
   const {groups, exposure, densityScale} = measureCountDistribution(project);
   if (groups.length === 0) {
     return {};
   }
   const tone = createTone(project, exposure);
   const getIntensity = (count) =>
-    getFlameIntensity(count * densityScale * plottedShare);
+    getFlameIntensity(count * densityScale * plottedFraction);
   const levels = groups.map(({count, pixelCount}) => ({
     intensity: getIntensity(count),
     targetAlpha: computeAlpha(tone, count),

@@ -1,8 +1,8 @@
 import tinycolor from 'tinycolor2';
 
-import {isIdentityAffine} from '../../../engine/affine';
-import {roundToDecimals} from '../../../engine/math';
 import {createColorTable, PALETTE_SIZE} from '../../../engine/palette';
+import {isIdentityAffine} from '../../../math/affine';
+import {roundToDecimals} from '../../../math/scalar';
 import {OPACITY_EXPONENT} from '../flam3-model';
 import {createWarningLog} from '../warning-log';
 import {createXforms} from './create-xforms';
@@ -76,7 +76,7 @@ function formatPalette({stops}) {
   return `  <palette count="${PALETTE_SIZE}" format="RGB">\n${hexLines}  </palette>`;
 }
 
-function createFlameAttributes(project, {width, height}, plottedShare) {
+function createFlameAttributes(project, {width, height}, plottedFraction) {
   const {cx, cy, zoom, rotation} = project.camera;
   const {r, g, b} = tinycolor(project.background).toRgb();
   return {
@@ -88,7 +88,7 @@ function createFlameAttributes(project, {width, height}, plottedShare) {
     rotate: rotation,
     quality: SAMPLES_PER_PIXEL,
     background: [r / 255, g / 255, b / 255],
-    ...matchFlameTone(project, plottedShare),
+    ...matchFlameTone(project, plottedFraction),
     vibrancy: 1,
     estimator_radius: 0,
   };
@@ -103,9 +103,12 @@ function createFlameAttributes(project, {width, height}, plottedShare) {
  */
 export function serializeFlame(project, size = DEFAULT_SIZE) {
   const {addWarning, getWarnings} = createWarningLog();
-  const {xforms, finalXform, plottedShare} = createXforms(project, addWarning);
+  const {xforms, finalXform, plottedFraction} = createXforms(
+    project,
+    addWarning,
+  );
   const lines = [
-    `<flame ${formatAttributes(createFlameAttributes(project, size, plottedShare))}>`,
+    `<flame ${formatAttributes(createFlameAttributes(project, size, plottedFraction))}>`,
     ...xforms.map((xform) => formatXform(xform, addWarning)),
     ...(finalXform ? [formatFinalXform(finalXform, addWarning)] : []),
     formatPalette(project.palette),

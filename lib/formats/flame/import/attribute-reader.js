@@ -1,5 +1,5 @@
 import {MAX_MAGNITUDE} from '../../../project/limits';
-import {assertWellFormed} from '../../well-formed';
+import {assertWellFormed} from '../../assertions';
 import {FLAME_FILE_LIMITS} from './file-limits';
 
 /** The longest meaningful list is `chaos`, with one value for each transform. */
@@ -18,7 +18,7 @@ const IDENTITY_COEFFICIENTS = [1, 0, 0, 1, 0, 0];
  * @property {(name: string, defaultValue?: number) => number} getNumber The default is 0.
  * @property {(name: string, defaultValues?: number[]) => number[]} getNumbers Returns at least
  *   as many values as `defaultValues` has.
- * @property {(name: string) => import('../../../engine/affine').Affine} getAffine The default
+ * @property {(name: string) => import('../../../math/affine').Affine} getAffine The default
  *   is the identity.
  */
 

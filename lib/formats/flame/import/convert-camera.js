@@ -1,8 +1,8 @@
-import {createSimilarity} from '../../../engine/affine';
-import {clampToRange, convertToDegrees} from '../../../engine/math';
+import {createSimilarity} from '../../../math/affine';
+import {clampToRange, convertToDegrees} from '../../../math/scalar';
 import {createLens} from '../../../project/create-project';
 import {LIMITS} from '../../../project/limits';
-import {assertWellFormed} from '../../well-formed';
+import {assertWellFormed} from '../../assertions';
 import {appendPostAffine} from '../symmetry-group';
 
 const DEFAULT_SIZE = [100, 100];
@@ -39,7 +39,7 @@ function readRotation(reader) {
 /**
  * Maps the shorter side of the flame's image to ours. The part of a zoom that is beyond
  * `LIMITS.zoom` becomes a scale in the post transform of the Lens.
- * @param {import('./attribute-reader').AttributeReader} reader Of the `<flame>`.
+ * @param {import('./attribute-reader').AttributeReader} reader Reads the `<flame>`.
  * @param {import('../../../project/types').Lens | null} lens
  * @returns {Pick<import('../../../project/types').Project, 'camera' | 'lens'>}
  */

@@ -1,5 +1,5 @@
 import {createProject} from '../../../project/create-project';
-import {assertWellFormed} from '../../well-formed';
+import {assertWellFormed} from '../../assertions';
 import {createWarningLog} from '../warning-log';
 import {convertCamera} from './convert-camera';
 import {convertLens} from './convert-lens';

@@ -1,4 +1,4 @@
-import {extractAffine} from '../../../engine/affine';
+import {extractAffine} from '../../../math/affine';
 import {createLens} from '../../../project/create-project';
 import {limitBends} from './limit-bends';
 import {readXform} from './read-xform';

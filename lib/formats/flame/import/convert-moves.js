@@ -1,7 +1,7 @@
-import {clampToRange} from '../../../engine/math';
+import {clampToRange} from '../../../math/scalar';
 import {createMove} from '../../../project/create-project';
 import {LIMITS} from '../../../project/limits';
-import {assertWellFormed} from '../../well-formed';
+import {assertWellFormed} from '../../assertions';
 import {extractSymmetry} from './extract-symmetry';
 import {limitBends} from './limit-bends';
 import {readPostSymmetry, readSymmetryXforms} from './read-symmetry';

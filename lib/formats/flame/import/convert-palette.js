@@ -1,7 +1,7 @@
-import {clampToRange, interpolateLinear} from '../../../engine/math';
 import {createColorTable, PALETTE_SIZE} from '../../../engine/palette';
-import {createRandom} from '../../../engine/random';
-import {pickMove} from '../../../engine/transform';
+import {pickRandomMove} from '../../../engine/transform';
+import {createRandom} from '../../../math/random';
+import {clampToRange, interpolateLinear} from '../../../math/scalar';
 import {fitStops} from '../../fit-stops';
 import {readColors} from './read-colors';
 import {IMPORT_WARNINGS} from './warnings';
@@ -32,7 +32,7 @@ function countColorUsage(moves) {
   const counts = new Array(PALETTE_SIZE).fill(1);
   let position = random();
   for (let index = 0; index < USAGE_SAMPLE_COUNT; index++) {
-    const move = pickMove(moves, random);
+    const move = pickRandomMove(moves, random);
     position = applyColorMap(position, move);
     counts[getPaletteIndex(position)] += move.opacity;
   }

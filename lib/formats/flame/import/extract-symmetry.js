@@ -1,7 +1,7 @@
-import {createSimilarity, extractAffine} from '../../../engine/affine';
-import {roundToDecimals, TAU} from '../../../engine/math';
 import {createSymmetryAffines, MIRROR_AFFINE} from '../../../engine/symmetry';
 import {getTotalWeight} from '../../../engine/transform';
+import {createSimilarity, extractAffine} from '../../../math/affine';
+import {roundToDecimals, TAU} from '../../../math/scalar';
 import {LIMITS} from '../../../project/limits';
 import {
   createSymmetricCopies,

@@ -6,7 +6,7 @@ import {IMPORT_WARNINGS} from './warnings';
 /**
  * One flame, as the conversion steps read it.
  * @typedef {object} FlameSource
- * @property {AttributeReader} reader Of the `<flame>`.
+ * @property {AttributeReader} reader Reads the `<flame>`.
  * @property {(tag: string) => (AttributeReader & {text: string})[]} getChildren
  * @property {'flam3' | 'jwildfire' | 'apophysis'} dialect Whose conventions the file follows.
  *   Fractorium shares those of Apophysis.

@@ -1,11 +1,11 @@
+import {getBendDefinition} from '../../../engine/bends';
+import {isSummedBend} from '../../../engine/transform';
 import {
   composeAffines,
   createSimilarity,
   isIdentityAffine,
-} from '../../../engine/affine';
-import {getBendDefinition} from '../../../engine/bends';
-import {clampToRange} from '../../../engine/math';
-import {isSummedBend} from '../../../engine/transform';
+} from '../../../math/affine';
+import {clampToRange} from '../../../math/scalar';
 import {LIMITS} from '../../../project/limits';
 import {quoteName} from '../warning-log';
 import {selectTopItems} from './select-top-items';

@@ -15,7 +15,7 @@ function getFlameAlpha(density, {brightness, gamma, gammaThreshold}) {
 }
 
 /**
- * Chooses the brightness and gamma that come closest to flam3's picture of `project`.
+ * Chooses the brightness and gamma that come closest to flam3's image of `project`.
  * @param {import('../../../project/types').Project} project
  * @param {import('./read-tone').FlameTone} flameTone
  * @returns {{brightness: number, gamma: number} | null} `null` if no sample lands in the view.

@@ -1,5 +1,5 @@
-import {clampToRange} from '../../../engine/math';
 import {PALETTE_SIZE} from '../../../engine/palette';
+import {clampToRange} from '../../../math/scalar';
 import {CHANNEL_RANGE, sampleCyclicGradient} from '../../color-table';
 
 /** @typedef {import('../../color-table').Rgb} Rgb */

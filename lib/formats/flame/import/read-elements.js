@@ -1,6 +1,6 @@
 import {Parser} from 'htmlparser2';
 
-import {assertSizeLimit} from '../../size-limit';
+import {assertSizeLimit} from '../../assertions';
 import {FLAME_FILE_LIMITS} from './file-limits';
 
 /** Characters parsed in one step, which bounds how long the calling thread is busy. */
@@ -14,7 +14,7 @@ const NO_BREAK_SPACE_PATTERN = /\u00a0/g;
 
 /**
  * @typedef {object} XmlElement
- * @property {string} tag In lower case.
+ * @property {string} tag The element name in lower case.
  * @property {[string, string][]} attributes Names as written, with their values.
  * @property {string} text
  */

@@ -1,5 +1,5 @@
-import {clampToRange} from '../../../engine/math';
 import {createSymmetryAffines, MIRROR_AFFINE} from '../../../engine/symmetry';
+import {clampToRange} from '../../../math/scalar';
 import {LIMITS} from '../../../project/limits';
 import {createSymmetryXform, getGroupSize} from '../symmetry-group';
 import {IMPORT_WARNINGS} from './warnings';

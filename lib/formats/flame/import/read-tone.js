@@ -1,6 +1,6 @@
 import tinycolor from 'tinycolor2';
 
-import {clampToRange} from '../../../engine/math';
+import {clampToRange} from '../../../math/scalar';
 
 /**
  * flam3's tone mapping settings.
@@ -13,7 +13,7 @@ const MIN_FLAME_GAMMA = 0.1;
 const NEUTRAL_WHITE_LEVEL = 220;
 
 /**
- * @param {import('./attribute-reader').AttributeReader} reader Of the `<flame>`.
+ * @param {import('./attribute-reader').AttributeReader} reader Reads the `<flame>`.
  * @returns {FlameTone}
  */
 export function readTone(reader) {
@@ -33,7 +33,7 @@ export function readTone(reader) {
 
 /**
  * Channels run from 0 to 1, or to 255 in files from early versions of Apophysis.
- * @param {import('./attribute-reader').AttributeReader} reader Of the `<flame>`.
+ * @param {import('./attribute-reader').AttributeReader} reader Reads the `<flame>`.
  * @returns {string} `#rrggbb`.
  */
 export function readBackground(reader) {

@@ -21,7 +21,7 @@ function readOpacity(reader, dialect) {
 }
 
 /**
- * @param {import('./attribute-reader').AttributeReader} reader Of an `<xform>` or `<finalxform>`.
+ * @param {import('./attribute-reader').AttributeReader} reader Reads an `<xform>` or `<finalxform>`.
  * @param {number} index Among the flame's transforms. Its parity is the default color.
  * @param {import('./flame-source').FlameSource} source
  * @returns {import('../symmetry-group').Xform}

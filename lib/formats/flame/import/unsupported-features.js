@@ -1,4 +1,4 @@
-import {isIdentityAffine} from '../../../engine/affine';
+import {isIdentityAffine} from '../../../math/affine';
 import {IMPORT_WARNINGS} from './warnings';
 
 /** @typedef {import('./attribute-reader').AttributeReader} AttributeReader */
@@ -76,7 +76,7 @@ function reportFeatures(features, reader, addWarning) {
 }
 
 /**
- * Warns of each attribute of a `<flame>` that changes the picture and is not imported.
+ * Warns of each attribute of a `<flame>` that changes the image and is not imported.
  * @param {AttributeReader} reader
  * @param {import('../warning-log').AddWarning} addWarning
  */
@@ -88,7 +88,7 @@ export function reportFlameFeatures(reader, addWarning) {
 }
 
 /**
- * Warns of each setting of an `<xform>` that changes the picture and is not imported.
+ * Warns of each setting of an `<xform>` that changes the image and is not imported.
  * @param {AttributeReader} reader
  * @param {import('../warning-log').AddWarning} addWarning
  */

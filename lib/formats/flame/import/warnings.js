@@ -65,7 +65,7 @@ export const IMPORT_WARNINGS = {
     title: 'The palette was smoothed',
     message: `The original palette has more stripes than ${LIMITS.stopCount.max} stops can hold, so the colors may look softer.`,
   }),
-  damagedFlame: (names) => ({
+  corruptFlame: (names) => ({
     title: 'Part of this file can’t be opened',
     message: `Left out because of damage: ${names}. This piece isn’t affected.`,
   }),
@@ -77,13 +77,13 @@ export const IMPORT_WARNINGS = {
 };
 
 /**
- * @param {{damagedNames: string[], isTruncated: boolean}} damage
+ * @param {{corruptNames: string[], isTruncated: boolean}} corruption
  * @returns {import('../../../project/types').Warning[]} The warnings about a file as a whole.
  */
-export function createFileWarnings({damagedNames, isTruncated}) {
+export function createFileWarnings({corruptNames, isTruncated}) {
   const {addWarning, getWarnings} = createWarningLog();
-  damagedNames.forEach((name) =>
-    addWarning(IMPORT_WARNINGS.damagedFlame, quoteName(name)),
+  corruptNames.forEach((name) =>
+    addWarning(IMPORT_WARNINGS.corruptFlame, quoteName(name)),
   );
   if (isTruncated) {
     addWarning(IMPORT_WARNINGS.truncatedFile);

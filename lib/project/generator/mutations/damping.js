@@ -5,7 +5,7 @@ import {getTotalWeight} from '../../../engine/transform';
 const MIN_DAMPING = 0.05;
 
 /**
- * A Move with share s of the weight runs 1 / (1 − s) times in a row on average, which compounds any
+ * A Move with fraction s of the weight runs 1 / (1 − s) times in a row on average, which compounds any
  * change to it. Stochastic bends discard much of their input, so they compound less.
  * @param {import('../../types').Move} move
  * @param {import('../../types').Move[]} moves All Moves of its project.

@@ -1,11 +1,11 @@
 import {createBend, getBendDefinition} from '../../../engine/bends';
-import {clampToRange} from '../../../engine/math';
 import {isSummedBend} from '../../../engine/transform';
+import {clampToRange} from '../../../math/scalar';
 import {findAnimatedBend} from '../../clip';
 import {LIMITS} from '../../limits';
 import {getDamping} from './damping';
 
-/** Bends that distort a picture smoothly. The others mostly blur or shatter it when mixed in. */
+/** Bends that distort an image smoothly. The others mostly blur or shatter it when mixed in. */
 const SMOOTH_BEND_TYPES = [
   'bipolar',
   'bubble',
@@ -33,8 +33,8 @@ const SMOOTH_BEND_TYPES = [
 ];
 
 /** The largest changes at magnitude 1. */
-const MAX_PARAMETER_RANGE_SHARE = 0.12;
-const MAX_NEW_BEND_SHARE = 0.7;
+const MAX_PARAMETER_RANGE_FRACTION = 0.12;
+const MAX_NEW_BEND_FRACTION = 0.7;
 const MAX_EXTRA_MOVE_PROBABILITY = 0.6;
 const MAX_REPLACEMENT_PROBABILITY = 0.6;
 
@@ -42,17 +42,17 @@ function mutateParameter(
   value,
   {min, max, isInteger},
   magnitude,
-  {drawBoolean, drawNumber, drawSign},
+  {sampleBoolean, sampleNumber, sampleSign},
 ) {
   // An imported value can lie outside the slider's range.
   const range = {min: Math.min(min, value), max: Math.max(max, value)};
   if (isInteger) {
-    const step = drawBoolean(magnitude) ? drawSign() : 0;
+    const step = sampleBoolean(magnitude) ? sampleSign() : 0;
     // Integer parameters are divisors, so a step to 0 is discarded.
     return clampToRange(value + step, range) || value;
   }
-  const maxChange = magnitude * MAX_PARAMETER_RANGE_SHARE * (max - min);
-  return clampToRange(value + drawNumber(-maxChange, maxChange), range);
+  const maxChange = magnitude * MAX_PARAMETER_RANGE_FRACTION * (max - min);
+  return clampToRange(value + sampleNumber(-maxChange, maxChange), range);
 }
 
 function mutateParameters(bend, magnitude, randomSource) {
@@ -68,39 +68,41 @@ function mutateParameters(bend, magnitude, randomSource) {
   return {...bend, params: Object.fromEntries(entries)};
 }
 
-/** Gives a new bend `share` of the total amount, so that the Move keeps about its size. */
-function mixInBend(bends, type, share) {
+/** Gives a new bend `fraction` of the total amount, so that the Move keeps about its size. */
+function mixInBend(bends, type, fraction) {
   const totalAmount = bends
     .filter(isSummedBend)
     .reduce((sum, bend) => sum + Math.abs(bend.amount), 0);
-  const amount = clampToRange(share * (totalAmount || 1), LIMITS.bendAmount);
+  const amount = clampToRange(fraction * (totalAmount || 1), LIMITS.bendAmount);
   return [
     ...bends.map((bend) =>
-      isSummedBend(bend) ? {...bend, amount: (1 - share) * bend.amount} : bend,
+      isSummedBend(bend)
+        ? {...bend, amount: (1 - fraction) * bend.amount}
+        : bend,
     ),
     {...createBend(type), amount},
   ];
 }
 
 function mutateMoveBends(move, clip, magnitude, randomSource) {
-  const {drawBoolean, drawItem, drawNumber} = randomSource;
+  const {sampleBoolean, pickRandomItem, sampleNumber} = randomSource;
   const bends =
     move.bends.length === 0
       ? [createBend('linear')]
       : move.bends.map((bend) =>
           mutateParameters(bend, magnitude, randomSource),
         );
-  const newType = drawItem(
+  const newType = pickRandomItem(
     SMOOTH_BEND_TYPES.filter(
       (type) => !bends.some((bend) => bend.type === type),
     ),
   );
   const isFull = bends.length === LIMITS.bendCount.max;
-  if (!isFull && !drawBoolean(magnitude * MAX_REPLACEMENT_PROBABILITY)) {
+  if (!isFull && !sampleBoolean(magnitude * MAX_REPLACEMENT_PROBABILITY)) {
     return mixInBend(
       bends,
       newType,
-      magnitude * MAX_NEW_BEND_SHARE * drawNumber(0.5, 1),
+      magnitude * MAX_NEW_BEND_FRACTION * sampleNumber(0.5, 1),
     );
   }
   const animatedBends = (clip?.changes ?? [])
@@ -124,13 +126,13 @@ function mutateMoveBends(move, clip, magnitude, randomSource) {
  * @type {import('../mutate-project').Mutation}
  */
 export function mutateBends({moves, clip}, magnitude, randomSource) {
-  const {drawBoolean, drawItem} = randomSource;
-  const requiredMove = drawItem(moves);
+  const {sampleBoolean, pickRandomItem} = randomSource;
+  const requiredMove = pickRandomItem(moves);
   return {
     moves: moves.map((move) => {
       if (
         move !== requiredMove &&
-        !drawBoolean(magnitude * MAX_EXTRA_MOVE_PROBABILITY)
+        !sampleBoolean(magnitude * MAX_EXTRA_MOVE_PROBABILITY)
       ) {
         return move;
       }

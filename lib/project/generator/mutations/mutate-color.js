@@ -1,6 +1,6 @@
 import tinycolor from 'tinycolor2';
 
-import {clampToRange} from '../../../engine/math';
+import {clampToRange} from '../../../math/scalar';
 import {BUILT_IN_PALETTES} from '../../built-in-palettes';
 import {LIMITS} from '../../limits';
 
@@ -19,21 +19,21 @@ const MAX_REVERSAL_PROBABILITY = 0.4;
 function mutatePalette(
   {stops},
   magnitude,
-  {drawBoolean, drawItem, drawNumber, drawSign},
+  {sampleBoolean, pickRandomItem, sampleNumber, sampleSign},
 ) {
   const isGray = stops.every(
     ({color}) => tinycolor(color).toHsv().s < MIN_SATURATION,
   );
-  if (isGray || drawBoolean(magnitude)) {
-    return drawItem(
+  if (isGray || sampleBoolean(magnitude)) {
+    return pickRandomItem(
       BUILT_IN_PALETTES.filter(
         (palette) => palette.stops[0].color !== stops[0].color,
       ),
     );
   }
   const hueAngle =
-    drawSign() *
-    (MIN_HUE_ANGLE + magnitude * drawNumber(0, MAX_EXTRA_HUE_ANGLE));
+    sampleSign() *
+    (MIN_HUE_ANGLE + magnitude * sampleNumber(0, MAX_EXTRA_HUE_ANGLE));
   return {
     name: '',
     stops: stops.map(({pos, color}) => ({
@@ -48,18 +48,18 @@ function mutatePalette(
  * @type {import('../mutate-project').Mutation}
  */
 export function mutateColor({moves, palette}, magnitude, randomSource) {
-  const {drawBoolean, drawNumber} = randomSource;
-  const drawChange = (max) => magnitude * drawNumber(-max, max);
-  const isReversed = drawBoolean(magnitude * MAX_REVERSAL_PROBABILITY);
+  const {sampleBoolean, sampleNumber} = randomSource;
+  const sampleChange = (max) => magnitude * sampleNumber(-max, max);
+  const isReversed = sampleBoolean(magnitude * MAX_REVERSAL_PROBABILITY);
   return {
     palette: mutatePalette(palette, magnitude, randomSource),
     moves: moves.map((move) => {
       const colorIndex = clampToRange(
-        move.colorIndex + drawChange(MAX_COLOR_INDEX_CHANGE),
+        move.colorIndex + sampleChange(MAX_COLOR_INDEX_CHANGE),
         LIMITS.colorIndex,
       );
       const colorSpeed = clampToRange(
-        move.colorSpeed * Math.exp(drawChange(MAX_LOG_COLOR_SPEED_SCALE)),
+        move.colorSpeed * Math.exp(sampleChange(MAX_LOG_COLOR_SPEED_SCALE)),
         LIMITS.colorSpeed,
       );
       return {

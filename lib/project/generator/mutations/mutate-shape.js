@@ -3,8 +3,8 @@ import {
   IDENTITY_AFFINE,
   rotateAffine,
   translateAffine,
-} from '../../../engine/affine';
-import {clampToRange} from '../../../engine/math';
+} from '../../../math/affine';
+import {clampToRange} from '../../../math/scalar';
 import {LIMITS} from '../../limits';
 import {getDamping} from './damping';
 
@@ -15,29 +15,29 @@ const MAX_LOG_SCALE = 0.35;
 const MAX_LOG_STRETCH = 0.2;
 const MAX_SYMMETRY_CHANGE_PROBABILITY = 0.4;
 
-function mutateAffine(affine, magnitude, {drawNumber}) {
-  const drawChange = (max) => magnitude * drawNumber(-max, max);
-  const scale = Math.exp(drawChange(MAX_LOG_SCALE));
-  const stretch = Math.exp(drawChange(MAX_LOG_STRETCH));
+function mutateAffine(affine, magnitude, {sampleNumber}) {
+  const sampleChange = (max) => magnitude * sampleNumber(-max, max);
+  const scale = Math.exp(sampleChange(MAX_LOG_SCALE));
+  const stretch = Math.exp(sampleChange(MAX_LOG_STRETCH));
   const scaled = composeAffines(affine, {
     ...IDENTITY_AFFINE,
     a: scale * stretch,
     e: scale / stretch,
   });
-  return translateAffine(rotateAffine(scaled, drawChange(MAX_ANGLE)), {
-    x: drawChange(MAX_OFFSET),
-    y: drawChange(MAX_OFFSET),
+  return translateAffine(rotateAffine(scaled, sampleChange(MAX_ANGLE)), {
+    x: sampleChange(MAX_OFFSET),
+    y: sampleChange(MAX_OFFSET),
   });
 }
 
-function mutateSymmetry(symmetry, magnitude, {drawBoolean, drawItem}) {
+function mutateSymmetry(symmetry, magnitude, {sampleBoolean, pickRandomItem}) {
   if (
     symmetry === 1 ||
-    !drawBoolean(magnitude * MAX_SYMMETRY_CHANGE_PROBABILITY)
+    !sampleBoolean(magnitude * MAX_SYMMETRY_CHANGE_PROBABILITY)
   ) {
     return symmetry;
   }
-  return clampToRange(symmetry + drawItem([-2, -1, 1, 2]), {
+  return clampToRange(symmetry + pickRandomItem([-2, -1, 1, 2]), {
     ...LIMITS.symmetry,
     min: 2,
   });

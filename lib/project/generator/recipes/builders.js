@@ -1,5 +1,5 @@
-import {createSimilarity} from '../../../engine/affine';
 import {createBend} from '../../../engine/bends';
+import {createSimilarity} from '../../../math/affine';
 import {createLens, createMove} from '../../create-project';
 
 /**

@@ -6,20 +6,22 @@ import {buildBend, buildMove} from './builders';
  */
 export default {
   nouns: ['Sun', 'Corona', 'Vortex', 'Eddy', 'Conch', 'Tempest'],
-  drawFields({drawAngle, drawNumber}) {
+  sampleFields({sampleAngle, sampleNumber}) {
     const winding = buildMove({
-      scale: drawNumber(0.7, 1.3),
-      angle: drawAngle(),
-      x: drawNumber(-0.4, 0.4),
-      y: drawNumber(-0.4, 0.4),
-      weight: drawNumber(4, 8),
+      scale: sampleNumber(0.7, 1.3),
+      angle: sampleAngle(),
+      x: sampleNumber(-0.4, 0.4),
+      y: sampleNumber(-0.4, 0.4),
+      weight: sampleNumber(4, 8),
       colorSpeed: 0.2,
       bends: [buildBend('disc')],
     });
     const ring = buildMove({
       colorIndex: 1,
       colorSpeed: 0.9,
-      bends: [buildBend('julian', drawNumber(0.8, 1.1), {power: 12, dist: -1})],
+      bends: [
+        buildBend('julian', sampleNumber(0.8, 1.1), {power: 12, dist: -1}),
+      ],
     });
     return {moves: [winding, ring]};
   },

@@ -1,5 +1,5 @@
-import {createSimilarity} from '../../../engine/affine';
-import {TAU} from '../../../engine/math';
+import {createSimilarity} from '../../../math/affine';
+import {TAU} from '../../../math/scalar';
 import {buildBend, buildLens, buildMove} from './builders';
 
 /**
@@ -8,28 +8,35 @@ import {buildBend, buildLens, buildMove} from './builders';
  */
 export default {
   nouns: ['Scroll', 'Paisley', 'Arabesque', 'Volute', 'Serpent', 'Current'],
-  drawFields({drawAngle, drawInteger, drawItem, drawNumber, drawSign}) {
-    const armCount = drawInteger(2, 5);
+  sampleFields({
+    sampleAngle,
+    sampleInteger,
+    pickRandomItem,
+    sampleNumber,
+    sampleSign,
+  }) {
+    const armCount = sampleInteger(2, 5);
     const rotation = buildMove({
-      scale: drawNumber(0.88, 0.94),
-      angle: TAU / armCount + (drawSign() * drawNumber(0.4, 0.7)) / armCount,
+      scale: sampleNumber(0.88, 0.94),
+      angle:
+        TAU / armCount + (sampleSign() * sampleNumber(0.4, 0.7)) / armCount,
       weight: 10,
       colorSpeed: 0.04,
     });
     const motif = buildMove({
-      scale: drawNumber(0.5, 2),
-      angle: drawAngle(),
+      scale: sampleNumber(0.5, 2),
+      angle: sampleAngle(),
       weight: 0.4,
       colorIndex: 1,
       colorSpeed: 0.9,
-      bends: [buildBend(drawItem(['bubble', 'hemisphere']))],
-      post: createSimilarity({scale: drawNumber(1.8, 2.6), x: 7}),
+      bends: [buildBend(pickRandomItem(['bubble', 'hemisphere']))],
+      post: createSimilarity({scale: sampleNumber(1.8, 2.6), x: 7}),
     });
     return {
       moves: [rotation, motif],
       lens: buildLens({
         bend: buildBend('mobius', 1, {re_b: -1, re_c: 1, im_c: 0}),
-        post: createSimilarity({angle: drawAngle()}),
+        post: createSimilarity({angle: sampleAngle()}),
       }),
       camera: {zoom: 0.45},
     };

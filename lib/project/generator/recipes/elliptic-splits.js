@@ -1,4 +1,4 @@
-import {TAU} from '../../../engine/math';
+import {TAU} from '../../../math/scalar';
 import {buildBend, buildLens, buildMove} from './builders';
 
 /**
@@ -7,29 +7,29 @@ import {buildBend, buildLens, buildMove} from './builders';
  */
 export default {
   nouns: ['Lace', 'Plumage', 'Tapestry', 'Brocade', 'Arcade', 'Crest'],
-  drawFields({drawInteger, drawItem, drawNumber}) {
+  sampleFields({sampleInteger, pickRandomItem, sampleNumber}) {
     const arch = buildMove({
-      scale: drawNumber(0.9, 1.6),
-      angle: drawItem([0, TAU / 4]),
-      y: drawNumber(-0.3, 0.3),
-      weight: drawNumber(1, 1.6),
+      scale: sampleNumber(0.9, 1.6),
+      angle: pickRandomItem([0, TAU / 4]),
+      y: sampleNumber(-0.3, 0.3),
+      weight: sampleNumber(1, 1.6),
       colorSpeed: 0.3,
       bends: [buildBend('elliptic')],
     });
     const gap = buildMove({
-      scale: drawNumber(0.8, 1.3),
+      scale: sampleNumber(0.8, 1.3),
       angle: TAU / 4,
-      weight: drawNumber(1.1, 1.6),
+      weight: sampleNumber(1.1, 1.6),
       colorIndex: 1,
       colorSpeed: 0.4,
-      bends: [buildBend('splits', 1, {x: drawNumber(0.6, 1.1)})],
+      bends: [buildBend('splits', 1, {x: sampleNumber(0.6, 1.1)})],
     });
-    const bend = drawItem([
+    const bend = pickRandomItem([
       buildBend('julia'),
       buildBend('spherical'),
       buildBend('julian', 1, {
-        power: drawInteger(3, 5),
-        dist: drawItem([-1.5, 1.5]),
+        power: sampleInteger(3, 5),
+        dist: pickRandomItem([-1.5, 1.5]),
       }),
       buildBend('hemisphere'),
     ]);

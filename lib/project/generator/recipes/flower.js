@@ -1,4 +1,4 @@
-import {TAU} from '../../../engine/math';
+import {TAU} from '../../../math/scalar';
 import {buildBend, buildMove} from './builders';
 
 const TIP_BEND_TYPES = ['linear', 'elliptic', 'eyefish', 'horseshoe', 'bubble'];
@@ -9,22 +9,22 @@ const TIP_BEND_TYPES = ['linear', 'elliptic', 'eyefish', 'horseshoe', 'bubble'];
  */
 export default {
   nouns: ['Bloom', 'Dahlia', 'Lotus', 'Aster', 'Anemone', 'Corolla'],
-  drawFields({drawInteger, drawItem, drawNumber}) {
+  sampleFields({sampleInteger, pickRandomItem, sampleNumber}) {
     const petal = buildMove({
-      scale: drawNumber(0.95, 1.3),
-      angle: drawItem([0, TAU / 4, drawNumber(-0.3, 0.3)]),
-      weight: drawNumber(2, 4),
+      scale: sampleNumber(0.95, 1.3),
+      angle: pickRandomItem([0, TAU / 4, sampleNumber(-0.3, 0.3)]),
+      weight: sampleNumber(2, 4),
       colorSpeed: 0.25,
-      bends: [buildBend('elliptic', drawNumber(1, 1.3))],
+      bends: [buildBend('elliptic', sampleNumber(1, 1.3))],
     });
     const tip = buildMove({
-      scale: drawNumber(0.13, 0.28),
-      x: drawNumber(0.9, 1.3),
-      weight: drawNumber(0.5, 1),
+      scale: sampleNumber(0.13, 0.28),
+      x: sampleNumber(0.9, 1.3),
+      weight: sampleNumber(0.5, 1),
       colorIndex: 1,
       colorSpeed: 0.9,
-      bends: [buildBend(drawItem(TIP_BEND_TYPES), drawNumber(0.8, 1))],
+      bends: [buildBend(pickRandomItem(TIP_BEND_TYPES), sampleNumber(0.8, 1))],
     });
-    return {moves: [petal, tip], symmetry: drawInteger(5, 8)};
+    return {moves: [petal, tip], symmetry: sampleInteger(5, 8)};
   },
 };

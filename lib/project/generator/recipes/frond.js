@@ -6,10 +6,10 @@ import {buildMove} from './builders';
  */
 export default {
   nouns: ['Fern', 'Frond', 'Fiddlehead', 'Kraken', 'Starfish', 'Vine'],
-  drawFields({drawItem, drawNumber, drawSign}) {
+  sampleFields({pickRandomItem, sampleNumber, sampleSign}) {
     const stem = buildMove({
-      scale: drawNumber(0.84, 0.92),
-      angle: drawSign() * drawNumber(0.05, 0.35),
+      scale: sampleNumber(0.84, 0.92),
+      angle: sampleSign() * sampleNumber(0.05, 0.35),
       y: -0.25,
       weight: 7,
       colorIndex: 1,
@@ -17,16 +17,16 @@ export default {
     });
     const leaflets = [-1, 1].map((side) =>
       buildMove({
-        scale: drawNumber(0.25, 0.38),
-        angle: side * drawNumber(0.7, 1.3),
-        y: -drawNumber(0, 0.15),
+        scale: sampleNumber(0.25, 0.38),
+        angle: side * sampleNumber(0.7, 1.3),
+        y: -sampleNumber(0, 0.15),
         weight: 0.8,
         colorSpeed: 0.6,
       }),
     );
     return {
       moves: [stem, ...leaflets],
-      symmetry: drawItem([1, 2, 3, 5, 6]),
+      symmetry: pickRandomItem([1, 2, 3, 5, 6]),
       symmetryMode: 'plotted',
     };
   },

@@ -1,4 +1,4 @@
-import {createSimilarity} from '../../../engine/affine';
+import {createSimilarity} from '../../../math/affine';
 import {buildBend, buildMove} from './builders';
 
 /**
@@ -7,8 +7,8 @@ import {buildBend, buildMove} from './builders';
  */
 export default {
   nouns: ['Pendant', 'Geode', 'Brooch', 'Locket', 'Lantern', 'Chandelier'],
-  drawFields({drawInteger, drawItem, drawNumber}) {
-    const circleCount = drawInteger(3, 7);
+  sampleFields({sampleInteger, pickRandomItem, sampleNumber}) {
+    const circleCount = sampleInteger(3, 7);
     // Each circle of the ring is orthogonal to the unit circle and touches the inner circle.
     const distance = 1 / Math.cos(Math.PI / circleCount);
     const ringRadius = Math.tan(Math.PI / circleCount);
@@ -28,12 +28,15 @@ export default {
     });
     const gapRadius = (1 - innerRadius ** 2) / 2;
     const motif = buildMove({
-      scale: drawNumber(1.2, 2),
+      scale: sampleNumber(1.2, 2),
       weight: 1.2,
       colorIndex: 1,
       colorSpeed: 0.9,
       bends: [
-        buildBend(drawItem(['bubble', 'disc', 'scry', 'diamond']), gapRadius),
+        buildBend(
+          pickRandomItem(['bubble', 'disc', 'scry', 'diamond']),
+          gapRadius,
+        ),
       ],
       post: createSimilarity({
         angle: Math.PI / circleCount,

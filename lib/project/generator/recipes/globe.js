@@ -1,4 +1,4 @@
-import {TAU} from '../../../engine/math';
+import {TAU} from '../../../math/scalar';
 import {buildBend, buildLens, buildMove} from './builders';
 
 /**
@@ -7,7 +7,7 @@ import {buildBend, buildLens, buildMove} from './builders';
  */
 export default {
   nouns: ['Globe', 'Orb', 'Planet', 'Bauble', 'Sphere', 'Moon'],
-  drawFields({drawAngle, drawItem, drawNumber}) {
+  sampleFields({sampleAngle, pickRandomItem, sampleNumber}) {
     const translations = [
       [2, 0],
       [-2, 0],
@@ -15,14 +15,14 @@ export default {
       [0, -2],
     ].map(([x, y]) => buildMove({x, y, colorSpeed: 0.2}));
     const motif = buildMove({
-      scale: drawNumber(0.3, 1),
-      angle: drawItem([0, TAU / 8]),
+      scale: sampleNumber(0.3, 1),
+      angle: pickRandomItem([0, TAU / 8]),
       weight: 1.2,
       colorIndex: 1,
       colorSpeed: 0.9,
       bends: [
         buildBend(
-          drawItem([
+          pickRandomItem([
             'bubble',
             'hemisphere',
             'diamond',
@@ -36,9 +36,9 @@ export default {
     return {
       moves: [...translations, motif],
       lens: buildLens({
-        scale: drawNumber(0.3, 0.5),
-        angle: drawAngle(),
-        x: drawNumber(-0.3, 0.3),
+        scale: sampleNumber(0.3, 0.5),
+        angle: sampleAngle(),
+        x: sampleNumber(-0.3, 0.3),
         y: -0.2,
         bend: buildBend('hemisphere'),
       }),

@@ -1,5 +1,5 @@
-import {createSimilarity} from '../../../engine/affine';
-import {TAU} from '../../../engine/math';
+import {createSimilarity} from '../../../math/affine';
+import {TAU} from '../../../math/scalar';
 import {buildBend, buildCircleBends, buildMove} from './builders';
 
 /**
@@ -8,19 +8,20 @@ import {buildBend, buildCircleBends, buildMove} from './builders';
  */
 export default {
   nouns: ['Silk', 'Veil', 'Ribbon', 'Gossamer', 'Ripple', 'Thread'],
-  drawFields({drawInteger, drawNumber, drawSign}) {
-    const armCount = drawInteger(1, 6);
+  sampleFields({sampleInteger, sampleNumber, sampleSign}) {
+    const armCount = sampleInteger(1, 6);
     const flow = buildMove({
-      scale: drawNumber(0.97, 0.99),
-      angle: TAU / armCount + (drawSign() * drawNumber(0.06, 0.2)) / armCount,
+      scale: sampleNumber(0.97, 0.99),
+      angle:
+        TAU / armCount + (sampleSign() * sampleNumber(0.06, 0.2)) / armCount,
       weight: 10,
       colorSpeed: 0.03,
       bends: [
         buildBend('waves2', 1, {
-          scalex: drawNumber(-0.03, 0.03),
-          scaley: drawNumber(-0.03, 0.03),
-          freqx: drawNumber(2, 7),
-          freqy: drawNumber(2, 7),
+          scalex: sampleNumber(-0.03, 0.03),
+          scaley: sampleNumber(-0.03, 0.03),
+          freqx: sampleNumber(2, 7),
+          freqy: sampleNumber(2, 7),
         }),
       ],
     });
@@ -28,8 +29,8 @@ export default {
       weight: 0.3,
       colorIndex: 1,
       colorSpeed: 1,
-      bends: buildCircleBends(drawNumber(0.25, 0.6)),
-      post: createSimilarity({x: drawNumber(0.5, 0.9)}),
+      bends: buildCircleBends(sampleNumber(0.25, 0.6)),
+      post: createSimilarity({x: sampleNumber(0.5, 0.9)}),
     });
     return {moves: [flow, circle]};
   },

@@ -6,30 +6,33 @@ import {buildBend, buildMove} from './builders';
  */
 export default {
   nouns: ['Rosette', 'Mandala', 'Cupola', 'Mosaic', 'Oculus', 'Halo'],
-  drawFields({drawInteger, drawItem, drawNumber}) {
-    const sideCount = drawInteger(3, 8);
+  sampleFields({sampleInteger, pickRandomItem, sampleNumber}) {
+    const sideCount = sampleInteger(3, 8);
     // A tiling is hyperbolic when (sideCount − 2) · (vertexDegree − 2) > 4.
-    const vertexDegree = Math.floor(4 / (sideCount - 2)) + drawInteger(3, 7);
+    const vertexDegree = Math.floor(4 / (sideCount - 2)) + sampleInteger(3, 7);
     const coshInradius =
       Math.cos(Math.PI / vertexDegree) / Math.sin(Math.PI / sideCount);
     const inradius = Math.sqrt((coshInradius - 1) / (coshInradius + 1));
     const offset = (2 * inradius) / (1 + inradius * inradius);
     const translation = buildMove({
       angle: Math.PI,
-      weight: drawNumber(2, 3.5),
+      weight: sampleNumber(2, 3.5),
       colorSpeed: 0.4,
       bends: [buildBend('mobius', 1, {re_b: offset, re_c: offset, im_c: 0})],
     });
-    const motif = drawItem([
+    const motif = pickRandomItem([
       {scale: inradius},
       {scale: 2, bends: [buildBend('bubble', inradius)]},
       {
         bends: [
-          buildBend('julian', inradius, {power: 2, dist: drawNumber(1, 4)}),
+          buildBend('julian', inradius, {power: 2, dist: sampleNumber(1, 4)}),
         ],
       },
-      {scale: drawNumber(1, 2), bends: [buildBend('disc', inradius)]},
-      {scale: drawNumber(1, 2), bends: [buildBend('diamond', inradius * 1.2)]},
+      {scale: sampleNumber(1, 2), bends: [buildBend('disc', inradius)]},
+      {
+        scale: sampleNumber(1, 2),
+        bends: [buildBend('diamond', inradius * 1.2)],
+      },
       {scale: 1.3, bends: [buildBend('swirl', inradius / 1.3)]},
     ]);
     return {

@@ -21,10 +21,10 @@ import wings from './wings';
 /**
  * A family of projects: a fixed arrangement of Moves with random parameters.
  * @typedef {object} Recipe
- * @property {string[]} nouns Words for the generated name that suit the family's pictures.
- * @property {(randomSource: import('../random-source').RandomSource) =>
- *   Partial<import('../../types').Project>} drawFields Returns `moves`, and optionally `lens` and
- *   the symmetry. An unbounded picture also has a `camera`, because it cannot be fitted.
+ * @property {string[]} nouns Words for the generated name that suit the family's images.
+ * @property {(randomSource: import('../../../math/random-source').RandomSource) =>
+ *   Partial<import('../../types').Project>} sampleFields Returns `moves`, and optionally `lens` and
+ *   the symmetry. An unbounded image also has a `camera`, because it cannot be fitted.
  */
 
 /** @type {Recipe[]} */

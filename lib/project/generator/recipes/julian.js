@@ -13,25 +13,28 @@ export default {
     'Reliquary',
     'Amulet',
   ],
-  drawFields({drawAngle, drawInteger, drawItem, drawNumber}) {
-    const ringRadius = drawNumber(0.3, 0.45);
-    const scale = drawNumber(0.6, 1.1);
+  sampleFields({sampleAngle, sampleInteger, pickRandomItem, sampleNumber}) {
+    const ringRadius = sampleNumber(0.3, 0.45);
+    const scale = sampleNumber(0.6, 1.1);
     const scatter = buildMove({
       scale,
-      angle: drawAngle(),
-      x: drawNumber(0.2, 0.5),
-      weight: drawNumber(4, 6),
+      angle: sampleAngle(),
+      x: sampleNumber(0.2, 0.5),
+      weight: sampleNumber(4, 6),
       colorSpeed: 0.25,
       bends: [
-        buildBend('julian', 1, {power: drawItem([2, 2, 3, 3, 4, 5]), dist: -1}),
+        buildBend('julian', 1, {
+          power: pickRandomItem([2, 2, 3, 3, 4, 5]),
+          dist: -1,
+        }),
       ],
     });
     const ring = buildMove({
       colorIndex: 1,
       colorSpeed: 0.8,
       bends: [
-        buildBend(drawItem(['julian', 'juliascope']), ringRadius, {
-          power: 2 * drawInteger(3, 6),
+        buildBend(pickRandomItem(['julian', 'juliascope']), ringRadius, {
+          power: 2 * sampleInteger(3, 6),
           dist: -1,
         }),
       ],
@@ -40,11 +43,11 @@ export default {
       weight: 0.35,
       colorIndex: 0.7,
       colorSpeed: 0.9,
-      bends: [buildBend('blur', ringRadius * drawNumber(0.3, 0.5))],
+      bends: [buildBend('blur', ringRadius * sampleNumber(0.3, 0.5))],
     });
     return {
       moves: [scatter, ring, bead],
-      camera: {zoom: drawNumber(0.55, 0.68), rotation: 90},
+      camera: {zoom: sampleNumber(0.55, 0.68), rotation: 90},
     };
   },
 };

@@ -19,18 +19,21 @@ const BEND_TYPES = [
  */
 export default {
   nouns: ['Kaleidoscope', 'Talisman', 'Sigil', 'Diadem', 'Compass', 'Star'],
-  drawFields({drawAngle, drawInteger, drawItem, drawNumber}) {
+  sampleFields({sampleAngle, sampleInteger, pickRandomItem, sampleNumber}) {
     const moves = [0, 0.5, 1].map((colorIndex) =>
       buildMove({
-        scale: drawNumber(0.45, 0.75),
-        angle: drawAngle(),
-        x: drawNumber(-0.8, 0.8),
-        y: drawNumber(-0.8, 0.8),
+        scale: sampleNumber(0.45, 0.75),
+        angle: sampleAngle(),
+        x: sampleNumber(-0.8, 0.8),
+        y: sampleNumber(-0.8, 0.8),
         colorIndex,
-        bends: [buildBend('linear', 0.7), buildBend(drawItem(BEND_TYPES), 0.3)],
+        bends: [
+          buildBend('linear', 0.7),
+          buildBend(pickRandomItem(BEND_TYPES), 0.3),
+        ],
       }),
     );
-    const power = 2 * drawInteger(3, 6);
+    const power = 2 * sampleInteger(3, 6);
     return {
       moves,
       lens: buildLens({

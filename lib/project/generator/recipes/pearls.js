@@ -1,22 +1,23 @@
-import {createSimilarity} from '../../../engine/affine';
-import {TAU} from '../../../engine/math';
+import {createSimilarity} from '../../../math/affine';
+import {TAU} from '../../../math/scalar';
 import {buildBend, buildMove} from './builders';
 
 /**
- * A sphere and a small copy of the picture, repeated along a spiral.
+ * A sphere and a small copy of the image, repeated along a spiral.
  * @type {import('.').Recipe}
  */
 export default {
   nouns: ['Pearls', 'Dewdrops', 'Necklace', 'Cluster', 'Berries', 'Bubbles'],
-  drawFields({drawAngle, drawInteger, drawNumber, drawSign}) {
-    const armCount = drawInteger(1, 7);
+  sampleFields({sampleAngle, sampleInteger, sampleNumber, sampleSign}) {
+    const armCount = sampleInteger(1, 7);
     const rotation = buildMove({
-      scale: 1 - drawNumber(0.06, 0.1) / Math.sqrt(armCount),
-      angle: TAU / armCount + (drawSign() * drawNumber(0.4, 0.6)) / armCount,
+      scale: 1 - sampleNumber(0.06, 0.1) / Math.sqrt(armCount),
+      angle:
+        TAU / armCount + (sampleSign() * sampleNumber(0.4, 0.6)) / armCount,
       weight: 10,
       colorSpeed: 0.06,
     });
-    const radius = drawNumber(0.17, 0.27);
+    const radius = sampleNumber(0.17, 0.27);
     const sphere = buildMove({
       scale: 0.5,
       weight: 0.45,
@@ -26,8 +27,8 @@ export default {
       post: createSimilarity({scale: radius / 2, x: 1}),
     });
     const copy = buildMove({
-      scale: drawNumber(0.12, 0.24),
-      angle: drawAngle(),
+      scale: sampleNumber(0.12, 0.24),
+      angle: sampleAngle(),
       x: 1.2 + radius,
       weight: 0.25,
       colorIndex: 0.8,

@@ -19,23 +19,23 @@ const BEND_TYPES = [
  */
 export default {
   nouns: ['Spirit', 'Genie', 'Oracle', 'Phantom', 'Idol', 'Incense'],
-  drawFields({drawAngle, drawItem, drawNumber}) {
-    const moves = [drawNumber(2, 5), 1, 1].map((weight, index) =>
+  sampleFields({sampleAngle, pickRandomItem, sampleNumber}) {
+    const moves = [sampleNumber(2, 5), 1, 1].map((weight, index) =>
       buildMove({
-        scale: drawNumber(0.5, 1),
-        angle: drawAngle(),
-        x: drawNumber(-0.8, 0.8),
-        y: drawNumber(-0.8, 0.8),
+        scale: sampleNumber(0.5, 1),
+        angle: sampleAngle(),
+        x: sampleNumber(-0.8, 0.8),
+        y: sampleNumber(-0.8, 0.8),
         weight,
         colorIndex: index / 2,
         colorSpeed: 0.6,
-        bends: [buildBend(drawItem(BEND_TYPES), drawNumber(0.7, 1))],
+        bends: [buildBend(pickRandomItem(BEND_TYPES), sampleNumber(0.7, 1))],
       }),
     );
-    const power = drawItem([2, 2, 6]);
+    const power = pickRandomItem([2, 2, 6]);
     const bend = buildBend('juliascope', 1, {
       power,
-      dist: power * drawNumber(0.5, 0.66),
+      dist: power * sampleNumber(0.5, 0.66),
     });
     return {moves, lens: buildLens({bend})};
   },

@@ -1,4 +1,4 @@
-import {TAU} from '../../../engine/math';
+import {TAU} from '../../../math/scalar';
 import {buildBend, buildMove} from './builders';
 
 const MOTIF_BEND_TYPES = [
@@ -20,22 +20,29 @@ const MOTIF_BEND_TYPES = [
  */
 export default {
   nouns: ['Spiral', 'Nautilus', 'Galaxy', 'Whirl', 'Pinwheel', 'Ammonite'],
-  drawFields({drawAngle, drawInteger, drawItem, drawNumber, drawSign}) {
-    const armCount = drawInteger(2, 9);
+  sampleFields({
+    sampleAngle,
+    sampleInteger,
+    pickRandomItem,
+    sampleNumber,
+    sampleSign,
+  }) {
+    const armCount = sampleInteger(2, 9);
     const rotation = buildMove({
-      scale: drawNumber(0.93, 0.98),
-      angle: TAU / armCount + (drawSign() * drawNumber(0.1, 0.5)) / armCount,
-      weight: drawNumber(7, 10),
+      scale: sampleNumber(0.93, 0.98),
+      angle:
+        TAU / armCount + (sampleSign() * sampleNumber(0.1, 0.5)) / armCount,
+      weight: sampleNumber(7, 10),
       colorSpeed: 0.06,
     });
     const motif = buildMove({
-      scale: drawNumber(0.18, 0.34),
-      angle: drawAngle(),
-      x: drawNumber(0.8, 1.2),
-      weight: drawNumber(0.6, 1),
+      scale: sampleNumber(0.18, 0.34),
+      angle: sampleAngle(),
+      x: sampleNumber(0.8, 1.2),
+      weight: sampleNumber(0.6, 1),
       colorIndex: 1,
       colorSpeed: 0.9,
-      bends: [buildBend(drawItem(MOTIF_BEND_TYPES))],
+      bends: [buildBend(pickRandomItem(MOTIF_BEND_TYPES))],
     });
     return {moves: [rotation, motif]};
   },

@@ -1,20 +1,20 @@
-import {IDENTITY_AFFINE} from '../../../engine/affine';
+import {IDENTITY_AFFINE} from '../../../math/affine';
 import {buildBend, buildMove} from './builders';
 
 /**
- * Two branching copies of the picture on top of a filled rectangle.
+ * Two branching copies of the image on top of a filled rectangle.
  * @type {import('.').Recipe}
  */
 export default {
   nouns: ['Tree', 'Willow', 'Bonsai', 'Oak', 'Acacia', 'Arbor'],
-  drawFields({drawNumber}) {
+  sampleFields({sampleNumber}) {
     const branches = [-1, 1].map((side) =>
       buildMove({
-        scale: drawNumber(0.64, 0.76),
-        angle: side * drawNumber(0.28, 0.7),
-        y: -drawNumber(0.4, 0.5),
+        scale: sampleNumber(0.64, 0.76),
+        angle: side * sampleNumber(0.28, 0.7),
+        y: -sampleNumber(0.4, 0.5),
         weight: 3,
-        colorIndex: drawNumber(0.8, 1),
+        colorIndex: sampleNumber(0.8, 1),
         colorSpeed: 0.13,
       }),
     );
@@ -25,7 +25,7 @@ export default {
       bends: [buildBend('pre_blur', 2), buildBend('sinusoidal')],
       post: {
         ...IDENTITY_AFFINE,
-        a: drawNumber(0.018, 0.032),
+        a: sampleNumber(0.018, 0.032),
         e: 0.25,
         f: -0.25,
       },

@@ -1,5 +1,5 @@
-import {createSimilarity} from '../../../engine/affine';
-import {TAU} from '../../../engine/math';
+import {createSimilarity} from '../../../math/affine';
+import {TAU} from '../../../math/scalar';
 import {buildBend, buildMove} from './builders';
 
 /**
@@ -8,26 +8,26 @@ import {buildBend, buildMove} from './builders';
  */
 export default {
   nouns: ['Tunnel', 'Abyss', 'Well', 'Cascade', 'Garden', 'Whirlpool'],
-  drawFields({drawAngle, drawInteger, drawItem, drawNumber}) {
-    const armCount = drawInteger(3, 8);
-    const scale = drawNumber(0.965, 0.98);
+  sampleFields({sampleAngle, sampleInteger, pickRandomItem, sampleNumber}) {
+    const armCount = sampleInteger(3, 8);
+    const scale = sampleNumber(0.965, 0.98);
     const rotation = buildMove({
       scale,
-      angle: TAU / (armCount + drawNumber(0.25, 0.75)),
+      angle: TAU / (armCount + sampleNumber(0.25, 0.75)),
       weight: 10,
       colorIndex: 1,
       colorSpeed: 0.03,
     });
     // At this radius, the copies of the motif nearly cover the plane.
-    const radius = drawNumber(1.1, 1.35) * Math.sqrt(1 - scale);
+    const radius = sampleNumber(1.1, 1.35) * Math.sqrt(1 - scale);
     const motif = buildMove({
-      scale: drawNumber(1.2, 2.5),
-      angle: drawAngle(),
+      scale: sampleNumber(1.2, 2.5),
+      angle: sampleAngle(),
       weight: 0.35,
       colorSpeed: 0.95,
       bends: [
         buildBend(
-          drawItem([
+          pickRandomItem([
             'bubble',
             'hemisphere',
             'disc',

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   },
 });
 
-/** The name and amount of a dragged bend. It is centered on `top`, away from the finger. */
+/** The name and amount of a dragged bend. It is centered on `top`, away from the pointer. */
 export default function BendReadout({bend, top}) {
   return (
     <Row style={[styles.readout, {top}]}>

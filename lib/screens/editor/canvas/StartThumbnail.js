@@ -4,8 +4,8 @@ import {Image, StyleSheet} from 'react-native';
 import {useStore} from 'react-redux';
 
 import {PRESET_THUMBNAILS} from '../../../../assets/presets';
-import {useServices} from '../../../components';
 import {getCentralSquare} from '../../../engine/camera';
+import {useServices} from '../../../hooks';
 import {selectProject} from '../../../store/editor';
 import {selectThumbnailPath} from '../../../store/library';
 

@@ -2,26 +2,27 @@ import {memo, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector, useStore} from 'react-redux';
 
-import {TouchArea, useCameraListeners, useUndoStep} from '../../../components';
-import {createFrameView} from '../../../components/frames';
+import {TouchArea} from '../../../components';
+import {createHandleView} from '../../../components/handles';
+import {useCameraListeners, useUndoStep} from '../../../hooks';
 import {
   selectProject,
   selectSelectedTargetId,
   updateProject,
 } from '../../../store/editor';
-import SelectedFrame from './SelectedFrame';
-import UnselectedFrames from './UnselectedFrames';
+import SelectedHandles from './SelectedHandles';
+import UnselectedHandles from './UnselectedHandles';
 import {useShapeListeners} from './use-shape-listeners';
 
 const selectCamera = (state) => selectProject(state).camera;
 
-/** Takes the canvas's touches: for the frames, which it draws, or in View mode for the camera. */
+/** Takes the canvas's touches: for the affines, which it draws, or in View mode for the camera. */
 function TouchLayer({size, handleInsets, isViewMode}) {
   const store = useStore();
   const camera = useSelector(selectCamera);
   const selectedTargetId = useSelector(selectSelectedTargetId);
   const view = useMemo(
-    () => createFrameView(camera, size, handleInsets),
+    () => createHandleView(camera, size, handleInsets),
     [camera, handleInsets, size],
   );
   const {beginUndoStep, endUndoStep} = useUndoStep();
@@ -52,8 +53,8 @@ function TouchLayer({size, handleInsets, isViewMode}) {
       style={StyleSheet.absoluteFill}>
       {!isViewMode && selectedTargetId !== undefined && (
         <>
-          <UnselectedFrames selectedTargetId={selectedTargetId} view={view} />
-          <SelectedFrame
+          <UnselectedHandles selectedTargetId={selectedTargetId} view={view} />
+          <SelectedHandles
             targetId={selectedTargetId}
             view={view}
             {...dragProps}

@@ -1,17 +1,17 @@
-import {applyAffine, invertAffine, setOrigin} from '../../../engine/affine';
+import {applyAffine, invertAffine, setOrigin} from '../../../math/affine';
 import {
   clampToRange,
   convertToRadians,
   roundToDecimals,
   snapToMultiple,
-} from '../../../engine/math';
+} from '../../../math/scalar';
 import {
   createPolarVector,
   getAngle,
   getLength,
   subtractVectors,
   ZERO_VECTOR,
-} from '../../../engine/vector';
+} from '../../../math/vector';
 import {LIMITS} from '../../../project/limits';
 
 const SNAP_ANGLE = convertToRadians(15);
@@ -21,13 +21,13 @@ const SNAP_LENGTH_TOLERANCE = 0.03;
 /** Points of travel that change a bend's amount by 1. */
 const BEND_DRAG_DISTANCE = 90;
 
-/** @typedef {import('../../../engine/affine').Affine} Affine */
+/** @typedef {import('../../../math/affine').Affine} Affine */
 /** @typedef {import('../../../components/gestures/touch-tracker').Motion} Motion */
 
 /**
  * @param {Motion} motion
  * @param {Affine} viewAffine
- * @returns {import('../../../engine/affine').Point} The fingers' travel in world units.
+ * @returns {import('../../../math/affine').Point} The pointers' travel in world units.
  */
 export function getWorldOffset({from, to}, viewAffine) {
   return applyAffine(
@@ -37,8 +37,8 @@ export function getWorldOffset({from, to}, viewAffine) {
 }
 
 /**
- * @param {import('../../../engine/affine').Point} vector An axis.
- * @returns {{vector: import('../../../engine/affine').Point, snapKeys: string[]}} The axis, pulled
+ * @param {import('../../../math/affine').Point} vector An axis.
+ * @returns {{vector: import('../../../math/affine').Point, snapKeys: string[]}} The axis, pulled
  *   to a nearby multiple of 15° and to unit length, and a key for each value that holds it.
  */
 export function snapAxisVector(vector) {
@@ -60,10 +60,10 @@ export function snapAxisVector(vector) {
 }
 
 /**
- * @param {number} amount At the start of the drag.
- * @param {import('../../../components/frames/frame-layout').FrameLayout} layout
+ * @param {number} amount The bend amount at the start of the drag.
+ * @param {import('../../../components/handles/handle-layout').HandleLayout} layout
  * @param {Motion} motion
- * @returns {number} Larger as the finger moves away from the origin along the frame's diagonal.
+ * @returns {number} Larger as the pointer moves away from the origin along the affine's diagonal.
  */
 export function getDraggedBendAmount(amount, {origin, corner}, {from, to}) {
   const travel = subtractVectors(to, from);

@@ -1,20 +1,20 @@
 import {useState} from 'react';
 import {useStore} from 'react-redux';
 
-import {useServices} from '../../../components';
+import {useServices} from '../../../hooks';
 import {
   selectBends,
-  selectFrameAffine,
+  selectEditedAffine,
   selectProject,
   selectSelectedTargetId,
   selectTargetIds,
   setOpenSheet,
   setSelectedTarget,
 } from '../../../store/editor';
-import {DRAG_FACTORIES} from './frame-drags';
-import {findHandlesAt, resolveFrameGeometry} from './frame-geometry';
+import {DRAG_FACTORIES} from './handle-drags';
+import {findHandlesAt, resolveHandleGeometry} from './handle-geometry';
 
-/** An edit from elsewhere, such as an undo by a second finger, may remove what is being dragged. */
+/** An edit from elsewhere, such as an undo by a second pointer, may remove what is being dragged. */
 function stopAfterOtherEdit(store, handleMotion) {
   let expectedProject = selectProject(store.getState());
   return (motion) => {
@@ -28,46 +28,48 @@ function stopAfterOtherEdit(store, handleMotion) {
 /**
  * The touches of Shape mode. It reads the store without subscribing, so that a drag does not
  * render the caller again.
- * @param {import('../../../components/frames/frame-layout').FrameView} view
+ * @param {import('../../../components/handles/handle-layout').HandleView} view
  * @returns {{
  *   listeners: import('../../../components/gestures/touch-tracker').TouchListeners,
- *   heldProjection: import('./frame-geometry').HeldProjection | null,
- *   cornerOffset: import('../../../engine/affine').Point | null,
+ *   pinnedProjection: import('./handle-geometry').PinnedProjection | null,
+ *   cornerOffset: import('../../../math/affine').Point | null,
  * }} `cornerOffset` is the travel of the corner handle while it is dragged.
  */
 export function useShapeListeners(view) {
   const store = useStore();
   const {deviceCapabilities} = useServices();
-  const [heldProjection, setHeldProjection] = useState(null);
+  const [pinnedProjection, setPinnedProjection] = useState(null);
   const [cornerOffset, setCornerOffset] = useState(null);
 
-  function hitTestFrames(point) {
+  function hitTestHandles(point) {
     const state = store.getState();
     const selectedId = selectSelectedTargetId(state);
-    const frames = selectTargetIds(state).map((targetId) =>
-      resolveFrameGeometry(
-        {targetId, affine: selectFrameAffine(state, targetId)},
+    const geometries = selectTargetIds(state).map((targetId) =>
+      resolveHandleGeometry(
+        {targetId, affine: selectEditedAffine(state, targetId)},
         view,
-        targetId === selectedId ? heldProjection : null,
+        targetId === selectedId ? pinnedProjection : null,
       ),
     );
-    const selectedFrame = frames.find((frame) => frame.targetId === selectedId);
-    const hits = findHandlesAt(frames, selectedId, point);
-    const selectedHit = hits.find((hit) => hit.frame === selectedFrame);
+    const selectedGeometry = geometries.find(
+      (geometry) => geometry.targetId === selectedId,
+    );
+    const hits = findHandlesAt(geometries, selectedId, point);
+    const selectedHit = hits.find((hit) => hit.geometry === selectedGeometry);
     const [nearestHit] = [...hits].sort(
       (first, second) => first.distance - second.distance,
     );
-    return {selectedFrame, hits, selectedHit, nearestHit};
+    return {selectedGeometry, hits, selectedHit, nearestHit};
   }
 
   function openBendsSheet(targetId) {
-    // The open sheet can show a frame as selected that is not the stored selection.
+    // The open sheet can show an affine as selected that is not the stored selection.
     store.dispatch(setSelectedTarget(targetId));
     store.dispatch(setOpenSheet('bends'));
   }
 
-  function startDrag({frame, handle}) {
-    const {targetId, projection} = frame;
+  function startDrag({geometry, handle}) {
+    const {targetId, projection} = geometry;
     if (
       handle === 'corner' &&
       selectBends(store.getState(), targetId).length === 0
@@ -76,10 +78,10 @@ export function useShapeListeners(view) {
       return () => {};
     }
     store.dispatch(setSelectedTarget(targetId));
-    setHeldProjection({targetId, view, projection, isDragging: true});
+    setPinnedProjection({targetId, view, projection, isDragging: true});
     return DRAG_FACTORIES[handle]({
       store,
-      frame,
+      geometry,
       view,
       onSnap: deviceCapabilities.triggerHapticTick,
       onCornerMove: setCornerOffset,
@@ -87,16 +89,18 @@ export function useShapeListeners(view) {
   }
 
   const listeners = {
-    onGrab(points) {
-      const {selectedFrame, selectedHit, nearestHit} = hitTestFrames(points[0]);
+    onDragStart(points) {
+      const {selectedGeometry, selectedHit, nearestHit} = hitTestHandles(
+        points[0],
+      );
       const hit =
         points.length > 1
-          ? {frame: selectedFrame, handle: 'pinch'}
+          ? {geometry: selectedGeometry, handle: 'pinch'}
           : (selectedHit ?? nearestHit);
-      if (!hit?.frame) {
+      if (!hit?.geometry) {
         return null;
       }
-      // Until the finger moves, the touch can still be a tap or the start of a pinch.
+      // Until the pointer moves, the touch can still be a tap or the start of a pinch.
       let handleMotion = null;
       return stopAfterOtherEdit(store, (motion) => {
         handleMotion ??= startDrag(hit);
@@ -104,21 +108,21 @@ export function useShapeListeners(view) {
       });
     },
     onTap(point) {
-      const {hits, selectedHit, nearestHit} = hitTestFrames(point);
+      const {hits, selectedHit, nearestHit} = hitTestHandles(point);
       if (selectedHit?.handle === 'corner') {
-        openBendsSheet(selectedHit.frame.targetId);
+        openBendsSheet(selectedHit.geometry.targetId);
       } else if (nearestHit) {
         const hit = selectedHit
           ? hits[(hits.indexOf(selectedHit) + 1) % hits.length]
           : nearestHit;
-        store.dispatch(setSelectedTarget(hit.frame.targetId));
+        store.dispatch(setSelectedTarget(hit.geometry.targetId));
       }
     },
     onEnd() {
-      setHeldProjection((held) => held && {...held, isDragging: false});
+      setPinnedProjection((pinned) => pinned && {...pinned, isDragging: false});
       setCornerOffset(null);
     },
   };
 
-  return {listeners, heldProjection, cornerOffset};
+  return {listeners, pinnedProjection, cornerOffset};
 }

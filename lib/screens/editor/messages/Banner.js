@@ -1,13 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {
-  Button,
-  Card,
-  Icon,
-  Row,
-  Text,
-  useIsNarrowWindow,
-} from '../../../components';
+import {Button, Card, Icon, Row, Text} from '../../../components';
+import {useIsNarrowWindow} from '../../../hooks';
 import {spacing} from '../../../theme';
 
 const styles = StyleSheet.create({

@@ -1,12 +1,14 @@
-import {StyleSheet} from 'react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {flushAutosave, selectSaveStatus} from '../../../store/autosave';
 import {sizes, spacing} from '../../../theme';
 import Banner from './Banner';
 import CoverageBanner from './CoverageBanner';
-import FailureBanner from './FailureBanner';
-import MeasuredView from './MeasuredView';
+
+const FAILURE_PROPS = {icon: TriangleAlert, color: 'warning'};
 
 const styles = StyleSheet.create({
   container: {
@@ -16,6 +18,18 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
 });
+
+/** Reports the height of `children` to `onHeightChange`, and 0 when it unmounts. */
+function MeasuredView({onHeightChange, style, children}) {
+  useEffect(() => () => onHeightChange(0), [onHeightChange]);
+  return (
+    <View
+      onLayout={({nativeEvent}) => onHeightChange(nativeEvent.layout.height)}
+      style={style}>
+      {children}
+    </View>
+  );
+}
 
 /** Shows the most urgent of: a failure, the reason for an empty canvas, and `hint`. */
 export default function CanvasMessage({
@@ -33,21 +47,23 @@ export default function CanvasMessage({
   function renderBanner() {
     if (hasSaveFailed) {
       return (
-        <FailureBanner
+        <Banner
+          {...FAILURE_PROPS}
           title="Free up space to save"
           message="Your changes are still here."
           isCompact={isCompact}
-          onRetry={() => dispatch(flushAutosave())}
+          actions={[{label: 'Retry', onPress: () => dispatch(flushAutosave())}]}
         />
       );
     }
     if (status.phase === 'failed') {
       return (
-        <FailureBanner
+        <Banner
+          {...FAILURE_PROPS}
           title="The picture stopped drawing"
           message="Your piece is safe."
           isCompact={isCompact}
-          onRetry={onRetryRender}
+          actions={[{label: 'Retry', onPress: onRetryRender}]}
         />
       );
     }

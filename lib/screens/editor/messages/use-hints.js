@@ -3,7 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Move from 'lucide-react-native/icons/move';
 import {useEffect, useState} from 'react';
 
-import {useSetting} from '../../../components';
+import {useSetting} from '../../../hooks';
 
 const HINTS = [
   {

@@ -3,6 +3,7 @@ import {useState} from 'react';
 
 import {ColorPicker, Swatches} from '../../../color-picker';
 import {IconButton, Section} from '../../../components';
+import {useUndoStep} from '../../../hooks';
 import ExpandedContent from './ExpandedContent';
 import {useProjectField} from './use-project-field';
 
@@ -18,6 +19,7 @@ const BACKGROUND_SWATCHES = [
 export default function BackgroundPicker() {
   const [background, setBackground] = useProjectField('background');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const {beginUndoStep, endUndoStep} = useUndoStep();
   return (
     <>
       <Section title="Background">
@@ -36,7 +38,12 @@ export default function BackgroundPicker() {
       </Section>
       {isPickerOpen && (
         <ExpandedContent>
-          <ColorPicker color={background} onChange={setBackground} />
+          <ColorPicker
+            color={background}
+            onChange={setBackground}
+            onDragStart={beginUndoStep}
+            onDragEnd={endUndoStep}
+          />
         </ExpandedContent>
       )}
     </>

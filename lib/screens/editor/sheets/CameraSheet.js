@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {Button, NumberField, Text} from '../../../components';
+import {Button, Text, UndoableNumberField} from '../../../components';
 import {LIMITS} from '../../../project/limits';
 import {setOpenSheet} from '../../../store/editor';
 import {spacing} from '../../../theme';
@@ -43,7 +43,7 @@ export default function CameraSheet() {
       <SheetScrollView>
         <View>
           {Object.entries(CAMERA_FIELDS).map(([name, fieldProps]) => (
-            <NumberField
+            <UndoableNumberField
               key={name}
               {...fieldProps}
               value={camera[name]}

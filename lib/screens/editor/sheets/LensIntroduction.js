@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Icon, Row, Text} from '../../../components';
 import {spacing} from '../../../theme';
-import BendPicture from './bends/BendPicture';
+import BendImage from './bends/BendImage';
 
 const styles = StyleSheet.create({
   container: {
@@ -20,9 +20,9 @@ export default function LensIntroduction() {
   return (
     <View style={styles.container}>
       <Row>
-        <BendPicture type="linear" />
+        <BendImage type="linear" />
         <Icon icon={ArrowRight} color="secondary" />
-        <BendPicture type="bubble" />
+        <BendImage type="bubble" />
       </Row>
       <Text variant="caption" color="secondary" style={styles.text}>
         The Lens is like curved glass in front of the piece. It has a frame and

@@ -12,12 +12,12 @@ import {
   setSelectedTarget,
 } from '../../../store/editor';
 import AdvancedControls from './AdvancedControls';
-import BendPicture from './bends/BendPicture';
-import FrameControls from './FrameControls';
+import AffineControls from './AffineControls';
+import BendImage from './bends/BendImage';
 import LensIntroduction from './LensIntroduction';
 import SheetScrollView from './SheetScrollView';
 
-/** Switches the Lens on or off, and edits its frame. */
+/** Switches the Lens on or off, and edits its affine. */
 export default function LensSheet() {
   const dispatch = useDispatch();
   const isEnabled = useSelector(selectIsLensEnabled);
@@ -48,10 +48,10 @@ export default function LensSheet() {
                 : 'None yet. Try Julia or Spherical.'
             }
             onPress={openLensBends}>
-            {bendType && <BendPicture type={bendType} />}
+            {bendType && <BendImage type={bendType} />}
             <Icon icon={ChevronRight} color="secondary" />
           </ListRow>
-          <FrameControls targetId={LENS_ID} />
+          <AffineControls targetId={LENS_ID} />
           <AdvancedControls targetId={LENS_ID} />
         </>
       ) : (

@@ -1,6 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
 
-import {NumberField} from '../../../components';
+import {UndoableNumberField} from '../../../components';
 import {LIMITS} from '../../../project/limits';
 import {selectTarget, updateMove} from '../../../store/editor';
 
@@ -9,7 +9,7 @@ export default function MoveField({moveId, name, ...props}) {
   const dispatch = useDispatch();
   const value = useSelector((state) => selectTarget(state, moveId)[name]);
   return (
-    <NumberField
+    <UndoableNumberField
       value={value}
       range={LIMITS[name]}
       onChange={(nextValue) =>

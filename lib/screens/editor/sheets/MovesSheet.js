@@ -9,7 +9,7 @@ import {LIMITS} from '../../../project/limits';
 import {addMove, deleteMove, duplicateMove} from '../../../store/editor';
 import {spacing} from '../../../theme';
 import AdvancedControls from './AdvancedControls';
-import FrameControls from './FrameControls';
+import AffineControls from './AffineControls';
 import MoveField from './MoveField';
 import SheetScrollView from './SheetScrollView';
 import TargetPicker from './TargetPicker';
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
   deleteButton: {marginRight: -spacing.md},
 });
 
-/** Adds and deletes Moves, and edits the weight and the frame of the selected one. */
+/** Adds and deletes Moves, and edits the weight and the affine of the selected one. */
 export default function MovesSheet() {
   const dispatch = useDispatch();
   const {moveIds, moveId} = useMoveSelection();
@@ -30,7 +30,10 @@ export default function MovesSheet() {
     moveCount === max && `A piece can have up to ${max} Moves.`;
   return (
     <>
-      <TargetPicker hasShares targetIds={moveIds} selectedTargetId={moveId}>
+      <TargetPicker
+        hasProbabilities
+        targetIds={moveIds}
+        selectedTargetId={moveId}>
         <IconButton
           label="Add Move"
           icon={Plus}
@@ -64,7 +67,7 @@ export default function MovesSheet() {
           hint="hold a Move to see its part"
           isLogarithmic
         />
-        <FrameControls targetId={moveId} />
+        <AffineControls targetId={moveId} />
         <AdvancedControls targetId={moveId}>
           <MoveField
             moveId={moveId}

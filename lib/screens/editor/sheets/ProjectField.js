@@ -1,4 +1,4 @@
-import {NumberField} from '../../../components';
+import {UndoableNumberField} from '../../../components';
 import {LIMITS} from '../../../project/limits';
 import {useProjectField} from './use-project-field';
 
@@ -6,7 +6,7 @@ import {useProjectField} from './use-project-field';
 export default function ProjectField({name, ...props}) {
   const [value, setValue] = useProjectField(name);
   return (
-    <NumberField
+    <UndoableNumberField
       value={value}
       range={LIMITS[name]}
       onChange={setValue}

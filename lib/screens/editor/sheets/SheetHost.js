@@ -4,8 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useDispatch, useSelector} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
-import {useKeyboardHeight, useStableCallback} from '../../../components';
+import {useKeyboardHeight} from '../../../hooks';
 import {selectOpenSheet, setOpenSheet} from '../../../store/editor';
 import {colors, radii, sizes, spacing, TRANSITION_MS} from '../../../theme';
 import BendsSheet from './bends/BendsSheet';
@@ -95,13 +96,13 @@ export default function SheetHost({layout}) {
 
   // The sheet ignores `close` until it has begun to open. A running animation keeps the callbacks
   // that it started with.
-  const repeatIgnoredClose = useStableCallback((snapIndex) => {
+  const repeatIgnoredClose = useLatestCallback((snapIndex) => {
     if (snapIndex === 0 && openSheet === null) {
       sheetRef.current?.close();
     }
   });
 
-  const unmountSheet = useStableCallback(() => {
+  const unmountSheet = useLatestCallback(() => {
     dispatch(setOpenSheet(null));
     setMountedSheet(null);
   });

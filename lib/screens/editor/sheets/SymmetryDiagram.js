@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
-import {useLayoutSize} from '../../../components';
 import {createSymmetryAffines} from '../../../engine/symmetry';
+import {useLayoutSize} from '../../../hooks';
 import {colors} from '../../../theme';
 
 /** A petal that curls to one side, so that its mirror image differs from it. */

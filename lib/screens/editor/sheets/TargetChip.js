@@ -1,12 +1,16 @@
+import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {TargetBadge, Text, Touchable} from '../../../components';
-import {getMoveShare, getTargetLabel} from '../../../project/targets';
-import {selectProject, setSelectedTarget} from '../../../store/editor';
+import {getMoveProbability, getTargetLabel} from '../../../project/targets';
+import {
+  selectProject,
+  setSelectedTarget,
+  setSoloMove,
+} from '../../../store/editor';
 import {colors, radii, spacing} from '../../../theme';
 import {useTargetAppearance} from '../use-target';
-import {useSoloMove} from './use-solo-move';
 
 const styles = StyleSheet.create({
   chip: {
@@ -21,17 +25,31 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   selectedChip: {borderColor: colors.accent},
-  share: {marginRight: spacing.xs},
+  fraction: {marginRight: spacing.xs},
 });
 
-const formatShare = (share) =>
-  share < 0.005 ? '<1%' : `${Math.round(100 * share)}%`;
+const formatProbability = (fraction) =>
+  fraction < 0.005 ? '<1%' : `${Math.round(100 * fraction)}%`;
+
+/** Between `startSolo` and `stopSolo` or unmounting, the canvas shows only the Move `moveId`. */
+function useSoloMove(moveId) {
+  const dispatch = useDispatch();
+  const [isSolo, setIsSolo] = useState(false);
+  useEffect(() => {
+    if (!isSolo) {
+      return undefined;
+    }
+    dispatch(setSoloMove(moveId));
+    return () => dispatch(setSoloMove(null));
+  }, [dispatch, isSolo, moveId]);
+  return {startSolo: () => setIsSolo(true), stopSolo: () => setIsSolo(false)};
+}
 
 /**
- * Selects a Move or the Lens. With `hasShare` it shows a Move's probability, and a long press
+ * Selects a Move or the Lens. With `hasProbability` it shows a Move's probability, and a long press
  * renders that Move alone.
  */
-export default function TargetChip({targetId, isSelected, hasShare}) {
+export default function TargetChip({targetId, isSelected, hasProbability}) {
   const dispatch = useDispatch();
   const appearance = useTargetAppearance(targetId);
   const label = useSelector((state) =>
@@ -39,21 +57,22 @@ export default function TargetChip({targetId, isSelected, hasShare}) {
   );
   const shareText = useSelector(
     (state) =>
-      hasShare && formatShare(getMoveShare(selectProject(state), targetId)),
+      hasProbability &&
+      formatProbability(getMoveProbability(selectProject(state), targetId)),
   );
   const {startSolo, stopSolo} = useSoloMove(targetId);
   return (
     <Touchable
       role="radio"
-      label={hasShare ? `${label}, ${shareText}` : label}
+      label={hasProbability ? `${label}, ${shareText}` : label}
       aria-checked={isSelected}
       onPress={() => dispatch(setSelectedTarget(targetId))}
-      onLongPress={hasShare ? startSolo : undefined}
+      onLongPress={hasProbability ? startSolo : undefined}
       onPressOut={stopSolo}
       style={[styles.chip, isSelected && styles.selectedChip]}>
       <TargetBadge {...appearance} />
-      {hasShare && (
-        <Text variant="captionBold" style={styles.share}>
+      {hasProbability && (
+        <Text variant="captionBold" style={styles.fraction}>
           {shareText}
         </Text>
       )}

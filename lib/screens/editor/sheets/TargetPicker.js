@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 export default function TargetPicker({
   targetIds,
   selectedTargetId,
-  hasShares = false,
+  hasProbabilities = false,
   children,
 }) {
   const isMotionReduced = useReducedMotion();
@@ -49,7 +49,7 @@ export default function TargetPicker({
               key={targetId}
               targetId={targetId}
               isSelected={targetId === selectedTargetId}
-              hasShare={hasShares}
+              hasProbability={hasProbabilities}
             />
           ))}
         </Row>

@@ -3,7 +3,7 @@ const POSITION_FIELD = {
   sliderRange: {min: -3, max: 3},
 };
 
-/** `NumberField` props for the properties of a frame or the camera. */
+/** `NumberField` props for the properties of an affine or the camera. */
 export const GEOMETRY_FIELDS = {
   positionX: {label: 'Left–right', ...POSITION_FIELD},
   positionY: {label: 'Up–down', ...POSITION_FIELD},

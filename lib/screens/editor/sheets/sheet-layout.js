@@ -7,7 +7,7 @@ const MAX_SHEET_HEIGHT = 456;
 
 /**
  * @typedef {object} SheetLayout
- * @property {boolean} isSidebar The sheet opens beside the picture instead of below it.
+ * @property {boolean} isSidebar The sheet opens beside the image instead of below it.
  * @property {number} bottom Distance from the bottom of the screen.
  * @property {number} height
  * @property {number} maxTop Bounds `bottom + height`, so that the sheet stays below the header.

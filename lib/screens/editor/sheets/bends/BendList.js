@@ -3,8 +3,9 @@ import {useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useDispatch} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
-import {Section, Text, useStableCallback} from '../../../../components';
+import {Section, Text} from '../../../../components';
 import {addBend, removeBend, setCurrentBend} from '../../../../store/editor';
 import {spacing} from '../../../../theme';
 import {useBends} from '../../use-target';
@@ -32,7 +33,7 @@ export default function BendList({targetId, query}) {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const [openKey, setOpenKey] = useState(null);
-  // A bend that its own slider adds stays under the finger until its panel closes.
+  // A bend that its own slider adds stays under the pointer until its panel closes.
   const [pinnedType, setPinnedType] = useState(null);
   const items = createBendListItems(bends, query, pinnedType);
 
@@ -40,7 +41,7 @@ export default function BendList({targetId, query}) {
     listRef.current.scrollToOffset({offset: 0, animated: false});
   }, [query]);
 
-  const togglePanel = useStableCallback((key) => {
+  const togglePanel = useLatestCallback((key) => {
     Keyboard.dismiss();
     setPinnedType(null);
     if (key === openKey) {
@@ -62,7 +63,7 @@ export default function BendList({targetId, query}) {
     });
   });
 
-  const addBendOfType = useStableCallback((type) => {
+  const addBendOfType = useLatestCallback((type) => {
     setPinnedType(null);
     dispatch(addBend({targetId, type}));
     dispatch(setCurrentBend({targetId, type}));
@@ -73,7 +74,7 @@ export default function BendList({targetId, query}) {
     });
   });
 
-  const removeBendAt = useStableCallback((bendIndex) => {
+  const removeBendAt = useLatestCallback((bendIndex) => {
     setOpenKey(null);
     dispatch(removeBend({targetId, bendIndex}));
   });

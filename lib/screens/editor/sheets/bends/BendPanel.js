@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {NumberField, Text} from '../../../../components';
+import {Text, UndoableNumberField} from '../../../../components';
 import {createBend} from '../../../../engine/bends';
 import {LIMITS} from '../../../../project/limits';
 import {
@@ -53,7 +53,7 @@ export default function BendPanel({
 
   return (
     <View style={styles.panel}>
-      <NumberField
+      <UndoableNumberField
         label="Amount"
         hint={!usedBend && !addDisabledReason && 'changing it adds the bend'}
         value={bend.amount}
@@ -65,7 +65,7 @@ export default function BendPanel({
       </Text>
       {definition.parameters.map(
         ({name, label, min, max, isInteger, isRangeStrict}) => (
-          <NumberField
+          <UndoableNumberField
             key={name}
             label={label}
             value={bend.params[name]}

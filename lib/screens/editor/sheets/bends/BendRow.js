@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button, Icon, Text, Touchable} from '../../../../components';
 import {colors, radii, spacing} from '../../../../theme';
+import BendImage from './BendImage';
 import BendPanel from './BendPanel';
-import BendPicture from './BendPicture';
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: spacing.md, borderRadius: radii.card},
@@ -52,7 +52,7 @@ function BendRow({
         aria-expanded={isOpen}
         onPress={() => onToggle(itemKey)}
         style={styles.header}>
-        <BendPicture type={type} />
+        <BendImage type={type} />
         <View style={[styles.titles, isOpen && styles.openTitles]}>
           <Text variant="bodyBold">{label}</Text>
           {!isOpen && (

@@ -2,16 +2,15 @@ import {LENS_ID, LIMITS} from '../../../../project/limits';
 
 /**
  * @param {string} targetId
- * @param {number} bendCount Of the target.
+ * @param {number} bendCount The number of bends that the target has.
  * @param {import('../../../../engine/bends').BendDefinition} definition
  * @returns {string | false} Why the bend cannot be added, in the user's words.
  */
 export function getAddDisabledReason(targetId, bendCount, definition) {
   if (targetId === LENS_ID) {
-    const wouldErasePicture =
-      definition.needsLinearBase && !definition.isPreBend;
+    const wouldEraseImage = definition.needsLinearBase && !definition.isPreBend;
     return (
-      wouldErasePicture &&
+      wouldEraseImage &&
       'On the Lens this bend would erase the picture. Use it on a Move.'
     );
   }

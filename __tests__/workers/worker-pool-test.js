@@ -1,0 +1,181 @@
+import {setImmediate} from 'node:timers/promises';
+
+import {ERROR_CODES} from '../../lib/errors';
+import {handleRequest} from '../../lib/workers/handle-request';
+import {createWorkerPool} from '../../lib/workers/worker-pool';
+import {transferMessage} from '../../test/fakes/in-process-worker';
+
+/** Creates a pool whose workers answer only when the test settles their `calls`. */
+function createManualPool(workerCount) {
+  const workers = [];
+  function createWorker() {
+    const calls = [];
+    const worker = {
+      calls,
+      terminate: jest.fn(),
+      sendRequest: (request) =>
+        new Promise((resolve, reject) => {
+          calls.push({request, resolve, reject});
+        }),
+    };
+    workers.push(worker);
+    return worker;
+  }
+  return {pool: createWorkerPool(createWorker, workerCount), workers};
+}
+
+async function sendRequests(sender, requestCount, signal) {
+  const replies = Array.from({length: requestCount}, () =>
+    sender.sendRequest({type: 'test'}, signal),
+  );
+  const outcomes = Promise.allSettled(replies);
+  await setImmediate();
+  return {outcomes};
+}
+
+const countCalls = (workers) => workers.map((worker) => worker.calls.length);
+
+describe('createWorkerPool', () => {
+  it('keeps at most two requests in flight on each worker', async () => {
+    const {pool, workers} = createManualPool(3);
+
+    await sendRequests(pool, 10);
+
+    expect(countCalls(workers)).toEqual([2, 2, 2]);
+  });
+
+  it('sends a waiting request when a reply arrives', async () => {
+    const {pool, workers} = createManualPool(2);
+    await sendRequests(pool, 10);
+
+    workers[1].calls[0].resolve({});
+    await setImmediate();
+
+    expect(countCalls(workers)).toEqual([2, 3]);
+  });
+
+  it('sends the requests of a session to one worker', async () => {
+    const {pool, workers} = createManualPool(3);
+
+    await sendRequests(pool.openSession(), 2);
+
+    expect(countCalls(workers)).toEqual([2]);
+  });
+
+  it('holds the requests of a paused pool', async () => {
+    const {pool, workers} = createManualPool(1);
+    pool.pause();
+
+    await sendRequests(pool, 1);
+
+    expect(workers).toEqual([]);
+  });
+
+  it('holds the requests of a pool that is paused again at once', async () => {
+    const {pool, workers} = createManualPool(1);
+    pool.pause();
+    await sendRequests(pool, 1);
+
+    pool.resume();
+    pool.pause();
+    await setImmediate();
+
+    expect(workers).toEqual([]);
+  });
+
+  it('sends the requests of a resumed pool', async () => {
+    const {pool, workers} = createManualPool(1);
+    pool.pause();
+    await sendRequests(pool, 1);
+
+    pool.resume();
+    await setImmediate();
+
+    expect(countCalls(workers)).toEqual([1]);
+  });
+
+  it('rejects the waiting and the late requests of a cancelled job', async () => {
+    const {pool, workers} = createManualPool(1);
+    const controller = new AbortController();
+    const {outcomes} = await sendRequests(pool, 3, controller.signal);
+
+    controller.abort();
+    workers[0].calls.forEach((call) => call.resolve({}));
+
+    expect((await outcomes).map(({reason}) => reason.code)).toEqual(
+      Array(3).fill(ERROR_CODES.CANCELLED),
+    );
+  });
+
+  it('rejects every request in flight on a failed worker', async () => {
+    const {pool, workers} = createManualPool(1);
+    const {outcomes} = await sendRequests(pool, 2);
+
+    workers[0].calls[0].reject(new Error('Out of memory'));
+
+    expect((await outcomes).map(({status}) => status)).toEqual([
+      'rejected',
+      'rejected',
+    ]);
+  });
+
+  it('replaces a failed worker', async () => {
+    const {pool, workers} = createManualPool(1);
+    const {outcomes} = await sendRequests(pool, 1);
+    workers[0].calls[0].reject(new Error('Out of memory'));
+    await outcomes;
+
+    await sendRequests(pool, 1);
+
+    expect(countCalls(workers)).toEqual([1, 1]);
+  });
+
+  it("keeps the requests of a failed worker's session from its replacement", async () => {
+    const {pool, workers} = createManualPool(1);
+    const session = pool.openSession();
+    await sendRequests(session, 3);
+
+    workers[0].calls[0].reject(new Error('Out of memory'));
+    await setImmediate();
+    await sendRequests(session, 1);
+
+    expect(countCalls(workers)).toEqual([2]);
+  });
+
+  it('starts no worker after it is terminated', async () => {
+    const {pool, workers} = createManualPool(1);
+    const session = pool.openSession();
+    await sendRequests(session, 1);
+
+    session.close();
+    pool.terminate();
+    await sendRequests(pool, 1);
+
+    expect(workers).toHaveLength(1);
+  });
+});
+
+it('names an unknown request type', () => {
+  expect(() => handleRequest({type: 'unknown'})).toThrow(
+    'request.type must name a handler, got unknown',
+  );
+});
+
+describe('the transport of the tests', () => {
+  it('copies buffers', () => {
+    const message = {bytes: Uint8Array.of(1)};
+
+    transferMessage(message).bytes[0] = 2;
+
+    expect(message.bytes[0]).toBe(1);
+  });
+
+  it('delivers the first contents of an object that is sent again', () => {
+    const bytes = Uint8Array.of(1);
+    transferMessage({bytes});
+
+    bytes[0] = 2;
+
+    expect(transferMessage({bytes}).bytes[0]).toBe(1);
+  });
+});

@@ -1,0 +1,67 @@
+import {G, Rect, Text} from 'react-native-svg';
+
+import {colors, fonts} from '../../theme';
+import {getContrastColor} from '../target-appearance';
+import Arrow from './Arrow';
+
+function getSquareProps(center, radius, isLens) {
+  return {
+    x: center.x - radius,
+    y: center.y - radius,
+    width: 2 * radius,
+    height: 2 * radius,
+    rx: isLens ? radius / 3 : radius,
+  };
+}
+
+/**
+ * Draws a `HandleLayout`: two arrows and a numbered origin in the colors of `appearance`. The
+ * Lens has dashed arrows and a square origin.
+ */
+export default function AffineHandles({
+  layout,
+  appearance,
+  isSelected = false,
+  isLens,
+}) {
+  const {origin} = layout;
+  const radius = isSelected ? 14 : 11;
+  // A group's own `opacity` would allocate a full-screen bitmap on Android.
+  const opacity = isSelected ? 1 : 0.65;
+  return (
+    <>
+      <G fillOpacity={opacity} strokeOpacity={opacity}>
+        {['x', 'y'].map((axis) => (
+          <Arrow
+            key={axis}
+            axis={axis}
+            origin={origin}
+            tip={layout[axis]}
+            isSelected={isSelected}
+            isDashed={isLens}
+          />
+        ))}
+      </G>
+      <Rect
+        {...getSquareProps(origin, radius + 2.5, isLens)}
+        fill={colors.scrim}
+      />
+      <Rect
+        {...getSquareProps(origin, radius, isLens)}
+        testID={isSelected ? 'handle-origin' : `origin-${appearance.text}`}
+        fill={appearance.color}
+        stroke={colors.text}
+        strokeWidth={isSelected ? 2 : 1.25}
+      />
+      <Text
+        x={origin.x}
+        y={origin.y + 4}
+        fill={getContrastColor(appearance.color)}
+        fontFamily={fonts.bold}
+        fontSize={11}
+        textAnchor="middle">
+        {appearance.text}
+      </Text>
+    </>
+  );
+}

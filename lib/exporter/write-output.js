@@ -1,0 +1,43 @@
+import {throwIfCancelled} from '../cancellation';
+import {assertFreeSpace} from '../storage/free-space';
+import {writeOutputFile} from '../storage/output-files';
+import {planOutput} from './output-plan';
+
+/**
+ * Renders `request` to a new file in the caches. A rejection leaves no file.
+ * @param {import('../app-services').AppServices} services
+ * @param {import('./output-plan').RenderRequest} request
+ * @param {Pick<import('../renderer/render-clip').ClipJobOptions,
+ *   'signal' | 'onProgress' | 'onPreview'>} options
+ * @returns {Promise<{outputPath: string, fileSize: number}>}
+ */
+export async function writeOutput(services, request, options) {
+  const {clipEncoder, fileSystem, workerPool} = services;
+  const {project, width, height} = request;
+  const {format, frameCount, renderOutput} = planOutput(request);
+  let fileSize;
+
+  async function writeFile(outputPath) {
+    await renderOutput(workerPool, project, {
+      ...request,
+      ...options,
+      clipEncoder,
+      outputPath,
+      writeBytes: (bytes) => fileSystem.appendBytes(outputPath, bytes),
+    });
+    fileSize = await fileSystem.getFileSize(outputPath);
+    // A cancellation can arrive after the job's last worker request.
+    throwIfCancelled(options.signal);
+  }
+
+  await assertFreeSpace(
+    fileSystem,
+    width * height * frameCount * format.bytesPerPixel,
+  );
+  const outputPath = await writeOutputFile(
+    fileSystem,
+    {name: project.name, extension: format.extension},
+    writeFile,
+  );
+  return {outputPath, fileSize};
+}

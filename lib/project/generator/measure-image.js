@@ -1,0 +1,134 @@
+import {DENSITY_GRID_SIZE} from '../../engine/exposure';
+import {PALETTE_SIZE} from '../../engine/palette';
+import {createFullBand} from '../../engine/plotter';
+import {sampleBatch} from '../../engine/sample-batch';
+import {createStream} from '../../engine/sampler';
+
+/** Together about 30,000 iterations. */
+const BURN_IN_ROUND_COUNT = 32;
+const SAMPLED_ROUND_COUNT = 30;
+
+const GRID_SIZE = 48;
+const GRID_BAND = createFullBand({width: GRID_SIZE, height: GRID_SIZE});
+
+/** Two adjacent cells with fewer hits than this say too little about their contrast. */
+const MIN_PAIR_HIT_COUNT = 4;
+
+/** The quantile of the nonzero cells that counts as a highlight. */
+const HIGHLIGHT_QUANTILE = 0.85;
+
+/**
+ * Describes the central square of a project's view.
+ * @typedef {object} ImageMetrics
+ * @property {number} visibleFraction Fraction of the samples that are inside it.
+ * @property {number} coverage Fraction of its area that is nonzero.
+ * @property {number} detail Contrast between adjacent cells, from 0 for a smooth cloud to 1.
+ * @property {number} colorSpread Standard deviation of the nonzero cells' palette positions.
+ * @property {number} highlightDensity Of the bright areas, relative to the mean density.
+ * @property {number} peakDensity Of the exposure's densest cell, relative to the mean density.
+ * @property {Uint32Array} hitCounts The hits in each cell of a coarse grid.
+ */
+
+function accumulateRecords(records, gridSize) {
+  const hitCounts = new Uint32Array(gridSize * gridSize);
+  const colorSums = new Uint32Array(gridSize * gridSize);
+  let maxHitCount = 0;
+  for (let index = 0; index < records.length; index++) {
+    const paletteIndex = records[index] % PALETTE_SIZE;
+    const cellIndex = (records[index] - paletteIndex) / PALETTE_SIZE;
+    const hitCount = ++hitCounts[cellIndex];
+    colorSums[cellIndex] += paletteIndex;
+    if (hitCount > maxHitCount) {
+      maxHitCount = hitCount;
+    }
+  }
+  return {hitCounts, colorSums, maxHitCount};
+}
+
+function measureDetail(hitCounts) {
+  let contrastSum = 0;
+  let pairCount = 0;
+  const addPair = (first, second) => {
+    const total = first + second;
+    if (total >= MIN_PAIR_HIT_COUNT) {
+      // An estimate of the squared relative difference that sampling noise does not bias.
+      contrastSum += ((first - second) ** 2 - total) / (total * (total - 1));
+      pairCount++;
+    }
+  };
+  for (let index = GRID_SIZE; index < hitCounts.length; index++) {
+    addPair(hitCounts[index], hitCounts[index - GRID_SIZE]);
+    if (index % GRID_SIZE > 0) {
+      addPair(hitCounts[index], hitCounts[index - 1]);
+    }
+  }
+  return contrastSum / Math.max(1, pairCount);
+}
+
+function sumValues(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+function computeStandardDeviation(values) {
+  const mean = sumValues(values) / values.length;
+  return Math.sqrt(
+    sumValues(values.map((value) => (value - mean) ** 2)) / values.length,
+  );
+}
+
+/**
+ * Measures a short run of `project`.
+ * @param {import('../types').Project} project
+ * @returns {ImageMetrics | null} `null` if no sample is inside the central square.
+ */
+export function measureImage(project) {
+  const {records, sampleCount, densityRecords} = sampleBatch({
+    project,
+    stream: createStream(0, BURN_IN_ROUND_COUNT),
+    band: GRID_BAND,
+    roundCount: BURN_IN_ROUND_COUNT + SAMPLED_ROUND_COUNT,
+    densityHitQuota: Infinity,
+    isEveryCopyPlotted: false,
+  }).batch;
+  if (records.length === 0) {
+    return null;
+  }
+  const {hitCounts, colorSums} = accumulateRecords(records, GRID_SIZE);
+  const {maxHitCount} = accumulateRecords(densityRecords, DENSITY_GRID_SIZE);
+  const nonzeroHitCounts = hitCounts.filter((hitCount) => hitCount > 0).sort();
+  const highlightHitCount =
+    nonzeroHitCounts[Math.floor(HIGHLIGHT_QUANTILE * nonzeroHitCounts.length)];
+  const palettePositions = Array.from(
+    colorSums,
+    (sum, index) => sum / hitCounts[index] / PALETTE_SIZE,
+  ).filter(Number.isFinite);
+  return {
+    visibleFraction: records.length / sampleCount,
+    coverage: nonzeroHitCounts.length / hitCounts.length,
+    detail: measureDetail(hitCounts),
+    colorSpread: computeStandardDeviation(palettePositions),
+    highlightDensity: (highlightHitCount * GRID_SIZE ** 2) / records.length,
+    peakDensity: (maxHitCount * DENSITY_GRID_SIZE ** 2) / records.length,
+    hitCounts,
+  };
+}
+
+/** Returns each cell's fraction of the light, on the logarithmic scale of the tone mapper. */
+function getIntensityFractions({hitCounts}) {
+  const intensities = Array.from(hitCounts, Math.log1p);
+  const totalIntensity = sumValues(intensities);
+  return intensities.map((intensity) => intensity / totalIntensity);
+}
+
+/**
+ * @param {ImageMetrics} first
+ * @param {ImageMetrics} second
+ * @returns {number} The total variation distance of the two images: 0 if equal, 1 if disjoint.
+ */
+export function measureDistance(first, second) {
+  const secondFractions = getIntensityFractions(second);
+  const differences = getIntensityFractions(first).map((fraction, index) =>
+    Math.abs(fraction - secondFractions[index]),
+  );
+  return sumValues(differences) / 2;
+}

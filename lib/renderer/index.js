@@ -1,0 +1,20 @@
+import {createLiveRender} from './live';
+import {measureRenderSpeed} from './measure-render-speed';
+import {renderFrame} from './render-frame';
+import {renderThumbnail} from './render-thumbnail';
+
+/** @typedef {ReturnType<typeof createRenderer>} Renderer */
+
+/**
+ * Binds the jobs that draw on screen to `workerPool`. Screen tests hand in a fake instead.
+ * @param {import('../workers/worker-pool').WorkerPool} workerPool
+ */
+export function createRenderer(workerPool) {
+  const bindJob = (runJob) => runJob.bind(null, workerPool);
+  return {
+    createLiveRender: bindJob(createLiveRender),
+    measureRenderSpeed: bindJob(measureRenderSpeed),
+    renderFrame: bindJob(renderFrame),
+    renderThumbnail: bindJob(renderThumbnail),
+  };
+}

@@ -1,2 +1,0 @@
-export {ErrorBoundary} from './error';
-export {default as Navigator} from './Navigator';

@@ -1,1 +1,0 @@
-export {useProjectSharing} from './use-project-sharing';

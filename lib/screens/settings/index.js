@@ -1,2 +1,0 @@
-export {default as LicensesScreen} from './LicensesScreen';
-export {default as SettingsScreen} from './SettingsScreen';

@@ -1,0 +1,44 @@
+/**
+ * The client function of each worker request. The handler of the same name, in `handlers/`,
+ * documents the request's fields and its reply.
+ */
+
+/**
+ * @param {string} type The name of a handler.
+ * @returns {(sender: import('./worker-pool').WorkerPool | import('./worker-pool').WorkerSession,
+ *   fields?: object, signal?: AbortSignal) => Promise<object>}
+ */
+const defineRequest = (type) => (sender, fields, signal) =>
+  sender.sendRequest({...fields, type}, signal);
+
+// handlers/render-handlers.js
+export const requestSampleBatch = defineRequest('sampleBatch');
+export const requestRenderFrameSync = defineRequest('renderFrameSync');
+export const requestFitCamera = defineRequest('fitCamera');
+export const requestTraceOrbit = defineRequest('traceOrbit');
+export const requestFinishRows = defineRequest('finishRows');
+export const requestCompressPngRows = defineRequest('compressPngRows');
+export const requestLoadModules = defineRequest('loadModules');
+
+// handlers/histogram-handlers.js
+export const requestCreateHistogram = defineRequest('createHistogram');
+export const requestAddBatch = defineRequest('addBatch');
+export const requestSampleIntoHistogram = defineRequest('sampleIntoHistogram');
+export const requestMeasureExposure = defineRequest('measureExposure');
+export const requestToneMapRows = defineRequest('toneMapRows');
+export const requestShadeRows = defineRequest('shadeRows');
+
+// handlers/generator-handlers.js
+export const requestGenerateRandomProject = defineRequest(
+  'generateRandomProject',
+);
+export const requestMutateProject = defineRequest('mutateProject');
+
+// handlers/gif-handlers.js
+export const requestCreateGifPalette = defineRequest('createGifPalette');
+export const requestMapToGifPalette = defineRequest('mapToGifPalette');
+export const requestEncodeGifFrame = defineRequest('encodeGifFrame');
+
+// handlers/import-handlers.js
+export const requestConvertFlame = defineRequest('convertFlame');
+export const requestConvertGradient = defineRequest('convertGradient');

@@ -1,0 +1,139 @@
+import {createPauseController, waitForResult} from '../cancellation';
+
+/** One request runs while the next waits in the worker, so that the worker is never idle. */
+const MAX_REQUESTS_IN_FLIGHT = 2;
+
+/**
+ * Requests that share state, and therefore go to one worker, in order. If that worker fails, the
+ * state is lost and all further requests reject.
+ * @typedef {object} WorkerSession
+ * @property {(request: object) => Promise<object>} sendRequest Adds `sessionId` to the request.
+ * @property {() => void} close Frees the state in the worker.
+ */
+
+/**
+ * A request waits while the pool is paused, and rejects with the code `CANCELLED` once its `signal`
+ * is aborted. A request must not be modified after it is sent.
+ * @typedef {object} WorkerPool
+ * @property {number} workerCount
+ * @property {(request: object, signal?: AbortSignal) => Promise<object>} sendRequest Uses the
+ *   least busy worker.
+ * @property {(signal?: AbortSignal) => WorkerSession} openSession
+ * @property {() => void} pause Holds every request that no worker has received yet.
+ * @property {() => void} resume
+ * @property {(signal?: AbortSignal) => Promise<void>} waitUntilResumed
+ * @property {() => void} terminate Stops the workers, and rejects all unanswered and later requests.
+ */
+
+let nextSessionId = 0;
+
+/**
+ * Creates a pool whose workers start on first use. A worker that fails is replaced.
+ * @param {() => import('../service-types').WorkerHandle} createWorker
+ * @param {number} workerCount
+ * @returns {WorkerPool}
+ */
+export function createWorkerPool(createWorker, workerCount) {
+  const slots = Array.from({length: workerCount}, () => ({
+    worker: null,
+    tasks: new Set(),
+    sessions: new Set(),
+  }));
+  const pauseController = createPauseController();
+  let queue = [];
+  let terminationError = null;
+
+  const findLeastLoadedSlot = (getLoad) =>
+    slots.reduce((best, slot) => (getLoad(slot) < getLoad(best) ? slot : best));
+
+  function resetSlot(slot, error) {
+    slot.worker?.terminate();
+    slot.worker = null;
+    slot.tasks.forEach((task) => task.reject(error));
+    slot.tasks.clear();
+    slot.sessions.forEach((session) => {
+      session.error = error;
+    });
+    slot.sessions.clear();
+  }
+
+  async function runTask(slot, task) {
+    slot.tasks.add(task);
+    try {
+      slot.worker ??= createWorker();
+      task.resolve(await slot.worker.sendRequest(task.request));
+      slot.tasks.delete(task);
+    } catch (error) {
+      // A task of an already replaced worker must not reset its successor.
+      if (slot.tasks.has(task)) {
+        resetSlot(slot, error);
+      }
+    }
+  }
+
+  function dispatchTasks() {
+    const waitingTasks = [];
+    for (const task of queue.filter(({signal}) => !signal?.aborted)) {
+      const error = terminationError ?? task.session?.error;
+      const slot =
+        task.session?.slot ?? findLeastLoadedSlot(({tasks}) => tasks.size);
+      if (error) {
+        task.reject(error);
+      } else if (
+        !pauseController.isPaused() &&
+        slot.tasks.size < MAX_REQUESTS_IN_FLIGHT
+      ) {
+        runTask(slot, task).then(dispatchTasks);
+      } else {
+        waitingTasks.push(task);
+      }
+    }
+    queue = waitingTasks;
+  }
+
+  function enqueueRequest(request, signal, session) {
+    const reply = new Promise((resolve, reject) => {
+      queue.push({request, signal, session, resolve, reject});
+      dispatchTasks();
+    });
+    return waitForResult(reply, signal);
+  }
+
+  function openSession(signal) {
+    const sessionId = nextSessionId++;
+    const slot = findLeastLoadedSlot(({sessions}) => sessions.size);
+    const session = {slot, error: null};
+    slot.sessions.add(session);
+    return {
+      sendRequest: (request) =>
+        enqueueRequest({...request, sessionId}, signal, session),
+      close() {
+        session.error ??= new Error(`sessionId ${sessionId} is closed`);
+        if (slot.sessions.delete(session) && slot.worker) {
+          // A rejection means that the worker was stopped, which frees the state too.
+          enqueueRequest({type: 'closeSession', sessionId}, null, {slot}).catch(
+            () => {},
+          );
+        }
+      },
+    };
+  }
+
+  return {
+    workerCount,
+    sendRequest: (request, signal) => enqueueRequest(request, signal, null),
+    openSession,
+    pause: pauseController.pause,
+    resume() {
+      pauseController.resume();
+      // A `pause` in the same task keeps the requests waiting.
+      queueMicrotask(dispatchTasks);
+    },
+    waitUntilResumed: pauseController.waitUntilResumed,
+    terminate() {
+      terminationError = new Error('The worker pool was terminated');
+      slots.forEach((slot) => resetSlot(slot, terminationError));
+      dispatchTasks();
+    },
+  };
+}

@@ -1,0 +1,39 @@
+/** Mocks the part of @shopify/react-native-skia that draws an image from bytes. */
+import {device} from './device';
+
+export const Canvas = 'SkiaCanvas';
+export const Image = 'SkiaImage';
+export const AlphaType = {Unpremul: 'Unpremul'};
+export const ColorType = {RGBA_8888: 'RGBA_8888'};
+export const FilterMode = {Linear: 'Linear'};
+
+function createDisposable(fields) {
+  return {
+    ...fields,
+    isDisposed: false,
+    dispose() {
+      this.isDisposed = true;
+    },
+  };
+}
+
+export const Skia = {
+  Data: {
+    // Skia copies the whole buffer, whatever the view's offset and length.
+    fromBytes: (view) =>
+      createDisposable({bytes: new Uint8Array(view.buffer.slice(0))}),
+  },
+  Image: {
+    MakeImage(info, data, bytesPerRow) {
+      if (data.isDisposed) {
+        throw new Error('data is disposed');
+      }
+      if (bytesPerRow * info.height !== data.bytes.length) {
+        return null;
+      }
+      const image = createDisposable({info, data});
+      device.skiaImages.push(image);
+      return image;
+    },
+  },
+};

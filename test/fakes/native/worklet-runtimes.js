@@ -1,0 +1,59 @@
+/** Mocks the worker runtimes of react-native-worklets on the current thread. */
+import {setImmediate} from 'node:timers/promises';
+
+import {transferMessage} from '../in-process-worker';
+
+const {isWorkletFunction} = jest.requireActual('react-native-worklets');
+
+const runtimes = [];
+
+/** The library delivers class instances and objects without a prototype as `undefined`. */
+function assertSerializable(value) {
+  if (
+    typeof value !== 'object' ||
+    value === null ||
+    ArrayBuffer.isView(value)
+  ) {
+    return;
+  }
+  const typeName = Object.getPrototypeOf(value)?.constructor.name;
+  if (!['Array', 'Object'].includes(typeName)) {
+    throw new TypeError(
+      `value must be a plain object or an array, got ${typeName}`,
+    );
+  }
+  Object.values(value).forEach(assertSerializable);
+}
+
+function serializeValue(value) {
+  assertSerializable(value);
+  return transferMessage(value);
+}
+
+export const createWorkletRuntime = jest.fn(({abortable = false}) => {
+  const runtime = {runtimeId: runtimes.length, abortable, isAborted: false};
+  runtimes.push(runtime);
+  return runtime;
+});
+
+export function abortWorkletRuntime(runtimeId) {
+  const runtime = runtimes[runtimeId];
+  runtime.isAborted = runtime.abortable;
+  return runtime.isAborted;
+}
+
+export async function runOnRuntimeAsync(runtime, worklet, ...args) {
+  if (!isWorkletFunction(worklet)) {
+    throw new TypeError(`${worklet.name} is not a worklet`);
+  }
+  const receivedArgs = serializeValue(args);
+  await setImmediate();
+  if (runtime.isAborted) {
+    throw new Error('The runtime was aborted before the worklet finished');
+  }
+  try {
+    return serializeValue(worklet(...receivedArgs));
+  } catch ({name, message, stack}) {
+    throw Object.assign(new Error(message), {name, stack});
+  }
+}

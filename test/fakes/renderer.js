@@ -1,0 +1,26 @@
+const FRAME = {width: 1, height: 1, pixels: Uint8ClampedArray.of(0, 0, 0, 255)};
+
+/**
+ * Creates a `Renderer` that answers every job at once, with one black pixel. Its methods are Jest
+ * mocks, and so is the additional `startScene`, which receives the scene of every live render.
+ * @returns {import('../../lib/renderer').Renderer & {startScene: jest.Mock}}
+ */
+export function createFakeRenderer() {
+  const startScene = jest.fn();
+  return {
+    startScene,
+    createLiveRender: jest.fn(({onFrame, onStatusChange}) => ({
+      start(scene) {
+        startScene(scene);
+        onFrame(FRAME);
+        onStatusChange({phase: 'converged', coverage: 'normal'});
+      },
+      pause() {},
+      resume() {},
+      stop() {},
+    })),
+    measureRenderSpeed: jest.fn(async () => ({workRate: 1e7, sampleCost: 1})),
+    renderFrame: jest.fn(async () => FRAME),
+    renderThumbnail: jest.fn(async () => Uint8Array.of(1)),
+  };
+}
