@@ -1,6 +1,6 @@
 import tinycolor from 'tinycolor2';
 
-import {getGradientColor} from '../engine/palette';
+import {getProjectColor} from '../engine/palette';
 import {LENS_ID} from '../project/limits';
 import {findTarget, getMoveNumber} from '../project/targets';
 import {colors} from '../theme';
@@ -27,6 +27,6 @@ export function getTargetAppearance(project, targetId) {
   const {colorIndex} = findTarget(project, targetId);
   return {
     text: String(getMoveNumber(project, targetId)),
-    color: getGradientColor(project.palette.stops, colorIndex),
+    color: getProjectColor(project, colorIndex),
   };
 }

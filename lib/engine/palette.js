@@ -49,3 +49,51 @@ export function createColorTable(stops) {
     interpolateStops(parsedStops, index / (PALETTE_SIZE - 1)),
   );
 }
+
+/**
+ * @typedef {Pick<import('../project/types').Project,
+ *   'palette' | 'paletteShift' | 'paletteRepeat' | 'paletteHue'>} ColorFields
+ */
+
+/** The gradient runs forward and then backward, so that a shift or a repeat shows no seam. */
+function getGradientPosition({paletteShift, paletteRepeat}, colorIndex) {
+  const phase = (colorIndex * paletteRepeat + 2 * paletteShift) % 2;
+  return phase <= 1 ? phase : 2 - phase;
+}
+
+function rotateHues({palette, paletteHue}) {
+  return palette.stops.map(({pos, color}) => ({
+    pos,
+    color:
+      paletteHue === 0
+        ? color
+        : tinycolor(color).spin(paletteHue).toHexString(),
+  }));
+}
+
+/**
+ * @param {ColorFields} project
+ * @param {number} colorIndex A fraction from 0 to 1.
+ * @returns {string} The color that `project` plots for `colorIndex`, as `#rrggbb`.
+ */
+export function getProjectColor(project, colorIndex) {
+  return getGradientColor(
+    rotateHues(project),
+    getGradientPosition(project, colorIndex),
+  );
+}
+
+/**
+ * @param {ColorFields} project
+ * @returns {{r: number, g: number, b: number}[]} The colors that `project` plots for `PALETTE_SIZE`
+ *   evenly spaced color indices.
+ */
+export function createProjectColorTable(project) {
+  const stops = parseStops(rotateHues(project));
+  return Array.from({length: PALETTE_SIZE}, (_, index) =>
+    interpolateStops(
+      stops,
+      getGradientPosition(project, index / (PALETTE_SIZE - 1)),
+    ),
+  );
+}

@@ -18,6 +18,7 @@ export function createMove(fields) {
     bends: [],
     post: null,
     opacity: 1,
+    transitionWeights: {},
     ...fields,
   };
 }

@@ -78,6 +78,9 @@ const moveSchema = z.object({
   bends: createArraySchema(bendSchema, LIMITS.bendCount),
   post: affineSchema.nullable().default(null),
   opacity: createNumberSchema(LIMITS.opacity).default(1),
+  transitionWeights: z
+    .record(z.string(), createNumberSchema(LIMITS.transitionWeight))
+    .default({}),
 });
 
 const lensSchema = z.object({
@@ -155,6 +158,9 @@ const projectFieldsSchema = z.object({
   symmetryMode: z.enum(['iterated', 'plotted']).default('iterated'),
   isMirrored: z.boolean().default(false),
   palette: paletteSchema,
+  paletteShift: createNumberSchema(LIMITS.paletteShift).default(0),
+  paletteRepeat: createNumberSchema(LIMITS.paletteRepeat).default(1),
+  paletteHue: createNumberSchema(LIMITS.paletteHue).default(0),
   camera: z.object({
     cx: clampedNumberSchema,
     cy: clampedNumberSchema,
@@ -164,6 +170,11 @@ const projectFieldsSchema = z.object({
   background: colorSchema,
   gamma: createNumberSchema(LIMITS.gamma),
   brightness: createNumberSchema(LIMITS.brightness),
+  contrast: createNumberSchema(LIMITS.contrast).default(1),
+  saturation: createNumberSchema(LIMITS.saturation).default(1),
+  bloom: createNumberSchema(LIMITS.bloom).default(0),
+  vignette: createNumberSchema(LIMITS.vignette).default(0),
+  blendMode: z.enum(['additive', 'subtractive']).default('additive'),
   clip: clipSchema.nullable().default(null),
   thumbnailPath: z.string().catch(''),
 });

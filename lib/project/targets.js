@@ -1,4 +1,4 @@
-import {getTotalWeight} from '../engine/transform';
+import {getMoveProbabilities} from '../engine/transitions';
 import {extractAffine, IDENTITY_AFFINE} from '../math/affine';
 import {LENS_ID} from './limits';
 
@@ -43,7 +43,9 @@ export function getTargetLabel(project, targetId) {
  * @returns {number} The probability that an iteration picks the Move.
  */
 export function getMoveProbability(project, moveId) {
-  return findTarget(project, moveId).weight / getTotalWeight(project.moves);
+  return getMoveProbabilities(project.moves)[
+    getMoveNumber(project, moveId) - 1
+  ];
 }
 
 /**

@@ -14,10 +14,18 @@
  *   iteration, or only the plotted point is rotated.
  * @property {boolean} isMirrored Adds the reflection x → −x to the symmetry.
  * @property {Palette} palette
+ * @property {number} paletteShift Offsets every color index; 1 is a full cycle.
+ * @property {number} paletteRepeat How often the color indices traverse the gradient.
+ * @property {number} paletteHue Degrees by which every hue is rotated.
  * @property {import('../engine/camera').Camera} camera
  * @property {string} background `#rrggbb`.
  * @property {number} gamma
  * @property {number} brightness
+ * @property {number} contrast 1 is neutral.
+ * @property {number} saturation 1 is neutral.
+ * @property {number} bloom The strength of the glow around bright areas.
+ * @property {number} vignette How far the corners fade to the background.
+ * @property {'additive' | 'subtractive'} blendMode Whether density adds light, or darkens as ink does.
  * @property {Clip | null} clip
  * @property {string} thumbnailPath Informational; never used as a path.
  */
@@ -38,6 +46,8 @@
  * @property {Bend[]} bends Empty means linear.
  * @property {Affine | null} post Applied after the bends.
  * @property {number} opacity Probability that a point from this Move is plotted.
+ * @property {Record<string, number>} transitionWeights Multiplies the weight of each Move that can
+ *   follow this one, by id. A missing id means 1.
  *
  * @typedef {Affine & MoveFields} Move
  */

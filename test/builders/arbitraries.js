@@ -66,6 +66,10 @@ const movesArbitrary = createArrayArbitrary(
     bends: createArrayArbitrary(bendArbitrary, LIMITS.bendCount),
     post: postArbitrary,
     opacity: createNumberArbitrary(LIMITS.opacity),
+    transitionWeights: fc.record(
+      {'move-1': createNumberArbitrary(LIMITS.transitionWeight)},
+      {requiredKeys: []},
+    ),
   }),
   LIMITS.moveCount,
 ).map((moves) =>
@@ -134,6 +138,14 @@ const projectFieldsArbitrary = fc.record({
   background: colorArbitrary,
   gamma: createNumberArbitrary(LIMITS.gamma),
   brightness: createNumberArbitrary(LIMITS.brightness),
+  paletteShift: createNumberArbitrary(LIMITS.paletteShift),
+  paletteRepeat: createNumberArbitrary(LIMITS.paletteRepeat),
+  paletteHue: createNumberArbitrary(LIMITS.paletteHue),
+  contrast: createNumberArbitrary(LIMITS.contrast),
+  saturation: createNumberArbitrary(LIMITS.saturation),
+  bloom: createNumberArbitrary(LIMITS.bloom),
+  vignette: createNumberArbitrary(LIMITS.vignette),
+  blendMode: fc.constantFrom('additive', 'subtractive'),
   clip: fc.option(clipArbitrary),
   thumbnailPath: fc.constant(''),
 });

@@ -1,0 +1,20 @@
+import {getProjectColor} from '../../lib/engine/palette';
+import {buildPalette, buildProject} from '../../test/builders/project';
+
+it.each([
+  [{}, 1, '#0000ff'],
+  [{paletteShift: 0.5}, 0, '#0000ff'],
+  [{paletteShift: 1}, 0, '#ff0000'],
+  [{paletteRepeat: 2}, 1, '#ff0000'],
+  [{paletteHue: 120}, 0, '#00ff00'],
+])(
+  'with %j, maps the color index %d to %s',
+  (fields, colorIndex, expectedColor) => {
+    const project = buildProject({
+      palette: buildPalette('#ff0000', '#0000ff'),
+      ...fields,
+    });
+
+    expect(getProjectColor(project, colorIndex)).toBe(expectedColor);
+  },
+);
