@@ -2,9 +2,12 @@ import {createSimilarity} from '../../lib/math/affine';
 import {
   addMove,
   beginGesture,
+  beginUndoScope,
   endGesture,
+  endUndoScope,
   fitView,
   openProject,
+  redoEdit,
   selectCanRedo,
   selectCanUndo,
   selectMoves,
@@ -87,5 +90,91 @@ describe('undo', () => {
     store.dispatch(openProject(buildProject({id: 'project-2'})));
 
     expect(selectCanUndo(store.getState())).toBe(false);
+  });
+});
+
+describe('a camera move after Undo', () => {
+  const camera = {cx: 0.1, cy: 0, zoom: 2, rotation: 0};
+
+  function panAfterUndo() {
+    const store = createStoreWithProject();
+    store.dispatch(updateProject({gamma: 2}));
+    store.dispatch(undoEdit());
+    store.dispatch(beginGesture());
+    store.dispatch(updateProject({camera: {...camera, cx: 0.05}}));
+    store.dispatch(updateProject({camera}));
+    store.dispatch(endGesture());
+    return store;
+  }
+
+  it('keeps the redo step, which leaves the camera as it is', () => {
+    const store = panAfterUndo();
+
+    store.dispatch(redoEdit());
+
+    expect(selectProject(store.getState())).toMatchObject({gamma: 2, camera});
+  });
+
+  it('is one undo step', () => {
+    const store = panAfterUndo();
+
+    store.dispatch(undoEdit());
+
+    expect(selectProject(store.getState())).toEqual(buildProject());
+  });
+});
+
+describe('an undo scope', () => {
+  /** The outer history has one undo step and one redo step around a gamma of 2. */
+  function createScopedStore() {
+    const store = createStoreWithProject();
+    store.dispatch(updateProject({gamma: 2}));
+    store.dispatch(updateProject({gamma: 3}));
+    store.dispatch(undoEdit());
+    store.dispatch(beginUndoScope());
+    return store;
+  }
+
+  it('does not reach the steps that precede it', () => {
+    const state = createScopedStore().getState();
+
+    expect(selectCanUndo(state)).toBe(false);
+    expect(selectCanRedo(state)).toBe(false);
+  });
+
+  it('appends its steps to the outer history', () => {
+    const store = createScopedStore();
+    store.dispatch(updateProject({gamma: 4}));
+    store.dispatch(updateProject({gamma: 5}));
+
+    store.dispatch(endUndoScope());
+
+    const gammas = [];
+    while (selectCanUndo(store.getState())) {
+      store.dispatch(undoEdit());
+      gammas.push(selectProject(store.getState()).gamma);
+    }
+    expect(gammas).toEqual([4, 2, 1]);
+  });
+
+  it('keeps the outer redo steps if all of its edits were undone', () => {
+    const store = createScopedStore();
+    store.dispatch(updateProject({gamma: 4}));
+    store.dispatch(undoEdit());
+
+    store.dispatch(endUndoScope());
+    store.dispatch(redoEdit());
+
+    expect(selectProject(store.getState()).gamma).toBe(3);
+  });
+
+  it('ends when another project opens', () => {
+    const store = createScopedStore();
+    const project = buildProject({id: 'project-2'});
+    store.dispatch(openProject(project));
+
+    store.dispatch(endUndoScope());
+
+    expect(selectProject(store.getState())).toBe(project);
   });
 });

@@ -18,5 +18,6 @@ export {useRenderSpeed} from './use-render-speed';
 export {ServicesContext, useServices} from './use-services';
 export {useSetting} from './use-setting';
 export {useTileRender} from './use-tile-render';
+export {useUndoScope} from './use-undo-scope';
 export {useUndoStep} from './use-undo-step';
 export {useJob} from './use-job';

@@ -1,8 +1,8 @@
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
-import {Header, PreviewScreen, UndoButton} from '../../components';
+import {Header, PreviewScreen, UndoRedoButtons} from '../../components';
 import {ExportFooter} from '../../components/output';
-import {useRenderSpeed} from '../../hooks';
+import {useRenderSpeed, useUndoScope} from '../../hooks';
 import {DEFAULT_CLIP, hasProperty} from '../../project/clip';
 import {selectProject, updateProject} from '../../store/editor';
 import {createExportRequest} from './clip-requests';
@@ -29,13 +29,15 @@ export default function AnimateScreen() {
   const request = createExportRequest(project, clip);
   const hasMotion = clip.changes.some((change) => hasProperty(project, change));
 
+  useUndoScope();
+
   const updateClip = (fields) =>
     dispatch(updateProject({clip: {...clip, ...fields}}));
 
   return (
     <PreviewScreen
       reservedHeight={RESERVED_HEIGHT}
-      header={<Header title="Animate" actions={<UndoButton />} />}
+      header={<Header title="Animate" actions={<UndoRedoButtons />} />}
       preview={<ClipPreview project={project} clip={clip} size={request} />}
       footer={
         <ExportFooter

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import Redo from 'lucide-react-native/icons/redo-2';
 import Route from 'lucide-react-native/icons/route';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSelector, useStore} from 'react-redux';
+import {useStore} from 'react-redux';
 
-import {Button, IconButton, Row, UndoButton} from '../../components';
-import {redoEdit, selectCanRedo, selectProject} from '../../store/editor';
+import {Button, Row, UndoRedoButtons} from '../../components';
+import {selectProject} from '../../store/editor';
 import {spacing} from '../../theme';
 import ViewControls from './ViewControls';
 
@@ -27,8 +26,7 @@ const styles = StyleSheet.create({
  */
 function Toolbar({variant, ...props}) {
   const navigation = useNavigation();
-  const {dispatch, getState} = useStore();
-  const canRedo = useSelector(selectCanRedo);
+  const {getState} = useStore();
   const isStacked = variant === 'stacked';
   const viewControls = (
     <ViewControls isCompact={variant === 'compact'} {...props} />
@@ -37,13 +35,7 @@ function Toolbar({variant, ...props}) {
     <>
       {isStacked && <Row style={styles.row}>{viewControls}</Row>}
       <Row style={styles.row}>
-        <UndoButton />
-        <IconButton
-          label="Redo"
-          icon={Redo}
-          disabledReason={!canRedo && 'Nothing to redo.'}
-          onPress={() => dispatch(redoEdit())}
-        />
+        <UndoRedoButtons />
         <View style={styles.spacer} />
         {!isStacked && viewControls}
         <Button

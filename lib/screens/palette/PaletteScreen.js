@@ -10,9 +10,9 @@ import {
   HeaderButton,
   LiveFlame,
   PreviewScreen,
-  UndoButton,
+  UndoRedoButtons,
 } from '../../components';
-import {useBackButton} from '../../hooks';
+import {useBackButton, useUndoScope} from '../../hooks';
 import {selectProject, updateProject} from '../../store/editor';
 import {spacing} from '../../theme';
 import PaletteLibrary from './PaletteLibrary';
@@ -34,11 +34,12 @@ export default function PaletteScreen() {
   const setPalette = (nextPalette) =>
     dispatch(updateProject({palette: nextPalette}));
 
+  useUndoScope();
   useBackButton(() => setIsLibraryOpen(false), isLibraryOpen);
 
   const actions = (
     <>
-      <UndoButton />
+      <UndoRedoButtons />
       <HeaderButton
         label={isLibraryOpen ? 'Edit' : 'Library'}
         icon={isLibraryOpen ? SlidersHorizontal : Library}

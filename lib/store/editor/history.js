@@ -1,7 +1,8 @@
 import {createAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import undoable, {ActionCreators, newHistory} from 'redux-undo';
 
-import {projectReducer} from './project-slice';
+import {isProjectEdit, projectReducer} from './project-slice';
 
 const MAX_UNDO_COUNT = 100;
 
@@ -13,6 +14,12 @@ export const beginGesture = createAction('history/beginGesture');
 
 /** Makes each following edit its own undo step again. */
 export const endGesture = createAction('history/endGesture');
+
+/** Until `endUndoScope`, undo and redo reach only the edits that follow. Scopes do not nest. */
+export const beginUndoScope = createAction('history/beginUndoScope');
+
+/** Appends the undo steps of the scope to the history that preceded it. */
+export const endUndoScope = createAction('history/endUndoScope');
 
 /** Restore the previous and the next snapshot. */
 export const {undo: undoEdit, redo: redoEdit} = ActionCreators;
@@ -27,6 +34,8 @@ function createHistory(project) {
   return {
     openedProject: project,
     snapshots: newHistory([], project, []),
+    /** The snapshots that precede the open undo scope, or `null` outside a scope. */
+    outerSnapshots: null,
     gestureCount: 0,
     isGestureActive: false,
   };
@@ -34,23 +43,69 @@ function createHistory(project) {
 
 const INITIAL_STATE = createHistory(null);
 
+/** A scope that leaves no edit behind keeps the redo steps of `outer`. */
+function mergeSnapshots(outer, inner) {
+  if (inner.past.length === 0) {
+    return outer;
+  }
+  const past = [...outer.past, ...inner.past].slice(-MAX_UNDO_COUNT);
+  return newHistory(past, inner.present, []);
+}
+
+/**
+ * An edit of the camera alone keeps the redo steps of `previous`. Those that had the previous
+ * camera take the new one, so that Redo does not move the view back.
+ */
+function keepRedoStepsAfterCameraEdit(previous, next) {
+  const {camera} = next.present;
+  if (!shallowEqual({...previous.present, camera}, next.present)) {
+    return next;
+  }
+  const future = previous.future.map((snapshot) =>
+    snapshot.camera === previous.present.camera
+      ? {...snapshot, camera}
+      : snapshot,
+  );
+  return newHistory(next.past, next.present, future, next.group);
+}
+
+function reduceSnapshots({snapshots, isGestureActive, gestureCount}, action) {
+  const gestureId = isGestureActive ? gestureCount : null;
+  const next = snapshotsReducer(snapshots, {...action, gestureId});
+  return next !== snapshots && isProjectEdit(action)
+    ? keepRedoStepsAfterCameraEdit(snapshots, next)
+    : next;
+}
+
 /** Holds the open project and its undo history. */
 export function historyReducer(previousState, action) {
   const state = previousState ?? INITIAL_STATE;
-  if (openProject.match(action)) {
-    return createHistory(action.payload);
+  const {snapshots, outerSnapshots, gestureCount} = state;
+  switch (action.type) {
+    case openProject.type:
+      return createHistory(action.payload);
+    case beginGesture.type:
+      return {...state, gestureCount: gestureCount + 1, isGestureActive: true};
+    case endGesture.type:
+      return {...state, isGestureActive: false};
+    case beginUndoScope.type:
+      return {
+        ...state,
+        snapshots: newHistory([], snapshots.present, []),
+        outerSnapshots: snapshots,
+      };
+    case endUndoScope.type:
+      // `openProject` can have closed the scope already.
+      return outerSnapshots
+        ? {
+            ...state,
+            snapshots: mergeSnapshots(outerSnapshots, snapshots),
+            outerSnapshots: null,
+          }
+        : state;
+    default: {
+      const next = reduceSnapshots(state, action);
+      return next === snapshots ? state : {...state, snapshots: next};
+    }
   }
-  if (beginGesture.match(action)) {
-    return {
-      ...state,
-      gestureCount: state.gestureCount + 1,
-      isGestureActive: true,
-    };
-  }
-  if (endGesture.match(action)) {
-    return {...state, isGestureActive: false};
-  }
-  const gestureId = state.isGestureActive ? state.gestureCount : null;
-  const snapshots = snapshotsReducer(state.snapshots, {...action, gestureId});
-  return snapshots === state.snapshots ? state : {...state, snapshots};
 }

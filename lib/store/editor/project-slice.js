@@ -63,10 +63,14 @@ const projectSlice = createSlice({
       }
     },
     addBend(project, {payload: {targetId, type}}) {
+      const target = findTarget(project, targetId);
+      if (!target) {
+        return;
+      }
       if (targetId === LENS_ID) {
-        project.lens.bend = createBend(type);
+        target.bend = createBend(type);
       } else {
-        appendBend(findTarget(project, targetId), type);
+        appendBend(target, type);
       }
     },
     removeBend(project, {payload: {targetId, bendIndex}}) {
@@ -80,6 +84,12 @@ const projectSlice = createSlice({
       const bend = findBend(project, address);
       if (bend) {
         bend.amount = amount;
+      }
+    },
+    updateBend(project, {payload: {targetId, bendIndex, ...fields}}) {
+      const bend = findBend(project, {targetId, bendIndex});
+      if (bend) {
+        Object.assign(bend, fields);
       }
     },
     setBendParameter(project, {payload: {name, value, ...address}}) {
@@ -97,7 +107,7 @@ const projectSlice = createSlice({
 
 /**
  * The edits of the open project. The controls keep payload values within `LIMITS`. The edits that
- * a drag repeats ignore a missing target, which a second pointer can remove with Delete or Undo.
+ * a drag or a preview repeats ignore a missing target, which Delete or Undo can remove meanwhile.
  */
 export const {
   addBend,
@@ -108,9 +118,14 @@ export const {
   setBendParameter,
   setTargetAffine,
   setLensEnabled,
+  updateBend,
   updateMove,
   updateProject,
 } = projectSlice.actions;
+
+/** Whether `action` is one of the edits above. */
+export const isProjectEdit = (action) =>
+  action.type.startsWith(`${projectSlice.name}/`);
 
 /** Applies an edit to one snapshot; `historyReducer` wraps it. */
 export const projectReducer = projectSlice.reducer;

@@ -9,8 +9,10 @@ const initialState = {
   postTargetId: null,
   /** `moves`, `bends`, `color`, `symmetry`, `lens`, `camera` or `null`. */
   openSheet: null,
-  /** The Move whose points alone are shown, while its button is held. */
+  /** The Move whose points alone are shown, during a long press on its button. */
   soloMoveId: null,
+  /** Edit actions that the canvas shows without applying them to the project, or `null`. */
+  previewEdits: null,
   /** The type of the bend last opened on each target, by target id. */
   currentBendTypes: {},
 };
@@ -31,6 +33,9 @@ const selectionSlice = createSlice({
     setSoloMove(selection, {payload: moveId}) {
       selection.soloMoveId = moveId;
     },
+    setPreviewEdits(selection, {payload: edits}) {
+      selection.previewEdits = edits;
+    },
     setCurrentBend(selection, {payload: {targetId, type}}) {
       selection.currentBendTypes[targetId] = type;
     },
@@ -48,6 +53,7 @@ export const {
   setCurrentBend,
   setOpenSheet,
   setPostTarget,
+  setPreviewEdits,
   setSelectedTarget,
   setSoloMove,
 } = selectionSlice.actions;

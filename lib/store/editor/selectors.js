@@ -3,6 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getBends} from '../../engine/transform';
 import {LENS_ID} from '../../project/limits';
 import {findTarget, getTargetAffine} from '../../project/targets';
+import {projectReducer} from './project-slice';
 
 /** The project last opened, with its edits; `null` before the first. */
 export const selectProject = (state) => state.history.snapshots.present;
@@ -78,9 +79,14 @@ export function selectCurrentBendIndex(state, targetId) {
   );
 }
 
-/** The project as the canvas shows it: with a solo Move, the others are not plotted. */
+const selectPreviewProject = createSelector(
+  [selectProject, (state) => state.selection.previewEdits],
+  (project, edits) => edits?.reduce(projectReducer, project) ?? project,
+);
+
+/** The project as the canvas shows it: with the preview edits, and with only the solo Move plotted. */
 export const selectDisplayedProject = createSelector(
-  [selectProject, (state) => state.selection.soloMoveId],
+  [selectPreviewProject, (state) => state.selection.soloMoveId],
   (project, soloMoveId) => {
     if (soloMoveId === null) {
       return project;
