@@ -1,4 +1,5 @@
 import {createRenderer} from './renderer';
+import {createPaletteStore} from './storage/palette-store';
 import {createProjectStore} from './storage/project-store';
 import {createSettingsStore} from './storage/settings-store';
 import {createWorkerPool} from './workers/worker-pool';
@@ -9,6 +10,7 @@ import {createWorkerPool} from './workers/worker-pool';
  *   workerPool: import('./workers/worker-pool').WorkerPool,
  *   renderer: import('./renderer').Renderer,
  *   projectStore: import('./storage/project-store').ProjectStore,
+ *   paletteStore: import('./storage/palette-store').PaletteStore,
  *   settingsStore: ReturnType<typeof createSettingsStore>,
  * }} AppServices
  */
@@ -29,6 +31,7 @@ export function createAppServices(services) {
     workerPool,
     renderer: createRenderer(workerPool),
     projectStore: createProjectStore(fileSystem),
+    paletteStore: createPaletteStore(fileSystem),
     settingsStore: createSettingsStore(services),
     ...services,
   };

@@ -28,6 +28,10 @@
  * @property {(path: string) => Promise<DirectoryEntry[]>} listDirectory
  * @property {(path: string) => Promise<boolean>} hasPath
  * @property {(path: string) => Promise<number>} getFileSize
+ * @property {(path: string) => Promise<number>} getModifiedAt Milliseconds since the epoch. A move
+ *   does not change it.
+ * @property {(path: string, range?: {position?: number, length?: number}) => Promise<Uint8Array>}
+ *   readBytes Reads the whole file by default, and stops at its end.
  * @property {(path: string) => Promise<string>} readText UTF-8.
  * @property {(path: string, text: string) => Promise<void>} writeText Not atomic.
  * @property {(path: string, bytes: Uint8Array) => Promise<void>} writeBytes Not atomic.

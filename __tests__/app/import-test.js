@@ -1,7 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {createCodedError} from '../../lib/errors';
-import {createSettingsStore} from '../../lib/storage/settings-store';
 import {
   buildFlame,
   buildXform,
@@ -11,6 +10,7 @@ import {buildProject} from '../../test/builders/project';
 import {buildLoci, writeIncomingFile} from '../../test/drivers/import';
 import {
   listStoredNames,
+  listStoredPalettes,
   listStoredProjects,
   readSharedFile,
 } from '../../test/drivers/library';
@@ -226,9 +226,7 @@ it('adds a palette file to the saved palettes', async () => {
   await pressControl('Save 1 palette');
 
   await screen.findByText('Saved 1 palette');
-  expect(await createSettingsStore(services).loadSettings()).toMatchObject({
-    savedPalettes: [{name: 'Sunrise'}],
-  });
+  expect(await listStoredPalettes(services)).toMatchObject([{name: 'Sunrise'}]);
 });
 
 describe('the archive from "Export all pieces"', () => {
@@ -237,7 +235,7 @@ describe('the archive from "Export all pieces"', () => {
   beforeEach(async () => {
     const exportingServices = await renderApp({
       projects: [FERN, MOSS],
-      settings: {savedPalettes: [FERN.palette]},
+      savedPalettes: [FERN.palette],
     });
     await pressControl('Settings');
     await pressControl('Export all pieces');

@@ -18,9 +18,10 @@ const SAVED_PALETTE = {...buildPalette('#111111', '#eeeeee'), name: 'Ash'};
 /** The gradient runs from x = 36 to x = 354. */
 const getBarX = (position) => 36 + 318 * position;
 
-function renderPalette({palette = PALETTE, ...settings} = {}) {
+function renderPalette({palette = PALETTE, savedPalettes, ...settings} = {}) {
   return renderScreen(PaletteScreen, {
     openProject: buildProject({palette}),
+    savedPalettes,
     settings,
   });
 }

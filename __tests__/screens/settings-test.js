@@ -8,7 +8,7 @@ import {pressControl} from '../../test/drivers/touch';
 
 it('counts what "Export all pieces" holds', async () => {
   await renderScreen(SettingsScreen, {
-    settings: {savedPalettes: [buildProject().palette]},
+    savedPalettes: [buildProject().palette],
   });
 
   expect(await screen.findByText(/^1 palette, in one file/)).toBeOnTheScreen();

@@ -5,6 +5,7 @@ import path from 'node:path';
 import {FILE_VERSION} from '../../lib/project/limits';
 import {selectProject} from '../../lib/store/editor';
 import {selectStoredProjects} from '../../lib/store/library';
+import {selectSavedPalettes} from '../../lib/store/palettes';
 import {selectSettings} from '../../lib/store/settings';
 import {importContent} from '../../test/drivers/import';
 import {launchStore} from '../../test/drivers/library';
@@ -73,9 +74,9 @@ describe('the documents directory', () => {
   });
 
   it('has its saved palettes', async () => {
-    expect(
-      selectSettings(await launchWithDocuments()).savedPalettes,
-    ).toMatchObject(PALETTES);
+    expect(selectSavedPalettes(await launchWithDocuments())).toMatchObject(
+      PALETTES,
+    );
   });
 });
 

@@ -3,11 +3,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useFooterInset, useIsTablet} from '../hooks';
 import {sizes, spacing} from '../theme';
+import SaveFailureBanner from './SaveFailureBanner';
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
   content: {flex: 1, justifyContent: 'center'},
   column: {width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center'},
+  banner: {paddingHorizontal: spacing.screen, paddingBottom: spacing.sm},
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.sm,
@@ -19,7 +21,8 @@ const styles = StyleSheet.create({
 
 /**
  * A `header`, `children` and a fixed `footer`, inside the safe area. Without a footer the children
- * reach the bottom edge and keep clear of it themselves, as `ScreenScrollView` does.
+ * reach the bottom edge and keep clear of it themselves, as `ScreenScrollView` does. A failed save
+ * of the open project is shown under the header.
  *
  * On a tablet, `isWide` lets the children fill the width. `isCentered` puts them in the middle
  * with the footer right below, for a message and its buttons.
@@ -43,6 +46,7 @@ export default function Screen({
   return (
     <View style={[styles.fill, padding]}>
       {header}
+      {header && <SaveFailureBanner style={styles.banner} />}
       <View style={styles.content}>
         <View
           style={[

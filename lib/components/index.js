@@ -11,6 +11,7 @@ export {default as ListRow} from './ListRow';
 export {default as NoticeHost} from './NoticeHost';
 export {default as PreviewScreen} from './PreviewScreen';
 export {default as Row} from './Row';
+export {default as SaveFailureBanner} from './SaveFailureBanner';
 export {default as Screen} from './Screen';
 export {default as ScreenScrollView} from './ScreenScrollView';
 export {default as Section} from './Section';

@@ -7,15 +7,71 @@ import {
   getFSInfo,
   mkdir,
   moveFile,
+  read,
   readDir,
-  readFile,
   stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import {fromByteArray} from 'base64-js';
+import {fromByteArray, toByteArray} from 'base64-js';
 
+import {concatenateBytes} from '../formats/bytes';
 import {convertPathToUri} from './file-uri';
+
+/**
+ * The bytes, or UTF-16 code units, of one native call. Content crosses the bridge as base64, which
+ * the JavaScript thread converts, so a large file is transferred in slices.
+ */
+export const SLICE_LENGTH = 48 * 1024;
+
+/** Passes the bytes of `range` to `onSlice`, in order. */
+async function readSlices(path, {position = 0, length = Infinity}, onSlice) {
+  // Android rejects a read at the end of the file.
+  const end = Math.min(position + length, (await stat(path)).size);
+  for (let start = position; start < end; start += SLICE_LENGTH) {
+    const sliceLength = Math.min(SLICE_LENGTH, end - start);
+    onSlice(toByteArray(await read(path, sliceLength, start, 'base64')));
+  }
+}
+
+async function readBytes(path, range = {}) {
+  const slices = [];
+  await readSlices(path, range, (slice) => slices.push(slice));
+  return concatenateBytes(slices);
+}
+
+async function readText(path) {
+  const decoder = new TextDecoder('utf-8', {ignoreBOM: true});
+  const texts = [];
+  await readSlices(path, {}, (slice) =>
+    texts.push(decoder.decode(slice, {stream: true})),
+  );
+  return texts.join('') + decoder.decode();
+}
+
+async function appendBytes(path, bytes) {
+  for (let start = 0; start < bytes.length; start += SLICE_LENGTH) {
+    const slice = bytes.subarray(start, start + SLICE_LENGTH);
+    await appendFile(path, fromByteArray(slice), 'base64');
+  }
+}
+
+async function writeBytes(path, bytes) {
+  await writeFile(path, '', 'base64');
+  await appendBytes(path, bytes);
+}
+
+async function writeText(path, text) {
+  // A surrogate pair that spans `index` belongs to the earlier slice.
+  const alignIndex = (index) =>
+    text.codePointAt(index - 1) > 0xffff ? index + 1 : index;
+  const getSlice = (start) =>
+    text.slice(alignIndex(start), alignIndex(start + SLICE_LENGTH));
+  await writeFile(path, getSlice(0), 'utf8');
+  for (let start = SLICE_LENGTH; start < text.length; start += SLICE_LENGTH) {
+    await appendFile(path, getSlice(start), 'utf8');
+  }
+}
 
 async function listDirectory(directory) {
   const items = await readDir(directory);
@@ -48,11 +104,12 @@ export const fileSystem = {
   listDirectory,
   hasPath: (path) => exists(path),
   getFileSize: async (path) => (await stat(path)).size,
-  readText: (path) => readFile(path, 'utf8'),
-  writeText: (path, text) => writeFile(path, text, 'utf8'),
-  writeBytes: (path, bytes) => writeFile(path, fromByteArray(bytes), 'base64'),
-  appendBytes: (path, bytes) =>
-    appendFile(path, fromByteArray(bytes), 'base64'),
+  getModifiedAt: async (path) => (await stat(path)).mtime.getTime(),
+  readBytes,
+  readText,
+  writeText,
+  writeBytes,
+  appendBytes,
   moveFile: (sourcePath, destinationPath) =>
     moveFile(sourcePath, destinationPath),
   copyFile: (sourcePath, destinationPath) =>

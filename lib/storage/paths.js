@@ -31,3 +31,11 @@ export async function listOptionalDirectory(fileSystem, directory) {
 export function getIncomingDirectory(fileSystem) {
   return `${fileSystem.cachesDirectory}/incoming`;
 }
+
+/**
+ * @param {import('../service-types').FileSystem} fileSystem
+ * @returns {string} The file in which release 1.0.0 stored the settings and the saved palettes.
+ */
+export function getVersion1SettingsPath(fileSystem) {
+  return `${fileSystem.documentsDirectory}/settings/settings.json`;
+}

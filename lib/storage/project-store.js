@@ -2,19 +2,19 @@ import pLimit from 'p-limit';
 
 import {ERROR_CODES} from '../errors';
 import {parseProject} from '../project/parse-project';
-import {
-  deleteJsonFile,
-  listJsonFiles,
-  parseJson,
-  recoverJsonFile,
-  writeJsonFile,
-} from './json-file';
+import {parseJson} from './json-file';
 import {
   deleteThumbnails,
   getRelativeThumbnailPath,
   listThumbnails,
   replaceThumbnail,
 } from './thumbnail-files';
+import {
+  deleteVersions,
+  listVersionedFiles,
+  recoverVersion,
+  writeVersion,
+} from './versioned-file';
 
 /** Number of files read concurrently. The first batch fills a tablet's screen. */
 const READ_BATCH_SIZE = 24;
@@ -56,16 +56,15 @@ export function createProjectStore(fileSystem) {
   /** Returns `null` if the project's first save was interrupted. The file name gives the id. */
   async function readProject(id, {needsRecovery}) {
     const path = getProjectPath(id);
-    if (needsRecovery && !(await recoverJsonFile(fileSystem, path))) {
-      return null;
-    }
-    const {project} = parseProject(parseJson(await fileSystem.readText(path)));
-    return {...project, id};
+    const version = needsRecovery
+      ? await recoverVersion(fileSystem, path)
+      : {value: parseJson(await fileSystem.readText(path))};
+    return version && {...parseProject(version.value).project, id};
   }
 
   async function listProjects({onFirstBatch} = {}) {
     const [files, thumbnails] = await Promise.all([
-      listJsonFiles(fileSystem, directory),
+      listVersionedFiles(fileSystem, directory),
       listThumbnails(fileSystem),
     ]);
     const entries = [];
@@ -102,13 +101,13 @@ export function createProjectStore(fileSystem) {
       ...fields,
       thumbnailPath: getRelativeThumbnailPath(fields),
     });
-    await writeJsonFile(fileSystem, getProjectPath(project.id), project);
+    await writeVersion(fileSystem, getProjectPath(project.id), project);
     return project;
   }
 
   async function deleteProject(id) {
     await deleteThumbnails(fileSystem, id);
-    await deleteJsonFile(fileSystem, getProjectPath(id));
+    await deleteVersions(fileSystem, getProjectPath(id));
   }
 
   /** Rejects if `project` was deleted, so that no orphaned thumbnail remains. */

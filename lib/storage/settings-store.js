@@ -1,9 +1,9 @@
-import {nanoid} from 'nanoid/non-secure';
 import pLimit from 'p-limit';
 import * as z from 'zod';
 
-import {colorSchema, paletteSchema} from '../project/schema';
-import {parseJson, recoverJsonFile, writeJsonFile} from './json-file';
+import {colorSchema} from '../project/schema';
+import {getVersion1SettingsPath} from './paths';
+import {readVersions, recoverVersion, writeVersion} from './versioned-file';
 
 const STEP_SIZE_KEY = 'stepSize';
 
@@ -14,11 +14,12 @@ export const STEP_SIZES = [0.001, 0.01, 0.1, 1];
  * @typedef {object} Settings
  * @property {number} stepSize One of `STEP_SIZES`.
  * @property {string} lastRenderSize
+ * @property {string | null} customRenderSize The last custom `WIDTHxHEIGHT` of a render.
  * @property {'low' | 'med' | 'high'} liveQuality
  * @property {boolean} isSnappingEnabled
  * @property {boolean} hasSeenEditorHints
  * @property {string[]} recentColors `#rrggbb`, the most recent first.
- * @property {import('../project/types').Palette[]} savedPalettes
+ * @property {string[]} recentBendTypes The most recent first.
  */
 
 /** Drops invalid items, so that one does not invalidate the array. */
@@ -33,27 +34,22 @@ function createFilteredArraySchema(itemSchema) {
 const settingsSchema = z.object({
   stepSize: z.literal(STEP_SIZES).catch(0.01),
   lastRenderSize: z.string().catch('1080x1080'),
+  customRenderSize: z.string().nullable().catch(null),
   liveQuality: z.enum(['low', 'med', 'high']).catch('high'),
   isSnappingEnabled: z.boolean().catch(true),
   hasSeenEditorHints: z.boolean().catch(false),
   recentColors: createFilteredArraySchema(colorSchema),
-  savedPalettes: createFilteredArraySchema(paletteSchema),
+  recentBendTypes: createFilteredArraySchema(z.string()),
 });
 
 const fileSchema = settingsSchema.omit({stepSize: true});
-
-/** Matches a settings file that `fileSchema` can parse without losing a palette. */
-const validFileSchema = z.object({
-  savedPalettes: z.array(paletteSchema).optional(),
-});
 
 /** @type {Settings} */
 export const DEFAULT_SETTINGS = settingsSchema.parse({});
 
 /**
- * Stores `stepSize` in `keyValueStorage` and the other settings in one JSON file. A corrupt
- * file can hold the user's palettes, so a copy of it is kept before it is replaced. Changes
- * that fail to reach the file are written with the next save.
+ * Stores `stepSize` in `keyValueStorage` and the other settings in one JSON file. Changes that
+ * fail to be stored are written with the next save.
  * @param {Pick<import('../service-types').Services, 'fileSystem' | 'keyValueStorage'>} services
  * @returns {{
  *   loadSettings: () => Promise<Settings>,
@@ -61,26 +57,22 @@ export const DEFAULT_SETTINGS = settingsSchema.parse({});
  * }}
  */
 export function createSettingsStore({fileSystem, keyValueStorage}) {
-  const directory = `${fileSystem.documentsDirectory}/settings`;
-  const path = `${directory}/settings.json`;
+  const path = `${fileSystem.documentsDirectory}/settings/preferences.json`;
   const runSerially = pLimit(1);
   const serializeCalls = (task) => runSerially.bind(null, task);
   let unsavedChanges = {};
 
-  /** Resolves with `undefined` if the file is not JSON. */
-  async function readFile() {
-    const hasFile = await recoverJsonFile(fileSystem, path);
-    return hasFile ? parseJson(await fileSystem.readText(path)) : {};
+  async function readVersion1File() {
+    const versions = await readVersions(
+      fileSystem,
+      getVersion1SettingsPath(fileSystem),
+    );
+    return versions.find(({value}) => value)?.value;
   }
 
-  async function updateFile(changes) {
-    const storedValues = await readFile();
-    if (!validFileSchema.safeParse(storedValues).success) {
-      await fileSystem.copyFile(path, `${directory}/damaged-${nanoid()}.json`);
-    }
-    const values = fileSchema.parse({...storedValues, ...changes});
-    await writeJsonFile(fileSystem, path, values);
-  }
+  /** Resolves with `undefined` if no readable version is stored. */
+  const readFile = async () =>
+    (await recoverVersion(fileSystem, path))?.value ?? readVersion1File();
 
   async function loadSettings() {
     const [storedValues, stepSize] = await Promise.all([
@@ -91,15 +83,17 @@ export function createSettingsStore({fileSystem, keyValueStorage}) {
     return settingsSchema.parse({...storedValues, stepSize: Number(stepSize)});
   }
 
-  async function saveSettings({stepSize, ...fileChanges}) {
-    unsavedChanges = {...unsavedChanges, ...fileChanges};
+  async function saveSettings(changes) {
+    unsavedChanges = {...unsavedChanges, ...changes};
+    const {stepSize, ...fileChanges} = unsavedChanges;
+    if (Object.keys(fileChanges).length > 0) {
+      const values = fileSchema.parse({...(await readFile()), ...fileChanges});
+      await writeVersion(fileSystem, path, values);
+    }
     if (stepSize !== undefined) {
       await keyValueStorage.setItem(STEP_SIZE_KEY, String(stepSize));
     }
-    if (Object.keys(unsavedChanges).length > 0) {
-      await updateFile(unsavedChanges);
-      unsavedChanges = {};
-    }
+    unsavedChanges = {};
   }
 
   return {

@@ -1,22 +1,26 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {ERROR_CODES} from '../errors';
 import {openProject, selectProject} from './editor';
 import {storeEditedProject} from './library';
 
 const DEBOUNCE_MS = 1000;
 
+/** The longest time for which continuous edits postpone a save. */
+const MAX_WAIT_MS = 2000;
+
 /** `projectId` is `null` unless a project is being edited. */
-const initialState = {projectId: null, status: 'saved'};
+const initialState = {projectId: null, status: 'saved', errorCode: null};
 
 const autosaveSlice = createSlice({
   name: 'autosave',
   initialState,
   reducers: {
     trackProject: (_, {payload: projectId}) => ({...initialState, projectId}),
-    setSaveStatus(autosave, {payload: {projectId, status}}) {
+    setSaveStatus(autosave, {payload: {projectId, ...changes}}) {
       // A save can finish after its project was closed.
       if (projectId === autosave.projectId) {
-        autosave.status = status;
+        Object.assign(autosave, changes);
       }
     },
   },
@@ -30,6 +34,10 @@ export const autosaveReducer = autosaveSlice.reducer;
 /** @returns {'saved' | 'pending' | 'failed'} `failed` lasts until a save succeeds. */
 export const selectSaveStatus = (state) => state.autosave.status;
 
+/** Whether the last failed save failed for lack of space. */
+export const selectIsDiskFull = (state) =>
+  state.autosave.errorCode === ERROR_CODES.NO_SPACE;
+
 /** Saves the open project if it has unsaved edits. Resolves with `false` if the save failed. */
 const saveEdits = () => async (dispatch, getState) => {
   if (selectSaveStatus(getState()) === 'saved') {
@@ -39,8 +47,8 @@ const saveEdits = () => async (dispatch, getState) => {
   const project = selectProject(getState());
   try {
     await dispatch(storeEditedProject(project));
-  } catch {
-    dispatch(setSaveStatus({projectId, status: 'failed'}));
+  } catch ({code: errorCode}) {
+    dispatch(setSaveStatus({projectId, status: 'failed', errorCode}));
     return false;
   }
   const status = selectProject(getState()) === project ? 'saved' : 'pending';
@@ -88,23 +96,34 @@ export const stopEditing =
   };
 
 /**
- * Saves the open project one second after its last edit.
+ * Saves the open project `DEBOUNCE_MS` after its last edit, and at most `MAX_WAIT_MS` after the
+ * first unsaved one.
  * @param {Function} startListening The function of the store's listener middleware.
  */
 export function startAutosave(startListening) {
+  let debounceTimer = null;
+  let maxWaitTimer = null;
+
+  function saveNow(dispatch) {
+    clearTimeout(debounceTimer);
+    clearTimeout(maxWaitTimer);
+    maxWaitTimer = null;
+    dispatch(saveEdits());
+  }
+
   startListening({
     predicate: (action, state, previousState) =>
       state.autosave.projectId !== null &&
       !openProject.match(action) &&
       selectProject(state) !== selectProject(previousState),
-    async effect(_, {cancelActiveListeners, delay, dispatch, getState}) {
-      cancelActiveListeners();
+    effect(_, {dispatch, getState}) {
       const {projectId, status} = getState().autosave;
       if (status === 'saved') {
         dispatch(setSaveStatus({projectId, status: 'pending'}));
       }
-      await delay(DEBOUNCE_MS);
-      await dispatch(saveEdits());
+      clearTimeout(debounceTimer);
+      debounceTimer = setTimeout(saveNow, DEBOUNCE_MS, dispatch);
+      maxWaitTimer ??= setTimeout(saveNow, MAX_WAIT_MS, dispatch);
     },
   });
 }

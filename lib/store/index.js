@@ -4,6 +4,7 @@ import {autosaveReducer, startAutosave} from './autosave';
 import {historyReducer, selectionReducer} from './editor';
 import {libraryReducer} from './library';
 import {noticeReducer} from './notice-slice';
+import {palettesReducer} from './palettes';
 import {renderJobReducer} from './render-job';
 import {settingsReducer} from './settings';
 
@@ -20,6 +21,7 @@ export function createStore(services) {
       history: historyReducer,
       library: libraryReducer,
       notice: noticeReducer,
+      palettes: palettesReducer,
       renderJob: renderJobReducer,
       selection: selectionReducer,
       settings: settingsReducer,

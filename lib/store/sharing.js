@@ -10,7 +10,7 @@ import {
   waitForLibrary,
 } from './library';
 import {dismissNotice, showFailureNotice, showNotice} from './notice-slice';
-import {selectSettings} from './settings';
+import {selectSavedPalettes} from './palettes';
 
 /** Under a more specific type, some Android apps append that type's extension to `.flame`. */
 const FLAME_MIME_TYPE = 'application/octet-stream';
@@ -72,6 +72,6 @@ export const shareLibrary = () =>
       name: `Filigree pieces ${format(Date.now(), 'yyyy-MM-dd')}`,
       // Oldest first: a restore saves in this order, and `listProjects` reads the newest file first.
       projects: [...selectStoredProjects(getState())].reverse(),
-      palettes: selectSettings(getState()).savedPalettes,
+      palettes: selectSavedPalettes(getState()),
     });
   });

@@ -2,19 +2,19 @@ import {clearOldOutput, discardPath} from '../storage/output-files';
 import {getIncomingDirectory} from '../storage/paths';
 import {startEditing} from './autosave';
 import {loadLibrary, setLibraryStatus} from './library';
+import {loadPalettes} from './palettes';
 import {loadSettings} from './settings';
 
 /**
- * Loads the settings, reopens the project that was being edited when the app last ran, and starts
- * to load the library. Never rejects; resolves with `{hasRestoredProject}`.
+ * Loads the settings and the saved palettes, reopens the project that was being edited when the app
+ * last ran, and starts to load the library. Never rejects; resolves with `{hasRestoredProject}`.
  */
 export const startApp =
   () =>
   async (dispatch, _, {fileSystem, projectStore}) => {
     try {
-      await dispatch(loadSettings());
+      await Promise.all([dispatch(loadSettings()), dispatch(loadPalettes())]);
     } catch {
-      // With default settings in the store, the next saved palette would replace the stored ones.
       dispatch(setLibraryStatus('failed'));
       return {hasRestoredProject: false};
     }

@@ -35,7 +35,6 @@ function createFileError(code, message) {
  * @param {'ios' | 'android'} [options.platform]
  * @param {number} [options.capacity] Size of the disk in bytes.
  * @returns {import('../../lib/service-types').FileSystem & {
- *   readBytes: (path: string) => Promise<Uint8Array>,
  *   setCapacity: (byteCount: number) => void,
  * }}
  */
@@ -120,7 +119,9 @@ export function createMemoryFileSystem({
     },
     hasPath: async (path) => nodes.has(path),
     getFileSize: async (path) => getFile(path).size,
-    readBytes: async (path) => readFile(path),
+    getModifiedAt: async (path) => getFile(path).modifiedAt,
+    readBytes: async (path, {position = 0, length = Infinity} = {}) =>
+      readFile(path).slice(position, position + length),
     readText: async (path) =>
       new TextDecoder('utf-8', {ignoreBOM: true}).decode(readFile(path)),
     writeText: async (path, text) =>

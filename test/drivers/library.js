@@ -39,6 +39,15 @@ export async function listStoredNames(services) {
 }
 
 /**
+ * @param {import('../../lib/service-types').Services} services
+ * @returns {Promise<import('../../lib/project/types').Palette[]>} The saved palettes on disk.
+ */
+export async function listStoredPalettes(services) {
+  const {paletteStore} = createAppServices(services);
+  return (await paletteStore.loadPalettes()).palettes;
+}
+
+/**
  * @param {ReturnType<typeof import('../fakes/services').createTestServices>} services
  * @returns {Promise<Uint8Array>} The content of the file that was shared last.
  */
@@ -64,18 +73,29 @@ export async function readSavedProject(services, id = 'project-1') {
  * @param {object} state
  * @param {import('../../lib/project/types').Project[]} [state.projects]
  * @param {import('../../lib/project/types').Project} [state.openProject] The project being edited.
+ * @param {import('../../lib/project/types').Palette[]} [state.savedPalettes]
  * @param {Partial<import('../../lib/storage/settings-store').Settings>} [state.settings]
  */
 export async function storeInitialState(
   services,
-  {openProject, projects = openProject ? [openProject] : [], settings},
+  {
+    openProject,
+    projects = openProject ? [openProject] : [],
+    savedPalettes,
+    settings,
+  },
 ) {
-  const {projectStore, settingsStore} = createAppServices(services);
+  const {paletteStore, projectStore, settingsStore} =
+    createAppServices(services);
   await Promise.all(
     projects.map((project) => projectStore.saveProject(project)),
   );
   if (openProject) {
     await projectStore.setOpenProjectId(openProject.id);
+  }
+  if (savedPalettes) {
+    await paletteStore.loadPalettes();
+    await paletteStore.updatePalettes(() => savedPalettes);
   }
   await settingsStore.saveSettings({
     liveQuality: 'low',

@@ -1,8 +1,8 @@
 import {useCallback, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {addPalettes} from '../../store/import';
 import {addProjects, selectStoredProjects} from '../../store/library';
+import {addPalettes} from '../../store/palettes';
 import {createImportItems, describeItems} from './import-items';
 import {useFinishImport} from './use-finish-import';
 
@@ -54,7 +54,7 @@ export function useImportSelection(result) {
     const palettes = selectedItems.flatMap(({palette}) => palette ?? []);
     setIsSaving(true);
     const projects = await dispatch(
-      addProjects(templates, {shouldKeepDates: result.isLibrary}),
+      addProjects(templates, {isRestore: result.isLibrary}),
     );
     const isComplete =
       projects.length === templates.length &&

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {SectionList, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {shallowEqual} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {
   Button,
@@ -13,9 +13,12 @@ import {
   Section,
   Text,
 } from '../../components';
-import {useSetting} from '../../hooks';
 import {BUILT_IN_PALETTES} from '../../project/built-in-palettes';
-import {createUniqueName} from '../../project/names';
+import {
+  deletePalette,
+  savePalette,
+  selectSavedPalettes,
+} from '../../store/palettes';
 import {spacing} from '../../theme';
 import PaletteRow from './PaletteRow';
 
@@ -31,24 +34,17 @@ const isSamePalette = (first, second) =>
 /** The user's saved palettes and the built-in ones. `palette` is the project's. */
 export default function PaletteLibrary({palette, onChange}) {
   const insets = useSafeAreaInsets();
-  const [savedPalettes, setSavedPalettes] = useSetting('savedPalettes');
+  const dispatch = useDispatch();
+  const savedPalettes = useSelector(selectSavedPalettes);
   const [isNaming, setIsNaming] = useState(false);
   const [paletteToDelete, setPaletteToDelete] = useState(null);
 
-  function savePalette(name) {
-    const usedNames = savedPalettes.map((saved) => saved.name);
-    const namedPalette = {
-      name: createUniqueName(name, usedNames),
-      stops: palette.stops,
-    };
-    setSavedPalettes([namedPalette, ...savedPalettes]);
-    onChange(namedPalette);
-  }
-
-  function deletePalette() {
-    setSavedPalettes(
-      savedPalettes.filter((saved) => saved !== paletteToDelete),
-    );
+  async function savePaletteAs(name) {
+    const savedPalette = await dispatch(savePalette({...palette, name}));
+    if (savedPalette) {
+      onChange(savedPalette);
+    }
+    return savedPalette !== null;
   }
 
   const savedHeader = (
@@ -109,7 +105,7 @@ export default function PaletteLibrary({palette, onChange}) {
         <NameDialog
           title="Save palette"
           initialName={palette.name}
-          onSubmit={savePalette}
+          onSubmit={savePaletteAs}
           onDismiss={() => setIsNaming(false)}
         />
       )}
@@ -119,7 +115,7 @@ export default function PaletteLibrary({palette, onChange}) {
           title="Delete this palette?"
           message={`Pieces that use “${paletteToDelete.name}” keep their colors.`}
           confirmLabel="Delete"
-          onConfirm={deletePalette}
+          onConfirm={() => dispatch(deletePalette(paletteToDelete.name))}
           onDismiss={() => setPaletteToDelete(null)}
         />
       )}

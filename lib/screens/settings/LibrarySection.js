@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {Icon, ListRow, Row, Spinner, Text} from '../../components';
-import {useSetting} from '../../hooks';
 import {describeCounts} from '../../project/describe-project';
 import {selectLibraryEntries} from '../../store/library';
+import {selectSavedPalettes} from '../../store/palettes';
 import {shareLibrary} from '../../store/sharing';
 import {spacing} from '../../theme';
 import SettingsGroup from './SettingsGroup';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
 export default function LibrarySection() {
   const dispatch = useDispatch();
   const projectCount = useSelector(selectLibraryEntries).length;
-  const [savedPalettes] = useSetting('savedPalettes');
+  const savedPalettes = useSelector(selectSavedPalettes);
   const [isExporting, setIsExporting] = useState(false);
   const contents = describeCounts({
     piece: projectCount,

@@ -2,7 +2,7 @@ import {addListener} from '@reduxjs/toolkit';
 import {nanoid} from 'nanoid/non-secure';
 
 import {throwIfCancelled} from '../../cancellation';
-import {createUniqueName} from '../../project/names';
+import {createNameAllocator, getNameStem} from '../../project/names';
 import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
 import {showFailureNotice} from '../notice-slice';
 import {
@@ -65,31 +65,47 @@ export const storeEditedProject =
     dispatch(upsertProjects([storedProject]));
   };
 
-/** Reserves and returns a unique name for each of `templates`. */
-const reserveUniqueNames = (templates) => (dispatch, getState) => {
-  const usedNames = selectUsedNames(getState());
-  const names = [];
-  for (const {name} of templates) {
-    names.push(createUniqueName(name, usedNames.concat(names)));
-  }
-  dispatch(reserveNames(names));
-  return names;
-};
+/**
+ * @param {import('../../project/types').Project} project
+ * @returns {string} Equal for a project in a backup and its restored copy, which has another id and
+ *   can have a numbered name.
+ */
+export function getProjectKey({id, name, thumbnailPath, clip, ...fields}) {
+  return JSON.stringify([getNameStem(name), fields]);
+}
+
+/** Reserves and returns the name under which `addProjects` stores each of `templates`. */
+const reserveUniqueNames =
+  (templates, {isRestore}) =>
+  (dispatch, getState) => {
+    const usedNames = new Set(selectUsedNames(getState()));
+    const templateNames = templates.map(({name}) => name);
+    const keptNames = new Set(
+      isRestore ? templateNames.filter((name) => !usedNames.has(name)) : [],
+    );
+    const allocateName = createNameAllocator([...usedNames, ...keptNames]);
+    const names = templateNames.map((name) =>
+      keptNames.has(name) ? name : allocateName(name),
+    );
+    dispatch(reserveNames(names));
+    return names;
+  };
 
 /**
- * Stores each of `templates` under a new id and a unique name, dated now unless `shouldKeepDates`.
+ * Stores each of `templates` under a new id and a unique name, dated now. With `isRestore`, they
+ * keep their dates, and every name that the library does not use yet, even if it repeats.
  * Stops with a notice at the first failure. Resolves with the projects that were stored.
  */
 export const addProjects =
-  (templates, {shouldKeepDates = false} = {}) =>
+  (templates, {isRestore = false} = {}) =>
   async (dispatch, getState, {projectStore}) => {
     const now = new Date().toISOString();
-    const dates = shouldKeepDates ? {} : {createdAt: now, updatedAt: now};
+    const dates = isRestore ? {} : {createdAt: now, updatedAt: now};
     const projects = [];
     let names = [];
     try {
       await dispatch(waitForLibrary());
-      names = dispatch(reserveUniqueNames(templates));
+      names = dispatch(reserveUniqueNames(templates, {isRestore}));
       for (const [index, template] of templates.entries()) {
         const fields = {...dates, id: nanoid(), name: names[index]};
         projects.push(await projectStore.saveProject({...template, ...fields}));

@@ -22,6 +22,7 @@ export const exists = (path) => device.disk.hasPath(path);
 
 export const stat = async (path) => ({
   size: await device.disk.getFileSize(path),
+  mtime: new Date(await device.disk.getModifiedAt(path)),
 });
 
 export const getFSInfo = async () => ({
@@ -40,8 +41,13 @@ export async function readDir(directory) {
   }));
 }
 
-export async function readFile(path, encoding) {
-  return Buffer.from(await device.disk.readBytes(path)).toString(encoding);
+export async function read(path, length, position, encoding) {
+  const bytes = await device.disk.readBytes(path, {position, length});
+  if (bytes.length === 0) {
+    // At the end of a file, Android encodes a byte count of -1 and throws.
+    throw createNativeError('RNFS');
+  }
+  return Buffer.from(bytes).toString(encoding);
 }
 
 export function writeFile(path, contents, encoding) {
