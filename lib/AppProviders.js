@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
@@ -26,7 +26,12 @@ export default function AppProviders({services, children}) {
   const {SafeAreaProvider, workerPool} = appServices;
   const isAppActive = useIsAppActive();
 
-  useEffect(() => workerPool.terminate, [workerPool]);
+  // Fast Refresh runs every effect again. A layout effect restarts the pool before the effects of
+  // `children` send their requests.
+  useLayoutEffect(() => {
+    workerPool.start();
+    return workerPool.terminate;
+  }, [workerPool]);
 
   useEffect(() => {
     if (isAppActive) {

@@ -35,7 +35,7 @@ function startLiveRender(scene, durationMs = 0) {
       0,
     );
   liveRender = createLiveRender(workerPool, {
-    onFrame: (frame) =>
+    onImage: ({frame}) =>
       frames.push({...frame, addedSampleCount: countAddedSamples()}),
     onStatusChange,
   });

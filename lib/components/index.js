@@ -37,6 +37,7 @@ export {default as ProjectActionSheet} from './dialogs/ProjectActionSheet';
 export {default as FlameTile} from './flame/FlameTile';
 export {default as LabelledPixels} from './flame/LabelledPixels';
 export {default as LiveFlame} from './flame/LiveFlame';
+export {default as LiveImage} from './flame/LiveImage';
 export {default as LivePixels} from './flame/LivePixels';
 export {default as RenderFailure} from './flame/RenderFailure';
 export {default as DoubleTapGuard} from './gestures/DoubleTapGuard';

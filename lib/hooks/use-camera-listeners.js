@@ -1,4 +1,5 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {getDistance} from '../math/vector';
 import {moveCamera} from '../project/camera-edits';
@@ -12,23 +13,35 @@ const DOUBLE_TAP_SCALE = 2;
  * @param {import('../engine/camera').Size} options.size The size of the view, in points.
  * @param {() => import('../engine/camera').Camera} options.getCamera
  * @param {(camera: import('../engine/camera').Camera) => void} options.onChange
+ * @param {() => void} [options.onSingleTap] Called once neither a second tap nor a drag has
+ *   followed a tap within `DOUBLE_TAP_INTERVAL_MS`.
  * @returns {import('../components/gestures/touch-tracker').TouchListeners}
  */
-export function useCameraListeners({size, getCamera, onChange}) {
-  const lastTapRef = useRef(null);
+export function useCameraListeners({size, getCamera, onChange, onSingleTap}) {
+  const pendingTapRef = useRef(null);
+
+  const clearPendingTap = useLatestCallback(() => {
+    clearTimeout(pendingTapRef.current?.timer);
+    pendingTapRef.current = null;
+  });
+  const reportSingleTap = useLatestCallback(() => {
+    clearPendingTap();
+    onSingleTap?.();
+  });
+  useEffect(() => clearPendingTap, [clearPendingTap]);
+
   return {
     onDragStart() {
       const startCamera = getCamera();
-      return (motion) => onChange(moveCamera(startCamera, size, motion));
+      return (motion) => {
+        clearPendingTap();
+        onChange(moveCamera(startCamera, size, motion));
+      };
     },
     onTap(point) {
-      const lastTap = lastTapRef.current;
-      const isDoubleTap =
-        lastTap !== null &&
-        Date.now() - lastTap.time < DOUBLE_TAP_INTERVAL_MS &&
-        getDistance(point, lastTap.point) < sizes.touchTarget;
-      lastTapRef.current = isDoubleTap ? null : {point, time: Date.now()};
-      if (isDoubleTap) {
+      const firstTap = pendingTapRef.current;
+      clearPendingTap();
+      if (firstTap && getDistance(point, firstTap.point) < sizes.touchTarget) {
         const motion = {
           from: point,
           to: point,
@@ -36,6 +49,9 @@ export function useCameraListeners({size, getCamera, onChange}) {
           angle: 0,
         };
         onChange(moveCamera(getCamera(), size, motion));
+      } else {
+        const timer = setTimeout(reportSingleTap, DOUBLE_TAP_INTERVAL_MS);
+        pendingTapRef.current = {point, timer};
       }
     },
   };

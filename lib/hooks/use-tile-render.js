@@ -1,40 +1,46 @@
 import {useCallback, useRef, useState} from 'react';
 
+import {getRenderScale} from './render-scale';
 import {useIsScreenVisible} from './use-is-screen-visible';
 import {useIsTablet} from './use-is-tablet';
 import {useJob} from './use-job';
 import {useServices} from './use-services';
 
-/** A low-resolution image first, so that a whole grid of tiles fills quickly. */
-const PHONE_STAGES = [
-  {width: 96, height: 96, passes: 4},
-  {width: 288, height: 288, passes: 8},
-];
+/** The side in points of a tile in a grid of three columns. */
+const GRID_TILE_SIZES = {phone: 144, tablet: 256};
 
-const TABLET_STAGES = [...PHONE_STAGES, {width: 512, height: 512, passes: 8}];
+/** A tile of over twice this many pixels on a side first shows an image of this side. */
+const PREVIEW_SIDE = 96;
+
+function getStageSides(size) {
+  const side = Math.round(size * getRenderScale());
+  return side > 2 * PREVIEW_SIDE ? [PREVIEW_SIDE, side] : [side];
+}
 
 /**
  * Renders a small square image into a `PixelView` while the screen is visible.
  * @param {import('../project/types').Project | null} project
+ * @param {number} [size] The side of the view in points. Defaults to that of a grid's tile.
  * @returns {{pixelViewRef: React.RefObject, status: 'pending' | 'drawn' | 'failed'}} Unless the
  *   status is `drawn`, the view can still show the previous project.
  */
-export function useTileRender(project) {
+export function useTileRender(project, size) {
   const {renderer} = useServices();
   const isVisible = useIsScreenVisible();
-  const stages = useIsTablet() ? TABLET_STAGES : PHONE_STAGES;
+  const gridTileSize = GRID_TILE_SIZES[useIsTablet() ? 'tablet' : 'phone'];
+  const tileSize = size ?? gridTileSize;
   const pixelViewRef = useRef(null);
   const [drawnProject, setDrawnProject] = useState();
 
   const renderStages = useCallback(
     async (signal) => {
-      for (const stage of stages) {
-        const frame = await renderer.renderFrame(project, {...stage, signal});
+      for (const side of getStageSides(tileSize)) {
+        const frame = await renderer.renderTile(project, {side, signal});
         pixelViewRef.current?.drawFrame(frame);
         setDrawnProject(project);
       }
     },
-    [project, renderer, stages],
+    [project, renderer, tileSize],
   );
   const {status} = useJob(renderStages, Boolean(project) && isVisible);
 

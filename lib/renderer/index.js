@@ -2,6 +2,7 @@ import {createLiveRender} from './live';
 import {measureRenderSpeed} from './measure-render-speed';
 import {renderFrame} from './render-frame';
 import {renderThumbnail} from './render-thumbnail';
+import {createTileRenderer} from './tile-renderer';
 
 /** @typedef {ReturnType<typeof createRenderer>} Renderer */
 
@@ -16,5 +17,6 @@ export function createRenderer(workerPool) {
     measureRenderSpeed: bindJob(measureRenderSpeed),
     renderFrame: bindJob(renderFrame),
     renderThumbnail: bindJob(renderThumbnail),
+    renderTile: createTileRenderer(workerPool),
   };
 }

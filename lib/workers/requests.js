@@ -18,7 +18,6 @@ export const requestFitCamera = defineRequest('fitCamera');
 export const requestTraceOrbit = defineRequest('traceOrbit');
 export const requestFinishRows = defineRequest('finishRows');
 export const requestCompressPngRows = defineRequest('compressPngRows');
-export const requestLoadModules = defineRequest('loadModules');
 
 // handlers/histogram-handlers.js
 export const requestCreateHistogram = defineRequest('createHistogram');

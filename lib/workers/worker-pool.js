@@ -19,10 +19,15 @@ const MAX_REQUESTS_IN_FLIGHT = 2;
  * @property {(request: object, signal?: AbortSignal) => Promise<object>} sendRequest Uses the
  *   least busy worker.
  * @property {(signal?: AbortSignal) => WorkerSession} openSession
+ * @property {Pick<WorkerPool, 'workerCount' | 'sendRequest' | 'openSession'>} background Sends at
+ *   low priority: to idle workers, or one request at a time while every worker is busy.
+ * @property {() => () => void} suspendBackground Holds the requests of `background` until the
+ *   function that it returns is called.
  * @property {() => void} pause Holds every request that no worker has received yet.
  * @property {() => void} resume
  * @property {(signal?: AbortSignal) => Promise<void>} waitUntilResumed
- * @property {() => void} terminate Stops the workers, and rejects all unanswered and later requests.
+ * @property {() => void} start Starts every worker ahead of its first use, also after `terminate`.
+ * @property {() => void} terminate Stops the workers, and rejects all requests until `start`.
  */
 
 let nextSessionId = 0;
@@ -40,6 +45,7 @@ export function createWorkerPool(createWorker, workerCount) {
     sessions: new Set(),
   }));
   const pauseController = createPauseController();
+  const backgroundSuspensions = new Set();
   let queue = [];
   let terminationError = null;
 
@@ -71,6 +77,23 @@ export function createWorkerPool(createWorker, workerCount) {
     }
   }
 
+  const isBackgroundRunning = () =>
+    slots.some(({tasks}) => [...tasks].some((task) => task.isBackground));
+
+  function canRunTask(slot, {isBackground}) {
+    if (
+      pauseController.isPaused() ||
+      slot.tasks.size >= MAX_REQUESTS_IN_FLIGHT
+    ) {
+      return false;
+    }
+    return (
+      !isBackground ||
+      (backgroundSuspensions.size === 0 &&
+        (slot.tasks.size === 0 || !isBackgroundRunning()))
+    );
+  }
+
   function dispatchTasks() {
     const waitingTasks = [];
     for (const task of queue.filter(({signal}) => !signal?.aborted)) {
@@ -79,10 +102,7 @@ export function createWorkerPool(createWorker, workerCount) {
         task.session?.slot ?? findLeastLoadedSlot(({tasks}) => tasks.size);
       if (error) {
         task.reject(error);
-      } else if (
-        !pauseController.isPaused() &&
-        slot.tasks.size < MAX_REQUESTS_IN_FLIGHT
-      ) {
+      } else if (canRunTask(slot, task)) {
         runTask(slot, task).then(dispatchTasks);
       } else {
         waitingTasks.push(task);
@@ -91,38 +111,59 @@ export function createWorkerPool(createWorker, workerCount) {
     queue = waitingTasks;
   }
 
-  function enqueueRequest(request, signal, session) {
+  function enqueueTask(task) {
     const reply = new Promise((resolve, reject) => {
-      queue.push({request, signal, session, resolve, reject});
+      queue.push({...task, resolve, reject});
       dispatchTasks();
     });
-    return waitForResult(reply, signal);
+    return waitForResult(reply, task.signal);
   }
 
-  function openSession(signal) {
+  /** Ignores the reply. If the worker fails, the pool replaces it on the next request. */
+  function notifyWorker(slot, request) {
+    enqueueTask({request, session: {slot}}).catch(() => {});
+  }
+
+  function openSession(signal, isBackground) {
     const sessionId = nextSessionId++;
     const slot = findLeastLoadedSlot(({sessions}) => sessions.size);
     const session = {slot, error: null};
     slot.sessions.add(session);
     return {
       sendRequest: (request) =>
-        enqueueRequest({...request, sessionId}, signal, session),
+        enqueueTask({
+          request: {...request, sessionId},
+          signal,
+          session,
+          isBackground,
+        }),
       close() {
         session.error ??= new Error(`sessionId ${sessionId} is closed`);
         if (slot.sessions.delete(session) && slot.worker) {
-          // A rejection means that the worker was stopped, which frees the state too.
-          enqueueRequest({type: 'closeSession', sessionId}, null, {slot}).catch(
-            () => {},
-          );
+          notifyWorker(slot, {type: 'closeSession', sessionId});
         }
       },
     };
   }
 
-  return {
+  const createSender = (isBackground) => ({
     workerCount,
-    sendRequest: (request, signal) => enqueueRequest(request, signal, null),
-    openSession,
+    sendRequest: (request, signal) =>
+      enqueueTask({request, signal, isBackground}),
+    openSession: (signal) => openSession(signal, isBackground),
+  });
+
+  return {
+    ...createSender(false),
+    background: createSender(true),
+    suspendBackground() {
+      const suspension = Symbol('suspension');
+      backgroundSuspensions.add(suspension);
+      return () => {
+        backgroundSuspensions.delete(suspension);
+        dispatchTasks();
+      };
+    },
     pause: pauseController.pause,
     resume() {
       pauseController.resume();
@@ -130,6 +171,10 @@ export function createWorkerPool(createWorker, workerCount) {
       queueMicrotask(dispatchTasks);
     },
     waitUntilResumed: pauseController.waitUntilResumed,
+    start() {
+      terminationError = null;
+      slots.forEach((slot) => notifyWorker(slot, {type: 'loadModules'}));
+    },
     terminate() {
       terminationError = new Error('The worker pool was terminated');
       slots.forEach((slot) => resetSlot(slot, terminationError));

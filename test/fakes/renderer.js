@@ -9,10 +9,10 @@ export function createFakeRenderer() {
   const startScene = jest.fn();
   return {
     startScene,
-    createLiveRender: jest.fn(({onFrame, onStatusChange}) => ({
+    createLiveRender: jest.fn(({onImage, onStatusChange}) => ({
       start(scene) {
         startScene(scene);
-        onFrame(FRAME);
+        onImage({frame: FRAME, scene, blendMs: 0});
         onStatusChange({phase: 'converged', coverage: 'normal'});
       },
       pause() {},
@@ -22,5 +22,6 @@ export function createFakeRenderer() {
     measureRenderSpeed: jest.fn(async () => ({workRate: 1e7, sampleCost: 1})),
     renderFrame: jest.fn(async () => FRAME),
     renderThumbnail: jest.fn(async () => Uint8Array.of(1)),
+    renderTile: jest.fn(async () => FRAME),
   };
 }

@@ -14,12 +14,15 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A small square image of `project`, cheap enough for a grid. */
-function FlameTile({project, style}) {
+/**
+ * A small square image of `project`, rendered at background priority. `size` is its side in
+ * points; without one it fills the width of its parent.
+ */
+function FlameTile({project, size, style}) {
   const {PixelView} = useServices();
-  const {pixelViewRef, status} = useTileRender(project);
+  const {pixelViewRef, status} = useTileRender(project, size);
   return (
-    <View style={[styles.tile, style]}>
+    <View style={[styles.tile, {width: size}, style]}>
       <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
       {status === 'failed' && <Icon icon={ImageOff} color="secondary" />}
     </View>

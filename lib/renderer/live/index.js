@@ -35,11 +35,11 @@ export const INITIAL_LIVE_STATUS = {phase: 'accumulating', coverage: 'normal'};
  * renders within a display frame, and then sharpens on all workers until it has converged.
  * @param {import('../../workers/worker-pool').WorkerPool} workerPool
  * @param {object} listeners
- * @param {(frame: import('../../service-types').Frame) => void} listeners.onFrame
+ * @param {(image: LiveImage) => void} listeners.onImage
  * @param {(status: LiveStatus) => void} listeners.onStatusChange
  * @returns {LiveRender}
  */
-export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
+export function createLiveRender(workerPool, {onImage, onStatusChange}) {
   const {renderDraft, resetDrafts} = createDraftRenderer(workerPool);
   const pauseController = createPauseController();
   let status = INITIAL_LIVE_STATUS;
@@ -59,7 +59,7 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   function showRefinedResult({frame, exposure}) {
     resetDrafts(exposure);
     updateStatus({coverage: exposure.coverage});
-    onFrame(frame);
+    onImage({frame, scene: latestScene, blendMs: 0});
   }
 
   async function runRefinement(scene, draft) {
@@ -87,7 +87,7 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
     try {
       const draft = await renderDraft(scene);
       if (latestScene) {
-        onFrame(draft.frame);
+        onImage({frame: draft.frame, scene, blendMs: 0});
       }
       if (scene === latestScene) {
         runRefinement(scene, draft);

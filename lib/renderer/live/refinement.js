@@ -6,7 +6,7 @@ import {createRateLimiter} from './rate-limiter';
 /** Iterations for each second, across all workers, by live quality. */
 const LIVE_ITERATION_RATES = {low: 200e3, med: 1e6, high: 4e6};
 
-const CONVERGED_SAMPLES_PER_PIXEL = 100;
+const CONVERGED_SAMPLES_PER_PIXEL = 30;
 const MIN_CONVERGENCE_MS = 5000;
 
 /** Each frame has this many times the samples for each pixel of the frame before it. */
@@ -39,7 +39,7 @@ export async function refineScene(
   const {project, size, liveQuality, isTransparent} = scene;
   const startTime = performance.now();
   const convergedSampleCount =
-    CONVERGED_SAMPLES_PER_PIXEL * size.width * size.height;
+    CONVERGED_SAMPLES_PER_PIXEL * getSquareArea(size);
   const intermediateSizes = INTERMEDIATE_SCALES.map((scale) =>
     scaleSize(size, scale),
   ).filter(({width}) => width > draft.frame.width);

@@ -1,15 +1,12 @@
-import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {Screen, Spinner} from '../../components';
-import {useServices} from '../../hooks';
 import {
   selectCorruptFiles,
   selectLibraryEntries,
   selectLibraryStatus,
 } from '../../store/library';
-import {requestLoadModules} from '../../workers/requests';
 import EmptyLibrary from './EmptyLibrary';
 import LibraryFailure from './LibraryFailure';
 import LibraryGrid from './LibraryGrid';
@@ -26,13 +23,6 @@ const selectHasFiles = (state) =>
 export default function MenuScreen() {
   const status = useSelector(selectLibraryStatus);
   const hasFiles = useSelector(selectHasFiles);
-
-  const {workerPool} = useServices();
-
-  // Starts the first worker while the user chooses. The first real request reports a failure.
-  useEffect(() => {
-    requestLoadModules(workerPool).catch(() => {});
-  }, [workerPool]);
 
   if (status === 'failed') {
     return <LibraryFailure />;
