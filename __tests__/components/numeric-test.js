@@ -1,6 +1,9 @@
 import {
-  formatNumber,
   getIncrement,
+  getLogarithmicStepRange,
+} from '../../lib/components/numeric/number-steps';
+import {
+  formatNumber,
   parseNumber,
 } from '../../lib/components/numeric/number-text';
 import {createSliderScale} from '../../lib/components/numeric/slider-scale';
@@ -50,6 +53,28 @@ it.each([
   [{isAngle: true}, 5],
 ])('steps %p by %p at the step size 0.1', (format, expectedIncrement) => {
   expect(getIncrement(0.1, format)).toBe(expectedIncrement);
+});
+
+describe('a step on a logarithmic track', () => {
+  const TRACK_RANGE = {min: 0.05, max: 100};
+
+  it('at most halves or doubles the value', () => {
+    expect(getLogarithmicStepRange(0.85, TRACK_RANGE)).toEqual({
+      min: 0.425,
+      max: 1.7,
+    });
+  });
+
+  it('stops at the start of the track', () => {
+    expect(getLogarithmicStepRange(0.06, TRACK_RANGE).min).toBe(0.05);
+  });
+
+  it('can increase a typed 0', () => {
+    expect(getLogarithmicStepRange(0, TRACK_RANGE)).toEqual({
+      min: 0,
+      max: 0.05,
+    });
+  });
 });
 
 it('puts the geometric mean in the middle of a logarithmic track', () => {

@@ -15,8 +15,8 @@ import {
 const PALETTE = buildPalette('#ff0000', '#00c800', '#0000c8');
 const SAVED_PALETTE = {...buildPalette('#111111', '#eeeeee'), name: 'Ash'};
 
-/** The gradient runs from x = 36 to x = 354. */
-const getBarX = (position) => 36 + 318 * position;
+/** The gradient runs from x = 42 to x = 348. */
+const getBarX = (position) => 42 + 306 * position;
 
 function renderPalette({palette = PALETTE, savedPalettes, ...settings} = {}) {
   return renderScreen(PaletteScreen, {
@@ -35,6 +35,16 @@ async function typeColor(text) {
 const tapBar = (position) =>
   emitGestureEvent('stop-bar-tap', 'onActivate', {x: getBarX(position)});
 
+const touchMarker = (position) =>
+  emitGestureEvent('stop-markers', 'onBegin', {x: getBarX(position)});
+
+const dragMarker = (startPosition, endPosition) =>
+  dragHorizontally(
+    'stop-markers',
+    getBarX(startPosition),
+    getBarX(endPosition),
+  );
+
 const expectSavedStops = (services, stops) =>
   expectSavedProject(services, {palette: {stops}});
 
@@ -52,6 +62,40 @@ describe('stops', () => {
     ]);
   });
 
+  it('adds a stop between seven others', async () => {
+    await renderPalette({palette: buildPalette(...Array(7).fill('#ffffff'))});
+
+    await tapBar(0.45);
+
+    expect(
+      screen.getByRole('slider', {name: 'Position'}),
+    ).toHaveAccessibilityValue({text: '0.45'});
+  });
+
+  it('selects an inner stop as soon as its marker is touched', async () => {
+    await renderPalette();
+
+    await touchMarker(0.5);
+
+    expect(screen.getByRole('radio', {name: 'Stop 2'})).toBeChecked();
+  });
+
+  it.each([[['Undo']], [['Undo', 'Redo']]])(
+    'keeps a stop that was dragged past its neighbor selected after %p',
+    async (labels) => {
+      await renderPalette({
+        palette: buildPalette('#000000', '#ff0000', '#00ff00', '#ffffff'),
+      });
+      await dragMarker(1 / 3, 0.9);
+
+      for (const label of labels) {
+        await pressControl(label);
+      }
+
+      expect(screen.getByText('#FF0000')).toBeOnTheScreen();
+    },
+  );
+
   it('says why a 33rd stop cannot be added', async () => {
     await renderPalette({palette: buildPalette(...Array(32).fill('#ffffff'))});
 
@@ -63,7 +107,7 @@ describe('stops', () => {
   it('drags an inner stop', async () => {
     const services = await renderPalette();
 
-    await dragHorizontally('stop-bar', getBarX(0.5), getBarX(0.2));
+    await dragMarker(0.5, 0.2);
 
     await expectSavedStops(services, [{pos: 0}, {pos: 0.2}, {pos: 1}]);
   });
@@ -99,7 +143,7 @@ describe('stops', () => {
 
   it('deletes an inner stop', async () => {
     const services = await renderPalette();
-    await tapBar(0.5);
+    await touchMarker(0.5);
 
     await pressControl('Delete stop');
 
@@ -135,13 +179,31 @@ describe('the color picker', () => {
 
   it('keeps the hue while the color is black', async () => {
     await renderPalette();
-    await tapBar(0.5);
+    await touchMarker(0.5);
 
     await dragHorizontally('slider-Lightness', 20, 0);
 
     expect(screen.getByRole('slider', {name: 'Hue'})).toHaveAccessibilityValue({
       text: '120°',
     });
+  });
+
+  it.each([
+    ['Hue', '#000000'],
+    ['Hue', '#FFFFFF'],
+    ['Hue', '#808080'],
+    ['Saturation', '#000000'],
+    ['Saturation', '#FFFFFF'],
+  ])('changes the color when %s is dragged on %s', async (label, color) => {
+    await renderPalette({
+      palette: buildPalette(color.toLowerCase(), '#123456'),
+    });
+
+    await dragHorizontally(`slider-${label}`, 100, 200);
+
+    expect(
+      screen.getByRole('button', {name: /^Type color/}),
+    ).not.toHaveTextContent(/^#(..)\1\1$/);
   });
 
   it('adds the color of a released slider to the recent colors', async () => {

@@ -1,7 +1,7 @@
 import {Row, Slider, Text} from '../components';
 import {useFontScale} from '../hooks';
 import {clampToRange} from '../math/scalar';
-import {convertToHex} from './hsl';
+import {convertToHex, setHslChannel} from './hsl';
 
 /** `stopCount` is the number of evenly spaced colors between which the channel is linear. */
 const CHANNELS = {
@@ -29,7 +29,7 @@ export default function ChannelSlider({
   const minWidth = LABEL_WIDTH * useFontScale();
   const value = hsl[channel];
   const changeValue = (nextValue) =>
-    onChange({...hsl, [channel]: clampToRange(nextValue, range)});
+    onChange(setHslChannel(hsl, channel, clampToRange(nextValue, range)));
   const trackHsl = channel === 'h' ? PURE_HUE : hsl;
   const gradientStops = Array.from({length: stopCount}, (_, index) => {
     const pos = index / (stopCount - 1);

@@ -70,6 +70,21 @@ export function moveStop(stops, stopIndex, position) {
 /**
  * @param {PaletteStop[]} stops
  * @param {number} stopIndex
+ * @param {string} color `#rrggbb`.
+ * @returns {StopEdit}
+ */
+export function recolorStop(stops, stopIndex, color) {
+  return {
+    stops: stops.map((stop, index) =>
+      index === stopIndex ? {...stop, color} : stop,
+    ),
+    stopIndex,
+  };
+}
+
+/**
+ * @param {PaletteStop[]} stops
+ * @param {number} stopIndex
  * @returns {StopEdit}
  */
 export function reverseStops(stops, stopIndex) {

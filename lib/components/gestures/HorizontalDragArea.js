@@ -11,11 +11,15 @@ import useLatestCallback from 'use-latest-callback';
 /** A touch that first moves vertically is left to the enclosing scroll view. */
 const PAN_THRESHOLDS = {activeOffsetX: [-4, 4], failOffsetY: [-10, 10]};
 
+/** The default duration of 500 ms would make a long press do nothing. */
+const TAP_THRESHOLDS = {maxDistance: 10, maxDuration: 60000};
+
 /**
- * A view that takes taps and horizontal drags. `onDragStart(startX)` returns the function that receives
- * each later x, or `null`.
+ * A view that takes taps and horizontal drags. `onPressIn(x)` precedes both. `onDragStart(startX)`
+ * returns the function that receives each later x, or `null`.
  */
 export default function HorizontalDragArea({
+  onPressIn,
   onDragStart,
   onDragEnd,
   onTap,
@@ -24,7 +28,8 @@ export default function HorizontalDragArea({
 }) {
   const dragRef = useRef({startX: 0, handleMove: null});
   const handleDragStart = useLatestCallback(onDragStart);
-  const handleTap = useLatestCallback(onTap);
+  const handlePressIn = useLatestCallback((x) => onPressIn?.(x));
+  const handleTap = useLatestCallback((x) => onTap?.(x));
   const handleDragEnd = useLatestCallback(() => onDragEnd?.());
 
   const panConfig = useMemo(
@@ -34,6 +39,7 @@ export default function HorizontalDragArea({
       testID,
       onBegin({x}) {
         dragRef.current.startX = x;
+        handlePressIn(x);
       },
       onActivate({x}) {
         dragRef.current.handleMove = handleDragStart(dragRef.current.startX);
@@ -42,11 +48,11 @@ export default function HorizontalDragArea({
       onUpdate: ({x}) => dragRef.current.handleMove?.(x),
       onDeactivate: handleDragEnd,
     }),
-    [handleDragEnd, handleDragStart, testID],
+    [handleDragEnd, handleDragStart, handlePressIn, testID],
   );
   const tapConfig = useMemo(
     () => ({
-      maxDistance: 10,
+      ...TAP_THRESHOLDS,
       disableReanimated: true,
       testID: `${testID}-tap`,
       onActivate: ({x}) => handleTap(x),

@@ -7,7 +7,8 @@ import {clampToRange, roundToDecimals} from '../../math/scalar';
 import {colors, spacing} from '../../theme';
 import Text from '../Text';
 import Touchable from '../Touchable';
-import {formatNumber, getIncrement} from './number-text';
+import {getIncrement, getLogarithmicStepRange} from './number-steps';
+import {formatNumber} from './number-text';
 import NumberDialog from './NumberDialog';
 import Slider from './Slider';
 import StepButton from './StepButton';
@@ -35,6 +36,8 @@ const styles = StyleSheet.create({
  * @param {import('../../math/scalar').Range} [props.sliderRange] The part that the slider covers.
  * @param {import('./number-text').NumberFormat} [props.format]
  * @param {string} [props.hint] Shown after the label.
+ * @param {boolean} [props.isLogarithmic] The track is logarithmic, and a step at most halves or
+ *   doubles the value.
  * @param {boolean} [props.isLabelHidden] The label is only read by screen readers.
  * @param {(value: number) => void} props.onChange
  * @param {() => void} [props.onDragStart] Precedes the changes of a drag, or of a long press on − or +.
@@ -47,6 +50,7 @@ export default function NumberField({
   sliderRange = range,
   format = {},
   hint,
+  isLogarithmic = false,
   isLabelHidden = false,
   onChange,
   onDragStart,
@@ -68,12 +72,18 @@ export default function NumberField({
     }
   }
 
-  const stepValue = useLatestCallback((direction) =>
+  const stepValue = useLatestCallback((direction) => {
+    const stepRange = isLogarithmic
+      ? getLogarithmicStepRange(value, sliderRange)
+      : range;
     changeValue(
-      value + direction * getIncrement(stepSize, format),
+      clampToRange(
+        value + direction * getIncrement(stepSize, format),
+        stepRange,
+      ),
       format.isInteger ? 0 : 6,
-    ),
-  );
+    );
+  });
 
   const stepProps = {
     label,
@@ -97,6 +107,7 @@ export default function NumberField({
           value={value}
           valueText={valueText}
           range={sliderRange}
+          isLogarithmic={isLogarithmic}
           onChange={(nextValue) => changeValue(nextValue, sliderDecimalCount)}
           onStep={stepValue}
           onDragStart={onDragStart}

@@ -8,9 +8,6 @@ import {roundToDecimals} from '../../math/scalar';
  * @property {string} [unit] Appended as it is.
  */
 
-/** Degrees for each step size, so that round angles are easy to reach. */
-const ANGLE_STEPS = {0.001: 0.1, 0.01: 1, 0.1: 5, 1: 45};
-
 /**
  * @param {number} value
  * @param {NumberFormat} [format]
@@ -22,18 +19,6 @@ export function formatNumber(value, {isInteger, isAngle, unit = ''} = {}) {
   }
   const rounded = roundToDecimals(value, 3);
   return `${isInteger ? rounded : rounded.toFixed(3).replace(/0$/, '')}${unit}`;
-}
-
-/**
- * @param {number} stepSize The user's chosen step.
- * @param {NumberFormat} format
- * @returns {number} What − and + change a value of `format` by.
- */
-export function getIncrement(stepSize, {isInteger, isAngle}) {
-  if (isInteger) {
-    return 1;
-  }
-  return isAngle ? ANGLE_STEPS[stepSize] : stepSize;
 }
 
 /**

@@ -1,34 +1,28 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Gradient, HorizontalDragArea} from '../../components';
 import {useLayoutSize} from '../../hooks';
-import {isEdgeStop, moveStop} from '../../project/stop-edits';
-import {radii, sizes} from '../../theme';
-import StopMarker, {EDGE_TARGET_SIZE} from './StopMarker';
+import {moveStop} from '../../project/stop-edits';
+import {sizes} from '../../theme';
+import EdgeStop, {EDGE_TARGET_SIZE} from './EdgeStop';
+import InnerStop from './InnerStop';
 
-/** Between the screen's edge and the gradient. It holds an edge stop's whole touch target. */
-const BAR_MARGIN = 36;
+/** Between the screen's edge and the gradient. It holds half of an edge stop's touch target. */
+const BAR_MARGIN = 42;
 
 /** With more stops than this, full-size markers would hide each other. */
 const MAX_WIDE_MARKER_COUNT = 9;
 
 const styles = StyleSheet.create({
-  area: {height: 78},
-  gradient: {
-    height: 48,
-    marginHorizontal: BAR_MARGIN,
-    borderRadius: radii.control,
-  },
+  gradientRow: {height: EDGE_TARGET_SIZE - 4, paddingTop: 8},
+  gradient: {height: 40, marginHorizontal: BAR_MARGIN},
+  markerRow: {height: sizes.touchTarget},
 });
 
-function getStopLabel(stops, stopIndex) {
-  if (isEdgeStop(stops, stopIndex)) {
-    return stopIndex === 0 ? 'Start stop' : 'End stop';
-  }
-  return `Stop ${stopIndex + 1}`;
-}
-
-/** The gradient with its stops. A tap selects a stop or adds one; a drag moves an inner stop. */
+/**
+ * The gradient between its two edge stops, above a row of the inner stops. A tap on the gradient
+ * adds a stop, a touch on a marker selects its stop, and a drag moves the nearest inner stop.
+ */
 export default function StopBar({
   stops,
   selectedIndex,
@@ -40,72 +34,68 @@ export default function StopBar({
 }) {
   const [size, handleLayout] = useLayoutSize();
   const barWidth = size && size.width - 2 * BAR_MARGIN;
-  const getCenterX = (stop) => BAR_MARGIN + stop.pos * barWidth;
+  const innerIndexes = stops.map((_, index) => index).slice(1, -1);
+  const getCenterX = (index) => BAR_MARGIN + stops[index].pos * barWidth;
+  const getStopProps = (index) => ({
+    color: stops[index].color,
+    centerX: getCenterX(index),
+    isSelected: index === selectedIndex,
+    onSelect: () => onSelect(index),
+  });
 
-  /** Returns the index of the nearest stop whose touch target holds `x`. */
-  function findStopIndex(x) {
-    const getRadius = (index) =>
-      (isEdgeStop(stops, index) ? EDGE_TARGET_SIZE : sizes.touchTarget) / 2;
-    const [nearest] = stops
-      .map((stop, index) => ({index, distance: Math.abs(getCenterX(stop) - x)}))
-      .filter(({index, distance}) => distance <= getRadius(index))
+  /** Selects the nearest inner stop whose touch target holds `x`, and returns its index. */
+  function selectStopAt(x) {
+    const [nearest] = innerIndexes
+      .map((index) => ({index, distance: Math.abs(getCenterX(index) - x)}))
+      .filter(({distance}) => distance <= sizes.touchTarget / 2)
       .sort((first, second) => first.distance - second.distance);
+    if (nearest) {
+      onSelect(nearest.index);
+    }
     return nearest?.index;
   }
 
   function startStopDrag(startX) {
-    const stopIndex = findStopIndex(startX);
+    const stopIndex = selectStopAt(startX);
     if (stopIndex === undefined) {
       return null;
     }
-    onSelect(stopIndex);
-    if (isEdgeStop(stops, stopIndex)) {
-      return null;
-    }
+    const {pos} = stops[stopIndex];
     onDragStart();
     return (x) =>
-      onEdit(
-        moveStop(
-          stops,
-          stopIndex,
-          stops[stopIndex].pos + (x - startX) / barWidth,
-        ),
-      );
-  }
-
-  function selectOrAddStop(x) {
-    const stopIndex = findStopIndex(x);
-    if (stopIndex === undefined) {
-      onAdd((x - BAR_MARGIN) / barWidth);
-    } else {
-      onSelect(stopIndex);
-    }
+      onEdit(moveStop(stops, stopIndex, pos + (x - startX) / barWidth));
   }
 
   return (
-    <HorizontalDragArea
-      testID="stop-bar"
-      role="radiogroup"
-      aria-label="Stops"
-      onDragStart={startStopDrag}
-      onDragEnd={onDragEnd}
-      onTap={selectOrAddStop}
-      onLayout={handleLayout}
-      style={styles.area}>
-      <Gradient stops={stops} style={styles.gradient} />
-      {size &&
-        stops.map((stop, index) => (
-          <StopMarker
-            key={index}
-            label={getStopLabel(stops, index)}
-            color={stop.color}
-            centerX={getCenterX(stop)}
-            isEdge={isEdgeStop(stops, index)}
-            isSelected={index === selectedIndex}
-            isCrowded={stops.length > MAX_WIDE_MARKER_COUNT}
-            onActivate={() => onSelect(index)}
-          />
-        ))}
-    </HorizontalDragArea>
+    <View role="radiogroup" aria-label="Stops" onLayout={handleLayout}>
+      <HorizontalDragArea
+        testID="stop-bar"
+        onDragStart={startStopDrag}
+        onDragEnd={onDragEnd}
+        onTap={(x) => onAdd((x - BAR_MARGIN) / barWidth)}
+        style={styles.gradientRow}>
+        <Gradient stops={stops} style={styles.gradient} />
+      </HorizontalDragArea>
+      {size && <EdgeStop label="Start stop" {...getStopProps(0)} />}
+      <HorizontalDragArea
+        testID="stop-markers"
+        onPressIn={selectStopAt}
+        onDragStart={startStopDrag}
+        onDragEnd={onDragEnd}
+        style={styles.markerRow}>
+        {size &&
+          innerIndexes.map((index) => (
+            <InnerStop
+              key={index}
+              label={`Stop ${index + 1}`}
+              isCrowded={stops.length > MAX_WIDE_MARKER_COUNT}
+              {...getStopProps(index)}
+            />
+          ))}
+      </HorizontalDragArea>
+      {size && (
+        <EdgeStop label="End stop" {...getStopProps(stops.length - 1)} />
+      )}
+    </View>
   );
 }

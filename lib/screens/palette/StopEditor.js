@@ -1,7 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
@@ -22,11 +21,13 @@ import {
   insertStop,
   isEdgeStop,
   moveStop,
+  recolorStop,
   reverseStops,
 } from '../../project/stop-edits';
 import {showNotice} from '../../store/notice-slice';
 import {spacing} from '../../theme';
 import StopBar from './StopBar';
+import {useStopSelection} from './use-stop-selection';
 
 const styles = StyleSheet.create({
   actions: {gap: 0, paddingLeft: spacing.screen, paddingRight: spacing.md},
@@ -37,9 +38,7 @@ const styles = StyleSheet.create({
 export default function StopEditor({stops, onChange}) {
   const dispatch = useDispatch();
   const {beginUndoStep, endUndoStep} = useUndoStep();
-  const [requestedIndex, setRequestedIndex] = useState(0);
-  // Undo can remove the selected stop.
-  const stopIndex = Math.min(requestedIndex, stops.length - 1);
+  const [stopIndex, selectStop] = useStopSelection(stops);
   const {pos, color} = stops[stopIndex];
   const isEdge = isEdgeStop(stops, stopIndex);
   const limitReason =
@@ -47,7 +46,7 @@ export default function StopEditor({stops, onChange}) {
     `A palette can have up to ${LIMITS.stopCount.max} stops.`;
 
   function applyEdit(edit) {
-    setRequestedIndex(edit.stopIndex);
+    selectStop(edit);
     onChange(edit.stops);
   }
 
@@ -59,20 +58,12 @@ export default function StopEditor({stops, onChange}) {
     }
   }
 
-  function recolorStop(nextColor) {
-    onChange(
-      stops.map((stop, index) =>
-        index === stopIndex ? {pos, color: nextColor} : stop,
-      ),
-    );
-  }
-
   return (
     <>
       <StopBar
         stops={stops}
         selectedIndex={stopIndex}
-        onSelect={setRequestedIndex}
+        onSelect={(index) => selectStop({stops, stopIndex: index})}
         onAdd={addStop}
         onEdit={applyEdit}
         onDragStart={beginUndoStep}
@@ -106,7 +97,9 @@ export default function StopEditor({stops, onChange}) {
       <ScreenScrollView>
         <ColorPicker
           color={color}
-          onChange={recolorStop}
+          onChange={(nextColor) =>
+            applyEdit(recolorStop(stops, stopIndex, nextColor))
+          }
           onDragStart={beginUndoStep}
           onDragEnd={endUndoStep}
         />

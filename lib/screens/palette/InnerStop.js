@@ -2,49 +2,50 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, sizes} from '../../theme';
 
-/** The touch target of an edge stop, which is larger than the others'. */
-export const EDGE_TARGET_SIZE = 56;
-
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    bottom: 0,
-    height: EDGE_TARGET_SIZE,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginLeft: -sizes.touchTarget / 2,
     alignItems: 'center',
-    justifyContent: 'center',
   },
-  edgeTarget: {zIndex: 1},
-  selectedTarget: {zIndex: 2},
+  selectedTarget: {zIndex: 1},
+  tick: {
+    width: 2,
+    height: 7,
+    borderRadius: 1,
+    backgroundColor: colors.disabled,
+  },
+  selectedTick: {backgroundColor: colors.accent},
   ring: {
+    marginTop: 2,
     padding: 2,
     borderRadius: radii.round,
     backgroundColor: colors.background,
   },
-  narrowRing: {padding: 1},
-  selectedRing: {borderWidth: 2, borderColor: colors.accent},
-  dot: {
+  narrowRing: {paddingHorizontal: 1},
+  selectedRing: {marginTop: 0, borderWidth: 2, borderColor: colors.accent},
+  swatch: {
     width: 26,
     height: 26,
     borderRadius: radii.round,
-    borderWidth: 3,
+    borderWidth: 2,
     borderColor: colors.text,
   },
-  edgeDot: {width: 34, height: 34},
-  narrowDot: {width: 8, height: 22, borderWidth: 1},
+  narrowSwatch: {width: 8, borderWidth: 1},
 });
 
-/** One stop under the gradient. The bar handles touches; `onActivate` serves screen readers. */
-export default function StopMarker({
+/** A stop's marker below the gradient. The bar handles touches; `onSelect` serves screen readers. */
+export default function InnerStop({
   label,
   color,
   centerX,
-  isEdge,
   isSelected,
   isCrowded,
-  onActivate,
+  onSelect,
 }) {
-  const width = isEdge ? EDGE_TARGET_SIZE : sizes.touchTarget;
-  const isNarrow = isCrowded && !isEdge && !isSelected;
+  const isNarrow = isCrowded && !isSelected;
   return (
     <View
       accessible
@@ -52,13 +53,13 @@ export default function StopMarker({
       aria-label={label}
       aria-checked={isSelected}
       accessibilityActions={[{name: 'activate'}]}
-      onAccessibilityAction={onActivate}
+      onAccessibilityAction={onSelect}
       style={[
         styles.target,
-        isEdge && styles.edgeTarget,
         isSelected && styles.selectedTarget,
-        {left: centerX - width / 2, width},
+        {left: centerX},
       ]}>
+      <View style={[styles.tick, isSelected && styles.selectedTick]} />
       <View
         style={[
           styles.ring,
@@ -67,9 +68,8 @@ export default function StopMarker({
         ]}>
         <View
           style={[
-            styles.dot,
-            isNarrow && styles.narrowDot,
-            isEdge && styles.edgeDot,
+            styles.swatch,
+            isNarrow && styles.narrowSwatch,
             {backgroundColor: color},
           ]}
         />
