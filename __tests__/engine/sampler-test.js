@@ -190,7 +190,7 @@ it('applies a pre-bend before the other bends, whatever their order', () => {
   // Hemisphere maps the plane into the unit disc, so a blur added after it would exceed 1.
   const bends = [
     {type: 'hemisphere', amount: 1},
-    {type: 'pre_blur', amount: 2},
+    {type: 'gaussian_blur', amount: 2, phase: 'pre'},
   ];
   const project = buildScene({moves: [buildDotMove({x: 0, y: 0, bends})]});
 

@@ -100,6 +100,7 @@ describe('an unknown bend of the Lens', () => {
       type: 'linear',
       amount: 0.5,
       params: {},
+      phase: 'sum',
     });
   });
 

@@ -16,8 +16,14 @@ const FIXTURE_DIRECTORY = path.join(__dirname, '../../test/fixtures/version-1');
 const readFixture = (name) =>
   new Uint8Array(readFileSync(path.join(FIXTURE_DIRECTORY, name)));
 
+/** Version 2 names the bend `pre_blur` by its formula and its phase. */
+const renamePreBlur = (_, value) =>
+  value?.type === 'pre_blur'
+    ? {...value, type: 'gaussian_blur', phase: 'pre'}
+    : value;
+
 const readDocument = (name) =>
-  JSON.parse(Buffer.from(readFixture(`documents/${name}.json`)));
+  JSON.parse(Buffer.from(readFixture(`documents/${name}.json`)), renamePreBlur);
 
 /** Every field of the stored JSON. `thumbnailPath` differs in an archive, and is never read. */
 function readExpectedProject(id) {

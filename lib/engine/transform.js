@@ -11,11 +11,18 @@ import {createBend, getBendDefinition} from './bends';
 /** @typedef {import('./bends').PointBuffer} PointBuffer */
 
 /**
+ * @typedef {object} BoundBend
+ * @property {import('./bends').BendDefinition} definition
+ * @property {import('./bends').BendContext} context
+ */
+
+/**
  * A Move or the Lens, prepared for repeated application.
  * @typedef {object} Transform
  * @property {Affine} affine Applied first.
- * @property {{applyBend: Function, context: object}[]} preBends Displace the affine's result.
- * @property {{applyBend: Function, context: object}[]} bends Their results are summed.
+ * @property {BoundBend[]} preBends Applied in sequence to the affine's result.
+ * @property {BoundBend[]} bends Their results are summed.
+ * @property {BoundBend[]} postBends Applied in sequence to the sum.
  * @property {Affine | null} post Applied last.
  * @property {boolean} isAffine `affine` is the whole transform.
  */
@@ -24,10 +31,18 @@ const LINEAR_BEND = createBend('linear');
 
 /**
  * @param {import('../project/types').Bend} bend
- * @returns {boolean} Whether its result is a term of its target's sum, unlike a pre-bend's.
+ * @returns {boolean} Whether its result is a term of its target's sum.
  */
-export function isSummedBend({type}) {
-  return !getBendDefinition(type).isPreBend;
+export function isSummedBend({phase}) {
+  return phase === 'sum';
+}
+
+/**
+ * @param {import('../project/types').Bend} bend
+ * @returns {number} The amount that its formula receives, which can exceed `LIMITS.bendAmount`.
+ */
+export function getEffectiveAmount({amount, amountScale = 1}) {
+  return amount * amountScale;
 }
 
 /**
@@ -70,7 +85,9 @@ export function createPointBuffer(length) {
 /** Multiplies the affine, the linear bends and the post affine of `target` into one affine. */
 function foldLinearBends(target, bends) {
   const scale =
-    bends.length === 0 ? 1 : bends.reduce((sum, bend) => sum + bend.amount, 0);
+    bends.length === 0
+      ? 1
+      : bends.reduce((sum, bend) => sum + getEffectiveAmount(bend), 0);
   return composeAffines(
     target.post ?? IDENTITY_AFFINE,
     composeAffines(createSimilarity({scale}), target),
@@ -84,20 +101,33 @@ function foldLinearBends(target, bends) {
  */
 export function compileTransform(target, random) {
   const bends = getBends(target);
-  if (bends.every((bend) => bend.type === 'linear')) {
+  if (bends.every((bend) => bend.type === 'linear' && isSummedBend(bend))) {
     const affine = foldLinearBends(target, bends);
-    return {affine, preBends: [], bends: [], post: null, isAffine: true};
+    return {
+      affine,
+      preBends: [],
+      bends: [],
+      postBends: [],
+      post: null,
+      isAffine: true,
+    };
   }
   const affine = extractAffine(target);
-  const bindBend = ({type, amount, params}) => ({
-    applyBend: getBendDefinition(type).applyBend,
-    context: {amount, params, affine, random},
+  const bindBend = (bend) => ({
+    definition: getBendDefinition(bend.type),
+    context: {
+      amount: getEffectiveAmount(bend),
+      params: bend.params,
+      affine,
+      random,
+    },
   });
   const summedBends = bends.filter(isSummedBend);
   return {
     affine,
-    preBends: bends.filter((bend) => !isSummedBend(bend)).map(bindBend),
+    preBends: bends.filter(({phase}) => phase === 'pre').map(bindBend),
     bends: (summedBends.length > 0 ? summedBends : [LINEAR_BEND]).map(bindBend),
+    postBends: bends.filter(({phase}) => phase === 'post').map(bindBend),
     post: target.post,
     isAffine: false,
   };
@@ -113,22 +143,40 @@ function applyAffineInPlace({a, b, c, d, e, f}, points, start, end) {
   }
 }
 
+function sumBends(bends, input, output, start, end) {
+  output.x.fill(0, start, end);
+  output.y.fill(0, start, end);
+  bends.forEach(({definition, context}) =>
+    definition.applyBend(input, output, start, end, context),
+  );
+}
+
+/** Replaces `points` by the results of `bend`, or displaces them if the results are offsets. */
+function applyBendInPlace(bend, points, scratch, start, end) {
+  if (bend.definition.isOffset) {
+    bend.definition.applyBend(points, points, start, end, bend.context);
+  } else {
+    sumBends([bend], points, scratch, start, end);
+    points.x.set(scratch.x.subarray(start, end), start);
+    points.y.set(scratch.y.subarray(start, end), start);
+  }
+}
+
 /**
  * Applies the part of `transform` that follows its affine to the points from `start` to `end`.
  * @param {Transform} transform Its `isAffine` is false.
- * @param {PointBuffer} input The results of `transform.affine`. Pre-bends overwrite it.
+ * @param {PointBuffer} input The results of `transform.affine`. It is overwritten.
  * @param {PointBuffer} output
  * @param {number} start
  * @param {number} end Exclusive.
  */
 export function applyBends(transform, input, output, start, end) {
-  transform.preBends.forEach(({applyBend, context}) =>
-    applyBend(input, input, start, end, context),
+  transform.preBends.forEach((bend) =>
+    applyBendInPlace(bend, input, output, start, end),
   );
-  output.x.fill(0, start, end);
-  output.y.fill(0, start, end);
-  transform.bends.forEach(({applyBend, context}) =>
-    applyBend(input, output, start, end, context),
+  sumBends(transform.bends, input, output, start, end);
+  transform.postBends.forEach((bend) =>
+    applyBendInPlace(bend, output, input, start, end),
   );
   if (transform.post) {
     applyAffineInPlace(transform.post, output, start, end);

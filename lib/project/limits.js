@@ -21,6 +21,7 @@ export const LIMITS = {
   opacity: {min: 0, max: 1},
   transitionWeight: {min: 0, max: 10},
   bendAmount: {min: -2, max: 2},
+  bendAmountScale: {min: 1, max: 1e9},
   symmetry: {min: 1, max: 12},
   stopCount: {min: 2, max: 32},
   stopPosition: {min: 0, max: 1},
@@ -43,6 +44,9 @@ export const LIMITS = {
  * of them is finite.
  */
 export const MAX_MAGNITUDE = 1e30;
+
+/** When a bend runs: before the sum of its target's bends, as a term of it, or after it. */
+export const BEND_PHASES = ['pre', 'sum', 'post'];
 
 /** Named levels of export quality, lowest first. */
 export const QUALITY_LEVELS = ['draft', 'good', 'fine', 'best'];

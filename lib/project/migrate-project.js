@@ -1,12 +1,15 @@
 import {createCodedError, ERROR_CODES} from '../errors';
 import {FILE_VERSION} from './limits';
+import {migratePreBlur} from './migrate-pre-blur';
 
 /**
  * Converts the JSON of each released `fileVersion` to the next version. A migration runs before
  * validation, so its input can be malformed. A new field whose default keeps an older project's
  * meaning needs no code here, because the schema supplies the default.
  */
-const MIGRATIONS = new Map([[1, (data) => ({...data, fileVersion: 2})]]);
+const MIGRATIONS = new Map([
+  [1, (data) => ({...migratePreBlur(data), fileVersion: 2})],
+]);
 
 /**
  * @param {unknown} data The parsed JSON of a stored or imported project.

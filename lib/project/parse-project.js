@@ -37,7 +37,7 @@ function replaceUnknownBends(data) {
       title: 'One bend was changed',
       message: `${ownerLabel} uses “${truncateName(bend.type)}”, which Filigree doesn’t have. It became linear, so the piece may look different.`,
     });
-    return {type: 'linear', amount: bend.amount};
+    return {...bend, type: 'linear', params: {}};
   };
   const moves = data.moves.map((move, index) => ({
     ...move,

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {BEND_DEFINITIONS} from '../engine/bends';
 import {clampToRange} from '../math/scalar';
 import {
+  BEND_PHASES,
   CHANGE_PARAMS,
   CLIP_FRAME_RATES,
   CLIP_SIZES,
@@ -61,6 +62,8 @@ function createBendSchema({type, parameters}) {
     type: z.literal(type),
     amount: createNumberSchema(LIMITS.bendAmount),
     params: z.object(paramsShape).prefault({}),
+    phase: z.enum(BEND_PHASES).default('sum'),
+    amountScale: createNumberSchema(LIMITS.bendAmountScale).optional(),
   });
 }
 
@@ -127,6 +130,7 @@ const changeSchema = z.object({
   from: clampedNumberSchema,
   to: clampedNumberSchema,
   bendType: z.string().optional(),
+  bendPhase: z.enum(BEND_PHASES).optional(),
 });
 
 const clipSchema = z.object({

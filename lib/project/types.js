@@ -35,6 +35,10 @@
  * @property {string} type
  * @property {number} amount
  * @property {Record<string, number>} params
+ * @property {'pre' | 'sum' | 'post'} phase The results of `sum` bends are added up. `pre` bends run
+ *   in sequence before that sum, and `post` bends after it.
+ * @property {number} [amountScale] Multiplies `amount`. An imported amount beyond
+ *   `LIMITS.bendAmount` sets it.
  */
 
 /**
@@ -43,7 +47,7 @@
  * @property {number} weight
  * @property {number} colorIndex
  * @property {number} colorSpeed
- * @property {Bend[]} bends Empty means linear.
+ * @property {Bend[]} bends Without a `sum` bend, the sum is linear.
  * @property {Affine | null} post Applied after the bends.
  * @property {number} opacity Probability that a point from this Move is plotted.
  * @property {Record<string, number>} transitionWeights Multiplies the weight of each Move that can
@@ -69,6 +73,7 @@
  * @property {number} from For `rotation` and `direction`, degrees relative to the project.
  * @property {number} to
  * @property {string} [bendType] For `bendAmount`. Defaults to the target's first bend.
+ * @property {Bend['phase']} [bendPhase] Chooses among several bends of `bendType`.
  */
 
 /**

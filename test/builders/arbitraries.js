@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {BEND_DEFINITIONS} from '../../lib/engine/bends';
 import {
+  BEND_PHASES,
   CHANGE_PARAMS,
   CLIP_FRAME_RATES,
   CLIP_SIZES,
@@ -45,6 +46,7 @@ const bendArbitrary = fc.oneof(
     fc.record({
       type: fc.constant(type),
       amount: createNumberArbitrary(LIMITS.bendAmount),
+      phase: fc.constantFrom(...BEND_PHASES),
       params: fc.record(
         Object.fromEntries(
           parameters.map((parameter) => [

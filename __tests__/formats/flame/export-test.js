@@ -74,7 +74,9 @@ describe('serializeFlame', () => {
   });
 
   it('adds the linear bend that a lone pre-bend implies', () => {
-    const {text} = serializeMove({bends: [{type: 'pre_blur', amount: 0.5}]});
+    const {text} = serializeMove({
+      bends: [{type: 'gaussian_blur', amount: 0.5, phase: 'pre'}],
+    });
 
     expect(findAttributes(text, 'xform')).toMatchObject([
       {pre_blur: '0.5', linear: '1'},
@@ -122,7 +124,7 @@ describe('export followed by import', () => {
     fc.integer({min, max}).map((value) => value / 100);
   const fractionArbitrary = createHundredthsArbitrary(0, 100);
   const bendTypes = BEND_DEFINITIONS.map(({type}) => type).filter(
-    (type) => !['split', 'pre_blur'].includes(type),
+    (type) => type !== 'split',
   );
   const moveArbitrary = fc.record({
     ...Object.fromEntries(

@@ -1,4 +1,5 @@
-import {getBendDefinition} from '../../engine/bends';
+import {createBend, getBendDefinition} from '../../engine/bends';
+import {isSummedBend} from '../../engine/transform';
 
 /** @typedef {import('../../project/types').Bend} Bend */
 
@@ -7,17 +8,17 @@ import {getBendDefinition} from '../../engine/bends';
  * @returns {Bend}
  */
 export function createLinearBend(amount) {
-  return {type: 'linear', amount, params: {}};
+  return {...createBend('linear'), amount};
 }
 
-function isAdditive({type}) {
-  const {isNonlinearInAmount, isStochastic} = getBendDefinition(type);
-  return !isNonlinearInAmount && !isStochastic;
+function isAdditive(bend) {
+  const {isNonlinearInAmount, isStochastic} = getBendDefinition(bend.type);
+  return isSummedBend(bend) && !isNonlinearInAmount && !isStochastic;
 }
 
 /**
  * Sums the amounts of equal bends, wherever that keeps the image.
- * @param {Bend[]} bends
+ * @param {Bend[]} bends Without an `amountScale`.
  * @returns {Bend[]}
  */
 export function mergeBends(bends) {

@@ -68,7 +68,9 @@ const projectSlice = createSlice({
         return;
       }
       if (targetId === LENS_ID) {
-        target.bend = createBend(type);
+        // The Lens has one bend, so a summed offset would erase the image.
+        const phase = getBendDefinition(type).isOffset ? 'pre' : 'sum';
+        target.bend = {...createBend(type), phase};
       } else {
         appendBend(target, type);
       }

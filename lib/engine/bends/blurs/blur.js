@@ -10,7 +10,9 @@ export default {
   defaultAmount: 0.15,
   parameters: [],
   isStochastic: true,
+  isOffset: true,
   needsLinearBase: true,
+  flame: {isApproximate: ({phase}) => phase === 'pre'},
   applyBend(input, output, start, end, {amount, random}) {
     const {cos, sin} = Math;
     const {x: outputX, y: outputY} = output;

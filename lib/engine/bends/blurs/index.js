@@ -1,11 +1,10 @@
 import blur from './blur';
 import gaussianBlur from './gaussian-blur';
 import noise from './noise';
-import preBlur from './pre-blur';
 import radialBlur from './radial-blur';
 
 /** @type {import('..').BendGroup} */
 export default {
   label: 'Glow and mist',
-  bends: [blur, gaussianBlur, preBlur, radialBlur, noise],
+  bends: [blur, gaussianBlur, radialBlur, noise],
 };

@@ -10,7 +10,9 @@ export default {
   defaultAmount: 0.25,
   parameters: [],
   isStochastic: true,
+  isOffset: true,
   needsLinearBase: true,
+  flame: {isApproximate: ({phase}) => phase !== 'sum'},
   applyBend(input, output, start, end, {amount, random}) {
     const {cos, sin} = Math;
     const {x: inputX, y: inputY} = input;

@@ -11,7 +11,9 @@ export default {
   ],
   isNonlinearInAmount: true,
   isStochastic: true,
+  isOffset: true,
   needsLinearBase: true,
+  flame: {isApproximate: ({phase}) => phase !== 'sum'},
   applyBend(input, output, start, end, {amount, params, random}) {
     const {PI, cos, sin} = Math;
     const {x: inputX, y: inputY} = input;

@@ -7,6 +7,7 @@ export default {
     'Bends the picture around two points into a band of smooth arches. Add symmetry for petals, or pair it with Gap on another Move for rows of lace.',
   defaultAmount: 1,
   parameters: [],
+  flame: {neutralParams: {mode: 2}},
   applyBend(input, output, start, end, {amount}) {
     const {PI, asin, log, sqrt} = Math;
     const {x: inputX, y: inputY} = input;

@@ -7,6 +7,7 @@ export default {
     'Leaves the picture as the frame placed it. Mix it with another bend to make that bend gentler.',
   defaultAmount: 1,
   parameters: [],
+  flame: {aliases: [{name: 'linear3D'}]},
   applyBend(input, output, start, end, {amount}) {
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;

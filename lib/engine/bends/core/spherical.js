@@ -7,6 +7,7 @@ export default {
     'Swaps near and far, like a reflection in a silver ball. Straight lines become circles, and the circles nest inside each other.',
   defaultAmount: 1,
   parameters: [],
+  flame: {aliases: [{name: 'spherical3D', match: 'flat'}]},
   applyBend(input, output, start, end, {amount}) {
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;

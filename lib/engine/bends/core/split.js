@@ -24,6 +24,8 @@ export default {
       isRangeStrict: true,
     },
   ],
+  // flam3's variation of this name is the bend `split2`.
+  flame: {name: null},
   applyBend(input, output, start, end, {amount, params}) {
     const {PI, cos} = Math;
     const {x: inputX, y: inputY} = input;

@@ -7,9 +7,18 @@ export default {
     'Bends the picture into smooth, rounded lobes and keeps small shapes true. Pull swells one side, and Curl rolls both ends inward.',
   defaultAmount: 1,
   parameters: [
-    {name: 'c1', label: 'Pull', min: -2, max: 2, defaultValue: 0.4},
+    {
+      name: 'c1',
+      label: 'Pull',
+      min: -2,
+      max: 2,
+      defaultValue: 0.4,
+      flameDefault: 1,
+    },
     {name: 'c2', label: 'Curl', min: -2, max: 2, defaultValue: 0.2},
   ],
+  // The amount of post_curl scales its parameters instead of its result.
+  flame: {isApproximate: ({phase, amount}) => phase === 'post' && amount !== 1},
   applyBend(input, output, start, end, {amount, params}) {
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;

@@ -16,6 +16,25 @@ export default {
     {name: 're_d', label: 'Shrink', min: -3, max: 3, defaultValue: 1},
     {name: 'im_d', label: 'Turn back', min: -3, max: 3, defaultValue: 0},
   ],
+  flame: {
+    parameterPrefix: '',
+    aliases: [
+      {
+        name: 'curl3D',
+        match: 'flat',
+        params: {
+          re_a: 1,
+          im_a: 0,
+          re_b: 0,
+          im_b: 0,
+          re_c: 'cx',
+          im_c: 'cy',
+          re_d: 1,
+          im_d: 0,
+        },
+      },
+    ],
+  },
   applyBend(input, output, start, end, {amount, params}) {
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;

@@ -7,6 +7,7 @@ export default {
     'Wraps the whole picture around a ball with a bright rim. The other Moves then copy the ball as bubbles and beads.',
   defaultAmount: 1,
   parameters: [],
+  flame: {aliases: [{name: 'bubble_wf'}], createsDepth: true},
   applyBend(input, output, start, end, {amount}) {
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;

@@ -7,6 +7,7 @@ export default {
     'Rolls the picture around an upright glass column with bright sides. Stretch the frame for long ribbons and threads.',
   defaultAmount: 1,
   parameters: [],
+  flame: {aliases: [{name: 'cylinder_apo'}], createsDepth: true},
   applyBend(input, output, start, end, {amount}) {
     const {sin} = Math;
     const {x: inputX, y: inputY} = input;

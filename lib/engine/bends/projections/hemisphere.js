@@ -7,6 +7,7 @@ export default {
     'Lays the picture over a dome seen from above. The middle keeps its shape, and everything far away crowds toward the rim.',
   defaultAmount: 1,
   parameters: [],
+  flame: {isPlugin: true, createsDepth: true},
   applyBend(input, output, start, end, {amount}) {
     const {sqrt} = Math;
     const {x: inputX, y: inputY} = input;

@@ -9,7 +9,14 @@ export default {
     'Repeats the picture around the center and winds each copy into a spiral arm. Twist sets how tightly the arms wind.',
   defaultAmount: 1,
   parameters: [
-    {name: 'r', label: 'Spread', min: -4, max: 4, defaultValue: 1},
+    {
+      name: 'r',
+      label: 'Spread',
+      min: -4,
+      max: 4,
+      defaultValue: 1,
+      flameDefault: 1,
+    },
     {name: 'i', label: 'Twist', min: -4, max: 4, defaultValue: 0.6},
     {
       name: 'power',
@@ -17,6 +24,7 @@ export default {
       min: 1,
       max: 12,
       defaultValue: 3,
+      flameDefault: 1,
       isInteger: true,
     },
   ],

@@ -7,8 +7,22 @@ export default {
     'Cuts the picture into tiles and turns each one around where it lies, like a view through glass bricks. A size of 0 leaves that direction uncut.',
   defaultAmount: 1,
   parameters: [
-    {name: 'x', label: 'Tile width', min: 0, max: 2, defaultValue: 0.4},
-    {name: 'y', label: 'Tile height', min: 0, max: 2, defaultValue: 0.4},
+    {
+      name: 'x',
+      label: 'Tile width',
+      min: 0,
+      max: 2,
+      defaultValue: 0.4,
+      flameDefault: 1,
+    },
+    {
+      name: 'y',
+      label: 'Tile height',
+      min: 0,
+      max: 2,
+      defaultValue: 0.4,
+      flameDefault: 1,
+    },
   ],
   applyBend(input, output, start, end, {amount, params}) {
     const {floor} = Math;

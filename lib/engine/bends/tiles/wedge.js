@@ -15,6 +15,7 @@ export default {
       min: 1,
       max: 12,
       defaultValue: 5,
+      flameDefault: 1,
       isInteger: true,
     },
     {name: 'angle', label: 'Gap', min: -3.14, max: 3.14, defaultValue: 0.5},

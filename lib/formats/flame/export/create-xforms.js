@@ -1,3 +1,4 @@
+import {createBend} from '../../../engine/bends';
 import {compileTransform, getBends} from '../../../engine/transform';
 import {IDENTITY_AFFINE} from '../../../math/affine';
 import {createMove} from '../../../project/create-project';
@@ -15,7 +16,7 @@ function createFinalXform(lens) {
 /** With `r` equal to `power`, cpow rotates by a random multiple of 2π / `power`. */
 function createRotatingFinalXform(affine, symmetry) {
   const params = {r: symmetry, i: 0, power: symmetry};
-  return createFinalXform({...affine, bend: {type: 'cpow', amount: 1, params}});
+  return createFinalXform({...affine, bend: {...createBend('cpow'), params}});
 }
 
 /**

@@ -1,21 +1,46 @@
 import {getBendDefinition} from '../../../engine/bends';
-import {isSummedBend} from '../../../engine/transform';
+import {getEffectiveAmount, isSummedBend} from '../../../engine/transform';
 import {createLinearBend, mergeBends} from '../merge-bends';
 import {quoteName} from '../warning-log';
 import {EXPORT_WARNINGS} from './warnings';
 
-const quoteLabel = (type) => quoteName(getBendDefinition(type).label);
+const PHASE_SUFFIXES = {
+  pre: ' before the other bends',
+  sum: '',
+  post: ' after the other bends',
+};
 
-function convertBend(bend, addWarning) {
-  // flam3's variation of this name is a different function.
-  if (bend.type === 'split') {
-    addWarning(EXPORT_WARNINGS.replacedBend, quoteLabel(bend.type));
-    return createLinearBend(bend.amount);
+const getFlameMapping = ({type}) => getBendDefinition(type).flame ?? {};
+
+const describeBend = ({type, phase}) =>
+  `${quoteName(getBendDefinition(type).label)}${PHASE_SUFFIXES[phase]}`;
+
+function replaceUnmappedBend(bend, addWarning) {
+  if (getFlameMapping(bend).name !== null) {
+    return bend;
   }
-  if (bend.type === 'hemisphere') {
-    addWarning(EXPORT_WARNINGS.pluginBend, quoteLabel(bend.type));
+  addWarning(EXPORT_WARNINGS.replacedBend, describeBend(bend));
+  return {...createLinearBend(bend.amount), phase: bend.phase};
+}
+
+/** Returns the name of the variation for `bend`, and warns if an editor would draw it otherwise. */
+function resolveVariationName(bend, addWarning) {
+  const {
+    name = bend.type,
+    aliases,
+    isPlugin,
+    isApproximate,
+  } = getFlameMapping(bend);
+  const alias = aliases?.find(({phase}) => phase === bend.phase);
+  if (alias) {
+    return alias.name;
   }
-  return bend;
+  if (isApproximate?.(bend)) {
+    addWarning(EXPORT_WARNINGS.approximateBend, describeBend(bend));
+  } else if (isPlugin || !isSummedBend(bend)) {
+    addWarning(EXPORT_WARNINGS.pluginBend, describeBend(bend));
+  }
+  return isSummedBend(bend) ? name : `${bend.phase}_${name}`;
 }
 
 /**
@@ -28,15 +53,22 @@ export function createVariationAttributes(bends, addWarning) {
   const impliedBends = bends.some(isSummedBend) ? [] : [createLinearBend(1)];
   const activeBends = [...bends, ...impliedBends]
     .filter((bend) => bend.amount !== 0)
-    .map((bend) => convertBend(bend, addWarning));
+    .map((bend) => ({
+      ...bend,
+      amount: getEffectiveAmount(bend),
+      amountScale: 1,
+    }))
+    .map((bend) => replaceUnmappedBend(bend, addWarning));
   const attributes = {};
-  for (const {type, amount, params} of mergeBends(activeBends)) {
-    if (type in attributes) {
-      addWarning(EXPORT_WARNINGS.repeatedBend, quoteLabel(type));
+  for (const bend of mergeBends(activeBends)) {
+    const name = resolveVariationName(bend, addWarning);
+    if (name in attributes) {
+      addWarning(EXPORT_WARNINGS.repeatedBend, describeBend(bend));
     } else {
-      attributes[type] = amount;
-      for (const [name, value] of Object.entries(params)) {
-        attributes[`${type}_${name}`] = value;
+      attributes[name] = bend.amount;
+      const params = {...bend.params, ...getFlameMapping(bend).fixedParams};
+      for (const [parameterName, value] of Object.entries(params)) {
+        attributes[`${name}_${parameterName}`] = value;
       }
     }
   }

@@ -6,7 +6,11 @@ export const EXPORT_WARNINGS = {
   }),
   pluginBend: (bendLabels) => ({
     title: 'A bend isn’t in every editor',
-    message: `Apophysis, JWildfire and Fractorium have ${bendLabels}, but flam3 doesn’t and will draw a different picture.`,
+    message: `Some editors have ${bendLabels}, but flam3 doesn’t and will draw a different picture.`,
+  }),
+  approximateBend: (bendLabels) => ({
+    title: 'A bend differs in other editors',
+    message: `Other editors have their own version of ${bendLabels}, so the picture may look different.`,
   }),
   repeatedBend: (bendLabels) => ({
     title: 'A repeated bend was left out',

@@ -1,4 +1,5 @@
 import {createAttributeReader} from './attribute-reader';
+import {createsDepth} from './depth';
 import {IMPORT_WARNINGS} from './warnings';
 
 /** @typedef {import('./attribute-reader').AttributeReader} AttributeReader */
@@ -8,6 +9,7 @@ import {IMPORT_WARNINGS} from './warnings';
  * @typedef {object} FlameSource
  * @property {AttributeReader} reader Reads the `<flame>`.
  * @property {(tag: string) => (AttributeReader & {text: string})[]} getChildren
+ * @property {boolean} hasDepth Whether points leave the plane z = 0 in a 3D editor.
  * @property {'flam3' | 'jwildfire' | 'apophysis'} dialect Whose conventions the file follows.
  *   Fractorium shares those of Apophysis.
  * @property {import('../warning-log').AddWarning} addWarning
@@ -53,15 +55,17 @@ function selectLayerElements(descendants, addWarning) {
 export function createFlameSource(flame, addWarning) {
   const reader = createAttributeReader(flame.attributes);
   const elements = selectLayerElements(flame.descendants, addWarning);
+  const getChildren = (tag) =>
+    elements
+      .filter((element) => element.tag === tag)
+      .map(({attributes, text}) => ({
+        ...createAttributeReader(attributes),
+        text,
+      }));
   return {
     reader,
-    getChildren: (tag) =>
-      elements
-        .filter((element) => element.tag === tag)
-        .map(({attributes, text}) => ({
-          ...createAttributeReader(attributes),
-          text,
-        })),
+    getChildren,
+    hasDepth: getChildren('xform').some(createsDepth),
     dialect: detectDialect(reader),
     addWarning,
   };

@@ -1,61 +1,62 @@
-import {getBendDefinition} from '../../../engine/bends';
 import {isSummedBend} from '../../../engine/transform';
-import {
-  composeAffines,
-  createSimilarity,
-  isIdentityAffine,
-} from '../../../math/affine';
+import {isIdentityAffine} from '../../../math/affine';
 import {clampToRange} from '../../../math/scalar';
 import {LIMITS} from '../../../project/limits';
 import {quoteName} from '../warning-log';
 import {selectTopItems} from './select-top-items';
 import {IMPORT_WARNINGS} from './warnings';
 
-/** A pre-bend ranks last, because it draws nothing without another bend. */
+/** Beside bends of other phases, a sum that is only linear with amount 1 needs no entry. */
+function removeImpliedLinear(bends) {
+  const [first, ...others] = bends.filter(isSummedBend);
+  const isImplied =
+    bends.length > 1 &&
+    others.length === 0 &&
+    first.type === 'linear' &&
+    first.amount === 1;
+  return isImplied ? bends.filter((bend) => bend !== first) : bends;
+}
+
+/** The other phases rank last, because they only modify the sum. */
 const getBendScore = (bend) =>
   isSummedBend(bend) ? Math.abs(bend.amount) : -1;
 
-/** Returns the factor that can move from the amounts of `bends` into the post transform. */
-function getExcessFactor(bends) {
-  const summedBends = bends.filter(isSummedBend);
-  if (
-    summedBends.some(({type}) => getBendDefinition(type).isNonlinearInAmount)
-  ) {
-    return 1;
+/** Moves the part of an amount that is beyond `LIMITS.bendAmount` into `amountScale`. */
+function limitAmount(bend, addWarning) {
+  const excessFactor = Math.abs(bend.amount) / LIMITS.bendAmount.max;
+  if (excessFactor <= 1) {
+    return bend;
   }
-  return Math.max(
-    1,
-    ...summedBends.map(({amount}) => Math.abs(amount) / LIMITS.bendAmount.max),
-  );
+  if (excessFactor > LIMITS.bendAmountScale.max) {
+    addWarning(
+      IMPORT_WARNINGS.clampedValue,
+      `the amount of ${quoteName(bend.type)}`,
+    );
+  }
+  return {
+    ...bend,
+    amount: clampToRange(bend.amount, LIMITS.bendAmount),
+    amountScale: clampToRange(excessFactor, LIMITS.bendAmountScale),
+  };
 }
 
 /**
- * Brings the bends of `xform` within `LIMITS`. Amounts beyond the limit are folded into
- * the post transform where that is exact, and clamped otherwise.
+ * Brings the number and the amounts of the bends of `xform` within `LIMITS`.
  * @param {import('../symmetry-group').Xform} xform
  * @param {number} maxBendCount
  * @param {import('../warning-log').AddWarning} addWarning
  * @returns {Pick<import('../../../project/types').Move, 'bends' | 'post'>}
  */
 export function limitBends(xform, maxBendCount, addWarning) {
-  const keptBends = selectTopItems(xform.bends, maxBendCount, getBendScore);
-  xform.bends
+  const bends = removeImpliedLinear(xform.bends);
+  const keptBends = selectTopItems(bends, maxBendCount, getBendScore);
+  bends
     .filter((bend) => !keptBends.includes(bend))
     .forEach(({type}) =>
       addWarning(IMPORT_WARNINGS.bendCount, quoteName(type)),
     );
-
-  const scale = getExcessFactor(keptBends);
-  const bends = keptBends.map((bend) => {
-    const amount = isSummedBend(bend) ? bend.amount / scale : bend.amount;
-    if (Math.abs(amount) > LIMITS.bendAmount.max) {
-      addWarning(
-        IMPORT_WARNINGS.clampedValue,
-        `the amount of ${quoteName(bend.type)}`,
-      );
-    }
-    return {...bend, amount: clampToRange(amount, LIMITS.bendAmount)};
-  });
-  const post = composeAffines(xform.post, createSimilarity({scale}));
-  return {bends, post: isIdentityAffine(post) ? null : post};
+  return {
+    bends: keptBends.map((bend) => limitAmount(bend, addWarning)),
+    post: isIdentityAffine(xform.post) ? null : xform.post,
+  };
 }

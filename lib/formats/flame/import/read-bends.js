@@ -1,170 +1,119 @@
-import {getBendDefinition} from '../../../engine/bends';
 import {isSummedBend} from '../../../engine/transform';
 import {createLinearBend, mergeBends} from '../merge-bends';
 import {quoteName} from '../warning-log';
+import {isDepthOnlyVariation} from './depth';
+import {listVariations} from './list-variations';
 import {
-  DEPTH_VARIATION_PATTERN,
-  EQUIVALENT_BEND_TYPES,
-  INDEXED_VARIATION_NAMES,
-  NON_VARIATION_PATTERNS,
-  PARAMETER_DEFAULTS,
-  SIMILAR_BEND_TYPES,
-} from './variation-tables';
+  findVariation,
+  getVariationPhase,
+  removeRepeatSuffix,
+} from './variation-names';
 import {IMPORT_WARNINGS} from './warnings';
 
-/** No variation name has more words than this. */
-const MAX_NAME_WORD_COUNT = 6;
+/** The `fx_priority` with which JWildfire leaves a variation in its own phase. */
+const NEUTRAL_PRIORITIES = {pre: -1, sum: 0, post: 1};
 
-/** JWildfire's value of `elliptic_mode` for the standard formula at higher precision. */
-const PRECISE_ELLIPTIC_MODE = 2;
+const NEUTRAL_TOLERANCE = 1e-5;
 
-/** JWildfire writes the second use of a variation as `name#1#`. */
-const removeRepeatSuffix = (name) => name.replace(/#\d+#$/, '');
-
-function findDefinition(name) {
-  const baseName = removeRepeatSuffix(name);
-  // flam3's split is a different function from the bend of that name.
-  if (baseName === 'split') {
-    return undefined;
-  }
-  return getBendDefinition(
-    EQUIVALENT_BEND_TYPES.get(baseName) ??
-      SIMILAR_BEND_TYPES.get(baseName) ??
-      baseName,
-  );
-}
-
-function isKnownParameter(name, ownerName) {
-  return findDefinition(ownerName)?.parameters.some(
-    (parameter) => name === `${ownerName}_${parameter.name}`,
-  );
-}
-
-/** Returns the variation that the attribute `name` is a parameter of, if any. */
-function findOwnerName(name, reader) {
-  // JWildfire gives every variation a priority.
-  if (findDefinition(name) || reader.isNumber(`${name}_fx_priority`)) {
-    return undefined;
-  }
-  const words = name.split('_', MAX_NAME_WORD_COUNT + 1);
-  return words
-    .map((_, index) => words.slice(0, -1 - index).join('_'))
-    .find(
-      (prefix) => reader.isNumber(prefix) || isKnownParameter(name, prefix),
+function readParams(variation, name, reader) {
+  const {definition, params, parameterPrefix = `${name}_`} = variation;
+  const readValue = (suffix, defaultValue) =>
+    reader.getNumber(
+      `${name}_${suffix}`,
+      reader.getNumber(parameterPrefix + suffix, defaultValue),
     );
-}
-
-/** Whether the parameter `name` enables an unsupported option of a supported variation. */
-function isUnsupportedParameter(name, ownerName, reader) {
-  const definition = findDefinition(ownerName);
-  if (
-    !definition ||
-    SIMILAR_BEND_TYPES.has(ownerName) ||
-    isKnownParameter(name, ownerName)
-  ) {
-    return false;
-  }
-  const value = reader.getNumber(name);
-  if (name.endsWith('_fx_priority')) {
-    return value !== (definition.isPreBend ? -1 : 0);
-  }
-  return (
-    value !== 0 &&
-    !(name === 'elliptic_mode' && value === PRECISE_ELLIPTIC_MODE)
-  );
-}
-
-function listNamedVariations(reader, addWarning) {
-  const names = reader.names.filter(
-    (name) =>
-      (reader.isNumber(name) || findDefinition(name)) &&
-      !NON_VARIATION_PATTERNS.some((pattern) => pattern.test(name)),
-  );
-  return names.flatMap((name) => {
-    const ownerName = findOwnerName(name, reader);
-    if (!ownerName) {
-      return [{name, amount: reader.getNumber(name)}];
-    }
-    if (isUnsupportedParameter(name, ownerName, reader)) {
-      addWarning(
-        IMPORT_WARNINGS.omittedSetting,
-        quoteName(reader.getWrittenName(name)),
-      );
-    }
-    return [];
-  });
-}
-
-function listIndexedVariations(reader) {
-  const getName = (index) =>
-    INDEXED_VARIATION_NAMES[index] ?? `variation ${index}`;
-  return reader.isNumber('var1')
-    ? [{name: getName(reader.getNumber('var1')), amount: 1}]
-    : reader
-        .getNumbers('var')
-        .map((amount, index) => ({name: getName(index), amount}));
-}
-
-function readParams({type, parameters}, prefix, reader) {
   return Object.fromEntries(
-    parameters.map(({name}) => {
-      // Apophysis writes the parameters of mobius without a prefix.
-      const defaultValue =
-        type === 'mobius'
-          ? reader.getNumber(name)
-          : PARAMETER_DEFAULTS[type]?.[name];
-      return [name, reader.getNumber(`${prefix}_${name}`, defaultValue)];
+    definition.parameters.map((parameter) => {
+      const mapping = params?.[parameter.name] ?? parameter.name;
+      return [
+        parameter.name,
+        typeof mapping === 'number'
+          ? mapping
+          : readValue(mapping, parameter.flameDefault),
+      ];
     }),
   );
 }
 
-/** Returns the bend for one variation, or none. */
-function convertVariation({name, amount}, reader, addWarning) {
-  const definition = findDefinition(name);
-  const quotedName = quoteName(removeRepeatSuffix(reader.getWrittenName(name)));
-  if (definition) {
-    if (SIMILAR_BEND_TYPES.has(removeRepeatSuffix(name))) {
+/** Warns of each parameter that the bend lacks, unless its value has no effect. */
+function reportUnknownParameters(
+  {name, unknownParameterNames},
+  variation,
+  reader,
+  addWarning,
+) {
+  const neutralValues = new Map(
+    Object.entries({
+      fx_priority: NEUTRAL_PRIORITIES[getVariationPhase(name)],
+      ...variation.neutralParams,
+      ...variation.fixedParams,
+    }),
+  );
+  for (const parameterName of unknownParameterNames) {
+    const value = reader.getNumber(parameterName);
+    const neutralValue =
+      neutralValues.get(parameterName.slice(name.length + 1)) ?? 0;
+    if (value !== 0 && Math.abs(value - neutralValue) > NEUTRAL_TOLERANCE) {
       addWarning(
-        IMPORT_WARNINGS.similarVariation,
-        `${definition.label} for ${quotedName}`,
+        IMPORT_WARNINGS.omittedSetting,
+        quoteName(reader.getWrittenName(parameterName)),
       );
     }
-    return [
-      {
-        type: definition.type,
-        amount,
-        params: readParams(definition, name, reader),
-      },
-    ];
   }
-  // These run before or after the sum of the others, so linear cannot replace them.
-  if (/^(pre|post)_/.test(name)) {
-    addWarning(IMPORT_WARNINGS.omittedSetting, quotedName);
-    return [];
+}
+
+function isApproximation(bend, {match, isApproximate}, {hasDepth}) {
+  return (
+    match === 'similar' ||
+    (match === 'flat' && hasDepth) ||
+    isApproximate?.(bend)
+  );
+}
+
+/** Returns the bend for one variation, or none. */
+function convertVariation(listedVariation, reader, source) {
+  const {name, amount} = listedVariation;
+  const {addWarning} = source;
+  const variation = findVariation(name, reader);
+  const phase = getVariationPhase(name);
+  const quotedName = quoteName(removeRepeatSuffix(reader.getWrittenName(name)));
+  if (!variation) {
+    // Linear keeps a missing term's share of the sum. A step before or after the sum has none.
+    const isSummed = phase === 'sum';
+    addWarning(
+      isSummed
+        ? IMPORT_WARNINGS.unknownVariation
+        : IMPORT_WARNINGS.omittedSetting,
+      quotedName,
+    );
+    return isSummed ? [createLinearBend(amount)] : [];
   }
-  addWarning(IMPORT_WARNINGS.unknownVariation, quotedName);
-  return [createLinearBend(amount)];
+  const {type, label} = variation.definition;
+  const bend = {
+    type,
+    amount,
+    params: readParams(variation, name, reader),
+    phase,
+  };
+  if (isApproximation(bend, variation, source)) {
+    addWarning(IMPORT_WARNINGS.similarVariation, `${label} for ${quotedName}`);
+  } else {
+    reportUnknownParameters(listedVariation, variation, reader, addWarning);
+  }
+  return [bend];
 }
 
 /**
- * Reads the variations of an `<xform>`. Every numeric attribute that is neither a setting nor
- * a parameter is a variation, since plugins may have any name.
- * @param {import('./attribute-reader').AttributeReader} reader
- * @param {import('../warning-log').AddWarning} addWarning
- * @returns {import('../../../project/types').Bend[]} At least one that is not a pre-bend. Their
- *   number and amounts may exceed `LIMITS`.
+ * @param {import('./attribute-reader').AttributeReader} reader Reads an `<xform>`.
+ * @param {import('./flame-source').FlameSource} source
+ * @returns {import('../../../project/types').Bend[]} At least one of them is summed. Their number
+ *   and amounts may exceed `LIMITS`.
  */
-export function readBends(reader, addWarning) {
-  const bends = [
-    ...listIndexedVariations(reader),
-    ...listNamedVariations(reader, addWarning),
-  ]
-    .filter(
-      ({name, amount}) =>
-        amount !== 0 && !DEPTH_VARIATION_PATTERN.test(removeRepeatSuffix(name)),
-    )
-    .flatMap((variation) => convertVariation(variation, reader, addWarning));
-  // An empty sum of variations is the origin, whereas an empty list of bends is linear.
+export function readBends(reader, source) {
+  const bends = listVariations(reader)
+    .filter(({name}) => !isDepthOnlyVariation(name))
+    .flatMap((variation) => convertVariation(variation, reader, source));
+  // An empty sum of variations is the origin, whereas an empty sum of bends is linear.
   const isSumEmpty = !bends.some(isSummedBend);
   return mergeBends(isSumEmpty ? [...bends, createLinearBend(0)] : bends);
 }

@@ -26,14 +26,15 @@ function readOpacity(reader, dialect) {
  * @param {import('./flame-source').FlameSource} source
  * @returns {import('../symmetry-group').Xform}
  */
-export function readXform(reader, index, {dialect, addWarning}) {
+export function readXform(reader, index, source) {
+  const {dialect, addWarning} = source;
   reportXformFeatures(reader, addWarning);
   return {
     ...reader.getAffine('coefs'),
     weight: reader.getNumber('weight'),
     colorIndex: reader.getNumber('color', index % 2),
     colorSpeed: readColorSpeed(reader),
-    bends: readBends(reader, addWarning),
+    bends: readBends(reader, source),
     post: reader.getAffine('post'),
     opacity: readOpacity(reader, dialect),
   };

@@ -9,8 +9,12 @@ import {createLens, createMove} from '../../create-project';
  * @returns {import('../../types').Bend}
  */
 export function buildBend(type, amount = 1, params = {}) {
-  return {type, amount, params: {...createBend(type).params, ...params}};
+  const bend = createBend(type);
+  return {...bend, amount, params: {...bend.params, ...params}};
 }
+
+/** Blurs the input of a Move so widely that only the outline of its other bends remains. */
+export const PRE_BLUR_BEND = {...buildBend('gaussian_blur', 2), phase: 'pre'};
 
 /**
  * @param {object} options The options of `createSimilarity`, and any fields of a Move.
@@ -37,8 +41,5 @@ export function buildLens({scale, angle, x, y, ...fields}) {
  *   origin. The line has a small width, because an exact circle fades at high resolution.
  */
 export function buildCircleBends(radius) {
-  return [
-    buildBend('pre_blur', 2),
-    buildBend('julian', radius, {power: 4, dist: 0.05}),
-  ];
+  return [PRE_BLUR_BEND, buildBend('julian', radius, {power: 4, dist: 0.05})];
 }

@@ -1,6 +1,6 @@
 import {createSimilarity} from '../../../math/affine';
 import {TAU} from '../../../math/scalar';
-import {buildBend, buildMove} from './builders';
+import {buildBend, buildMove, PRE_BLUR_BEND} from './builders';
 
 /**
  * A sphere and a small copy of the image, repeated along a spiral.
@@ -23,7 +23,7 @@ export default {
       weight: 0.45,
       colorIndex: 1,
       colorSpeed: 1,
-      bends: [buildBend('pre_blur', 2), buildBend('scry', 2)],
+      bends: [PRE_BLUR_BEND, buildBend('scry', 2)],
       post: createSimilarity({scale: radius / 2, x: 1}),
     });
     const copy = buildMove({

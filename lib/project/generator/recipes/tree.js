@@ -1,5 +1,5 @@
 import {IDENTITY_AFFINE} from '../../../math/affine';
-import {buildBend, buildMove} from './builders';
+import {buildBend, buildMove, PRE_BLUR_BEND} from './builders';
 
 /**
  * Two branching copies of the image on top of a filled rectangle.
@@ -22,7 +22,7 @@ export default {
       scale: 3,
       weight: 0.5,
       colorSpeed: 1,
-      bends: [buildBend('pre_blur', 2), buildBend('sinusoidal')],
+      bends: [PRE_BLUR_BEND, buildBend('sinusoidal')],
       post: {
         ...IDENTITY_AFFINE,
         a: sampleNumber(0.018, 0.032),
