@@ -5,18 +5,18 @@ import {colors, sizes, spacing} from '../theme';
 import Screen from './Screen';
 import {canFitSidebar} from './sidebar';
 
-const MIN_PREVIEW_HEIGHT_FRACTION = 0.26;
-
 const styles = StyleSheet.create({
   column: {flex: 1},
   row: {flex: 1, flexDirection: 'row'},
   preview: {
+    flex: 1,
     marginHorizontal: spacing.screen,
     marginTop: spacing.xs,
     marginBottom: spacing.sm,
   },
   footerDivider: {borderBottomWidth: 1, borderColor: colors.hairline},
-  centered: {
+  controls: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
@@ -26,23 +26,22 @@ const styles = StyleSheet.create({
 });
 
 /**
- * A screen whose `preview` stays in view above `children`, or beside them in landscape.
- * `reservedHeight` is what a portrait safe area needs besides the preview, so that nothing scrolls.
+ * A screen whose `preview` stays in view above `children`, or beside them in landscape. The preview
+ * takes the height that `children` leave, and at least `minPreviewFraction` of the height of both;
+ * `children` then shrink, so they must scroll.
  */
 export default function PreviewScreen({
   header,
   preview,
   footer,
-  reservedHeight,
+  minPreviewFraction = 0.4,
   children,
 }) {
-  const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const hasSidebar = canFitSidebar({width, height});
-  const freeHeight = height - insets.top - insets.bottom - reservedHeight;
+  const hasSidebar = canFitSidebar(useWindowDimensions());
   const previewStyle = hasSidebar
-    ? [styles.column, !footer && {marginBottom: insets.bottom + spacing.md}]
-    : {height: Math.max(height * MIN_PREVIEW_HEIGHT_FRACTION, freeHeight)};
+    ? !footer && {marginBottom: insets.bottom + spacing.md}
+    : {minHeight: `${100 * minPreviewFraction}%`};
   return (
     <Screen
       isWide
@@ -54,7 +53,7 @@ export default function PreviewScreen({
         <View
           style={[
             footer && styles.footerDivider,
-            hasSidebar ? styles.sidebar : [styles.column, styles.centered],
+            hasSidebar ? styles.sidebar : styles.controls,
           ]}>
           {children}
         </View>

@@ -26,16 +26,23 @@ function fitAxis(coordinates) {
 }
 
 /**
- * Frames the 2nd to 98th percentile of a short run, at the camera's current rotation.
- * @param {import('../project/types').Project} project
- * @returns {import('./camera').Camera | null} `null` if nothing is plotted. A dot keeps the current
- *   zoom. The caller clamps `zoom` to its limits.
+ * A rectangle around an image, in world units.
+ * @typedef {object} Bounds
+ * @property {import('../math/affine').Point} center
+ * @property {import('../math/affine').Point} radii Half of its width and of its height.
+ * @property {number} rotation The rotation of the camera in whose view it is upright.
  */
-export function fitCamera(project) {
-  const {camera} = project;
-  const rotation = createSimilarity({angle: convertToRadians(camera.rotation)});
+
+/**
+ * Encloses the 2nd to 98th percentile of a short run, at the camera's current rotation.
+ * @param {import('../project/types').Project} project
+ * @returns {Bounds | null} `null` if nothing is plotted. A dot has the radii of the current view.
+ */
+export function measureBounds(project) {
+  const {rotation, zoom} = project.camera;
+  const toView = createSimilarity({angle: convertToRadians(rotation)});
   const points = samplePoints(project).map((point) =>
-    applyAffine(rotation, point),
+    applyAffine(toView, point),
   );
   const horizontal = fitAxis(points.map((point) => point.x));
   const vertical = fitAxis(points.map((point) => point.y));
@@ -43,14 +50,30 @@ export function fitCamera(project) {
   if (!Number.isFinite(radius)) {
     return null;
   }
-  const center = applyAffine(invertAffine(rotation), {
+  const center = applyAffine(invertAffine(toView), {
     x: horizontal.center,
     y: vertical.center,
   });
-  return {
-    cx: center.x,
-    cy: center.y,
-    zoom: radius < MIN_RADIUS ? camera.zoom : 1 / radius,
-    rotation: camera.rotation,
-  };
+  const radii =
+    radius < MIN_RADIUS
+      ? {x: 1 / zoom, y: 1 / zoom}
+      : {x: horizontal.radius, y: vertical.radius};
+  return {center, radii, rotation};
+}
+
+/**
+ * @param {import('../project/types').Project} project
+ * @returns {import('./camera').Camera | null} The camera whose central square shows all of
+ *   `measureBounds(project)`. The caller clamps `zoom` to its limits.
+ */
+export function fitCamera(project) {
+  const bounds = measureBounds(project);
+  return (
+    bounds && {
+      cx: bounds.center.x,
+      cy: bounds.center.y,
+      zoom: 1 / Math.max(bounds.radii.x, bounds.radii.y),
+      rotation: bounds.rotation,
+    }
+  );
 }

@@ -15,6 +15,7 @@ const defineRequest = (type) => (sender, fields, signal) =>
 export const requestSampleBatch = defineRequest('sampleBatch');
 export const requestRenderFrameSync = defineRequest('renderFrameSync');
 export const requestFitCamera = defineRequest('fitCamera');
+export const requestMeasureBounds = defineRequest('measureBounds');
 export const requestTraceOrbit = defineRequest('traceOrbit');
 export const requestFinishRows = defineRequest('finishRows');
 export const requestCompressPngRows = defineRequest('compressPngRows');

@@ -1,7 +1,7 @@
 import Library from 'lucide-react-native/icons/library';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {
@@ -18,8 +18,6 @@ import {spacing} from '../../theme';
 import PaletteLibrary from './PaletteLibrary';
 import StopEditor from './StopEditor';
 
-const MIN_RESERVED_HEIGHT = 484;
-
 const styles = StyleSheet.create({
   preview: {flex: 1, marginBottom: spacing.sm},
 });
@@ -29,7 +27,6 @@ export default function PaletteScreen() {
   const dispatch = useDispatch();
   const project = useSelector(selectProject);
   const [isLibraryOpen, setIsLibraryOpen] = useState(false);
-  const {height: windowHeight} = useWindowDimensions();
   const {palette} = project;
   const setPalette = (nextPalette) =>
     dispatch(updateProject({palette: nextPalette}));
@@ -50,7 +47,6 @@ export default function PaletteScreen() {
 
   return (
     <PreviewScreen
-      reservedHeight={Math.max(MIN_RESERVED_HEIGHT, windowHeight / 2)}
       header={<Header title="Palette" actions={actions} />}
       preview={
         <LiveFlame

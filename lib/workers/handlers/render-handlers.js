@@ -1,4 +1,4 @@
-import {fitCamera} from '../../engine/fit-camera';
+import {fitCamera, measureBounds} from '../../engine/fit-camera';
 import {renderFrameSync} from '../../engine/frame-render';
 import {sampleBatch} from '../../engine/sample-batch';
 import {finishRows} from '../../engine/tone-mapping';
@@ -15,6 +15,8 @@ export default {
   ),
 
   fitCamera: ({project}) => fitCamera(project),
+
+  measureBounds: ({project}) => measureBounds(project),
 
   traceOrbit: ({project}) => traceOrbit(project),
 
