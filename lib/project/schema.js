@@ -144,6 +144,13 @@ const clipSchema = z.object({
   loopMode: z.enum(['restart', 'alternate']).default('restart'),
 });
 
+const cameraSchema = z.object({
+  cx: clampedNumberSchema,
+  cy: clampedNumberSchema,
+  zoom: createNumberSchema(LIMITS.zoom),
+  rotation: clampedNumberSchema.default(0),
+});
+
 const timestampSchema = z.iso
   .datetime({offset: true, local: true})
   .catch(UNKNOWN_TIMESTAMP);
@@ -165,12 +172,8 @@ const projectFieldsSchema = z.object({
   paletteShift: createNumberSchema(LIMITS.paletteShift).default(0),
   paletteRepeat: createNumberSchema(LIMITS.paletteRepeat).default(1),
   paletteHue: createNumberSchema(LIMITS.paletteHue).default(0),
-  camera: z.object({
-    cx: clampedNumberSchema,
-    cy: clampedNumberSchema,
-    zoom: createNumberSchema(LIMITS.zoom),
-    rotation: clampedNumberSchema.default(0),
-  }),
+  camera: cameraSchema,
+  exposureView: cameraSchema.optional(),
   background: colorSchema,
   gamma: createNumberSchema(LIMITS.gamma),
   brightness: createNumberSchema(LIMITS.brightness),
@@ -189,5 +192,12 @@ const linkClip = (project) => ({
   clip: project.clip && {...project.clip, projectId: project.id},
 });
 
+const addExposureView = (project) => ({
+  ...project,
+  exposureView: project.exposureView ?? project.camera,
+});
+
 /** Validates a `Project`, fills in its optional fields and drops unknown keys. */
-export const projectSchema = projectFieldsSchema.transform(linkClip);
+export const projectSchema = projectFieldsSchema
+  .transform(linkClip)
+  .transform(addExposureView);

@@ -18,6 +18,8 @@
  * @property {number} paletteRepeat How often the color indices traverse the gradient.
  * @property {number} paletteHue Degrees by which every hue is rotated.
  * @property {import('../engine/camera').Camera} camera
+ * @property {import('../engine/camera').Camera} exposureView The view on which the exposure is
+ *   measured. Fit sets it to the camera; other camera changes keep it.
  * @property {string} background `#rrggbb`.
  * @property {number} gamma
  * @property {number} brightness

@@ -12,7 +12,8 @@ const HIGHLIGHT_ALPHA = 1.05;
  * @returns {import('../types').Project} With its camera fitted, unless nothing is plotted.
  */
 export function fitProjectCamera(project) {
-  return {...project, camera: clampZoom(fitCamera(project) ?? project.camera)};
+  const camera = clampZoom(fitCamera(project) ?? project.camera);
+  return {...project, camera, exposureView: camera};
 }
 
 /**
