@@ -5,27 +5,9 @@ import {
   getControl,
   openTouchSession,
   tapControl,
-  waitForTouchInput,
 } from './support/touch';
 
 test.use({contextOptions: {reducedMotion: 'reduce'}});
-
-test('a double tap on Render does not start a render', async ({page}) => {
-  await page.clock.install();
-  await openPreset(page, 'Spiral');
-  await waitForTouchInput(page);
-  const {x, y} = await getCenter(getControl(page, 'Render'));
-  // With the clock paused, no time passes between the two taps.
-  await page.clock.pauseAt(Date.now() + 60000);
-
-  await page.touchscreen.tap(x, y);
-  await getControl(page, 'Render image').waitFor();
-  await page.touchscreen.tap(x, y);
-
-  await page.clock.resume();
-  await waitForTouchInput(page);
-  await expect(getControl(page, 'Render image')).toBeVisible();
-});
 
 test('an undo that removes the dragged Move ends the drag', async ({page}) => {
   await openPreset(page, 'Blank');
@@ -55,4 +37,16 @@ test('the back button closes a dialog before the sheet under it', async ({
 
   await expect(getControl(page, 'Weight', 'dialog')).toBeHidden();
   await expect(getControl(page, 'Add Move')).toBeInViewport();
+});
+
+test('the back button leaves a screen that has no handler of its own', async ({
+  page,
+}) => {
+  await openPreset(page, 'Spiral');
+  await tapControl(page, 'Render');
+  await getControl(page, 'Render image').waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getControl(page, 'Save and exit')).toBeVisible();
 });

@@ -5,7 +5,7 @@ import {PaperProvider} from 'react-native-paper';
 import {Provider as StoreProvider} from 'react-redux';
 
 import {createAppServices} from './app-services';
-import {NoticeHost} from './components';
+import {DoubleTapGuard, NoticeHost} from './components';
 import {ServicesContext, useIsAppActive} from './hooks';
 import {paperTheme} from './library-themes';
 import {createStore} from './store';
@@ -48,7 +48,9 @@ export default function AppProviders({services, children}) {
       <SafeAreaProvider>
         <ServicesContext value={appServices}>
           <StoreProvider store={store}>
-            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+            <DoubleTapGuard>
+              <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+            </DoubleTapGuard>
             <NoticeHost />
           </StoreProvider>
         </ServicesContext>

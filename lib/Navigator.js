@@ -1,14 +1,12 @@
 import {
+  createNavigationContainerRef,
   NavigationContainer,
-  useIsFocused,
-  useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useDispatch} from 'react-redux';
 
-import {DoubleTapGuard} from './components';
 import {useIncomingFiles} from './hooks';
 import {navigationTheme} from './library-themes';
 import AnimateScreen from './screens/animate/AnimateScreen';
@@ -32,25 +30,12 @@ const RESTORED_EDITOR_STATE = {routes: [{name: 'Menu'}, {name: 'Editor'}]};
 /** The iOS back swipe would take over a drag that starts near the left edge. */
 const NO_BACK_SWIPE = {gestureEnabled: false};
 
-const renderScreenLayout = ({children}) => (
-  <GuardedScreen>{children}</GuardedScreen>
-);
-
-/** Guards the screen in `children` against a double tap each time that it gains the focus. */
-function GuardedScreen({children}) {
-  const isFocused = useIsFocused();
-  return (
-    <>
-      {children}
-      {isFocused && <DoubleTapGuard />}
-    </>
-  );
-}
+/** Navigates from outside the screens. */
+export const navigationRef = createNavigationContainerRef();
 
 /** Loads the stored state, then shows the Menu, or the Editor if the app last ended in it. */
 export default function Navigator() {
   const dispatch = useDispatch();
-  const navigationRef = useNavigationContainerRef();
   const isMotionReduced = useReducedMotion();
   const [startup, setStartup] = useState(null);
   const [isNavigationReady, setIsNavigationReady] = useState(false);
@@ -75,7 +60,6 @@ export default function Navigator() {
       }
       onReady={() => setIsNavigationReady(true)}>
       <Stack.Navigator
-        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           fullScreenGestureEnabled: false,

@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {configureStore} from '@reduxjs/toolkit';
 import {act, render, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
@@ -25,7 +26,9 @@ function renderOverlay(element, {notice = null} = {}) {
     <Provider store={store}>
       <SafeAreaInsetsContext value={INSETS}>
         <GestureHandlerRootView>
-          <Portal.Host>{element}</Portal.Host>
+          <NavigationContainer>
+            <Portal.Host>{element}</Portal.Host>
+          </NavigationContainer>
         </GestureHandlerRootView>
       </SafeAreaInsetsContext>
     </Provider>,

@@ -26,7 +26,7 @@ export async function getCenter(locator) {
   return {x: x + width / 2, y: y + height / 2};
 }
 
-/** Waits until the `DoubleTapGuard` of a new screen or dialog stops blocking touches. */
+/** Waits until `DoubleTapGuard` uncovers the position of the last tap. */
 export function waitForTouchInput(page) {
   return page
     .getByTestId('double-tap-guard')

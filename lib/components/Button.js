@@ -10,6 +10,7 @@ import {
   spacing,
   typography,
 } from '../theme';
+import {useGuardedPress} from './gestures/DoubleTapGuard';
 import {createIconRenderer} from './icon-renderer';
 import Spinner from './Spinner';
 
@@ -35,7 +36,7 @@ const renderSpinner = ({color}) => <Spinner label="Working" color={color} />;
 /**
  * A button with a text label. `variant` is `primary` (one for each screen), `secondary`,
  * `destructive` or `text`; `isCompact` makes it a pill of the minimum height. It ignores presses
- * while `isBusy`.
+ * while `isBusy`, and the second tap of a double tap unless `isRepeatable`.
  */
 export default function Button({
   label,
@@ -44,11 +45,16 @@ export default function Button({
   variant = 'secondary',
   isCompact = false,
   isBusy = false,
+  isRepeatable,
   disabledReason,
   onPress,
   style,
 }) {
   const disabledProps = useDisabledProps(disabledReason);
+  const handlePress = useGuardedPress(
+    () => (isBusy ? undefined : onPress()),
+    isRepeatable,
+  );
   const renderIcon =
     icon && createIconRenderer(icon, isCompact ? 18 : sizes.icon);
   return (
@@ -60,7 +66,7 @@ export default function Button({
       accessibilityLabel={accessibilityLabel}
       icon={isBusy ? renderSpinner : renderIcon}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      onPress={() => (isBusy ? undefined : onPress())}
+      onPress={handlePress}
       style={[isCompact ? styles.compactButton : styles.button, style]}
       contentStyle={isCompact ? styles.compactContent : styles.content}
       labelStyle={isCompact ? styles.compactLabel : styles.label}>

@@ -28,6 +28,7 @@ export default function UndoRedoButtons() {
   return (
     <View style={styles.group}>
       <IconButton
+        isRepeatable
         label="Undo"
         icon={Undo}
         variant="plain"
@@ -35,6 +36,7 @@ export default function UndoRedoButtons() {
         onPress={() => dispatch(undoEdit())}
       />
       <IconButton
+        isRepeatable
         label="Redo"
         icon={Redo}
         variant="plain"

@@ -10,6 +10,13 @@ export async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, {name}));
 }
 
+/** Presses the button `name` with a touch at `point`, so that `DoubleTapGuard` applies. */
+export async function tapControlAt(name, {x, y} = {x: 100, y: 100}) {
+  await fireEvent.press(screen.getByRole('button', {name}), {
+    nativeEvent: {pageX: x, pageY: y},
+  });
+}
+
 /** Replaces the text of the field labelled `label`. */
 export async function enterText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -3,22 +3,16 @@ import {Modal, Portal} from 'react-native-paper';
 
 import {useIsTablet} from '../../hooks';
 import {colors, radii, sizes, spacing} from '../../theme';
-import DoubleTapGuard from '../gestures/DoubleTapGuard';
+import {useGuardedPress} from '../gestures/DoubleTapGuard';
 import ListRow from '../ListRow';
 import Text from '../Text';
 import {useIsModalVisible} from './use-is-modal-visible';
-import {useModalWidth} from './use-modal-width';
+import {useModalSize} from './use-modal-size';
 
 const styles = StyleSheet.create({
-  // The top padding leaves some backdrop to tap above a long list.
-  phoneWrapper: {
-    justifyContent: 'flex-end',
-    padding: spacing.sm,
-    paddingTop: sizes.header,
-  },
+  phoneWrapper: {justifyContent: 'flex-end', padding: spacing.sm},
   sheet: {
     alignSelf: 'center',
-    flexShrink: 1,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.hairline,
@@ -37,15 +31,20 @@ const styles = StyleSheet.create({
 export default function ActionSheet({title, actions, onDismiss}) {
   const isVisible = useIsModalVisible();
   const isTablet = useIsTablet();
-  const width = useModalWidth(spacing.sm);
+  // The header's height leaves some backdrop to tap above a long list.
+  const size = useModalSize({
+    horizontal: 2 * spacing.sm,
+    vertical: sizes.header + spacing.sm,
+  });
+  const handleDismiss = useGuardedPress(onDismiss);
   return (
     <Portal>
       <Modal
         visible={isVisible}
         overlayAccessibilityLabel="Close"
-        onDismiss={onDismiss}
+        onDismiss={handleDismiss}
         style={!isTablet && styles.phoneWrapper}
-        contentContainerStyle={[styles.sheet, {width}]}>
+        contentContainerStyle={[styles.sheet, size]}>
         <View role="dialog" aria-label={title} style={styles.body}>
           <Text
             role="heading"
@@ -71,7 +70,6 @@ export default function ActionSheet({title, actions, onDismiss}) {
           </ScrollView>
         </View>
       </Modal>
-      <DoubleTapGuard />
     </Portal>
   );
 }

@@ -4,16 +4,15 @@ import {Dialog as PaperDialog, Portal} from 'react-native-paper';
 import {useKeyboardHeight} from '../../hooks';
 import {colors, radii, spacing} from '../../theme';
 import Button from '../Button';
-import DoubleTapGuard from '../gestures/DoubleTapGuard';
+import {useGuardedPress} from '../gestures/DoubleTapGuard';
 import TouchBlocker from '../gestures/TouchBlocker';
 import Text from '../Text';
 import {useIsModalVisible} from './use-is-modal-visible';
-import {useModalWidth} from './use-modal-width';
+import {useModalSize} from './use-modal-size';
 
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    flexShrink: 1,
     marginHorizontal: 0,
     marginTop: spacing.sm,
     borderRadius: radii.sheet,
@@ -58,18 +57,22 @@ export default function Dialog({
   children,
 }) {
   const isVisible = useIsModalVisible();
-  const width = useModalWidth(spacing.screen);
   const marginBottom = useKeyboardHeight() + spacing.sm;
+  const {width, maxHeight} = useModalSize({
+    horizontal: 2 * spacing.screen,
+    vertical: spacing.sm + marginBottom,
+  });
+  const handleDismiss = useGuardedPress(onDismiss);
   return (
     <Portal>
       {/* On Android, gestures pass through Paper's disabled backdrop. */}
-      <TouchBlocker />
+      {isVisible && <TouchBlocker />}
       <PaperDialog
         visible={isVisible}
         dismissable={isDismissable}
         dismissableBackButton
-        onDismiss={onDismiss}
-        style={[styles.dialog, {width, marginBottom}]}>
+        onDismiss={handleDismiss}
+        style={[styles.dialog, {width, maxHeight, marginBottom}]}>
         <View role="dialog" aria-label={title} style={styles.body}>
           <ScrollView
             tabIndex={0}
@@ -93,7 +96,6 @@ export default function Dialog({
           </View>
         </View>
       </PaperDialog>
-      <DoubleTapGuard />
     </Portal>
   );
 }

@@ -36,6 +36,7 @@ function StepButton({
 
   return (
     <IconButton
+      isRepeatable
       label={`${direction > 0 ? 'Increase' : 'Decrease'} ${label}`}
       icon={direction > 0 ? Plus : Minus}
       variant="plain"

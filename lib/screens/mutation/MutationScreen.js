@@ -64,12 +64,14 @@ export default function MutationScreen({navigation}) {
   const actions = (
     <>
       <IconButton
+        isRepeatable
         label="Previous version"
         icon={Undo}
         disabledReason={noChoiceReason}
         onPress={() => setChosenProjects(chosenProjects.slice(1))}
       />
       <IconButton
+        isRepeatable
         label="New variations"
         icon={Dices}
         onPress={() => setSeed(createSeed())}

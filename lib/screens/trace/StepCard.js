@@ -51,6 +51,7 @@ export default function StepCard({
       </View>
       <Row>
         <IconButton
+          isRepeatable
           label="Previous step"
           icon={ChevronLeft}
           disabledReason={stepIndex === 0 && 'This is the first step.'}
@@ -71,6 +72,7 @@ export default function StepCard({
         <Button
           isCompact
           variant="primary"
+          isRepeatable={stepIndex < steps.length - 2}
           label={isLast ? 'Done' : 'Next'}
           onPress={isLast ? onFinish : () => onStepChange(stepIndex + 1)}
           style={styles.nextButton}

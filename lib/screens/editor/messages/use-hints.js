@@ -43,7 +43,7 @@ export function useHints() {
   const labels =
     hintIndex === HINTS.length - 1
       ? {label: 'Got it'}
-      : {label: 'Next', accessibilityLabel: 'Next tip'};
+      : {label: 'Next', accessibilityLabel: 'Next tip', isRepeatable: true};
   return {
     ...HINTS[hintIndex],
     color: 'accent',

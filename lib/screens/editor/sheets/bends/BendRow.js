@@ -47,6 +47,7 @@ function BendRow({
   return (
     <View style={[styles.row, isOpen && styles.openRow]}>
       <Touchable
+        isRepeatable
         label={label}
         accessibilityHint={summary}
         aria-expanded={isOpen}

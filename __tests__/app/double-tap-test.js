@@ -1,0 +1,94 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {DOUBLE_TAP_INTERVAL_MS} from '../../lib/theme';
+import {buildProject} from '../../test/builders/project';
+import {expectSavedProject} from '../../test/drivers/app-state';
+import {listStoredNames} from '../../test/drivers/library';
+import {renderApp} from '../../test/drivers/render-app';
+import {pressControl, tapControlAt} from '../../test/drivers/touch';
+
+/** Taps the buttons `names` at one position, with no time between the taps. */
+async function tapRapidly(...names) {
+  await screen.findByRole('button', {name: names[0]});
+  jest.useFakeTimers();
+  for (const name of names) {
+    await tapControlAt(name);
+  }
+  await act(() => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
+  jest.useRealTimers();
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('a double tap', () => {
+  it('does not open the project under a closing dialog', async () => {
+    const services = await renderApp({
+      projects: [
+        buildProject({name: 'Fern'}),
+        buildProject({id: 'project-2', name: 'Moss'}),
+      ],
+    });
+    await pressControl('Actions for Fern');
+    await pressControl('Delete');
+
+    await tapRapidly('Delete', 'Moss');
+
+    await waitFor(async () =>
+      expect(await listStoredNames(services)).toEqual(['Moss']),
+    );
+    expect(screen.queryByRole('button', {name: 'Save and exit'})).toBeNull();
+  });
+
+  it('adds one Move', async () => {
+    const services = await renderApp({
+      openProject: buildProject({moveCount: 1}),
+    });
+    await pressControl('Moves');
+
+    await tapRapidly('Add Move', 'Add Move');
+
+    await expectSavedProject(services, {moves: [{}, {}]});
+  });
+
+  it('opens one share sheet', async () => {
+    const {shareSheet} = await renderApp({
+      openProject: buildProject(),
+      settings: {lastRenderSize: '16x16'},
+    });
+    await pressControl('Render');
+    await pressControl('Render image');
+
+    await tapRapidly('Share', 'Share');
+
+    expect(shareSheet.shareFile).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('rapid taps', () => {
+  it('each count on a stepper and on Undo', async () => {
+    const services = await renderApp({openProject: buildProject()});
+    await pressControl('Symmetry');
+
+    await tapRapidly(...Array(4).fill('Increase Symmetry'), 'Undo', 'Undo');
+
+    await expectSavedProject(services, {symmetry: 3});
+  });
+
+  it('each count on Next, and stop before Done', async () => {
+    await renderApp({openProject: buildProject({moveCount: 2})});
+    await pressControl('See how');
+
+    await tapRapidly('Next', 'Next', 'Next', 'Done');
+
+    expect(screen.getByRole('button', {name: 'Done'})).toBeOnTheScreen();
+  });
+
+  it('open and close the panel of a bend', async () => {
+    await renderApp({openProject: buildProject()});
+    await pressControl('Bends');
+
+    await tapRapidly('Spherical', 'Spherical');
+
+    expect(screen.getByRole('button', {name: 'Spherical'})).toBeCollapsed();
+  });
+});
