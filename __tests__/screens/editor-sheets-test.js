@@ -2,10 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {getBendDefinition} from '../../lib/engine/bends';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {
-  getSheetBounds,
-  getSheetLayout,
-} from '../../lib/screens/editor/sheets/sheet-layout';
+import {getSheetLayout} from '../../lib/screens/editor/sheets/sheet-layout';
 import {expectSavedProject} from '../../test/drivers/app-state';
 import {getHandlePosition, renderEditor} from '../../test/drivers/editor';
 import {
@@ -24,16 +21,14 @@ async function renderSheet(tabLabel, fields) {
 
 const getButton = (name) => screen.getByRole('button', {name});
 
-it('shortens a sheet that the keyboard would push over the header', () => {
-  const layout = getSheetLayout(
+it('keeps an expanded sheet below the header', () => {
+  const {bottom, maxHeight} = getSheetLayout(
     {width: 360, height: 640},
     {topInset: 24, tabBarHeight: 58},
   );
 
-  const {bottom, height} = getSheetBounds(layout, 340);
-
   // The header ends 84 points below the top of the screen.
-  expect(640 - bottom - height).toBeGreaterThanOrEqual(84);
+  expect(640 - bottom - maxHeight).toBeGreaterThanOrEqual(84);
 });
 
 describe('Moves', () => {

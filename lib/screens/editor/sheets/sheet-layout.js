@@ -10,7 +10,7 @@ const MAX_SHEET_HEIGHT = 456;
  * @property {boolean} isSidebar The sheet opens beside the image instead of below it.
  * @property {number} bottom Distance from the bottom of the screen.
  * @property {number} height
- * @property {number} maxTop Bounds `bottom + height`, so that the sheet stays below the header.
+ * @property {number} maxHeight The height of an expanded sheet, which ends below the header.
  */
 
 /**
@@ -20,22 +20,13 @@ const MAX_SHEET_HEIGHT = 456;
  */
 export function getSheetLayout(screenSize, {topInset, tabBarHeight}) {
   const isSidebar = canFitSidebar(screenSize);
-  const maxTop = screenSize.height - topInset - sizes.header - spacing.sm;
+  const maxHeight =
+    screenSize.height - topInset - sizes.header - spacing.sm - tabBarHeight;
   const height = isSidebar
-    ? maxTop - tabBarHeight
+    ? maxHeight
     : Math.min(
         Math.floor(screenSize.height * MAX_COVERED_FRACTION) - tabBarHeight,
         MAX_SHEET_HEIGHT,
       );
-  return {isSidebar, bottom: tabBarHeight, height, maxTop};
-}
-
-/**
- * @param {SheetLayout} layout
- * @param {number} keyboardHeight
- * @returns {{bottom: number, height: number}} The sheet between the keyboard and the header.
- */
-export function getSheetBounds(layout, keyboardHeight) {
-  const bottom = Math.max(layout.bottom, keyboardHeight);
-  return {bottom, height: Math.min(layout.height, layout.maxTop - bottom)};
+  return {isSidebar, bottom: tabBarHeight, height, maxHeight};
 }
