@@ -112,7 +112,9 @@
  * Plays an MP4 file in a silent loop, scaled to fit.
  * @typedef {object} VideoPlayerProps
  * @property {string} path
+ * @property {number} [startTimeSec] Read once, when the player mounts.
  * @property {boolean} isPaused
+ * @property {(timeSec: number) => void} [onProgress]
  * @property {() => void} onError
  * @property {object} style
  */

@@ -25,10 +25,34 @@ async function exportClip(services) {
   return {mimeType, ...(await readStubFile(services, path))};
 }
 
+it('shares the framing of Render', async () => {
+  const {renderer} = await renderApp({openProject: buildClipProject()});
+  await pressControl('Render');
+  await pressControl('Fill', 'radio');
+  renderer.startScene.mockClear();
+
+  await pressControl('Animate', 'radio');
+
+  expect(renderer.startScene.mock.lastCall[0].project.camera.zoom).toBeCloseTo(
+    Math.SQRT2,
+  );
+});
+
+it('has nothing to undo from before Animate opened', async () => {
+  await renderApp({openProject: buildClipProject()});
+  await pressControl('Render');
+  await pressControl('Fill', 'radio');
+
+  await pressControl('Animate', 'radio');
+
+  expect(getButton('Undo')).toBeDisabled();
+});
+
 describe('the export', () => {
   it('has the chosen length, frame rate and size', async () => {
     const services = await openAnimateScreen();
 
+    await pressControl('Clip settings');
     await typeNumber('Length', '20');
     await pressControl('24 fps', 'radio');
     await pressControl('Story, 1080×1920', 'radio');
@@ -48,6 +72,7 @@ describe('the export', () => {
       buildClipProject({size: '1080x1920'}),
     );
 
+    await pressControl('Clip settings');
     await pressControl('GIF', 'radio');
 
     expect(await exportClip(services)).toMatchObject({

@@ -98,10 +98,11 @@ describe('a job in progress', () => {
   });
 });
 
-it('returns to the Editor on Done', async () => {
+it('returns to the Editor on Done, after asking', async () => {
   await openResultScreen();
 
   await pressControl('Done');
+  await pressControl('Discard');
 
   expect(await screen.findByRole('button', {name: 'Moves'})).toBeOnTheScreen();
 });

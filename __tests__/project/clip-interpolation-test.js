@@ -1,7 +1,10 @@
 import {getFrameProject} from '../../lib/project/clip';
 import {createLens, createMove} from '../../lib/project/create-project';
+import {parseProject} from '../../lib/project/parse-project';
 import {buildClipProject, FULL_ROTATION} from '../../test/builders/clip';
 import {matchApproximately} from '../../test/drivers/matchers';
+import VERSION_1_PROJECT from '../../test/fixtures/version-1/documents/projects/mj1a2b3c4d5e6f7g8h.json';
+import VERSION_1_FRAMES from '../../test/fixtures/version-1-clip-frames.json';
 
 const MOVE = createMove({
   id: 'move-1',
@@ -139,7 +142,89 @@ describe('combined changes', () => {
   });
 });
 
+describe('the Camera and the Colors', () => {
+  const camera = {cx: 1, cy: 2, zoom: 4, rotation: 90};
+
+  const listCameras = (param, from, to) =>
+    listFrames([{targetId: 'camera', param, from, to}], {camera, fps: 15}).map(
+      (frame) => frame.camera,
+    );
+
+  it('interpolates the logarithm of the zoom', () => {
+    const cameras = listCameras('zoom', 1, 9);
+
+    expect([0, 7, 14].map((index) => cameras[index].zoom)).toEqual([4, 12, 36]);
+  });
+
+  it('keeps the zoom positive for values that are not', () => {
+    const zooms = listCameras('zoom', 0, -1).map(({zoom}) => zoom);
+
+    expect(zooms).toEqual(Array(15).fill(0.04));
+  });
+
+  it.each([
+    ['cameraRotation', 45, {cx: 1, cy: 2, rotation: 135}],
+    ['cameraX', 1, {cx: 1, cy: 1.5}],
+    ['cameraY', 1, {cx: 1.5, cy: 2}],
+  ])('applies %s of %d relative to the framing', (param, to, expected) => {
+    expect(listCameras(param, 0, to).at(-1)).toMatchObject(
+      matchApproximately(expected),
+    );
+  });
+
+  it.each([
+    [1, 0.15],
+    [-1, 0.65],
+  ])('wraps a palette shift by %d', (to, expected) => {
+    const change = {targetId: 'colors', param: 'paletteShift', from: 0, to};
+
+    const frames = listFrames([change], {paletteShift: 0.9});
+
+    expect(frames[6].paletteShift).toBeCloseTo(expected);
+  });
+});
+
+describe('a later edit of the project', () => {
+  it.each([
+    ['size', 0.5, 0.6, {a: 0.25, e: 0.25}, {a: 0.3}],
+    ['positionX', 0.3, 0.5, {c: -1}, {c: -0.8}],
+    ['weight', 1, 2, {weight: 3}, {weight: 6}],
+  ])('carries a change of %s along', (param, from, to, edit, expectedEnd) => {
+    const project = buildClipProject(
+      {changes: [buildChange(param, from, to)]},
+      {moves: [MOVE]},
+    );
+    const editedProject = {...project, moves: [{...project.moves[0], ...edit}]};
+    const {project: reopenedProject} = parseProject(editedProject);
+
+    const moves = [0, 14].map(
+      (index) => getFrameProject(reopenedProject, index).moves[0],
+    );
+
+    expect(moves).toMatchObject(
+      [edit, expectedEnd].map((fields) => matchApproximately(fields)),
+    );
+  });
+});
+
+it.each(VERSION_1_FRAMES)(
+  'gives frame $frameIndex of a version 1 clip the values that release 1.0.0 did',
+  ({frameIndex, ...expected}) => {
+    const {project} = parseProject(VERSION_1_PROJECT);
+
+    expect(getFrameProject(project, frameIndex)).toMatchObject(expected);
+  },
+);
+
 describe('timing', () => {
+  it('continues a full rotation while another change returns, in a seamless clip', () => {
+    const changes = [FULL_ROTATION, buildChange('positionX', 0, 1)];
+
+    const move = listMoves(changes, {loopMode: 'seamless'})[18];
+
+    expect(move).toMatchObject(matchApproximately({a: 0, d: -0.5, c: 0.5}));
+  });
+
   it('advances by equal steps from the start to the end', () => {
     const moves = listMoves([buildChange('positionX', 0, 14)], {fps: 15});
 

@@ -1,9 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import RenderScreen from '../../lib/screens/render/RenderScreen';
 import {buildProject} from '../../test/builders/project';
+import {readSavedProject} from '../../test/drivers/library';
 import {renderScreen} from '../../test/drivers/render-screen';
-import {enterText, pressControl} from '../../test/drivers/touch';
+import {dragPointers, enterText, pressControl} from '../../test/drivers/touch';
 import {createScreenServices} from '../../test/fakes/services';
 
 const openRenderScreen = (
@@ -24,7 +25,7 @@ it.each([
   ['Square', '1080 × 1080 PNG · 60 passes'],
   ['Portrait', '1080 × 1350 PNG · 60 passes'],
   ['4K', '3840 × 2160 PNG · 25 passes'],
-  ['Best, 400 passes', '16 × 16 PNG · 400 passes'],
+  ['Best', '16 × 16 PNG · 400 passes'],
 ])('sums up %s as "%s", with an estimate', async (label, summary) => {
   await openRenderScreen();
 
@@ -51,6 +52,102 @@ it('remembers the size after a restart', async () => {
   await openRenderScreen(services, {});
 
   expect(screen.getByRole('radio', {name: 'Portrait'})).toBeChecked();
+});
+
+it('remembers a custom size after a preset size', async () => {
+  await openRenderScreen();
+  await enterCustomSize('1234', '567');
+  await pressControl('Square', 'radio');
+
+  await pressControl('Custom', 'radio');
+
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('1234');
+  expect(screen.getByLabelText('Height')).toHaveDisplayValue('567');
+});
+
+it('offers Full HD instead of 4K for a time-lapse', async () => {
+  await openRenderScreen();
+
+  await pressControl('Time-lapse', 'radio');
+
+  expect(screen.queryByText('4K')).not.toBeOnTheScreen();
+  expect(screen.getByRole('radio', {name: 'Full HD'})).toBeOnTheScreen();
+});
+
+describe('framing', () => {
+  const getShownCamera = ({renderer}) =>
+    renderer.startScene.mock.lastCall[0].project.camera;
+
+  const dragPreview = (x, y) =>
+    dragPointers('crop-preview', [{x: 0, y: 0}], [{x, y}]);
+
+  it.each([
+    ['Fit', 1],
+    ['Fill', Math.SQRT2],
+  ])('frames the bounds by %s', async (label, zoom) => {
+    const services = await openRenderScreen();
+
+    await pressControl(label, 'radio');
+
+    expect(getShownCamera(services).zoom).toBeCloseTo(zoom);
+    expect(screen.getByRole('radio', {name: label})).toBeChecked();
+  });
+
+  it('starts a wallpaper filled', async () => {
+    await openRenderScreen();
+
+    await pressControl('Wallpaper', 'radio');
+
+    expect(screen.getByRole('radio', {name: 'Fill'})).toBeChecked();
+  });
+
+  it('snaps only the axis that is near the center', async () => {
+    const services = await openRenderScreen();
+
+    await dragPreview(6, 195);
+
+    expect(getShownCamera(services)).toMatchObject({
+      cx: expect.closeTo(0, 9),
+      cy: expect.closeTo(-1 / 0.85),
+    });
+  });
+
+  it('is stored for its aspect ratio, apart from the camera', async () => {
+    const services = await openRenderScreen();
+
+    await pressControl('Fit', 'radio');
+
+    await waitFor(async () =>
+      expect(await readSavedProject(services)).toMatchObject({
+        camera: {zoom: 0.85},
+        framings: {'1.00': {zoom: 1}},
+      }),
+    );
+  });
+
+  it.each([
+    ['Square', 1],
+    ['Portrait', 0.85],
+  ])('of a custom square gives %s the zoom %d', async (label, zoom) => {
+    const services = await openRenderScreen();
+    await pressControl('Fit', 'radio');
+
+    await pressControl(label, 'radio');
+
+    expect(getShownCamera(services).zoom).toBe(zoom);
+  });
+
+  it('has a clock guide for a wallpaper, which can be hidden', async () => {
+    await openRenderScreen();
+    await pressControl('Wallpaper', 'radio');
+    const guide = screen.getByTestId('clock-guide', {
+      includeHiddenElements: true,
+    });
+
+    await pressControl('Clock guide', 'switch');
+
+    expect(guide).not.toBeOnTheScreen();
+  });
 });
 
 it('hides the wallpaper option where it is unsupported', async () => {

@@ -5,8 +5,9 @@ import ResultScreen from '../../lib/screens/result/ResultScreen';
 import {useRemainingTime} from '../../lib/screens/result/use-remaining-time';
 import {buildProject} from '../../test/builders/project';
 import {setAppState} from '../../test/drivers/app-state';
+import {countOutputFiles} from '../../test/drivers/output-files';
 import {renderScreen} from '../../test/drivers/render-screen';
-import {pressControl} from '../../test/drivers/touch';
+import {dragPointers, pressControl} from '../../test/drivers/touch';
 import {createScreenServices} from '../../test/fakes/services';
 
 async function openResultScreen(services = createScreenServices()) {
@@ -92,6 +93,99 @@ describe('the result', () => {
       expect(await screen.findByText(message)).toBeOnTheScreen();
     },
   );
+});
+
+describe('leaving', () => {
+  const queryPrompt = () => screen.queryByText('Discard this render?');
+
+  const expectFileCount = (services, expected) =>
+    waitFor(async () =>
+      expect(await countOutputFiles(services)).toBe(expected),
+    );
+
+  it('keeps the render if the prompt is cancelled', async () => {
+    const services = await openResultScreen();
+    await pressControl('Back');
+
+    await pressControl('Cancel');
+
+    expect(screen.getByRole('heading', {name: 'Ready'})).toBeOnTheScreen();
+    await expectFileCount(services, 1);
+  });
+
+  it('deletes a discarded render', async () => {
+    const services = await openResultScreen();
+    await pressControl('Back');
+
+    await pressControl('Discard');
+
+    await expectFileCount(services, 0);
+  });
+
+  it('asks after a dismissed share sheet', async () => {
+    const {shareSheet} = await openResultScreen();
+    shareSheet.shareFile.mockResolvedValue(false);
+    await pressControl('Share');
+
+    await pressControl('Back');
+
+    expect(queryPrompt()).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Save to Photos', 0],
+    ['Share', 1],
+    ['Set as wallpaper', 1],
+  ])(
+    'after "%s" asks nothing and retains %d file',
+    async (label, fileCount) => {
+      const services = await openResultScreen();
+      await pressControl(label);
+
+      await pressControl('Back');
+
+      expect(queryPrompt()).not.toBeOnTheScreen();
+      await expectFileCount(services, fileCount);
+    },
+  );
+});
+
+describe('the full-screen view', () => {
+  const getTransform = () =>
+    Object.assign(
+      {},
+      ...screen.getByTestId('zoom-content').props.style.at(-1).transform,
+    );
+
+  it('shows the file itself', async () => {
+    await openResultScreen();
+
+    await pressControl('View full screen');
+
+    expect(screen.getByLabelText('Test piece').props.source.uri).toMatch(
+      /piece\.png$/,
+    );
+  });
+
+  it('gives each pixel one pixel of the screen at 100%', async () => {
+    await openResultScreen();
+    await pressControl('View full screen');
+
+    await pressControl('100%', 'radio');
+
+    // The screen of the tests has 0.1 pixels a point.
+    expect(screen.getByTestId('zoom-content')).toHaveStyle({width: 160});
+    expect(getTransform().scale).toBe(1);
+  });
+
+  it('keeps a fitted image in place during a drag', async () => {
+    await openResultScreen();
+    await pressControl('View full screen');
+
+    await dragPointers('zoom-area', [{x: 0, y: 0}], [{x: 300, y: 0}]);
+
+    expect(getTransform().translateX).toBeCloseTo(0);
+  });
 });
 
 describe('the time left', () => {

@@ -1,5 +1,7 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
+
+import {useAnimationFrames} from '../../lib/hooks';
 
 const VIDEO_STYLE = {position: 'absolute', width: '100%', height: '100%'};
 
@@ -8,8 +10,23 @@ const VIDEO_STYLE = {position: 'absolute', width: '100%', height: '100%'};
  * @returns {React.ComponentType<import('../../lib/service-types').VideoPlayerProps>}
  */
 export function createVideoPlayer(fileSystem) {
-  return function VideoPlayer({path, isPaused, onError, style}) {
+  return function VideoPlayer({
+    path,
+    startTimeSec = 0,
+    isPaused,
+    onProgress,
+    onError,
+    style,
+  }) {
     const videoRef = useRef(null);
+    const [initialTimeSec] = useState(startTimeSec);
+    useEffect(() => {
+      videoRef.current.currentTime = initialTimeSec;
+    }, [initialTimeSec]);
+    useAnimationFrames(
+      () => videoRef.current && onProgress(videoRef.current.currentTime),
+      Boolean(onProgress) && !isPaused,
+    );
     useEffect(() => {
       if (isPaused) {
         videoRef.current.pause();

@@ -16,6 +16,7 @@ export {default as Screen} from './Screen';
 export {default as ScreenScrollView} from './ScreenScrollView';
 export {default as Section} from './Section';
 export {default as SegmentedControl} from './SegmentedControl';
+export {default as SelectButton} from './SelectButton';
 export {default as SnapSwitch} from './SnapSwitch';
 export {default as Spinner} from './Spinner';
 export {default as StatusMessage} from './StatusMessage';

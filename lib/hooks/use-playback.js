@@ -6,7 +6,8 @@ import {useIsScreenVisible} from './use-is-screen-visible';
 /**
  * The state of a looping clip. It is paused while the screen is hidden, and under Reduce Motion it
  * starts only with `togglePlayback`.
- * @returns {{hasStarted: boolean, isPaused: boolean, togglePlayback: () => void}}
+ * @returns {{hasStarted: boolean, isPaused: boolean, togglePlayback: () => void,
+ *   pausePlayback: () => void}}
  */
 export function usePlayback() {
   const isVisible = useIsScreenVisible();
@@ -15,5 +16,6 @@ export function usePlayback() {
     hasStarted: state !== 'idle',
     isPaused: state !== 'playing' || !isVisible,
     togglePlayback: () => setState(state === 'playing' ? 'paused' : 'playing'),
+    pausePlayback: () => setState('paused'),
   };
 }

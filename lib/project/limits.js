@@ -4,6 +4,10 @@ export const FILE_VERSION = 2;
 /** The `targetId` that addresses the Lens. No Move has this id. */
 export const LENS_ID = 'lens';
 
+/** The further targets of a clip's changes. No Move has these ids. */
+export const CAMERA_ID = 'camera';
+export const COLORS_ID = 'colors';
+
 /** The `createdAt` and `updatedAt` of a project that is not stored yet, or whose file has none. */
 export const UNKNOWN_TIMESTAMP = new Date(0).toISOString();
 
@@ -66,4 +70,9 @@ export const CHANGE_PARAMS = [
   'size',
   'weight',
   'bendAmount',
+  'zoom',
+  'cameraRotation',
+  'cameraX',
+  'cameraY',
+  'paletteShift',
 ];

@@ -1,6 +1,8 @@
 import {nanoid} from 'nanoid/non-secure';
 
-import {LENS_ID} from './limits';
+import {CAMERA_ID, COLORS_ID, LENS_ID} from './limits';
+
+const RESERVED_IDS = ['', LENS_ID, CAMERA_ID, COLORS_ID];
 
 /** @returns {string} A random id, so that a new Move never has the id of a deleted one. */
 export function createMoveId() {
@@ -23,11 +25,7 @@ function findUnusedId(usedIds) {
 export function assignUniqueMoveIds(moves) {
   const usedIds = moves.map((move) => move.id);
   return moves.map((move, index) => {
-    if (
-      move.id !== '' &&
-      move.id !== LENS_ID &&
-      usedIds.indexOf(move.id) === index
-    ) {
+    if (!RESERVED_IDS.includes(move.id) && usedIds.indexOf(move.id) === index) {
       return move;
     }
     const id = findUnusedId(usedIds);

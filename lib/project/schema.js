@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import {BEND_DEFINITIONS} from '../engine/bends';
 import {clampToRange} from '../math/scalar';
+import {assignBaseValue} from './clip';
 import {
   BEND_PHASES,
   CHANGE_PARAMS,
@@ -129,6 +130,7 @@ const changeSchema = z.object({
   param: z.enum(CHANGE_PARAMS),
   from: clampedNumberSchema,
   to: clampedNumberSchema,
+  baseValue: clampedNumberSchema.optional(),
   bendType: z.string().optional(),
   bendPhase: z.enum(BEND_PHASES).optional(),
 });
@@ -141,7 +143,7 @@ const clipSchema = z.object({
   format: z.enum(['gif', 'mp4']),
   size: z.enum(CLIP_SIZES).default(CLIP_SIZES[0]),
   quality: z.enum(QUALITY_LEVELS).default('good'),
-  loopMode: z.enum(['restart', 'alternate']).default('restart'),
+  loopMode: z.enum(['restart', 'alternate', 'seamless']).default('restart'),
 });
 
 const cameraSchema = z.object({
@@ -174,6 +176,7 @@ const projectFieldsSchema = z.object({
   paletteHue: createNumberSchema(LIMITS.paletteHue).default(0),
   camera: cameraSchema,
   exposureView: cameraSchema.optional(),
+  framings: z.record(z.string(), cameraSchema).default({}),
   background: colorSchema,
   gamma: createNumberSchema(LIMITS.gamma),
   brightness: createNumberSchema(LIMITS.brightness),
@@ -186,10 +189,16 @@ const projectFieldsSchema = z.object({
   thumbnailPath: z.string().catch(''),
 });
 
-/** A clip is stored inside its project, so `clip.projectId` follows the project's `id`. */
+/** A clip is stored inside its project, which supplies `projectId` and each missing `baseValue`. */
 const linkClip = (project) => ({
   ...project,
-  clip: project.clip && {...project.clip, projectId: project.id},
+  clip: project.clip && {
+    ...project.clip,
+    projectId: project.id,
+    changes: project.clip.changes.map((change) =>
+      assignBaseValue(project, change),
+    ),
+  },
 });
 
 const addExposureView = (project) => ({

@@ -20,6 +20,8 @@
  * @property {import('../engine/camera').Camera} camera
  * @property {import('../engine/camera').Camera} exposureView The view on which the exposure is
  *   measured. Fit sets it to the camera; other camera changes keep it.
+ * @property {Record<string, import('../engine/camera').Camera>} framings The cameras of exports, by
+ *   `getFramingKey`.
  * @property {string} background `#rrggbb`.
  * @property {number} gamma
  * @property {number} brightness
@@ -69,11 +71,13 @@
 
 /**
  * @typedef {object} Change
- * @property {string} targetId A Move's id, or `LENS_ID`.
- * @property {'rotation' | 'direction' | 'positionX' | 'positionY' | 'size' | 'weight' |
- *   'bendAmount'} param
- * @property {number} from For `rotation` and `direction`, degrees relative to the project.
+ * @property {string} targetId A Move's id, `LENS_ID`, `CAMERA_ID` or `COLORS_ID`.
+ * @property {string} param One of `CHANGE_PARAMS`.
+ * @property {number} from Angles, and all values of the Camera and the Colors, are relative to the
+ *   project.
  * @property {number} to
+ * @property {number} [baseValue] The project's own value when `from` and `to` were set. They follow
+ *   every later edit of that value.
  * @property {string} [bendType] For `bendAmount`. Defaults to the target's first bend.
  * @property {Bend['phase']} [bendPhase] Chooses among several bends of `bendType`.
  */
@@ -87,7 +91,8 @@
  * @property {'gif' | 'mp4'} format
  * @property {string} size One of `CLIP_SIZES`.
  * @property {string} quality One of `QUALITY_LEVELS`.
- * @property {'restart' | 'alternate'} loopMode `alternate` runs to the end values and back.
+ * @property {'restart' | 'alternate' | 'seamless'} loopMode `alternate` runs to the end values and
+ *   back. `seamless` does so only for the changes that do not end on their first image.
  */
 
 /**

@@ -1,4 +1,6 @@
+import {requestMeasureBounds} from '../workers/requests';
 import {createLiveRender} from './live';
+import {findStarters, measureMotion} from './measure-motion';
 import {measureRenderSpeed} from './measure-render-speed';
 import {renderFrame} from './render-frame';
 import {renderThumbnail} from './render-thumbnail';
@@ -14,6 +16,10 @@ export function createRenderer(workerPool) {
   const bindJob = (runJob) => runJob.bind(null, workerPool);
   return {
     createLiveRender: bindJob(createLiveRender),
+    findStarters: bindJob(findStarters),
+    measureBounds: (project, signal) =>
+      requestMeasureBounds(workerPool, {project}, signal),
+    measureMotion: bindJob(measureMotion),
     measureRenderSpeed: bindJob(measureRenderSpeed),
     renderFrame: bindJob(renderFrame),
     renderThumbnail: bindJob(renderThumbnail),

@@ -1,3 +1,8 @@
+import {listStarterCandidates, STARTER_PARAMS} from '../../lib/project/clip';
+
+/** The square from −1 to 1. */
+const BOUNDS = {center: {x: 0, y: 0}, radii: {x: 1, y: 1}, rotation: 0};
+
 const FRAME = {width: 1, height: 1, pixels: Uint8ClampedArray.of(0, 0, 0, 255)};
 
 /**
@@ -19,6 +24,13 @@ export function createFakeRenderer() {
       resume() {},
       stop() {},
     })),
+    findStarters: jest.fn(async (project) =>
+      STARTER_PARAMS.flatMap((param) =>
+        listStarterCandidates(project, param).slice(0, 1),
+      ),
+    ),
+    measureBounds: jest.fn(async () => BOUNDS),
+    measureMotion: jest.fn(async () => ({distance: 1, isSteady: true})),
     measureRenderSpeed: jest.fn(async () => ({workRate: 1e7, sampleCost: 1})),
     renderFrame: jest.fn(async () => FRAME),
     renderThumbnail: jest.fn(async () => Uint8Array.of(1)),

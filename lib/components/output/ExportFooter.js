@@ -2,10 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {planOutput} from '../../exporter/output-plan';
-import {useFontScale} from '../../hooks';
+import {useFontScale, useRenderSpeed} from '../../hooks';
 import {spacing} from '../../theme';
 import {Button, Text} from '..';
 import {describeFile, formatEstimate} from './output-text';
+import {useStillProject} from './use-framing';
 
 const styles = StyleSheet.create({
   summary: {marginBottom: spacing.sm, textAlign: 'center'},
@@ -14,7 +15,10 @@ const styles = StyleSheet.create({
 const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
 
 /** Sums up `request`, with a time estimate if `renderSpeed` is known, and starts it. */
-export default function ExportFooter({request, renderSpeed, ...buttonProps}) {
+export default function ExportFooter({request, ...buttonProps}) {
+  const renderSpeed = useRenderSpeed(useStillProject(), {
+    isEveryCopyPlotted: request.outputType === 'clip',
+  });
   const navigation = useNavigation();
   const measuredRequest = {...request, sampleCost: renderSpeed?.sampleCost};
   const {frameCount, workSize} = planOutput(measuredRequest);

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {useLayoutSize} from '../../hooks';
-import {radii} from '../../theme';
+import {colors, radii} from '../../theme';
 import {cardStyles} from '..';
 import Checkerboard from './Checkerboard';
 import {fitSize} from './fit-size';
@@ -12,7 +12,11 @@ const MAX_RADIUS_FRACTION = 1 / 8;
 const styles = StyleSheet.create({
   bounds: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   // Absolute, so that the frame's size cannot feed back into the bounds that it is fitted to.
-  frame: {position: 'absolute', boxSizing: 'content-box'},
+  frame: {
+    position: 'absolute',
+    boxSizing: 'content-box',
+    borderColor: colors.disabled,
+  },
 });
 
 function getFrameStyle(size, bounds) {

@@ -1,12 +1,20 @@
 export {findAnimatedBend, PARAM_DEFINITIONS} from './change-params';
 export {
+  assignBaseValue,
   createChange,
   createNextChange,
-  getClipTargets,
+  hasEffect,
   hasProperty,
-  hasVisibleEffect,
+  isSameProperty,
+  listClipTargetIds,
   listProperties,
+  rebaseChange,
   retargetChange,
 } from './changes';
-export {getFrameCount, getFrameProject} from './interpolation';
-export {DEFAULT_CLIP, listStarters} from './starters';
+export {
+  getFrameCount,
+  getFrameProject,
+  isAlternating,
+  sampleFrameProjects,
+} from './interpolation';
+export {DEFAULT_CLIP, listStarterCandidates, STARTER_PARAMS} from './starters';

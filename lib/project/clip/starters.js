@@ -1,4 +1,7 @@
-import {createChange, hasVisibleEffect, listProperties} from './changes';
+import {interpolateLinear, roundToDecimals} from '../../math/scalar';
+import {CAMERA_ID, COLORS_ID} from '../limits';
+import {createChange, hasEffect, listProperties} from './changes';
+import {isCyclicChange} from './interpolation';
 
 /**
  * The clip of a project that has none yet.
@@ -14,18 +17,22 @@ export const DEFAULT_CLIP = {
   loopMode: 'restart',
 };
 
-/**
- * @typedef {object} Starter A clip of one change that loops seamlessly.
- * @property {import('../types').Change} change
- * @property {import('../types').Clip['loopMode']} loopMode
- */
+/** The parameters that have a starter, which is a ready-made change. */
+export const STARTER_PARAMS = [
+  'zoom',
+  'paletteShift',
+  'rotation',
+  'cameraRotation',
+  'size',
+  'bendAmount',
+  'direction',
+];
 
-const STARTER_LOOP_MODES = {
-  rotation: 'restart',
-  direction: 'restart',
-  size: 'alternate',
-  bendAmount: 'alternate',
-};
+/** Bounds the frames that are rendered to choose one starter. */
+const MAX_PROPERTY_COUNT = 3;
+
+/** The fraction of its default range that a change covers if the whole range fails. */
+const REDUCED_RANGE_FRACTION = 1 / 3;
 
 const hasNonlinearBend = ({bends}) => bends.some(({type}) => type !== 'linear');
 
@@ -39,16 +46,26 @@ function rankMoves(moves) {
   return [...moves].sort((first, second) => getScore(second) - getScore(first));
 }
 
+function reduceRange(change) {
+  const to = interpolateLinear(change.from, change.to, REDUCED_RANGE_FRACTION);
+  return {...change, to: roundToDecimals(to, 4)};
+}
+
 /**
  * @param {import('../types').Project} project
- * @returns {Starter[]} At most one for each parameter, and only those that show on `project`.
+ * @param {string} param One of `STARTER_PARAMS`.
+ * @returns {import('../types').Change[]} The changes that can be its starter, the most likely first.
  */
-export function listStarters(project) {
-  const properties = rankMoves(project.moves)
-    .flatMap(({id}) => listProperties(project, id))
-    .filter((property) => hasVisibleEffect(project, property));
-  return Object.entries(STARTER_LOOP_MODES).flatMap(([param, loopMode]) => {
-    const property = properties.find((candidate) => candidate.param === param);
-    return property ? {change: createChange(project, property), loopMode} : [];
-  });
+export function listStarterCandidates(project, param) {
+  const moveIds = rankMoves(project.moves).map(({id}) => id);
+  const changes = [CAMERA_ID, COLORS_ID, ...moveIds]
+    .flatMap((targetId) => listProperties(project, targetId))
+    .filter((property) => property.param === param)
+    .filter((property) => hasEffect(project, property))
+    .slice(0, MAX_PROPERTY_COUNT)
+    .map((property) => createChange(project, property));
+  return [
+    ...changes,
+    ...changes.filter((change) => !isCyclicChange(change)).map(reduceRange),
+  ];
 }

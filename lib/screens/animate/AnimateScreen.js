@@ -1,53 +1,106 @@
-import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {useMemo, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {Header, PreviewScreen, UndoRedoButtons} from '../../components';
-import {ExportFooter} from '../../components/output';
-import {useRenderSpeed, useUndoScope} from '../../hooks';
-import {DEFAULT_CLIP, hasProperty} from '../../project/clip';
+import {
+  ExportFooter,
+  useFraming,
+  useStillProject,
+} from '../../components/output';
+import {useBackButton, useUndoScope} from '../../hooks';
+import {DEFAULT_CLIP} from '../../project/clip';
+import {parseSize} from '../../renderer/image-size';
 import {selectProject, updateProject} from '../../store/editor';
-import {createExportRequest} from './clip-requests';
-import ClipControls from './ClipControls';
+import {getNoEffectReason} from './change-text';
+import ChangeList from './ChangeList';
+import {createExportRequest, getSupportedSize} from './clip-requests';
 import ClipPreview from './ClipPreview';
-
-/** Fits the settings below the starters, or below one change. */
-const RESERVED_HEIGHT = 712;
-
-const selectProjectWithoutClip = (state) => ({
-  ...selectProject(state),
-  clip: null,
-});
+import ClipSettings from './ClipSettings';
+import ClipSummary from './ClipSummary';
+import StarterBar from './StarterBar';
 
 const selectClip = (state) => selectProject(state).clip ?? DEFAULT_CLIP;
 
+function getExportDisabledReason(project, changes) {
+  if (changes.length === 0) {
+    return 'Add a change first.';
+  }
+  return (
+    changes.every((change) => getNoEffectReason(project, change)) &&
+    'Nothing moves yet. Edit a change, or add another.'
+  );
+}
+
 /** Edits, previews and exports the clip of the open project. */
 export default function AnimateScreen() {
-  const dispatch = useDispatch();
-  // Without its clip, the project keeps its identity through the edits of this screen.
-  const project = useSelector(selectProjectWithoutClip, shallowEqual);
-  const clip = useSelector(selectClip);
-  const renderSpeed = useRenderSpeed(project, {isEveryCopyPlotted: true});
-  const request = createExportRequest(project, clip);
-  const hasMotion = clip.changes.some((change) => hasProperty(project, change));
-
   useUndoScope();
+  const dispatch = useDispatch();
+  const stillProject = useStillProject();
+  const clip = useSelector(selectClip);
+  const framing = useFraming(parseSize(getSupportedSize(clip)));
+  const camera = framing.storedCamera ?? stillProject.camera;
+  const project = useMemo(
+    () => ({...stillProject, camera}),
+    [camera, stillProject],
+  );
+  const request = useMemo(
+    () => createExportRequest(project, clip),
+    [clip, project],
+  );
+  const [stillFraction, setStillFraction] = useState(0);
+  const [expandedIndex, setExpandedIndex] = useState(null);
+  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
+  const isEditing = areSettingsOpen || Boolean(clip.changes[expandedIndex]);
+
+  useBackButton(() => setAreSettingsOpen(false), areSettingsOpen);
 
   const updateClip = (fields) =>
     dispatch(updateProject({clip: {...clip, ...fields}}));
 
   return (
     <PreviewScreen
-      reservedHeight={RESERVED_HEIGHT}
+      minPreviewFraction={isEditing ? 0.42 : 0.58}
       header={<Header title="Animate" actions={<UndoRedoButtons />} />}
-      preview={<ClipPreview project={project} clip={clip} size={request} />}
+      preview={
+        <ClipPreview
+          project={project}
+          clip={clip}
+          size={request}
+          framing={framing}
+          stillFraction={stillFraction}
+          onSeek={setStillFraction}
+        />
+      }
       footer={
         <ExportFooter
           label="Export clip"
           request={request}
-          renderSpeed={renderSpeed}
-          disabledReason={!hasMotion && 'Add a change first.'}
+          disabledReason={getExportDisabledReason(project, clip.changes)}
         />
       }>
-      <ClipControls project={project} clip={clip} onChange={updateClip} />
+      <StarterBar
+        project={project}
+        clip={clip}
+        isHidden={areSettingsOpen}
+        onChange={updateClip}
+        onExpand={setExpandedIndex}
+      />
+      {!areSettingsOpen && (
+        <ChangeList
+          project={project}
+          clip={clip}
+          expandedIndex={expandedIndex}
+          onChange={updateClip}
+          onExpand={setExpandedIndex}
+          onSeek={setStillFraction}
+        />
+      )}
+      <ClipSummary
+        clip={clip}
+        isExpanded={areSettingsOpen}
+        onPress={() => setAreSettingsOpen(!areSettingsOpen)}
+      />
+      {areSettingsOpen && <ClipSettings clip={clip} onChange={updateClip} />}
     </PreviewScreen>
   );
 }

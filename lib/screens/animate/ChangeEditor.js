@@ -1,43 +1,44 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Row, UndoableNumberField} from '../../components';
+import {Row, SelectButton, UndoableNumberField} from '../../components';
 import {
   createChange,
-  getClipTargets,
+  listClipTargetIds,
   listProperties,
   PARAM_DEFINITIONS,
   retargetChange,
 } from '../../project/clip';
-import {getTargetLabel} from '../../project/targets';
 import {spacing} from '../../theme';
 import {
-  describeBends,
+  describeTarget,
   getNoEffectReason,
   getPropertyLabel,
   PARAM_TEXTS,
 } from './change-text';
-import SelectButton from './SelectButton';
 
 const styles = StyleSheet.create({
-  editor: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
-  selectors: {marginBottom: spacing.md},
+  editor: {paddingHorizontal: spacing.md, paddingBottom: spacing.xs},
+  selectors: {marginBottom: spacing.sm},
   propertySelector: {flex: 1},
 });
 
-/** The controls of one change, whose property is present in `project`. `children` end its first row. */
+/**
+ * The controls of one change, whose property is present in `project`. `children` end its first row.
+ * `onChange` receives the new change, and `from` or `to` if only that field was edited.
+ */
 export default function ChangeEditor({project, change, onChange, children}) {
-  const {range, sliderRange, isAngle} = PARAM_DEFINITIONS[change.param];
+  const {range, sliderRange, isAngle, isLogarithmic} =
+    PARAM_DEFINITIONS[change.param];
   const fieldProps = {
     range,
     sliderRange,
-    format: {isAngle},
-    isLogarithmic: change.param === 'weight',
+    format: {isAngle, unit: PARAM_TEXTS[change.param].unit},
+    isLogarithmic: isLogarithmic || change.param === 'weight',
   };
-  const targetOptions = Array.from(getClipTargets(project), ([id, target]) => ({
+  const targetOptions = listClipTargetIds(project).map((id) => ({
+    ...describeTarget(project, id),
     value: id,
-    label: getTargetLabel(project, id),
     isSelected: id === change.targetId,
-    description: describeBends(target),
   }));
   const propertyOptions = listProperties(project, change.targetId).map(
     (property) => ({
@@ -54,7 +55,7 @@ export default function ChangeEditor({project, change, onChange, children}) {
       <Row style={styles.selectors}>
         <SelectButton
           label="Target"
-          selectedLabel={getTargetLabel(project, change.targetId)}
+          selectedLabel={describeTarget(project, change.targetId).label}
           options={targetOptions}
           onChange={(id) => onChange(retargetChange(project, change, id))}
         />
@@ -70,13 +71,13 @@ export default function ChangeEditor({project, change, onChange, children}) {
       <UndoableNumberField
         label="Start"
         value={change.from}
-        onChange={(from) => onChange({...change, from})}
+        onChange={(from) => onChange({...change, from}, 'from')}
         {...fieldProps}
       />
       <UndoableNumberField
         label="End"
         value={change.to}
-        onChange={(to) => onChange({...change, to})}
+        onChange={(to) => onChange({...change, to}, 'to')}
         {...fieldProps}
       />
     </View>

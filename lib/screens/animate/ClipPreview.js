@@ -1,66 +1,130 @@
-import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {useCallback, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
-import {LiveFlame, RenderFailure, Spinner} from '../../components';
-import {ImageBox, PlaybackButton} from '../../components/output';
+import {Button, Row, Text} from '../../components';
+import {FramingPreview} from '../../components/output';
+import {ERROR_CODES} from '../../errors';
 import {usePlayback, useServices} from '../../hooks';
-import {colors, radii, sizes, spacing} from '../../theme';
+import {getFrameCount, getFrameProject} from '../../project/clip';
+import {spacing} from '../../theme';
 import {createPreviewRequests} from './clip-requests';
+import FitButton from './FitButton';
+import Scrubber from './Scrubber';
 import {useClipPreview} from './use-clip-preview';
 
-/** A tall frame would be too narrow for the message. */
-const FAILURE_FRAME_SIZE = {width: 1, height: 1};
-
 const styles = StyleSheet.create({
-  spinner: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: radii.round,
-    backgroundColor: colors.raised,
-  },
+  preview: {flex: 1, gap: spacing.sm},
+  failureText: {flex: 1},
 });
 
-/** A low-resolution loop of `clip` with the aspect ratio of `size`; without changes, a still. */
-export default function ClipPreview({project, clip, size}) {
-  const {PixelView, VideoPlayer} = useServices();
-  const {isPaused, togglePlayback} = usePlayback();
+function PreviewFailure({error, onRetry}) {
+  return (
+    <Row role="alert">
+      <Text variant="caption" color="warning" style={styles.failureText}>
+        {error.code === ERROR_CODES.NO_SPACE
+          ? 'Not enough space to play the loop. Free up some storage.'
+          : 'The loop couldn’t be played.'}
+      </Text>
+      <Button isCompact label="Try again" onPress={onRetry} />
+    </Row>
+  );
+}
+
+/**
+ * Plays a low-resolution loop of `clip` with the aspect ratio of `size`. While no loop plays, it
+ * shows a live render of the frame at `stillFraction` of the clip, which `onSeek` sets.
+ */
+export default function ClipPreview({
+  project,
+  clip,
+  size,
+  framing,
+  stillFraction,
+  onSeek,
+}) {
+  const {VideoPlayer} = useServices();
+  const {isPaused, togglePlayback, pausePlayback} = usePlayback();
+  const [progress, setProgress] = useState(null);
   const {changes, durationSec, loopMode} = clip;
   const aspectRatio = size.width / size.height;
-  const requests = useMemo(() => {
-    const motion = {changes, durationSec, loopMode};
-    return changes.length > 0
-      ? createPreviewRequests(project, motion, aspectRatio)
-      : [];
-  }, [aspectRatio, changes, durationSec, loopMode, project]);
-  const {phase, path, pixelViewRef, reportFailure, retryPreview} =
-    useClipPreview(requests);
-  const isBusy =
-    phase === 'rendering' || (phase === 'idle' && requests.length > 0);
+  const isPlaying = !isPaused && changes.length > 0;
+  const requests = useMemo(
+    () =>
+      createPreviewRequests(
+        project,
+        {changes, durationSec, loopMode},
+        aspectRatio,
+      ),
+    [aspectRatio, changes, durationSec, loopMode, project],
+  );
+  const {hasStarted, path, error, reportError, retryPreview} = useClipPreview(
+    requests,
+    isPlaying,
+  );
+  const isLoopShown = isPlaying && Boolean(path);
+  const fraction =
+    isLoopShown && progress?.requests === requests
+      ? progress.fraction
+      : stillFraction;
 
+  const getStillProject = useCallback(
+    (framedProject) =>
+      getFrameProject(
+        {...framedProject, clip},
+        Math.round(stillFraction * (getFrameCount(clip) - 1)),
+      ),
+    [clip, stillFraction],
+  );
+
+  function pauseAt(nextFraction) {
+    pausePlayback();
+    setProgress(null);
+    onSeek(nextFraction);
+  }
+
+  const player = isLoopShown && (
+    <VideoPlayer
+      key={path}
+      path={path}
+      startTimeSec={(fraction % 1) * durationSec}
+      isPaused={false}
+      onProgress={(timeSec) =>
+        setProgress({requests, fraction: timeSec / durationSec})
+      }
+      onError={reportError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
   return (
-    <ImageBox size={phase === 'failed' ? FAILURE_FRAME_SIZE : size}>
-      <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
-      {phase === 'idle' && (
-        <LiveFlame project={project} style={StyleSheet.absoluteFill} />
-      )}
-      {isBusy && (
-        <Spinner label="Preparing the preview" style={styles.spinner} />
-      )}
-      {phase === 'ready' && (
-        <>
-          <VideoPlayer
-            path={path}
-            isPaused={isPaused}
-            onError={reportFailure}
-            style={StyleSheet.absoluteFill}
+    <View style={styles.preview}>
+      <FramingPreview
+        project={project}
+        size={size}
+        bounds={framing.bounds}
+        getStillProject={getStillProject}
+        player={player}
+        isPaused={isPlaying && hasStarted && !error}
+        onCameraChange={framing.storeCamera}
+      />
+      {error ? (
+        <PreviewFailure error={error} onRetry={retryPreview} />
+      ) : (
+        <Scrubber
+          fraction={fraction}
+          durationSec={durationSec}
+          isPaused={!isPlaying}
+          isBusy={isPlaying && !path}
+          disabledReason={changes.length === 0 && 'Add a change first.'}
+          onToggle={() => (isPlaying ? pauseAt(fraction) : togglePlayback())}
+          onSeek={pauseAt}>
+          <FitButton
+            project={project}
+            clip={clip}
+            size={size}
+            onFit={framing.storeCamera}
           />
-          <PlaybackButton isPaused={isPaused} onPress={togglePlayback} />
-        </>
+        </Scrubber>
       )}
-      {phase === 'failed' && <RenderFailure onRetry={retryPreview} />}
-    </ImageBox>
+    </View>
   );
 }

@@ -1,19 +1,19 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {
   Row,
-  Section,
+  ScreenScrollView,
   SegmentedControl,
-  SwitchRow,
+  Text,
   UndoableNumberField,
 } from '../../components';
 import {QualityPicker} from '../../components/output';
 import {CLIP_FRAME_RATES, CLIP_SIZES, LIMITS} from '../../project/limits';
 import {spacing} from '../../theme';
-import {CLIP_PASSES, getSupportedSize, SIZES_BY_FORMAT} from './clip-requests';
+import {getSupportedSize, SIZES_BY_FORMAT} from './clip-requests';
 
 const styles = StyleSheet.create({
-  settings: {gap: spacing.md},
+  settings: {gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm},
   frameRate: {flex: 3},
   format: {flex: 2},
 });
@@ -26,6 +26,24 @@ const FRAME_RATE_OPTIONS = CLIP_FRAME_RATES.map((value) => ({
 const FORMAT_OPTIONS = [
   {value: 'gif', label: 'GIF'},
   {value: 'mp4', label: 'MP4'},
+];
+
+const LOOP_OPTIONS = [
+  {
+    value: 'restart',
+    label: 'One way',
+    description: 'Every change runs from start to end.',
+  },
+  {
+    value: 'alternate',
+    label: 'There and back',
+    description: 'Every change runs to its end and returns.',
+  },
+  {
+    value: 'seamless',
+    label: 'Seamless',
+    description: 'Full turns keep going; other changes return.',
+  },
 ];
 
 const SIZE_LABELS = {
@@ -48,7 +66,7 @@ const createSizeOptions = (format) =>
 /** The controls for every field of `clip` but its changes. `onChange` receives the changed field. */
 export default function ClipSettings({clip, onChange}) {
   return (
-    <View style={styles.settings}>
+    <ScreenScrollView hasFooter contentContainerStyle={styles.settings}>
       <UndoableNumberField
         label="Length"
         value={clip.durationSec}
@@ -72,27 +90,25 @@ export default function ClipSettings({clip, onChange}) {
           style={styles.format}
         />
       </Row>
-      <SwitchRow
-        label="There and back"
-        description="Returns to the start, so any change loops"
-        value={clip.loopMode === 'alternate'}
-        onChange={(isOn) =>
-          onChange({loopMode: isOn ? 'alternate' : 'restart'})
-        }
+      <SegmentedControl
+        label="Size"
+        options={createSizeOptions(clip.format)}
+        value={getSupportedSize(clip)}
+        onChange={(size) => onChange({size})}
       />
-      <Section title="Size">
-        <SegmentedControl
-          label="Size"
-          options={createSizeOptions(clip.format)}
-          value={getSupportedSize(clip)}
-          onChange={(size) => onChange({size})}
-        />
-      </Section>
       <QualityPicker
-        passesByQuality={CLIP_PASSES}
         value={clip.quality}
         onChange={(quality) => onChange({quality})}
       />
-    </View>
+      <SegmentedControl
+        label="Loop"
+        options={LOOP_OPTIONS}
+        value={clip.loopMode}
+        onChange={(loopMode) => onChange({loopMode})}
+      />
+      <Text variant="caption" color="secondary">
+        {LOOP_OPTIONS.find(({value}) => value === clip.loopMode).description}
+      </Text>
+    </ScreenScrollView>
   );
 }

@@ -2,65 +2,53 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {waitForDuration} from '../../cancellation';
 import {writeOutput} from '../../exporter/write-output';
-import {useIsScreenVisible, useJob, useServices} from '../../hooks';
+import {useJob, useServices} from '../../hooks';
 import {deleteOutputFile} from '../../storage/output-files';
 
-/** Rendering starts after this long without an edit, so that a slider drag restarts nothing. */
-const DEBOUNCE_MS = 120;
-
-const IDLE_PREVIEW = {phase: 'idle'};
-const RENDERING_PREVIEW = {phase: 'rendering'};
-const FAILED_PREVIEW = {phase: 'failed'};
+/**
+ * Rendering starts after this long without an edit, so that a slider drag restarts nothing and the
+ * live render can first show the edit.
+ */
+export const DEBOUNCE_MS = 300;
 
 /**
- * Renders each of `requests` in turn while the screen is visible, and deletes each file once it is
- * replaced. Until the first file is complete, its frames go to the `PixelView` of `pixelViewRef`.
- * @param {import('../../exporter/output-plan').RenderRequest[]} requests A new array
- *   starts again.
+ * Renders each of `requests` in turn while `isEnabled`, and deletes each file once it is replaced.
+ * @param {import('../../exporter/output-plan').RenderRequest[]} requests A new array starts again.
+ * @param {boolean} isEnabled
  * @returns {{
- *   phase: 'idle' | 'rendering' | 'ready' | 'failed',
+ *   hasStarted: boolean,
  *   path?: string,
- *   pixelViewRef: React.RefObject,
- *   reportFailure: () => void,
+ *   error?: Error,
+ *   reportError: () => void,
  *   retryPreview: () => void,
- * }}
+ * }} `path` is the file of the last complete request. `reportError` records that it cannot play.
  */
-export function useClipPreview(requests) {
+export function useClipPreview(requests, isEnabled) {
   const services = useServices();
-  const isVisible = useIsScreenVisible();
-  const pixelViewRef = useRef(null);
   const completedRequestsRef = useRef(new WeakSet());
-  const [{phase, path}, setPreview] = useState(IDLE_PREVIEW);
+  const [preview, setPreview] = useState(null);
+  const hasStarted = preview?.requests === requests;
+  const {path, playbackError} = hasStarted ? preview : {};
 
   const renderRequests = useCallback(
     async (signal) => {
-      function showFrame(frame) {
-        pixelViewRef.current?.drawFrame(frame);
-        setPreview(RENDERING_PREVIEW);
-      }
-
-      if (requests.length === 0) {
-        setPreview(IDLE_PREVIEW);
-        return;
-      }
       await waitForDuration(DEBOUNCE_MS, signal);
       const completedRequests = completedRequestsRef.current;
       const pendingRequests = requests.filter(
         (request) => !completedRequests.has(request),
       );
+      if (pendingRequests.length === requests.length) {
+        setPreview({requests});
+      }
       for (const request of pendingRequests) {
-        const onPreview = request === requests[0] ? showFrame : undefined;
-        const {outputPath} = await writeOutput(services, request, {
-          signal,
-          onPreview,
-        });
+        const {outputPath} = await writeOutput(services, request, {signal});
         completedRequests.add(request);
-        setPreview({phase: 'ready', path: outputPath});
+        setPreview({requests, path: outputPath});
       }
     },
     [requests, services],
   );
-  const {status, retryJob} = useJob(renderRequests, isVisible);
+  const {error, retryJob} = useJob(renderRequests, isEnabled);
 
   useEffect(
     () => () => {
@@ -71,19 +59,16 @@ export function useClipPreview(requests) {
     [path, services],
   );
 
-  function retryPreview() {
-    completedRequestsRef.current = new WeakSet();
-    setPreview(RENDERING_PREVIEW);
-    retryJob();
-  }
-
-  const reportFailure = () => setPreview(FAILED_PREVIEW);
-
   return {
-    phase: status === 'failed' ? status : phase,
+    hasStarted,
     path,
-    pixelViewRef,
-    reportFailure,
-    retryPreview,
+    error: error ?? playbackError,
+    reportError: () =>
+      setPreview({requests, playbackError: new Error(`Cannot play ${path}`)}),
+    retryPreview() {
+      completedRequestsRef.current = new WeakSet();
+      setPreview(null);
+      retryJob();
+    },
   };
 }

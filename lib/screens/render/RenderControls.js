@@ -1,17 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {
   NumberField,
   ScreenScrollView,
-  Section,
   SegmentedControl,
   SwitchRow,
 } from '../../components';
 import {QualityPicker} from '../../components/output';
-import {useIsWallpaperSupported, useSetting} from '../../hooks';
+import {useIsWallpaperSupported} from '../../hooks';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
-import {getOutputSize, getPassesByQuality} from './render-sizes';
+import {spacing} from '../../theme';
 import SizePicker from './SizePicker';
 
 const OUTPUT_OPTIONS = [
@@ -21,13 +20,15 @@ const OUTPUT_OPTIONS = [
   {value: 'clip', label: 'Animate'},
 ];
 
-/** The controls for `options` and the `lastRenderSize` setting. Reframing does not re-render them. */
-function RenderControls({options, onChange}) {
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm, paddingBottom: spacing.sm},
+});
+
+/** The controls for `options` and for the size. */
+export default function RenderControls({options, onChange}) {
   const navigation = useNavigation();
   const isWallpaperSupported = useIsWallpaperSupported();
-  const [sizeId, setSizeId] = useSetting('lastRenderSize');
   const {outputType} = options;
-  const passesByQuality = getPassesByQuality(getOutputSize(outputType, sizeId));
 
   function chooseOutputType(value) {
     if (value === 'clip') {
@@ -38,25 +39,19 @@ function RenderControls({options, onChange}) {
   }
 
   return (
-    <ScreenScrollView hasFooter>
-      <Section title="Make">
-        <SegmentedControl
-          label="Make"
-          options={OUTPUT_OPTIONS.filter(
-            ({value}) => value !== 'wallpaper' || isWallpaperSupported,
-          )}
-          value={outputType}
-          onChange={chooseOutputType}
-        />
-      </Section>
+    <ScreenScrollView hasFooter contentContainerStyle={styles.content}>
+      <SegmentedControl
+        label="Make"
+        options={OUTPUT_OPTIONS.filter(
+          ({value}) => value !== 'wallpaper' || isWallpaperSupported,
+        )}
+        value={outputType}
+        onChange={chooseOutputType}
+      />
       {outputType !== 'wallpaper' && (
-        <Section
-          title={outputType === 'timeLapse' ? 'Size · up to Full HD' : 'Size'}>
-          <SizePicker sizeId={sizeId} onChange={setSizeId} />
-        </Section>
+        <SizePicker isVideo={outputType === 'timeLapse'} />
       )}
       <QualityPicker
-        passesByQuality={passesByQuality}
         value={options.quality}
         onChange={(quality) => onChange({...options, quality})}
       />
@@ -79,5 +74,3 @@ function RenderControls({options, onChange}) {
     </ScreenScrollView>
   );
 }
-
-export default memo(RenderControls);

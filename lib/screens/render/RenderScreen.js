@@ -1,15 +1,23 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import {useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useMemo, useState} from 'react';
 
 import {Button, Header, PreviewScreen} from '../../components';
-import {ExportFooter} from '../../components/output';
-import {useRenderSpeed, useSetting} from '../../hooks';
+import {
+  Backdrop,
+  ExportFooter,
+  useFraming,
+  useStillProject,
+} from '../../components/output';
+import {useSetting} from '../../hooks';
+import {createFillCamera} from '../../project/framing';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
-import {selectProject} from '../../store/editor';
-import CropPreview from './CropPreview';
-import {getOutputSize, getPassesByQuality} from './render-sizes';
+import {
+  getOutputSize,
+  getPassesByQuality,
+  SCREEN_SIZE_ID,
+} from './render-sizes';
 import RenderControls from './RenderControls';
+import RenderPreview from './RenderPreview';
 
 const DEFAULT_OPTIONS = {
   outputType: 'image',
@@ -18,64 +26,79 @@ const DEFAULT_OPTIONS = {
   durationSec: TIME_LAPSE_DURATION_RANGE.min,
 };
 
-/** A wallpaper has fewer controls, which leaves more height for its tall preview. */
-const RESERVED_HEIGHTS = {image: 530, timeLapse: 530, wallpaper: 350};
-
 const START_LABELS = {
   image: 'Render image',
   timeLapse: 'Render time-lapse',
   wallpaper: 'Render wallpaper',
 };
 
-/** @returns {import('../../exporter/output-plan').RenderRequest} */
-function createRequest(project, options, sizeId) {
-  const {outputType, quality, durationSec} = options;
-  const size = getOutputSize(outputType, sizeId);
-  return {
-    outputType,
-    project,
-    ...size,
-    passes: getPassesByQuality(size)[quality],
-    isTransparent: outputType === 'image' && options.isTransparent,
-    durationSec,
-  };
+/** A wallpaper starts filled, unless the Editor's view is already closer. */
+function getWallpaperCamera(camera, bounds, size) {
+  const fillCamera = bounds && createFillCamera(camera, bounds, size);
+  return fillCamera?.zoom > camera.zoom ? fillCamera : camera;
 }
 
-/** Sets up an image, a time-lapse or a wallpaper. Reframing applies to the export alone. */
+/** Sets up an image, a time-lapse or a wallpaper. Reframing leaves the Editor's view as it is. */
 export default function RenderScreen() {
-  const project = useSelector(selectProject);
-  const [sizeId] = useSetting('lastRenderSize');
-  const renderSpeed = useRenderSpeed(project, {isEveryCopyPlotted: false});
+  const project = useStillProject();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
-  const [camera, setCamera] = useState(null);
-  const request = createRequest(
-    camera ? {...project, camera} : project,
-    options,
-    sizeId,
-  );
+  const [chosenSizeId] = useSetting('lastRenderSize');
+  const {outputType} = options;
+  const sizeId = outputType === 'wallpaper' ? SCREEN_SIZE_ID : chosenSizeId;
+  const isScreenSize = sizeId === SCREEN_SIZE_ID && outputType !== 'timeLapse';
+  const {width, height} = getOutputSize(outputType, sizeId);
+  const framing = useFraming({width, height});
+  const {storedCamera, bounds} = framing;
 
-  const resetButton = camera && (
+  const request = useMemo(() => {
+    const size = {width, height};
+    const defaultCamera = isScreenSize
+      ? getWallpaperCamera(project.camera, bounds, size)
+      : project.camera;
+    return {
+      outputType,
+      project: {...project, camera: storedCamera ?? defaultCamera},
+      ...size,
+      passes: getPassesByQuality(size)[options.quality],
+      isTransparent: outputType === 'image' && options.isTransparent,
+      durationSec: options.durationSec,
+    };
+  }, [
+    bounds,
+    height,
+    isScreenSize,
+    options,
+    outputType,
+    project,
+    storedCamera,
+    width,
+  ]);
+
+  const resetButton = storedCamera && (
     <Button
       isCompact
       label="Reset"
       accessibilityLabel="Reset framing"
       icon={RotateCcw}
-      onPress={() => setCamera(null)}
+      onPress={framing.resetFraming}
     />
   );
   return (
-    <PreviewScreen
-      reservedHeight={RESERVED_HEIGHTS[options.outputType]}
-      header={<Header title="Render" actions={resetButton} />}
-      preview={<CropPreview request={request} onCameraChange={setCamera} />}
-      footer={
-        <ExportFooter
-          label={START_LABELS[options.outputType]}
-          request={request}
-          renderSpeed={renderSpeed}
-        />
-      }>
-      <RenderControls options={options} onChange={setOptions} />
-    </PreviewScreen>
+    <Backdrop project={project}>
+      <PreviewScreen
+        header={<Header title="Render" actions={resetButton} />}
+        preview={
+          <RenderPreview
+            request={request}
+            framing={framing}
+            isScreenSize={isScreenSize}
+          />
+        }
+        footer={
+          <ExportFooter label={START_LABELS[outputType]} request={request} />
+        }>
+        <RenderControls options={options} onChange={setOptions} />
+      </PreviewScreen>
+    </Backdrop>
   );
 }

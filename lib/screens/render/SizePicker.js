@@ -1,45 +1,51 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {Row} from '../../components';
+import {SegmentedControl} from '../../components';
+import {useSetting} from '../../hooks';
 import CustomSizeDialog from './CustomSizeDialog';
 import {resolveSize, SIZE_PRESETS} from './render-sizes';
-import SizeTile from './SizeTile';
 
-const CUSTOM_OUTLINE_SIZE = {width: 5, height: 4};
+const CUSTOM_OPTION = {value: 'custom', label: 'Custom'};
 
-const styles = StyleSheet.create({
-  tiles: {flexWrap: 'wrap'},
-});
-
-/** Chooses a size id: one of `SIZE_PRESETS`, or a typed width and height. */
-export default function SizePicker({sizeId, onChange}) {
+/** Sets `lastRenderSize` to one of `SIZE_PRESETS`, or to a typed width and height. */
+export default function SizePicker({isVideo}) {
+  const [sizeId, setSizeId] = useSetting('lastRenderSize');
+  const [customSizeId, setCustomSizeId] = useSetting('customRenderSize');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const isCustom = SIZE_PRESETS.every(({id}) => id !== sizeId);
+  const presetOptions = SIZE_PRESETS.map(({id, label, videoLabel = label}) => ({
+    value: id,
+    label: isVideo ? videoLabel : label,
+  }));
+
+  function chooseOption(value) {
+    if (value === CUSTOM_OPTION.value) {
+      setIsDialogOpen(true);
+      return;
+    }
+    if (isCustom) {
+      setCustomSizeId(sizeId);
+    }
+    setSizeId(value);
+  }
+
   return (
-    <Row role="radiogroup" aria-label="Size" style={styles.tiles}>
-      {SIZE_PRESETS.map(({id, label}) => (
-        <SizeTile
-          key={id}
-          label={label}
-          size={resolveSize(id)}
-          isSelected={id === sizeId}
-          onPress={() => onChange(id)}
-        />
-      ))}
-      <SizeTile
-        isDashed
-        label="Custom"
-        size={CUSTOM_OUTLINE_SIZE}
-        isSelected={SIZE_PRESETS.every(({id}) => id !== sizeId)}
-        onPress={() => setIsDialogOpen(true)}
+    <>
+      <SegmentedControl
+        label="Size"
+        options={[...presetOptions, CUSTOM_OPTION]}
+        value={isCustom ? CUSTOM_OPTION.value : sizeId}
+        onChange={chooseOption}
       />
       {isDialogOpen && (
         <CustomSizeDialog
-          initialSize={resolveSize(sizeId)}
-          onSubmit={({width, height}) => onChange(`${width}x${height}`)}
+          initialSize={resolveSize(
+            isCustom ? sizeId : (customSizeId ?? sizeId),
+          )}
+          onSubmit={({width, height}) => setSizeId(`${width}x${height}`)}
           onDismiss={() => setIsDialogOpen(false)}
         />
       )}
-    </Row>
+    </>
   );
 }

@@ -7,7 +7,8 @@ import {
 } from '../../renderer/image-size';
 import {fitVideoSize} from '../../renderer/render-time-lapse';
 
-const SCREEN_SIZE_ID = 'screen';
+/** The size id of the device's own screen. */
+export const SCREEN_SIZE_ID = 'screen';
 const SQUARE_SIZE_ID = '1080x1080';
 
 /** A size id is `screen` or `WIDTHxHEIGHT`. The `lastRenderSize` setting holds one. */
@@ -15,7 +16,7 @@ export const SIZE_PRESETS = [
   {id: SCREEN_SIZE_ID, label: 'Screen'},
   {id: SQUARE_SIZE_ID, label: 'Square'},
   {id: '1080x1350', label: 'Portrait'},
-  {id: '3840x2160', label: '4K'},
+  {id: '3840x2160', label: '4K', videoLabel: 'Full HD'},
 ];
 
 /** The noise of a larger image is finer, so fewer passes look as smooth. */

@@ -5,12 +5,17 @@ import {useDispatch} from 'react-redux';
 import {PlaybackButton} from '../../components/output';
 import {usePlayback, useServices} from '../../hooks';
 import {showNotice} from '../../store/notice-slice';
+import {spacing} from '../../theme';
+
+const styles = StyleSheet.create({
+  button: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
+});
 
 /**
  * Plays a finished GIF or MP4 over its last frame. That frame shows before playback starts, after
- * it fails, and in place of a paused GIF, which `Image` cannot pause.
+ * it fails, and in place of a paused GIF, which `Image` cannot pause. `children` go over the clip.
  */
-export default function ClipPlayer({file}) {
+export default function ClipPlayer({file, children}) {
   const dispatch = useDispatch();
   const {fileSystem, VideoPlayer} = useServices();
   const {hasStarted, isPaused, togglePlayback} = usePlayback();
@@ -47,7 +52,12 @@ export default function ClipPlayer({file}) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <PlaybackButton isPaused={isPaused} onPress={togglePlayback} />
+      {children}
+      <PlaybackButton
+        isPaused={isPaused}
+        onPress={togglePlayback}
+        style={styles.button}
+      />
     </>
   );
 }

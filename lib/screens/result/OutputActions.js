@@ -7,15 +7,17 @@ import {StyleSheet} from 'react-native';
 import {Button, Row} from '../../components';
 import {useFontScale} from '../../hooks';
 import PhotoPermissionDialog from './PhotoPermissionDialog';
-import {useDestinations} from './use-destinations';
 
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap'},
   button: {flexGrow: 1},
 });
 
-/** Sends `file` to any of `destinations`: `share`, `photos` or `wallpaper`, the main one first. */
-export default function OutputActions({file, destinations}) {
+/**
+ * A button for each of `destinations`: `share`, `photos` or `wallpaper`, the main one first.
+ * `commands` come from `useDestinations`.
+ */
+export default function OutputActions({commands, destinations}) {
   const {
     saveState,
     saveFile,
@@ -23,7 +25,7 @@ export default function OutputActions({file, destinations}) {
     shareFile,
     setWallpaper,
     openSettings,
-  } = useDestinations(file);
+  } = commands;
   const needsShortLabel = useFontScale() > 1 && destinations.length > 2;
   const buttons = {
     share: {label: 'Share', icon: Share, onPress: shareFile},

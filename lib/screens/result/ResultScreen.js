@@ -1,37 +1,31 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
-import {Button, ConfirmDialog, Header, LabelledPixels} from '../../components';
-import {ImageBox} from '../../components/output';
+import {Button, Header} from '../../components';
 import {planOutput} from '../../exporter/output-plan';
 import {useIsWallpaperSupported} from '../../hooks';
-import ClipPlayer from './ClipPlayer';
 import JobFailure from './JobFailure';
 import JobProgress from './JobProgress';
+import LeaveGuard from './LeaveGuard';
 import OutputActions from './OutputActions';
 import OutputCaption from './OutputCaption';
+import OutputImage from './OutputImage';
+import OutputViewer from './OutputViewer';
 import ResultLayout from './ResultLayout';
+import {useDestinations} from './use-destinations';
 import {useRenderJob} from './use-render-job';
 
-/** While it is mounted, asks before any navigation that would remove the screen. */
-function LeaveGuard() {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(true, ({data}) => setBlockedAction(data.action));
-  return (
-    blockedAction && (
-      <ConfirmDialog
-        isDestructive
-        title="Stop rendering?"
-        message="The progress so far will be lost."
-        cancelLabel="Keep going"
-        confirmLabel="Stop"
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onDismiss={() => setBlockedAction(null)}
-      />
-    )
-  );
-}
+const STOP_PROMPT = {
+  title: 'Stop rendering?',
+  message: 'The progress so far will be lost.',
+  cancelLabel: 'Keep going',
+  confirmLabel: 'Stop',
+};
+
+const DISCARD_PROMPT = {
+  title: 'Discard this render?',
+  message: 'You haven’t saved or shared it. Your piece is kept.',
+  confirmLabel: 'Discard',
+};
 
 function listDestinations(outputType, isWallpaperSupported) {
   if (outputType === 'wallpaper') {
@@ -51,11 +45,13 @@ export default function ResultScreen({navigation, route}) {
   const {job, isInProgress, pixelViewRef, cancelJob, retryJob} =
     useRenderJob(request);
   const isWallpaperSupported = useIsWallpaperSupported();
-  const {format, frameCount} = planOutput(request);
+  const {format} = planOutput(request);
   const file = job.state === 'done' && {
     path: job.outputPath,
     mimeType: format.mimeType,
   };
+  const {isDelivered, ...commands} = useDestinations(file);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   useEffect(() => {
     if (job.state === 'cancelled') {
@@ -82,19 +78,19 @@ export default function ResultScreen({navigation, route}) {
           <Header title={file ? 'Ready' : 'Rendering'} actions={doneButton} />
         }
         image={
-          <ImageBox size={request} isTransparent={request.isTransparent}>
-            <LabelledPixels
-              ref={pixelViewRef}
-              label={`Render of ${request.project.name}`}
-            />
-            {file && frameCount > 1 && <ClipPlayer file={file} />}
-          </ImageBox>
+          <OutputImage
+            request={request}
+            file={file}
+            pixelViewRef={pixelViewRef}
+            isCovered={isViewerOpen}
+            onOpen={() => setIsViewerOpen(true)}
+          />
         }
         aspectRatio={request.width / request.height}
         caption={<OutputCaption request={request} fileSize={job.fileSize} />}>
         {file ? (
           <OutputActions
-            file={file}
+            commands={commands}
             destinations={listDestinations(
               request.outputType,
               isWallpaperSupported,
@@ -108,7 +104,15 @@ export default function ResultScreen({navigation, route}) {
           />
         )}
       </ResultLayout>
-      {isInProgress && <LeaveGuard />}
+      {isViewerOpen && (
+        <OutputViewer
+          file={file}
+          request={request}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
+      {isInProgress && <LeaveGuard {...STOP_PROMPT} />}
+      {file && !isDelivered && <LeaveGuard {...DISCARD_PROMPT} />}
     </>
   );
 }

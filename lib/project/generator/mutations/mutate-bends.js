@@ -109,7 +109,7 @@ function mutateMoveBends(move, clip, magnitude, randomSource) {
     .filter(
       ({targetId, param}) => targetId === move.id && param === 'bendAmount',
     )
-    .map(({bendType}) => findAnimatedBend({bends}, bendType));
+    .map((change) => findAnimatedBend({bends}, change));
   const [replacedBend] = bends
     .filter((bend) => !animatedBends.includes(bend))
     .sort((first, second) => Math.abs(first.amount) - Math.abs(second.amount));

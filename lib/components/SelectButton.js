@@ -3,8 +3,11 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {ActionSheet, Icon, Text, Touchable} from '../../components';
-import {colors, radii, spacing} from '../../theme';
+import {colors, radii, spacing} from '../theme';
+import ActionSheet from './dialogs/ActionSheet';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
 
 const styles = StyleSheet.create({
   button: {

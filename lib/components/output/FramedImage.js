@@ -1,0 +1,40 @@
+import {useEffect, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useLiveRender} from '../../hooks';
+import {cardStyles, LiveImage, RenderFailure} from '..';
+import ImageBox from './ImageBox';
+
+/**
+ * A live render of `project` in a frame of `width` × `height` points, under `children`. A failure
+ * fills the parent, because a narrow frame has no room for it.
+ */
+export default function FramedImage({
+  project,
+  width,
+  height,
+  isTransparent,
+  isPaused,
+  children,
+}) {
+  const size = useMemo(() => ({width, height}), [width, height]);
+  const {imageProps, status, showProject, retryRender} = useLiveRender(
+    size,
+    isTransparent,
+    isPaused,
+  );
+  useEffect(() => showProject(project), [project, showProject]);
+  return (
+    <>
+      <ImageBox size={size} isTransparent={isTransparent}>
+        <LiveImage {...imageProps} label={`Preview of ${project.name}`} />
+        {children}
+      </ImageBox>
+      {status.phase === 'failed' && (
+        <View style={[cardStyles.image, StyleSheet.absoluteFill]}>
+          <RenderFailure onRetry={retryRender} />
+        </View>
+      )}
+    </>
+  );
+}
