@@ -28,20 +28,24 @@ const styles = StyleSheet.create({
 /**
  * A screen whose `preview` stays in view above `children`, or beside them in landscape. The preview
  * takes the height that `children` leave, and at least `minPreviewFraction` of the height of both;
- * `children` then shrink, so they must scroll.
+ * `children` then shrink, so they must scroll. `previewFraction` fixes that fraction instead.
  */
 export default function PreviewScreen({
   header,
   preview,
   footer,
   minPreviewFraction = 0.4,
+  previewFraction,
   children,
 }) {
   const insets = useSafeAreaInsets();
   const hasSidebar = canFitSidebar(useWindowDimensions());
+  const portraitStyle = previewFraction
+    ? {flex: previewFraction / (1 - previewFraction)}
+    : {minHeight: `${100 * minPreviewFraction}%`};
   const previewStyle = hasSidebar
     ? !footer && {marginBottom: insets.bottom + spacing.md}
-    : {minHeight: `${100 * minPreviewFraction}%`};
+    : portraitStyle;
   return (
     <Screen
       isWide
@@ -53,7 +57,9 @@ export default function PreviewScreen({
         <View
           style={[
             footer && styles.footerDivider,
-            hasSidebar ? styles.sidebar : styles.controls,
+            hasSidebar
+              ? styles.sidebar
+              : [styles.controls, previewFraction && styles.column],
           ]}>
           {children}
         </View>

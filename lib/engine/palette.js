@@ -61,7 +61,11 @@ function getGradientPosition({paletteShift, paletteRepeat}, colorIndex) {
   return phase <= 1 ? phase : 2 - phase;
 }
 
-function rotateHues({palette, paletteHue}) {
+/**
+ * @param {Pick<ColorFields, 'palette' | 'paletteHue'>} project
+ * @returns {PaletteStop[]} The stops of `palette`, with each hue rotated by `paletteHue`.
+ */
+export function rotateHues({palette, paletteHue}) {
   return palette.stops.map(({pos, color}) => ({
     pos,
     color:
