@@ -1,17 +1,18 @@
-import {nanoid} from 'nanoid/non-secure';
-
-import {getBaseName, getIncomingDirectory} from '../../lib/storage/paths';
+import {createIncomingFile} from '../../lib/importer/incoming-file';
+import {getBaseName} from '../../lib/storage/paths';
 
 /**
  * Stands in for the share sheet, the photo library and the wallpaper chooser.
  * @param {import('../../lib/service-types').FileSystem} fileSystem
  * @param {string} path
+ * @returns {Promise<true>} A download cannot be dismissed.
  */
 export async function downloadFile(fileSystem, path) {
   const link = document.createElement('a');
   link.href = fileSystem.getFileUri(path);
   link.download = getBaseName(path);
   link.click();
+  return true;
 }
 
 /**
@@ -21,13 +22,14 @@ export async function downloadFile(fileSystem, path) {
  * @returns {import('../../lib/service-types').FileImportSource}
  */
 export function createFileImportSource(fileSystem) {
-  async function copyToCaches(file) {
-    const directory = getIncomingDirectory(fileSystem);
-    const path = `${directory}/${nanoid()}`;
-    await fileSystem.makeDirectory(directory);
-    await fileSystem.writeBytes(path, new Uint8Array(await file.arrayBuffer()));
-    return {path, name: file.name};
-  }
+  const copyToCaches = (file) =>
+    createIncomingFile(fileSystem, async (path) => {
+      await fileSystem.writeBytes(
+        path,
+        new Uint8Array(await file.arrayBuffer()),
+      );
+      return file.name;
+    });
 
   return {
     pickFile: () =>

@@ -1,11 +1,11 @@
 import {errorCodes, pick} from '@react-native-documents/picker';
-import {nanoid} from '@reduxjs/toolkit';
 import {Linking, Platform} from 'react-native';
 
 import NativeContentMetadata from '../../specs/NativeContentMetadata';
 import {assertSizeLimit} from '../formats/assertions';
+import {createIncomingFile} from '../importer/incoming-file';
 import {IMPORT_LIMITS} from '../importer/limits';
-import {getBaseName, getIncomingDirectory} from '../storage/paths';
+import {getBaseName} from '../storage/paths';
 import {fileSystem} from './file-system';
 import {convertUriToPath} from './file-uri';
 
@@ -26,17 +26,9 @@ async function copyProviderFile(uri, destinationPath) {
   return name ?? '';
 }
 
-async function receiveFile(uri) {
+function receiveFile(uri) {
   const transferFile = Platform.OS === 'ios' ? moveInboxFile : copyProviderFile;
-  const directory = getIncomingDirectory(fileSystem);
-  const path = `${directory}/${nanoid()}`;
-  await fileSystem.makeDirectory(directory);
-  try {
-    return {path, name: await transferFile(uri, path)};
-  } catch (error) {
-    await fileSystem.deletePath(path);
-    throw error;
-  }
+  return createIncomingFile(fileSystem, (path) => transferFile(uri, path));
 }
 
 async function pickFile() {

@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
 import {createClipEncoder} from '../exporter/clip-encoder';
 import {archiver} from './archiver';
+import {clipboard} from './clipboard';
 import {createWorker} from './create-worker';
 import {createDeviceCapabilities} from './device-capabilities';
 import {createFileImportSource} from './file-import-source';
@@ -28,6 +29,7 @@ export function createNativeServices() {
     clipEncoder: createClipEncoder({fileSystem, mp4Encoder}),
     VideoPlayer,
     shareSheet,
+    clipboard,
     photoLibrary,
     wallpaperManager,
     fileImportSource: createFileImportSource(),

@@ -5,10 +5,11 @@ import {convertPathToUri} from './file-uri';
 /** @type {import('../service-types').ShareSheet} */
 export const shareSheet = {
   async shareFile({path, mimeType}) {
-    await Share.open({
+    const {success} = await Share.open({
       url: convertPathToUri(path),
       type: mimeType,
       failOnCancel: false,
     });
+    return success;
   },
 };

@@ -40,5 +40,6 @@ export const requestMapToGifPalette = defineRequest('mapToGifPalette');
 export const requestEncodeGifFrame = defineRequest('encodeGifFrame');
 
 // handlers/import-handlers.js
+export const requestDecodeText = defineRequest('decodeText');
 export const requestConvertFlame = defineRequest('convertFlame');
 export const requestConvertGradient = defineRequest('convertGradient');

@@ -43,7 +43,8 @@ export function createTestServices({
     }),
     VideoPlayer: (props) =>
       createElement('View', {testID: 'video-player', ...props}),
-    shareSheet: {shareFile: jest.fn(async () => {})},
+    shareSheet: {shareFile: jest.fn(async () => true)},
+    clipboard: {readText: jest.fn(async () => ''), writeText: jest.fn()},
     photoLibrary: {
       saveFile: jest.fn(async () => {}),
       openPermissionSettings: jest.fn(async () => {}),

@@ -1,3 +1,6 @@
+// eslint-disable-next-line import/extensions -- The package exports this name.
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+
 import {ERROR_CODES} from '../../errors';
 // The directory's index would also load the XML parser, which workers do not need.
 import {convertFlame} from '../../formats/flame/import/convert-flame';
@@ -15,8 +18,14 @@ function catchMalformedFile(convertItem) {
   }
 }
 
-/** Worker requests that convert one item of an imported file. */
+/** Worker requests that decode an imported file and convert its items. */
 export default {
+  /**
+   * Returns `{text}`: `bytes` as UTF-8, or as UTF-16 after its byte order mark. Each invalid
+   * sequence becomes U+FFFD.
+   */
+  decodeText: ({bytes}) => ({text: legacyHookDecode(bytes)}),
+
   /** Returns `{project, warnings}`, or `{errorMessage}` for a malformed flame. */
   convertFlame: ({flame, name}) =>
     catchMalformedFile(() => convertFlame(flame, name)),

@@ -12,6 +12,7 @@ export const CACHES_DIRECTORY = '/app/caches';
  * @property {Map<string, {name?: string, size?: number, bytes: Uint8Array}>} providerFiles By
  *   `content:` URI.
  * @property {Set<Function>} urlListeners
+ * @property {string} clipboardText
  * @property {ReceivedFile[]} sharedFiles What the share sheet received.
  * @property {ReceivedFile[]} savedAssets What the photo library received.
  * @property {Uint8Array[]} wallpapers What the wallpaper chooser received.
@@ -42,6 +43,7 @@ export async function resetDevice(platform, {apiLevel = 35} = {}) {
     disk: createMemoryFileSystem({platform}),
     providerFiles: new Map(),
     urlListeners: new Set(),
+    clipboardText: '',
     sharedFiles: [],
     savedAssets: [],
     wallpapers: [],

@@ -10,6 +10,9 @@ jest.mock(
   '@react-native-camera-roll/camera-roll',
   () => jest.requireActual('./file-receivers').cameraRollModule,
 );
+jest.mock('@react-native-clipboard/clipboard', () =>
+  jest.requireActual('./clipboard'),
+);
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
   pick: jest.fn(),
