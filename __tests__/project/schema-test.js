@@ -92,7 +92,7 @@ it.each([
 describe('an unknown bend of the Lens', () => {
   const input = {
     ...PROJECT,
-    lens: createLens({bend: {type: 'crackle', amount: 0.5}}),
+    lens: createLens({bend: {type: 'maze', amount: 0.5}}),
   };
 
   it('becomes linear, with the same amount', () => {
@@ -106,7 +106,7 @@ describe('an unknown bend of the Lens', () => {
 
   it('is named in a warning', () => {
     expect(parseProject(input).warnings).toMatchObject([
-      {message: expect.stringContaining('The Lens uses “crackle”')},
+      {message: expect.stringContaining('The Lens uses “maze”')},
     ]);
   });
 });

@@ -16,10 +16,9 @@ const PASSES = 50;
 /** Exported flames have a quality of 200 samples for each pixel. */
 const FLAM3_QUALITY_SCALE = PASSES / 200;
 
-/** flam3 has no hemisphere, and its split is a different function. */
-const FLAM3_TYPES = BEND_DEFINITIONS.map(({type}) => type).filter(
-  (type) => type !== 'hemisphere' && type !== 'split',
-);
+const FLAM3_TYPES = BEND_DEFINITIONS.filter(
+  ({flame}) => flame?.name !== null && !flame?.isPlugin,
+).map(({type}) => type);
 
 /** At this zoom the view's area is 1/8, where both tone mappers take the same logarithm. */
 const ZOOM = 2 * Math.sqrt(8);
@@ -46,14 +45,19 @@ const GRAY_PALETTE = {
 };
 
 /** Moves each parameter off its default by a different step, since 0, 1 and ties hide errors. */
-function buildBend(type, {amount = 0.85, ...params} = {}) {
+function buildBend(type, {amount = 0.85, phase = 'sum', ...params} = {}) {
   const entries = getBendDefinition(type).parameters.map(
     ({name, defaultValue, isInteger}, index) => [
       name,
       defaultValue + (isInteger ? 0 : 0.17 + 0.06 * index),
     ],
   );
-  return {type, amount, params: {...Object.fromEntries(entries), ...params}};
+  return {
+    type,
+    amount,
+    phase,
+    params: {...Object.fromEntries(entries), ...params},
+  };
 }
 
 /**
@@ -61,7 +65,7 @@ function buildBend(type, {amount = 0.85, ...params} = {}) {
  * they go on the Moves: pre_blur, and linear, which the sampler otherwise folds into the affine.
  */
 function buildScene(bend) {
-  const isOnMove = bend.type === 'pre_blur' || bend.type === 'linear';
+  const isOnMove = bend.phase === 'pre' || bend.type === 'linear';
   return buildProject({
     moves: MOVES.map((move) => ({
       ...move,
@@ -87,6 +91,10 @@ async function correlateWithFlam3(bend) {
   return correlateFrames(frame, expectedFrame, GRID_SIZE);
 }
 
+it('has a bend for each of the 99 variations of flam3 but pre_blur, which is a phase', () => {
+  expect(FLAM3_TYPES).toHaveLength(98);
+});
+
 describe('a bend matches flam3', () => {
   it.each(FLAM3_TYPES)('%s', async (type) => {
     const correlation = await correlateWithFlam3(buildBend(type));
@@ -95,6 +103,12 @@ describe('a bend matches flam3', () => {
   });
 
   it.each([
+    ['gaussian_blur', {phase: 'pre'}],
+    ['modulus', {x: -0.4}],
+    ['wedge_julia', {power: -3}],
+    ['pie', {slices: 2.5}],
+    ['cell', {size: -0.3}],
+    ['flux', {amount: -0.4}],
     ['julian', {power: -3, dist: 2}],
     ['julian', {power: 2.5}],
     ['juliascope', {power: -3}],

@@ -21,6 +21,12 @@ const POINTS = [
   [-0.6, -1.9],
 ];
 
+const SPIRAL_POINTS = Array.from({length: 24}, (_, index) =>
+  [Math.cos(index + 1), Math.sin(index + 1)].map(
+    (value) => 0.083 * (index + 1) * value,
+  ),
+);
+
 const createFilledBuffer = (point) =>
   createPointBuffer(POINTS.map(() => point));
 
@@ -75,10 +81,36 @@ describe('the list of bends', () => {
   });
 });
 
+it.each(BEND_DEFINITIONS.filter(({needsLinearBase}) => needsLinearBase))(
+  '$type, which has needsLinearBase, is a random offset around the origin',
+  ({type}) => {
+    const random = createRandom(1);
+
+    const radii = Array.from({length: 200}, () =>
+      Math.hypot(...applyBendToPoint(type, POINTS[2], {random})),
+    );
+
+    expect(Math.min(...radii)).toBeLessThan(0.1 * Math.max(...radii));
+  },
+);
+
 describe.each(BEND_DEFINITIONS)('$type', (definition) => {
   const {type, parameters, applyBend} = definition;
-  const applyToPoints = (fields) =>
-    POINTS.flatMap((point) => applyBendToPoint(type, point, fields));
+  /** A parameter of 0 can hide a term of the formula. */
+  const nonzeroParams = Object.fromEntries(
+    parameters.map(({name, defaultValue, isInteger}) => [
+      name,
+      isInteger ? defaultValue : defaultValue || 0.1,
+    ]),
+  );
+  const applyToPoints = ({random = createRandom(1), ...fields} = {}) =>
+    SPIRAL_POINTS.flatMap((point) =>
+      applyBendToPoint(type, point, {
+        ...fields,
+        random,
+        params: {...nonzeroParams, ...fields.params},
+      }),
+    );
 
   it('adds to output from start to end only', () => {
     const [x, y] = applyBendToPoint(type, POINTS[2]);
@@ -116,15 +148,15 @@ describe.each(BEND_DEFINITIONS)('$type', (definition) => {
     expect(isProportional).toBe(!definition.isNonlinearInAmount);
   });
 
-  it('is a random offset around the origin if and only if needsLinearBase is set', () => {
-    const random = createRandom(1);
-
-    const radii = Array.from({length: 200}, () =>
-      Math.hypot(...applyBendToPoint(type, POINTS[2], {random})),
+  it('has isOffset if and only if it ignores its input or has needsLinearBase', () => {
+    const results = POINTS.map((point) =>
+      String(applyBendToPoint(type, point)),
     );
 
-    const isOffset = Math.min(...radii) < 0.1 * Math.max(...radii);
-    expect(isOffset).toBe(Boolean(definition.needsLinearBase));
+    const ignoresInput = new Set(results).size === 1;
+    expect(Boolean(definition.isOffset)).toBe(
+      ignoresInput || Boolean(definition.needsLinearBase),
+    );
   });
 
   it('responds to each of its parameters', () => {

@@ -117,7 +117,7 @@ describe('transforms', () => {
     ['wfield_type="PERLIN_NOISE"', 'weighting fields'],
     ['linear_fx_priority="1"', '“linear_fx_priority”'],
     ['splits="1" splits_lshear="0.2"', '“splits_lshear”'],
-    ['blur="0" blur_zoom="1"', '“blur_zoom”'],
+    ['blur="0" blur_maze="1"', '“blur_maze”'],
   ])('warns of %s', async (attributes, expectedText) => {
     const {warningText} = await importXform(`linear="1" ${attributes}`);
 
@@ -139,6 +139,7 @@ describe('variations', () => {
       'pre_gaussian_blur="1"',
       [buildBend('gaussian_blur', 1, {}, 'pre'), buildBend('linear', 0)],
     ],
+    ['split="1" split_xsize="2"', [buildBend('split2', 1, {xsize: 2, ysize: 0})]],
     ['var1="3"', [buildBend('swirl', 1)]],
     ['var="0 0.5"', [buildBend('sinusoidal', 0.5)]],
     ['name="7"', [buildBend('linear', 0)]],
@@ -166,7 +167,6 @@ describe('variations', () => {
       'glynnSim1',
     ],
     ['maze="0.5" maze_Line Width="2"', buildBend('linear', 0.5), 'maze'],
-    ['split="1" split_xsize="2"', buildBend('linear', 1), 'split'],
     [
       'disc="1" post_maze="1" post_maze_size="2"',
       buildBend('disc', 1),

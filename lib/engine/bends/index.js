@@ -1,9 +1,13 @@
 import blurs from './blurs';
 import core from './core';
 import curvilinear from './curvilinear';
+import cuts from './cuts';
+import petals from './petals';
 import projections from './projections';
-import radial from './radial';
+import spirals from './spirals';
+import streaks from './streaks';
 import tiles from './tiles';
+import trigonometric from './trigonometric';
 import waves from './waves';
 
 /**
@@ -90,11 +94,15 @@ import waves from './waves';
  */
 export const BEND_GROUPS = [
   core,
-  radial,
+  petals,
+  spirals,
   projections,
   curvilinear,
+  trigonometric,
   waves,
   tiles,
+  cuts,
+  streaks,
   blurs,
 ];
 

@@ -1,4 +1,5 @@
 import bubble from './bubble';
+import bwraps from './bwraps';
 import cylinder from './cylinder';
 import eyefish from './eyefish';
 import fisheye from './fisheye';
@@ -6,12 +7,14 @@ import hemisphere from './hemisphere';
 import loonie from './loonie';
 import perspective from './perspective';
 import scry from './scry';
+import twoface from './twoface';
 
 /** @type {import('..').BendGroup} */
 export default {
   label: 'Globes and glass',
   bends: [
     bubble,
+    bwraps,
     hemisphere,
     eyefish,
     fisheye,
@@ -19,5 +22,6 @@ export default {
     perspective,
     loonie,
     scry,
+    twoface,
   ],
 };

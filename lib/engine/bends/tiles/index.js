@@ -1,27 +1,29 @@
-import bent from './bent';
 import boarders from './boarders';
-import cross from './cross';
-import fan from './fan';
-import fan2 from './fan2';
-import lazysusan from './lazysusan';
-import ngon from './ngon';
+import boarders2 from './boarders2';
+import cell from './cell';
+import crackle from './crackle';
+import hexes from './hexes';
+import hypertile from './hypertile';
+import hypertile1 from './hypertile1';
+import hypertile2 from './hypertile2';
+import modulus from './modulus';
 import rectangles from './rectangles';
-import splits from './splits';
-import wedge from './wedge';
+import stripes from './stripes';
 
 /** @type {import('..').BendGroup} */
 export default {
-  label: 'Cuts and tiles',
+  label: 'Tiles and mosaics',
   bends: [
-    splits,
+    hypertile,
+    hypertile1,
+    hypertile2,
+    hexes,
+    crackle,
     rectangles,
     boarders,
-    ngon,
-    wedge,
-    fan,
-    fan2,
-    lazysusan,
-    cross,
-    bent,
+    boarders2,
+    cell,
+    modulus,
+    stripes,
   ],
 };

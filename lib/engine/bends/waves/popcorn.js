@@ -1,3 +1,5 @@
+import popcorn2 from './popcorn2';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'popcorn',
@@ -8,15 +10,7 @@ export default {
   defaultAmount: 1,
   parameters: [],
   applyBend(input, output, start, end, {amount, affine}) {
-    const {sin, tan} = Math;
-    const {x: inputX, y: inputY} = input;
-    const {x: outputX, y: outputY} = output;
-    const {c: amplitudeX, f: amplitudeY} = affine;
-    for (let index = start; index < end; index++) {
-      const x = inputX[index];
-      const y = inputY[index];
-      outputX[index] += amount * (x + amplitudeX * sin(tan(3 * y)));
-      outputY[index] += amount * (y + amplitudeY * sin(tan(3 * x)));
-    }
+    const params = {x: affine.c, y: affine.f, c: 3};
+    popcorn2.applyBend(input, output, start, end, {amount, params});
   },
 };

@@ -29,7 +29,7 @@ function readParams(variation, name, reader) {
         parameter.name,
         typeof mapping === 'number'
           ? mapping
-          : readValue(mapping, parameter.flameDefault),
+          : readValue(mapping.toLowerCase(), parameter.flameDefault),
       ];
     }),
   );

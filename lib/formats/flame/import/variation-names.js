@@ -35,8 +35,10 @@ function registerVariation(variation) {
     ...depthParams,
   ];
   for (const suffix of suffixes.filter((value) => typeof value === 'string')) {
-    parameterNames.add(`${name}_${suffix}`);
-    parameterNames.add(`${parameterPrefix ?? `${name}_`}${suffix}`);
+    parameterNames.add(`${name}_${suffix}`.toLowerCase());
+    parameterNames.add(
+      `${parameterPrefix ?? `${name}_`}${suffix}`.toLowerCase(),
+    );
   }
 }
 

@@ -2,30 +2,30 @@ import cpow from './cpow';
 import disc from './disc';
 import disc2 from './disc2';
 import escher from './escher';
-import ex from './ex';
+import exp from './exp';
 import exponential from './exponential';
-import heart from './heart';
-import julian from './julian';
-import juliascope from './juliascope';
-import power from './power';
+import lazysusan from './lazysusan';
+import rings from './rings';
+import rings2 from './rings2';
 import spiral from './spiral';
+import unpolar from './unpolar';
 import whorl from './whorl';
 
 /** @type {import('..').BendGroup} */
 export default {
-  label: 'Petals and spirals',
+  label: 'Spirals and rings',
   bends: [
-    julian,
-    juliascope,
     cpow,
     escher,
     spiral,
     whorl,
+    lazysusan,
     disc,
     disc2,
-    heart,
-    ex,
-    power,
+    rings,
+    rings2,
     exponential,
+    exp,
+    unpolar,
   ],
 };

@@ -1,3 +1,5 @@
+import bent2 from './bent2';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'bent',
@@ -8,13 +10,7 @@ export default {
   defaultAmount: 1,
   parameters: [],
   applyBend(input, output, start, end, {amount}) {
-    const {x: inputX, y: inputY} = input;
-    const {x: outputX, y: outputY} = output;
-    for (let index = start; index < end; index++) {
-      const x = inputX[index];
-      const y = inputY[index];
-      outputX[index] += amount * (x < 0 ? 2 * x : x);
-      outputY[index] += amount * (y < 0 ? y / 2 : y);
-    }
+    const params = {x: 2, y: 0.5};
+    bent2.applyBend(input, output, start, end, {amount, params});
   },
 };

@@ -1,0 +1,25 @@
+import circlecrop from './circlecrop';
+import crop from './crop';
+import fan from './fan';
+import fan2 from './fan2';
+import separation from './separation';
+import split2 from './split2';
+import splits from './splits';
+import wedge from './wedge';
+import wedgeSph from './wedge-sph';
+
+/** @type {import('..').BendGroup} */
+export default {
+  label: 'Cuts and crops',
+  bends: [
+    crop,
+    circlecrop,
+    splits,
+    separation,
+    split2,
+    wedge,
+    wedgeSph,
+    fan,
+    fan2,
+  ],
+};

@@ -1,0 +1,23 @@
+/** @type {import('..').BendDefinition} */
+export default {
+  type: 'arch',
+  label: 'Arch',
+  summary: 'Draws two arches of fine thread.',
+  description:
+    'Replaces the picture with a thin arch that the other Moves repeat as threads. Amount sets its size and how much is drawn: at 2 there are two whole arches.',
+  defaultAmount: 1,
+  parameters: [],
+  isNonlinearInAmount: true,
+  isStochastic: true,
+  isOffset: true,
+  applyBend(input, output, start, end, {amount, random}) {
+    const {PI, sin, tan} = Math;
+    const {x: outputX, y: outputY} = output;
+    for (let index = start; index < end; index++) {
+      const angle = PI * amount * random();
+      const x = amount * sin(angle);
+      outputX[index] += x;
+      outputY[index] += x * tan(angle);
+    }
+  },
+};
