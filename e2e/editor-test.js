@@ -1,7 +1,11 @@
 import {extractDisc} from '../test/drivers/frame-metrics';
 import {correlateFrames} from '../test/reference/correlation';
 import {expectSavedProject, openPreset} from './support/app';
-import {readCanvasFrame, waitForConvergence} from './support/canvas';
+import {
+  getLiveCanvas,
+  readCanvasFrame,
+  waitForConvergence,
+} from './support/canvas';
 import {expect, test} from './support/fixtures';
 import {
   dragHandle,
@@ -18,7 +22,7 @@ const getOriginCenter = (page) => getCenter(page.getByTestId('handle-origin'));
 const dragOrigin = (page) => dragHandle(page, 'handle-origin', {x: 70, y: -50});
 
 async function waitForFullResolution(page) {
-  await expect(page.locator('canvas')).toHaveAttribute('width', '390');
+  await expect(getLiveCanvas(page)).toHaveAttribute('width', '390');
   return readCanvasFrame(page);
 }
 

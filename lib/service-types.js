@@ -90,10 +90,15 @@
  */
 
 /**
- * The view is transparent until the first `drawFrame`, and scales each frame to cover its bounds,
- * with linear filtering.
+ * Cross-fades to `frame` over `blendMs`, which defaults to 0. `null` clears the view.
+ * @typedef {(frame: Frame | null, blendMs?: number) => void} DrawFrame
+ */
+
+/**
+ * The view is transparent until the first `drawFrame`, and scales each frame smoothly to cover its
+ * bounds.
  * @typedef {object} PixelViewProps
- * @property {React.Ref<{drawFrame: (frame: Frame) => void}>} ref
+ * @property {React.Ref<{drawFrame: DrawFrame}>} ref
  * @property {object} style
  */
 

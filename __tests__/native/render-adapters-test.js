@@ -7,7 +7,10 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {createRef} from 'react';
-import {createWorkletRuntime} from 'react-native-worklets';
+import {
+  createWorkletRuntime,
+  removeSerializableMapping,
+} from 'react-native-worklets';
 
 import {createWorker} from '../../lib/native/create-worker';
 import PixelView from '../../lib/native/PixelView';
@@ -48,6 +51,28 @@ describe('createWorker', () => {
     );
   });
 
+  it('removes the cache entries of a sent buffer and of the objects that hold it', async () => {
+    const batch = {records: new Uint32Array(4)};
+    const request = {type: 'loadModules', batch, camera: {zoom: 1}};
+    removeSerializableMapping.mockClear();
+
+    await createWorker().sendRequest(request);
+
+    expect(removeSerializableMapping.mock.calls.flat()).toEqual([
+      batch.records,
+      batch,
+      request,
+    ]);
+  });
+
+  it('collects garbage after a session is closed', async () => {
+    globalThis.gc.mockClear();
+
+    await createWorker().sendRequest({type: 'closeSession', sessionId: -1});
+
+    expect(globalThis.gc).toHaveBeenCalled();
+  });
+
   it('rejects the queued requests of a terminated worker', async () => {
     const worker = createWorker();
     const reply = worker.sendRequest({type: 'closeSession', sessionId: -1});
@@ -60,8 +85,8 @@ describe('createWorker', () => {
 
 describe('PixelView', () => {
   const ref = createRef();
-  const getImageProps = () =>
-    screen.root.queryAll(({type}) => type === 'SkiaImage')[0].props;
+  const getImageProps = (index = 0) =>
+    screen.root.queryAll(({type}) => type === 'SkiaImage')[index].props;
   const getDisposalFlags = () =>
     device.skiaImages.map(({isDisposed}) => isDisposed);
 
@@ -124,6 +149,23 @@ describe('PixelView', () => {
     [1, 2].forEach(drawUniformFrame);
 
     await waitFor(() => expect(getDisposalFlags()).toEqual([true, false]));
+  });
+
+  it('shows the previous frame under one that is fading in', async () => {
+    drawUniformFrame(1);
+    await waitForUniformFrame(1);
+
+    ref.current.drawFrame(
+      {width: 1, height: 1, pixels: Uint8ClampedArray.of(2, 2, 2, 2)},
+      1e6,
+    );
+    await waitFor(() =>
+      expect(getImageProps(1).opacity.value).toBeGreaterThan(0),
+    );
+
+    const layers = [0, 1].map(getImageProps);
+    expect(layers.map(({image}) => image.value.data.bytes[0])).toEqual([1, 2]);
+    expect(layers[0].opacity.value + layers[1].opacity.value).toBeCloseTo(1);
   });
 
   it('disposes the last image after unmounting', async () => {

@@ -35,7 +35,7 @@ function startLiveRender(scene, durationMs = 0) {
       0,
     );
   liveRender = createLiveRender(workerPool, {
-    onImage: ({frame}) =>
+    onFrame: ({frame}) =>
       frames.push({...frame, addedSampleCount: countAddedSamples()}),
     onStatusChange,
   });

@@ -153,6 +153,88 @@ describe('createWorkerPool', () => {
 
     expect(workers).toHaveLength(1);
   });
+
+  it('starts every worker ahead of the first request', () => {
+    const {pool, workers} = createManualPool(3);
+
+    pool.start();
+
+    expect(countCalls(workers)).toEqual([1, 1, 1]);
+  });
+
+  it('answers requests after it is terminated and started again', async () => {
+    const {pool, workers} = createManualPool(1);
+    pool.terminate();
+    pool.start();
+
+    const reply = pool.sendRequest({type: 'test'});
+    workers[0].calls.at(-1).resolve({value: 1});
+
+    expect(await reply).toEqual({value: 1});
+  });
+});
+
+describe('background requests', () => {
+  it('go to idle workers, one to each', async () => {
+    const {pool, workers} = createManualPool(3);
+
+    await sendRequests(pool.background, 10);
+
+    expect(countCalls(workers)).toEqual([1, 1, 1]);
+  });
+
+  it('run one at a time while every worker is busy', async () => {
+    const {pool, workers} = createManualPool(3);
+    await sendRequests(pool, 3);
+
+    await sendRequests(pool.background, 10);
+
+    expect(countCalls(workers)).toEqual([2, 1, 1]);
+  });
+
+  it('wait until every suspension has ended', async () => {
+    const {pool, workers} = createManualPool(1);
+    const resumeFunctions = [
+      pool.suspendBackground(),
+      pool.suspendBackground(),
+    ];
+    await sendRequests(pool.background.openSession(), 1);
+
+    const callCounts = resumeFunctions.map((resumeBackground) => {
+      resumeBackground();
+      return countCalls(workers);
+    });
+
+    expect(callCounts).toEqual([[], [1]]);
+  });
+});
+
+describe('an exclusive job', () => {
+  async function startExclusiveJob() {
+    const {pool, workers} = createManualPool(1);
+    const job = pool.runExclusively((sender) =>
+      sender.sendRequest({type: 'exclusive'}),
+    );
+    await sendRequests(pool, 1);
+    const getTypes = () =>
+      workers.flatMap(({calls}) => calls.map(({request}) => request.type));
+    return {job, call: workers[0].calls[0], getTypes};
+  }
+
+  it('holds the requests of other jobs', async () => {
+    const {getTypes} = await startExclusiveJob();
+
+    expect(getTypes()).toEqual(['exclusive']);
+  });
+
+  it('releases them although it fails', async () => {
+    const {job, call, getTypes} = await startExclusiveJob();
+
+    call.reject(new Error('Out of memory'));
+    await Promise.allSettled([job]);
+
+    expect(getTypes()).toEqual(['exclusive', 'test']);
+  });
 });
 
 it('names an unknown request type', () => {

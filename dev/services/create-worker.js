@@ -1,3 +1,10 @@
+import pLimit from 'p-limit';
+
+import {waitForDuration} from '../../lib/cancellation';
+
+/** The time of a render request on Hermes, as a multiple of its time on V8. */
+const HERMES_SLOWDOWN = 8;
+
 /** @returns {import('../../lib/service-types').WorkerHandle} A Web Worker. */
 export function createWebWorker() {
   const worker = new Worker(new URL('./worker.js', import.meta.url));
@@ -15,6 +22,29 @@ export function createWebWorker() {
       return pendingRequest.promise;
     },
     terminate: () => worker.terminate(),
+  };
+}
+
+/** @returns {import('../../lib/service-types').WorkerHandle} A Web Worker that replies at Hermes's rate. */
+export function createSlowWorker() {
+  const worker = createWebWorker();
+  const runInOrder = pLimit(1);
+  return {
+    ...worker,
+    sendRequest: (request) =>
+      runInOrder(async () => {
+        const startTime = performance.now();
+        const reply = await worker.sendRequest(request);
+        const durationMs = reply?.durationMs ?? performance.now() - startTime;
+        await waitForDuration(
+          request.type === 'loadModules'
+            ? 0
+            : (HERMES_SLOWDOWN - 1) * durationMs,
+        );
+        return reply?.durationMs
+          ? {...reply, durationMs: HERMES_SLOWDOWN * durationMs}
+          : reply;
+      }),
   };
 }
 

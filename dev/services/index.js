@@ -4,7 +4,11 @@ import {clampToRange} from '../../lib/math/scalar';
 import packageJson from '../../package.json';
 import {createFflateArchiver} from '../../scripts/services/fflate-archiver';
 import {writeSampleLibrary} from '../sample-library';
-import {createFailingWorker, createWebWorker} from './create-worker';
+import {
+  createFailingWorker,
+  createSlowWorker,
+  createWebWorker,
+} from './create-worker';
 import {createFakeClipEncoder} from './fake-clip-encoder';
 import {createBrowserFileSystem} from './file-system';
 import {createFileImportSource, downloadFile} from './file-transfer';
@@ -12,6 +16,8 @@ import PixelView from './PixelView';
 import SafeAreaProvider from './SafeAreaProvider';
 import {createVideoPlayer} from './video-player';
 import {createWebCodecsMp4Encoder} from './web-codecs-mp4-encoder';
+
+const WORKER_FACTORIES = {failing: createFailingWorker, slow: createSlowWorker};
 
 function createPreviewClipEncoder(fileSystem, encoderOption) {
   if (!encoderOption) {
@@ -58,8 +64,7 @@ export async function createPreviewServices(query) {
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
     archiver: createFflateArchiver(fileSystem),
-    createWorker:
-      query.get('worker') === 'failing' ? createFailingWorker : createWebWorker,
+    createWorker: WORKER_FACTORIES[query.get('worker')] ?? createWebWorker,
     PixelView,
     clipEncoder: createPreviewClipEncoder(fileSystem, query.get('encoder')),
     VideoPlayer: createVideoPlayer(fileSystem),

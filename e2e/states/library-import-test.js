@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 
 import {buildLoci, buildZip} from '../../test/drivers/import';
 import {readSavedProjects} from '../support/app';
+import {getLiveCanvas} from '../support/canvas';
 import {
   failWorkerRequests,
   failWorkers,
@@ -21,7 +22,7 @@ const ORRERY = copyPreset('Orrery');
 function waitForImages(page) {
   const countCoarseImages = () =>
     page
-      .locator('canvas')
+      .locator('canvas:not([data-testid="retained-image"] *)')
       .evaluateAll(
         (canvases) =>
           canvases.filter(({width, clientWidth}) => width < clientWidth - 1)
@@ -38,7 +39,7 @@ test('Import of one project', async ({page, inspectState}) => {
   await importFile(page, buildLoci(ORRERY), 'orrery.loci');
   await inspectState('import-opening', page.getByText('Opening the file…'));
   await resumeReading();
-  await page.locator('canvas').waitFor();
+  await getLiveCanvas(page).waitFor();
   await waitForImages(page);
   await inspectState('import-project', saveButton);
   await tapControl(page, 'Back');
@@ -58,7 +59,7 @@ test('Import of one project', async ({page, inspectState}) => {
     'damaged.flame': '<flame',
   });
   await importFile(page, archive, `${LONG_NAME}.zip`);
-  await page.locator('canvas').waitFor();
+  await getLiveCanvas(page).waitFor();
   await waitForImages(page);
   await inspectState('import-project-warnings', page.getByText('“crackle”'));
 

@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useSharedValue} from 'react-native-reanimated';
 import {shallowEqual} from 'react-redux';
 
 import {createViewAffine} from '../engine/camera';
@@ -10,6 +11,19 @@ import {useIsScreenVisible} from './use-is-screen-visible';
 import {useServices} from './use-services';
 import {useSetting} from './use-setting';
 import {useViewTransition} from './use-view-transition';
+
+/** Bounds the histogram of a tablet's screen to 32 MB. */
+const MAX_PIXEL_COUNT = 2e6;
+
+/** A frame of this fraction of the full width is as sharp as a thumbnail. */
+const PLACEHOLDER_RESOLUTION = 0.5;
+
+function getRenderSize(viewSize) {
+  const maxScale = Math.sqrt(
+    MAX_PIXEL_COUNT / (viewSize.width * viewSize.height),
+  );
+  return scaleSize(viewSize, Math.min(getRenderScale(), maxScale));
+}
 
 const isSameScene = (
   {project, ...view},
@@ -23,6 +37,7 @@ const isSameScene = (
  * @param {import('../engine/camera').Size} viewSize The size of the view in points. A new viewport
  *   is passed once, with its final value, and the image moves there by itself.
  * @param {boolean} [isTransparent]
+ * @param {boolean} [isPaused] Keeps the image, and leaves the workers to other jobs.
  * @returns {{
  *   imageProps: object,
  *   transitionStyle: object,
@@ -33,35 +48,45 @@ const isSameScene = (
  *   out for `viewSize` move with the image. `showProject` changes identity whenever it must be
  *   called again.
  */
-export function useLiveRender(viewSize, isTransparent = false) {
+export function useLiveRender(
+  viewSize,
+  isTransparent = false,
+  isPaused = false,
+) {
   const {renderer} = useServices();
   const [liveQuality] = useSetting('liveQuality');
-  const isVisible = useIsScreenVisible();
+  const isRunning = useIsScreenVisible() && !isPaused;
   const {displayedView, transitionStyle, setView} = useViewTransition();
-  const pixelViewRef = useRef(null);
+  const isPlaceholderVisible = useSharedValue(true);
   const currentLayerRef = useRef(null);
   const retainedLayerRef = useRef(null);
   const sceneRef = useRef(null);
-  const size = useMemo(() => scaleSize(viewSize, getRenderScale()), [viewSize]);
+  const size = useMemo(() => getRenderSize(viewSize), [viewSize]);
   const [status, setStatus] = useState(INITIAL_LIVE_STATUS);
   const [liveRender] = useState(() =>
     renderer.createLiveRender({
-      onImage(image) {
-        pixelViewRef.current?.drawFrame(image.frame);
-        currentLayerRef.current?.showImage(image);
+      onFrame(liveFrame) {
+        currentLayerRef.current?.showFrame(liveFrame);
+        if (
+          liveFrame.frame.width >=
+          PLACEHOLDER_RESOLUTION * liveFrame.scene.size.width
+        ) {
+          isPlaceholderVisible.set(false);
+        }
       },
-      onRetainedImage: (image) => retainedLayerRef.current?.showImage(image),
+      onRetainedFrame: (liveFrame) =>
+        retainedLayerRef.current?.showFrame(liveFrame),
       onStatusChange: setStatus,
     }),
   );
 
   useEffect(() => {
-    if (isVisible) {
+    if (isRunning) {
       liveRender.resume();
     } else {
       liveRender.pause();
     }
-  }, [isVisible, liveRender]);
+  }, [isRunning, liveRender]);
 
   useEffect(
     () => () => {
@@ -75,12 +100,23 @@ export function useLiveRender(viewSize, isTransparent = false) {
     (project) => {
       const scene = {project, size, liveQuality, isTransparent};
       if (!sceneRef.current || !isSameScene(scene, sceneRef.current)) {
+        if (sceneRef.current) {
+          isPlaceholderVisible.set(false);
+        }
         sceneRef.current = scene;
         setView(createViewAffine(project.camera, viewSize));
         liveRender.start(scene);
       }
     },
-    [isTransparent, liveQuality, liveRender, setView, size, viewSize],
+    [
+      isPlaceholderVisible,
+      isTransparent,
+      liveQuality,
+      liveRender,
+      setView,
+      size,
+      viewSize,
+    ],
   );
 
   return {
@@ -88,10 +124,10 @@ export function useLiveRender(viewSize, isTransparent = false) {
       viewSize,
       isTransparent,
       displayedView,
+      isPlaceholderVisible,
       currentLayerRef,
       retainedLayerRef,
     },
-    pixelViewRef,
     transitionStyle,
     status,
     showProject,

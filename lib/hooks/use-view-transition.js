@@ -21,12 +21,12 @@ const TIMING = {duration: TRANSITION_MS, easing: Easing.out(Easing.cubic)};
 /**
  * @param {Affine} from The view affine for which a layer is laid out.
  * @param {Affine} to The view affine on display. Both are similarities.
- * @returns {object[]} The layer's `transform` style, about its top left corner.
+ * @returns {object} The style that moves the layer from one to the other.
  */
 export function getViewTransform(from, to) {
   'worklet';
 
-  return [
+  const transform = [
     {translateX: to.c},
     {translateY: to.f},
     {rotate: `${Math.atan2(to.d, to.a) - Math.atan2(from.d, from.a)}rad`},
@@ -34,6 +34,7 @@ export function getViewTransform(from, to) {
     {translateX: -from.c},
     {translateY: -from.f},
   ];
+  return {transform, transformOrigin: [0, 0, 0]};
 }
 
 /**
@@ -69,10 +70,9 @@ export function useViewTransition() {
     [displayedView, isMotionReduced, targetView],
   );
 
-  const transitionStyle = useAnimatedStyle(() => ({
-    transformOrigin: [0, 0, 0],
-    transform: getViewTransform(targetView.get(), displayedView.get()),
-  }));
+  const transitionStyle = useAnimatedStyle(() =>
+    getViewTransform(targetView.get(), displayedView.get()),
+  );
 
   return {displayedView, transitionStyle, setView};
 }

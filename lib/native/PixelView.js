@@ -1,36 +1,62 @@
-import {Canvas, FilterMode, Image} from '@shopify/react-native-skia';
+import {Canvas, Image} from '@shopify/react-native-skia';
 import {useEffect, useImperativeHandle, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSharedValue} from 'react-native-reanimated';
+import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 
+import {MAX_LAYER_COUNT} from '../renderer/cross-fade';
 import {createFramePresenter} from './frame-presenter';
 
-const SAMPLING = {filter: FilterMode.Linear};
+/** Mitchell's cubic filter. A linear one shows the pixel grid of a magnified draft. */
+const SAMPLING = {B: 1 / 3, C: 1 / 3};
+
+const LAYER_INDICES = [...Array(MAX_LAYER_COUNT).keys()];
 
 const styles = StyleSheet.create({
   canvas: {flex: 1, pointerEvents: 'none'},
 });
+
+function LayerImage({layers, index, bounds}) {
+  const image = useDerivedValue(() => layers.value[index]?.image ?? null);
+  const weight = useDerivedValue(() => layers.value[index]?.weight ?? 0);
+  return (
+    <Image
+      blendMode="plus"
+      fit="cover"
+      image={image}
+      opacity={weight}
+      rect={bounds}
+      sampling={SAMPLING}
+    />
+  );
+}
 
 /**
  * Draws RGBA frames with Skia. A new frame redraws the canvas without a React render.
  * @param {import('../service-types').PixelViewProps} props
  */
 export default function PixelView({ref, style}) {
-  const image = useSharedValue(null);
+  const layers = useSharedValue([]);
   const bounds = useSharedValue({x: 0, y: 0, width: 0, height: 0});
-  const presentFrame = useMemo(() => createFramePresenter(image), [image]);
+  const presentFrame = useMemo(() => createFramePresenter(layers), [layers]);
 
   useImperativeHandle(ref, () => ({drawFrame: presentFrame}), [presentFrame]);
   useEffect(() => () => presentFrame(null), [presentFrame]);
 
-  // A render of Canvas records its scene again, which blocks on the UI runtime to read `image`.
+  // A render of Canvas records its scene again, which blocks on the UI runtime to read `layers`.
   const canvas = useMemo(
     () => (
       <Canvas colorSpace="srgb" style={styles.canvas}>
-        <Image fit="cover" image={image} rect={bounds} sampling={SAMPLING} />
+        {LAYER_INDICES.map((index) => (
+          <LayerImage
+            key={index}
+            layers={layers}
+            index={index}
+            bounds={bounds}
+          />
+        ))}
       </Canvas>
     ),
-    [bounds, image],
+    [bounds, layers],
   );
 
   const handleLayout = ({nativeEvent: {layout}}) => {

@@ -5,6 +5,7 @@ import {
 } from 'react-native-worklets';
 
 import {handleRequest} from '../workers/handle-request';
+import {serializeMessage} from './serialize-message';
 
 /**
  * `importForwarding` in babel.config.js makes each runtime require its own instance of
@@ -13,7 +14,12 @@ import {handleRequest} from '../workers/handle-request';
 function handleRequestOnRuntime(request) {
   'worklet';
 
-  return handleRequest(request);
+  const reply = serializeMessage(handleRequest(request));
+  if (request.type === 'closeSession') {
+    // Only a full collection frees the session's histogram, and an idle runtime starts none.
+    globalThis.gc();
+  }
+  return reply;
 }
 
 /**
@@ -30,7 +36,11 @@ export function createWorker() {
   });
   return {
     sendRequest: (request) =>
-      runOnRuntimeAsync(runtime, handleRequestOnRuntime, request),
+      runOnRuntimeAsync(
+        runtime,
+        handleRequestOnRuntime,
+        serializeMessage(request),
+      ),
     terminate() {
       abortWorkletRuntime(runtime.runtimeId);
     },

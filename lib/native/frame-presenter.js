@@ -1,6 +1,8 @@
 import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
 import {scheduleOnRN, scheduleOnUI} from 'react-native-worklets';
 
+import {fadeInLayer} from '../renderer/cross-fade';
+
 const BYTES_PER_PIXEL = 4;
 
 function createImage({width, height, pixels}) {
@@ -20,44 +22,49 @@ function createImage({width, height, pixels}) {
   return image;
 }
 
-/** The canvas can still read the previous image until the second display frame from now. */
-function replaceImage(sharedImage, nextImage, onReplaced) {
+/** The canvas can still read a hidden image until the second display frame from now. */
+function addLayer(sharedLayers, image, blendMs, onAdded) {
   'worklet';
 
-  const previousImage = sharedImage.value;
-  sharedImage.value = nextImage;
-  requestAnimationFrame(() => {
-    scheduleOnRN(onReplaced);
-    requestAnimationFrame(() => previousImage?.dispose());
-  });
+  fadeInLayer(sharedLayers, {image, blendMs}, (hiddenLayers) =>
+    hiddenLayers.forEach((layer) =>
+      requestAnimationFrame(() =>
+        requestAnimationFrame(() => layer.image?.dispose()),
+      ),
+    ),
+  );
+  requestAnimationFrame(() => scheduleOnRN(onAdded));
 }
 
 /**
- * Moves frames into a shared value as Skia images, and frees each image once it is replaced.
+ * Moves frames into a shared value as Skia images, and frees each image once it is hidden.
  * One frame is in flight to the UI runtime at a time; of those that arrive meanwhile, only the
  * latest is drawn.
- * @param {import('react-native-reanimated').SharedValue} sharedImage Holds an image or `null`.
- * @returns {(frame: import('../service-types').Frame | null) => void} Presents `frame`, or
- *   frees the current image if it is `null`.
+ * @param {import('react-native-reanimated').SharedValue<import('../renderer/cross-fade').Layer[]>}
+ *   sharedLayers
+ * @returns {import('../service-types').DrawFrame}
  */
-export function createFramePresenter(sharedImage) {
+export function createFramePresenter(sharedLayers) {
   let isInFlight = false;
-  let hasPendingFrame = false;
-  let pendingFrame = null;
+  let pendingCall = null;
 
   function sendPendingFrame() {
-    isInFlight = hasPendingFrame;
-    if (hasPendingFrame) {
-      const image = pendingFrame && createImage(pendingFrame);
-      hasPendingFrame = false;
-      pendingFrame = null;
-      scheduleOnUI(replaceImage, sharedImage, image, sendPendingFrame);
+    isInFlight = pendingCall !== null;
+    if (pendingCall) {
+      const {frame, blendMs} = pendingCall;
+      pendingCall = null;
+      scheduleOnUI(
+        addLayer,
+        sharedLayers,
+        frame && createImage(frame),
+        blendMs,
+        sendPendingFrame,
+      );
     }
   }
 
-  return function presentFrame(frame) {
-    hasPendingFrame = true;
-    pendingFrame = frame;
+  return function presentFrame(frame, blendMs = 0) {
+    pendingCall = {frame, blendMs};
     if (!isInFlight) {
       sendPendingFrame();
     }

@@ -23,6 +23,8 @@ const MAX_REQUESTS_IN_FLIGHT = 2;
  *   low priority: to idle workers, or one request at a time while every worker is busy.
  * @property {() => () => void} suspendBackground Holds the requests of `background` until the
  *   function that it returns is called.
+ * @property {<T>(runJob: (sender: WorkerPool['background']) => Promise<T>) => Promise<T>}
+ *   runExclusively Holds every request but those of `sender` until `runJob` has settled.
  * @property {() => void} pause Holds every request that no worker has received yet.
  * @property {() => void} resume
  * @property {(signal?: AbortSignal) => Promise<void>} waitUntilResumed
@@ -45,7 +47,7 @@ export function createWorkerPool(createWorker, workerCount) {
     sessions: new Set(),
   }));
   const pauseController = createPauseController();
-  const backgroundSuspensions = new Set();
+  let suspensions = [];
   let queue = [];
   let terminationError = null;
 
@@ -78,19 +80,19 @@ export function createWorkerPool(createWorker, workerCount) {
   }
 
   const isBackgroundRunning = () =>
-    slots.some(({tasks}) => [...tasks].some((task) => task.isBackground));
+    slots.some(({tasks}) =>
+      [...tasks].some(({priority}) => priority === 'background'),
+    );
 
-  function canRunTask(slot, {isBackground}) {
-    if (
-      pauseController.isPaused() ||
-      slot.tasks.size >= MAX_REQUESTS_IN_FLIGHT
-    ) {
+  function canRunTask({tasks}, {priority}) {
+    if (pauseController.isPaused() || tasks.size >= MAX_REQUESTS_IN_FLIGHT) {
+      return false;
+    }
+    if (suspensions.some((priorities) => priorities.includes(priority))) {
       return false;
     }
     return (
-      !isBackground ||
-      (backgroundSuspensions.size === 0 &&
-        (slot.tasks.size === 0 || !isBackgroundRunning()))
+      priority !== 'background' || tasks.size === 0 || !isBackgroundRunning()
     );
   }
 
@@ -124,7 +126,7 @@ export function createWorkerPool(createWorker, workerCount) {
     enqueueTask({request, session: {slot}}).catch(() => {});
   }
 
-  function openSession(signal, isBackground) {
+  function openSession(signal, priority) {
     const sessionId = nextSessionId++;
     const slot = findLeastLoadedSlot(({sessions}) => sessions.size);
     const session = {slot, error: null};
@@ -135,7 +137,7 @@ export function createWorkerPool(createWorker, workerCount) {
           request: {...request, sessionId},
           signal,
           session,
-          isBackground,
+          priority,
         }),
       close() {
         session.error ??= new Error(`sessionId ${sessionId} is closed`);
@@ -146,23 +148,33 @@ export function createWorkerPool(createWorker, workerCount) {
     };
   }
 
-  const createSender = (isBackground) => ({
+  function suspendPriorities(...priorities) {
+    suspensions.push(priorities);
+    return () => {
+      suspensions = suspensions.filter(
+        (suspension) => suspension !== priorities,
+      );
+      dispatchTasks();
+    };
+  }
+
+  const createSender = (priority) => ({
     workerCount,
-    sendRequest: (request, signal) =>
-      enqueueTask({request, signal, isBackground}),
-    openSession: (signal) => openSession(signal, isBackground),
+    sendRequest: (request, signal) => enqueueTask({request, signal, priority}),
+    openSession: (signal) => openSession(signal, priority),
   });
 
   return {
-    ...createSender(false),
-    background: createSender(true),
-    suspendBackground() {
-      const suspension = Symbol('suspension');
-      backgroundSuspensions.add(suspension);
-      return () => {
-        backgroundSuspensions.delete(suspension);
-        dispatchTasks();
-      };
+    ...createSender('normal'),
+    background: createSender('background'),
+    suspendBackground: () => suspendPriorities('background'),
+    async runExclusively(runJob) {
+      const resumePriorities = suspendPriorities('background', 'normal');
+      try {
+        return await runJob(createSender('exclusive'));
+      } finally {
+        resumePriorities();
+      }
     },
     pause: pauseController.pause,
     resume() {

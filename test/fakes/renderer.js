@@ -14,10 +14,10 @@ export function createFakeRenderer() {
   const startScene = jest.fn();
   return {
     startScene,
-    createLiveRender: jest.fn(({onImage, onStatusChange}) => ({
+    createLiveRender: jest.fn(({onFrame, onStatusChange}) => ({
       start(scene) {
         startScene(scene);
-        onImage({frame: FRAME, scene, blendMs: 0});
+        onFrame({frame: FRAME, scene, blendMs: 0});
         onStatusChange({phase: 'converged', coverage: 'normal'});
       },
       pause() {},

@@ -3,18 +3,12 @@ import {View} from 'react-native';
 import {useLayoutSize} from '../../hooks';
 import LivePixels from './LivePixels';
 
-/** Shows `project` within the bounds that `style` gives, sharpening while it is unchanged. */
-export default function LiveFlame({project, isTransparent = false, style}) {
+/** `LivePixels` within the bounds that `style` gives. */
+export default function LiveFlame({style, ...props}) {
   const [size, handleLayout] = useLayoutSize();
   return (
     <View onLayout={handleLayout} style={style}>
-      {size && (
-        <LivePixels
-          project={project}
-          size={size}
-          isTransparent={isTransparent}
-        />
-      )}
+      {size && <LivePixels size={size} {...props} />}
     </View>
   );
 }

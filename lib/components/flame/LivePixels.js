@@ -5,10 +5,17 @@ import LiveImage from './LiveImage';
 import RenderFailure from './RenderFailure';
 
 /** Fills a parent whose `size` is known with a live render of `project`, under `children`. */
-export default function LivePixels({project, size, isTransparent, children}) {
+export default function LivePixels({
+  project,
+  size,
+  isTransparent,
+  isPaused,
+  children,
+}) {
   const {imageProps, status, showProject, retryRender} = useLiveRender(
     size,
     isTransparent,
+    isPaused,
   );
   useEffect(() => showProject(project), [project, showProject]);
   return (

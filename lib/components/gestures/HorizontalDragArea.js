@@ -8,6 +8,8 @@ import {
 } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
+import {createFrameThrottle} from './frame-throttle';
+
 /** A touch that first moves vertically is left to the enclosing scroll view. */
 const PAN_THRESHOLDS = {activeOffsetX: [-4, 4], failOffsetY: [-10, 10]};
 
@@ -32,8 +34,9 @@ export default function HorizontalDragArea({
   const handleTap = useLatestCallback((x) => onTap?.(x));
   const handleDragEnd = useLatestCallback(() => onDragEnd?.());
 
-  const panConfig = useMemo(
-    () => ({
+  const panConfig = useMemo(() => {
+    const {scheduleUpdate, flushUpdate} = createFrameThrottle();
+    return {
       ...PAN_THRESHOLDS,
       disableReanimated: true,
       testID,
@@ -45,11 +48,13 @@ export default function HorizontalDragArea({
         dragRef.current.handleMove = handleDragStart(dragRef.current.startX);
         dragRef.current.handleMove?.(x);
       },
-      onUpdate: ({x}) => dragRef.current.handleMove?.(x),
-      onDeactivate: handleDragEnd,
-    }),
-    [handleDragEnd, handleDragStart, handlePressIn, testID],
-  );
+      onUpdate: ({x}) => scheduleUpdate(() => dragRef.current.handleMove?.(x)),
+      onDeactivate() {
+        flushUpdate();
+        handleDragEnd();
+      },
+    };
+  }, [handleDragEnd, handleDragStart, handlePressIn, testID]);
   const tapConfig = useMemo(
     () => ({
       ...TAP_THRESHOLDS,

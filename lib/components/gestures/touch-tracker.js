@@ -4,6 +4,7 @@ import {
   getMidpoint,
   subtractVectors,
 } from '../../math/vector';
+import {createFrameThrottle} from './frame-throttle';
 
 /** A touch that moves less than this many points is a tap. */
 const TAP_TOLERANCE = 4;
@@ -23,7 +24,8 @@ const TAP_TOLERANCE = 4;
  * @typedef {object} TouchListeners
  * @property {() => void} [onBegin] The first pointer is down.
  * @property {(points: Point[]) => ((motion: Motion) => void) | null} onDragStart The number of pointers
- *   changed. Returns the function that receives their motion.
+ *   changed. Returns the function that receives their motion, once for each animation frame. The
+ *   pointer that remains of a pinch starts no drag.
  * @property {(point: Point) => void} [onTap]
  * @property {() => void} [onEnd] The last pointer is up, or the system took the touches.
  */
@@ -52,6 +54,7 @@ function getMotion([startFirst, startSecond], [first, second]) {
  */
 export function createTouchTracker(getListeners) {
   const pointsById = new Map();
+  const {scheduleUpdate, flushUpdate} = createFrameThrottle();
   let startPoints = [];
   let handleMotion = null;
   let isActive = false;
@@ -65,6 +68,7 @@ export function createTouchTracker(getListeners) {
   }
 
   function endGesture() {
+    flushUpdate();
     pointsById.clear();
     if (isActive) {
       isActive = false;
@@ -74,6 +78,7 @@ export function createTouchTracker(getListeners) {
 
   return {
     onTouchesDown({changedTouches}) {
+      flushUpdate();
       changedTouches.forEach(({id, x, y}) => pointsById.set(id, {x, y}));
       isTap = !isActive && pointsById.size === 1;
       if (!isActive) {
@@ -92,19 +97,22 @@ export function createTouchTracker(getListeners) {
       const motion = getMotion(startPoints, getPoints());
       isTap = isTap && getDistance(motion.from, motion.to) < TAP_TOLERANCE;
       if (!isTap) {
-        handleMotion?.(motion);
+        scheduleUpdate(() => handleMotion?.(motion));
       }
     },
     onTouchesUp({changedTouches}) {
+      flushUpdate();
       changedTouches.forEach(({id}) => pointsById.delete(id));
-      if (pointsById.size > 0) {
+      if (pointsById.size > 1) {
         restartMotion();
-        return;
+      } else if (pointsById.size === 1) {
+        handleMotion = null;
+      } else {
+        if (isActive && isTap) {
+          getListeners().onTap?.(startPoints[0]);
+        }
+        endGesture();
       }
-      if (isActive && isTap) {
-        getListeners().onTap?.(startPoints[0]);
-      }
-      endGesture();
     },
     onTouchesCancel: endGesture,
   };

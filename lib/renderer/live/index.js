@@ -35,11 +35,11 @@ export const INITIAL_LIVE_STATUS = {phase: 'accumulating', coverage: 'normal'};
  * renders within a display frame, and then sharpens on all workers until it has converged.
  * @param {import('../../workers/worker-pool').WorkerPool} workerPool
  * @param {object} listeners
- * @param {(image: LiveImage) => void} listeners.onImage
+ * @param {(image: LiveImage) => void} listeners.onFrame
  * @param {(status: LiveStatus) => void} listeners.onStatusChange
  * @returns {LiveRender}
  */
-export function createLiveRender(workerPool, {onImage, onStatusChange}) {
+export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
   const {renderDraft, resetDrafts} = createDraftRenderer(workerPool);
   const pauseController = createPauseController();
   let status = INITIAL_LIVE_STATUS;
@@ -59,7 +59,7 @@ export function createLiveRender(workerPool, {onImage, onStatusChange}) {
   function showRefinedResult({frame, exposure}) {
     resetDrafts(exposure);
     updateStatus({coverage: exposure.coverage});
-    onImage({frame, scene: latestScene, blendMs: 0});
+    onFrame({frame, scene: latestScene, blendMs: 0});
   }
 
   async function runRefinement(scene, draft) {
@@ -87,7 +87,7 @@ export function createLiveRender(workerPool, {onImage, onStatusChange}) {
     try {
       const draft = await renderDraft(scene);
       if (latestScene) {
-        onImage({frame: draft.frame, scene, blendMs: 0});
+        onFrame({frame: draft.frame, scene, blendMs: 0});
       }
       if (scene === latestScene) {
         runRefinement(scene, draft);

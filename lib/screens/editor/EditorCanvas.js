@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector, useStore} from 'react-redux';
 
-import {TopScrim} from '../../components';
-import {useLiveRender, useServices} from '../../hooks';
+import {LiveImage, TopScrim} from '../../components';
+import {useLiveRender} from '../../hooks';
 import {selectDisplayedProject, selectProject} from '../../store/editor';
 import {sizes, spacing} from '../../theme';
 import StartThumbnail from './canvas/StartThumbnail';
@@ -50,7 +50,6 @@ export default function EditorCanvas({
   isSheetOpen,
   onExit,
 }) {
-  const {PixelView} = useServices();
   const insets = useSafeAreaInsets();
   const background = useSelector((state) => selectProject(state).background);
   const [isViewMode, setIsViewMode] = useState(false);
@@ -71,7 +70,7 @@ export default function EditorCanvas({
     hasHint: hint !== null,
     messageHeight,
   });
-  const {pixelViewRef, status, retryRender} = useCanvasRender(size);
+  const {imageProps, status, retryRender} = useCanvasRender(size);
   const layerStyle = [
     StyleSheet.absoluteFill,
     {left: -coveredWidth / 2, right: coveredWidth / 2},
@@ -80,8 +79,9 @@ export default function EditorCanvas({
   return (
     <View style={[StyleSheet.absoluteFill, {backgroundColor: background}]}>
       <View style={layerStyle}>
-        <StartThumbnail size={size} />
-        <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
+        <LiveImage {...imageProps}>
+          <StartThumbnail size={size} />
+        </LiveImage>
       </View>
       <TopScrim background={background} />
       <View style={layerStyle}>

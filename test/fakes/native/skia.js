@@ -5,7 +5,6 @@ export const Canvas = 'SkiaCanvas';
 export const Image = 'SkiaImage';
 export const AlphaType = {Unpremul: 'Unpremul'};
 export const ColorType = {RGBA_8888: 'RGBA_8888'};
-export const FilterMode = {Linear: 'Linear'};
 
 function createDisposable(fields) {
   return {

@@ -7,6 +7,11 @@ const {isWorkletFunction} = jest.requireActual('react-native-worklets');
 
 const runtimes = [];
 
+// Every Hermes runtime has this global.
+globalThis.gc = jest.fn();
+
+export const removeSerializableMapping = jest.fn();
+
 /** The library delivers class instances and objects without a prototype as `undefined`. */
 function assertSerializable(value) {
   if (

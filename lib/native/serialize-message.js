@@ -1,0 +1,33 @@
+import {
+  createSerializable,
+  removeSerializableMapping,
+} from 'react-native-worklets';
+
+/** Returns whether `value` is or holds a typed array. */
+function removeBufferMappings(value) {
+  if (typeof value !== 'object' || value === null) {
+    return false;
+  }
+  const hasBuffer =
+    ArrayBuffer.isView(value) ||
+    Object.values(value).filter(removeBufferMappings).length > 0;
+  if (hasBuffer) {
+    removeSerializableMapping(value);
+  }
+  return hasBuffer;
+}
+
+/**
+ * Copies `message` into native memory, for another runtime to read.
+ *
+ * Worklets caches each copy in a WeakMap. Hermes does not count the copy's bytes, and frees a
+ * WeakMap's values only in a full collection, so cached buffers would pile up. Without their cache
+ * entries, the next young collection frees them.
+ * @param {object | null} message
+ * @returns {import('react-native-worklets').SerializableRef}
+ */
+export function serializeMessage(message) {
+  const serializable = createSerializable(message);
+  removeBufferMappings(message);
+  return serializable;
+}
