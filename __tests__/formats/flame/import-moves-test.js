@@ -139,7 +139,10 @@ describe('variations', () => {
       'pre_gaussian_blur="1"',
       [buildBend('gaussian_blur', 1, {}, 'pre'), buildBend('linear', 0)],
     ],
-    ['split="1" split_xsize="2"', [buildBend('split2', 1, {xsize: 2, ysize: 0})]],
+    [
+      'split="1" split_xsize="2"',
+      [buildBend('split2', 1, {xsize: 2, ysize: 0})],
+    ],
     ['var1="3"', [buildBend('swirl', 1)]],
     ['var="0 0.5"', [buildBend('sinusoidal', 0.5)]],
     ['name="7"', [buildBend('linear', 0)]],

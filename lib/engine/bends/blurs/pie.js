@@ -7,7 +7,7 @@ export default {
   summary: 'Paints a wheel of slices.',
   description:
     'Replaces the picture with slices of light around a bright hub. Thin slices look like a sparkle, and thick ones like a windmill.',
-  defaultAmount: 0.5,
+  defaultAmount: 0.6,
   parameters: [
     {
       name: 'slices',

@@ -7,7 +7,7 @@ export default {
   summary: 'Paints a solid star.',
   description:
     'Replaces the picture with a star of light, which the other Moves repeat in every size. A lower Fullness makes its points thinner.',
-  defaultAmount: 0.4,
+  defaultAmount: 0.5,
   parameters: [
     {
       name: 'power',

@@ -5,7 +5,7 @@ export default {
   summary: 'Sweeps it to one side in field lines.',
   description:
     'Draws the picture out of one point and sweeps it to the right in widening arcs. Amount also sets how much of the picture lies between the two poles.',
-  defaultAmount: 0.5,
+  defaultAmount: 0.3,
   parameters: [
     {name: 'spread', label: 'Spread', min: -2, max: 2, defaultValue: 0},
   ],

@@ -5,7 +5,7 @@ export default {
   summary: 'Unrolls it into a long scroll.',
   description:
     'Unrolls the picture into a level band and keeps small shapes true. The center trails off to the left without end.',
-  defaultAmount: 0.5,
+  defaultAmount: 0.7,
   parameters: [],
   flame: {aliases: [{name: 'log_apo'}], neutralParams: {base: Math.E}},
   applyBend(input, output, start, end, {amount}) {

@@ -5,7 +5,7 @@ export default {
   summary: 'Turns one half inside out.',
   description:
     'Leaves the left half of the picture as it is and reflects the right half in a silver ball, as Spherical does.',
-  defaultAmount: 1,
+  defaultAmount: 0.7,
   parameters: [],
   flame: {isPlugin: true},
   applyBend(input, output, start, end, {amount}) {

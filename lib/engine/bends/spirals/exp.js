@@ -5,7 +5,7 @@ export default {
   summary: 'Fans it out around the center.',
   description:
     'Opens the picture like a hand fan and keeps small shapes true. Make the frame taller to close the fan into a full circle.',
-  defaultAmount: 0.7,
+  defaultAmount: 0.4,
   parameters: [],
   applyBend(input, output, start, end, {amount}) {
     const {cos, exp, sin} = Math;

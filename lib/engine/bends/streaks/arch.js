@@ -2,9 +2,9 @@
 export default {
   type: 'arch',
   label: 'Arch',
-  summary: 'Draws two arches of fine thread.',
+  summary: 'Draws a sweep of fine thread.',
   description:
-    'Replaces the picture with a thin arch that the other Moves repeat as threads. Amount sets its size and how much is drawn: at 2 there are two whole arches.',
+    'Replaces the picture with two thin arcs that the other Moves repeat as threads. Amount sets its size and how much is drawn: at 2 there are four arcs.',
   defaultAmount: 1,
   parameters: [],
   isNonlinearInAmount: true,

@@ -5,7 +5,7 @@ export default {
   summary: 'Sweeps it into a propeller.',
   description:
     'Flattens the picture onto a diagonal and sweeps its two ends around the center, like spinning blades. A larger frame sweeps them farther.',
-  defaultAmount: 1,
+  defaultAmount: 0.8,
   parameters: [],
   isNonlinearInAmount: true,
   isStochastic: true,

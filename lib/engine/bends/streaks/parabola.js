@@ -4,7 +4,7 @@ export default {
   label: 'Parabola',
   summary: 'Sprays it into a soft arrowhead.',
   description:
-    'Sprays the picture into a misty dome that points to the right and is brightest along its base.',
+    'Sprays the picture into a misty wedge that points to the right and is brightest along its base.',
   defaultAmount: 1,
   parameters: [
     {name: 'height', label: 'Length', min: -2, max: 2, defaultValue: 1.2},

@@ -19,7 +19,8 @@ export default {
       const x = inputX[index];
       const y = inputY[index];
       const scale =
-        (amount * amount * tan(PI * amount * random())) / (x * x + y * y + EPSILON);
+        (amount * amount * tan(PI * amount * random())) /
+        (x * x + y * y + EPSILON);
       outputX[index] += scale * cos(x);
       outputY[index] += scale * sin(y);
     }

@@ -4,7 +4,7 @@ export default {
   label: 'Secant',
   summary: 'Hangs it in long curtains.',
   description:
-    'Presses the middle of the picture into a bowl and stretches the outer parts into upright streaks. Works best with a large frame.',
+    'Presses the middle of the picture into an arch and stretches the outer parts into upright streaks. Works best with a large frame.',
   defaultAmount: 1.2,
   parameters: [],
   isNonlinearInAmount: true,

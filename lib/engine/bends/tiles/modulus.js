@@ -7,8 +7,8 @@ export default {
     'Whatever leaves a box around the center comes back in from the opposite side, so the whole picture is layered into one tile.',
   defaultAmount: 1,
   parameters: [
-    {name: 'x', label: 'Reach x', min: 0.05, max: 2, defaultValue: 0.45},
-    {name: 'y', label: 'Reach y', min: 0.05, max: 2, defaultValue: 0.45},
+    {name: 'x', label: 'Reach x', min: 0.05, max: 2, defaultValue: 0.6},
+    {name: 'y', label: 'Reach y', min: 0.05, max: 2, defaultValue: 0.6},
   ],
   applyBend(input, output, start, end, {amount, params}) {
     const {x: inputX, y: inputY} = input;

@@ -4,7 +4,7 @@ import {createQuotientFormula} from './complex-quotient';
 export default {
   type: 'cos',
   label: 'Cos',
-  summary: 'Folds it over into a fish tail.',
+  summary: 'Folds it over into a kite.',
   description:
     'Doubles the picture over around a point on the right and flares the rest out to the left. A wide frame wraps it around a second point.',
   defaultAmount: 0.8,

@@ -10,5 +10,8 @@ export default {
   defaultAmount: 0.5,
   parameters: [],
   // flam3 defines the variation as the conjugate of coth z.
-  applyBend: createQuotientFormula('cosine', 'sine', {isHyperbolic: true, isConjugated: true}),
+  applyBend: createQuotientFormula('cosine', 'sine', {
+    isHyperbolic: true,
+    isConjugated: true,
+  }),
 };

@@ -7,7 +7,7 @@ export default {
   summary: 'Gathers it at the top and bottom.',
   description:
     'Pulls the top and the bottom of the picture into two bright poles and swells the sides, like the lines on a globe.',
-  defaultAmount: 0.9,
+  defaultAmount: 0.7,
   parameters: [],
   applyBend: createQuotientFormula('sine', 'cosine'),
 };
