@@ -3,12 +3,13 @@ import {getImageWorkSize} from '../../lib/renderer/render-image';
 import {buildProject} from '../../test/builders/project';
 
 const SLOW_PROJECT = buildProject({moveCount: 12});
-const OPTIONS = {isEveryCopyPlotted: false};
+const OPTIONS = {};
 
 /** Two workers that make 1,000 samples in 1 ms, or in 4 ms for `SLOW_PROJECT`. */
 function createFixedRatePool(closeSession = () => {}) {
-  const sendRequest = async ({project}) => ({
-    batch: {sampleCount: 1000},
+  const sendRequest = async ({project, stream}) => ({
+    streams: [{sampleCount: 0}],
+    stream: stream && {sampleCount: stream.sampleCount + 1000},
     durationMs: project === SLOW_PROJECT ? 4 : 1,
   });
   return {

@@ -51,7 +51,7 @@ describe('for a project with an unknown bend', () => {
   }
 
   beforeAll(() => {
-    result = runRender(JSON.stringify(buildProjectWithBend('crackle')));
+    result = runRender(JSON.stringify(buildProjectWithBend('maze')));
   });
 
   it("writes the same PNG on threads as the app's job does in process", async () => {
@@ -65,7 +65,7 @@ describe('for a project with an unknown bend', () => {
   });
 
   it('prints the import warning to standard error', () => {
-    expect(result.stderr).toMatch(/^warning: Move 1 uses “crackle”/);
+    expect(result.stderr).toMatch(/^warning: Move 1 uses “maze”/);
   });
 });
 

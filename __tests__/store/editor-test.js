@@ -160,9 +160,9 @@ describe('bends', () => {
 
       store.dispatch(addBend({targetId: 'move-1', type}));
 
-      expect(
-        renderSmallFrame(selectProject(store.getState())).exposure.coverage,
-      ).toBe('normal');
+      expect(renderSmallFrame(selectProject(store.getState())).coverage).toBe(
+        'normal',
+      );
     },
   );
 });

@@ -24,15 +24,30 @@ const MIN_VIEWPORT_HEIGHT = 0.1;
 
 /**
  * @param {Size} size
- * @returns {{x: number, y: number, side: number}} Center and side of the square that every size
- *   and aspect ratio shows.
+ * @returns {{x: number, y: number, width: number, height: number}} The center and the size of the
+ *   viewport.
  */
-export function getCentralSquare({width, height, viewport = FULL_VIEWPORT}) {
+export function getViewportRectangle({
+  width,
+  height,
+  viewport = FULL_VIEWPORT,
+}) {
   return {
     x: width / 2,
     y: (height * (viewport.top + viewport.bottom)) / 2,
-    side: Math.min(width, height * (viewport.bottom - viewport.top)),
+    width,
+    height: height * (viewport.bottom - viewport.top),
   };
+}
+
+/**
+ * @param {Size} size
+ * @returns {{x: number, y: number, side: number}} The center and the side of the square that every
+ *   size and aspect ratio shows.
+ */
+export function getCentralSquare(size) {
+  const {x, y, width, height} = getViewportRectangle(size);
+  return {x, y, side: Math.min(width, height)};
 }
 
 /**

@@ -1,97 +1,120 @@
-import {getCentralSquare} from './camera';
+import {createViewAffine, getCentralSquare} from './camera';
 
-/** Cells along each side of the grid that covers the image's central square. */
-export const DENSITY_GRID_SIZE = 128;
+/** The cells along each side of the grid that covers the exposure view. */
+const GRID_SIDE = 128;
 
-/** Hits after which the grid's maximum is stable, so that further samples need not be counted. */
-export const DENSITY_HIT_QUOTA = 2 ** 21;
-
-/** Counts are expressed as if the central square held this many samples for each pixel. */
+/** Counts are expressed as if the exposure view held this many samples for each pixel. */
 export const REFERENCE_DENSITY = 8;
 
-/** A typical `maxCount`, for a picture that lies wholly outside the central square. */
+/** A typical `maxCount`, for an exposure view that holds no sample. */
 const DEFAULT_MAX_COUNT = 256;
 
-/** A dot can straddle the corner of four cells. */
-const MAX_DOT_CELL_COUNT = 4;
-
 /**
- * @typedef {object} DensityGrid
- * @property {Uint32Array} cells Hits of each cell.
- * @property {number} hitCount Sum of `cells`.
- * @property {number} sampleCount Samples that were tested against the grid.
+ * @typedef {object} ExposureGrid
+ * @property {Uint32Array} counts The hits of each cell.
+ * @property {number} hitCount The sum of `counts`.
+ * @property {number} sampleCount The samples that were tested against the grid.
  */
 
 /**
- * What the tone mapper needs to make brightness independent of size and pass count.
+ * What the tone mapping needs to make a point's color independent of the camera, the size and the
+ * number of samples.
  * @typedef {object} Exposure
  * @property {number} countScale Converts a pixel's samples to the reference density.
  * @property {number} maxCount The densest cell, at the reference density.
- * @property {'normal' | 'empty' | 'collapsed'} coverage `collapsed` means a single dot.
  */
 
-/** @returns {DensityGrid} */
-export function createDensityGrid() {
-  return {
-    cells: new Uint32Array(DENSITY_GRID_SIZE ** 2),
-    hitCount: 0,
-    sampleCount: 0,
-  };
+/** @returns {ExposureGrid} */
+export function createExposureGrid() {
+  return {counts: new Uint32Array(GRID_SIDE ** 2), hitCount: 0, sampleCount: 0};
 }
 
 /**
- * @param {DensityGrid} grid
- * @param {import('./sample-batch').SampleBatch} batch
+ * @param {import('./camera').Camera} exposureView
+ * @returns {import('./sampling/plotter').PlotTarget}
  */
-export function addDensityRecords(grid, {densityRecords, densitySampleCount}) {
-  const {cells} = grid;
-  const recordCount = densityRecords.length;
-  for (let index = 0; index < recordCount; index++) {
-    cells[densityRecords[index] >>> 8]++;
-  }
-  grid.hitCount += recordCount;
-  grid.sampleCount += densitySampleCount;
+export function createExposureTarget(exposureView) {
+  const size = {width: GRID_SIDE, height: GRID_SIDE};
+  return {...size, affine: createViewAffine(exposureView, size)};
 }
 
-function summarizeCells(cells) {
-  const cellCount = cells.length;
-  let maxCellHitCount = 0;
-  let litCellCount = 0;
+/**
+ * @param {ExposureGrid} grid
+ * @param {import('./sampling/plotter').Plot} plot
+ */
+export function addExposurePlot(grid, {records, sampleCount}) {
+  const {counts} = grid;
+  const recordCount = records.length;
+  for (let index = 0; index < recordCount; index++) {
+    counts[records[index] >>> 8]++;
+  }
+  grid.hitCount += recordCount;
+  grid.sampleCount += sampleCount;
+}
+
+/** Returns the number of cells that have each nonzero count, by count. */
+function countFrequencies(counts) {
+  const cellCount = counts.length;
+  let maxCount = 0;
   for (let index = 0; index < cellCount; index++) {
-    const hitCount = cells[index];
-    if (hitCount > 0) {
-      litCellCount++;
-      if (hitCount > maxCellHitCount) {
-        maxCellHitCount = hitCount;
-      }
+    if (counts[index] > maxCount) {
+      maxCount = counts[index];
     }
   }
-  return {maxCellHitCount, litCellCount};
+  const frequencies = new Uint16Array(maxCount + 1);
+  for (let index = 0; index < cellCount; index++) {
+    if (counts[index] > 0) {
+      frequencies[counts[index]]++;
+    }
+  }
+  return frequencies;
+}
+
+/**
+ * Estimates the expected hits of the densest cell. The largest count overestimates them when hits
+ * are few, which would darken the image. The ratio of two consecutive factorial moments has no such
+ * bias under Poisson noise, and approaches the largest count as its order grows with the hits.
+ * @param {Uint32Array} counts At least one is nonzero.
+ * @returns {number}
+ */
+export function estimatePeakCount(counts) {
+  const frequencies = countFrequencies(counts);
+  const maxCount = frequencies.length - 1;
+  const order = Math.floor(Math.sqrt(maxCount));
+  let weight = 1;
+  let weightSum = 0;
+  let weightedSum = 0;
+  for (let count = maxCount; weight > Number.EPSILON; count--) {
+    weightSum += weight * frequencies[count];
+    weightedSum += weight * frequencies[count] * (count - order);
+    weight *= (count - order) / count;
+  }
+  return weightedSum / weightSum;
 }
 
 /**
  * @param {import('./histogram').Histogram} histogram
- * @returns {Exposure} Its `countScale` and `maxCount` are equal for all bands of an image.
+ * @returns {Exposure} It is equal for all bands of an image.
  */
-export function measureExposure({band, densityGrid, sampleCount, recordCount}) {
-  const referenceHitCount =
-    REFERENCE_DENSITY * getCentralSquare(band).side ** 2;
-  if (densityGrid.hitCount === 0) {
-    return {
-      countScale: referenceHitCount / Math.max(1, sampleCount),
-      maxCount: DEFAULT_MAX_COUNT,
-      coverage: recordCount === 0 ? 'empty' : 'normal',
-    };
+export function measureExposure({
+  project,
+  band,
+  attractor,
+  exposureGrid,
+  sampleCount,
+}) {
+  const {counts, hitCount} = exposureGrid;
+  const viewSide =
+    (getCentralSquare(band).side * project.camera.zoom) /
+    attractor.exposureView.zoom;
+  const countScale =
+    (REFERENCE_DENSITY * viewSide ** 2) / Math.max(1, sampleCount);
+  if (hitCount === 0) {
+    return {countScale, maxCount: DEFAULT_MAX_COUNT};
   }
-  const {maxCellHitCount, litCellCount} = summarizeCells(densityGrid.cells);
-  const hitCount =
-    (sampleCount * densityGrid.hitCount) / densityGrid.sampleCount;
-  const meanCellHitCount = densityGrid.hitCount / densityGrid.cells.length;
-  const isCollapsed =
-    litCellCount <= MAX_DOT_CELL_COUNT && hitCount > recordCount / 2;
+  const relativePeak = (estimatePeakCount(counts) * counts.length) / hitCount;
   return {
-    countScale: referenceHitCount / hitCount,
-    maxCount: (REFERENCE_DENSITY * maxCellHitCount) / meanCellHitCount,
-    coverage: isCollapsed ? 'collapsed' : 'normal',
+    countScale: (countScale * exposureGrid.sampleCount) / hitCount,
+    maxCount: REFERENCE_DENSITY * Math.max(1, relativePeak),
   };
 }

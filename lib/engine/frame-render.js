@@ -1,80 +1,114 @@
-import {getBurnInRoundCount} from './burn-in';
-import {DENSITY_HIT_QUOTA, measureExposure} from './exposure';
-import {addBatch, createHistogram} from './histogram';
-import {createFullBand} from './plotter';
-import {getSamplesPerRound, sampleBatch} from './sample-batch';
-import {createStream, getRemainingBurnIn} from './sampler';
-import {createTone, toneMapRows} from './tone-mapping';
+import {measureCoverage} from './coverage';
+import {measureExposure} from './exposure';
+import {addBatch, createBand, createHistogram} from './histogram';
+import {
+  createRowExtractor,
+  renderRows,
+  summarizeHistogram,
+} from './render-rows';
+import {sampleBatch} from './sampling/sample-batch';
+import {createStreams} from './sampling/stream';
+import {getToneSettings} from './tone';
+
+/** Bounds the memory of the records. */
+const MAX_BATCH_SAMPLE_COUNT = 2 ** 18;
+
+/** The longer side and the samples of the image on which a visible fraction is measured. */
+const PROBE_SIDE = 64;
+const PROBE_SAMPLE_COUNT = 2 ** 15;
 
 /**
- * The density grid's hit quota as a share of the samples, when the caller supplies `maxCount`. The
- * grid then yields only `countScale`, which needs few hits.
+ * @typedef {object} SamplingOptions
+ * @property {number} width
+ * @property {number} height
+ * @property {import('./camera').Viewport} [viewport]
+ * @property {number} sampleCount
+ * @property {import('./sampling/stream').Stream} [stream] From an earlier result for a similar
+ *   project. It saves the burn-in.
+ * @property {number} [seed]
+ * @property {boolean} [isSingleCopy] Makes each sample one iteration, whatever the symmetry.
  */
-const REDUCED_DENSITY_SHARE = 1 / 8;
 
 /**
- * Samples a small image in one call, on the current thread, plotting every symmetric copy.
+ * Runs the first two stages in one call, on the current thread.
  * @param {import('../project/types').Project} project
- * @param {object} options
- * @param {number} options.width
- * @param {number} options.height
- * @param {import('./camera').Viewport} [options.viewport]
- * @param {number} options.sampleCount Rounded up to whole rounds.
- * @param {import('./sampler').Stream} [options.stream] A stream to continue. Defaults to a new one.
- * @param {number} [options.densityHitQuota]
- * @returns {{histogram: import('./histogram').Histogram, stream: import('./sampler').Stream}}
+ * @param {SamplingOptions} options
+ * @returns {{histogram: import('./histogram').Histogram, stream: import('./sampling/stream').Stream}}
  */
 export function sampleHistogram(project, options) {
-  const {sampleCount, densityHitQuota = DENSITY_HIT_QUOTA} = options;
-  const band = createFullBand(options);
-  const roundCount = Math.ceil(sampleCount / getSamplesPerRound(project, true));
-  const initialStream =
-    options.stream ?? createStream(0, getBurnInRoundCount(sampleCount));
-  const {batch, stream} = sampleBatch({
+  const {sampleCount} = options;
+  const band = createBand(options);
+  let [stream] = createStreams(project, options);
+  const histogram = createHistogram({
     project,
-    stream: initialStream,
     band,
-    roundCount: roundCount + getRemainingBurnIn(initialStream),
-    densityHitQuota,
-    isEveryCopyPlotted: true,
+    attractor: stream.attractor,
   });
-  const histogram = createHistogram(band, project.palette);
-  addBatch(histogram, batch);
+  while (stream.sampleCount < sampleCount) {
+    const result = sampleBatch({
+      project,
+      stream,
+      band,
+      sampleCount: Math.min(
+        sampleCount - stream.sampleCount,
+        MAX_BATCH_SAMPLE_COUNT,
+      ),
+      hasBloom: project.bloom > 0,
+    });
+    addBatch(histogram, result.batch);
+    stream = result.stream;
+  }
   return {histogram, stream};
 }
 
 /**
- * Renders a small image in one call, on the current thread.
+ * Samples a small image for analysis, on the current thread.
  * @param {import('../project/types').Project} project
- * @param {object} options Those of `sampleHistogram`, and:
- * @param {number} [options.maxCount] Replaces the estimate, which is noisy with few samples.
- * @param {boolean} [options.isFiltered]
- * @param {boolean} [options.isTransparent]
- * @returns {{frame: import('../service-types').Frame, exposure: import('./exposure').Exposure,
- *   stream: import('./sampler').Stream}}
+ * @param {SamplingOptions} options
+ * @returns {{sums: Uint32Array, sampleCount: number, visibleFraction: number,
+ *   exposure: import('./exposure').Exposure}} `sums` holds the summed red, green and blue, and the
+ *   count, of each pixel.
+ */
+export function sampleImage(project, options) {
+  const {histogram} = sampleHistogram(project, options);
+  return {
+    sums: histogram.sums.values,
+    sampleCount: histogram.sampleCount,
+    visibleFraction: measureCoverage(histogram).visibleFraction,
+    exposure: measureExposure(histogram),
+  };
+}
+
+/**
+ * @param {import('../project/types').Project} project
+ * @param {import('./camera').Size} size Only its aspect ratio matters.
+ * @returns {number} The fraction of the samples that are plotted in an image of `size`.
+ */
+export function measureVisibleFraction(project, {width, height}) {
+  const scale = PROBE_SIDE / Math.max(width, height);
+  return sampleImage(project, {
+    width: Math.ceil(scale * width),
+    height: Math.ceil(scale * height),
+    sampleCount: PROBE_SAMPLE_COUNT,
+  }).visibleFraction;
+}
+
+/**
+ * Runs every stage for a small image in one call, on the current thread.
+ * @param {import('../project/types').Project} project
+ * @param {SamplingOptions & {isTransparent?: boolean}} options
+ * @returns {{frame: import('../service-types').Frame, coverage: import('./coverage').Coverage,
+ *   visibleFraction: number, stream: import('./sampling/stream').Stream}}
  */
 export function renderFrameSync(project, options) {
-  const {width, height, sampleCount, maxCount, isFiltered, isTransparent} =
-    options;
-  const {histogram, stream} = sampleHistogram(project, {
-    ...options,
-    densityHitQuota: maxCount
-      ? Math.ceil(REDUCED_DENSITY_SHARE * sampleCount)
-      : DENSITY_HIT_QUOTA,
-  });
-  const exposure = measureExposure(histogram);
-  const tone = createTone(
-    project,
-    {
-      countScale: exposure.countScale,
-      maxCount: maxCount ?? exposure.maxCount,
-    },
-    isTransparent,
+  const {width, height, isTransparent} = options;
+  const {histogram, stream} = sampleHistogram(project, options);
+  const summary = summarizeHistogram(histogram);
+  const extractRows = createRowExtractor(
+    histogram,
+    summary,
+    getToneSettings(project, isTransparent),
   );
-  const pixels = toneMapRows(histogram, tone, {
-    startRow: 0,
-    endRow: height,
-    isFiltered,
-  });
-  return {frame: {width, height, pixels}, exposure, stream};
+  const pixels = renderRows(extractRows(histogram.band));
+  return {frame: {width, height, pixels}, ...summary.status, stream};
 }

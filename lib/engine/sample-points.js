@@ -1,6 +1,6 @@
 import {applyAffine} from '../math/affine';
 import {PALETTE_SIZE} from './palette';
-import {createSampler, createStream} from './sampler';
+import {createSampler, createSamplerState} from './sampling/sampler';
 
 const BURN_IN_ROUND_COUNT = 28;
 const SAMPLED_ROUND_COUNT = 8;
@@ -8,27 +8,36 @@ const SAMPLED_ROUND_COUNT = 8;
 /** @typedef {import('../math/affine').Point & {colorIndex: number}} ColoredPoint */
 
 /**
+ * @param {import('./sampling/sampler').Sampler} sampler
+ * @param {number} roundCount
+ * @returns {ColoredPoint[]} The points that the next `roundCount` rounds plot, in world coordinates.
+ */
+export function collectPoints(sampler, roundCount) {
+  const worldPoints = [];
+  function addSamples({points, affine, color, isHidden, start, end}) {
+    for (let index = start; index < end; index++) {
+      const {x, y} = applyAffine(affine, {
+        x: points.x[index],
+        y: points.y[index],
+      });
+      if (!isHidden[index] && Number.isFinite(x + y)) {
+        worldPoints.push({x, y, colorIndex: color[index] / PALETTE_SIZE});
+      }
+    }
+  }
+  for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
+    sampler.runRounds();
+    sampler.visitSamples(addSamples, true);
+  }
+  return worldPoints;
+}
+
+/**
  * @param {import('../project/types').Project} project
  * @returns {ColoredPoint[]} The few thousand points that a short run plots, in world coordinates.
  */
 export function samplePoints(project) {
-  const sampler = createSampler(project, createStream(0, BURN_IN_ROUND_COUNT));
-  const points = [];
-  const collectPoints = ({x, y, color}, start, end, copyIndex) => {
-    const affine = sampler.copyAffines[copyIndex];
-    for (let index = start; index < end; index++) {
-      if (color[index] > 0 && Number.isFinite(x[index] + y[index])) {
-        const point = applyAffine(affine, {x: x[index], y: y[index]});
-        points.push({
-          x: point.x,
-          y: point.y,
-          colorIndex: color[index] / PALETTE_SIZE,
-        });
-      }
-    }
-  };
-  while (sampler.getStream().roundIndex < SAMPLED_ROUND_COUNT) {
-    sampler.runRound(collectPoints);
-  }
-  return points;
+  const sampler = createSampler(project, createSamplerState(project, 0));
+  sampler.runRounds(BURN_IN_ROUND_COUNT);
+  return collectPoints(sampler, SAMPLED_ROUND_COUNT);
 }

@@ -1,12 +1,15 @@
 /**
  * Below this count at the reference density, the curve is a straight line to 0. The gamma curve is
- * infinitely steep there, so the sparsest areas would otherwise brighten with every pass.
+ * infinitely steep there, and would turn the slightest trace of density into a visible haze.
  */
-export const LINEAR_COUNT_THRESHOLD = 0.5;
+export const LINEAR_COUNT_THRESHOLD = 0.05;
+
+/** The alpha that contrast leaves unchanged. */
+const CONTRAST_PIVOT = 0.5;
 
 /**
  * Evaluates alpha = (log(1 + count) · brightness / log(1 + maxCount)) ^ (1 / gamma).
- * @param {import('./tone-mapping').Tone} tone
+ * @param {Pick<import('./tone').Tone, 'countScale' | 'maxCount' | 'brightness' | 'gamma'>} tone
  * @param {number} sampleCount A pixel's samples, before `tone.countScale` is applied.
  * @returns {number} 0 or more. It exceeds 1 where the pixel is overexposed.
  */
@@ -17,4 +20,22 @@ export function computeAlpha(tone, sampleCount) {
   const intensity =
     (Math.log1p(curveCount) * brightness) / Math.log1p(maxCount);
   return intensity ** (1 / gamma) * (count / curveCount);
+}
+
+/**
+ * @param {number} alpha
+ * @param {number} contrast 1 is neutral.
+ * @returns {number} `alpha` after a power curve through `CONTRAST_PIVOT`.
+ */
+export function applyContrast(alpha, contrast) {
+  return CONTRAST_PIVOT * (alpha / CONTRAST_PIVOT) ** contrast;
+}
+
+/**
+ * An overexposed color is scaled back into range and then mixed with white, which keeps its hue.
+ * @param {number} overexposure The color's largest channel as a multiple of 255; at least 1.
+ * @returns {number} The fraction of white, from 0 at an `overexposure` of 1 toward 1.
+ */
+export function getHighlightWhiteness(overexposure) {
+  return 1 - overexposure ** -0.6;
 }

@@ -1,185 +1,151 @@
-import tinycolor from 'tinycolor2';
-
-import {filterGrain} from './grain-filter';
-import {readPixelSums} from './histogram';
-import {computeAlpha} from './tone-curve';
-
-/** Counts below this have their alpha cached, because `log` and `pow` are slow on Hermes. */
-const ALPHA_CACHE_SIZE = 4096;
-
-const TRANSPARENT_BACKGROUND = {r: 0, g: 0, b: 0, a: 0};
+import {antiAliasAlphas} from './anti-aliasing';
+import {createGrid} from './grid';
+import {applyContrast, computeAlpha, getHighlightWhiteness} from './tone-curve';
 
 /**
- * @typedef {object} Tone
- * @property {number} countScale See `Exposure`.
- * @property {number} maxCount See `Exposure`.
- * @property {number} brightness
- * @property {number} gamma
- * @property {{r: number, g: number, b: number, a: 0 | 1}} background
+ * The tone curve is interpolated in a table, because `log` and `pow` are slow on Hermes. Entry i is
+ * for the count (i / `TABLE_RESOLUTION`)² at the reference density.
  */
+const TABLE_RESOLUTION = 32;
+const TABLE_LENGTH = 768;
 
-/**
- * @typedef {object} RowSelection
- * @property {number} startRow A row of the image, inside the histogram's band.
- * @property {number} endRow Exclusive.
- * @property {number} [stride] Takes every `stride`th row and column.
- * @property {boolean} [isFiltered] Applies the grain filter. `stride` must then be 1, and the band
- *   must also hold the image's rows next to the selected ones.
- */
+/** The Rec. 709 weights of the channels. */
+const LUMA_WEIGHTS = {red: 0.2126, green: 0.7152, blue: 0.0722};
 
-/**
- * @typedef {object} ShadedRows
- * @property {number} width
- * @property {Uint8ClampedArray} pixels Premultiplied RGBA.
- * @property {Uint8ClampedArray} counts The samples of each pixel, up to 255.
- * @property {number} startRow Of the selected rows within `pixels`, which also holds the
- *   neighbors that the filter reads.
- * @property {number} endRow Exclusive.
- * @property {boolean} isFiltered
- * @property {Tone} tone
- */
+/** The light that a layer of black ink and of white ink transmits, so that every ink darkens. */
+const INK_TRANSMITTANCE_RANGE = {min: 0.03, max: 0.9};
 
-/**
- * @param {import('../project/types').Project} project
- * @param {{countScale: number, maxCount: number}} exposure
- * @param {boolean} [isTransparent]
- * @returns {Tone}
- */
-export function createTone(
-  project,
-  {countScale, maxCount},
-  isTransparent = false,
-) {
-  return {
-    countScale,
-    maxCount,
-    brightness: project.brightness,
-    gamma: project.gamma,
-    background: isTransparent
-      ? TRANSPARENT_BACKGROUND
-      : tinycolor(project.background).toRgb(),
-  };
-}
+/** A lighter ink is darkened toward this luma, so that dense areas in pale colors still read. */
+const MAX_INK_LUMA = 140;
 
-function createBackgroundPixels(pixelCount, {r, g, b, a}) {
-  const [word] = new Uint32Array(Uint8Array.of(r, g, b, 255 * a).buffer);
-  return new Uint8ClampedArray(new Uint32Array(pixelCount).fill(word).buffer);
-}
+/** The layers of ink at an alpha of 1. */
+const INK_LAYER_COUNT = 1.3;
 
-/** Returns the `width`, `pixels` and `counts` of `ShadedRows`. */
-function shadePixels(histogram, tone, {startRow, endRow, stride}) {
-  const {band, levels} = histogram;
-  const {background} = tone;
-  const {r: backgroundRed, g: backgroundGreen, b: backgroundBlue} = background;
-  const isTransparent = background.a === 0;
-  const columnCount = Math.ceil(band.width / stride);
-  const rowCount = Math.ceil((endRow - startRow) / stride);
-  const pixels = createBackgroundPixels(columnCount * rowCount, background);
-  const counts = new Uint8ClampedArray(columnCount * rowCount);
-  const alphaCache = new Float64Array(ALPHA_CACHE_SIZE);
-  const [words] = levels;
-  const sums = {};
-
-  let pixelOffset = 0;
-  for (let row = startRow; row < endRow; row += stride) {
-    const rowStart = band.width * (row - band.startRow);
-    const rowEnd = rowStart + band.width;
-    for (let pixelIndex = rowStart; pixelIndex < rowEnd; pixelIndex += stride) {
-      if (words[pixelIndex] > 0) {
-        const {count, red, green, blue} = readPixelSums(
-          levels,
-          pixelIndex,
-          sums,
-        );
-        counts[pixelOffset / 4] = count;
-        let alpha = count < ALPHA_CACHE_SIZE ? alphaCache[count] : 0;
-        if (alpha === 0) {
-          alpha = computeAlpha(tone, count);
-          if (count < ALPHA_CACHE_SIZE) {
-            alphaCache[count] = alpha;
-          }
-        }
-        const colorScale = alpha / count;
-        const backgroundScale = alpha < 1 ? 1 - alpha : 0;
-        pixels[pixelOffset] =
-          red * colorScale + backgroundRed * backgroundScale;
-        pixels[pixelOffset + 1] =
-          green * colorScale + backgroundGreen * backgroundScale;
-        pixels[pixelOffset + 2] =
-          blue * colorScale + backgroundBlue * backgroundScale;
-        if (isTransparent) {
-          pixels[pixelOffset + 3] = 255 * alpha;
-        }
+function computeAlphas({width, height, values}, tone) {
+  const getAlpha = (count) =>
+    applyContrast(computeAlpha(tone, count), tone.contrast);
+  const tableScale = tone.countScale * TABLE_RESOLUTION ** 2;
+  const table = new Float32Array(TABLE_LENGTH).map((_, index) =>
+    getAlpha(index ** 2 / tableScale),
+  );
+  const lastPosition = TABLE_LENGTH - 1;
+  const cellCount = width * height;
+  const alphas = new Float32Array(cellCount);
+  const {sqrt} = Math;
+  for (let index = 0; index < cellCount; index++) {
+    const count = values[4 * index + 3];
+    if (count > 0) {
+      const position = sqrt(count * tableScale);
+      if (position < lastPosition) {
+        const entryIndex = position | 0;
+        const entry = table[entryIndex];
+        alphas[index] =
+          entry + (position - entryIndex) * (table[entryIndex + 1] - entry);
+      } else {
+        alphas[index] = getAlpha(count);
       }
-      pixelOffset += 4;
     }
   }
-  return {width: columnCount, pixels, counts};
+  return alphas;
+}
+
+/** Writes the mean color times `alpha`. */
+function writeLight(output, offset, red, green, blue, alpha) {
+  const maxOfTwo = red > green ? red : green;
+  const overexposure = ((maxOfTwo > blue ? maxOfTwo : blue) * alpha) / 255;
+  let scale = alpha;
+  let white = 0;
+  if (overexposure > 1) {
+    const whiteness = getHighlightWhiteness(overexposure);
+    scale *= (1 - whiteness) / overexposure;
+    white = 255 * whiteness;
+  }
+  output[offset] = red * scale + white;
+  output[offset + 1] = green * scale + white;
+  output[offset + 2] = blue * scale + white;
+  output[offset + 3] = alpha < 1 ? alpha : 1;
+}
+
+const getLuma = (red, green, blue) =>
+  LUMA_WEIGHTS.red * red +
+  LUMA_WEIGHTS.green * green +
+  LUMA_WEIGHTS.blue * blue;
+
+/**
+ * Writes the most transparent color that looks, on white, like layers of ink in the mean color. By
+ * the Beer–Lambert law, each layer transmits the same fraction of the light.
+ */
+function writeInk(output, offset, red, green, blue, alpha) {
+  const {min, max} = INK_TRANSMITTANCE_RANGE;
+  const luma = getLuma(red, green, blue);
+  const scale =
+    ((max - min) / 255) *
+    (luma > MAX_INK_LUMA ? Math.sqrt(MAX_INK_LUMA / luma) : 1);
+  const layerCount = INK_LAYER_COUNT * alpha;
+  const redLight = (min + scale * red) ** layerCount;
+  const greenLight = (min + scale * green) ** layerCount;
+  const blueLight = (min + scale * blue) ** layerCount;
+  const transparency = Math.min(redLight, greenLight, blueLight);
+  output[offset] = 255 * (redLight - transparency);
+  output[offset + 1] = 255 * (greenLight - transparency);
+  output[offset + 2] = 255 * (blueLight - transparency);
+  output[offset + 3] = 1 - transparency;
+}
+
+/** Scales the mean color about its luma, as far as every channel stays in range, to keep the hue. */
+function addSaturation(writeColor, saturation) {
+  return (output, offset, red, green, blue, alpha) => {
+    const luma = getLuma(red, green, blue);
+    const minChannel = Math.min(red, green, blue);
+    const scale =
+      saturation * (luma - minChannel) > luma
+        ? luma / (luma - minChannel)
+        : saturation;
+    const gray = luma * (1 - scale);
+    const gain = Math.min(1, 255 / (gray + scale * Math.max(red, green, blue)));
+    writeColor(
+      output,
+      offset,
+      gain * (gray + scale * red),
+      gain * (gray + scale * green),
+      gain * (gray + scale * blue),
+      alpha,
+    );
+  };
 }
 
 /**
- * The first half of `toneMapRows`, which reads the histogram.
- * @param {import('./histogram').Histogram} histogram
- * @param {Tone} tone
- * @param {RowSelection} rows
- * @returns {ShadedRows}
+ * The fourth stage: converts density to color.
+ * @param {import('./grid').Grid} density
+ * @param {import('./tone').Tone} tone
+ * @returns {import('./grid').Grid} Premultiplied colors from 0 to 255, and alpha from 0 to 1.
  */
-export function shadeRows(
-  histogram,
-  tone,
-  {startRow, endRow, stride = 1, isFiltered = false},
-) {
-  const margin = isFiltered ? 1 : 0;
-  const firstRow = Math.max(startRow - margin, 0);
-  const sourceRows = {
-    startRow: firstRow,
-    endRow: Math.min(endRow + margin, histogram.band.height),
-    stride,
-  };
-  return {
-    ...shadePixels(histogram, tone, sourceRows),
-    startRow: startRow - firstRow,
-    endRow: endRow - firstRow,
-    isFiltered,
-    tone,
-  };
-}
-
-function unpremultiplyPixels(pixels) {
-  const {length} = pixels;
-  for (let offset = 0; offset < length; offset += 4) {
-    const alpha = pixels[offset + 3];
-    if (alpha > 0 && alpha < 255) {
-      const scale = 255 / alpha;
-      pixels[offset] *= scale;
-      pixels[offset + 1] *= scale;
-      pixels[offset + 2] *= scale;
+export function toneMapGrid(density, tone) {
+  const alphas = antiAliasAlphas(density, computeAlphas(density, tone));
+  const writeBlendedColor =
+    tone.blendMode === 'subtractive' ? writeInk : writeLight;
+  const writeColor =
+    tone.saturation === 1
+      ? writeBlendedColor
+      : addSaturation(writeBlendedColor, tone.saturation);
+  const colors = createGrid(density);
+  const {values} = density;
+  const output = colors.values;
+  const cellCount = alphas.length;
+  for (let index = 0; index < cellCount; index++) {
+    const alpha = alphas[index];
+    if (alpha > 0) {
+      const offset = 4 * index;
+      const scale = 1 / values[offset + 3];
+      writeColor(
+        output,
+        offset,
+        scale * values[offset],
+        scale * values[offset + 1],
+        scale * values[offset + 2],
+        alpha,
+      );
     }
   }
-}
-
-/**
- * The second half of `toneMapRows`, which any worker can run.
- * @param {ShadedRows} shadedRows
- * @returns {Uint8ClampedArray} RGBA with straight alpha.
- */
-export function finishRows(shadedRows) {
-  const pixels = shadedRows.isFiltered
-    ? filterGrain(shadedRows)
-    : shadedRows.pixels;
-  if (shadedRows.tone.background.a === 0) {
-    unpremultiplyPixels(pixels);
-  }
-  return pixels;
-}
-
-/**
- * Converts rows of `histogram` to colors.
- * @param {import('./histogram').Histogram} histogram
- * @param {Tone} tone
- * @param {RowSelection} rows
- * @returns {Uint8ClampedArray} RGBA with straight alpha.
- */
-export function toneMapRows(histogram, tone, rows) {
-  return finishRows(shadeRows(histogram, tone, rows));
+  return colors;
 }

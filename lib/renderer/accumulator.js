@@ -1,151 +1,135 @@
-import {BURN_IN_ROUND_RANGE} from '../engine/burn-in';
-import {DENSITY_HIT_QUOTA} from '../engine/exposure';
-import {getSamplesPerRound} from '../engine/sample-batch';
-import {createStream} from '../engine/sampler';
-import {WALKER_COUNT} from '../engine/walkers';
+import {createBand} from '../engine/histogram';
 import {
   requestAddBatch,
   requestCreateHistogram,
+  requestCreateStreams,
   requestSampleBatch,
   requestSampleIntoHistogram,
 } from '../workers/requests';
 import {createHistogramReader} from './histogram-reader';
 import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
-/** Fixed, so that the image does not depend on the number of workers. */
-const DEFAULT_STREAM_COUNT = 12;
+/** It is fixed, so that the image does not depend on the number of workers. */
+const PARALLEL_STREAM_COUNT = 12;
 
 /**
- * Drives one histogram. All workers sample, and the worker that holds the histogram adds their
- * batches. Call one method at a time, starting with `startBand`.
+ * Drives one histogram, which one worker holds. Call one method at a time, beginning with `start`.
  * @typedef {object} Accumulator
- * @property {(band: import('../engine/plotter').Band, options?: {isContinued: boolean}) =>
- *   Promise<void>} startBand Clears the histogram. The streams start again, so that every band
- *   sees the same samples, unless `isContinued`.
- * @property {(sampleCount: number) => Promise<void>} sampleUntil Samples until the band has seen
- *   `sampleCount` samples in all, rounded up to whole rounds.
- * @property {HistogramReader['readRows']} readRows Its options default to the band's.
- * @property {HistogramReader['readFrame']} readFrame Its options default to the band's.
+ * @property {(size: import('../engine/camera').Size | import('../engine/histogram').Band) =>
+ *   Promise<void>} start Clears the histogram. Every start is followed by the same samples.
+ * @property {(sampleCount: number, options?: {shouldStop?: () => boolean}) => Promise<void>}
+ *   sampleUntil Samples until the histogram has seen at least `sampleCount` samples in all. It
+ *   requests no more batches once `shouldStop` returns true.
+ * @property {HistogramReader['readRows']} readRows
+ * @property {HistogramReader['readFrame']} readFrame
  * @property {() => void} close Frees the histogram.
  */
 
 /** @typedef {import('./histogram-reader').HistogramReader} HistogramReader */
 
-/** Counts the stream's rounds from 0 again, but keeps its walkers and any remaining burn-in. */
-const resetRoundIndex = (stream) => ({
-  ...stream,
-  roundIndex: Math.min(stream.roundIndex, 0),
-});
-
 /**
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
- * @param {number} [options.burnInRoundCount]
  * @param {AbortSignal} [options.signal]
- * @param {number} [options.streamCount] At most this many workers sample at once.
- * @param {boolean} [options.isEveryCopyPlotted] Otherwise each iteration yields one sample.
- * @param {(iterationCount: number) => unknown} [options.onBatch] Awaited after each batch, with
- *   its iterations after the burn-in.
+ * @param {boolean} [options.isParallel] Whether every worker samples and filters. Otherwise the one
+ *   that holds the histogram does all the work, and no samples pass between workers.
+ * @param {boolean} [options.isSingleCopy] An iteration yields one sample, instead of one for each
+ *   symmetric copy.
+ * @param {(iterationCount: number, sampleCount: number) => unknown} [options.onBatch] Awaited after
+ *   each batch.
  * @returns {Accumulator}
  */
 export function createAccumulator(workerPool, project, options) {
-  const {
-    signal,
-    onBatch,
-    streamCount = DEFAULT_STREAM_COUNT,
-    burnInRoundCount = BURN_IN_ROUND_RANGE.max,
-    isEveryCopyPlotted = false,
-  } = options;
+  const {signal, onBatch, isParallel = true, isSingleCopy} = options;
+  const streamCount = isParallel ? PARALLEL_STREAM_COUNT : 1;
+  const hasOtherWorkers = isParallel && workerPool.workerCount > 1;
   const session = workerPool.openSession(signal);
-  const reader = createHistogramReader(workerPool, project, {session, signal});
-  const samplesPerRound = getSamplesPerRound(project, isEveryCopyPlotted);
+  const reader = createHistogramReader(workerPool, session, {
+    isParallel: hasOtherWorkers,
+    signal,
+  });
 
   let samplesPerRequest = INITIAL_SAMPLE_COUNT;
   let band;
+  let initialStreams;
   let streams;
-  let densityHitQuotas;
   let failure = null;
 
-  async function startBand(nextBand, {isContinued = false} = {}) {
-    band = nextBand;
-    streams =
-      isContinued && streams
-        ? streams.map(resetRoundIndex)
-        : Array.from({length: streamCount}, (_, seed) =>
-            createStream(seed, burnInRoundCount),
-          );
-    densityHitQuotas = streams.map(() =>
-      Math.ceil(DENSITY_HIT_QUOTA / streamCount),
-    );
-    await requestCreateHistogram(session, {
-      band,
-      palette: project.palette,
-    });
+  async function start(size) {
+    initialStreams ??= (
+      await requestCreateStreams(session, {
+        project,
+        options: {streamCount, isSingleCopy},
+      })
+    ).streams;
+    band = createBand(size);
+    streams = [...initialStreams];
+    await requestCreateHistogram(session, {project, band, stream: streams[0]});
   }
 
-  /** A single stream cannot run in parallel, so the worker that holds the histogram samples it. */
-  async function accumulateBatch(request) {
-    if (streamCount === 1) {
-      return requestSampleIntoHistogram(session, request);
+  async function accumulateBatch(stream, sampleCount) {
+    if (!hasOtherWorkers) {
+      return requestSampleIntoHistogram(session, {stream, sampleCount});
     }
-    const reply = await requestSampleBatch(workerPool, request, signal);
+    const reply = await requestSampleBatch(
+      workerPool,
+      {project, band, stream, sampleCount},
+      signal,
+    );
     await requestAddBatch(session, {batch: reply.batch});
     return reply;
   }
 
-  async function sampleNextBatch(streamIndex, endRoundIndex) {
-    const {roundIndex} = streams[streamIndex];
-    // The burn-in gets batches of its own, because its rounds plot no copies and so cost less.
-    const isBurnIn = roundIndex < 0;
-    const roundCost = isBurnIn ? WALKER_COUNT : samplesPerRound;
-    const remainingRoundCount = (isBurnIn ? 0 : endRoundIndex) - roundIndex;
-    const {batch, stream, durationMs} = await accumulateBatch({
-      project,
-      stream: streams[streamIndex],
-      band,
-      roundCount: Math.min(
-        Math.ceil(samplesPerRequest / roundCost),
-        remainingRoundCount,
-      ),
-      densityHitQuota: densityHitQuotas[streamIndex],
-      isEveryCopyPlotted,
-    });
+  async function sampleNextBatch(streamIndex, endSampleCount) {
+    const startSampleCount = streams[streamIndex].sampleCount;
+    const requestedCount = samplesPerRequest;
+    const {stream, iterationCount, durationMs} = await accumulateBatch(
+      streams[streamIndex],
+      Math.min(requestedCount, endSampleCount - startSampleCount),
+    );
+    const sampleCount = stream.sampleCount - startSampleCount;
     streams[streamIndex] = stream;
-    densityHitQuotas[streamIndex] -= batch.densityHitCount;
-    // The burn-in and a shortened last batch say little about the time of a full one.
-    if (batch.sampleCount >= samplesPerRequest) {
-      samplesPerRequest = adaptSampleCount(batch.sampleCount, durationMs);
+    // A shortened last batch says little about the duration of a full one.
+    if (sampleCount >= requestedCount) {
+      samplesPerRequest = adaptSampleCount(sampleCount, durationMs);
     }
-    await onBatch?.((batch.sampleCount / samplesPerRound) * WALKER_COUNT);
+    await onBatch?.(iterationCount, sampleCount);
   }
 
-  async function sampleUntil(sampleCount) {
-    const roundCount = Math.ceil(sampleCount / samplesPerRound);
+  async function sampleUntil(sampleCount, {shouldStop} = {}) {
     // Every stream stops before an error is thrown, so that none outlives the session.
-    const runStream = async (_, streamIndex) => {
-      // Round i of the band belongs to the stream i % streamCount.
-      const endRoundIndex = Math.ceil((roundCount - streamIndex) / streamCount);
+    async function runStream({granularity}, streamIndex) {
+      // The streams take turns with blocks of `granularity` samples.
+      const blockCount = Math.ceil(sampleCount / granularity);
+      const endSampleCount =
+        granularity * Math.ceil((blockCount - streamIndex) / streamCount);
       try {
-        while (!failure && streams[streamIndex].roundIndex < endRoundIndex) {
-          await sampleNextBatch(streamIndex, endRoundIndex);
+        while (
+          !failure &&
+          !shouldStop?.() &&
+          streams[streamIndex].sampleCount < endSampleCount
+        ) {
+          await sampleNextBatch(streamIndex, endSampleCount);
         }
       } catch (error) {
         failure ??= error;
       }
-    };
-    await Promise.all(streams.slice(0, roundCount).map(runStream));
+    }
+    await Promise.all(streams.map(runStream));
     if (failure) {
       throw failure;
     }
   }
 
+  const addDefaults = (readOptions) => ({...band, project, ...readOptions});
+
   return {
-    startBand,
+    start,
     sampleUntil,
     readRows: (readOptions, onRows) =>
-      reader.readRows({...band, ...readOptions}, onRows),
-    readFrame: (readOptions) => reader.readFrame({...band, ...readOptions}),
+      reader.readRows(addDefaults(readOptions), onRows),
+    readFrame: (readOptions) => reader.readFrame(addDefaults(readOptions)),
     close: session.close,
   };
 }

@@ -1,97 +1,107 @@
 import {pMapIterable} from 'p-map';
 
-import {createTone} from '../engine/tone-mapping';
+import {waitForResult} from '../cancellation';
+import {getToneSettings} from '../engine/tone';
 import {
-  requestFinishRows,
-  requestMeasureExposure,
-  requestShadeRows,
-  requestToneMapRows,
+  requestExtractRows,
+  requestReadRows,
+  requestRenderRows,
+  requestStartRead,
 } from '../workers/requests';
 
 /** Keeps each request short, because a running request cannot be interrupted. */
 const PIXELS_PER_REQUEST = 2 ** 16;
 
+/** A request also filters 16 rows around its own, so it takes a multiple of this many. */
+const ROW_COUNT_STEP = 32;
+
 /**
  * @typedef {object} ReadOptions
- * @property {number} width The width of the image in pixels.
- * @property {number} startRow
- * @property {number} endRow Exclusive.
- * @property {number} [stride] Takes every `stride`th row and column.
- * @property {boolean} [isFiltered] Needs a `stride` of 1.
+ * @property {import('../project/types').Project} [project] Supplies the `TONE_FIELDS`.
  * @property {boolean} [isTransparent]
- * @property {(pixels: Uint8ClampedArray) => unknown} [mapPixels] Runs for several groups of rows
- *   at once. `onRows` then receives its result instead of the pixels.
+ * @property {1 | 2 | 4 | 8 | 16} [reduction] Divides the width and the height, rounding up.
+ * @property {boolean} [isStaleAllowed] For a `reduction` of 4 or more: shows the samples of the last
+ *   read again, so that only the tone mapping and the finishing run.
+ * @property {number} [startRow] A row of the full-size image, and a multiple of `reduction`.
+ * @property {number} [endRow] Exclusive.
+ * @property {AbortSignal} [signal] Cancels only this read.
+ * @property {(pixels: Uint8ClampedArray, startRow: number) => unknown} [mapPixels] Runs for several
+ *   groups of rows at once. `onRows` then receives its result instead of the pixels.
  */
+
+/** @typedef {ReturnType<typeof import('../engine/coverage').measureCoverage>} ReadStatus */
 
 /**
  * @typedef {object} HistogramReader
  * @property {(options: ReadOptions, onRows: (pixels: Uint8ClampedArray, startRow: number) =>
- *   unknown) => Promise<import('../engine/exposure').Exposure>} readRows Tone maps a few rows at a
- *   time, and awaits `onRows` for each group in order.
- * @property {(options: ReadOptions) => Promise<{frame: import('../service-types').Frame,
- *   exposure: import('../engine/exposure').Exposure}>} readFrame
+ *   unknown) => Promise<ReadStatus>} readRows Renders a few rows at a time, and awaits `onRows` for
+ *   each group in order.
+ * @property {(options?: ReadOptions) =>
+ *   Promise<ReadStatus & {frame: import('../service-types').Frame}>} readFrame
  */
 
 /**
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
- * @param {import('../project/types').Project} project
- * @param {object} options
- * @param {import('../workers/worker-pool').WorkerSession} options.session Holds the histogram.
- * @param {AbortSignal} [options.signal]
- * @returns {HistogramReader}
+ * @param {import('../workers/worker-pool').WorkerSession} session Holds the histogram.
+ * @param {{isParallel: boolean, signal?: AbortSignal}} jobOptions See `createAccumulator`.
+ * @returns {HistogramReader} Its options must include `project`, the rows and the image's `width`.
  */
-export function createHistogramReader(workerPool, project, {session, signal}) {
-  /** The filter takes most of the time and needs no histogram, so any worker can apply it. */
-  async function toneMapRows(tone, rows) {
-    if (!rows.isFiltered) {
-      return requestToneMapRows(session, {tone, rows});
+export function createHistogramReader(workerPool, session, jobOptions) {
+  async function renderRows(rows) {
+    // With a reduction, most of the work is the extraction, so another worker would save nothing.
+    if (!jobOptions.isParallel || rows.reduction > 1) {
+      return requestReadRows(session, {rows});
     }
-    const shadedRows = await requestShadeRows(session, {
-      tone,
-      rows,
-    });
-    return requestFinishRows(workerPool, {shadedRows}, signal);
+    const {source} = await requestExtractRows(session, {rows});
+    return requestRenderRows(workerPool, {source}, jobOptions.signal);
   }
 
   async function readRows(options, onRows) {
-    const {width, startRow, endRow, stride = 1, isFiltered = false} = options;
-    const {mapPixels = (pixels) => pixels} = options;
-    const exposure = await requestMeasureExposure(session);
-    const tone = createTone(project, exposure, options.isTransparent);
-    // A multiple of `stride`, with about `PIXELS_PER_REQUEST` pixels left after the striding.
+    const {project, width, startRow, endRow, reduction = 1, signal} = options;
+    const {
+      isTransparent,
+      isStaleAllowed,
+      mapPixels = (pixels) => pixels,
+    } = options;
+    const toneSettings = getToneSettings(project, isTransparent);
+    const status = await waitForResult(
+      requestStartRead(session, {toneSettings, isStaleAllowed}),
+      signal,
+    );
     const rowsPerGroup =
-      stride * Math.ceil((stride * PIXELS_PER_REQUEST) / width);
+      ROW_COUNT_STEP *
+      Math.ceil((reduction ** 2 * PIXELS_PER_REQUEST) / width / ROW_COUNT_STEP);
     const groupStartRows = Array.from(
       {length: Math.ceil((endRow - startRow) / rowsPerGroup)},
       (_, index) => startRow + index * rowsPerGroup,
     );
     async function readGroup(row) {
-      const {pixels} = await toneMapRows(tone, {
+      const rows = {
         startRow: row,
         endRow: Math.min(row + rowsPerGroup, endRow),
-        stride,
-        isFiltered,
-      });
-      return {row, group: await mapPixels(pixels)};
+        reduction,
+      };
+      const {pixels} = await waitForResult(renderRows(rows), signal);
+      return {row, group: await mapPixels(pixels, row)};
     }
-    const concurrency = workerPool.workerCount + 1;
+    const concurrency = jobOptions.isParallel ? workerPool.workerCount + 1 : 2;
     for await (const {row, group} of pMapIterable(groupStartRows, readGroup, {
       concurrency,
     })) {
       await onRows(group, row);
     }
-    return exposure;
+    return status;
   }
 
   async function readFrame(options) {
-    const {startRow, endRow, stride = 1} = options;
-    const width = Math.ceil(options.width / stride);
-    const height = Math.ceil((endRow - startRow) / stride);
+    const {startRow, endRow, reduction = 1} = options;
+    const width = Math.ceil(options.width / reduction);
+    const height = Math.ceil((endRow - startRow) / reduction);
     const pixels = new Uint8ClampedArray(4 * width * height);
-    const exposure = await readRows(options, (rowPixels, row) =>
-      pixels.set(rowPixels, (4 * width * (row - startRow)) / stride),
+    const status = await readRows(options, (rowPixels, row) =>
+      pixels.set(rowPixels, (4 * width * (row - startRow)) / reduction),
     );
-    return {frame: {width, height, pixels}, exposure};
+    return {frame: {width, height, pixels}, ...status};
   }
 
   return {readRows, readFrame};

@@ -1,7 +1,7 @@
 /** Bounds of each side of an exported image, in pixels. */
 export const IMAGE_DIMENSION_RANGE = {min: 16, max: 8192};
 
-/** Below the 2²⁴ pixels that a record can address. Each level of the histogram takes 90 MB. */
+/** With its margins, a band stays below the 2²⁴ pixels that a record can address, and 205 MB. */
 const MAX_BAND_PIXEL_COUNT = 11.3e6;
 
 /**

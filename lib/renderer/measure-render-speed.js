@@ -1,14 +1,13 @@
-import {createFullBand} from '../engine/plotter';
-import {getSamplesPerRound} from '../engine/sample-batch';
-import {createStream} from '../engine/sampler';
+import {createBand} from '../engine/histogram';
 import {createProject} from '../project/create-project';
 import {
   requestCreateHistogram,
+  requestCreateStreams,
   requestSampleIntoHistogram,
 } from '../workers/requests';
 import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
 
-const BAND = createFullBand({width: 480, height: 480});
+const BAND = createBand({width: 480, height: 480});
 const REQUEST_COUNT = 6;
 
 /** In a job, a sample also pays for its transport, the density grid and the burn-in. */
@@ -22,26 +21,24 @@ const SAMPLE_OVERHEAD_FACTOR = 1.25;
  *   times over with the bends.
  */
 
-async function measureWorkerRate(session, project, isEveryCopyPlotted) {
-  const samplesPerRound = getSamplesPerRound(project, isEveryCopyPlotted);
+async function measureWorkerRate(session, project) {
   const rates = [];
-  let stream = createStream(0, 0);
+  let [stream] = (await requestCreateStreams(session, {project})).streams;
   let sampleCount = INITIAL_SAMPLE_COUNT;
   await requestCreateHistogram(session, {
     band: BAND,
-    palette: project.palette,
+    project,
+    stream,
   });
   while (rates.length < REQUEST_COUNT) {
     const reply = await requestSampleIntoHistogram(session, {
       project,
       stream,
-      band: BAND,
-      roundCount: Math.ceil(sampleCount / samplesPerRound),
-      densityHitQuota: 0,
-      isEveryCopyPlotted,
+      sampleCount,
     });
     rates.push(
-      (1000 * reply.batch.sampleCount) / Math.max(reply.durationMs, 1),
+      (1000 * (reply.stream.sampleCount - stream.sampleCount)) /
+        Math.max(reply.durationMs, 1),
     );
     stream = reply.stream;
     sampleCount = adaptSampleCount(sampleCount, reply.durationMs);
@@ -51,19 +48,13 @@ async function measureWorkerRate(session, project, isEveryCopyPlotted) {
 }
 
 /** Resolves with the samples of `project` that all workers make in a second. */
-async function measureSampleRate(
-  workerPool,
-  project,
-  {isEveryCopyPlotted, signal},
-) {
+async function measureSampleRate(workerPool, project, {signal}) {
   const sessions = Array.from({length: workerPool.workerCount}, () =>
     workerPool.openSession(signal),
   );
   try {
     const rates = await Promise.all(
-      sessions.map((session) =>
-        measureWorkerRate(session, project, isEveryCopyPlotted),
-      ),
+      sessions.map((session) => measureWorkerRate(session, project)),
     );
     return rates.reduce((sum, rate) => sum + rate, 0);
   } finally {
@@ -76,7 +67,6 @@ async function measureSampleRate(
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
- * @param {boolean} options.isEveryCopyPlotted As in a clip.
  * @param {AbortSignal} [options.signal]
  * @returns {Promise<RenderSpeed>}
  */

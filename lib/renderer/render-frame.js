@@ -1,16 +1,14 @@
-import {getBurnInRoundCount} from '../engine/burn-in';
-import {createFullBand} from '../engine/plotter';
 import {createAccumulator} from './accumulator';
 
 /**
- * Renders a small or medium image, such as a tile or a frame of a clip, from a single stream. It
- * keeps about one worker busy, so render several at once. Equal inputs give equal pixels.
+ * Renders a small or medium image, such as a tile or a frame of a clip. It keeps only one worker
+ * busy, so render several at once. Equal inputs give equal pixels.
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
  * @param {number} options.width
  * @param {number} options.height
- * @param {number} options.passes Samples for each pixel; every symmetric copy is plotted.
+ * @param {number} options.passes Samples for each pixel.
  * @param {AbortSignal} [options.signal]
  * @returns {Promise<import('../service-types').Frame>}
  */
@@ -19,17 +17,14 @@ export async function renderFrame(
   project,
   {width, height, passes, signal},
 ) {
-  const sampleCount = width * height * passes;
   const accumulator = createAccumulator(workerPool, project, {
-    burnInRoundCount: getBurnInRoundCount(sampleCount),
     signal,
-    streamCount: 1,
-    isEveryCopyPlotted: true,
+    isParallel: false,
   });
   try {
-    await accumulator.startBand(createFullBand({width, height}));
-    await accumulator.sampleUntil(sampleCount);
-    const {frame} = await accumulator.readFrame({isFiltered: true});
+    await accumulator.start({width, height});
+    await accumulator.sampleUntil(width * height * passes);
+    const {frame} = await accumulator.readFrame();
     return frame;
   } finally {
     accumulator.close();

@@ -1,3 +1,4 @@
+import {BAND_MARGIN} from '../engine/render-rows';
 import {createPngWriter} from '../formats/png';
 import {requestCompressPngRows} from '../workers/requests';
 import {createAccumulator} from './accumulator';
@@ -6,7 +7,7 @@ import {assertImageSize, getBandCount} from './image-size';
 const MAX_PREVIEW_DIMENSION = 1350;
 
 /** Fractions of a band's samples after which the preview is refreshed. */
-const PREVIEW_FRACTIONS = [0.002, 0.01, 0.04, 0.12, 0.3, 0.6, 1];
+const PREVIEW_FRACTIONS = [0.005, 0.05, 0.3, 1];
 
 /** Tone mapping and compressing one pixel, in the units of `RenderSpeed`. */
 const PIXEL_COST = 8;
@@ -20,9 +21,9 @@ export function getImageWorkSize({width, height, passes, sampleCost = 1}) {
   return width * height * (passes * bandCount * sampleCost + PIXEL_COST);
 }
 
-/** Each range starts at a multiple of `stride`, so that its rows line up in the preview. */
-function splitRows(height, bandCount, stride) {
-  const rowCount = stride * Math.ceil(height / bandCount / stride);
+/** Splits the rows at multiples of `BAND_MARGIN`. */
+function splitRows(height, bandCount) {
+  const rowCount = BAND_MARGIN * Math.ceil(height / bandCount / BAND_MARGIN);
   return Array.from({length: Math.ceil(height / rowCount)}, (_, index) => ({
     startRow: index * rowCount,
     endRow: Math.min((index + 1) * rowCount, height),
@@ -30,25 +31,50 @@ function splitRows(height, bandCount, stride) {
 }
 
 /**
- * Adds one row above and one below `rows`, which the noise filter reads. The first band gets two
- * below instead, so that no later band is larger and its buffer can be reused.
+ * Adds a margin above and below `rows`. The first band gets both below, so that no later band is
+ * larger and its buffer can be reused.
  */
 function createOverlappingBand({width, height}, rows) {
-  const startRow = Math.max(rows.startRow - 1, 0);
-  const endRow = Math.min(startRow + rows.endRow - rows.startRow + 2, height);
-  return {width, height, startRow, endRow};
+  const startRow = Math.max(rows.startRow - BAND_MARGIN, 0);
+  const rowCount = rows.endRow - rows.startRow + 2 * BAND_MARGIN;
+  return {
+    width,
+    height,
+    startRow,
+    endRow: Math.min(startRow + rowCount, height),
+  };
 }
 
-/** Returns a function that pastes a band's frame into the preview and reports a copy of it. */
-function createPreviewUpdater({width, height, onPreview}, stride) {
+/** Creates a reduced copy of the image, into which the bands' rows are pasted. */
+function createPreview({width, height, onPreview}, reduction) {
   const size = {
-    width: Math.ceil(width / stride),
-    height: Math.ceil(height / stride),
+    width: Math.ceil(width / reduction),
+    height: Math.ceil(height / reduction),
   };
   const pixels = new Uint8ClampedArray(4 * size.width * size.height);
-  return (bandFrame, startRow) => {
-    pixels.set(bandFrame.pixels, 4 * size.width * (startRow / stride));
-    onPreview({...size, pixels: pixels.slice()});
+  return {
+    reduction,
+    pasteRows: (rowPixels, startRow) =>
+      pixels.set(rowPixels, (4 * size.width * startRow) / reduction),
+    publishFrame: () => onPreview({...size, pixels: pixels.slice()}),
+  };
+}
+
+/**
+ * Returns the preview of the sampling and, for an image that is small enough, a full-size one that
+ * takes the rows of the file. Filtering those rows more than once would cost too much.
+ */
+function createPreviews(options) {
+  if (!options.onPreview) {
+    return {};
+  }
+  const ratio = Math.max(options.width, options.height) / MAX_PREVIEW_DIMENSION;
+  return {
+    reducedPreview: createPreview(
+      options,
+      2 ** Math.max(1, Math.ceil(Math.log2(ratio))),
+    ),
+    fullPreview: ratio <= 1 ? createPreview(options, 1) : null,
   };
 }
 
@@ -60,7 +86,8 @@ function createPreviewUpdater({width, height, onPreview}, stride) {
  * @param {object} options
  * @param {number} options.width
  * @param {number} options.height
- * @param {number} options.passes Iterations for each pixel.
+ * @param {number} options.passes Samples for each pixel.
+ * @param {boolean} [options.isSingleCopy] Makes each sample one iteration, whatever the symmetry.
  * @param {(bytes: Uint8Array) => unknown} options.writeBytes Awaited with each part of the file.
  * @param {boolean} [options.isTransparent]
  * @param {number} [options.sampleCost] Keeps the progress proportional to time. See `RenderSpeed`.
@@ -73,13 +100,11 @@ function createPreviewUpdater({width, height, onPreview}, stride) {
  */
 export async function renderImage(workerPool, project, options) {
   assertImageSize(options);
-  const {width, height, passes, writeBytes, signal, onProgress, onPreview} =
-    options;
+  const {width, height, passes, writeBytes, signal, onProgress} = options;
   const {isTransparent = false, sampleCost = 1} = options;
   const sampleCount = width * height * passes;
-  const stride = Math.ceil(Math.max(width, height) / MAX_PREVIEW_DIMENSION);
-  const rowRanges = splitRows(height, getBandCount(options), stride);
-  const updatePreview = onPreview && createPreviewUpdater(options, stride);
+  const rowRanges = splitRows(height, getBandCount(options));
+  const {reducedPreview, fullPreview} = createPreviews(options);
   const workSize = getImageWorkSize(options);
   let completedWorkSize = 0;
 
@@ -93,32 +118,34 @@ export async function renderImage(workerPool, project, options) {
 
   const accumulator = createAccumulator(workerPool, project, {
     signal,
-    onBatch: (iterationCount) => reportWork(iterationCount * sampleCost),
+    isSingleCopy: options.isSingleCopy,
+    onBatch: (_, batchSampleCount) => reportWork(batchSampleCount * sampleCost),
   });
   const format = {width, height, hasAlpha: isTransparent};
   const pngWriter = createPngWriter(format);
 
   async function sampleBand(rows) {
-    await accumulator.startBand(createOverlappingBand(options, rows));
-    for (const fraction of updatePreview ? PREVIEW_FRACTIONS : []) {
+    await accumulator.start(createOverlappingBand(options, rows));
+    for (const fraction of reducedPreview ? PREVIEW_FRACTIONS : []) {
+      const {reduction, pasteRows, publishFrame} = reducedPreview;
       await accumulator.sampleUntil(fraction * sampleCount);
-      const isFiltered = fraction === 1 && stride === 1;
-      const {frame} = await accumulator.readFrame({
-        ...rows,
-        stride,
-        isFiltered,
-        isTransparent,
-      });
-      updatePreview(frame, rows.startRow);
+      await accumulator.readRows(
+        {...rows, reduction, isTransparent},
+        pasteRows,
+      );
+      publishFrame();
     }
     await accumulator.sampleUntil(sampleCount);
   }
 
+  function compressRows(pixels, startRow) {
+    fullPreview?.pasteRows(pixels, startRow);
+    return requestCompressPngRows(workerPool, {pixels, format}, signal);
+  }
+
   async function encodeBand(rows) {
-    const mapPixels = (pixels) =>
-      requestCompressPngRows(workerPool, {pixels, format}, signal);
     await accumulator.readRows(
-      {...rows, isFiltered: true, isTransparent, mapPixels},
+      {...rows, isTransparent, mapPixels: compressRows},
       async (compressedRows) => {
         await writeBytes(pngWriter.appendRows(compressedRows));
         reportWork(
@@ -134,6 +161,7 @@ export async function renderImage(workerPool, project, options) {
       await sampleBand(rows);
       await encodeBand(rows);
     }
+    fullPreview?.publishFrame();
   } finally {
     accumulator.close();
   }

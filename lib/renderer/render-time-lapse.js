@@ -1,4 +1,3 @@
-import {createFullBand} from '../engine/plotter';
 import {getFrameCount} from '../project/clip';
 import {createAccumulator} from './accumulator';
 
@@ -83,7 +82,7 @@ function createFrameSource(accumulator, options) {
       const captureIndex = getCaptureIndex(frameIndex);
       if (capture?.index !== captureIndex) {
         await accumulator.sampleUntil(getSampleCount(options, captureIndex));
-        const {frame} = await accumulator.readFrame({isFiltered: true});
+        const {frame} = await accumulator.readFrame();
         capture = {index: captureIndex, frame};
       }
       return capture.frame;
@@ -114,7 +113,7 @@ export async function renderTimeLapse(workerPool, project, options) {
   }
 
   try {
-    await accumulator.startBand(createFullBand(options));
+    await accumulator.start(options);
     await clipEncoder.encodeClip(createFrameSource(accumulator, options), {
       format: 'mp4',
       outputPath,

@@ -12,21 +12,25 @@ const defineRequest = (type) => (sender, fields, signal) =>
   sender.sendRequest({...fields, type}, signal);
 
 // handlers/render-handlers.js
+export const requestCreateStreams = defineRequest('createStreams');
 export const requestSampleBatch = defineRequest('sampleBatch');
 export const requestRenderFrameSync = defineRequest('renderFrameSync');
+export const requestMeasureVisibleFraction = defineRequest(
+  'measureVisibleFraction',
+);
 export const requestFitCamera = defineRequest('fitCamera');
 export const requestMeasureBounds = defineRequest('measureBounds');
 export const requestTraceOrbit = defineRequest('traceOrbit');
-export const requestFinishRows = defineRequest('finishRows');
+export const requestRenderRows = defineRequest('renderRows');
 export const requestCompressPngRows = defineRequest('compressPngRows');
 
 // handlers/histogram-handlers.js
 export const requestCreateHistogram = defineRequest('createHistogram');
 export const requestAddBatch = defineRequest('addBatch');
 export const requestSampleIntoHistogram = defineRequest('sampleIntoHistogram');
-export const requestMeasureExposure = defineRequest('measureExposure');
-export const requestToneMapRows = defineRequest('toneMapRows');
-export const requestShadeRows = defineRequest('shadeRows');
+export const requestStartRead = defineRequest('startRead');
+export const requestExtractRows = defineRequest('extractRows');
+export const requestReadRows = defineRequest('readRows');
 
 // handlers/generator-handlers.js
 export const requestGenerateRandomProject = defineRequest(

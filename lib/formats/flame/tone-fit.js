@@ -1,6 +1,4 @@
-import {measureExposure} from '../../engine/exposure';
-import {sampleHistogram} from '../../engine/frame-render';
-import {readPixelSums} from '../../engine/histogram';
+import {sampleImage} from '../../engine/frame-render';
 import {clampToRange, roundToDecimals} from '../../math/scalar';
 
 const SAMPLE_COUNT = 16384;
@@ -22,11 +20,11 @@ const ALPHA_ERROR_FLOOR = 0.5;
  * @property {number} densityScale Converts a count to a fraction of all samples in a unit of world area.
  */
 
-/** Groups the nonzero pixels of `histogram` by the octave of their count. */
-function groupPixelCounts(histogram) {
+/** Groups the nonzero pixels of `sums` by the octave of their count. */
+function groupPixelCounts(sums) {
   const octaves = [];
   for (let pixelIndex = 0; pixelIndex < IMAGE_SIZE ** 2; pixelIndex++) {
-    const {count} = readPixelSums(histogram.levels, pixelIndex);
+    const count = sums[4 * pixelIndex + 3];
     if (count > 0) {
       const octaveIndex = Math.floor(Math.log2(count));
       octaves[octaveIndex] ??= {countSum: 0, pixelCount: 0};
@@ -45,16 +43,16 @@ function groupPixelCounts(histogram) {
  * @returns {CountDistribution}
  */
 export function measureCountDistribution(project) {
-  const {histogram} = sampleHistogram(project, {
+  const {sums, sampleCount, exposure} = sampleImage(project, {
     width: IMAGE_SIZE,
     height: IMAGE_SIZE,
     sampleCount: SAMPLE_COUNT,
   });
   const pixelArea = (2 / (project.camera.zoom * IMAGE_SIZE)) ** 2;
   return {
-    groups: groupPixelCounts(histogram),
-    exposure: measureExposure(histogram),
-    densityScale: 1 / (histogram.sampleCount * pixelArea),
+    groups: groupPixelCounts(sums),
+    exposure,
+    densityScale: 1 / (sampleCount * pixelArea),
   };
 }
 

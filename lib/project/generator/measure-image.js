@@ -1,15 +1,28 @@
-import {DENSITY_GRID_SIZE} from '../../engine/exposure';
-import {PALETTE_SIZE} from '../../engine/palette';
-import {createFullBand} from '../../engine/plotter';
-import {sampleBatch} from '../../engine/sample-batch';
-import {createStream} from '../../engine/sampler';
-
-/** Together about 30,000 iterations. */
-const BURN_IN_ROUND_COUNT = 32;
-const SAMPLED_ROUND_COUNT = 30;
+import {REFERENCE_DENSITY} from '../../engine/exposure';
+import {sampleImage} from '../../engine/frame-render';
 
 const GRID_SIZE = 48;
-const GRID_BAND = createFullBand({width: GRID_SIZE, height: GRID_SIZE});
+
+/** Independent samples, because `measureDetail` assumes Poisson noise. */
+const SAMPLING_OPTIONS = {
+  width: GRID_SIZE,
+  height: GRID_SIZE,
+  sampleCount: 15000,
+  isSingleCopy: true,
+};
+
+/** With these fields, the red channel of a sample is 255 times its palette position. */
+const POSITION_COLOR_FIELDS = {
+  palette: {
+    stops: [
+      {pos: 0, color: '#000000'},
+      {pos: 1, color: '#ff0000'},
+    ],
+  },
+  paletteShift: 0,
+  paletteRepeat: 1,
+  paletteHue: 0,
+};
 
 /** Two adjacent cells with fewer hits than this say too little about their contrast. */
 const MIN_PAIR_HIT_COUNT = 4;
@@ -28,22 +41,6 @@ const HIGHLIGHT_QUANTILE = 0.85;
  * @property {number} peakDensity Of the exposure's densest cell, relative to the mean density.
  * @property {Uint32Array} hitCounts The hits in each cell of a coarse grid.
  */
-
-function accumulateRecords(records, gridSize) {
-  const hitCounts = new Uint32Array(gridSize * gridSize);
-  const colorSums = new Uint32Array(gridSize * gridSize);
-  let maxHitCount = 0;
-  for (let index = 0; index < records.length; index++) {
-    const paletteIndex = records[index] % PALETTE_SIZE;
-    const cellIndex = (records[index] - paletteIndex) / PALETTE_SIZE;
-    const hitCount = ++hitCounts[cellIndex];
-    colorSums[cellIndex] += paletteIndex;
-    if (hitCount > maxHitCount) {
-      maxHitCount = hitCount;
-    }
-  }
-  return {hitCounts, colorSums, maxHitCount};
-}
 
 function measureDetail(hitCounts) {
   let contrastSum = 0;
@@ -82,33 +79,29 @@ function computeStandardDeviation(values) {
  * @returns {ImageMetrics | null} `null` if no sample is inside the central square.
  */
 export function measureImage(project) {
-  const {records, sampleCount, densityRecords} = sampleBatch({
-    project,
-    stream: createStream(0, BURN_IN_ROUND_COUNT),
-    band: GRID_BAND,
-    roundCount: BURN_IN_ROUND_COUNT + SAMPLED_ROUND_COUNT,
-    densityHitQuota: Infinity,
-    isEveryCopyPlotted: false,
-  }).batch;
-  if (records.length === 0) {
+  const {sums, sampleCount, visibleFraction, exposure} = sampleImage(
+    {...project, ...POSITION_COLOR_FIELDS},
+    SAMPLING_OPTIONS,
+  );
+  if (visibleFraction === 0) {
     return null;
   }
-  const {hitCounts, colorSums} = accumulateRecords(records, GRID_SIZE);
-  const {maxHitCount} = accumulateRecords(densityRecords, DENSITY_GRID_SIZE);
+  const hitCounts = sums.filter((_, index) => index % 4 === 3);
   const nonzeroHitCounts = hitCounts.filter((hitCount) => hitCount > 0).sort();
   const highlightHitCount =
     nonzeroHitCounts[Math.floor(HIGHLIGHT_QUANTILE * nonzeroHitCounts.length)];
   const palettePositions = Array.from(
-    colorSums,
-    (sum, index) => sum / hitCounts[index] / PALETTE_SIZE,
+    hitCounts,
+    (hitCount, index) => sums[4 * index] / hitCount / 255,
   ).filter(Number.isFinite);
   return {
-    visibleFraction: records.length / sampleCount,
+    visibleFraction,
     coverage: nonzeroHitCounts.length / hitCounts.length,
     detail: measureDetail(hitCounts),
     colorSpread: computeStandardDeviation(palettePositions),
-    highlightDensity: (highlightHitCount * GRID_SIZE ** 2) / records.length,
-    peakDensity: (maxHitCount * DENSITY_GRID_SIZE ** 2) / records.length,
+    highlightDensity:
+      (highlightHitCount * GRID_SIZE ** 2) / (visibleFraction * sampleCount),
+    peakDensity: exposure.maxCount / REFERENCE_DENSITY,
     hitCounts,
   };
 }

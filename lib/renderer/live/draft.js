@@ -13,8 +13,7 @@ const DRAFT_DENSITY = 1;
 /**
  * @typedef {object} DraftRenderer
  * @property {(scene: import('.').LiveScene) => Promise<Draft>} renderDraft One call at a time.
- * @property {(exposure: import('../../engine/exposure').Exposure) => void} resetDrafts Makes
- *   the next draft start a new stream, and use the `maxCount` of a refined frame's `exposure`.
+ * @property {() => void} resetDrafts Makes the next draft start a new stream.
  */
 
 /**
@@ -46,7 +45,6 @@ export function createDraftRenderer(workerPool) {
   let sampleCount = INITIAL_SAMPLE_COUNT;
   // The drafts of one drag share their walkers, which saves each draft the burn-in.
   let stream = null;
-  let maxCount = null;
 
   return {
     async renderDraft({project, size, isTransparent = false}) {
@@ -56,7 +54,6 @@ export function createDraftRenderer(workerPool) {
           ...getDraftSize(size, sampleCount),
           sampleCount,
           stream,
-          maxCount,
           isTransparent,
         },
       });
@@ -68,9 +65,8 @@ export function createDraftRenderer(workerPool) {
       stream = reply.stream;
       return draft;
     },
-    resetDrafts(exposure) {
+    resetDrafts() {
       stream = null;
-      maxCount = exposure.coverage === 'normal' ? exposure.maxCount : null;
     },
   };
 }

@@ -56,9 +56,9 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
     }
   }
 
-  function showRefinedResult({frame, exposure}) {
-    resetDrafts(exposure);
-    updateStatus({coverage: exposure.coverage});
+  function showRefinedResult({frame, coverage}) {
+    resetDrafts();
+    updateStatus({coverage});
     onFrame({frame, scene: latestScene, blendMs: 0});
   }
 

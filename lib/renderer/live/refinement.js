@@ -1,4 +1,3 @@
-import {createFullBand} from '../../engine/plotter';
 import {createAccumulator} from '../accumulator';
 import {scaleSize} from '../image-size';
 import {createRateLimiter} from './rate-limiter';
@@ -28,7 +27,7 @@ const getSquareArea = ({width, height}) => Math.min(width, height) ** 2;
  * @param {AbortSignal} options.signal
  * @param {import('../../cancellation').PauseController} options.pauseController
  * @param {(result: {frame: import('../../service-types').Frame,
- *   exposure: import('../../engine/exposure').Exposure}) => void} options.onResult
+ *   coverage: import('../../engine/coverage').Coverage}) => void} options.onResult
  * @returns {Promise<void>}
  */
 export async function refineScene(
@@ -49,8 +48,6 @@ export async function refineScene(
   );
   const accumulator = createAccumulator(workerPool, project, {
     signal,
-    streamCount: workerPool.workerCount + 1,
-    isEveryCopyPlotted: true,
     async onBatch(iterationCount) {
       await limitRate(iterationCount);
       await pauseController.waitUntilResumed(signal);
@@ -65,13 +62,11 @@ export async function refineScene(
 
   try {
     for (const intermediateSize of intermediateSizes) {
-      await accumulator.startBand(createFullBand(intermediateSize), {
-        isContinued: true,
-      });
+      await accumulator.start(intermediateSize);
       await accumulator.sampleUntil(getNextSampleCount(intermediateSize));
       onResult(await accumulator.readFrame({isTransparent}));
     }
-    await accumulator.startBand(createFullBand(size), {isContinued: true});
+    await accumulator.start(size);
     let sampleCount = 0;
     let isConverged = false;
     while (!isConverged) {
@@ -83,9 +78,7 @@ export async function refineScene(
       isConverged =
         sampleCount >= convergedSampleCount &&
         performance.now() - startTime >= MIN_CONVERGENCE_MS;
-      onResult(
-        await accumulator.readFrame({isTransparent, isFiltered: isConverged}),
-      );
+      onResult(await accumulator.readFrame({isTransparent}));
     }
   } finally {
     accumulator.close();

@@ -1,48 +1,76 @@
-import {measureExposure} from '../../engine/exposure';
 import {addBatch, createHistogram} from '../../engine/histogram';
-import {sampleBatch} from '../../engine/sample-batch';
-import {shadeRows, toneMapRows} from '../../engine/tone-mapping';
+import {
+  createRowExtractor,
+  renderRows,
+  summarizeHistogram,
+} from '../../engine/render-rows';
+import {sampleBatch} from '../../engine/sampling/sample-batch';
 import {addDuration} from './add-duration';
 
-const histogramsBySessionId = new Map();
+/**
+ * @type {Map<number, {histogram: import('../../engine/histogram').Histogram,
+ *   summary?: import('../../engine/render-rows').HistogramSummary, extractRows?: Function}>}
+ */
+const sessionsById = new Map();
 
-function getHistogram(sessionId) {
-  if (!histogramsBySessionId.has(sessionId)) {
+function getSession(sessionId) {
+  if (!sessionsById.has(sessionId)) {
     throw new Error(`sessionId ${sessionId} has no histogram on this worker`);
   }
-  return histogramsBySessionId.get(sessionId);
+  return sessionsById.get(sessionId);
 }
 
 /** Worker requests of a session, whose histogram the worker keeps between them. */
 export default {
-  createHistogram({sessionId, band, palette}) {
-    const previous = histogramsBySessionId.get(sessionId);
-    histogramsBySessionId.set(
-      sessionId,
-      createHistogram(band, palette, previous),
-    );
+  createHistogram({sessionId, project, band, stream}) {
+    const buffer = sessionsById.get(sessionId)?.histogram.sums.values.buffer;
+    const {attractor} = stream;
+    sessionsById.set(sessionId, {
+      histogram: createHistogram({project, band, attractor}, buffer),
+    });
   },
 
-  addBatch: ({sessionId, batch}) => addBatch(getHistogram(sessionId), batch),
+  addBatch: ({sessionId, batch}) =>
+    addBatch(getSession(sessionId).histogram, batch),
 
-  /** Like `sampleBatch` followed by `addBatch`, but the reply's `batch` holds no records. */
-  sampleIntoHistogram: addDuration((request) => {
-    const {batch, stream} = sampleBatch(request);
-    addBatch(getHistogram(request.sessionId), batch);
-    const {records, densityRecords, ...counts} = batch;
-    return {batch: counts, stream};
+  /** Like `sampleBatch` followed by `addBatch`, so the reply has no `batch`. */
+  sampleIntoHistogram: addDuration(({sessionId, stream, sampleCount}) => {
+    const {histogram} = getSession(sessionId);
+    const {project, band} = histogram;
+    const {batch, ...reply} = sampleBatch({project, band, stream, sampleCount});
+    addBatch(histogram, batch);
+    return reply;
   }),
 
-  measureExposure: ({sessionId}) => measureExposure(getHistogram(sessionId)),
+  /** Sets the tone of the rows that follow, and replies with the result of `measureCoverage`. */
+  startRead({sessionId, toneSettings, isStaleAllowed}) {
+    const session = getSession(sessionId);
+    const {histogram, summary} = session;
+    if (
+      !summary ||
+      (summary.sampleCount !== histogram.sampleCount && !isStaleAllowed)
+    ) {
+      session.summary = summarizeHistogram(histogram);
+    }
+    session.extractRows = createRowExtractor(
+      histogram,
+      session.summary,
+      toneSettings,
+    );
+    return session.summary.status;
+  },
 
-  toneMapRows: ({sessionId, tone, rows}) => ({
-    pixels: toneMapRows(getHistogram(sessionId), tone, rows),
+  /** Replies with the fields of a `renderRows` request. */
+  extractRows: ({sessionId, rows}) => ({
+    source: getSession(sessionId).extractRows(rows),
   }),
 
-  shadeRows: ({sessionId, tone, rows}) =>
-    shadeRows(getHistogram(sessionId), tone, rows),
+  /** Like `extractRows` followed by `renderRows`. */
+  readRows: ({sessionId, rows}) => ({
+    pixels: renderRows(getSession(sessionId).extractRows(rows)),
+  }),
 
   closeSession({sessionId}) {
-    histogramsBySessionId.delete(sessionId);
+    sessionsById.delete(sessionId);
   },
 };

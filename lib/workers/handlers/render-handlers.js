@@ -1,18 +1,30 @@
 import {fitCamera, measureBounds} from '../../engine/fit-camera';
-import {renderFrameSync} from '../../engine/frame-render';
-import {sampleBatch} from '../../engine/sample-batch';
-import {finishRows} from '../../engine/tone-mapping';
+import {
+  measureVisibleFraction,
+  renderFrameSync,
+} from '../../engine/frame-render';
+import {renderRows} from '../../engine/render-rows';
+import {sampleBatch} from '../../engine/sampling/sample-batch';
+import {createStreams} from '../../engine/sampling/stream';
 import {traceOrbit} from '../../engine/trace-orbit';
 import {compressPngRows} from '../../formats/png';
 import {addDuration} from './add-duration';
 
 /** Worker requests that sample, filter and compress. They keep no state. */
 export default {
+  createStreams: ({project, options}) => ({
+    streams: createStreams(project, options),
+  }),
+
   sampleBatch: addDuration(sampleBatch),
 
   renderFrameSync: addDuration(({project, options}) =>
     renderFrameSync(project, options),
   ),
+
+  measureVisibleFraction: ({project, size}) => ({
+    visibleFraction: measureVisibleFraction(project, size),
+  }),
 
   fitCamera: ({project}) => fitCamera(project),
 
@@ -20,7 +32,7 @@ export default {
 
   traceOrbit: ({project}) => traceOrbit(project),
 
-  finishRows: ({shadedRows}) => ({pixels: finishRows(shadedRows)}),
+  renderRows: ({source}) => ({pixels: renderRows(source)}),
 
   compressPngRows: ({pixels, format}) => compressPngRows(pixels, format),
 

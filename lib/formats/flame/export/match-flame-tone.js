@@ -1,5 +1,5 @@
+import {getToneSettings} from '../../../engine/tone';
 import {computeAlpha, LINEAR_COUNT_THRESHOLD} from '../../../engine/tone-curve';
-import {createTone} from '../../../engine/tone-mapping';
 import {getFlameIntensity} from '../flam3-model';
 import {fitTone, measureCountDistribution} from '../tone-fit';
 
@@ -19,7 +19,7 @@ export function matchFlameTone(project, plottedFraction) {
   if (groups.length === 0) {
     return {};
   }
-  const tone = createTone(project, exposure);
+  const tone = {...getToneSettings(project), ...exposure};
   const getIntensity = (count) =>
     getFlameIntensity(count * densityScale * plottedFraction);
   const levels = groups.map(({count, pixelCount}) => ({

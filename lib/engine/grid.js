@@ -1,0 +1,167 @@
+/**
+ * Cells in row-major order, with four values each: red, green, blue, and a count or an alpha by
+ * which those three are multiplied.
+ * @typedef {object} Grid
+ * @property {number} width
+ * @property {number} height
+ * @property {Float32Array | Uint32Array} values
+ */
+
+/**
+ * @param {{width: number, height: number}} size
+ * @returns {Grid} Filled with 0.
+ */
+export function createGrid({width, height}) {
+  return {width, height, values: new Float32Array(4 * width * height)};
+}
+
+/**
+ * @param {Grid} grid
+ * @param {number} startRow
+ * @param {number} endRow Exclusive. It can exceed the height.
+ * @returns {Grid} A view that shares the memory of `grid`.
+ */
+export function getRows({width, height, values}, startRow, endRow) {
+  return {
+    width,
+    height: Math.min(endRow, height) - startRow,
+    values: values.subarray(4 * width * startRow, 4 * width * endRow),
+  };
+}
+
+/**
+ * Like `getRows`, but the result has its own memory, so it can be sent to another worker.
+ * @type {typeof getRows}
+ */
+export function copyRows(grid, startRow, endRow) {
+  const rows = getRows(grid, startRow, endRow);
+  return {...rows, values: rows.values.slice()};
+}
+
+/**
+ * Sums each block of 2 × 2 cells. The last block of an odd side overlaps the one before it.
+ * @param {Grid} grid
+ * @returns {Grid}
+ */
+export function downsampleGrid({width, height, values}) {
+  const output = createGrid({
+    width: Math.ceil(width / 2),
+    height: Math.ceil(height / 2),
+  });
+  const sums = output.values;
+  const lastColumn = Math.max(0, width - 2);
+  const columnStep = width > 1 ? 4 : 0;
+  const rowStep = height > 1 ? 4 * width : 0;
+  let offset = 0;
+  for (let row = 0; row < height; row += 2) {
+    const rowOffset = rowStep * Math.min(row, height - 2);
+    for (let column = 0; column < width; column += 2) {
+      const topLeft =
+        rowOffset + 4 * (column < lastColumn ? column : lastColumn);
+      const topRight = topLeft + columnStep;
+      const bottomLeft = topLeft + rowStep;
+      const bottomRight = topRight + rowStep;
+      const count =
+        values[topLeft + 3] +
+        values[topRight + 3] +
+        values[bottomLeft + 3] +
+        values[bottomRight + 3];
+      if (count > 0) {
+        sums[offset] =
+          values[topLeft] +
+          values[topRight] +
+          values[bottomLeft] +
+          values[bottomRight];
+        sums[offset + 1] =
+          values[topLeft + 1] +
+          values[topRight + 1] +
+          values[bottomLeft + 1] +
+          values[bottomRight + 1];
+        sums[offset + 2] =
+          values[topLeft + 2] +
+          values[topRight + 2] +
+          values[bottomLeft + 2] +
+          values[bottomRight + 2];
+        sums[offset + 3] = count;
+      }
+      offset += 4;
+    }
+  }
+  return output;
+}
+
+/** Applies the kernel (1, 2, 1) / 4 to `length` values that lie `stride` apart, in place. */
+function blurLine(values, start, stride, length) {
+  const lastOffset = start + stride * (length - 1);
+  let current = values[start];
+  let previous = current;
+  for (let offset = start; offset < lastOffset; offset += stride) {
+    const next = values[offset + stride];
+    values[offset] = 0.25 * (previous + next) + 0.5 * current;
+    previous = current;
+    current = next;
+  }
+  values[lastOffset] = 0.25 * previous + 0.75 * current;
+}
+
+/**
+ * @param {Grid} grid
+ * @returns {Grid} `grid` after a 3 × 3 binomial blur, which conserves the total of each channel.
+ */
+export function blurGrid({width, height, values: input}) {
+  const values = new Float32Array(input);
+  for (let row = 0; row < height; row++) {
+    for (let channel = 0; channel < 4; channel++) {
+      blurLine(values, 4 * width * row + channel, 4, width);
+    }
+  }
+  for (let offset = 0; offset < 4 * width; offset++) {
+    blurLine(values, offset, 4 * width, height);
+  }
+  return {width, height, values};
+}
+
+/**
+ * Maps a coordinate on either axis of an output to `origin + scale · coordinate` in a grid.
+ * @typedef {{scale: number, origin: number}} GridMapping
+ */
+
+/**
+ * Fills one row of an enlarged copy of `grid` by bilinear interpolation.
+ * @param {Grid} grid
+ * @param {GridMapping} mapping
+ * @param {number} row A row of the output.
+ * @param {Float32Array} output Four values for each column of the output.
+ */
+export function readInterpolatedRow(
+  {width, height, values},
+  {scale, origin},
+  row,
+  output,
+) {
+  const start = origin + scale / 2 - 0.5;
+  const y = Math.max(0, start + scale * row);
+  const topOffset = 4 * width * Math.floor(y);
+  const bottomOffset = 4 * width * Math.min(Math.floor(y) + 1, height - 1);
+  const bottomWeight = y % 1;
+  const {length} = output;
+  for (let channel = 0; channel < 4; channel++) {
+    const readColumn = (column) => {
+      const offset = 4 * (column < width ? column : width - 1) + channel;
+      const top = values[topOffset + offset];
+      return top + bottomWeight * (values[bottomOffset + offset] - top);
+    };
+    let column = Math.floor(start);
+    let fraction = start - column;
+    let left = readColumn(Math.max(0, column));
+    let right = readColumn(++column);
+    for (let offset = channel; offset < length; offset += 4) {
+      for (; fraction >= 1; fraction--) {
+        left = right;
+        right = readColumn(++column);
+      }
+      output[offset] = left + fraction * (right - left);
+      fraction += scale;
+    }
+  }
+}

@@ -1,0 +1,161 @@
+import {computeBloom} from './bloom';
+import {measureCoverage} from './coverage';
+import {estimateDensity} from './density-estimation';
+import {measureExposure} from './exposure';
+import {finishPixels} from './finishing';
+import {copyRows, createGrid, downsampleGrid, getRows} from './grid';
+import {toneMapGrid} from './tone-mapping';
+
+/**
+ * A cell of level i covers 2ⁱ × 2ⁱ pixels. The levels from this one up are estimated once for the
+ * whole band, and the finer ones for a few rows at a time.
+ */
+const FIRST_SHARED_LEVEL = 2;
+const COARSEST_LEVEL = 5;
+
+/** The rows on each side of a pixel that the finer levels and the anti-aliasing read. */
+const ROW_MARGIN = 8;
+
+/** The rows of the histogram that are downsampled at once, which bounds the temporary memory. */
+const DOWNSAMPLED_ROW_COUNT = 64;
+
+/**
+ * A band of a larger image starts at a multiple of this, and includes this many rows on each side
+ * of those that are read. The density estimation then leaves no seam.
+ */
+export const BAND_MARGIN = 2 ** (COARSEST_LEVEL + 1);
+
+/**
+ * What all rows of a histogram share, whatever the tone.
+ * @typedef {object} HistogramSummary
+ * @property {number} sampleCount The histogram's samples when it was summarized.
+ * @property {import('./exposure').Exposure} exposure
+ * @property {import('./grid').Grid[]} densities By level, from `FIRST_SHARED_LEVEL` on.
+ * @property {ReturnType<typeof measureCoverage>} status
+ */
+
+/**
+ * All that `renderRows` needs, so that any worker can run it.
+ * @typedef {object} RowSource
+ * @property {import('./grid').Grid | null} sums The rows and their margins, at the output's level.
+ * @property {import('./grid').Grid} coarseDensity The same area, at the nearest shared level.
+ * @property {number} marginRowCount The rows of the output's level before the first selected one.
+ * @property {import('./histogram').Band} band The selected rows of the reduced image.
+ * @property {import('./tone').Tone} tone
+ * @property {import('./grid').Grid | null} bloom
+ */
+
+const downsampleToLevel = (grid, level) =>
+  level === 0 ? grid : downsampleToLevel(downsampleGrid(grid), level - 1);
+
+function downsampleToSharedLevel(sums) {
+  const cellSize = 2 ** FIRST_SHARED_LEVEL;
+  const output = createGrid({
+    width: Math.ceil(sums.width / cellSize),
+    height: Math.ceil(sums.height / cellSize),
+  });
+  for (let row = 0; row < sums.height; row += DOWNSAMPLED_ROW_COUNT) {
+    // The extra cell gives the last block of an odd height the rows that it overlaps.
+    const startRow = Math.max(0, row - cellSize);
+    const rows = getRows(sums, startRow, row + DOWNSAMPLED_ROW_COUNT);
+    output.values.set(
+      downsampleToLevel(rows, FIRST_SHARED_LEVEL).values,
+      (4 * output.width * startRow) / cellSize,
+    );
+  }
+  return output;
+}
+
+/** Returns the densities of the levels from `level` up. `sums` are at `level`. */
+function estimateLevels(sums, level) {
+  const coarser =
+    level < COARSEST_LEVEL
+      ? estimateLevels(downsampleGrid(sums), level + 1)
+      : [];
+  return [estimateDensity(sums, coarser[0]), ...coarser];
+}
+
+/**
+ * @param {import('./histogram').Histogram} histogram
+ * @returns {HistogramSummary}
+ */
+export function summarizeHistogram(histogram) {
+  return {
+    sampleCount: histogram.sampleCount,
+    exposure: measureExposure(histogram),
+    densities: estimateLevels(
+      downsampleToSharedLevel(histogram.sums),
+      FIRST_SHARED_LEVEL,
+    ),
+    status: measureCoverage(histogram),
+  };
+}
+
+/**
+ * @param {import('./histogram').Histogram} histogram
+ * @param {HistogramSummary} summary It can be older than `histogram` for a `reduction` of 4 or more.
+ * @param {import('./tone').ToneSettings} toneSettings
+ * @returns {(rows: {startRow: number, endRow: number, reduction?: number}) => RowSource} Takes rows
+ *   of the full-size image. `reduction` is a power of two up to 32 that divides `startRow`.
+ */
+export function createRowExtractor(histogram, summary, toneSettings) {
+  const {band} = histogram;
+  const tone = {...toneSettings, ...summary.exposure};
+  const bloom =
+    tone.bloom > 0 ? computeBloom(histogram, tone, summary.sampleCount) : null;
+
+  return ({startRow, endRow, reduction = 1}) => {
+    const level = Math.log2(reduction);
+    const coarseLevel = Math.max(level, FIRST_SHARED_LEVEL);
+    const cellSize = 2 ** coarseLevel;
+    const margin = Math.max(ROW_MARGIN, cellSize);
+    const startCell = Math.max(
+      0,
+      Math.floor((startRow - band.startRow - margin) / cellSize),
+    );
+    const endCell = Math.ceil((endRow - band.startRow + margin) / cellSize);
+    const reduceLength = (length) => Math.ceil(length / reduction);
+    return {
+      sums:
+        level < coarseLevel
+          ? downsampleToLevel(
+              copyRows(
+                histogram.sums,
+                cellSize * startCell,
+                cellSize * endCell,
+              ),
+              level,
+            )
+          : null,
+      coarseDensity: copyRows(
+        summary.densities[coarseLevel - FIRST_SHARED_LEVEL],
+        startCell,
+        endCell,
+      ),
+      marginRowCount:
+        (startRow - band.startRow - cellSize * startCell) / reduction,
+      band: {
+        width: reduceLength(band.width),
+        height: reduceLength(band.height),
+        viewport: band.viewport,
+        startRow: startRow / reduction,
+        endRow: reduceLength(endRow),
+      },
+      tone: {...tone, countScale: tone.countScale / reduction ** 2},
+      bloom,
+    };
+  };
+}
+
+/**
+ * Runs the last three stages: estimates the density, tone maps it and finishes it.
+ * @param {RowSource} source
+ * @returns {Uint8ClampedArray} RGBA with straight alpha.
+ */
+export function renderRows(source) {
+  const {sums, coarseDensity, marginRowCount, band, tone} = source;
+  const density = sums ? estimateDensity(sums, coarseDensity) : coarseDensity;
+  const colors = toneMapGrid(density, tone);
+  const endRow = marginRowCount + band.endRow - band.startRow;
+  return finishPixels(getRows(colors, marginRowCount, endRow), source);
+}

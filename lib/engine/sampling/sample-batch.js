@@ -1,0 +1,145 @@
+import {translateAffine} from '../../math/affine';
+import {createBloomTarget} from '../bloom';
+import {createViewAffine} from '../camera';
+import {createExposureTarget} from '../exposure';
+import {plotSamples} from './plotter';
+import {createSampler} from './sampler';
+import {WALKER_COUNT} from './walkers';
+
+/**
+ * The exposure and bloom grids need few samples. A stream plots every round into such a grid until
+ * it has `min` hits there, then every `SMALL_GRID_ROUND_INTERVAL`th round until it has `max`.
+ */
+const SMALL_GRID_HIT_RANGE = {min: 2 ** 13, max: 2 ** 18};
+const SMALL_GRID_ROUND_INTERVAL = 8;
+
+/** The side, in pixels, of the square over which the samples are jittered to anti-alias lines. */
+const JITTER_WIDTH = 0.5;
+
+/** The multiples of these fractions cover the unit square evenly (the R2 sequence). */
+const JITTER_STEPS = {x: 0.7548776662, y: 0.569840291};
+
+/**
+ * @typedef {Record<'image' | 'exposure' | 'bloom', import('./plotter').Plot>} SampleBatch
+ */
+
+/** The batches of a worker share these, because fresh memory costs a page fault for every 4 KB. */
+const scratchBuffers = {};
+
+function createRecorder(name, target, capacity) {
+  if (!(scratchBuffers[name]?.length >= capacity)) {
+    // The headroom saves an allocation each time that the adaptive batch size grows.
+    scratchBuffers[name] = new Int32Array(2 * capacity);
+  }
+  return {
+    target,
+    records: scratchBuffers[name],
+    recordCount: 0,
+    sampleCount: 0,
+  };
+}
+
+function recordSamples(recorder, samples) {
+  const {target, records, recordCount} = recorder;
+  recorder.recordCount = plotSamples(samples, target, records, recordCount);
+  recorder.sampleCount += samples.end - samples.start;
+}
+
+const getPlot = ({records, recordCount, sampleCount}) => ({
+  records: records.slice(0, recordCount),
+  sampleCount,
+});
+
+function createImageTarget(viewAffine, {width, startRow, endRow}, roundIndex) {
+  const getJitter = (step) =>
+    JITTER_WIDTH * (((0.5 + roundIndex * step) % 1) - 0.5);
+  return {
+    width,
+    height: endRow - startRow,
+    affine: translateAffine(viewAffine, {
+      x: getJitter(JITTER_STEPS.x),
+      y: getJitter(JITTER_STEPS.y) - startRow,
+    }),
+  };
+}
+
+function isRoundPlotted(roundIndex, hitCount) {
+  const {min, max} = SMALL_GRID_HIT_RANGE;
+  return hitCount < (roundIndex % SMALL_GRID_ROUND_INTERVAL === 0 ? max : min);
+}
+
+/**
+ * The first stage: continues `stream`. The samples do not depend on the sizes of the batches.
+ * @param {object} options
+ * @param {import('../../project/types').Project} options.project
+ * @param {import('./stream').Stream} options.stream
+ * @param {import('../histogram').Band} options.band
+ * @param {number} options.sampleCount Rounded up to a multiple of `stream.granularity`.
+ * @param {boolean} [options.hasBloom] If false, the batch has no samples for the bloom grid.
+ * @returns {{batch: SampleBatch, stream: import('./stream').Stream, iterationCount: number}}
+ */
+export function sampleBatch({
+  project,
+  stream,
+  band,
+  sampleCount,
+  hasBloom = true,
+}) {
+  const {granularity, hitCounts, attractor} = stream;
+  const roundCount = Math.ceil(sampleCount / granularity);
+  const capacity = roundCount * granularity;
+  const viewAffine = createViewAffine(project.camera, band);
+  const image = createRecorder('image', null, capacity);
+  const exposure = createRecorder(
+    'exposure',
+    createExposureTarget(attractor.exposureView),
+    capacity,
+  );
+  const bloom = createRecorder(
+    'bloom',
+    createBloomTarget(viewAffine, band),
+    capacity,
+  );
+  const sampler = createSampler(project, stream.state);
+  sampler.runRounds(stream.pendingRoundCount);
+
+  for (let index = 0; index < roundCount; index++) {
+    const roundIndex = stream.sampleCount / granularity + index;
+    // A grid takes whole rounds, because a part of one holds only some of the symmetric copies.
+    const recorders = [image];
+    if (isRoundPlotted(roundIndex, hitCounts.exposure + exposure.recordCount)) {
+      recorders.push(exposure);
+    }
+    if (
+      hasBloom &&
+      isRoundPlotted(roundIndex, hitCounts.bloom + bloom.recordCount)
+    ) {
+      recorders.push(bloom);
+    }
+    image.target = createImageTarget(viewAffine, band, roundIndex);
+    sampler.runRounds();
+    sampler.visitSamples(
+      (samples) =>
+        recorders.forEach((recorder) => recordSamples(recorder, samples)),
+      stream.isSingleCopy,
+    );
+  }
+  return {
+    batch: {
+      image: getPlot(image),
+      exposure: getPlot(exposure),
+      bloom: getPlot(bloom),
+    },
+    stream: {
+      ...stream,
+      sampleCount: stream.sampleCount + capacity,
+      state: sampler.getState(),
+      pendingRoundCount: 0,
+      hitCounts: {
+        exposure: hitCounts.exposure + exposure.recordCount,
+        bloom: hitCounts.bloom + bloom.recordCount,
+      },
+    },
+    iterationCount: roundCount * WALKER_COUNT,
+  };
+}

@@ -1,0 +1,162 @@
+import {PALETTE_SIZE} from '../palette';
+import {createPointBuffer} from '../transform';
+
+/** The number of walkers that advance together. */
+export const WALKER_COUNT = 512;
+
+/** The number of iterations that a walker makes after each seeding before it is plotted. */
+export const SKIPPED_ITERATION_COUNT = 20;
+
+/** A walker with a coordinate beyond this magnitude is seeded again. */
+const MAX_COORDINATE = 1e10;
+
+/**
+ * @typedef {object} Walkers
+ * @property {Float64Array} x
+ * @property {Float64Array} y
+ * @property {Float64Array} color The palette index plus 0.5, so that truncation rounds it.
+ * @property {Uint8Array} skipCount The points, from the current one on, that are not plotted.
+ * @property {Uint8Array} moveIndex The Move that was applied last.
+ */
+
+/**
+ * The start of one iteration: an affine, and the blend of the walker's color.
+ * @typedef {object} WalkerStep
+ * @property {import('../../math/affine').Affine} affine
+ * @property {number} colorScale
+ * @property {number} colorOffset
+ */
+
+const convertToWalkerColor = (colorIndex) =>
+  colorIndex * (PALETTE_SIZE - 1) + 0.5;
+
+/** @returns {Walkers} Non-finite walkers, which `seedEscapedWalkers` seeds. */
+export function createWalkers() {
+  const {x, y} = createPointBuffer(WALKER_COUNT);
+  return {
+    x: x.fill(NaN),
+    y,
+    color: new Float64Array(WALKER_COUNT),
+    skipCount: new Uint8Array(WALKER_COUNT),
+    moveIndex: new Uint8Array(WALKER_COUNT),
+  };
+}
+
+/**
+ * @param {Walkers} walkers
+ * @returns {Walkers}
+ */
+export function cloneWalkers({x, y, color, skipCount, moveIndex}) {
+  return {
+    x: x.slice(),
+    y: y.slice(),
+    color: color.slice(),
+    skipCount: skipCount.slice(),
+    moveIndex: moveIndex.slice(),
+  };
+}
+
+/**
+ * Gives a random point and color to each walker that is non-finite or beyond `MAX_COORDINATE`.
+ * @param {Walkers} walkers
+ * @param {import('../../math/random').Random} random
+ * @returns {boolean} Whether any walker was seeded.
+ */
+export function seedEscapedWalkers(walkers, random) {
+  const {x: walkersX, y: walkersY, color, skipCount} = walkers;
+  // Hermes keeps a local in a register, but loads a module constant at each use.
+  const walkerCount = WALKER_COUNT;
+  const max = MAX_COORDINATE;
+  const min = -MAX_COORDINATE;
+  let isAnySeeded = false;
+  for (let index = 0; index < walkerCount; index++) {
+    const x = walkersX[index];
+    const y = walkersY[index];
+    if (!(x <= max && x >= min && y <= max && y >= min)) {
+      walkersX[index] = 2 * random() - 1;
+      walkersY[index] = 2 * random() - 1;
+      color[index] = convertToWalkerColor(random());
+      skipCount[index] = 1 + SKIPPED_ITERATION_COUNT;
+      isAnySeeded = true;
+    }
+  }
+  return isAnySeeded;
+}
+
+/**
+ * @param {import('../../math/affine').Affine} affine
+ * @param {{colorIndex: number, colorSpeed: number}} move
+ * @returns {WalkerStep}
+ */
+export function createWalkerStep(affine, {colorIndex, colorSpeed}) {
+  return {
+    affine,
+    colorScale: 1 - colorSpeed,
+    colorOffset: convertToWalkerColor(colorIndex) * colorSpeed,
+  };
+}
+
+/**
+ * For each index from `start` to `end`, applies `step` to the walker `order[index]` and writes the
+ * result to that index of `output`.
+ * @param {Walkers} walkers
+ * @param {Pick<Walkers, 'x' | 'y' | 'color'>} output
+ * @param {number} start
+ * @param {number} end Exclusive.
+ * @param {WalkerStep} step
+ * @param {Uint16Array} order
+ */
+export function stepWalkers(walkers, output, start, end, step, order) {
+  const {x: inputX, y: inputY, color: inputColor} = walkers;
+  const {x: outputX, y: outputY, color: outputColor} = output;
+  const {affine, colorScale, colorOffset} = step;
+  const {a, b, c, d, e, f} = affine;
+  for (let index = start; index < end; index++) {
+    const inputIndex = order[index];
+    const x = inputX[inputIndex];
+    const y = inputY[inputIndex];
+    outputX[index] = a * x + b * y + c;
+    outputY[index] = d * x + e * y + f;
+    outputColor[index] = inputColor[inputIndex] * colorScale + colorOffset;
+  }
+}
+
+/**
+ * Writes the `skipCount` of the walker `order[index]`, less 1, to each index of `output`.
+ * @param {Walkers} walkers
+ * @param {Walkers} output Its skip counts are 0.
+ * @param {Uint16Array} order
+ * @returns {boolean} Whether any walker is still skipped.
+ */
+export function decrementSkipCounts({skipCount}, output, order) {
+  const walkerCount = order.length;
+  let isAnySkipped = false;
+  for (let index = 0; index < walkerCount; index++) {
+    const count = skipCount[order[index]];
+    if (count > 1) {
+      output.skipCount[index] = count - 1;
+      isAnySkipped = true;
+    }
+  }
+  return isAnySkipped;
+}
+
+/**
+ * Writes the results of `affine` for the walkers from `start` to `end` to `output`.
+ * @param {Walkers} walkers
+ * @param {import('../bends').PointBuffer} output
+ * @param {number} start
+ * @param {number} end Exclusive.
+ * @param {import('../../math/affine').Affine} affine
+ */
+export function transformWalkers(walkers, output, start, end, affine) {
+  const {x: inputX, y: inputY} = walkers;
+  const {x: outputX, y: outputY} = output;
+  const {a, b, c, d, e, f} = affine;
+  for (let index = start; index < end; index++) {
+    const x = inputX[index];
+    const y = inputY[index];
+    outputX[index] = a * x + b * y + c;
+    outputY[index] = d * x + e * y + f;
+  }
+}
