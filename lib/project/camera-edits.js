@@ -1,6 +1,6 @@
 import {createViewAffine} from '../engine/camera';
-import {applyAffine, invertAffine} from '../math/affine';
-import {clampToRange, convertToDegrees, snapToMultiple} from '../math/scalar';
+import {applyAffine, createSimilarity, invertAffine} from '../math/affine';
+import {clampToRange, convertToDegrees, convertToRadians, snapToMultiple} from '../math/scalar';
 import {LIMITS} from './limits';
 
 /** A pinch always rotates slightly, so a rotation snaps to a right angle within this many degrees. */
@@ -15,6 +15,17 @@ const convertToWorld = (camera, size, point) =>
  */
 export function clampZoom(camera) {
   return {...camera, zoom: clampToRange(camera.zoom, LIMITS.zoom)};
+}
+
+/**
+ * @param {import('../engine/camera').Camera} camera
+ * @param {number} degrees `camera.rotation` converts from the world's axes to the screen's.
+ * @returns {import('../engine/camera').Camera} With its center rotated about the world's origin.
+ */
+export function rotateCameraCenter(camera, degrees) {
+  const rotation = createSimilarity({angle: convertToRadians(degrees)});
+  const {x, y} = applyAffine(rotation, {x: camera.cx, y: camera.cy});
+  return {...camera, cx: x, cy: y};
 }
 
 /**

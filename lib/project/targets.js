@@ -1,6 +1,16 @@
+import {compileTransform, transformPoints} from '../engine/transform';
 import {getMoveProbabilities} from '../engine/transitions';
 import {extractAffine, IDENTITY_AFFINE} from '../math/affine';
+import {createRandom} from '../math/random';
+import {createPolarVector, getLength} from '../math/vector';
 import {LENS_ID} from './limits';
+
+/** A Move whose probability times its scale reaches this amplifies an edit at least 5 times. */
+const MIN_SENSITIVE_GAIN = 0.8;
+
+/** The scale is measured far from the origin, where a bend with a bounded result has none. */
+const DISTANT_RADIUS = 100;
+const DISTANT_POINTS = [1, 2, 3].map((angle) => createPolarVector(DISTANT_RADIUS, angle));
 
 /** @typedef {import('./types').Move | import('./types').Lens} Target */
 
@@ -46,6 +56,23 @@ export function getMoveProbability(project, moveId) {
   return getMoveProbabilities(project.moves)[
     getMoveNumber(project, moveId) - 1
   ];
+}
+
+/**
+ * A Move that is applied many times in a row and barely contracts compounds each of its edits.
+ * @param {import('./types').Project} project
+ * @param {string} targetId
+ * @returns {boolean} False for the Lens, which is not iterated.
+ */
+export function isSensitiveTarget(project, targetId) {
+  const move = project.moves.find(({id}) => id === targetId);
+  if (!move) {
+    return false;
+  }
+  const points = transformPoints(compileTransform(move, createRandom(0)), DISTANT_POINTS);
+  const scale =
+    points.reduce((sum, point) => sum + getLength(point), 0) / (points.length * DISTANT_RADIUS);
+  return scale * getMoveProbability(project, targetId) >= MIN_SENSITIVE_GAIN;
 }
 
 /**

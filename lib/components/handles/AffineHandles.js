@@ -3,6 +3,10 @@ import {G, Rect, Text} from 'react-native-svg';
 import {colors, fonts} from '../../theme';
 import {getContrastColor} from '../target-appearance';
 import Arrow from './Arrow';
+import Overlay from './Overlay';
+
+/** The distance from a selected arrow's tip to the far edge of its letter. */
+const LABEL_MARGIN = 40;
 
 function getSquareProps(center, radius, isLens) {
   return {
@@ -15,7 +19,7 @@ function getSquareProps(center, radius, isLens) {
 }
 
 /**
- * Draws a `HandleLayout`: two arrows and a numbered origin in the colors of `appearance`. The
+ * Draws a `HandleLayout` in an `Overlay`: two arrows and a numbered origin in the colors of `appearance`. The
  * Lens has dashed arrows and a square origin.
  */
 export default function AffineHandles({
@@ -29,7 +33,7 @@ export default function AffineHandles({
   // A group's own `opacity` would allocate a full-screen bitmap on Android.
   const opacity = isSelected ? 1 : 0.65;
   return (
-    <>
+    <Overlay points={[origin, layout.x, layout.y]} margin={isSelected ? LABEL_MARGIN : 2 * radius}>
       <G fillOpacity={opacity} strokeOpacity={opacity}>
         {['x', 'y'].map((axis) => (
           <Arrow
@@ -62,6 +66,6 @@ export default function AffineHandles({
         textAnchor="middle">
         {appearance.text}
       </Text>
-    </>
+    </Overlay>
   );
 }

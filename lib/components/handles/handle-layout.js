@@ -88,19 +88,26 @@ function getOffsetIntoBounds(layout, {left, top, right, bottom}) {
 }
 
 /**
+ * @param {Point} point
+ * @param {HandleView['bounds']} bounds
+ * @returns {boolean} With a tolerance of one point.
+ */
+export function isInsideBounds({x, y}, {left, top, right, bottom}) {
+  return x > left - 1 && x < right + 1 && y > top - 1 && y < bottom + 1;
+}
+
+/**
  * @param {HandleLayout} layout
  * @param {HandleView['bounds']} bounds
  * @returns {boolean} Whether every handle is inside `bounds` and apart from the others.
  */
-export function isLayoutUsable(layout, {left, top, right, bottom}) {
+export function isLayoutUsable(layout, bounds) {
   const points = Object.values(layout);
-  const isInside = ({x, y}) =>
-    x > left - 1 && x < right + 1 && y > top - 1 && y < bottom + 1;
   const isApart = (point, index) =>
     points
       .slice(0, index)
       .every((other) => getDistance(point, other) > MIN_HANDLE_DISTANCE - 1);
-  return points.every(isInside) && points.every(isApart);
+  return points.every((point) => isInsideBounds(point, bounds)) && points.every(isApart);
 }
 
 /** Scales both arrows alike where it can, so that the affine keeps its proportions. */

@@ -7,13 +7,13 @@ const VERTICAL_MARGIN = 20;
 /**
  * @param {import('../../engine/camera').Camera} camera
  * @param {import('../../engine/camera').Size} size The size of the view in points, with a viewport.
- * @param {{bottom: number, horizontal: number}} [insets] Parts of the viewport that hold no handle.
+ * @param {{top: number, bottom: number, horizontal: number}} [insets] Parts of the viewport that hold no handle.
  * @returns {import('./handle-layout').HandleView}
  */
 export function createHandleView(
   camera,
   size,
-  insets = {bottom: 0, horizontal: 0},
+  insets = {top: 0, bottom: 0, horizontal: 0},
 ) {
   const {width, height, viewport} = size;
   return {
@@ -21,7 +21,7 @@ export function createHandleView(
     bounds: {
       left: insets.horizontal + HORIZONTAL_MARGIN,
       right: width - insets.horizontal - HORIZONTAL_MARGIN,
-      top: height * viewport.top + VERTICAL_MARGIN,
+      top: height * viewport.top + insets.top + VERTICAL_MARGIN,
       bottom: height * viewport.bottom - insets.bottom - VERTICAL_MARGIN,
     },
   };

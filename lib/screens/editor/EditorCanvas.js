@@ -1,124 +1,114 @@
-import {useEffect, useState} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useSelector, useStore} from 'react-redux';
+import {useSelector} from 'react-redux';
 
 import {LiveImage, TopScrim} from '../../components';
-import {useLiveRender} from '../../hooks';
-import {selectDisplayedProject, selectProject} from '../../store/editor';
+import {useFontScale} from '../../hooks';
+import {
+  selectAreControlsHidden,
+  selectOpenSheet,
+  selectProject,
+} from '../../store/editor';
 import {sizes, spacing} from '../../theme';
 import StartThumbnail from './canvas/StartThumbnail';
 import TouchLayer from './canvas/TouchLayer';
 import EditorHeader from './EditorHeader';
-import CanvasMessage from './messages/CanvasMessage';
-import {useHints} from './messages/use-hints';
+import FineDragButton from './FineDragButton';
+import {useCanvasMessage} from './messages/use-canvas-message';
 import Toolbar from './Toolbar';
 import {useCanvasLayout} from './use-canvas-layout';
+import {useCanvasRender} from './use-canvas-render';
+import {useTranslationStyle} from './use-translation-style';
+
+/** At the default text size. Over a viewport of less height, a message shows only its title. */
+const MIN_HEIGHT_FOR_FULL_MESSAGE = 240;
+
+/** The height that the handles leave free for a message, at the default text size. */
+const MESSAGE_INSETS = {full: 88, compact: 62};
 
 const styles = StyleSheet.create({
-  controls: {
+  header: {marginHorizontal: spacing.md, pointerEvents: 'box-none'},
+  footer: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    justifyContent: 'space-between',
+    alignSelf: 'center',
+    maxWidth: sizes.maxContentWidth,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  footer: {alignSelf: 'center', width: '100%', pointerEvents: 'box-none'},
-  footerAboveSheet: {maxWidth: sizes.maxContentWidth},
 });
 
-/**
- * `useLiveRender` for the open project. Edits go from the store straight to the workers, without
- * waiting for React.
- */
-function useCanvasRender(size) {
-  const store = useStore();
-  const {showProject, ...liveRender} = useLiveRender(size);
-  useEffect(() => {
-    const showStoredProject = () =>
-      showProject(selectDisplayedProject(store.getState()));
-    showStoredProject();
-    return store.subscribe(showStoredProject);
-  }, [showProject, store]);
-  return liveRender;
-}
-
-/** The image, its frames and the floating controls, in the space that the sheet leaves free. */
-export default function EditorCanvas({
-  screenSize,
-  sheetLayout,
-  isSheetOpen,
-  onExit,
-}) {
+/** The image, its handles and the floating controls, in the space that the sheet leaves free. */
+export default function EditorCanvas({screenSize, sheetLayout, onExit}) {
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
   const background = useSelector((state) => selectProject(state).background);
-  const [isViewMode, setIsViewMode] = useState(false);
-  const [messageHeight, setMessageHeight] = useState(0);
-  const currentHint = useHints();
-  const hint = isSheetOpen ? null : currentHint;
-  const {
-    size,
-    handleInsets,
-    coveredHeight,
-    coveredWidth,
-    toolbarVariant,
-    isMessageCompact,
-  } = useCanvasLayout({
+  const hasControls = !useSelector(selectAreControlsHidden);
+  const isSheetVisible = useSelector(selectOpenSheet) !== null && hasControls;
+  const {size, viewportHeight, sheetHeight, sidebarWidth} = useCanvasLayout({
     screenSize,
     sheetLayout,
-    isSheetOpen,
-    hasHint: hint !== null,
-    messageHeight,
+    isSheetVisible,
   });
-  const {imageProps, status, retryRender} = useCanvasRender(size);
-  const layerStyle = [
-    StyleSheet.absoluteFill,
-    {left: -coveredWidth / 2, right: coveredWidth / 2},
-  ];
+  const {imageProps, transitionStyle, status, retryRender} = useCanvasRender(size);
+  const isCompact = viewportHeight < MIN_HEIGHT_FOR_FULL_MESSAGE * fontScale;
+  const message = useCanvasMessage({
+    status,
+    isCompact,
+    canShowHint: !isSheetVisible,
+    onRetryRender: retryRender,
+  });
+  const messageInset = message
+    ? MESSAGE_INSETS[isCompact ? 'compact' : 'full'] * fontScale
+    : 0;
+  const handleInsets = useMemo(
+    () => ({
+      top: isSheetVisible ? 0 : sizes.touchTarget,
+      bottom: messageInset,
+      horizontal: sidebarWidth / 2,
+    }),
+    [isSheetVisible, messageInset, sidebarWidth],
+  );
+  const imageStyle = useTranslationStyle(-sidebarWidth / 2, 0);
+  const footerStyle = useTranslationStyle(-sidebarWidth / 2, -sheetHeight);
+  const footerBounds = {
+    bottom: sheetLayout.bottom,
+    width: screenSize.width - (sheetLayout.isSidebar ? sizes.sidebar : 0),
+  };
 
   return (
     <View style={[StyleSheet.absoluteFill, {backgroundColor: background}]}>
-      <View style={layerStyle}>
+      <Animated.View style={[StyleSheet.absoluteFill, imageStyle]}>
         <LiveImage {...imageProps}>
           <StartThumbnail size={size} />
         </LiveImage>
-      </View>
-      <TopScrim background={background} />
-      <View style={layerStyle}>
         <TouchLayer
           size={size}
           handleInsets={handleInsets}
-          isViewMode={isViewMode}
+          handlesStyle={transitionStyle}
         />
-      </View>
-      <View style={[styles.controls, {top: insets.top, bottom: coveredHeight}]}>
-        <EditorHeader
-          isAccumulating={
-            status.phase === 'accumulating' && status.coverage === 'normal'
-          }
-          onExit={onExit}
-        />
-        <View
-          style={[
-            styles.footer,
-            sheetLayout.isSidebar
-              ? {paddingRight: coveredWidth}
-              : styles.footerAboveSheet,
-          ]}>
-          <CanvasMessage
-            status={status}
-            hint={hint}
-            isCompact={isMessageCompact}
-            onRetryRender={retryRender}
-            onHeightChange={setMessageHeight}
-          />
-          <Toolbar
-            variant={toolbarVariant}
-            isViewMode={isViewMode}
-            onViewModeChange={setIsViewMode}
-          />
-        </View>
-      </View>
+      </Animated.View>
+      {hasControls && (
+        <>
+          <TopScrim background={background} />
+          <View style={[styles.header, {marginTop: insets.top}]}>
+            <EditorHeader
+              isAccumulating={
+                status.phase === 'accumulating' && status.coverage === 'normal'
+              }
+              onExit={onExit}
+            />
+            {!isSheetVisible && <FineDragButton />}
+          </View>
+          <Animated.View style={[styles.footer, footerBounds, footerStyle]}>
+            {message}
+            <Toolbar />
+          </Animated.View>
+        </>
+      )}
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {ConfirmDialog} from '../../components';
 import {useBackButton, useLayoutSize} from '../../hooks';
 import {stopEditing} from '../../store/autosave';
-import {selectOpenSheet, setOpenSheet} from '../../store/editor';
+import {selectAreControlsHidden, selectOpenSheet, setControlsHidden, setOpenSheet} from '../../store/editor';
 import {colors} from '../../theme';
 import EditorCanvas from './EditorCanvas';
 import {getSheetLayout} from './sheets/sheet-layout';
@@ -24,6 +24,7 @@ export default function EditorScreen() {
   const insets = useSafeAreaInsets();
   const [size, handleLayout] = useLayoutSize();
   const isSheetOpen = useSelector(selectOpenSheet) !== null;
+  const areControlsHidden = useSelector(selectAreControlsHidden);
   const navigation = useNavigation();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const sheetLayout =
@@ -41,7 +42,15 @@ export default function EditorScreen() {
     }
   }
 
-  useBackButton(isSheetOpen ? () => dispatch(setOpenSheet(null)) : exitEditor);
+  useBackButton(() => {
+    if (areControlsHidden) {
+      dispatch(setControlsHidden(false));
+    } else if (isSheetOpen) {
+      dispatch(setOpenSheet(null));
+    } else {
+      exitEditor();
+    }
+  });
 
   return (
     <View onLayout={handleLayout} style={styles.screen}>
@@ -50,11 +59,10 @@ export default function EditorScreen() {
           <EditorCanvas
             screenSize={size}
             sheetLayout={sheetLayout}
-            isSheetOpen={isSheetOpen}
             onExit={exitEditor}
           />
-          <SheetHost layout={sheetLayout} />
-          <TabBar />
+          {areControlsHidden ? <StatusBar hidden /> : (<><SheetHost layout={sheetLayout} />
+          <TabBar /></>)}
         </>
       )}
       {hasSaveFailed && (

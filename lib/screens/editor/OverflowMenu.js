@@ -36,7 +36,8 @@ export default function OverflowMenu({name}) {
   }
 
   function createActions() {
-    const openedProject = selectOpenedProject(getState());
+    // A rename is not reverted.
+    const openedProject = {...selectOpenedProject(getState()), name};
     return [
       {label: 'Rename', icon: Pencil, onPress: () => setIsRenaming(true)},
       {label: 'Save a copy', icon: Copy, onPress: saveCopy},

@@ -1,54 +1,81 @@
 import {useNavigation} from '@react-navigation/native';
-import Route from 'lucide-react-native/icons/route';
+import Scan from 'lucide-react-native/icons/scan';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useStore} from 'react-redux';
+import {StyleSheet} from 'react-native';
+import {useSelector, useStore} from 'react-redux';
 
-import {Button, Row, UndoRedoButtons} from '../../components';
-import {selectProject} from '../../store/editor';
-import {spacing} from '../../theme';
-import ViewControls from './ViewControls';
+import {
+  IconButton,
+  Row,
+  SegmentedControl,
+  Text,
+  Touchable,
+  UndoRedoButtons,
+} from '../../components';
+import {
+  fitView,
+  selectIsViewMode,
+  selectProject,
+  setViewMode,
+} from '../../store/editor';
+import {colors, radii, spacing} from '../../theme';
+
+const MODE_OPTIONS = [
+  {value: false, label: 'Shape'},
+  {value: true, label: 'View'},
+];
+
+/** The row fits a small phone up to this text scale. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 const styles = StyleSheet.create({
-  row: {
-    justifyContent: 'flex-end',
-    gap: 6,
-    marginBottom: spacing.sm,
-    pointerEvents: 'box-none',
+  row: {gap: spacing.xs, pointerEvents: 'box-none'},
+  fitButton: {marginLeft: 'auto'},
+  modeControl: {flexGrow: 1, maxWidth: 132},
+  traceButton: {
+    flexGrow: 1,
+    maxWidth: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.raised,
   },
-  spacer: {flexGrow: 1},
-  traceButton: {flexShrink: 1},
 });
 
-/**
- * The floating controls over the canvas. `variant` is `wide` or `compact` for one row, or `stacked`
- * for two. Other props go to the `ViewControls`.
- */
-function Toolbar({variant, ...props}) {
+/** The row of controls that floats over the bottom of the canvas. */
+function Toolbar() {
   const navigation = useNavigation();
-  const {getState} = useStore();
-  const isStacked = variant === 'stacked';
-  const viewControls = (
-    <ViewControls isCompact={variant === 'compact'} {...props} />
-  );
+  const {dispatch, getState} = useStore();
+  const isViewMode = useSelector(selectIsViewMode);
   return (
-    <>
-      {isStacked && <Row style={styles.row}>{viewControls}</Row>}
-      <Row style={styles.row}>
-        <UndoRedoButtons />
-        <View style={styles.spacer} />
-        {!isStacked && viewControls}
-        <Button
-          isCompact
-          label="See how"
-          icon={Route}
-          onPress={() =>
-            navigation.navigate('Trace', {project: selectProject(getState())})
-          }
-          style={styles.traceButton}
-        />
-      </Row>
-    </>
+    <Row style={styles.row}>
+      <UndoRedoButtons />
+      <IconButton
+        label="Fit"
+        icon={Scan}
+        onPress={() => dispatch(fitView())}
+        style={styles.fitButton}
+      />
+      <SegmentedControl
+        isPill
+        label="Touch mode"
+        options={MODE_OPTIONS}
+        value={isViewMode}
+        onChange={(value) => dispatch(setViewMode(value))}
+        style={styles.modeControl}
+      />
+      <Touchable
+        label="See how"
+        onPress={() =>
+          navigation.navigate('Trace', {project: selectProject(getState())})
+        }
+        style={styles.traceButton}>
+        <Text variant="captionBold" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+          See how
+        </Text>
+      </Touchable>
+    </Row>
   );
 }
 

@@ -21,6 +21,9 @@ export const beginUndoScope = createAction('history/beginUndoScope');
 /** Appends the undo steps of the scope to the history that preceded it. */
 export const endUndoScope = createAction('history/endUndoScope');
 
+/** Adds the fields in the payload to the latest undo step, such as a worker's late result. */
+export const amendProject = createAction('history/amendProject');
+
 /** Restore the previous and the next snapshot. */
 export const {undo: undoEdit, redo: redoEdit} = ActionCreators;
 
@@ -88,6 +91,11 @@ export function historyReducer(previousState, action) {
       return {...state, gestureCount: gestureCount + 1, isGestureActive: true};
     case endGesture.type:
       return {...state, isGestureActive: false};
+    case amendProject.type: {
+      const {past, present, future, group} = snapshots;
+      const amended = {...present, ...action.payload};
+      return {...state, snapshots: newHistory(past, amended, future, group)};
+    }
     case beginUndoScope.type:
       return {
         ...state,

@@ -29,26 +29,10 @@ const projectSlice = createSlice({
     updateProject(project, {payload: fields}) {
       Object.assign(project, fields);
     },
-    insertMove(project, {payload: move}) {
-      if (project.moves.length < LIMITS.moveCount.max) {
-        project.moves.push(move);
-      }
-    },
     updateMove(project, {payload: {moveId, ...fields}}) {
       const move = findTarget(project, moveId);
       if (move) {
         Object.assign(move, fields);
-      }
-    },
-    deleteMove(project, {payload: moveId}) {
-      if (project.moves.length === LIMITS.moveCount.min) {
-        return;
-      }
-      project.moves = project.moves.filter((move) => move.id !== moveId);
-      if (project.clip) {
-        project.clip.changes = project.clip.changes.filter(
-          (change) => change.targetId !== moveId,
-        );
       }
     },
     setTargetAffine(project, {payload: {targetId, isPost, affine}}) {
@@ -113,8 +97,6 @@ const projectSlice = createSlice({
  */
 export const {
   addBend,
-  deleteMove,
-  insertMove,
   removeBend,
   setBendAmount,
   setBendParameter,

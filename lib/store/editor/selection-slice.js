@@ -1,7 +1,9 @@
 import {createSlice} from '@reduxjs/toolkit';
 
 import {openProject} from './history';
-import {insertMove} from './project-slice';
+
+/** These sheets put the canvas in View mode while they are open, so that no handle covers the image. */
+export const VIEW_MODE_SHEETS = ['color', 'symmetry', 'camera'];
 
 const initialState = {
   targetId: null,
@@ -15,6 +17,16 @@ const initialState = {
   previewEdits: null,
   /** The type of the bend last opened on each target, by target id. */
   currentBendTypes: {},
+  /** Whether the selected Move's row shows its controls. */
+  isMoveExpanded: false,
+  /** The opacity that each Move had before it was hidden, by Move id. */
+  visibleOpacities: {},
+  /** Whether the user chose View mode instead of Shape mode. */
+  isViewMode: false,
+  /** Whether the image is shown alone. */
+  areControlsHidden: false,
+  /** Whether a drag of a handle applies only a fraction of the pointer's motion. */
+  isFineDragEnabled: false,
 };
 
 const selectionSlice = createSlice({
@@ -39,23 +51,42 @@ const selectionSlice = createSlice({
     setCurrentBend(selection, {payload: {targetId, type}}) {
       selection.currentBendTypes[targetId] = type;
     },
+    setMoveExpanded(selection, {payload: isExpanded}) {
+      selection.isMoveExpanded = isExpanded;
+    },
+    setVisibleOpacity(selection, {payload: {moveId, opacity}}) {
+      selection.visibleOpacities[moveId] = opacity;
+    },
+    setViewMode(selection, {payload: isViewMode}) {
+      selection.isViewMode = isViewMode;
+      selection.areControlsHidden = false;
+      if (!isViewMode && VIEW_MODE_SHEETS.includes(selection.openSheet)) {
+        selection.openSheet = null;
+      }
+    },
+    setControlsHidden(selection, {payload: areHidden}) {
+      selection.areControlsHidden = areHidden;
+    },
+    setFineDragEnabled(selection, {payload: isEnabled}) {
+      selection.isFineDragEnabled = isEnabled;
+    },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(openProject, () => initialState)
-      .addCase(insertMove, (selection, {payload: {id}}) => {
-        selection.targetId = id;
-      }),
+  extraReducers: (builder) => builder.addCase(openProject, () => initialState),
 });
 
 /** Each sets one field of the selection. */
 export const {
+  setControlsHidden,
   setCurrentBend,
+  setFineDragEnabled,
+  setMoveExpanded,
   setOpenSheet,
   setPostTarget,
   setPreviewEdits,
   setSelectedTarget,
   setSoloMove,
+  setViewMode,
+  setVisibleOpacity,
 } = selectionSlice.actions;
 
 /** Holds what the Editor's controls act on. It is not part of the project or the undo history. */

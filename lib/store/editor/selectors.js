@@ -2,11 +2,21 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {getBends} from '../../engine/transform';
 import {LENS_ID} from '../../project/limits';
+import {isolateMove} from '../../project/move-edits';
 import {findTarget, getTargetAffine} from '../../project/targets';
 import {projectReducer} from './project-slice';
+import {VIEW_MODE_SHEETS} from './selection-slice';
 
 /** The project last opened, with its edits; `null` before the first. */
 export const selectProject = (state) => state.history.snapshots.present;
+
+/** The project without the edits of an unfinished gesture, for views that need not follow a drag. */
+export function selectSettledProject(state) {
+  const {snapshots, isGestureActive, gestureCount} = state.history;
+  return isGestureActive && snapshots.group === gestureCount
+    ? snapshots.past.at(-1)
+    : snapshots.present;
+}
 
 /** The project as it was when it was opened. */
 export const selectOpenedProject = (state) => state.history.openedProject;
@@ -28,20 +38,39 @@ export const selectIsLensEnabled = (state) =>
 /** The name of the open bottom sheet, or `null`. */
 export const selectOpenSheet = (state) => state.selection.openSheet;
 
+/** Whether touches on the canvas move the camera, by the user's choice or for the open sheet. */
+export const selectIsViewMode = (state) =>
+  state.selection.isViewMode ||
+  VIEW_MODE_SHEETS.includes(selectOpenSheet(state));
+
+/** Whether the Editor shows the image alone. */
+export const selectAreControlsHidden = (state) =>
+  state.selection.areControlsHidden;
+
+/** Whether a drag of a handle applies only a fraction of the pointer's motion. */
+export const selectIsFineDragEnabled = (state) =>
+  state.selection.isFineDragEnabled;
+
+/** Whether the selected Move's row shows its controls. */
+export const selectIsMoveExpanded = (state) => state.selection.isMoveExpanded;
+
 /** The Moves and the Lens that the open sheet can edit. Compare the result with `shallowEqual`. */
-export function selectTargetIds(state) {
-  const moveIds = selectMoves(state).map((move) => move.id);
-  const lensIds = selectIsLensEnabled(state) ? [LENS_ID] : [];
-  switch (selectOpenSheet(state)) {
-    case 'moves':
-    case 'color':
-      return moveIds;
-    case 'lens':
-      return lensIds;
-    default:
-      return [...moveIds, ...lensIds];
-  }
-}
+export const selectTargetIds = createSelector(
+  [selectMoves, selectIsLensEnabled, selectOpenSheet],
+  (moves, isLensEnabled, openSheet) => {
+    const moveIds = moves.map((move) => move.id);
+    const lensIds = isLensEnabled ? [LENS_ID] : [];
+    switch (openSheet) {
+      case 'moves':
+      case 'color':
+        return moveIds;
+      case 'lens':
+        return lensIds;
+      default:
+        return [...moveIds, ...lensIds];
+    }
+  },
+);
 
 /** Falls back to the first of `selectTargetIds`, if there is one. */
 export function selectSelectedTargetId(state) {
@@ -65,6 +94,16 @@ export const selectEditedAffine = (state, targetId) =>
     selectIsPostEdited(state, targetId),
   );
 
+/** A `{targetId, affine}` for each of `selectTargetIds`, with the affine that its handles show. */
+export const selectEditedAffines = createSelector(
+  [selectProject, selectTargetIds, (state) => state.selection.postTargetId],
+  (project, targetIds, postTargetId) =>
+    targetIds.map((targetId) => ({
+      targetId,
+      affine: getTargetAffine(findTarget(project, targetId), targetId === postTargetId),
+    })),
+);
+
 /** Compare the result with `shallowEqual`. */
 export const selectBends = (state, targetId) =>
   getBends(selectTarget(state, targetId));
@@ -87,14 +126,6 @@ const selectPreviewProject = createSelector(
 /** The project as the canvas shows it: with the preview edits, and with only the solo Move plotted. */
 export const selectDisplayedProject = createSelector(
   [selectPreviewProject, (state) => state.selection.soloMoveId],
-  (project, soloMoveId) => {
-    if (soloMoveId === null) {
-      return project;
-    }
-    const moves = project.moves.map((move) => ({
-      ...move,
-      opacity: move.id === soloMoveId ? 1 : 0,
-    }));
-    return {...project, moves};
-  },
+  (project, soloMoveId) =>
+    soloMoveId === null ? project : isolateMove(project, soloMoveId),
 );

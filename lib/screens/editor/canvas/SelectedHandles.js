@@ -15,8 +15,8 @@ import {
   selectCurrentBendIndex,
   selectIsPostEdited,
 } from '../../../store/editor';
-import {colors} from '../../../theme';
-import {createBentGrid, formatGridPath} from '../bent-grid';
+import {colors, sizes, spacing} from '../../../theme';
+import {createBentGrid, formatGridPath, getGridCorners} from '../bent-grid';
 import {useBends, useEditedAffine, useTargetAppearance} from '../use-target';
 import BendReadout from './BendReadout';
 import {resolveHandleGeometry} from './handle-geometry';
@@ -58,13 +58,14 @@ export default function SelectedHandles({
     ? addVectors(layout.corner, cornerOffset)
     : layout.corner;
   const grid = createBentGrid(bends, affine);
+  const displayAffine = getDisplayAffine(layout);
   const draggedBend = cornerOffset && bends[bendIndex];
 
   return (
     <>
-      <Overlay>
+      <Overlay points={[...getGridCorners(grid, displayAffine), layout.x, layout.y, corner]} margin={spacing.xs}>
         <OutlinedPath
-          d={formatGridPath(grid, getDisplayAffine(layout))}
+          d={formatGridPath(grid, displayAffine)}
           color={colors.text}
           width={grid.isDotted ? 2 : 1}
           strokeLinejoin="bevel"
@@ -77,12 +78,14 @@ export default function SelectedHandles({
           strokeDasharray="3 6"
           strokeOpacity={0.5}
         />
+      </Overlay>
         <AffineHandles
           isSelected
           layout={layout}
           appearance={appearance}
           isLens={targetId === LENS_ID}
         />
+      <Overlay points={isPost ? [corner, layout.origin] : [corner]} margin={sizes.touchTarget}>
         {isPost && (
           <OutlinedText position={addVectors(layout.origin, POST_LABEL_OFFSET)}>
             after bends

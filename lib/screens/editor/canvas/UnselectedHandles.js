@@ -1,39 +1,38 @@
 import {memo} from 'react';
-import {shallowEqual, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
-import {
-  AffineHandles,
-  createDefaultLayout,
-  Overlay,
-} from '../../../components/handles';
+import {AffineHandles} from '../../../components/handles';
 import {LENS_ID} from '../../../project/limits';
-import {selectTargetIds} from '../../../store/editor';
-import {useEditedAffine, useTargetAppearance} from '../use-target';
+import {selectEditedAffines} from '../../../store/editor';
+import {useTargetAppearance} from '../use-target';
+import {resolveHandleGeometries} from './handle-geometry';
 
-function TargetHandles({targetId, view}) {
-  const affine = useEditedAffine(targetId);
+function TargetHandles({targetId, layout}) {
   const appearance = useTargetAppearance(targetId);
   return (
     <AffineHandles
-      layout={createDefaultLayout(affine, view)}
+      layout={layout}
       appearance={appearance}
       isLens={targetId === LENS_ID}
     />
   );
 }
 
-/** The other affines, in a layer that a drag does not draw again. */
-function UnselectedHandles({selectedTargetId, view}) {
-  const targetIds = useSelector(selectTargetIds, shallowEqual);
-  return (
-    <Overlay>
-      {targetIds
-        .filter((targetId) => targetId !== selectedTargetId)
-        .map((targetId) => (
-          <TargetHandles key={targetId} targetId={targetId} view={view} />
-        ))}
-    </Overlay>
+/** The handles of the other targets. A drag of the selected one does not render them again. */
+function UnselectedHandles({selectedTargetId, view, pinnedProjection}) {
+  const targets = useSelector(
+    selectEditedAffines,
+    (previous, next) =>
+      previous === next ||
+      (Boolean(pinnedProjection?.isDragging) &&
+        previous.length === next.length &&
+        previous.every(({targetId}, index) => targetId === next[index].targetId)),
   );
+  return resolveHandleGeometries(targets, selectedTargetId, view, pinnedProjection)
+    .filter(({targetId}) => targetId !== selectedTargetId)
+    .map(({targetId, layout}) => (
+      <TargetHandles key={targetId} targetId={targetId} layout={layout} />
+    ));
 }
 
 export default memo(UnselectedHandles);

@@ -6,6 +6,8 @@ import {
   snapToMultiple,
 } from '../../../math/scalar';
 import {
+  addVectors,
+  scaleVector,
   createPolarVector,
   getAngle,
   getLength,
@@ -23,6 +25,20 @@ const BEND_DRAG_DISTANCE = 90;
 
 /** @typedef {import('../../../math/affine').Affine} Affine */
 /** @typedef {import('../../../components/gestures/touch-tracker').Motion} Motion */
+
+/**
+ * @param {Motion} motion
+ * @param {number} gain
+ * @returns {Motion} The fraction `gain` of the translation, rotation and scaling of `motion`.
+ */
+export function scaleMotion({from, to, scale, angle}, gain) {
+  return {
+    from,
+    to: addVectors(from, scaleVector(subtractVectors(to, from), gain)),
+    scale: scale ** gain,
+    angle: angle * gain,
+  };
+}
 
 /**
  * @param {Motion} motion

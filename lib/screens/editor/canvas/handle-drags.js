@@ -1,3 +1,5 @@
+import {createBend} from '../../../engine/bends';
+import {roundToDecimals} from '../../../math/scalar';
 import {
   getAxisVector,
   rotateAffine,
@@ -9,15 +11,25 @@ import {addVectors, scaleVector, subtractVectors} from '../../../math/vector';
 import {
   selectBends,
   selectCurrentBendIndex,
-  setBendAmount,
+  selectIsFineDragEnabled,
+  setCurrentBend,
+  updateBend,
+  updateMove,
   updateEditedAffine,
 } from '../../../store/editor';
 import {selectSettings} from '../../../store/settings';
 import {
   getDraggedBendAmount,
   getWorldOffset,
+  scaleMotion,
   snapAxisVector,
 } from './drag-geometry';
+
+/** The fraction of the pointers' motion that a fine drag applies. */
+const FINE_DRAG_GAIN = 0.1;
+
+/** The bend that the corner handle adds to a Move without bends. */
+const FIRST_BEND_TYPE = 'swirl';
 
 /**
  * @typedef {object} DragContext
@@ -39,7 +51,9 @@ function createOriginDrag({store, geometry, view}) {
 }
 
 function createAxisDrag(axis, {store, geometry, view, onSnap}) {
-  const {isSnappingEnabled} = selectSettings(store.getState());
+  const isSnappingEnabled =
+    selectSettings(store.getState()).isSnappingEnabled &&
+    !selectIsFineDragEnabled(store.getState());
   const startVector = getAxisVector(geometry.affine, axis);
   let previousSnapKeys = snapAxisVector(startVector).snapKeys;
   return (motion) => {
@@ -64,13 +78,29 @@ function createAxisDrag(axis, {store, geometry, view, onSnap}) {
   };
 }
 
+/** Blends from linear into the first bend, so that the image changes gradually and keeps its size. */
+const createFirstBends = (amount) => [
+  {
+    ...createBend('linear'),
+    amount: roundToDecimals(Math.max(0, 1 - Math.abs(amount)), 2),
+  },
+  {...createBend(FIRST_BEND_TYPE), amount},
+];
+
 function createCornerDrag({store, geometry: {targetId, layout}, onCornerMove}) {
   const bendIndex = selectCurrentBendIndex(store.getState(), targetId);
   const bend = selectBends(store.getState(), targetId)[bendIndex];
+  if (!bend) {
+    store.dispatch(setCurrentBend({targetId, type: FIRST_BEND_TYPE}));
+  }
   return (motion) => {
-    const amount = getDraggedBendAmount(bend.amount, layout, motion);
+    const amount = getDraggedBendAmount(bend?.amount ?? 0, layout, motion);
     onCornerMove(subtractVectors(motion.to, motion.from));
-    store.dispatch(setBendAmount({targetId, bendIndex, amount}));
+    store.dispatch(
+      bend
+        ? updateBend({targetId, bendIndex, amount})
+        : updateMove({moveId: targetId, bends: createFirstBends(amount)}),
+    );
   };
 }
 
@@ -81,15 +111,23 @@ function createPinch({store, geometry}) {
   };
 }
 
-/**
- * For each handle, and for two pointers: creates the function that turns their motion into edits.
- * @type {Record<string, (context: DragContext) =>
- *   (motion: import('../../../components/gestures/touch-tracker').Motion) => void>}
- */
-export const DRAG_FACTORIES = {
+const DRAG_FACTORIES = {
   origin: createOriginDrag,
   x: (context) => createAxisDrag('x', context),
   y: (context) => createAxisDrag('y', context),
   corner: createCornerDrag,
   pinch: createPinch,
 };
+
+/**
+ * @param {'origin' | 'x' | 'y' | 'corner' | 'pinch'} handle `pinch` stands for two pointers.
+ * @param {DragContext} context
+ * @returns {(motion: import('../../../components/gestures/touch-tracker').Motion) => void} Turns
+ *   the motion of the pointers into edits.
+ */
+export function createHandleDrag(handle, context) {
+  const handleMotion = DRAG_FACTORIES[handle](context);
+  return selectIsFineDragEnabled(context.store.getState())
+    ? (motion) => handleMotion(scaleMotion(motion, FINE_DRAG_GAIN))
+    : handleMotion;
+}

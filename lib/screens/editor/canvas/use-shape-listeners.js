@@ -2,17 +2,17 @@ import {useState} from 'react';
 import {useStore} from 'react-redux';
 
 import {useServices} from '../../../hooks';
+import {LENS_ID} from '../../../project/limits';
 import {
   selectBends,
-  selectEditedAffine,
+  selectEditedAffines,
   selectProject,
   selectSelectedTargetId,
-  selectTargetIds,
   setOpenSheet,
   setSelectedTarget,
 } from '../../../store/editor';
-import {DRAG_FACTORIES} from './handle-drags';
-import {findHandlesAt, resolveHandleGeometry} from './handle-geometry';
+import {createHandleDrag} from './handle-drags';
+import {findHandlesAt, resolveHandleGeometries} from './handle-geometry';
 
 /** An edit from elsewhere, such as an undo by a second pointer, may remove what is being dragged. */
 function stopAfterOtherEdit(store, handleMotion) {
@@ -44,22 +44,17 @@ export function useShapeListeners(view) {
   function hitTestHandles(point) {
     const state = store.getState();
     const selectedId = selectSelectedTargetId(state);
-    const geometries = selectTargetIds(state).map((targetId) =>
-      resolveHandleGeometry(
-        {targetId, affine: selectEditedAffine(state, targetId)},
-        view,
-        targetId === selectedId ? pinnedProjection : null,
-      ),
+    const geometries = resolveHandleGeometries(
+      selectEditedAffines(state),
+      selectedId,
+      view,
+      pinnedProjection,
     );
-    const selectedGeometry = geometries.find(
-      (geometry) => geometry.targetId === selectedId,
-    );
-    const hits = findHandlesAt(geometries, selectedId, point);
-    const selectedHit = hits.find((hit) => hit.geometry === selectedGeometry);
-    const [nearestHit] = [...hits].sort(
-      (first, second) => first.distance - second.distance,
-    );
-    return {selectedGeometry, hits, selectedHit, nearestHit};
+    return {
+      geometries,
+      selectedGeometry: geometries.find(({targetId}) => targetId === selectedId),
+      hits: findHandlesAt(geometries, selectedId, point),
+    };
   }
 
   function openBendsSheet(targetId) {
@@ -69,17 +64,19 @@ export function useShapeListeners(view) {
   }
 
   function startDrag({geometry, handle}) {
-    const {targetId, projection} = geometry;
+    const {targetId, projection, layout} = geometry;
+    // The Lens has only one bend, so a drag cannot blend one in.
     if (
       handle === 'corner' &&
+ targetId === LENS_ID &&
       selectBends(store.getState(), targetId).length === 0
     ) {
       openBendsSheet(targetId);
       return () => {};
     }
     store.dispatch(setSelectedTarget(targetId));
-    setPinnedProjection({targetId, view, projection, isDragging: true});
-    return DRAG_FACTORIES[handle]({
+    setPinnedProjection({targetId, view, projection, startLayout: layout, isDragging: true});
+    return createHandleDrag(handle, {
       store,
       geometry,
       view,
@@ -90,13 +87,11 @@ export function useShapeListeners(view) {
 
   const listeners = {
     onDragStart(points) {
-      const {selectedGeometry, selectedHit, nearestHit} = hitTestHandles(
-        points[0],
-      );
+      const {selectedGeometry, hits} = hitTestHandles(points[0]);
       const hit =
         points.length > 1
           ? {geometry: selectedGeometry, handle: 'pinch'}
-          : (selectedHit ?? nearestHit);
+          : hits[0];
       if (!hit?.geometry) {
         return null;
       }
@@ -108,14 +103,21 @@ export function useShapeListeners(view) {
       });
     },
     onTap(point) {
-      const {hits, selectedHit, nearestHit} = hitTestHandles(point);
-      if (selectedHit?.handle === 'corner') {
-        openBendsSheet(selectedHit.geometry.targetId);
-      } else if (nearestHit) {
-        const hit = selectedHit
-          ? hits[(hits.indexOf(selectedHit) + 1) % hits.length]
-          : nearestHit;
-        store.dispatch(setSelectedTarget(hit.geometry.targetId));
+      const {geometries, selectedGeometry, hits} = hitTestHandles(point);
+      if (hits.length === 0) {
+        return;
+      }
+      const [{geometry, handle}] = hits;
+      if (geometry !== selectedGeometry) {
+        store.dispatch(setSelectedTarget(geometry.targetId));
+      } else if (handle === 'corner') {
+        openBendsSheet(geometry.targetId);
+      } else {
+        const overlapping = geometries.filter((other) =>
+          hits.some((hit) => hit.geometry === other),
+        );
+        const nextIndex = (overlapping.indexOf(geometry) + 1) % overlapping.length;
+        store.dispatch(setSelectedTarget(overlapping[nextIndex].targetId));
       }
     },
     onEnd() {

@@ -1,7 +1,7 @@
 import Diamond from 'lucide-react-native/icons/diamond';
 import Hand from 'lucide-react-native/icons/hand';
 import Move from 'lucide-react-native/icons/move';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 
 import {useSetting} from '../../../hooks';
 
@@ -19,34 +19,28 @@ const HINTS = [
   {
     icon: Hand,
     title: 'Look around in View',
-    message: 'Drag and pinch the picture. Fit brings it all back.',
+    message: 'Drag and pinch the picture, or tap it to see it alone.',
   },
 ];
 
 /**
- * Steps through the hints of the first visit to the Editor.
+ * Steps through the hints, which return on each visit until the last has been dismissed.
  * @returns {object | null} `Banner` props for the current hint, or `null` after the last.
  */
 export function useHints() {
   const [hasSeenHints, setHasSeenHints] = useSetting('hasSeenEditorHints');
-  const [hintIndex, setHintIndex] = useState(hasSeenHints ? HINTS.length : 0);
-
-  useEffect(() => {
-    if (!hasSeenHints) {
-      setHasSeenHints(true);
-    }
-  }, [hasSeenHints, setHasSeenHints]);
-
-  if (hintIndex === HINTS.length) {
+  const [hintIndex, setHintIndex] = useState(0);
+  if (hasSeenHints) {
     return null;
   }
-  const labels =
+  const action =
     hintIndex === HINTS.length - 1
-      ? {label: 'Got it'}
-      : {label: 'Next', accessibilityLabel: 'Next tip', isRepeatable: true};
-  return {
-    ...HINTS[hintIndex],
-    color: 'accent',
-    actions: [{...labels, onPress: () => setHintIndex(hintIndex + 1)}],
-  };
+      ? {label: 'Got it', onPress: () => setHasSeenHints(true)}
+      : {
+          label: 'Next',
+          accessibilityLabel: 'Next tip',
+          isRepeatable: true,
+          onPress: () => setHintIndex(hintIndex + 1),
+        };
+  return {...HINTS[hintIndex], color: 'accent', actions: [action]};
 }

@@ -12,7 +12,7 @@ import {
 import ExpandedContent from './ExpandedContent';
 
 /** A collapsed section with the switch to the target's post affine, followed by `children`. */
-export default function AdvancedControls({targetId, children}) {
+export default function AdvancedControls({targetId, description, children}) {
   const dispatch = useDispatch();
   const isPostEdited = useSelector((state) =>
     selectIsPostEdited(state, targetId),
@@ -25,7 +25,7 @@ export default function AdvancedControls({targetId, children}) {
     <>
       <ListRow
         label="Advanced"
-        description={hasPost ? 'A frame after the bends is in use' : undefined}
+        description={hasPost ? 'A frame after the bends is in use' : description}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondary" />

@@ -4,10 +4,11 @@ import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashe
 import {StyleSheet} from 'react-native';
 import {useStore} from 'react-redux';
 
-import {Button, Row, SnapSwitch} from '../../../components';
+import {Button, Row} from '../../../components';
 import {IDENTITY_AFFINE} from '../../../math/affine';
 import {flipAxis} from '../../../project/affine-edits';
 import {selectEditedAffine, updateEditedAffine} from '../../../store/editor';
+import DragSwitches from './DragSwitches';
 import Stepper from './Stepper';
 
 const styles = StyleSheet.create({
@@ -46,7 +47,7 @@ export default function AffineControls({targetId}) {
           style={styles.button}
         />
       </Row>
-      <SnapSwitch />
+      <DragSwitches />
     </>
   );
 }

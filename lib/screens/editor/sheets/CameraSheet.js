@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {Button, Text, UndoableNumberField} from '../../../components';
+import {rotateCameraCenter} from '../../../project/camera-edits';
 import {LIMITS} from '../../../project/limits';
 import {setOpenSheet} from '../../../store/editor';
 import {spacing} from '../../../theme';
@@ -26,6 +27,16 @@ const styles = StyleSheet.create({
 export default function CameraSheet() {
   const dispatch = useDispatch();
   const [camera, setCamera] = useProjectField('camera');
+  // Left–right and Up–down follow the axes of the screen.
+  const values = rotateCameraCenter(camera, camera.rotation);
+
+  const setValue = (name, value) =>
+    setCamera(
+      name === 'cx' || name === 'cy'
+        ? rotateCameraCenter({...values, [name]: value}, -camera.rotation)
+        : {...camera, [name]: value},
+    );
+
   return (
     <>
       <SheetHeader>
@@ -46,8 +57,8 @@ export default function CameraSheet() {
             <UndoableNumberField
               key={name}
               {...fieldProps}
-              value={camera[name]}
-              onChange={(value) => setCamera({...camera, [name]: value})}
+              value={values[name]}
+              onChange={(value) => setValue(name, value)}
             />
           ))}
         </View>

@@ -13,13 +13,13 @@ import useLatestCallback from 'use-latest-callback';
 
 import {useKeyboardHeight} from '../../../hooks';
 import {colors, radii, sizes, spacing, TRANSITION_MS} from '../../../theme';
+import {SHEET_TIMING} from '../use-translation-style';
 import SheetHandle from './SheetHandle';
 
 const CLOSED_INDEX = -1;
 const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
 
-const ANIMATION_CONFIG = {duration: TRANSITION_MS};
 const EXIT_ANIMATION = SlideOutDown.duration(TRANSITION_MS);
 
 /** The sheet takes only vertical drags, so that its horizontal lists can scroll. */
@@ -136,7 +136,7 @@ export default function Sheet({
         enablePanDownToClose
         // Otherwise scrolling the list would first expand the sheet over the image.
         enableContentPanningGesture={!isExpandable}
-        animationConfigs={ANIMATION_CONFIG}
+        animationConfigs={SHEET_TIMING}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}

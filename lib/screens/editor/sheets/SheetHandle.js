@@ -1,5 +1,6 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 
+import {useGuardedPress} from '../../../components/gestures/DoubleTapGuard';
 import {colors, radii, sizes} from '../../../theme';
 
 const HEIGHT = 20;
@@ -21,6 +22,7 @@ export default function SheetHandle({
   isExpanded,
   onExpandedChange,
 }) {
+  const toggleHeight = useGuardedPress(() => onExpandedChange(!isExpanded));
   if (!isExpandable) {
     return (
       <View testID="sheet-handle" style={styles.handle}>
@@ -34,7 +36,7 @@ export default function SheetHandle({
       role="button"
       aria-label={isExpanded ? 'Make the list shorter' : 'Make the list taller'}
       hitSlop={(sizes.touchTarget - HEIGHT) / 2}
-      onPress={() => onExpandedChange(!isExpanded)}
+      onPress={toggleHeight}
       style={styles.handle}>
       <View style={[styles.indicator, styles.expandableIndicator]} />
     </Pressable>

@@ -5,7 +5,7 @@ import BendsSheet from './bends/BendsSheet';
 import CameraSheet from './CameraSheet';
 import ColorSheet from './ColorSheet';
 import LensSheet from './LensSheet';
-import MovesSheet from './MovesSheet';
+import MovesSheet from './moves/MovesSheet';
 import Sheet from './Sheet';
 import SymmetrySheet from './SymmetrySheet';
 

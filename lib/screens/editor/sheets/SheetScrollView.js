@@ -1,30 +1,52 @@
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {createContext, useRef} from 'react';
+import {createContext, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {spacing} from '../../../theme';
+import OverflowIndicator from './OverflowIndicator';
 
 /** Holds the ref of the enclosing `SheetScrollView`. */
 export const SheetScrollContext = createContext(null);
+
+const BOTTOM_PADDING = spacing.lg;
 
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     gap: spacing.sm,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    paddingBottom: BOTTOM_PADDING,
     paddingHorizontal: spacing.screen,
   },
 });
 
-/** The scrolling body of a sheet. */
+/** The scrolling body of a sheet. It shows when more content lies below. */
 export default function SheetScrollView({children}) {
   const scrollViewRef = useRef(null);
+  const metricsRef = useRef({contentHeight: 0, height: Infinity, offset: 0});
+  const [hasOverflow, setHasOverflow] = useState(false);
+
+  function updateMetrics(changes) {
+    const {contentHeight, height, offset} = Object.assign(metricsRef.current, changes);
+    setHasOverflow(contentHeight - height - offset > BOTTOM_PADDING + spacing.sm);
+  }
+
+  const handleScroll = useLatestCallback(({nativeEvent}) =>
+    updateMetrics({offset: nativeEvent.contentOffset.y}),
+  );
+
   return (
-    <BottomSheetScrollView
-      ref={scrollViewRef}
-      contentContainerStyle={styles.content}>
-      <SheetScrollContext value={scrollViewRef}>{children}</SheetScrollContext>
-    </BottomSheetScrollView>
+    <>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={(_, contentHeight) => updateMetrics({contentHeight})}
+        onLayout={({nativeEvent}) => updateMetrics({height: nativeEvent.layout.height})}
+        onScroll={handleScroll}
+        contentContainerStyle={styles.content}>
+        <SheetScrollContext value={scrollViewRef}>{children}</SheetScrollContext>
+      </BottomSheetScrollView>
+      {hasOverflow && <OverflowIndicator />}
+    </>
   );
 }

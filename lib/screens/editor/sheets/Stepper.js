@@ -1,16 +1,14 @@
 import {useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {
   LabelledChoice,
-  Section,
   SegmentedControl,
   UndoableNumberField,
 } from '../../../components';
-import {useSetting} from '../../../hooks';
-import {AFFINE_PROPERTIES} from '../../../project/affine-edits';
-import {STEP_SIZES} from '../../../storage/settings-store';
-import {updateEditedAffine} from '../../../store/editor';
+import {AFFINE_PROPERTIES, alignWithScreen} from '../../../project/affine-edits';
+import StepSizePicker from './StepSizePicker';
+import {selectProject, updateEditedAffine} from '../../../store/editor';
 import {useEditedAffine} from '../use-target';
 import {GEOMETRY_FIELDS} from './geometry-fields';
 
@@ -24,13 +22,12 @@ const PART_OPTIONS = [
   {value: 'y', label: 'y arrow'},
 ];
 
-const STEP_OPTIONS = STEP_SIZES.map((value) => ({value, label: String(value)}));
-
 /** The only part of the sheet that renders again during a drag of the affine. */
 function AffinePropertyField({targetId, part, property}) {
   const dispatch = useDispatch();
   const affine = useEditedAffine(targetId);
-  const {getValue, setValue} = AFFINE_PROPERTIES[part][property];
+  const cameraRotation = useSelector((state) => selectProject(state).camera.rotation);
+  const {getValue, setValue} = alignWithScreen(AFFINE_PROPERTIES[part][property], cameraRotation);
   return (
     <UndoableNumberField
       {...GEOMETRY_FIELDS[property]}
@@ -45,11 +42,10 @@ function AffinePropertyField({targetId, part, property}) {
 
 /** Sets the position, rotation and size of an affine, or of one of its arrows, by exact steps. */
 export default function Stepper({targetId}) {
-  const [stepSize, setStepSize] = useSetting('stepSize');
   const [property, setProperty] = useState('positionX');
   const [part, setPart] = useState('affine');
   return (
-    <Section title={part === 'affine' ? 'Nudge' : `Nudge the ${part} arrow`}>
+    <>
       <SegmentedControl
         label="What to nudge"
         options={PROPERTY_OPTIONS}
@@ -61,18 +57,13 @@ export default function Stepper({targetId}) {
         part={part}
         property={property}
       />
-      <LabelledChoice
-        label="Step"
-        options={STEP_OPTIONS}
-        value={stepSize}
-        onChange={setStepSize}
-      />
+      <StepSizePicker />
       <LabelledChoice
         label="Part"
         options={PART_OPTIONS}
         value={part}
         onChange={setPart}
       />
-    </Section>
+    </>
   );
 }

@@ -17,7 +17,6 @@ const styles = StyleSheet.create({
 export default function TargetPicker({
   targetIds,
   selectedTargetId,
-  hasProbabilities = false,
   children,
 }) {
   const isMotionReduced = useReducedMotion();
@@ -49,7 +48,6 @@ export default function TargetPicker({
               key={targetId}
               targetId={targetId}
               isSelected={targetId === selectedTargetId}
-              hasProbability={hasProbabilities}
             />
           ))}
         </Row>
