@@ -4,12 +4,20 @@ import {getDistance} from '../math/vector';
 import {createViewAffine} from './camera';
 import {samplePoints} from './sample-points';
 import {createSymmetryAffines} from './symmetry';
-import {compileTransform, pickRandomMove, transformPoints} from './transform';
+import {compileTransform, transformPoints} from './transform';
+import {getTransitionProbabilities, hasTransitionWeights} from './transitions';
 
 const MAX_SEGMENT_COUNT = 5;
 
 /** Bounds the search for visible segments. */
 const MAX_START_POINT_COUNT = 200;
+
+/** The iterations of the orbit in which a visible run is sought, and those skipped before them. */
+const ORBIT_ITERATION_COUNT = 400;
+const BURN_IN_ITERATION_COUNT = 20;
+
+/** A visible point keeps this fraction of the central square's side from its edges. */
+const VIEW_MARGIN = 0.05;
 
 /** As a fraction of the central square's side. A shorter segment would not be seen. */
 const MIN_SEGMENT_LENGTH = 0.08;
@@ -31,15 +39,23 @@ const NO_SYMMETRY = {symmetry: 1, isMirrored: false};
 function createVisibilityTests(camera) {
   const viewAffine = createViewAffine(camera, {width: 1, height: 1});
   const convertToView = (point) => applyAffine(viewAffine, point);
-  const isPointVisible = (point) => {
+  const getPointExtent = (point) => {
     const {x, y} = convertToView(point);
-    return x >= 0 && x <= 1 && y >= 0 && y <= 1;
+    return Math.max(Math.abs(x - 0.5), Math.abs(y - 0.5));
   };
+  const isPointVisible = (point) => getPointExtent(point) <= 0.5 - VIEW_MARGIN;
   const isSegmentVisible = ({from, to}) =>
     isPointVisible(from) &&
     isPointVisible(to) &&
     getDistance(convertToView(from), convertToView(to)) >= MIN_SEGMENT_LENGTH;
-  return {isPointVisible, isSegmentVisible};
+  const getExtent = ({from, to}) => Math.max(getPointExtent(from), getPointExtent(to));
+  /** Returns the finite `segments` that need the least zooming out. */
+  const selectNearestSegments = (segments) =>
+    segments
+      .filter((segment) => Number.isFinite(getExtent(segment)))
+      .sort((first, second) => getExtent(first) - getExtent(second))
+      .slice(0, MAX_SEGMENT_COUNT);
+  return {isPointVisible, isSegmentVisible, selectNearestSegments};
 }
 
 /** Prefers visible points. It takes them at a stride, because `points` are grouped by Move. */
@@ -52,9 +68,9 @@ function selectStartPoints(points, isPointVisible) {
 
 /**
  * Maps each start point by `mapPoint`, and again while the segments are visible if `isRepeated`.
- * If no segment is visible, it returns those of the first start points.
+ * If no segment is visible, it returns those nearest to the view.
  */
-function traceSegments(mapPoint, startPoints, {isSegmentVisible, isRepeated}) {
+function traceSegments(mapPoint, startPoints, {isSegmentVisible, selectNearestSegments, isRepeated}) {
   const createSegment = (from) => ({from, to: mapPoint(from)});
   const segments = [];
   for (const startPoint of startPoints) {
@@ -68,13 +84,35 @@ function traceSegments(mapPoint, startPoints, {isSegmentVisible, isRepeated}) {
       segment = isRepeated && createSegment(segment.to);
     }
   }
-  if (segments.length > 0) {
-    return segments;
+  return segments.length > 0 ? segments : selectNearestSegments(startPoints.map(createSegment));
+}
+
+function pickRandomIndex(probabilities, random) {
+  let remainder = random();
+  const index = probabilities.findIndex((probability) => {
+    remainder -= probability;
+    return remainder < 0;
+  });
+  return index === -1 ? probabilities.indexOf(Math.max(...probabilities)) : index;
+}
+
+/** Iterates one point by `moves`, and returns the run of segments of which most are visible. */
+function traceRandomMoves({moves, mapFunctions, startPoint, random}, tests) {
+  const segments = [];
+  let from = startPoint;
+  let moveIndex = -1;
+  for (let index = -BURN_IN_ITERATION_COUNT; index < ORBIT_ITERATION_COUNT; index++) {
+    moveIndex = pickRandomIndex(getTransitionProbabilities(moves, moves[moveIndex]), random);
+    const to = mapFunctions[moveIndex](from);
+    if (index >= 0) {
+      segments.push({from, to});
+    }
+    from = to;
   }
-  return startPoints
-    .slice(0, MAX_SEGMENT_COUNT)
-    .map(createSegment)
-    .filter(({to}) => Number.isFinite(to.x + to.y));
+  const bestRun = segments
+    .map((_, index) => segments.slice(index, index + MAX_SEGMENT_COUNT).filter(tests.isSegmentVisible))
+    .reduce((best, run) => (run.length > best.length ? run : best));
+  return bestRun.length > 0 ? bestRun : tests.selectNearestSegments(segments);
 }
 
 function traceSymmetry(project, startPoints, isSegmentVisible) {
@@ -95,42 +133,48 @@ function traceSymmetry(project, startPoints, isSegmentVisible) {
  * @returns {Trace}
  */
 export function traceOrbit(project) {
+  const {moves, lens} = project;
   const random = createRandom(0);
-  const {isPointVisible, isSegmentVisible} = createVisibilityTests(
-    project.camera,
-  );
+  const tests = createVisibilityTests(project.camera);
+  const createMapFunction = (target) => {
+    const transform = compileTransform(target, random);
+    return (point) => transformPoints(transform, [point])[0];
+  };
+  const mapFunctions = moves.map(createMapFunction);
   // Plotted symmetry follows the Lens, so no walker visits the copies that it makes.
   const isSymmetryPlotted = project.symmetryMode === 'plotted';
-  const walkerPoints = samplePoints({
-    ...project,
-    ...(isSymmetryPlotted && NO_SYMMETRY),
-    lens: null,
-  });
-  const samples = samplePoints(project);
-  const startPoints = selectStartPoints(walkerPoints, isPointVisible);
-  const symmetryStartPoints = isSymmetryPlotted
-    ? selectStartPoints(samples, isPointVisible)
-    : startPoints;
-  const traceTargets = (getTarget, isRepeated) =>
-    traceSegments(
-      (point) =>
-        transformPoints(compileTransform(getTarget(), random), [point])[0],
-      startPoints,
-      {isSegmentVisible, isRepeated},
+  /** Returns results of the Moves that pass `isSourceMove`, hidden or not. */
+  const sampleStartPoints = (isSourceMove) =>
+    selectStartPoints(
+      samplePoints({
+        ...project,
+        ...(isSymmetryPlotted && NO_SYMMETRY),
+        lens: null,
+        moves: moves.map((move) => ({...move, opacity: isSourceMove(move) ? 1 : 0})),
+      }),
+      tests.isPointVisible,
     );
+  const startPoints = sampleStartPoints(() => true);
+  const getMoveStartPoints = (moveIndex) =>
+    hasTransitionWeights(moves)
+      ? sampleStartPoints((move) => getTransitionProbabilities(moves, move)[moveIndex] > 0)
+      : startPoints;
+  const samples = samplePoints(project);
   return {
-    orbitSegments: traceTargets(
-      () => pickRandomMove(project.moves, random),
-      true,
+    orbitSegments:
+      startPoints.length > 0
+        ? traceRandomMoves({moves, mapFunctions, startPoint: startPoints[0], random}, tests)
+        : [],
+    moveSegments: mapFunctions.map((mapPoint, moveIndex) =>
+      traceSegments(mapPoint, getMoveStartPoints(moveIndex), {...tests, isRepeated: getTransitionProbabilities(moves, moves[moveIndex])[moveIndex] > 0}),
     ),
-    moveSegments: project.moves.map((move) => traceTargets(() => move, true)),
     symmetrySegments: traceSymmetry(
       project,
-      symmetryStartPoints,
-      isSegmentVisible,
+      isSymmetryPlotted ? selectStartPoints(samples, tests.isPointVisible) : startPoints,
+      tests.isSegmentVisible,
     ),
-    lensSegments: project.lens?.enabled
-      ? traceTargets(() => project.lens, false)
+    lensSegments: lens?.enabled
+      ? traceSegments(createMapFunction(lens), startPoints, tests)
       : [],
     samples,
   };

@@ -6,6 +6,9 @@ import {LIMITS} from './limits';
 /** A pinch always rotates slightly, so a rotation snaps to a right angle within this many degrees. */
 const ROTATION_SNAP_TOLERANCE = 5;
 
+/** The ratio of the view's extent to that of the points that `zoomOutToPoints` includes. */
+const ZOOM_OUT_MARGIN = 1.15;
+
 const convertToWorld = (camera, size, point) =>
   applyAffine(invertAffine(createViewAffine(camera, size)), point);
 
@@ -26,6 +29,22 @@ export function rotateCameraCenter(camera, degrees) {
   const rotation = createSimilarity({angle: convertToRadians(degrees)});
   const {x, y} = applyAffine(rotation, {x: camera.cx, y: camera.cy});
   return {...camera, cx: x, cy: y};
+}
+
+/**
+ * @param {import('../engine/camera').Camera} camera
+ * @param {import('../math/affine').Point[]} points
+ * @returns {import('../engine/camera').Camera} `camera` itself if its central square holds every
+ *   point, and otherwise zoomed out until it does.
+ */
+export function zoomOutToPoints(camera, points) {
+  const viewAffine = createViewAffine(camera, {width: 2, height: 2});
+  const radius = Math.max(
+    ...points
+      .map((point) => applyAffine(viewAffine, point))
+      .flatMap(({x, y}) => [Math.abs(x - 1), Math.abs(y - 1)]),
+  );
+  return radius > 1 ? {...camera, zoom: camera.zoom / (radius * ZOOM_OUT_MARGIN)} : camera;
 }
 
 /**

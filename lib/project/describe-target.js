@@ -99,11 +99,8 @@ function describeTranslation(affine, cameraRotation) {
   );
 }
 
-/**
- * @param {string[]} phrases
- * @returns {string} Such as "a, b and c".
- */
-export function joinPhrases(phrases) {
+/** Joins `phrases` as "a, b and c". */
+function joinPhrases(phrases) {
   return [phrases.slice(0, -1).join(', '), ...phrases.slice(-1)]
     .filter(Boolean)
     .join(' and ');

@@ -65,6 +65,19 @@ export function getGridBounds({points}) {
 /**
  * @param {BentGrid} grid
  * @param {import('../../math/affine').Affine} displayAffine Maps the grid to the screen.
+ * @returns {import('../../math/affine').Point[]} The corners of `getGridBounds` on screen.
+ */
+export function getGridCorners(grid, displayAffine) {
+  const {x, y, side} = getGridBounds(grid);
+  const offsets = [-side / 2, side / 2];
+  return offsets.flatMap((offsetX) =>
+    offsets.map((offsetY) => applyAffine(displayAffine, {x: x + offsetX, y: y + offsetY})),
+  );
+}
+
+/**
+ * @param {BentGrid} grid
+ * @param {import('../../math/affine').Affine} displayAffine Maps the grid to the screen.
  * @returns {string} SVG path data.
  */
 export function formatGridPath({points, isDotted}, displayAffine) {

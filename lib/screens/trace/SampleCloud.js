@@ -1,20 +1,22 @@
 import {useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {G, Path} from 'react-native-svg';
 
-import {formatDots} from '../../components/handles';
-import {getGradientColor} from '../../engine/palette';
+import {formatDots, Overlay} from '../../components/handles';
+import {getProjectColor} from '../../engine/palette';
 import {applyAffine} from '../../math/affine';
+import {ZERO_VECTOR} from '../../math/vector';
 
 /** Dots appear in this many groups, each drawn as one path for each color. */
 const GROUP_COUNT = 24;
 const COLOR_COUNT = 6;
 
-function createDotGroup(samples, stops, viewAffine) {
+function createDotGroup(samples, project, viewAffine) {
   return Array.from({length: COLOR_COUNT}, (_, index) => {
     const points = samples
       .filter(({colorIndex}) => Math.floor(colorIndex * COLOR_COUNT) === index)
       .map((point) => applyAffine(viewAffine, point));
-    const color = getGradientColor(stops, (index + 0.5) / COLOR_COUNT);
+    const color = getProjectColor(project, (index + 0.5) / COLOR_COUNT);
     return (
       points.length > 0 && (
         <Path
@@ -32,7 +34,7 @@ function createDotGroup(samples, stops, viewAffine) {
 /** Draws more of `samples` as `progress` goes from 0 to 1. */
 export default function SampleCloud({
   samples,
-  stops,
+  project,
   viewAffine,
   progress,
   opacity,
@@ -45,15 +47,17 @@ export default function SampleCloud({
         );
         return (
           <G key={groupIndex}>
-            {createDotGroup(groupSamples, stops, viewAffine)}
+            {createDotGroup(groupSamples, project, viewAffine)}
           </G>
         );
       }),
-    [samples, stops, viewAffine],
+    [samples, project, viewAffine],
   );
+  const {width, height} = useWindowDimensions();
   return (
+<Overlay points={[ZERO_VECTOR, {x: width, y: height}]}>
     <G strokeOpacity={opacity}>
       {groups.slice(0, Math.ceil(progress * GROUP_COUNT))}
-    </G>
+    </G></Overlay>
   );
 }

@@ -1,11 +1,12 @@
 import {Circle, G} from 'react-native-svg';
 
-import {formatPolyline, OutlinedPath} from '../../components/handles';
+import {formatPolyline, OutlinedPath, Overlay} from '../../components/handles';
 import {applyAffine} from '../../math/affine';
 import {clampToRange, interpolateLinear} from '../../math/scalar';
 import {colors} from '../../theme';
 
 const ARC_POINT_COUNT = 20;
+const HALO_RADIUS = 17;
 
 /** Height of an arc, as a fraction of its length. */
 const ARC_HEIGHT = 0.2;
@@ -59,19 +60,20 @@ export default function SegmentTrail({segments, viewAffine, progress}) {
     screenSegments[currentIndex],
     Math.sin(((position - currentIndex) * Math.PI) / 2),
   );
+  const finishedArcs = screenSegments.slice(0, currentIndex).map((segment) => createArc(segment, 1));
   const head = currentArc[ARC_POINT_COUNT - 1];
   return (
-    <>
-      {screenSegments.slice(0, currentIndex).map((segment, index) => (
+    <Overlay points={[...finishedArcs.flat(), ...currentArc]} margin={HALO_RADIUS}>
+      {finishedArcs.map((arc, index) => (
         <G key={index}>
           <OutlinedPath
-            d={formatPolyline(createArc(segment, 1))}
+            d={formatPolyline(arc)}
             color={colors.accent}
             width={1.5}
             strokeDasharray="1 7"
           />
-          <Dot center={segment.from} />
-          <Dot center={segment.to} />
+          <Dot center={arc[0]} />
+          <Dot center={arc.at(-1)} />
         </G>
       ))}
       <OutlinedPath
@@ -83,11 +85,11 @@ export default function SegmentTrail({segments, viewAffine, progress}) {
       <Circle
         cx={head.x}
         cy={head.y}
-        r={17}
+        r={HALO_RADIUS}
         fill={colors.accent}
         opacity={0.3}
       />
       <Dot center={head} radius={8} />
-    </>
+    </Overlay>
   );
 }

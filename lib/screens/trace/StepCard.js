@@ -1,18 +1,17 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button, Card, IconButton, Row, Text} from '../../components';
 import {useIsNarrowWindow} from '../../hooks';
 import {radii, spacing} from '../../theme';
 import StepDots from './StepDots';
+import StepText from './StepText';
 
 const styles = StyleSheet.create({
-  card: {alignSelf: 'center', width: '100%', maxWidth: 520, gap: spacing.md},
-  texts: {gap: spacing.xs},
-  // A longer message scrolls, so that the card leaves the image in view.
-  message: {maxHeight: 126},
+  card: {flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 520, gap: spacing.md},
+  texts: {flexShrink: 1, gap: spacing.xs},
   stepNumber: {flex: 1, textAlign: 'center'},
   nextButton: {minWidth: 76, borderRadius: radii.button},
 });
@@ -26,7 +25,6 @@ export default function StepCard({
   onPlayingChange,
   onFinish,
 }) {
-  const {title, message} = steps[stepIndex];
   const isLast = stepIndex === steps.length - 1;
   const isNarrow = useIsNarrowWindow();
   const stepNumberText = `${stepIndex + 1} of ${steps.length}`;
@@ -38,16 +36,7 @@ export default function StepCard({
             Step {stepNumberText}
           </Text>
         )}
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <ScrollView
-          key={title}
-          tabIndex={0}
-          alwaysBounceVertical={false}
-          style={styles.message}>
-          <Text color="secondary">{message}</Text>
-        </ScrollView>
+        <StepText steps={steps} stepIndex={stepIndex} />
       </View>
       <Row>
         <IconButton

@@ -5,7 +5,6 @@ import {getTargetAppearance} from '../../components';
 import {
   AffineHandles,
   createDefaultLayout,
-  Overlay,
 } from '../../components/handles';
 import {useAnimationFrames} from '../../hooks';
 import {LENS_ID} from '../../project/limits';
@@ -28,9 +27,11 @@ const styles = StyleSheet.create({
   cover: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
 });
 
-/** Animates one `TraceStep` over the image. A step that starts paused is shown complete. */
-export default function TraceCanvas({project, step, samples, view, isPlaying}) {
-  const {segments, targetId} = step;
+/**
+ * Animates the `segments` of one step over the image, or without them the `samples`. A step that
+ * starts paused is shown complete.
+ */
+export default function TraceCanvas({project, targetId, segments, samples, view, isPlaying}) {
   const [elapsedMs, setElapsedMs] = useState(isPlaying ? 0 : STEP_DURATION_MS);
   const progress = Math.min(elapsedMs / STEP_DURATION_MS, 1);
   const dotOpacity = Math.min((1 - progress) / (1 - FADE_START), 1);
@@ -54,16 +55,12 @@ export default function TraceCanvas({project, step, samples, view, isPlaying}) {
         ]}
       />
       {targetId !== undefined && (
-        <Overlay>
-          <AffineHandles
+<AffineHandles
             isSelected
             layout={createDefaultLayout(findTarget(project, targetId), view)}
             appearance={getTargetAppearance(project, targetId)}
             isLens={targetId === LENS_ID}
-          />
-        </Overlay>
-      )}
-      <Overlay>
+/>)}
         {segments ? (
           <SegmentTrail
             segments={segments}
@@ -73,13 +70,12 @@ export default function TraceCanvas({project, step, samples, view, isPlaying}) {
         ) : (
           <SampleCloud
             samples={samples}
-            stops={project.palette.stops}
+            project={project}
             viewAffine={view.affine}
             progress={progress / FADE_START}
             opacity={dotOpacity}
           />
         )}
-      </Overlay>
     </>
   );
 }

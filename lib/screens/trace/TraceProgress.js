@@ -5,8 +5,6 @@ import {spacing} from '../../theme';
 
 const styles = StyleSheet.create({
   card: {
-    position: 'absolute',
-    top: '45%',
     alignSelf: 'center',
     flexDirection: 'row',
     gap: spacing.md,

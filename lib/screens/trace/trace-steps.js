@@ -2,37 +2,58 @@ import {createSymmetryAffines} from '../../engine/symmetry';
 import {formatCount} from '../../project/describe-project';
 import {LENS_ID} from '../../project/limits';
 import {getMoveProbability} from '../../project/targets';
-import {describeFrequency} from './describe-frequency';
-import {describeTarget} from './describe-target';
+import {describeTarget, formatProbability} from '../../project/describe-target';
+import {getTransitionProbabilities, getTransitionWeight} from '../../engine/transitions';
 
 /**
  * @typedef {object} TraceStep
  * @property {string} title
  * @property {string} message
- * @property {import('../../engine/trace-orbit').Segment[]} [segments] The last step has none.
- * @property {string} [targetId] The frame to highlight.
+ * @property {(trace: import('../../engine/trace-orbit').Trace) =>
+ *   import('../../engine/trace-orbit').Segment[]} [getSegments] The last step has none.
+ * @property {string} [targetId] The target whose handles are shown.
  */
 
-function createIntroductionStep(project, trace) {
+function createIntroductionStep(project) {
   return {
     title: 'One point draws it all',
     message: `This piece has ${formatCount(project.moves.length, 'Move')}. A point picks one at random, hops to where it is sent, leaves a dot, and picks again.`,
-    segments: trace.orbitSegments,
+    getSegments: (trace) => trace.orbitSegments,
   };
 }
 
-function createMoveStep(project, trace, moveIndex) {
-  const move = project.moves[moveIndex];
-  const {summary, sentence} = describeTarget(move);
+/** Returns a sentence about the transition weights of `move`, if it has any. */
+function describeTransitions(moves, move) {
+  if (moves.every((nextMove) => getTransitionWeight(move, nextMove) === 1)) {
+    return null;
+  }
+  const probabilities = getTransitionProbabilities(moves, move);
+  const maxProbability = Math.max(...probabilities);
+  const nextLabel = `Move ${probabilities.indexOf(maxProbability) + 1}`;
+  return maxProbability === 1
+    ? `${nextLabel} always comes next.`
+    : `${nextLabel} comes next ${formatProbability(maxProbability)} of the time.`;
+}
+
+function createMoveStep(project, moveIndex) {
+  const {moves, camera} = project;
+  const move = moves[moveIndex];
+  const {summary, sentence} = describeTarget(move, camera.rotation);
+  const sentences = [
+    `The point picks this Move ${formatProbability(getMoveProbability(project, move.id))} of the time.`,
+    sentence,
+    move.opacity === 0 && 'It leaves no dot.',
+    describeTransitions(moves, move),
+  ];
   return {
     title: `Move ${moveIndex + 1} ${summary}`,
-    message: `The point picks this Move ${describeFrequency(getMoveProbability(project, move.id))}. ${sentence}`,
-    segments: trace.moveSegments[moveIndex],
+    message: sentences.filter(Boolean).join(' '),
+    getSegments: (trace) => trace.moveSegments[moveIndex],
     targetId: move.id,
   };
 }
 
-function createSymmetryStep(project, trace) {
+function createSymmetryStep(project) {
   const {symmetry, symmetryMode, isMirrored} = project;
   const copyCount = createSymmetryAffines(project).length;
   const subject =
@@ -48,20 +69,20 @@ function createSymmetryStep(project, trace) {
     copyCount > 1 && {
       title: `Symmetry makes ${copyCount} copies`,
       message: `${subject} ${actions.filter(Boolean).join(', and ')}.`,
-      segments: trace.symmetrySegments,
+      getSegments: (trace) => trace.symmetrySegments,
     }
   );
 }
 
-function createLensStep({lens}, trace) {
+function createLensStep({lens, camera}) {
   if (!lens?.enabled) {
     return null;
   }
-  const {summary, sentence} = describeTarget(lens);
+  const {summary, sentence} = describeTarget(lens, camera.rotation);
   return {
     title: `The Lens ${summary}`,
     message: `Every dot passes through the Lens on its way to the canvas. ${sentence}`,
-    segments: trace.lensSegments,
+    getSegments: (trace) => trace.lensSegments,
     targetId: LENS_ID,
   };
 }
@@ -74,16 +95,15 @@ const ACCUMULATION_STEP = {
 
 /**
  * @param {import('../../project/types').Project} project
- * @param {import('../../engine/trace-orbit').Trace} trace
  * @returns {TraceStep[]} In the order in which the engine applies them.
  */
-export function createTraceSteps(project, trace) {
-  const symmetryStep = createSymmetryStep(project, trace);
-  const lensStep = createLensStep(project, trace);
+export function createTraceSteps(project) {
+  const symmetryStep = createSymmetryStep(project);
+  const lensStep = createLensStep(project);
   return [
-    createIntroductionStep(project, trace),
+    createIntroductionStep(project),
     ...project.moves.map((_, moveIndex) =>
-      createMoveStep(project, trace, moveIndex),
+      createMoveStep(project, moveIndex),
     ),
     ...(project.symmetryMode === 'iterated'
       ? [symmetryStep, lensStep]
