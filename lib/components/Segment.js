@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control - INSET,
   },
+  pillFace: {paddingHorizontal: spacing.xs, borderRadius: radii.round},
   selectedFace: {backgroundColor: colors.selected},
   labelRow: {
     flexDirection: 'row',
@@ -30,7 +31,7 @@ const styles = StyleSheet.create({
 });
 
 /** One option of a `SegmentedControl`. */
-export default function Segment({option, isSelected, onPress}) {
+export default function Segment({option, isSelected, isPill, onPress}) {
   const enabledColor = isSelected ? 'text' : 'secondary';
   const color = option.disabledReason ? 'disabled' : enabledColor;
   return (
@@ -43,7 +44,12 @@ export default function Segment({option, isSelected, onPress}) {
       disabledReason={option.disabledReason}
       onPress={onPress}
       style={styles.segment}>
-      <View style={[styles.face, isSelected && styles.selectedFace]}>
+      <View
+        style={[
+          styles.face,
+          isPill && styles.pillFace,
+          isSelected && styles.selectedFace,
+        ]}>
         <View style={styles.labelRow}>
           {option.icon && <Icon icon={option.icon} color={color} size={16} />}
           <Text

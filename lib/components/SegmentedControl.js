@@ -9,6 +9,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.raised,
   },
+  pill: {borderRadius: radii.round},
 });
 
 /** Chooses one of `options`, each `{value, label, icon?, caption?, disabledReason?}`. */
@@ -16,16 +17,21 @@ export default function SegmentedControl({
   label,
   options,
   value,
+  isPill = false,
   onChange,
   style,
 }) {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isPill && styles.pill, style]}>
       {options.map((option) => (
         <Segment
           key={option.label}
           option={option}
           isSelected={option.value === value}
+          isPill={isPill}
           onPress={() => onChange(option.value)}
         />
       ))}

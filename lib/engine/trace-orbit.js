@@ -48,7 +48,8 @@ function createVisibilityTests(camera) {
     isPointVisible(from) &&
     isPointVisible(to) &&
     getDistance(convertToView(from), convertToView(to)) >= MIN_SEGMENT_LENGTH;
-  const getExtent = ({from, to}) => Math.max(getPointExtent(from), getPointExtent(to));
+  const getExtent = ({from, to}) =>
+    Math.max(getPointExtent(from), getPointExtent(to));
   /** Returns the finite `segments` that need the least zooming out. */
   const selectNearestSegments = (segments) =>
     segments
@@ -70,7 +71,11 @@ function selectStartPoints(points, isPointVisible) {
  * Maps each start point by `mapPoint`, and again while the segments are visible if `isRepeated`.
  * If no segment is visible, it returns those nearest to the view.
  */
-function traceSegments(mapPoint, startPoints, {isSegmentVisible, selectNearestSegments, isRepeated}) {
+function traceSegments(
+  mapPoint,
+  startPoints,
+  {isSegmentVisible, selectNearestSegments, isRepeated},
+) {
   const createSegment = (from) => ({from, to: mapPoint(from)});
   const segments = [];
   for (const startPoint of startPoints) {
@@ -84,7 +89,9 @@ function traceSegments(mapPoint, startPoints, {isSegmentVisible, selectNearestSe
       segment = isRepeated && createSegment(segment.to);
     }
   }
-  return segments.length > 0 ? segments : selectNearestSegments(startPoints.map(createSegment));
+  return segments.length > 0
+    ? segments
+    : selectNearestSegments(startPoints.map(createSegment));
 }
 
 function pickRandomIndex(probabilities, random) {
@@ -93,7 +100,9 @@ function pickRandomIndex(probabilities, random) {
     remainder -= probability;
     return remainder < 0;
   });
-  return index === -1 ? probabilities.indexOf(Math.max(...probabilities)) : index;
+  return index === -1
+    ? probabilities.indexOf(Math.max(...probabilities))
+    : index;
 }
 
 /** Iterates one point by `moves`, and returns the run of segments of which most are visible. */
@@ -101,8 +110,15 @@ function traceRandomMoves({moves, mapFunctions, startPoint, random}, tests) {
   const segments = [];
   let from = startPoint;
   let moveIndex = -1;
-  for (let index = -BURN_IN_ITERATION_COUNT; index < ORBIT_ITERATION_COUNT; index++) {
-    moveIndex = pickRandomIndex(getTransitionProbabilities(moves, moves[moveIndex]), random);
+  for (
+    let index = -BURN_IN_ITERATION_COUNT;
+    index < ORBIT_ITERATION_COUNT;
+    index++
+  ) {
+    moveIndex = pickRandomIndex(
+      getTransitionProbabilities(moves, moves[moveIndex]),
+      random,
+    );
     const to = mapFunctions[moveIndex](from);
     if (index >= 0) {
       segments.push({from, to});
@@ -110,7 +126,11 @@ function traceRandomMoves({moves, mapFunctions, startPoint, random}, tests) {
     from = to;
   }
   const bestRun = segments
-    .map((_, index) => segments.slice(index, index + MAX_SEGMENT_COUNT).filter(tests.isSegmentVisible))
+    .map((_, index) =>
+      segments
+        .slice(index, index + MAX_SEGMENT_COUNT)
+        .filter(tests.isSegmentVisible),
+    )
     .reduce((best, run) => (run.length > best.length ? run : best));
   return bestRun.length > 0 ? bestRun : tests.selectNearestSegments(segments);
 }
@@ -150,27 +170,41 @@ export function traceOrbit(project) {
         ...project,
         ...(isSymmetryPlotted && NO_SYMMETRY),
         lens: null,
-        moves: moves.map((move) => ({...move, opacity: isSourceMove(move) ? 1 : 0})),
+        moves: moves.map((move) => ({
+          ...move,
+          opacity: isSourceMove(move) ? 1 : 0,
+        })),
       }),
       tests.isPointVisible,
     );
   const startPoints = sampleStartPoints(() => true);
   const getMoveStartPoints = (moveIndex) =>
     hasTransitionWeights(moves)
-      ? sampleStartPoints((move) => getTransitionProbabilities(moves, move)[moveIndex] > 0)
+      ? sampleStartPoints(
+          (move) => getTransitionProbabilities(moves, move)[moveIndex] > 0,
+        )
       : startPoints;
   const samples = samplePoints(project);
   return {
     orbitSegments:
       startPoints.length > 0
-        ? traceRandomMoves({moves, mapFunctions, startPoint: startPoints[0], random}, tests)
+        ? traceRandomMoves(
+            {moves, mapFunctions, startPoint: startPoints[0], random},
+            tests,
+          )
         : [],
     moveSegments: mapFunctions.map((mapPoint, moveIndex) =>
-      traceSegments(mapPoint, getMoveStartPoints(moveIndex), {...tests, isRepeated: getTransitionProbabilities(moves, moves[moveIndex])[moveIndex] > 0}),
+      traceSegments(mapPoint, getMoveStartPoints(moveIndex), {
+        ...tests,
+        isRepeated:
+          getTransitionProbabilities(moves, moves[moveIndex])[moveIndex] > 0,
+      }),
     ),
     symmetrySegments: traceSymmetry(
       project,
-      isSymmetryPlotted ? selectStartPoints(samples, tests.isPointVisible) : startPoints,
+      isSymmetryPlotted
+        ? selectStartPoints(samples, tests.isPointVisible)
+        : startPoints,
       tests.isSegmentVisible,
     ),
     lensSegments: lens?.enabled

@@ -9,7 +9,11 @@ import {
   setAxisVector,
   setOrigin,
 } from '../math/affine';
-import {convertToDegrees, convertToRadians, roundToDecimals} from '../math/scalar';
+import {
+  convertToDegrees,
+  convertToRadians,
+  roundToDecimals,
+} from '../math/scalar';
 import {
   createPolarVector,
   getAngle,
@@ -116,11 +120,17 @@ export const AFFINE_PROPERTIES = {
  */
 export function alignWithScreen({getValue, setValue}, cameraRotation) {
   const rotateWorld = (affine, degrees) =>
-    composeAffines(createSimilarity({angle: convertToRadians(degrees)}), affine);
+    composeAffines(
+      createSimilarity({angle: convertToRadians(degrees)}),
+      affine,
+    );
   return {
     getValue: (affine) => getValue(rotateWorld(affine, cameraRotation)),
     setValue: (affine, value) =>
-      rotateWorld(setValue(rotateWorld(affine, cameraRotation), value), -cameraRotation),
+      rotateWorld(
+        setValue(rotateWorld(affine, cameraRotation), value),
+        -cameraRotation,
+      ),
   };
 }
 

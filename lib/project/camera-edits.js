@@ -1,6 +1,11 @@
 import {createViewAffine} from '../engine/camera';
 import {applyAffine, createSimilarity, invertAffine} from '../math/affine';
-import {clampToRange, convertToDegrees, convertToRadians, snapToMultiple} from '../math/scalar';
+import {
+  clampToRange,
+  convertToDegrees,
+  convertToRadians,
+  snapToMultiple,
+} from '../math/scalar';
 import {LIMITS} from './limits';
 
 /** A pinch always rotates slightly, so a rotation snaps to a right angle within this many degrees. */
@@ -44,7 +49,9 @@ export function zoomOutToPoints(camera, points) {
       .map((point) => applyAffine(viewAffine, point))
       .flatMap(({x, y}) => [Math.abs(x - 1), Math.abs(y - 1)]),
   );
-  return radius > 1 ? {...camera, zoom: camera.zoom / (radius * ZOOM_OUT_MARGIN)} : camera;
+  return radius > 1
+    ? {...camera, zoom: camera.zoom / (radius * ZOOM_OUT_MARGIN)}
+    : camera;
 }
 
 /**

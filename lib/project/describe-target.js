@@ -6,7 +6,12 @@ import {
   getMeanAxisLength,
   getOrigin,
 } from '../math/affine';
-import {convertToDegrees, convertToRadians, roundToDecimals, TAU} from '../math/scalar';
+import {
+  convertToDegrees,
+  convertToRadians,
+  roundToDecimals,
+  TAU,
+} from '../math/scalar';
 import {getAngle, getLength} from '../math/vector';
 import {getAxisAngle} from './affine-edits';
 
@@ -29,7 +34,18 @@ const DIRECTIONS = [
 ];
 
 /** A summary has the first two of these that apply. */
-const VERB_PRIORITY = ['bends', 'gathers', 'flattens', 'shrinks', 'grows', 'flips', 'turns', 'slides', 'slants', 'stretches'];
+const VERB_PRIORITY = [
+  'bends',
+  'gathers',
+  'flattens',
+  'shrinks',
+  'grows',
+  'flips',
+  'turns',
+  'slides',
+  'slants',
+  'stretches',
+];
 
 /** @typedef {{verb: string, detail: string, isSize?: boolean}} Effect Reads as "verb the image detail". */
 
@@ -60,7 +76,8 @@ function describeSize(affine) {
 
 function describeStretch(affine) {
   const [xLength, yLength] = ['x', 'y'].map((axis) =>
- getLength(getAxisVector(affine, axis)));
+    getLength(getAxisVector(affine, axis)),
+  );
   const isStretched =
     Math.abs(xLength - yLength) > STRETCH_THRESHOLD * getMeanAxisLength(affine);
   return isStretched && {verb: 'stretches', detail: 'one way'};
@@ -68,7 +85,9 @@ function describeStretch(affine) {
 
 function describeShear(affine) {
   const angle = getAxisAngle(affine, 'y') - getAxisAngle(affine, 'x');
-  const degrees = Math.round(convertToDegrees(Math.asin(Math.abs(Math.cos(angle)))));
+  const degrees = Math.round(
+    convertToDegrees(Math.asin(Math.abs(Math.cos(angle)))),
+  );
   return degrees !== 0 && {verb: 'slants', detail: `by ${degrees}°`};
 }
 
@@ -81,9 +100,12 @@ function describeLinearPart(affine) {
   if (Math.abs(getDeterminant(affine)) < TOLERANCE * size ** 2) {
     return [{verb: 'flattens', detail: 'into a line'}];
   }
-  return [describeOrientation, describeSize, describeStretch, describeShear].map(
-    (describeEffect) => describeEffect(affine),
-  );
+  return [
+    describeOrientation,
+    describeSize,
+    describeStretch,
+    describeShear,
+  ].map((describeEffect) => describeEffect(affine));
 }
 
 function describeTranslation(affine, cameraRotation) {
@@ -120,14 +142,19 @@ function describeBends(target) {
 /** Returns the `Effect`s of `target` up to its bends, and those of a post affine after them. */
 function listEffects(target, cameraRotation) {
   const describeAffine = (affine) =>
-    [...describeLinearPart(affine), describeTranslation(affine, cameraRotation)].filter(Boolean);
+    [
+      ...describeLinearPart(affine),
+      describeTranslation(affine, cameraRotation),
+    ].filter(Boolean);
   // Without nonlinear bends, `affine` includes the linear amounts and the post affine.
   const {affine, post, isAffine} = compileTransform(target);
   const postEffects = post ? describeAffine(post) : [];
   // If the post affine sets the size of the result, the size before the bends would mislead.
   const isResizedAfterBends = post && describeSize(post);
   const effects = [
-    ...describeAffine(affine).filter(({isSize}) => !(isSize && isResizedAfterBends)),
+    ...describeAffine(affine).filter(
+      ({isSize}) => !(isSize && isResizedAfterBends),
+    ),
     !isAffine && describeBends(target),
   ].filter(Boolean);
   return effects.length > 0 ? [effects, postEffects] : [postEffects, []];
@@ -135,7 +162,8 @@ function listEffects(target, cameraRotation) {
 
 function formatEffects(effects, subject, object) {
   const phrases = effects.map(
-    ({verb, detail}, index) => `${verb} ${index === 0 ? object : 'it'} ${detail}`,
+    ({verb, detail}, index) =>
+      `${verb} ${index === 0 ? object : 'it'} ${detail}`,
   );
   return phrases.length > 0 ? `${subject} ${joinPhrases(phrases)}.` : '';
 }
@@ -154,8 +182,13 @@ export function describeTarget(target, cameraRotation = 0) {
       sentence: 'It leaves every point where it is.',
     };
   }
-  const verbs = [...new Set([...effects, ...postEffects].map(({verb}) => verb))];
-  const mainVerbs = VERB_PRIORITY.filter((verb) => verbs.includes(verb)).slice(0, 2);
+  const verbs = [
+    ...new Set([...effects, ...postEffects].map(({verb}) => verb)),
+  ];
+  const mainVerbs = VERB_PRIORITY.filter((verb) => verbs.includes(verb)).slice(
+    0,
+    2,
+  );
   return {
     summary: joinPhrases(verbs.filter((verb) => mainVerbs.includes(verb))),
     sentence:
@@ -173,5 +206,7 @@ export function formatProbability(probability) {
   if (percentage > 0 && percentage < 0.5) {
     return '<1%';
   }
-  return percentage >= 99.5 && percentage < 100 ? '>99%' : `${Math.round(percentage)}%`;
+  return percentage >= 99.5 && percentage < 100
+    ? '>99%'
+    : `${Math.round(percentage)}%`;
 }

@@ -170,6 +170,7 @@ const projectFieldsSchema = z.object({
   symmetry: createNumberSchema(LIMITS.symmetry).int(),
   symmetryMode: z.enum(['iterated', 'plotted']).default('iterated'),
   isMirrored: z.boolean().default(false),
+  mirrorAngle: clampedNumberSchema.default(0),
   palette: paletteSchema,
   paletteShift: createNumberSchema(LIMITS.paletteShift).default(0),
   paletteRepeat: createNumberSchema(LIMITS.paletteRepeat).default(1),

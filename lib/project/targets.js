@@ -10,7 +10,9 @@ const MIN_SENSITIVE_GAIN = 0.8;
 
 /** The scale is measured far from the origin, where a bend with a bounded result has none. */
 const DISTANT_RADIUS = 100;
-const DISTANT_POINTS = [1, 2, 3].map((angle) => createPolarVector(DISTANT_RADIUS, angle));
+const DISTANT_POINTS = [1, 2, 3].map((angle) =>
+  createPolarVector(DISTANT_RADIUS, angle),
+);
 
 /** @typedef {import('./types').Move | import('./types').Lens} Target */
 
@@ -69,9 +71,13 @@ export function isSensitiveTarget(project, targetId) {
   if (!move) {
     return false;
   }
-  const points = transformPoints(compileTransform(move, createRandom(0)), DISTANT_POINTS);
+  const points = transformPoints(
+    compileTransform(move, createRandom(0)),
+    DISTANT_POINTS,
+  );
   const scale =
-    points.reduce((sum, point) => sum + getLength(point), 0) / (points.length * DISTANT_RADIUS);
+    points.reduce((sum, point) => sum + getLength(point), 0) /
+    (points.length * DISTANT_RADIUS);
   return scale * getMoveProbability(project, targetId) >= MIN_SENSITIVE_GAIN;
 }
 

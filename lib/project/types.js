@@ -12,7 +12,8 @@
  * @property {number} symmetry Rotational order; 1 is off.
  * @property {'iterated' | 'plotted'} symmetryMode Whether the rotated point feeds the next
  *   iteration, or only the plotted point is rotated.
- * @property {boolean} isMirrored Adds the reflection x → −x to the symmetry.
+ * @property {boolean} isMirrored Adds a reflection to the symmetry.
+ * @property {number} mirrorAngle Degrees clockwise from the y axis to the axis of that reflection.
  * @property {Palette} palette
  * @property {number} paletteShift Offsets every color index; 1 is a full cycle.
  * @property {number} paletteRepeat How often the color indices traverse the gradient.

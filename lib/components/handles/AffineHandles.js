@@ -33,7 +33,9 @@ export default function AffineHandles({
   // A group's own `opacity` would allocate a full-screen bitmap on Android.
   const opacity = isSelected ? 1 : 0.65;
   return (
-    <Overlay points={[origin, layout.x, layout.y]} margin={isSelected ? LABEL_MARGIN : 2 * radius}>
+    <Overlay
+      points={[origin, layout.x, layout.y]}
+      margin={isSelected ? LABEL_MARGIN : 2 * radius}>
       <G fillOpacity={opacity} strokeOpacity={opacity}>
         {['x', 'y'].map((axis) => (
           <Arrow

@@ -107,7 +107,10 @@ export function isLayoutUsable(layout, bounds) {
     points
       .slice(0, index)
       .every((other) => getDistance(point, other) > MIN_HANDLE_DISTANCE - 1);
-  return points.every((point) => isInsideBounds(point, bounds)) && points.every(isApart);
+  return (
+    points.every((point) => isInsideBounds(point, bounds)) &&
+    points.every(isApart)
+  );
 }
 
 /** Scales both arrows alike where it can, so that the affine keeps its proportions. */

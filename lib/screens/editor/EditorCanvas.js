@@ -53,7 +53,8 @@ export default function EditorCanvas({screenSize, sheetLayout, onExit}) {
     sheetLayout,
     isSheetVisible,
   });
-  const {imageProps, transitionStyle, status, retryRender} = useCanvasRender(size);
+  const {imageProps, transitionStyle, status, retryRender} =
+    useCanvasRender(size);
   const isCompact = viewportHeight < MIN_HEIGHT_FOR_FULL_MESSAGE * fontScale;
   const message = useCanvasMessage({
     status,

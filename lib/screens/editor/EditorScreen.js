@@ -7,7 +7,12 @@ import {useDispatch, useSelector} from 'react-redux';
 import {ConfirmDialog} from '../../components';
 import {useBackButton, useLayoutSize} from '../../hooks';
 import {stopEditing} from '../../store/autosave';
-import {selectAreControlsHidden, selectOpenSheet, setControlsHidden, setOpenSheet} from '../../store/editor';
+import {
+  selectAreControlsHidden,
+  selectOpenSheet,
+  setControlsHidden,
+  setOpenSheet,
+} from '../../store/editor';
 import {colors} from '../../theme';
 import EditorCanvas from './EditorCanvas';
 import {getSheetLayout} from './sheets/sheet-layout';
@@ -61,8 +66,14 @@ export default function EditorScreen() {
             sheetLayout={sheetLayout}
             onExit={exitEditor}
           />
-          {areControlsHidden ? <StatusBar hidden /> : (<><SheetHost layout={sheetLayout} />
-          <TabBar /></>)}
+          {areControlsHidden ? (
+            <StatusBar hidden />
+          ) : (
+            <>
+              <SheetHost layout={sheetLayout} />
+              <TabBar />
+            </>
+          )}
         </>
       )}
       {hasSaveFailed && (

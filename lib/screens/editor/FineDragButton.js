@@ -30,7 +30,10 @@ const styles = StyleSheet.create({
 const selectIsOffered = (state) =>
   !selectIsViewMode(state) &&
   (selectIsFineDragEnabled(state) ||
-    isSensitiveTarget(selectSettledProject(state), selectSelectedTargetId(state)));
+    isSensitiveTarget(
+      selectSettledProject(state),
+      selectSelectedTargetId(state),
+    ));
 
 /** Switches fine dragging. It appears for a sensitive Move, and stays while it is on. */
 export default function FineDragButton() {

@@ -71,7 +71,9 @@ function Toolbar() {
           navigation.navigate('Trace', {project: selectProject(getState())})
         }
         style={styles.traceButton}>
-        <Text variant="captionBold" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        <Text
+          variant="captionBold"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           See how
         </Text>
       </Touchable>

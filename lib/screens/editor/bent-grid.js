@@ -71,7 +71,9 @@ export function getGridCorners(grid, displayAffine) {
   const {x, y, side} = getGridBounds(grid);
   const offsets = [-side / 2, side / 2];
   return offsets.flatMap((offsetX) =>
-    offsets.map((offsetY) => applyAffine(displayAffine, {x: x + offsetX, y: y + offsetY})),
+    offsets.map((offsetY) =>
+      applyAffine(displayAffine, {x: x + offsetX, y: y + offsetY}),
+    ),
   );
 }
 

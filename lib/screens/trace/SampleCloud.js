@@ -55,9 +55,10 @@ export default function SampleCloud({
   );
   const {width, height} = useWindowDimensions();
   return (
-<Overlay points={[ZERO_VECTOR, {x: width, y: height}]}>
-    <G strokeOpacity={opacity}>
-      {groups.slice(0, Math.ceil(progress * GROUP_COUNT))}
-    </G></Overlay>
+    <Overlay points={[ZERO_VECTOR, {x: width, y: height}]}>
+      <G strokeOpacity={opacity}>
+        {groups.slice(0, Math.ceil(progress * GROUP_COUNT))}
+      </G>
+    </Overlay>
   );
 }

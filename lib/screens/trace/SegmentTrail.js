@@ -60,10 +60,14 @@ export default function SegmentTrail({segments, viewAffine, progress}) {
     screenSegments[currentIndex],
     Math.sin(((position - currentIndex) * Math.PI) / 2),
   );
-  const finishedArcs = screenSegments.slice(0, currentIndex).map((segment) => createArc(segment, 1));
+  const finishedArcs = screenSegments
+    .slice(0, currentIndex)
+    .map((segment) => createArc(segment, 1));
   const head = currentArc[ARC_POINT_COUNT - 1];
   return (
-    <Overlay points={[...finishedArcs.flat(), ...currentArc]} margin={HALO_RADIUS}>
+    <Overlay
+      points={[...finishedArcs.flat(), ...currentArc]}
+      margin={HALO_RADIUS}>
       {finishedArcs.map((arc, index) => (
         <G key={index}>
           <OutlinedPath

@@ -10,7 +10,13 @@ import StepDots from './StepDots';
 import StepText from './StepText';
 
 const styles = StyleSheet.create({
-  card: {flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 520, gap: spacing.md},
+  card: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 520,
+    gap: spacing.md,
+  },
   texts: {flexShrink: 1, gap: spacing.xs},
   stepNumber: {flex: 1, textAlign: 'center'},
   nextButton: {minWidth: 76, borderRadius: radii.button},

@@ -2,10 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {getTargetAppearance} from '../../components';
-import {
-  AffineHandles,
-  createDefaultLayout,
-} from '../../components/handles';
+import {AffineHandles, createDefaultLayout} from '../../components/handles';
 import {useAnimationFrames} from '../../hooks';
 import {LENS_ID} from '../../project/limits';
 import {findTarget} from '../../project/targets';
@@ -31,7 +28,14 @@ const styles = StyleSheet.create({
  * Animates the `segments` of one step over the image, or without them the `samples`. A step that
  * starts paused is shown complete.
  */
-export default function TraceCanvas({project, targetId, segments, samples, view, isPlaying}) {
+export default function TraceCanvas({
+  project,
+  targetId,
+  segments,
+  samples,
+  view,
+  isPlaying,
+}) {
   const [elapsedMs, setElapsedMs] = useState(isPlaying ? 0 : STEP_DURATION_MS);
   const progress = Math.min(elapsedMs / STEP_DURATION_MS, 1);
   const dotOpacity = Math.min((1 - progress) / (1 - FADE_START), 1);
@@ -55,27 +59,28 @@ export default function TraceCanvas({project, targetId, segments, samples, view,
         ]}
       />
       {targetId !== undefined && (
-<AffineHandles
-            isSelected
-            layout={createDefaultLayout(findTarget(project, targetId), view)}
-            appearance={getTargetAppearance(project, targetId)}
-            isLens={targetId === LENS_ID}
-/>)}
-        {segments ? (
-          <SegmentTrail
-            segments={segments}
-            viewAffine={view.affine}
-            progress={progress}
-          />
-        ) : (
-          <SampleCloud
-            samples={samples}
-            project={project}
-            viewAffine={view.affine}
-            progress={progress / FADE_START}
-            opacity={dotOpacity}
-          />
-        )}
+        <AffineHandles
+          isSelected
+          layout={createDefaultLayout(findTarget(project, targetId), view)}
+          appearance={getTargetAppearance(project, targetId)}
+          isLens={targetId === LENS_ID}
+        />
+      )}
+      {segments ? (
+        <SegmentTrail
+          segments={segments}
+          viewAffine={view.affine}
+          progress={progress}
+        />
+      ) : (
+        <SampleCloud
+          samples={samples}
+          project={project}
+          viewAffine={view.affine}
+          progress={progress / FADE_START}
+          opacity={dotOpacity}
+        />
+      )}
     </>
   );
 }

@@ -17,7 +17,11 @@ import TraceProgress from './TraceProgress';
 const styles = StyleSheet.create({
   screen: {flex: 1},
   viewport: {flex: 1, justifyContent: 'center', pointerEvents: 'none'},
-  footer: {maxHeight: '45%', paddingTop: spacing.sm, paddingHorizontal: spacing.lg},
+  footer: {
+    maxHeight: '45%',
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
 });
 
 /** Explains how `route.params.project` is built, by tracing real points through it. */
@@ -48,7 +52,10 @@ export default function TraceOverlay({navigation, route}) {
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.screen, {paddingTop: insets.top, backgroundColor: project.background}]}>
+      style={[
+        styles.screen,
+        {paddingTop: insets.top, backgroundColor: project.background},
+      ]}>
       {size && !hasFailed && (
         <TraceImage
           project={project}
@@ -61,9 +68,13 @@ export default function TraceOverlay({navigation, route}) {
       {hasFailed && <RenderFailure onRetry={retryJob} />}
       <TopScrim background={project.background} />
       <Header title="See how" backIcon={X} backLabel="Close" />
-      <View style={styles.viewport}>{status === 'pending' && <TraceProgress />}</View>
+      <View style={styles.viewport}>
+        {status === 'pending' && <TraceProgress />}
+      </View>
       {!hasFailed && (
-        <View onLayout={handleFooterLayout} style={[styles.footer, {paddingBottom}]}>
+        <View
+          onLayout={handleFooterLayout}
+          style={[styles.footer, {paddingBottom}]}>
           <StepCard
             steps={steps}
             stepIndex={stepIndex}

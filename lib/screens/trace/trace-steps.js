@@ -1,9 +1,12 @@
 import {createSymmetryAffines} from '../../engine/symmetry';
+import {
+  getTransitionProbabilities,
+  getTransitionWeight,
+} from '../../engine/transitions';
 import {formatCount} from '../../project/describe-project';
+import {describeTarget, formatProbability} from '../../project/describe-target';
 import {LENS_ID} from '../../project/limits';
 import {getMoveProbability} from '../../project/targets';
-import {describeTarget, formatProbability} from '../../project/describe-target';
-import {getTransitionProbabilities, getTransitionWeight} from '../../engine/transitions';
 
 /**
  * @typedef {object} TraceStep
@@ -102,9 +105,7 @@ export function createTraceSteps(project) {
   const lensStep = createLensStep(project);
   return [
     createIntroductionStep(project),
-    ...project.moves.map((_, moveIndex) =>
-      createMoveStep(project, moveIndex),
-    ),
+    ...project.moves.map((_, moveIndex) => createMoveStep(project, moveIndex)),
     ...(project.symmetryMode === 'iterated'
       ? [symmetryStep, lensStep]
       : [lensStep, symmetryStep]),

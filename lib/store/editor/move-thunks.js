@@ -67,9 +67,14 @@ export const deleteMove = (moveId) => (dispatch, getState) => {
     }),
   );
   if (clip && changes.length < clip.changes.length) {
-    const countText = formatCount(clip.changes.length - changes.length, 'Animate change');
+    const countText = formatCount(
+      clip.changes.length - changes.length,
+      'Animate change',
+    );
     dispatch(
-      showNotice(`Deleted Move ${index + 1} and its ${countText}. Undo brings them back.`),
+      showNotice(
+        `Deleted Move ${index + 1} and its ${countText}. Undo brings them back.`,
+      ),
     );
   }
 };
@@ -82,7 +87,9 @@ export const toggleMoveVisibility = (moveId) => (dispatch, getState) => {
     dispatch(updateMove({moveId, opacity: 0}));
   } else {
     const {visibleOpacities} = getState().selection;
-    const visibleOpacity = Object.hasOwn(visibleOpacities, moveId) ? visibleOpacities[moveId] : 1;
+    const visibleOpacity = Object.hasOwn(visibleOpacities, moveId)
+      ? visibleOpacities[moveId]
+      : 1;
     dispatch(updateMove({moveId, opacity: visibleOpacity}));
   }
 };

@@ -100,7 +100,10 @@ export const selectEditedAffines = createSelector(
   (project, targetIds, postTargetId) =>
     targetIds.map((targetId) => ({
       targetId,
-      affine: getTargetAffine(findTarget(project, targetId), targetId === postTargetId),
+      affine: getTargetAffine(
+        findTarget(project, targetId),
+        targetId === postTargetId,
+      ),
     })),
 );
 

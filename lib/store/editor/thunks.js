@@ -4,10 +4,7 @@ import {clampZoom} from '../../project/camera-edits';
 import {requestFitCamera} from '../../workers/requests';
 import {showNotice} from '../notice-slice';
 import {setTargetAffine, updateProject} from './project-slice';
-import {
-  selectIsPostEdited,
-  selectProject,
-} from './selectors';
+import {selectIsPostEdited, selectProject} from './selectors';
 
 /** Sets the affine that the target's handles show: its main one, or its post affine. */
 export const updateEditedAffine =

@@ -63,7 +63,14 @@ export default function SelectedHandles({
 
   return (
     <>
-      <Overlay points={[...getGridCorners(grid, displayAffine), layout.x, layout.y, corner]} margin={spacing.xs}>
+      <Overlay
+        points={[
+          ...getGridCorners(grid, displayAffine),
+          layout.x,
+          layout.y,
+          corner,
+        ]}
+        margin={spacing.xs}>
         <OutlinedPath
           d={formatGridPath(grid, displayAffine)}
           color={colors.text}
@@ -79,13 +86,15 @@ export default function SelectedHandles({
           strokeOpacity={0.5}
         />
       </Overlay>
-        <AffineHandles
-          isSelected
-          layout={layout}
-          appearance={appearance}
-          isLens={targetId === LENS_ID}
-        />
-      <Overlay points={isPost ? [corner, layout.origin] : [corner]} margin={sizes.touchTarget}>
+      <AffineHandles
+        isSelected
+        layout={layout}
+        appearance={appearance}
+        isLens={targetId === LENS_ID}
+      />
+      <Overlay
+        points={isPost ? [corner, layout.origin] : [corner]}
+        margin={sizes.touchTarget}>
         {isPost && (
           <OutlinedText position={addVectors(layout.origin, POST_LABEL_OFFSET)}>
             after bends

@@ -40,7 +40,11 @@ function TouchLayer({size, handleInsets, handlesStyle}) {
     [camera, handleInsets, size],
   );
   const {beginUndoStep, endUndoStep} = useUndoStep();
-  const {listeners: shapeListeners, pinnedProjection, cornerOffset} = useShapeListeners(view);
+  const {
+    listeners: shapeListeners,
+    pinnedProjection,
+    cornerOffset,
+  } = useShapeListeners(view);
 
   function toggleControls() {
     // A single tap is reported after a delay, during which the mode can change.

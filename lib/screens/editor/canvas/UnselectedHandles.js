@@ -26,9 +26,16 @@ function UnselectedHandles({selectedTargetId, view, pinnedProjection}) {
       previous === next ||
       (Boolean(pinnedProjection?.isDragging) &&
         previous.length === next.length &&
-        previous.every(({targetId}, index) => targetId === next[index].targetId)),
+        previous.every(
+          ({targetId}, index) => targetId === next[index].targetId,
+        )),
   );
-  return resolveHandleGeometries(targets, selectedTargetId, view, pinnedProjection)
+  return resolveHandleGeometries(
+    targets,
+    selectedTargetId,
+    view,
+    pinnedProjection,
+  )
     .filter(({targetId}) => targetId !== selectedTargetId)
     .map(({targetId, layout}) => (
       <TargetHandles key={targetId} targetId={targetId} layout={layout} />

@@ -7,10 +7,10 @@ import {
 } from '../../../math/scalar';
 import {
   addVectors,
-  scaleVector,
   createPolarVector,
   getAngle,
   getLength,
+  scaleVector,
   subtractVectors,
   ZERO_VECTOR,
 } from '../../../math/vector';

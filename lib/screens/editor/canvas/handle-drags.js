@@ -1,5 +1,4 @@
 import {createBend} from '../../../engine/bends';
-import {roundToDecimals} from '../../../math/scalar';
 import {
   getAxisVector,
   rotateAffine,
@@ -7,6 +6,7 @@ import {
   setAxisVector,
   translateAffine,
 } from '../../../math/affine';
+import {roundToDecimals} from '../../../math/scalar';
 import {addVectors, scaleVector, subtractVectors} from '../../../math/vector';
 import {
   selectBends,
@@ -14,8 +14,8 @@ import {
   selectIsFineDragEnabled,
   setCurrentBend,
   updateBend,
-  updateMove,
   updateEditedAffine,
+  updateMove,
 } from '../../../store/editor';
 import {selectSettings} from '../../../store/settings';
 import {

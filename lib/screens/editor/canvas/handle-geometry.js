@@ -5,7 +5,12 @@ import {
   layoutHandles,
 } from '../../../components/handles';
 import {TAU} from '../../../math/scalar';
-import {addVectors, createPolarVector, getDistance, ZERO_VECTOR} from '../../../math/vector';
+import {
+  addVectors,
+  createPolarVector,
+  getDistance,
+  ZERO_VECTOR,
+} from '../../../math/vector';
 
 /** A little more than half a touch target. */
 const HIT_RADIUS = 30;
@@ -78,15 +83,22 @@ export function resolveHandleGeometry({targetId, affine}, view, pinned) {
 function avoidObstacles(geometry, obstacles, view) {
   const isFree = (point) =>
     isInsideBounds(point, view.bounds) &&
-    obstacles.every((obstacle) => getDistance(point, obstacle) >= MIN_ORIGIN_DISTANCE);
+    obstacles.every(
+      (obstacle) => getDistance(point, obstacle) >= MIN_ORIGIN_DISTANCE,
+    );
   const displacement =
-    DISPLACEMENTS.find((offset) => isFree(addVectors(geometry.layout.origin, offset))) ??
-    ZERO_VECTOR;
+    DISPLACEMENTS.find((offset) =>
+      isFree(addVectors(geometry.layout.origin, offset)),
+    ) ?? ZERO_VECTOR;
   const projection = {
     ...geometry.projection,
     originOffset: addVectors(geometry.projection.originOffset, displacement),
   };
-  return {...geometry, projection, layout: layoutHandles(geometry.affine, view, projection)};
+  return {
+    ...geometry,
+    projection,
+    layout: layoutHandles(geometry.affine, view, projection),
+  };
 }
 
 /**
@@ -98,8 +110,15 @@ function avoidObstacles(geometry, obstacles, view) {
  * @param {PinnedProjection | null} pinned
  * @returns {HandleGeometry[]} In the order of `targets`.
  */
-export function resolveHandleGeometries(targets, selectedTargetId, view, pinned) {
-  const selectedTarget = targets.find(({targetId}) => targetId === selectedTargetId);
+export function resolveHandleGeometries(
+  targets,
+  selectedTargetId,
+  view,
+  pinned,
+) {
+  const selectedTarget = targets.find(
+    ({targetId}) => targetId === selectedTargetId,
+  );
   if (!selectedTarget) {
     return [];
   }
@@ -111,7 +130,11 @@ export function resolveHandleGeometries(targets, selectedTargetId, view, pinned)
     if (target === selectedTarget) {
       return selectedGeometry;
     }
-    const geometry = avoidObstacles(resolveHandleGeometry(target, view, null), obstacles, view);
+    const geometry = avoidObstacles(
+      resolveHandleGeometry(target, view, null),
+      obstacles,
+      view,
+    );
     obstacles.push(geometry.layout.origin);
     return geometry;
   });
@@ -138,5 +161,8 @@ export function findHandlesAt(geometries, selectedTargetId, point) {
       ({handle, distance, isMinor}) =>
         distance <= HIT_RADIUS && !(isMinor && handle === 'corner'),
     )
-    .sort((first, second) => first.isMinor - second.isMinor || first.distance - second.distance);
+    .sort(
+      (first, second) =>
+        first.isMinor - second.isMinor || first.distance - second.distance,
+    );
 }

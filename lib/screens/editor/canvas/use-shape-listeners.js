@@ -52,7 +52,9 @@ export function useShapeListeners(view) {
     );
     return {
       geometries,
-      selectedGeometry: geometries.find(({targetId}) => targetId === selectedId),
+      selectedGeometry: geometries.find(
+        ({targetId}) => targetId === selectedId,
+      ),
       hits: findHandlesAt(geometries, selectedId, point),
     };
   }
@@ -68,14 +70,20 @@ export function useShapeListeners(view) {
     // The Lens has only one bend, so a drag cannot blend one in.
     if (
       handle === 'corner' &&
- targetId === LENS_ID &&
+      targetId === LENS_ID &&
       selectBends(store.getState(), targetId).length === 0
     ) {
       openBendsSheet(targetId);
       return () => {};
     }
     store.dispatch(setSelectedTarget(targetId));
-    setPinnedProjection({targetId, view, projection, startLayout: layout, isDragging: true});
+    setPinnedProjection({
+      targetId,
+      view,
+      projection,
+      startLayout: layout,
+      isDragging: true,
+    });
     return createHandleDrag(handle, {
       store,
       geometry,
@@ -116,7 +124,8 @@ export function useShapeListeners(view) {
         const overlapping = geometries.filter((other) =>
           hits.some((hit) => hit.geometry === other),
         );
-        const nextIndex = (overlapping.indexOf(geometry) + 1) % overlapping.length;
+        const nextIndex =
+          (overlapping.indexOf(geometry) + 1) % overlapping.length;
         store.dispatch(setSelectedTarget(overlapping[nextIndex].targetId));
       }
     },

@@ -4,7 +4,12 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Shrink from 'lucide-react-native/icons/shrink';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {fitView, selectCanUndo, showAllMoves, undoEdit} from '../../../store/editor';
+import {
+  fitView,
+  selectCanUndo,
+  showAllMoves,
+  undoEdit,
+} from '../../../store/editor';
 import Banner from './Banner';
 
 const COVERAGE_MESSAGES = {

@@ -22,7 +22,12 @@ const selectIsPreviewing = (state) =>
  * @returns {React.ReactElement | null} The banner for the most urgent of a failure, a coverage
  *   other than `normal`, and a hint.
  */
-export function useCanvasMessage({status, isCompact, canShowHint, onRetryRender}) {
+export function useCanvasMessage({
+  status,
+  isCompact,
+  canShowHint,
+  onRetryRender,
+}) {
   const hasSaveFailed = useSelector(selectHasSaveFailed);
   const isPreviewing = useSelector(selectIsPreviewing);
   const hint = useHints();

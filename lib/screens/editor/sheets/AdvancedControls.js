@@ -25,7 +25,9 @@ export default function AdvancedControls({targetId, description, children}) {
     <>
       <ListRow
         label="Advanced"
-        description={hasPost ? 'A frame after the bends is in use' : description}
+        description={
+          hasPost ? 'A frame after the bends is in use' : description
+        }
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondary" />

@@ -28,8 +28,13 @@ export default function SheetScrollView({children}) {
   const [hasOverflow, setHasOverflow] = useState(false);
 
   function updateMetrics(changes) {
-    const {contentHeight, height, offset} = Object.assign(metricsRef.current, changes);
-    setHasOverflow(contentHeight - height - offset > BOTTOM_PADDING + spacing.sm);
+    const {contentHeight, height, offset} = Object.assign(
+      metricsRef.current,
+      changes,
+    );
+    setHasOverflow(
+      contentHeight - height - offset > BOTTOM_PADDING + spacing.sm,
+    );
   }
 
   const handleScroll = useLatestCallback(({nativeEvent}) =>
@@ -40,11 +45,17 @@ export default function SheetScrollView({children}) {
     <>
       <BottomSheetScrollView
         ref={scrollViewRef}
-        onContentSizeChange={(_, contentHeight) => updateMetrics({contentHeight})}
-        onLayout={({nativeEvent}) => updateMetrics({height: nativeEvent.layout.height})}
+        onContentSizeChange={(_, contentHeight) =>
+          updateMetrics({contentHeight})
+        }
+        onLayout={({nativeEvent}) =>
+          updateMetrics({height: nativeEvent.layout.height})
+        }
         onScroll={handleScroll}
         contentContainerStyle={styles.content}>
-        <SheetScrollContext value={scrollViewRef}>{children}</SheetScrollContext>
+        <SheetScrollContext value={scrollViewRef}>
+          {children}
+        </SheetScrollContext>
       </BottomSheetScrollView>
       {hasOverflow && <OverflowIndicator />}
     </>

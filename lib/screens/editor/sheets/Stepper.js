@@ -6,11 +6,14 @@ import {
   SegmentedControl,
   UndoableNumberField,
 } from '../../../components';
-import {AFFINE_PROPERTIES, alignWithScreen} from '../../../project/affine-edits';
-import StepSizePicker from './StepSizePicker';
+import {
+  AFFINE_PROPERTIES,
+  alignWithScreen,
+} from '../../../project/affine-edits';
 import {selectProject, updateEditedAffine} from '../../../store/editor';
 import {useEditedAffine} from '../use-target';
 import {GEOMETRY_FIELDS} from './geometry-fields';
+import StepSizePicker from './StepSizePicker';
 
 const PROPERTY_OPTIONS = Object.entries(GEOMETRY_FIELDS).map(
   ([value, {label}]) => ({value, label}),
@@ -26,8 +29,13 @@ const PART_OPTIONS = [
 function AffinePropertyField({targetId, part, property}) {
   const dispatch = useDispatch();
   const affine = useEditedAffine(targetId);
-  const cameraRotation = useSelector((state) => selectProject(state).camera.rotation);
-  const {getValue, setValue} = alignWithScreen(AFFINE_PROPERTIES[part][property], cameraRotation);
+  const cameraRotation = useSelector(
+    (state) => selectProject(state).camera.rotation,
+  );
+  const {getValue, setValue} = alignWithScreen(
+    AFFINE_PROPERTIES[part][property],
+    cameraRotation,
+  );
   return (
     <UndoableNumberField
       {...GEOMETRY_FIELDS[property]}

@@ -3,10 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {TargetBadge, Touchable} from '../../../components';
 import {getTargetLabel} from '../../../project/targets';
-import {
-  selectProject,
-  setSelectedTarget,
-} from '../../../store/editor';
+import {selectProject, setSelectedTarget} from '../../../store/editor';
 import {colors, radii} from '../../../theme';
 import {useTargetAppearance} from '../use-target';
 

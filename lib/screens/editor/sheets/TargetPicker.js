@@ -14,11 +14,7 @@ const styles = StyleSheet.create({
 });
 
 /** A `SheetHeader` with a chip for each of `targetIds`, then `children`. */
-export default function TargetPicker({
-  targetIds,
-  selectedTargetId,
-  children,
-}) {
+export default function TargetPicker({targetIds, selectedTargetId, children}) {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [contentWidth, setContentWidth] = useState(0);

@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
 } from '../../../../components';
+import {formatProbability} from '../../../../project/describe-target';
 import {getMoveProbability, getTargetLabel} from '../../../../project/targets';
 import {
   selectProject,
@@ -23,7 +24,6 @@ import {
 } from '../../../../store/editor';
 import {colors, radii, sizes, spacing} from '../../../../theme';
 import {useTargetAppearance} from '../../use-target';
-import {formatProbability} from '../../../../project/describe-target';
 import {getMoveCaption, getMoveName} from './move-text';
 import MoveTile from './MoveTile';
 import {useSoloMove} from './use-solo-move';

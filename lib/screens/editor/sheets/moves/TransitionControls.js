@@ -12,6 +12,7 @@ import {
   getTransitionProbabilities,
   getTransitionWeight,
 } from '../../../../engine/transitions';
+import {formatProbability} from '../../../../project/describe-target';
 import {LIMITS} from '../../../../project/limits';
 import {
   addLinkedMove,
@@ -22,7 +23,6 @@ import {
 } from '../../../../store/editor';
 import {spacing} from '../../../../theme';
 import {useMoveSelection} from '../use-move-selection';
-import {formatProbability} from '../../../../project/describe-target';
 import {getMoveLimitReason} from './move-text';
 
 const SLIDER_RANGE = {min: 0, max: 3};
