@@ -11,6 +11,7 @@
  * @property {import('./exporter/clip-encoder').ClipEncoder} clipEncoder
  * @property {React.ComponentType<VideoPlayerProps>} VideoPlayer
  * @property {ShareSheet} shareSheet
+ * @property {Clipboard} clipboard
  * @property {PhotoLibrary} photoLibrary
  * @property {WallpaperManager} wallpaperManager
  * @property {FileImportSource} fileImportSource
@@ -128,7 +129,15 @@
 
 /**
  * @typedef {object} ShareSheet
- * @property {(file: OutputFile) => Promise<void>} shareFile Also resolves if the user dismisses it.
+ * @property {(file: OutputFile) => Promise<boolean>} shareFile Resolves with `true` if the user
+ *   chose a target, and with `false` if the user dismissed the sheet.
+ */
+
+/**
+ * @typedef {object} Clipboard
+ * @property {() => Promise<string>} readText The system asks or notifies the user, so call it only
+ *   on a tap.
+ * @property {(text: string) => void} writeText
  */
 
 /**

@@ -1,21 +1,13 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {createCodedError} from '../../lib/errors';
-import {
-  buildFlame,
-  buildXform,
-  readFixtureText,
-} from '../../test/builders/flame';
 import {buildProject} from '../../test/builders/project';
+import {pickFile, receiveFile} from '../../test/drivers/file-picker';
 import {buildLoci, writeIncomingFile} from '../../test/drivers/import';
-import {
-  listStoredNames,
-  listStoredPalettes,
-  listStoredProjects,
-  readSharedFile,
-} from '../../test/drivers/library';
+import {listStoredNames} from '../../test/drivers/library';
 import {renderApp} from '../../test/drivers/render-app';
-import {pressControl} from '../../test/drivers/touch';
+import {enterText, pressControl} from '../../test/drivers/touch';
+import {createInProcessWorker} from '../../test/fakes/in-process-worker';
 import {createScreenServices} from '../../test/fakes/services';
 
 const ERROR_TITLE = "This file can't be opened.";
@@ -32,13 +24,6 @@ beforeEach(() => {
   services = createScreenServices();
 });
 
-async function pickFile(content, {name, buttonLabel = 'Import'} = {}) {
-  const file = await writeIncomingFile(services.fileSystem, content, name);
-  services.fileImportSource.pickFile.mockResolvedValueOnce(file);
-  await pressControl(buttonLabel);
-  return file;
-}
-
 async function findEditorTitle(name) {
   await screen.findByRole('button', {name: 'Save and exit'});
   return screen.getByRole('heading', {name});
@@ -47,7 +32,7 @@ async function findEditorTitle(name) {
 describe('a project file whose name is in use', () => {
   beforeEach(async () => {
     await renderApp({services, projects: [FERN]});
-    await pickFile(buildLoci(FERN));
+    await pickFile(services, buildLoci(FERN));
   });
 
   it('is given a unique name', async () => {
@@ -76,17 +61,20 @@ describe('a project file whose name is in use', () => {
 
 describe('a project file', () => {
   it('shows one warning for a repeated unknown bend', async () => {
-    const bends = Array(2).fill({type: 'crackle', amount: 0.5});
+    const bends = Array(2).fill({type: 'maze', amount: 0.5});
     await renderApp({services});
 
-    await pickFile(buildLoci({...FERN, moves: [{...FERN.moves[0], bends}]}));
+    await pickFile(
+      services,
+      buildLoci({...FERN, moves: [{...FERN.moves[0], bends}]}),
+    );
 
-    expect(await screen.findAllByText(/Move 1 uses “crackle”/)).toHaveLength(1);
+    expect(await screen.findAllByText(/Move 1 uses “maze”/)).toHaveLength(1);
   });
 
   it('stays on screen if it cannot be saved', async () => {
     await renderApp({services});
-    await pickFile(buildLoci(FERN));
+    await pickFile(services, buildLoci(FERN));
     jest
       .spyOn(services.projectStore, 'saveProject')
       .mockRejectedValue(createCodedError('NO_SPACE', 'The disk is full'));
@@ -105,7 +93,7 @@ describe('a malformed file', () => {
 
   beforeEach(async () => {
     await renderApp({services});
-    file = await pickFile(buildLoci(FERN).slice(0, 100));
+    file = await pickFile(services, buildLoci(FERN).slice(0, 100));
     await screen.findByText(ERROR_TITLE);
   });
 
@@ -122,7 +110,9 @@ describe('a malformed file', () => {
   });
 
   it('is replaced on the stack by another file', async () => {
-    await pickFile(buildLoci(FERN), {buttonLabel: 'Choose another file'});
+    await pickFile(services, buildLoci(FERN), {
+      labels: ['Choose another file'],
+    });
     await screen.findByText('Fern');
 
     await pressControl('Back');
@@ -151,17 +141,33 @@ describe('a file from another app', () => {
     async (buttonLabel, expectedName) => {
       await renderApp({services, openProject: FERN});
       await findEditorTitle('Fern');
-      const [{onFile}] =
-        services.fileImportSource.subscribeToFiles.mock.lastCall;
-      await act(async () =>
-        onFile(await writeIncomingFile(services.fileSystem, buildLoci(MOSS))),
-      );
+      await receiveFile(services, buildLoci(MOSS));
 
       await pressControl(buttonLabel);
 
       expect(await findEditorTitle(expectedName)).toBeOnTheScreen();
     },
   );
+
+  describe('that arrives over a dialog', () => {
+    beforeEach(async () => {
+      await renderApp({services, projects: [FERN]});
+      await pressControl('Actions for Fern');
+      await pressControl('Rename');
+      await enterText('Name', 'Bracken');
+      await receiveFile(services, buildLoci(MOSS));
+      await screen.findByText('Moss');
+    });
+
+    it('is not covered by the dialog', () =>
+      waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull()));
+
+    it('returns to the typed text', async () => {
+      await pressControl('Back');
+
+      expect(await screen.findByDisplayValue('Bracken')).toBeOnTheScreen();
+    });
+  });
 
   it('is refused if it cannot be received', async () => {
     services.fileImportSource.subscribeToFiles.mockImplementationOnce(
@@ -174,94 +180,43 @@ describe('a file from another app', () => {
   });
 });
 
-describe('a flame pack', () => {
-  const flames = [
-    buildFlame({attributes: 'name="First"'}),
-    buildFlame({
-      attributes: 'name="Second"',
-      children: buildXform('crackle="1"'),
-    }),
-  ];
-
+describe('a valid file that meets a failed worker', () => {
   beforeEach(async () => {
+    let hasFailed = false;
+    services.createWorker = () => {
+      const worker = createInProcessWorker();
+      async function sendRequest(request) {
+        if (request.type === 'decodeText' && !hasFailed) {
+          hasFailed = true;
+          throw new Error('Out of memory');
+        }
+        return worker.sendRequest(request);
+      }
+      return {...worker, sendRequest};
+    };
     await renderApp({services});
-    await pickFile(flames.join('\n'), {name: 'pack.flame'});
+    await pickFile(services, buildLoci(FERN));
   });
 
-  it('saves only the chosen flames', async () => {
-    await pressControl('Second', 'checkbox');
-
-    await pressControl('Save 1 piece');
-
-    await screen.findByText('Saved 1 piece');
-    expect(await listStoredNames(services)).toEqual(['Second']);
+  it('is not called damaged', async () => {
+    expect(await screen.findByText(/stopped while reading/)).toBeOnTheScreen();
   });
 
-  it('shows the warnings of a flame in its preview', async () => {
-    await pressControl('Preview Second');
+  it('opens on "Try again"', async () => {
+    await pressControl('Try again');
 
-    expect(await screen.findByText(/crackle/)).toBeOnTheScreen();
-  });
-
-  it('saves no flame twice when a failed save is retried', async () => {
-    const {saveProject} = services.projectStore;
-    jest
-      .spyOn(services.projectStore, 'saveProject')
-      .mockImplementationOnce(saveProject)
-      .mockRejectedValueOnce(new Error('I/O error'));
-    await pressControl('Select all');
-    await pressControl('Save 2 pieces');
-
-    await pressControl('Save 1 piece');
-
-    await screen.findByText('Saved 1 piece');
-    expect(await listStoredNames(services)).toEqual(['First', 'Second']);
+    expect(await screen.findByText('Fern')).toBeOnTheScreen();
   });
 });
 
-it('adds a palette file to the saved palettes', async () => {
+it('names a library that did not load as the cause', async () => {
+  jest
+    .spyOn(services.projectStore, 'listProjects')
+    .mockRejectedValue(new Error('I/O error'));
   await renderApp({services});
-  await pickFile(readFixtureText('sunrise.map'), {name: 'Sunrise.map'});
+  await screen.findByRole('button', {name: 'Try again'});
 
-  await pressControl('Save 1 palette');
+  await receiveFile(services, buildLoci(FERN));
 
-  await screen.findByText('Saved 1 palette');
-  expect(await listStoredPalettes(services)).toMatchObject([{name: 'Sunrise'}]);
-});
-
-describe('the archive from "Export all pieces"', () => {
-  let archive;
-
-  beforeEach(async () => {
-    const exportingServices = await renderApp({
-      projects: [FERN, MOSS],
-      savedPalettes: [FERN.palette],
-    });
-    await pressControl('Settings');
-    await pressControl('Export all pieces');
-    archive = await waitFor(() => readSharedFile(exportingServices));
-    await screen.unmount();
-  });
-
-  it('restores the projects with their dates in an empty install', async () => {
-    await renderApp({services});
-    await pickFile(archive);
-
-    await pressControl('Save 2 pieces and 1 palette');
-
-    await screen.findByRole('button', {name: 'Actions for Moss'});
-    expect(await listStoredProjects(services)).toMatchObject([
-      {name: 'Fern', updatedAt: FERN.updatedAt},
-      {name: 'Moss', updatedAt: MOSS.updatedAt},
-    ]);
-  });
-
-  it('leaves a project that is already stored unselected', async () => {
-    await renderApp({services, projects: [FERN]});
-
-    await pickFile(archive);
-
-    expect(await screen.findByRole('checkbox', {name: 'Moss'})).toBeChecked();
-    expect(screen.getByRole('checkbox', {name: 'Fern'})).not.toBeChecked();
-  });
+  expect(await screen.findByText(/saved pieces didn’t load/)).toBeOnTheScreen();
 });

@@ -75,6 +75,7 @@ describe('NameDialog', () => {
 
   it.each([
     ['Enter a name.', ' '],
+    ['Enter a name.', '\u200b'],
     ['Use 60 characters or fewer.', 'x'.repeat(61)],
   ])('refuses a name with "%s"', async (expectedMessage, name) => {
     await submitName(name);

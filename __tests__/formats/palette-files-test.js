@@ -76,6 +76,19 @@ describe('gradient conversion', () => {
     expect(stops[0].color).toBe('#640000');
   });
 
+  it('reads values with spaces around "="', () => {
+    const [{stops}] = parseText(readFixtureText('spaces.ugr'));
+
+    const {r, b} = createColorTable(stops)[128];
+    expect(b - r).toBeGreaterThan(250);
+  });
+
+  it('does not take the next pair as the value of an empty title', () => {
+    const [{name}] = parseText('a { gradient: title= index=0 color=1 }');
+
+    expect(name).toBe('a');
+  });
+
   it('spreads the colors of a .map file from 0 to 1', () => {
     expect(
       parseText('; Comment\n0 0 0 Black\n255 0 0\n\n255 255 0\n255 255 255'),
@@ -114,6 +127,8 @@ describe('gradient conversion', () => {
     'a { gradient: index=0 color=1',
     'a { gradient: index=0 color=red }',
     'a { gradient: color=1 }',
+    'a { gradient: index=0 color=1 index=9 colr=2 }',
+    'a { gradient: index=0 color 1 index=9 color=2 }',
   ])('rejects %j', (text) => {
     expect(() => parseText(text)).toThrow(
       expect.objectContaining({code: 'MALFORMED_FILE'}),

@@ -8,8 +8,8 @@ import {
   buildZip,
   createArchiveServices,
   importContent,
+  readFixtureBytes,
 } from '../../test/drivers/import';
-import {createInProcessPool} from '../../test/fakes/in-process-worker';
 
 const PROJECT = buildProject();
 const PROJECT_JSON = JSON.stringify(PROJECT, null, 2);
@@ -65,6 +65,8 @@ describe('a project file as people save it', () => {
       palettes: [],
       skippedFileCount: 0,
       skippedPaletteCount: 0,
+      skippedFlameNames: [],
+      isTruncated: false,
       isLibrary: false,
     });
   });
@@ -106,20 +108,18 @@ describe('a project file as people save it', () => {
   });
 
   it('turns an unknown bend into linear, with a warning that names it', async () => {
-    const moves = [
-      {...PROJECT.moves[0], bends: [{type: 'crackle', amount: 0.5}]},
-    ];
+    const moves = [{...PROJECT.moves[0], bends: [{type: 'maze', amount: 0.5}]}];
 
     const {entries} = await importContent(buildLoci({moves}));
 
     expect(entries[0].project.moves[0].bends).toEqual([
-      {type: 'linear', amount: 0.5, params: {}},
+      {type: 'linear', amount: 0.5, params: {}, phase: 'sum'},
     ]);
-    expect(entries[0].warnings[0].message).toContain('“crackle”');
+    expect(entries[0].warnings[0].message).toContain('“maze”');
   });
 
   it("turns the Lens's unknown bend into linear, with a warning", async () => {
-    const lens = createLens({bend: {type: 'crackle', amount: 0.5}});
+    const lens = createLens({bend: {type: 'maze', amount: 0.5}});
 
     const {entries} = await importContent(buildLoci({lens}));
 
@@ -127,8 +127,9 @@ describe('a project file as people save it', () => {
       type: 'linear',
       amount: 0.5,
       params: {},
+      phase: 'sum',
     });
-    expect(entries[0].warnings[0].message).toContain('Lens uses “crackle”');
+    expect(entries[0].warnings[0].message).toContain('Lens uses “maze”');
   });
 });
 
@@ -185,6 +186,34 @@ describe('a library archive', () => {
     });
   });
 
+  it('is still one if its palettes are corrupt', async () => {
+    const archive = buildZip({
+      '1.project.json': PROJECT_JSON,
+      'palettes.json': '[{',
+    });
+
+    expect(await importContent(archive)).toMatchObject({
+      isLibrary: true,
+      skippedFileCount: 1,
+    });
+  });
+
+  it('opens with more than 10,000 projects and palettes', async () => {
+    const {entries, palettes} = await importContent(
+      readFixtureBytes('export-all-10001-items.loci'),
+    );
+
+    expect([entries.length, palettes.length]).toEqual([1, 10000]);
+  });
+
+  it('opens with more than 32 MB of palettes', async () => {
+    const text = JSON.stringify([PROJECT.palette]).padEnd(33 * 1024 ** 2);
+
+    const {palettes} = await importContent(buildZip({'palettes.json': text}));
+
+    expect(palettes).toEqual([PROJECT.palette]);
+  });
+
   it('opens with upper-case entry names', async () => {
     const archive = buildZip({
       '1.PROJECT.JSON': PROJECT_JSON,
@@ -201,17 +230,11 @@ describe('a library archive', () => {
 });
 
 describe('a file from a desktop editor', () => {
-  const importWithWorkers = (content, name) =>
-    importContent(content, {
-      name,
-      services: {...createArchiveServices(), workerPool: createInProcessPool()},
-    });
-
   it.each([
     ['Fern v1.2.flame', 'Fern v1.2'],
     ['', 'Untitled'],
   ])('names the unnamed flame in %j %j', async (fileName, expectedName) => {
-    const {entries} = await importWithWorkers(buildFlame(), fileName);
+    const {entries} = await importContent(buildFlame(), {name: fileName});
 
     expect(entries).toMatchObject([{project: {name: expectedName}}]);
   });
@@ -226,7 +249,7 @@ describe('a file from a desktop editor', () => {
       '\n',
     );
 
-    const result = await importWithWorkers(text, 'pack.ugr');
+    const result = await importContent(text, {name: 'pack.ugr'});
 
     expect(result).toMatchObject({
       palettes: [{name: 'a'}, {name: 'c'}],
@@ -234,31 +257,35 @@ describe('a file from a desktop editor', () => {
     });
   });
 
-  it('reads no further file of an archive after a cancellation', async () => {
-    const sendRequest = jest.fn().mockRejectedValue({code: 'CANCELLED'});
-    const services = {...createArchiveServices(), workerPool: {sendRequest}};
-    const archive = buildZip({
-      'a.flame': buildFlame(),
-      'b.flame': buildFlame(),
-    });
+  it.each(['CANCELLED', 'WORKER_FAILED'])(
+    'reads no further file of an archive after the error %s',
+    async (code) => {
+      const sendRequest = jest.fn().mockRejectedValue({code});
+      const services = {...createArchiveServices(), workerPool: {sendRequest}};
+      const archive = buildZip({
+        'a.flame': buildFlame(),
+        'b.flame': buildFlame(),
+      });
 
-    await Promise.allSettled([importContent(archive, {services})]);
+      await Promise.allSettled([importContent(archive, {services})]);
 
-    expect(sendRequest).toHaveBeenCalledTimes(1);
-  });
+      expect(sendRequest).toHaveBeenCalledTimes(1);
+    },
+  );
 
   it('opens a zipped pack of flames and palettes', async () => {
     const archive = buildZip({
       'pack/fern.flame': buildFlame(),
       'pack/sunrise.map': readFixtureText('sunrise.map'),
+      'pack/twilight.ggr': 'GIMP Gradient\n1\n0 0.5 1 1 0 0 1 0 0 1 1 0 0',
       'pack/readme.txt': 'Thank you for downloading.',
     });
 
-    const result = await importWithWorkers(archive, 'pack.zip');
+    const result = await importContent(archive, {name: 'pack.zip'});
 
     expect(result).toMatchObject({
       entries: [{project: {name: 'fern'}}],
-      palettes: [{name: 'sunrise'}],
+      palettes: [{name: 'sunrise'}, {name: 'twilight'}],
       skippedFileCount: 0,
     });
   });

@@ -1,6 +1,7 @@
 import {strToU8, zipSync} from 'fflate';
 
 import {describeImportError} from '../../lib/importer';
+import {handleRequest} from '../../lib/workers/handle-request';
 import {buildFlame, buildXform} from '../../test/builders/flame';
 import {buildPalette, buildProject} from '../../test/builders/project';
 import {
@@ -9,7 +10,6 @@ import {
   createArchiveServices,
   importContent,
 } from '../../test/drivers/import';
-import {createInProcessPool} from '../../test/fakes/in-process-worker';
 
 const MEGABYTE = 1024 ** 2;
 const PROJECT = buildProject();
@@ -48,6 +48,7 @@ describe('a refused file', () => {
     expect(await describeFailure(content)).toEqual({
       title: "This file can't be opened.",
       detail: null,
+      isRetryable: false,
     });
   });
 
@@ -89,14 +90,38 @@ describe('a refused file', () => {
     ],
     ['an invalid color', '0 0 0\n0 0 256', 'colors'],
   ])('names %s as the cause', async (_, text, expectedText) => {
-    const services = {
-      ...createArchiveServices(),
-      workerPool: createInProcessPool(),
-    };
-
-    const {detail} = await describeFailure(text, {services});
+    const {detail} = await describeFailure(text);
 
     expect(detail).toContain(expectedText);
+  });
+
+  it('is decoded no further than its start if it is a photo', async () => {
+    const photo = new Uint8Array(5 * MEGABYTE).fill(0x9c);
+    photo.set([0xff, 0xd8, 0xff, 0xe0, 0x00, 0x10]);
+    const sendRequest = jest.fn(async (request) => handleRequest(request));
+    const services = {...createArchiveServices(), workerPool: {sendRequest}};
+
+    const {detail} = await describeFailure(photo, {
+      name: 'IMG_1.JPG',
+      services,
+    });
+
+    expect(detail).toContain('picture');
+    expect(sendRequest.mock.calls.map(([{bytes}]) => bytes.length)).toEqual([
+      16 * 1024,
+    ]);
+  });
+
+  it('is not called damaged if the device fails to read it', async () => {
+    const services = createArchiveServices();
+    jest
+      .spyOn(services.fileSystem, 'readBytes')
+      .mockRejectedValue(new Error('EIO'));
+
+    expect(await describeFailure(LOCI_BYTES, {services})).toMatchObject({
+      detail: expect.stringContaining('device couldn’t read'),
+      isRetryable: true,
+    });
   });
 
   it('names a newer version as the cause', async () => {
@@ -121,17 +146,19 @@ describe('a refused file', () => {
       () => zipSync({...Array(10001).fill(new Uint8Array(0))}, {level: 0}),
     ],
   ])(
-    'is neither read nor extracted if it exceeds %s',
+    'is neither decoded nor extracted if it exceeds %s',
     async (_, buildContent) => {
       const services = createArchiveServices();
       const extractEntries = jest.spyOn(services.archiver, 'extractEntries');
-      const readText = jest.spyOn(services.fileSystem, 'readText');
+      const sendRequest = jest.fn();
 
-      const {detail} = await describeFailure(buildContent(), {services});
+      const {detail} = await describeFailure(buildContent(), {
+        services: {...services, workerPool: {sendRequest}},
+      });
 
       expect(detail).toContain('too large');
       expect(extractEntries).not.toHaveBeenCalled();
-      expect(readText).not.toHaveBeenCalled();
+      expect(sendRequest).not.toHaveBeenCalled();
     },
   );
 

@@ -114,6 +114,8 @@ describe('a library archive', () => {
       palettes,
       skippedFileCount: 0,
       skippedPaletteCount: 0,
+      skippedFlameNames: [],
+      isTruncated: false,
       isLibrary: true,
     });
   });

@@ -69,6 +69,7 @@ export async function createPreviewServices(query) {
     clipEncoder: createPreviewClipEncoder(fileSystem, query.get('encoder')),
     VideoPlayer: createVideoPlayer(fileSystem),
     shareSheet: {shareFile: ({path}) => downloadFile(fileSystem, path)},
+    clipboard: navigator.clipboard,
     photoLibrary: createPhotoLibrary(
       fileSystem,
       query.get('photos') === 'denied',

@@ -13,6 +13,7 @@ export async function receiveSharedFile(page, label) {
 export async function importFile(page, bytes, name = 'received.loci') {
   const fileChooserEvent = page.waitForEvent('filechooser');
   await tapControl(page, 'Import');
+  await tapControl(page, 'Choose a file');
   const fileChooser = await fileChooserEvent;
   await fileChooser.setFiles({
     name,

@@ -29,6 +29,7 @@ export {default as TileGrid} from './TileGrid';
 export {default as TopScrim} from './TopScrim';
 export {default as Touchable} from './Touchable';
 export {default as UndoRedoButtons} from './UndoRedoButtons';
+export {default as WarningList} from './WarningList';
 export {default as ActionSheet} from './dialogs/ActionSheet';
 export {default as ConfirmDialog} from './dialogs/ConfirmDialog';
 export {default as Dialog} from './dialogs/Dialog';

@@ -2,7 +2,11 @@ export {useAnimationFrames} from './use-animation-frames';
 export {useBackButton} from './use-back-button';
 export {useCameraListeners} from './use-camera-listeners';
 export {useDisabledProps} from './use-disabled-props';
-export {useIncomingFiles, useFilePicker} from './use-file-sources';
+export {
+  useIncomingFiles,
+  useClipboardImport,
+  useFilePicker,
+} from './use-file-sources';
 export {useFontScale} from './use-font-scale';
 export {useFooterInset} from './use-footer-inset';
 export {useIsAppActive} from './use-is-app-active';

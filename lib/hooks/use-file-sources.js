@@ -5,17 +5,21 @@ import {Keyboard} from 'react-native';
 import {describeImportError} from '../importer';
 import {useServices} from './use-services';
 
-/** Creates the listeners that open the Import screen with the stack action `actionName`. */
-function createFileListeners(navigation, actionName = 'push') {
-  function openImportScreen(params) {
-    Keyboard.dismiss();
-    navigation.dispatch(StackActions[actionName]('Import', params));
-  }
-  return {
-    onFile: (file) => openImportScreen({file}),
-    onError: (error) => openImportScreen({failure: describeImportError(error)}),
-  };
+function openImportScreen(navigation, params, actionName = 'push') {
+  Keyboard.dismiss();
+  navigation.dispatch(StackActions[actionName]('Import', params));
 }
+
+/** Creates the listeners that open the Import screen with the stack action `actionName`. */
+const createFileListeners = (navigation, actionName) => ({
+  onFile: (file) => openImportScreen(navigation, {file}, actionName),
+  onError: (error) =>
+    openImportScreen(
+      navigation,
+      {failure: describeImportError(error)},
+      actionName,
+    ),
+});
 
 /**
  * Imports the files that other apps open with this one.
@@ -58,5 +62,19 @@ export function useFilePicker(actionName) {
       onError(error);
     }
     isPickingRef.current = false;
+  };
+}
+
+/**
+ * @param {'push' | 'replace'} [actionName] How the Import screen joins the stack.
+ * @returns {() => Promise<void>} Reads the clipboard and imports its text. A clipboard that cannot
+ *   be read counts as empty, as it does on iOS when the user denies the paste.
+ */
+export function useClipboardImport(actionName) {
+  const {clipboard} = useServices();
+  const navigation = useNavigation();
+  return async function pasteText() {
+    const text = await clipboard.readText().catch(() => '');
+    openImportScreen(navigation, {text}, actionName);
   };
 }

@@ -1,4 +1,5 @@
 import {ERROR_CODES} from '../errors';
+import {PALETTES_ENTRY_NAME} from '../exporter/loci-file';
 import {assertWellFormed} from '../formats/assertions';
 import {detectFullDisk} from '../storage/free-space';
 
@@ -9,12 +10,15 @@ const IMPORTABLE_EXTENSIONS = [
   '.flam3',
   '.ugr',
   '.gradient',
+  '.ggr',
   '.map',
 ];
 
+/** Some Windows tools separate segments with a backslash. */
+const splitEntryPath = (path) => path.toLowerCase().split(/[/\\]/);
+
 function isImportableEntry({path, isDirectory}) {
-  // Some Windows tools separate segments with a backslash.
-  const segments = path.toLowerCase().split(/[/\\]/);
+  const segments = splitEntryPath(path);
   const name = segments[segments.length - 1];
   const isFinderMetadata = name.startsWith('._');
   const isInsideArchive = segments[0] !== '' && !segments.includes('..');
@@ -24,6 +28,17 @@ function isImportableEntry({path, isDirectory}) {
     isInsideArchive &&
     IMPORTABLE_EXTENSIONS.some((extension) => name.endsWith(extension))
   );
+}
+
+/**
+ * @param {import('../service-types').ArchiveEntry[]} entries
+ * @returns {boolean} Whether they are those of one archive from `packLibrary`, even if its palettes
+ *   are corrupt or it was zipped again inside a directory.
+ */
+export function isLibraryArchive(entries) {
+  const isPalettesEntry = ({path}) =>
+    splitEntryPath(path).pop() === PALETTES_ENTRY_NAME;
+  return entries.filter(isPalettesEntry).length === 1;
 }
 
 /**

@@ -1,63 +1,51 @@
-import {ERROR_CODES} from '../errors';
 import {assertSizeLimit, assertWellFormed} from '../formats/assertions';
 import {runInTemporaryDirectory} from '../storage/output-files';
-import {extractValidEntries, selectEntryPaths} from './archive-entries';
+import {
+  extractValidEntries,
+  isLibraryArchive,
+  selectEntryPaths,
+} from './archive-entries';
+import {isContentError} from './describe-import-error';
+import {countItems, mergeResults, sumField} from './import-result';
 import {importText} from './import-text';
-import {IMPORT_LIMITS} from './limits';
+import {IMPORT_LIMITS, LIBRARY_LIMITS} from './limits';
+import {readTextFile} from './read-text-file';
 
 /**
- * @typedef {object} ImportEntry
- * @property {import('../project/types').Project} project
- * @property {import('../project/types').Warning[]} warnings
- *
- * @typedef {object} ImportResult
- * @property {ImportEntry[]} entries
- * @property {import('../project/types').Palette[]} palettes
- * @property {number} skippedFileCount Files in an archive that could not be opened.
- * @property {number} skippedPaletteCount Corrupt palettes in a file whose others opened.
- * @property {boolean} isLibrary Whether the file is an archive from `packLibrary`.
+ * @typedef {object} ImportServices
+ * @property {import('../service-types').FileSystem} fileSystem
+ * @property {import('../service-types').Archiver} archiver
+ * @property {Pick<import('../workers/worker-pool').WorkerPool, 'sendRequest'>} workerPool Decodes
+ *   text, and converts flames and gradients.
  */
 
-const assertLimit = (name, value) =>
-  assertSizeLimit(name, value, IMPORT_LIMITS[name]);
+const assertLimit = ({limits}, name, value) =>
+  assertSizeLimit(name, value, limits[name]);
 
-function assertTotals(totals) {
-  Object.entries(totals).forEach(([name, total]) => assertLimit(name, total));
-}
-
-const countItems = ({entries = [], palettes = []}) =>
-  entries.length + palettes.length;
-
-const sumField = (items, name) =>
-  items.reduce((sum, item) => sum + (item[name] ?? 0), 0);
-
-function mergeResults(results) {
-  return {
-    entries: results.flatMap(({entries = []}) => entries),
-    palettes: results.flatMap(({palettes = []}) => palettes),
-    skippedFileCount: sumField(results, 'skippedFileCount'),
-    skippedPaletteCount: sumField(results, 'skippedPaletteCount'),
-    isLibrary: results.some(({isLibrary}) => isLibrary),
-  };
+function assertTotals(context) {
+  Object.entries(context.totals).forEach(([name, total]) =>
+    assertLimit(context, name, total),
+  );
 }
 
 /**
- * Merges the results of `importOneFile` for `files`, and counts those that fail as skipped.
- * Rejects with the first error if none opens, and at once on a cancellation or an exceeded total.
+ * Merges the results of `importOneFile` for `files`, and counts those with invalid content as
+ * skipped. Rejects with the first error if none opens, and at once on an exceeded total or on any
+ * other failure.
  */
-async function importEachFile(files, totals, importOneFile) {
+async function importEachFile(context, files, importOneFile) {
   const results = [];
   const errors = [];
   for (const file of files) {
     try {
       results.push(await importOneFile(file));
     } catch (error) {
-      if (error.code === ERROR_CODES.CANCELLED) {
+      if (!isContentError(error)) {
         throw error;
       }
       errors.push(error);
     }
-    assertTotals(totals);
+    assertTotals(context);
   }
   const result = mergeResults([...results, {skippedFileCount: errors.length}]);
   if (countItems(result) === 0 && errors.length > 0) {
@@ -70,26 +58,34 @@ async function importEachFile(files, totals, importOneFile) {
   return result;
 }
 
-async function importPath(context, {path, name}, archiveDepth) {
-  const {fileSystem, archiver, workerPool, totals} = context;
-  assertLimit('fileSize', await fileSystem.getFileSize(path));
+async function importTextFile(context, file) {
+  const {fileSystem, workerPool, totals} = context;
+  assertLimit(context, 'fileSize', await fileSystem.getFileSize(file.path));
+  const text = await readTextFile(context, file);
+  const result = await importText(text, {fileName: file.name, workerPool});
+  totals.itemCount += countItems(result);
+  return result;
+}
 
-  const archiveEntries = await archiver.listEntries(path).catch(() => null);
-  if (archiveEntries === null) {
-    const text = await fileSystem.readText(path);
-    const result = await importText(text, {fileName: name, workerPool});
-    totals.itemCount += countItems(result);
-    return result;
+async function importPath(context, file, archiveDepth) {
+  const {fileSystem, archiver, totals} = context;
+  const entries = await archiver.listEntries(file.path).catch(() => null);
+  if (entries === null) {
+    return importTextFile(context, file);
   }
 
-  assertLimit('archiveDepth', archiveDepth);
-  totals.entryCount += archiveEntries.length;
-  totals.unpackedSize += sumField(archiveEntries, 'size');
-  assertTotals(totals);
-  const entryPaths = selectEntryPaths(archiveEntries);
+  assertLimit(context, 'archiveDepth', archiveDepth);
+  const isLibrary = isLibraryArchive(entries);
+  if (isLibrary) {
+    context.limits = LIBRARY_LIMITS;
+  }
+  totals.entryCount += entries.length;
+  totals.unpackedSize += sumField(entries, 'size');
+  assertTotals(context);
+  const entryPaths = selectEntryPaths(entries);
   return runInTemporaryDirectory(fileSystem, async (directory) => {
     const files = await extractValidEntries(context, {
-      archivePath: path,
+      archivePath: file.path,
       directory,
       entryPaths,
     });
@@ -98,29 +94,27 @@ async function importPath(context, {path, name}, archiveDepth) {
       `None of the ${entryPaths.length} importable entries could be extracted`,
       'It is damaged, or protected by a password.',
     );
-    const result = await importEachFile(files, totals, (file) =>
-      importPath(context, file, archiveDepth + 1),
+    const result = await importEachFile(context, files, (extractedFile) =>
+      importPath(context, extractedFile, archiveDepth + 1),
     );
     const skippedFileCount = entryPaths.length - files.length;
-    return mergeResults([result, {skippedFileCount}]);
+    return mergeResults([result, {skippedFileCount, isLibrary}]);
   });
 }
 
 /**
  * Reads a `.loci` file, a library archive, a project JSON file, a flame file, a palette file or
  * a zip archive of those. Stores nothing, and does not delete `file`.
- * @param {object} services
- * @param {import('../service-types').FileSystem} services.fileSystem
- * @param {import('../service-types').Archiver} services.archiver
- * @param {Pick<import('../workers/worker-pool').WorkerPool, 'sendRequest'>} services.workerPool
- *   Converts flames and gradients.
+ * @param {ImportServices} services
  * @param {import('../service-types').IncomingFile} file
- * @returns {Promise<ImportResult>} Holds at least one entry or palette. Pass a rejection to
- *   `describeImportError`.
+ * @returns {Promise<import('./import-result').ImportResult>} Holds at least one entry or palette.
+ *   Pass a rejection to `describeImportError`.
  */
 export function importFile(services, file) {
-  const totals = {entryCount: 0, unpackedSize: 0, itemCount: 0};
-  return importEachFile([file], totals, () =>
-    importPath({...services, totals}, file, 1),
-  );
+  const context = {
+    ...services,
+    limits: IMPORT_LIMITS,
+    totals: {entryCount: 0, unpackedSize: 0, itemCount: 0},
+  };
+  return importEachFile(context, [file], () => importPath(context, file, 1));
 }

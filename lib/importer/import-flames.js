@@ -1,19 +1,15 @@
 import {assertWellFormed} from '../formats/assertions';
-import {
-  createFileWarnings,
-  readFlameElements,
-  readFlameName,
-} from '../formats/flame';
+import {readFlameElements, readFlameName} from '../formats/flame';
 import {createValidName} from '../project/names';
 import {requestConvertFlame} from '../workers/requests';
 
 /** Tells the user why no flame opened. */
-function describeFailure({corruptNames, isTruncated}) {
+function describeFailure({skippedFlameNames, isTruncated}) {
   if (isTruncated) {
     return 'It ends early. It may not have finished copying.';
   }
-  return corruptNames.length > 0
-    ? `A value in “${corruptNames[0]}” is missing or not allowed.`
+  return skippedFlameNames.length > 0
+    ? `A value in “${skippedFlameNames[0]}” is missing or not allowed.`
     : undefined;
 }
 
@@ -21,8 +17,8 @@ function describeFailure({corruptNames, isTruncated}) {
  * Opens a .flame or .flam3 file. The workers convert the flames.
  * @param {string} text
  * @param {import('./import-text').ConversionOptions} options
- * @returns {Promise<import('./import-file').ImportEntry[]>} One for each flame that opens. The
- *   user may keep any of them, so each one's warnings name the flames that did not open.
+ * @returns {Promise<Pick<import('./import-result').ImportResult,
+ *   'entries' | 'skippedFlameNames' | 'isTruncated'>>}
  * @throws An error with the code `MALFORMED_FILE` if no flame opens, or `FILE_TOO_LARGE`.
  */
 export async function importFlames(text, {workerPool, defaultName}) {
@@ -43,7 +39,7 @@ export async function importFlames(text, {workerPool, defaultName}) {
   const conversions = results.filter((result) => result.project);
   const failures = results.filter((result) => !result.project);
   const corruption = {
-    corruptNames: failures.map((failure) => failure.name),
+    skippedFlameNames: failures.map((failure) => failure.name),
     isTruncated,
   };
   assertWellFormed(
@@ -51,9 +47,9 @@ export async function importFlames(text, {workerPool, defaultName}) {
     failures[0]?.errorMessage ?? 'text has no <flame> element',
     describeFailure(corruption),
   );
-  const fileWarnings = createFileWarnings(corruption);
-  return conversions.map(({project, warnings}) => ({
+  const entries = conversions.map(({project, warnings}) => ({
     project,
-    warnings: [...warnings, ...fileWarnings],
+    warnings,
   }));
+  return {entries, ...corruption};
 }

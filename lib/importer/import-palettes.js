@@ -6,10 +6,10 @@ import {requestConvertGradient} from '../workers/requests';
 /** Requests sent at once: enough to keep the workers busy without delaying other jobs. */
 const REQUEST_BATCH_SIZE = 16;
 
-/** @typedef {Pick<import('./import-file').ImportResult, 'palettes' | 'skippedPaletteCount'>} PaletteResult */
+/** @typedef {Pick<import('./import-result').ImportResult, 'palettes' | 'skippedPaletteCount'>} PaletteResult */
 
 /**
- * Opens a .ugr, .gradient or .map file. The workers convert the gradients.
+ * Opens a .ugr, .gradient, .ggr or .map file. The workers convert the gradients.
  * @param {string} text `isPaletteText(text)` must be true.
  * @param {import('./import-text').ConversionOptions} options
  * @returns {Promise<PaletteResult>}

@@ -4,8 +4,10 @@ import {isFlameText} from '../formats/flame';
 import {isPaletteText} from '../formats/palette-files';
 import {parseProject} from '../project/parse-project';
 import {parseJson} from '../storage/json-file';
+import {createNameWarnings} from './file-warnings';
 import {importFlames} from './import-flames';
 import {importPaletteFile, importSavedPalettes} from './import-palettes';
+import {mergeResults} from './import-result';
 
 const JSON_SYNTAX_DETAIL =
   'Its JSON is cut short or has a typo, such as an extra comma.';
@@ -16,14 +18,7 @@ const JSON_SYNTAX_DETAIL =
  * @property {string} defaultName The name of a flame or gradient that has none.
  */
 
-/**
- * Reads a text file in any supported format. The content decides the format, because a file
- * from another app can lack an extension.
- * @param {string} text
- * @param {{fileName: string, workerPool: ConversionOptions['workerPool']}} options
- * @returns {Promise<Partial<import('./import-file').ImportResult>>}
- */
-export async function importText(text, {fileName, workerPool}) {
+async function parseText(text, {fileName, workerPool}) {
   const json = parseJson(text);
   if (fileName.toLowerCase() === PALETTES_ENTRY_NAME && Array.isArray(json)) {
     return {...importSavedPalettes(json), isLibrary: true};
@@ -33,7 +28,7 @@ export async function importText(text, {fileName, workerPool}) {
   }
   const options = {workerPool, defaultName: fileName.replace(/\.\w+$/, '')};
   if (isFlameText(text)) {
-    return {entries: await importFlames(text, options)};
+    return importFlames(text, options);
   }
   assertWellFormed(
     isPaletteText(text),
@@ -41,4 +36,20 @@ export async function importText(text, {fileName, workerPool}) {
     text.includes('"fileVersion"') ? JSON_SYNTAX_DETAIL : undefined,
   );
   return importPaletteFile(text, options);
+}
+
+/**
+ * Reads a text file in any supported format. The content decides the format, because a file
+ * from another app can lack an extension.
+ * @param {string} text
+ * @param {{fileName: string, workerPool: ConversionOptions['workerPool']}} options
+ * @returns {Promise<import('./import-result').ImportResult>}
+ */
+export async function importText(text, options) {
+  const result = mergeResults([await parseText(text, options)]);
+  const entries = result.entries.map(({project, warnings}) => ({
+    project,
+    warnings: [...warnings, ...createNameWarnings([project])],
+  }));
+  return {...result, entries};
 }

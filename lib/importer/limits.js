@@ -1,8 +1,9 @@
 const MEGABYTE = 1024 ** 2;
 
 /**
- * Bounds on an imported file; sizes are in bytes. `entryCount`, `unpackedSize` and `itemCount`
- * (projects and palettes) are totals over an archive and the archives inside it.
+ * Bounds on an imported file; sizes are in bytes. `fileSize` applies to each file that is not an
+ * archive. `entryCount`, `unpackedSize` and `itemCount` (projects and palettes) are totals over an
+ * archive and the archives inside it.
  */
 export const IMPORT_LIMITS = {
   fileSize: 32 * MEGABYTE,
@@ -11,4 +12,13 @@ export const IMPORT_LIMITS = {
   itemCount: 10000,
   /** Allows a zip archive of `.loci` files. */
   archiveDepth: 2,
+};
+
+/** The bounds on an archive from `packLibrary`. They exceed any library that fits in memory. */
+export const LIBRARY_LIMITS = {
+  ...IMPORT_LIMITS,
+  fileSize: 256 * MEGABYTE,
+  entryCount: Infinity,
+  unpackedSize: 1024 * MEGABYTE,
+  itemCount: Infinity,
 };

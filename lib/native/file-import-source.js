@@ -4,10 +4,12 @@ import {Linking, Platform} from 'react-native';
 import NativeContentMetadata from '../../specs/NativeContentMetadata';
 import {assertSizeLimit} from '../formats/assertions';
 import {createIncomingFile} from '../importer/incoming-file';
-import {IMPORT_LIMITS} from '../importer/limits';
+import {IMPORT_LIMITS, LIBRARY_LIMITS} from '../importer/limits';
 import {getBaseName} from '../storage/paths';
 import {fileSystem} from './file-system';
 import {convertUriToPath} from './file-uri';
+
+const ARCHIVE_NAME_PATTERN = /\.(loci|zip)$/i;
 
 /** iOS has already copied the file into an inbox directory of this app. */
 async function moveInboxFile(uri, destinationPath) {
@@ -19,8 +21,11 @@ async function moveInboxFile(uri, destinationPath) {
 /** Android grants temporary read access to the sender's own file. */
 async function copyProviderFile(uri, destinationPath) {
   const {name, size} = await NativeContentMetadata.getMetadata(uri);
-  // The importer checks the copy's size too; this avoids copying gigabytes first.
-  assertSizeLimit('size', size ?? 0, IMPORT_LIMITS.fileSize);
+  // The importer checks the copy too; this avoids copying a whole video first.
+  const limits = ARCHIVE_NAME_PATTERN.test(name)
+    ? LIBRARY_LIMITS
+    : IMPORT_LIMITS;
+  assertSizeLimit('size', size ?? 0, limits.fileSize);
   // react-native-fs opens a `content:` source through the ContentResolver.
   await fileSystem.copyFile(uri, destinationPath);
   return name ?? '';

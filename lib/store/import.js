@@ -1,22 +1,50 @@
-import {importFile} from '../importer';
+import {createCodedError, ERROR_CODES} from '../errors';
+import {describeImportError, importFile, importPastedText} from '../importer';
 import {discardPath} from '../storage/output-files';
 import {waitForLibrary} from './library';
 
-/**
- * Reads an `IncomingFile` and deletes it. Resolves with its `ImportResult` once the library has
- * loaded, so that the preview can compare the two. `signal` cancels the conversion of flames.
- */
-export const readIncomingFile =
-  (file, signal) => async (dispatch, _, services) => {
+/** Returns a rejection handler that gives `code` to every error but a cancellation. */
+const rethrowWithCode = (code) => (error) => {
+  throw error.code === ERROR_CODES.CANCELLED
+    ? error
+    : createCodedError(code, error.message, error);
+};
+
+/** Resolves once the library has loaded too, so that the preview can compare the two. */
+const runImporter =
+  (importInput, input, signal) => async (dispatch, _, services) => {
     const workerPool = {
       sendRequest: (request) =>
-        services.workerPool.sendRequest(request, signal),
+        services.workerPool
+          .sendRequest(request, signal)
+          .catch(rethrowWithCode(ERROR_CODES.WORKER_FAILED)),
     };
+    const result = await importInput({...services, workerPool}, input);
+    await dispatch(waitForLibrary()).catch(
+      rethrowWithCode(ERROR_CODES.LIBRARY_UNAVAILABLE),
+    );
+    return result;
+  };
+
+/** Resolves with the `ImportResult` of `text`. `signal` cancels the import. */
+export const readPastedText = (text, signal) =>
+  runImporter(importPastedText, text, signal);
+
+/**
+ * Resolves with the `ImportResult` of an `IncomingFile`, and deletes the file unless a failure can be
+ * retried. `signal` cancels the import.
+ */
+export const readIncomingFile =
+  (file, signal) =>
+  async (dispatch, _, {fileSystem}) => {
     try {
-      const result = await importFile({...services, workerPool}, file);
-      await dispatch(waitForLibrary());
+      const result = await dispatch(runImporter(importFile, file, signal));
+      await discardPath(fileSystem, file.path);
       return result;
-    } finally {
-      await discardPath(services.fileSystem, file.path);
+    } catch (error) {
+      if (signal?.aborted || !describeImportError(error).isRetryable) {
+        await discardPath(fileSystem, file.path);
+      }
+      throw error;
     }
   };

@@ -1,8 +1,11 @@
 import {readFile} from 'node:fs/promises';
 import {basename} from 'node:path';
 
-import {describeImportError, importFile} from '../../lib/importer';
-import {formatCount} from '../../lib/project/describe-project';
+import {
+  describeImportError,
+  importFile,
+  listFileWarnings,
+} from '../../lib/importer';
 import {createFflateArchiver} from '../services/fflate-archiver';
 import {createMemoryFileSystem} from '../services/memory-file-system';
 
@@ -30,16 +33,16 @@ async function importPath(workerPool, inputPath) {
  *   Rejects with the message that the app would show.
  */
 export async function readProject(workerPool, inputPath) {
-  const {entries, skippedFileCount} = await importPath(workerPool, inputPath);
-  if (entries.length === 0) {
+  const result = await importPath(workerPool, inputPath);
+  if (result.entries.length === 0) {
     throw new Error('This file holds palettes, but no piece to render.');
   }
-  const [{project, warnings}] = entries;
-  const messages = warnings.map((warning) => warning.message);
-  if (skippedFileCount > 0) {
-    messages.push(
-      `${formatCount(skippedFileCount, 'file')} in the archive couldn’t be opened.`,
-    );
-  }
+  const [{project, warnings}] = result.entries;
+  const messages = [
+    ...warnings.map(({message}) => message),
+    ...listFileWarnings(result).map(
+      ({title, message}) => `${title}. ${message}`,
+    ),
+  ];
   return {project, warnings: messages};
 }

@@ -37,13 +37,15 @@ export function buildFlame({
 
 /**
  * @param {string} text
- * @returns {ReturnType<typeof importFlames>} Unnamed flames are named "File name".
+ * @returns {Promise<import('../../lib/importer/import-result').ImportEntry[]>} Unnamed flames are
+ *   named "File name".
  */
-export function importFlameText(text) {
-  return importFlames(text, {
+export async function importFlameText(text) {
+  const {entries} = await importFlames(text, {
     workerPool: createInProcessPool(),
     defaultName: 'File name',
   });
+  return entries;
 }
 
 /**

@@ -1,9 +1,12 @@
+import {readFileSync} from 'node:fs';
+
 import {strToU8, zipSync} from 'fflate';
 
 import {importFile} from '../../lib/importer';
 import {createFflateArchiver} from '../../scripts/services/fflate-archiver';
 import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 import {buildProject} from '../builders/project';
+import {createInProcessPool} from '../fakes/in-process-worker';
 
 const encodeContent = (content) =>
   typeof content === 'string' ? strToU8(content) : content;
@@ -15,6 +18,14 @@ const encodeContent = (content) =>
 export function createArchiveServices(options) {
   const fileSystem = createMemoryFileSystem(options);
   return {fileSystem, archiver: createFflateArchiver(fileSystem)};
+}
+
+/**
+ * @param {string} fileName In test/fixtures/.
+ * @returns {Uint8Array}
+ */
+export function readFixtureBytes(fileName) {
+  return new Uint8Array(readFileSync(`test/fixtures/${fileName}`));
 }
 
 /**
@@ -66,7 +77,7 @@ export async function importContent(
   {name, services = createArchiveServices()} = {},
 ) {
   return importFile(
-    services,
+    {workerPool: createInProcessPool(), ...services},
     await writeIncomingFile(services.fileSystem, content, name),
   );
 }

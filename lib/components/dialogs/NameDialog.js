@@ -1,17 +1,14 @@
 import {LIMITS} from '../../project/limits';
-import {isValidName} from '../../project/names';
+import {isBlankName, isValidName} from '../../project/names';
 import InputDialog from './InputDialog';
 
 function parseName(text) {
-  if (isValidName(text)) {
-    return {value: text};
+  if (isBlankName(text)) {
+    return {error: 'Enter a name.'};
   }
-  return {
-    error:
-      text === ''
-        ? 'Enter a name.'
-        : `Use ${LIMITS.nameLength.max} characters or fewer.`,
-  };
+  return isValidName(text)
+    ? {value: text}
+    : {error: `Use ${LIMITS.nameLength.max} characters or fewer.`};
 }
 
 /** Asks for the name of a project or a palette. */

@@ -4,14 +4,13 @@ import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 
 import {serializeFlame} from '../../formats/flame';
-import {shareFlameFile, shareProjectFile} from '../../store/sharing';
-import Callout from '../Callout';
+import {shareProjectFile} from '../../store/sharing';
 import ActionSheet from './ActionSheet';
-import ConfirmDialog from './ConfirmDialog';
+import FlameExportDialog from './FlameExportDialog';
 
 /**
  * While `isVisible`, lists `actions`, the commands that share `project`, and `trailingActions`. Keep
- * it mounted after `onDismiss`: it then asks before an export that changes the image.
+ * it mounted after `onDismiss`: it then shows the dialog of a flame export.
  */
 export default function ProjectActionSheet({
   project,
@@ -23,14 +22,8 @@ export default function ProjectActionSheet({
   const dispatch = useDispatch();
   const [pendingFlame, setPendingFlame] = useState(null);
 
-  function exportFlame() {
-    const flame = {name: project.name, ...serializeFlame(project)};
-    if (flame.warnings.length > 0) {
-      setPendingFlame(flame);
-    } else {
-      dispatch(shareFlameFile(flame));
-    }
-  }
+  const exportFlame = () =>
+    setPendingFlame({name: project.name, ...serializeFlame(project)});
 
   const shareActions = [
     {
@@ -57,15 +50,10 @@ export default function ProjectActionSheet({
         />
       )}
       {pendingFlame && (
-        <ConfirmDialog
-          title="Export with changes?"
-          confirmLabel="Export"
-          onConfirm={() => dispatch(shareFlameFile(pendingFlame))}
-          onDismiss={() => setPendingFlame(null)}>
-          {pendingFlame.warnings.map((warning) => (
-            <Callout key={warning.title} {...warning} />
-          ))}
-        </ConfirmDialog>
+        <FlameExportDialog
+          flame={pendingFlame}
+          onDismiss={() => setPendingFlame(null)}
+        />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import {assertSizeLimit} from '../assertions';
 import {sampleCyclicGradient} from '../color-table';
 import {fitStops} from '../fit-stops';
 import {isMapText, parseMapGradient} from './fractint-map';
+import {isGimpText, parseGimpGradient} from './gimp-gradient';
 import {
   isUltraFractalText,
   parseUltraFractalGradient,
@@ -12,12 +13,16 @@ import {
 const MAX_TEXT_LENGTH = 8 * 1024 * 1024;
 const MAX_GRADIENT_COUNT = 1000;
 
-const PARSERS = {map: parseMapGradient, ugr: parseUltraFractalGradient};
+const PARSERS = {
+  ggr: parseGimpGradient,
+  map: parseMapGradient,
+  ugr: parseUltraFractalGradient,
+};
 
 /**
  * The part of a palette file that holds one gradient.
  * @typedef {object} GradientSource
- * @property {'map' | 'ugr'} format
+ * @property {'ggr' | 'map' | 'ugr'} format
  * @property {string} text
  * @property {string} [name] Of the .ugr block.
  * @property {boolean} [isComplete] Whether the .ugr block has its closing brace.
@@ -32,10 +37,10 @@ const PARSERS = {map: parseMapGradient, ugr: parseUltraFractalGradient};
 
 /**
  * @param {string} text
- * @returns {boolean} Whether `text` looks like a .ugr, .gradient or .map file.
+ * @returns {boolean} Whether `text` looks like a .ugr, .gradient, .ggr or .map file.
  */
 export function isPaletteText(text) {
-  return isUltraFractalText(text) || isMapText(text);
+  return isGimpText(text) || isUltraFractalText(text) || isMapText(text);
 }
 
 /**
@@ -45,6 +50,9 @@ export function isPaletteText(text) {
  */
 export function splitPaletteFile(text) {
   assertSizeLimit('textLength', text.length, MAX_TEXT_LENGTH);
+  if (isGimpText(text)) {
+    return [{format: 'ggr', text}];
+  }
   const sources = isUltraFractalText(text)
     ? splitUltraFractalText(text)
     : [{format: 'map', text}];

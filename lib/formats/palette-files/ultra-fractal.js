@@ -6,17 +6,20 @@ const INDEX_COUNT = 400;
 const MAX_PACKED_COLOR = 0xffffffff;
 
 /** A brace, or a quoted value or comment, inside which a brace is only text. */
-const BRACE_PATTERN = /[{}]|="[^"\r\n]*"|(?:^|\s);.*/g;
+const BRACE_PATTERN = /[{}]|=[ \t]*"[^"\r\n]*"|(?:^|\s);.*/g;
 
 /** A comment, a `key=value` pair whose value may be quoted, or any other word. */
-const TOKEN_PATTERN = /;.*|(\w+)=(?:"([^"\r\n]*)"|(\S*))|\S+/g;
+const TOKEN_PATTERN = /;.*|(\w+)\s*=\s*(?:"([^"\r\n]*)"|(?!\w+\s*=)(\S*))|\S+/g;
+
+/** Starts the section that follows the colors, whose indexes have no color. */
+const OPACITY_SECTION_PATTERN = /^(opacity|alpha):$/i;
 
 /**
  * @param {string} text
  * @returns {boolean} Whether `text` has the gradient section of a .ugr or .gradient file.
  */
 export function isUltraFractalText(text) {
-  return /[{\r\n][ \t]*gradient:\s/i.test(text) && /\scolor=/i.test(text);
+  return /[{\r\n][ \t]*gradient:\s/i.test(text) && /\scolor\s*=/i.test(text);
 }
 
 /**
@@ -74,13 +77,24 @@ export function parseUltraFractalGradient({text, name, isComplete}) {
   assertWellFormed(isComplete, `gradient "${name}" has no closing brace`);
   const gradient = {name, entries: [], period: INDEX_COUNT};
   let index = null;
-  for (const [, key, quotedValue, plainValue] of text.matchAll(TOKEN_PATTERN)) {
+  const assertIndexHasColor = () =>
+    assertWellFormed(
+      index === null,
+      `index ${index} of gradient "${name}" has no color`,
+    );
+  for (const [token, key, quotedValue, plainValue] of text.matchAll(
+    TOKEN_PATTERN,
+  )) {
+    if (gradient.entries.length > 0 && OPACITY_SECTION_PATTERN.test(token)) {
+      break;
+    }
     const value = quotedValue ?? plainValue;
     switch (key?.toLowerCase()) {
       case 'title':
         gradient.name = value.trim() || name;
         break;
       case 'index':
+        assertIndexHasColor();
         index = parseInteger(key, value);
         break;
       case 'color':
@@ -97,6 +111,7 @@ export function parseUltraFractalGradient({text, name, isComplete}) {
       default:
     }
   }
+  assertIndexHasColor();
   assertWellFormed(
     gradient.entries.length > 0,
     `gradient "${name}" has no colors`,

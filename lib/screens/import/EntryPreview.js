@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
 import {
-  Callout,
   cardStyles,
   Gradient,
   LiveFlame,
   ScreenScrollView,
   Text,
+  WarningList,
 } from '../../components';
 import {describeProject} from '../../project/describe-project';
 import {radii, sizes, spacing} from '../../theme';
@@ -31,9 +31,6 @@ export default function EntryPreview({
   fileName,
   children,
 }) {
-  const warningsByMessage = new Map(
-    warnings.map((warning) => [warning.message, warning]),
-  );
   return (
     <ScreenScrollView hasFooter tabIndex={0}>
       <LiveFlame project={project} style={[cardStyles.image, styles.image]} />
@@ -47,9 +44,7 @@ export default function EntryPreview({
           </Text>
           <Gradient stops={project.palette.stops} style={styles.palette} />
         </View>
-        {Array.from(warningsByMessage, ([message, warning]) => (
-          <Callout key={message} {...warning} />
-        ))}
+        <WarningList warnings={warnings} />
         {children}
       </View>
     </ScreenScrollView>

@@ -1,12 +1,20 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Button, Header, Screen, Text, TileGrid} from '../../components';
+import {
+  Button,
+  Header,
+  Screen,
+  Text,
+  TileGrid,
+  WarningList,
+} from '../../components';
+import {listFileWarnings} from '../../importer';
 import {spacing} from '../../theme';
 import EntryOverlay from './EntryOverlay';
 import {describeItems} from './import-items';
 import ImportTile from './ImportTile';
-import SkippedItemsCallout from './SkippedItemsCallout';
+import SaveWarningsDialog from './SaveWarningsDialog';
 import {useImportSelection} from './use-import-selection';
 
 const styles = StyleSheet.create({
@@ -19,6 +27,7 @@ export default function ImportChooser({result, fileName}) {
   const {
     items,
     selection,
+    selectedItems,
     isAllSelected,
     isSaving,
     toggleItem,
@@ -26,7 +35,11 @@ export default function ImportChooser({result, fileName}) {
     saveSelection,
   } = useImportSelection(result);
   const [previewedItem, setPreviewedItem] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const hasSelection = selection.size > 0;
+  const changedEntries = selectedItems
+    .map(({entry}) => entry)
+    .filter((entry) => entry?.warnings.length > 0);
 
   const toggleAllButton = items.length > 1 && (
     <Button
@@ -40,12 +53,14 @@ export default function ImportChooser({result, fileName}) {
       variant="primary"
       label={
         hasSelection
-          ? `Save ${describeItems([...selection])}`
+          ? `Save ${describeItems(selectedItems)}`
           : 'Choose what to save'
       }
       disabledReason={!hasSelection && 'Tap the ones you want to keep.'}
       isBusy={isSaving}
-      onPress={saveSelection}
+      onPress={
+        changedEntries.length > 0 ? () => setIsConfirming(true) : saveSelection
+      }
     />
   );
 
@@ -80,7 +95,7 @@ export default function ImportChooser({result, fileName}) {
                     {`In ${fileName || 'this file'}`}
                   </Text>
                 </View>
-                <SkippedItemsCallout result={result} />
+                <WarningList warnings={listFileWarnings(result)} />
               </View>
             }
           />
@@ -92,6 +107,13 @@ export default function ImportChooser({result, fileName}) {
           isSelected={selection.has(previewedItem)}
           onToggle={() => toggleItem(previewedItem)}
           onClose={() => setPreviewedItem(null)}
+        />
+      )}
+      {isConfirming && (
+        <SaveWarningsDialog
+          entries={changedEntries}
+          onConfirm={saveSelection}
+          onDismiss={() => setIsConfirming(false)}
         />
       )}
     </>

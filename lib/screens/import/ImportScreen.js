@@ -4,27 +4,39 @@ import {useDispatch} from 'react-redux';
 import {Button, Header, Screen, StatusMessage} from '../../components';
 import {useJob} from '../../hooks';
 import {describeImportError} from '../../importer';
-import {readIncomingFile} from '../../store/import';
+import {readIncomingFile, readPastedText} from '../../store/import';
 import ImportChooser from './ImportChooser';
 import ImportFailure from './ImportFailure';
 import SingleImport from './SingleImport';
 
 /**
- * Validates and previews a file before anything is stored. The route has either the param `file`,
- * an `IncomingFile`, or `failure`, the description of why none could be received.
+ * Validates and previews its input before anything is stored. The route has one of three params:
+ * `file`, an `IncomingFile`; `text`, from the clipboard; or `failure`, the description of why no
+ * file could be received.
  */
 export default function ImportScreen({navigation, route}) {
-  const {file} = route.params;
+  const {file, text, failure} = route.params;
   const dispatch = useDispatch();
-  const readFile = useCallback(
-    (signal) => dispatch(readIncomingFile(file, signal)),
-    [dispatch, file],
+  const readInput = useCallback(
+    (signal) =>
+      dispatch(
+        file ? readIncomingFile(file, signal) : readPastedText(text, signal),
+      ),
+    [dispatch, file, text],
   );
-  const {result, error} = useJob(readFile, Boolean(file));
-  const failure = error ? describeImportError(error) : route.params.failure;
+  const {result, error, retryJob} = useJob(readInput, !failure);
 
   if (failure) {
-    return <ImportFailure {...failure} />;
+    return <ImportFailure failure={failure} />;
+  }
+  if (error) {
+    return (
+      <ImportFailure
+        failure={describeImportError(error)}
+        isPasted={!file}
+        onRetry={retryJob}
+      />
+    );
   }
   if (!result) {
     return (
@@ -34,8 +46,8 @@ export default function ImportScreen({navigation, route}) {
         footer={<Button label="Cancel" onPress={navigation.goBack} />}>
         <StatusMessage
           isBusy
-          title="Opening the file…"
-          message={file.name || null}
+          title={file ? 'Opening the file…' : 'Reading the text…'}
+          message={file?.name || null}
         />
       </Screen>
     );
@@ -45,5 +57,5 @@ export default function ImportScreen({navigation, route}) {
     result.palettes.length === 0 &&
     !result.isLibrary;
   const Content = isSingleProject ? SingleImport : ImportChooser;
-  return <Content result={result} fileName={file.name} />;
+  return <Content result={result} fileName={file?.name ?? 'pasted text'} />;
 }

@@ -1,64 +1,74 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {FlameTile, Gradient, Tile} from '../../components';
+import {FlameTile, Gradient, Icon, Tile, Touchable} from '../../components';
 import {describeProject, formatCount} from '../../project/describe-project';
+import {spacing} from '../../theme';
 import SelectionMark from './SelectionMark';
 
 const styles = StyleSheet.create({
   flame: {width: '100%'},
   compactImage: {aspectRatio: 2},
+  // Covers the tile's caption.
+  previewButton: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -spacing.md,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });
 
-function getPaletteProps({palette}) {
-  return {
-    title: palette.name,
-    caption: `Palette · ${formatCount(palette.stops.length, 'stop')}`,
-  };
-}
-
-function getEntryProps({entry: {project, warnings}, isStored}, onPreview) {
-  const title = project.name;
-  const action = {label: `Preview ${title}`, onPress: onPreview};
-  if (warnings.length > 0) {
-    return {
-      title,
-      caption: formatCount(warnings.length, 'warning'),
-      captionColor: 'warning',
-      action: {...action, icon: TriangleAlert},
-    };
+function describeItem({entry, palette, isStored}) {
+  if (isStored) {
+    return 'Already saved';
   }
-  return {
-    title,
-    caption: isStored ? 'Already saved' : describeProject(project),
-    action: {...action, icon: Maximize2},
-  };
+  if (palette) {
+    return `Palette · ${formatCount(palette.stops.length, 'stop')}`;
+  }
+  return entry.warnings.length > 0
+    ? formatCount(entry.warnings.length, 'warning')
+    : describeProject(entry.project);
 }
 
 /**
- * An `ImportItem` as a checkbox. An entry also has a button for its preview and warnings.
+ * An `ImportItem` as a checkbox. The caption of an entry opens its preview and warnings.
  * `isCompact` halves the image's height, for a grid of palettes only.
  */
 function ImportTile({item, isSelected, isCompact, onToggle, onPreview}) {
-  const tileProps = item.entry
-    ? getEntryProps(item, () => onPreview(item))
-    : getPaletteProps(item);
+  const {entry, palette} = item;
+  const {name} = palette ?? entry.project;
+  const hasWarnings = entry?.warnings.length > 0;
+  const color = hasWarnings ? 'warning' : 'secondary';
   return (
-    <Tile
-      role="checkbox"
-      aria-checked={isSelected}
-      imageStyle={isCompact && styles.compactImage}
-      onPress={() => onToggle(item)}
-      {...tileProps}>
-      {item.entry ? (
-        <FlameTile project={item.entry.project} style={styles.flame} />
-      ) : (
-        <Gradient stops={item.palette.stops} style={StyleSheet.absoluteFill} />
+    <View>
+      <Tile
+        role="checkbox"
+        aria-checked={isSelected}
+        title={name}
+        caption={describeItem(item)}
+        captionColor={color}
+        imageStyle={isCompact && styles.compactImage}
+        onPress={() => onToggle(item)}>
+        {entry ? (
+          <FlameTile project={entry.project} style={styles.flame} />
+        ) : (
+          <Gradient stops={palette.stops} style={StyleSheet.absoluteFill} />
+        )}
+        <SelectionMark isSelected={isSelected} />
+      </Tile>
+      {entry && (
+        <Touchable
+          label={`Preview ${name}`}
+          onPress={() => onPreview(item)}
+          style={styles.previewButton}>
+          <Icon icon={hasWarnings ? TriangleAlert : Maximize2} color={color} />
+        </Touchable>
       )}
-      <SelectionMark isSelected={isSelected} />
-    </Tile>
+    </View>
   );
 }
 

@@ -3,11 +3,11 @@ import Route from 'lucide-react-native/icons/route';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {Button, Header, Screen} from '../../components';
+import {Button, Header, Screen, WarningList} from '../../components';
+import {listFileWarnings} from '../../importer';
 import {createUniqueName} from '../../project/names';
 import {addProject, selectProjectNames} from '../../store/library';
 import EntryPreview from './EntryPreview';
-import SkippedItemsCallout from './SkippedItemsCallout';
 import {useFinishImport} from './use-finish-import';
 
 /** Previews the only project of a file, and saves it as a new one. */
@@ -58,7 +58,7 @@ export default function SingleImport({result, fileName}) {
         />
       }>
       <EntryPreview entry={entry} name={name} fileName={fileName}>
-        <SkippedItemsCallout result={result} />
+        <WarningList warnings={listFileWarnings(result)} />
       </EntryPreview>
     </Screen>
   );

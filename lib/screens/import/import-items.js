@@ -1,32 +1,35 @@
 import {describeCounts} from '../../project/describe-project';
+import {getProjectKey, selectStoredProjects} from '../../store/library';
+import {getPaletteKey, selectSavedPalettes} from '../../store/palettes';
 
 /**
  * One choice in the chooser: either an `entry` or a `palette`.
  * @typedef {object} ImportItem
  * @property {string} id
- * @property {import('../../importer/import-file').ImportEntry} [entry]
+ * @property {import('../../importer/import-result').ImportEntry} [entry]
  * @property {import('../../project/types').Palette} [palette]
- * @property {boolean} [isStored] Whether the library has this version of the project.
+ * @property {boolean} isStored Whether this version of the project or palette is already saved.
  */
-
-/** A restore changes a project's id but keeps these fields. */
-const getVersionKey = ({name, createdAt, updatedAt}) =>
-  `${createdAt} ${updatedAt} ${name}`;
 
 /**
- * @param {import('../../importer/import-file').ImportResult} result
- * @param {import('../../project/types').Project[]} storedProjects
+ * @param {import('../../importer/import-result').ImportResult} result
+ * @param {object} state Of the store.
  * @returns {ImportItem[]} The entries, then the palettes.
  */
-export function createImportItems({entries, palettes}, storedProjects) {
-  const storedKeys = new Set(storedProjects.map(getVersionKey));
+export function createImportItems({entries, palettes}, state) {
+  const projectKeys = new Set(selectStoredProjects(state).map(getProjectKey));
+  const paletteKeys = new Set(selectSavedPalettes(state).map(getPaletteKey));
   return [
     ...entries.map((entry, index) => ({
       id: `entry-${index}`,
       entry,
-      isStored: storedKeys.has(getVersionKey(entry.project)),
+      isStored: projectKeys.has(getProjectKey(entry.project)),
     })),
-    ...palettes.map((palette, index) => ({id: `palette-${index}`, palette})),
+    ...palettes.map((palette, index) => ({
+      id: `palette-${index}`,
+      palette,
+      isStored: paletteKeys.has(getPaletteKey(palette)),
+    })),
   ];
 }
 
@@ -40,4 +43,29 @@ export function describeItems(items) {
     piece: entryCount,
     palette: items.length - entryCount,
   });
+}
+
+/**
+ * @param {object} counts
+ * @param {number} counts.projectCount Projects that were added.
+ * @param {number} counts.paletteCount Palettes that were added.
+ * @param {number} counts.duplicateCount Palettes that were skipped as already saved.
+ * @returns {string} The notice after a save.
+ */
+export function describeSave({projectCount, paletteCount, duplicateCount}) {
+  const addedItems = describeCounts({
+    piece: projectCount,
+    palette: paletteCount,
+  });
+  if (paletteCount + duplicateCount === 0) {
+    return `Saved ${addedItems}`;
+  }
+  const duplicates = describeCounts({palette: duplicateCount});
+  return [
+    addedItems && `Saved ${addedItems}.`,
+    duplicates && `You already had ${duplicates}.`,
+    'To use your palettes, open a piece and tap Color.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,9 +1,9 @@
 import {useCallback, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useStore} from 'react-redux';
 
-import {addProjects, selectStoredProjects} from '../../store/library';
+import {addProjects} from '../../store/library';
 import {addPalettes} from '../../store/palettes';
-import {createImportItems, describeItems} from './import-items';
+import {createImportItems, describeSave} from './import-items';
 import {useFinishImport} from './use-finish-import';
 
 /** @typedef {import('./import-items').ImportItem} ImportItem */
@@ -11,10 +11,11 @@ import {useFinishImport} from './use-finish-import';
 /**
  * Holds which items of `result` are selected, and saves them. A pack starts with none selected; a
  * library archive or a single palette with all that are not stored yet.
- * @param {import('../../importer/import-file').ImportResult} result
+ * @param {import('../../importer/import-result').ImportResult} result
  * @returns {{
  *   items: ImportItem[],
  *   selection: Set<ImportItem>,
+ *   selectedItems: ImportItem[],
  *   isAllSelected: boolean,
  *   isSaving: boolean,
  *   toggleItem: (item: ImportItem) => void,
@@ -25,8 +26,8 @@ import {useFinishImport} from './use-finish-import';
 export function useImportSelection(result) {
   const dispatch = useDispatch();
   const finishImport = useFinishImport();
-  const storedProjects = useSelector(selectStoredProjects);
-  const [items] = useState(() => createImportItems(result, storedProjects));
+  const store = useStore();
+  const [items] = useState(() => createImportItems(result, store.getState()));
   const isPack = !result.isLibrary && items.length > 1;
   const [selection, setSelection] = useState(
     () => new Set(isPack ? [] : items.filter((item) => !item.isStored)),
@@ -56,14 +57,16 @@ export function useImportSelection(result) {
     const projects = await dispatch(
       addProjects(templates, {isRestore: result.isLibrary}),
     );
-    const isComplete =
+    const addedPalettes =
       projects.length === templates.length &&
-      (palettes.length === 0 || (await dispatch(addPalettes(palettes))));
-    if (isComplete) {
-      await finishImport({
-        notice: `Saved ${describeItems(selectedItems)}`,
-        projects,
+      (palettes.length === 0 ? [] : await dispatch(addPalettes(palettes)));
+    if (addedPalettes) {
+      const notice = describeSave({
+        projectCount: projects.length,
+        paletteCount: addedPalettes.length,
+        duplicateCount: palettes.length - addedPalettes.length,
       });
+      await finishImport({notice, projects});
     } else {
       // A retry must not store the saved projects again.
       setSelection(new Set(selectedItems.slice(projects.length)));
@@ -74,6 +77,7 @@ export function useImportSelection(result) {
   return {
     items,
     selection,
+    selectedItems,
     isAllSelected,
     isSaving,
     toggleItem,

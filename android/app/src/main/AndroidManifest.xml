@@ -67,6 +67,7 @@
                 <data android:pathPattern=".*\\.flam3" android:pathSuffix=".flam3" />
                 <data android:pathPattern=".*\\.ugr" android:pathSuffix=".ugr" />
                 <data android:pathPattern=".*\\.gradient" android:pathSuffix=".gradient" />
+                <data android:pathPattern=".*\\.ggr" android:pathSuffix=".ggr" />
                 <data android:pathPattern=".*\\.map" android:pathSuffix=".map" />
             </intent-filter>
         </activity>
