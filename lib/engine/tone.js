@@ -17,6 +17,7 @@ export const SAMPLE_FIELDS = [
   'symmetry',
   'symmetryMode',
   'isMirrored',
+  'mirrorAngle',
   'palette',
   'paletteShift',
   'paletteRepeat',

@@ -20,6 +20,7 @@ export const requestMeasureVisibleFraction = defineRequest(
 );
 export const requestFitCamera = defineRequest('fitCamera');
 export const requestMeasureBounds = defineRequest('measureBounds');
+export const requestFitSymmetry = defineRequest('fitSymmetry');
 export const requestTraceOrbit = defineRequest('traceOrbit');
 export const requestRenderRows = defineRequest('renderRows');
 export const requestCompressPngRows = defineRequest('compressPngRows');

@@ -56,17 +56,19 @@ function mergeSnapshots(outer, inner) {
 }
 
 /**
- * An edit of the camera alone keeps the redo steps of `previous`. Those that had the previous
+ * A pan, a zoom or a fit keeps the redo steps of `previous`. Those that had the previous
  * camera take the new one, so that Redo does not move the view back.
  */
 function keepRedoStepsAfterCameraEdit(previous, next) {
-  const {camera} = next.present;
-  if (!shallowEqual({...previous.present, camera}, next.present)) {
+  const {camera, exposureView} = next.present;
+  if (
+    !shallowEqual({...previous.present, camera, exposureView}, next.present)
+  ) {
     return next;
   }
   const future = previous.future.map((snapshot) =>
     snapshot.camera === previous.present.camera
-      ? {...snapshot, camera}
+      ? {...snapshot, camera, exposureView}
       : snapshot,
   );
   return newHistory(next.past, next.present, future, next.group);

@@ -1,8 +1,10 @@
 import {shallowEqual} from 'react-redux';
 
 import {clampZoom} from '../../project/camera-edits';
-import {requestFitCamera} from '../../workers/requests';
+import {hasSymmetry} from '../../project/fit-symmetry';
+import {requestFitCamera, requestFitSymmetry} from '../../workers/requests';
 import {showNotice} from '../notice-slice';
+import {amendProject} from './history';
 import {setTargetAffine, updateProject} from './project-slice';
 import {selectIsPostEdited, selectProject} from './selectors';
 
@@ -27,13 +29,48 @@ export const fitView =
         return;
       }
       const fittedCamera = clampZoom(camera);
-      if (
-        project === selectProject(getState()) &&
-        !shallowEqual(fittedCamera, project.camera)
-      ) {
-        dispatch(updateProject({camera: fittedCamera}));
+      const isFitted = [project.camera, project.exposureView].every((view) =>
+        shallowEqual(view, fittedCamera),
+      );
+      if (project === selectProject(getState()) && !isFitted) {
+        dispatch(
+          updateProject({camera: fittedCamera, exposureView: fittedCamera}),
+        );
       }
     } catch {
       dispatch(showNotice('Fit didn’t work. Try again.'));
+    }
+  };
+
+/**
+ * Applies the symmetry `fields` at once. A worker then chooses a mode and a view that show the
+ * symmetry, which join the same undo step.
+ * @param {Partial<import('../../project/types').Project>} fields
+ * @param {{previousProject?: import('../../project/types').Project, isModeFixed?: boolean}} [options]
+ *   For `fitSymmetry`. `previousProject` defaults to the project before this edit.
+ */
+export const updateSymmetry =
+  (fields, options = {}) =>
+  async (dispatch, getState, {workerPool}) => {
+    const {previousProject = selectProject(getState()), isModeFixed = false} =
+      options;
+    dispatch(updateProject(fields));
+    const project = selectProject(getState());
+    if (!hasSymmetry(project)) {
+      return;
+    }
+    // The live view reports a failed worker, and the edit is valid without a new view.
+    const fit = await requestFitSymmetry(workerPool, {
+      project,
+      previousProject,
+      isModeFixed,
+    }).catch(() => null);
+    if (!fit || project !== selectProject(getState())) {
+      return;
+    }
+    if (!shallowEqual(fit.camera, project.camera)) {
+      dispatch(amendProject({...fit, exposureView: fit.camera}));
+    } else if (fit.symmetryMode !== project.symmetryMode) {
+      dispatch(amendProject({symmetryMode: fit.symmetryMode}));
     }
   };

@@ -8,6 +8,7 @@ import {sampleBatch} from '../../engine/sampling/sample-batch';
 import {createStreams} from '../../engine/sampling/stream';
 import {traceOrbit} from '../../engine/trace-orbit';
 import {compressPngRows} from '../../formats/png';
+import {fitSymmetry} from '../../project/fit-symmetry';
 import {addDuration} from './add-duration';
 
 /** Worker requests that sample, filter and compress. They keep no state. */
@@ -29,6 +30,8 @@ export default {
   fitCamera: ({project}) => fitCamera(project),
 
   measureBounds: ({project}) => measureBounds(project),
+
+  fitSymmetry,
 
   traceOrbit: ({project}) => traceOrbit(project),
 
