@@ -59,7 +59,7 @@ import waves from './waves';
  *   `name` means this bend instead of another one.
  * @property {Record<string, number>} [neutralParams] For a parameter that the bend lacks, a value
  *   other than 0 at which it has no effect.
- * @property {string[]} [depthParams] Parameters that change only z.
+ * @property {string[]} [ignoredParams] Parameters that change only z, or follow from others.
  * @property {boolean} [createsDepth] In 3D editors the variation moves points off the plane z = 0.
  * @property {(bend: import('../../project/types').Bend) => boolean} [isApproximate] Whether other
  *   editors compute `bend` differently.

@@ -28,7 +28,7 @@ export default {
     isPlugin: true,
     aliases: [{name: 'linearT3D'}],
     parameterPrefix: 'lt_',
-    depthParams: ['powz'],
+    ignoredParams: ['powz'],
   },
   applyBend(input, output, start, end, {amount, params}) {
     const {abs, sign} = Math;

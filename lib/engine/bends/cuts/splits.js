@@ -10,7 +10,7 @@ export default {
     {name: 'x', label: 'Gap x', min: -2, max: 2, defaultValue: 0.5},
     {name: 'y', label: 'Gap y', min: -2, max: 2, defaultValue: 0},
   ],
-  flame: {aliases: [{name: 'splits3D'}], depthParams: ['z', 'use3d']},
+  flame: {aliases: [{name: 'splits3D'}], ignoredParams: ['z', 'use3d']},
   applyBend(input, output, start, end, {amount, params}) {
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;

@@ -33,6 +33,7 @@ export default {
     },
     {name: 'sym', label: 'Both ways', min: 0, max: 1, defaultValue: 0.3},
   ],
+  flame: {ignoredParams: ['half_scale']},
   applyBend(input, output, start, end, {amount, params}) {
     const {abs, sin} = Math;
     const {x: inputX, y: inputY} = input;

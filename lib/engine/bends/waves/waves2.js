@@ -12,7 +12,7 @@ export default {
     {name: 'freqx', label: 'Ripples x', min: 0, max: 20, defaultValue: 5},
     {name: 'freqy', label: 'Ripples y', min: 0, max: 20, defaultValue: 5},
   ],
-  flame: {depthParams: ['freqz', 'scalez']},
+  flame: {ignoredParams: ['freqz', 'scalez']},
   applyBend(input, output, start, end, {amount, params}) {
     const {sin} = Math;
     const {x: inputX, y: inputY} = input;

@@ -1,8 +1,9 @@
-import {createBend} from '../../../engine/bends';
 import {compileTransform, getBends} from '../../../engine/transform';
+import {getTransitionWeight} from '../../../engine/transitions';
 import {IDENTITY_AFFINE} from '../../../math/affine';
 import {createMove} from '../../../project/create-project';
 import {
+  createRotatingBend,
   createSymmetricCopies,
   createXaosCopies,
   getGroupSize,
@@ -13,10 +14,10 @@ function createFinalXform(lens) {
   return createMove({...lens, colorSpeed: 0, bends: getBends(lens)});
 }
 
-/** With `r` equal to `power`, cpow rotates by a random multiple of 2π / `power`. */
-function createRotatingFinalXform(affine, symmetry) {
-  const params = {r: symmetry, i: 0, power: symmetry};
-  return createFinalXform({...affine, bend: {...createBend('cpow'), params}});
+/** A Move that allows no Move is followed by any, whereas flam3 rejects such a flame. */
+function convertToXform(move, moves) {
+  const chaos = moves.map((nextMove) => getTransitionWeight(move, nextMove));
+  return {...move, chaos: chaos.some(Boolean) ? chaos : chaos.fill(1)};
 }
 
 /**
@@ -30,11 +31,12 @@ function createRotatingFinalXform(affine, symmetry) {
  */
 export function createXforms(project, addWarning) {
   const {moves, symmetry, symmetryMode, isMirrored} = project;
+  const xforms = moves.map((move) => convertToXform(move, moves));
   const lens = project.lens?.enabled ? project.lens : null;
   const finalXform = lens && createFinalXform(lens);
   if (symmetryMode === 'iterated' || getGroupSize(project) === 1) {
     return {
-      xforms: createSymmetricCopies(moves, project),
+      xforms: createSymmetricCopies(xforms, project),
       finalXform,
       plottedFraction: 1,
     };
@@ -42,8 +44,11 @@ export function createXforms(project, addWarning) {
   const {affine, isAffine} = compileTransform(lens ?? IDENTITY_AFFINE);
   if (isAffine && !isMirrored) {
     return {
-      xforms: moves,
-      finalXform: createRotatingFinalXform(affine, symmetry),
+      xforms,
+      finalXform: createFinalXform({
+        ...affine,
+        bend: createRotatingBend(symmetry),
+      }),
       plottedFraction: 1,
     };
   }
@@ -51,7 +56,7 @@ export function createXforms(project, addWarning) {
     addWarning(EXPORT_WARNINGS.lensOrder);
   }
   return {
-    xforms: createXaosCopies(moves, project),
+    xforms: createXaosCopies(xforms, project),
     finalXform,
     // Each point takes a Move, a symmetry element and its inverse, and only the element plots.
     plottedFraction: 1 / 3,

@@ -1,44 +1,21 @@
 import tinycolor from 'tinycolor2';
 
-import {createColorTable, PALETTE_SIZE} from '../../../engine/palette';
+import {createProjectColorTable, PALETTE_SIZE} from '../../../engine/palette';
 import {isIdentityAffine} from '../../../math/affine';
-import {roundToDecimals} from '../../../math/scalar';
+import {embedProject} from '../embedded-project';
 import {OPACITY_EXPONENT} from '../flam3-model';
+import {formatSymmetry, SYMMETRY_ATTRIBUTE} from '../symmetry-group';
 import {createWarningLog} from '../warning-log';
 import {createXforms} from './create-xforms';
+import {createElement, formatFlame} from './flame-xml';
 import {matchFlameTone} from './match-flame-tone';
 import {createVariationAttributes} from './variation-attributes';
 
 const DEFAULT_SIZE = {width: 1080, height: 1080};
-const DECIMAL_COUNT = 12;
 const SAMPLES_PER_PIXEL = 200;
 
 /** Eight colors, which is the line length that Apophysis writes. */
 const PALETTE_LINE_PATTERN = /.{48}/g;
-
-/** Control characters, unpaired surrogates and noncharacters, which XML cannot hold. */
-const NON_XML_CHARACTER_PATTERN =
-  /[^ -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
-
-const XML_ENTITIES = {'&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;'};
-
-function formatValue(value) {
-  if (Array.isArray(value)) {
-    return value.map(formatValue).join(' ');
-  }
-  if (typeof value === 'number') {
-    return String(roundToDecimals(value, DECIMAL_COUNT));
-  }
-  return value
-    .replace(NON_XML_CHARACTER_PATTERN, ' ')
-    .replace(/[&<>"]/g, (character) => XML_ENTITIES[character]);
-}
-
-function formatAttributes(attributes) {
-  return Object.entries(attributes)
-    .map(([name, value]) => `${name}="${formatValue(value)}"`)
-    .join(' ');
-}
 
 const listCoefficients = ({a, b, c, d, e, f}) => [a, d, b, e, c, f];
 
@@ -55,25 +32,33 @@ function createTransformAttributes(xform, addWarning) {
   };
 }
 
-function formatXform(xform, addWarning) {
-  return `  <xform ${formatAttributes({
-    weight: xform.weight,
+function createXformElement(xform, addWarning) {
+  const {weight, chaos, opacity} = xform;
+  return createElement('xform', {
+    weight,
     ...createTransformAttributes(xform, addWarning),
-    ...(xform.chaos && {chaos: xform.chaos}),
-    opacity: xform.opacity ** (1 / OPACITY_EXPONENT),
-  })}/>`;
+    ...(chaos.some((factor) => factor !== 1) && {chaos}),
+    opacity: opacity ** (1 / OPACITY_EXPONENT),
+  });
 }
 
-function formatFinalXform(xform, addWarning) {
-  return `  <finalxform ${formatAttributes(createTransformAttributes(xform, addWarning))}/>`;
+function createFinalXformElement(xform, addWarning) {
+  return createElement(
+    'finalxform',
+    createTransformAttributes(xform, addWarning),
+  );
 }
 
-function formatPalette({stops}) {
-  const hexLines = createColorTable(stops)
+function createPaletteElement(project) {
+  const hexLines = createProjectColorTable(project)
     .map((color) => tinycolor(color).toHex().toUpperCase())
     .join('')
     .replace(PALETTE_LINE_PATTERN, '    $&\n');
-  return `  <palette count="${PALETTE_SIZE}" format="RGB">\n${hexLines}  </palette>`;
+  return createElement(
+    'palette',
+    {count: PALETTE_SIZE, format: 'RGB'},
+    `\n${hexLines}  `,
+  );
 }
 
 function createFlameAttributes(project, {width, height}, plottedFraction) {
@@ -91,6 +76,7 @@ function createFlameAttributes(project, {width, height}, plottedFraction) {
     ...matchFlameTone(project, plottedFraction),
     vibrancy: 1,
     estimator_radius: 0,
+    [SYMMETRY_ATTRIBUTE]: formatSymmetry(project),
   };
 }
 
@@ -107,12 +93,19 @@ export function serializeFlame(project, size = DEFAULT_SIZE) {
     project,
     addWarning,
   );
-  const lines = [
-    `<flame ${formatAttributes(createFlameAttributes(project, size, plottedFraction))}>`,
-    ...xforms.map((xform) => formatXform(xform, addWarning)),
-    ...(finalXform ? [formatFinalXform(finalXform, addWarning)] : []),
-    formatPalette(project.palette),
-    '</flame>',
-  ];
-  return {text: `${lines.join('\n')}\n`, warnings: getWarnings()};
+  const flame = {
+    ...createElement(
+      'flame',
+      createFlameAttributes(project, size, plottedFraction),
+    ),
+    descendants: [
+      ...xforms.map((xform) => createXformElement(xform, addWarning)),
+      ...(finalXform ? [createFinalXformElement(finalXform, addWarning)] : []),
+      createPaletteElement(project),
+    ],
+  };
+  return {
+    text: formatFlame(embedProject(flame, project)),
+    warnings: getWarnings(),
+  };
 }

@@ -1,11 +1,13 @@
 import {createProject} from '../../../project/create-project';
 import {assertWellFormed} from '../../assertions';
+import {readEmbeddedProject} from '../embedded-project';
 import {createWarningLog} from '../warning-log';
 import {convertCamera} from './convert-camera';
 import {convertLens} from './convert-lens';
 import {convertMoves} from './convert-moves';
 import {convertPalette} from './convert-palette';
 import {createFlameSource} from './flame-source';
+import {foldRotatingLens} from './fold-symmetry';
 import {matchTone} from './match-tone';
 import {readBackground, readTone} from './read-tone';
 import {reportFlameFeatures} from './unsupported-features';
@@ -20,10 +22,20 @@ import {reportFlameFeatures} from './unsupported-features';
  */
 export function convertFlame(flame, name) {
   assertWellFormed(flame.isComplete, '<flame> has no end tag');
+  assertWellFormed(!flame.isGarbled, '<flame> holds a garbled element');
+  const embeddedResult = readEmbeddedProject(flame, name);
+  if (embeddedResult) {
+    return embeddedResult;
+  }
   const {addWarning, getWarnings} = createWarningLog();
   const source = createFlameSource(flame, addWarning);
-  const {moves, ...symmetryFields} = convertMoves(source);
-  const {lens, finalColorMap} = convertLens(source);
+  const {moves, ...group} = convertMoves(source);
+  const {lens: flameLens, finalColorMap} = convertLens(source);
+  const {lens, ...symmetryFields} = foldRotatingLens(
+    flameLens,
+    group,
+    source.reader,
+  );
   const tone = readTone(source.reader);
   const palette = convertPalette(source, {name, moves, finalColorMap, tone});
   reportFlameFeatures(source.reader, addWarning);

@@ -2,60 +2,84 @@ import {clampToRange} from '../../../math/scalar';
 import {createMove} from '../../../project/create-project';
 import {LIMITS} from '../../../project/limits';
 import {assertWellFormed} from '../../assertions';
-import {extractSymmetry} from './extract-symmetry';
+import {approximateSymmetry} from './approximate-symmetry';
+import {foldSymmetry} from './fold-symmetry';
 import {limitBends} from './limit-bends';
 import {readPostSymmetry, readSymmetryXforms} from './read-symmetry';
 import {readXform} from './read-xform';
 import {selectTopItems} from './select-top-items';
 import {IMPORT_WARNINGS} from './warnings';
+import {convertWeights, selectXforms} from './xaos';
 
 /** Clamping by less than this only removes a rounding error. */
 const CLAMP_TOLERANCE = 1e-4;
 
 /** The bounded fields of a Move, each with its text in the warning. */
 const BOUNDED_FIELDS = {
-  weight: 'a Move’s weight',
   colorIndex: 'a Move’s color',
   colorSpeed: 'a Move’s color speed',
   opacity: 'a Move’s opacity',
 };
 
-/** Reads the `<xform>` elements that can be chosen, which are those with a positive weight. */
-function readActiveXforms(source) {
-  const readers = source.getChildren('xform');
-  const weights = readers.map((reader) => reader.getNumber('weight'));
+/**
+ * Xaos is quadratic in the number of transforms. An export has at most this many: each Move, with
+ * a block of up to 24 symmetry elements and their inverses.
+ */
+const MAX_XFORM_COUNT = LIMITS.moveCount.max * (1 + 4 * LIMITS.symmetry.max);
+
+/** A missing weight becomes the mean of the others, where flam3 would drop the transform. */
+function readWeights(readers, addWarning) {
+  const knownWeights = readers
+    .filter((reader) => reader.getText('weight'))
+    .map((reader) => reader.getNumber('weight'));
+  const totalWeight = knownWeights.reduce((sum, weight) => sum + weight, 0);
   assertWellFormed(
-    weights.every((weight) => weight >= 0) &&
-      weights.some((weight) => weight > 0),
-    `<xform> weights must be non-negative with a positive sum, got [${weights}]`,
+    totalWeight > 0 && knownWeights.every((weight) => weight >= 0),
+    `<xform> weights must be non-negative with a positive sum, got [${knownWeights}]`,
   );
+  if (knownWeights.length < readers.length) {
+    addWarning(IMPORT_WARNINGS.missingWeight);
+  }
+  return readers.map((reader) =>
+    reader.getNumber('weight', totalWeight / knownWeights.length),
+  );
+}
+
+/** A transform of weight 0 is never chosen. Its placeholder keeps the indices of `chaos` valid. */
+function readXforms(source) {
+  const readers = source.getChildren('xform');
   const soloIndex = source.reader.getNumber('soloxform', -1);
-  return readers.flatMap((reader, index) => {
-    if (weights[index] === 0) {
-      return [];
+  return readWeights(readers, source.addWarning).map((weight, index) => {
+    if (weight === 0) {
+      return {weight};
     }
-    const xform = readXform(reader, index, source);
-    return {
-      ...xform,
-      opacity: soloIndex < 0 || soloIndex === index ? xform.opacity : 0,
-      chaos: reader
-        .getNumbers('chaos')
-        .filter((_, targetIndex) => weights[targetIndex] > 0),
-    };
+    const xform = readXform(readers[index], index, source);
+    const isHidden = soloIndex >= 0 && soloIndex !== index;
+    return {...xform, weight, opacity: isHidden ? 0 : xform.opacity};
   });
 }
 
-/** Scales all weights by the factor nearest to 1 that brings them within `LIMITS.weight`. */
-function rescaleWeights(xforms) {
-  const weights = xforms.map((xform) => xform.weight);
-  const divisor = Math.max(
-    Math.max(...weights) / LIMITS.weight.max,
-    Math.min(1, Math.min(...weights) / LIMITS.weight.min),
+function selectHeaviestXforms(xforms, maxCount) {
+  const activeXforms = xforms.filter(({weight}) => weight > 0);
+  return selectXforms(
+    xforms,
+    selectTopItems(activeXforms, maxCount, ({weight}) => weight),
   );
-  return xforms.map((xform) => ({
-    ...xform,
-    weight: xform.weight / divisor,
-  }));
+}
+
+/** Uses a project's symmetry always where that is exact, and otherwise only to save Moves. */
+function extractSymmetry(xforms, {reader, addWarning}) {
+  const exactResult = foldSymmetry(xforms, reader);
+  const approximation =
+    !exactResult &&
+    xforms.length > LIMITS.moveCount.max &&
+    approximateSymmetry(xforms);
+  if (approximation) {
+    addWarning(IMPORT_WARNINGS.approximateSymmetry);
+  }
+  return (
+    exactResult || approximation || {xforms, symmetry: 1, isMirrored: false}
+  );
 }
 
 function convertToMove(xform, addWarning) {
@@ -79,24 +103,18 @@ function convertToMove(xform, addWarning) {
  */
 export function convertMoves(source) {
   const {addWarning} = source;
+  const flameXforms = [...readXforms(source), ...readSymmetryXforms(source)];
   const {xforms, ...group} = extractSymmetry(
-    [...readActiveXforms(source), ...readSymmetryXforms(source)],
-    addWarning,
+    selectHeaviestXforms(flameXforms, MAX_XFORM_COUNT),
+    source,
   );
-  if (xforms.some(({chaos}) => chaos?.some((factor) => factor !== 1))) {
-    addWarning(IMPORT_WARNINGS.xaos);
-  }
   if (xforms.length > LIMITS.moveCount.max) {
-    addWarning(IMPORT_WARNINGS.moveCount, String(xforms.length));
+    addWarning(IMPORT_WARNINGS.moveCount, String(flameXforms.length));
   }
-  const keptXforms = selectTopItems(
-    xforms,
-    LIMITS.moveCount.max,
-    ({weight}) => weight,
-  );
+  const keptXforms = selectHeaviestXforms(xforms, LIMITS.moveCount.max);
   return {
-    moves: rescaleWeights(keptXforms).map((xform) =>
-      convertToMove(xform, addWarning),
+    moves: convertWeights(keptXforms).map((fields, index) =>
+      convertToMove({...keptXforms[index], ...fields}, addWarning),
     ),
     ...group,
     ...readPostSymmetry(source, group),

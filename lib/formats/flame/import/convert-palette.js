@@ -1,5 +1,6 @@
 import {createColorTable, PALETTE_SIZE} from '../../../engine/palette';
 import {pickRandomMove} from '../../../engine/transform';
+import {getTransitionProbabilities} from '../../../engine/transitions';
 import {createRandom} from '../../../math/random';
 import {clampToRange, interpolateLinear} from '../../../math/scalar';
 import {fitStops} from '../../fit-stops';
@@ -31,8 +32,16 @@ function countColorUsage(moves) {
   const random = createRandom(USAGE_SEED);
   const counts = new Array(PALETTE_SIZE).fill(1);
   let position = random();
+  const successors = moves.map((move) =>
+    getTransitionProbabilities(moves, move).map((weight, moveIndex) => ({
+      weight,
+      moveIndex,
+    })),
+  );
+  let moveIndex = 0;
   for (let index = 0; index < USAGE_SAMPLE_COUNT; index++) {
-    const move = pickRandomMove(moves, random);
+    ({moveIndex} = pickRandomMove(successors[moveIndex], random));
+    const move = moves[moveIndex];
     position = applyColorMap(position, move);
     counts[getPaletteIndex(position)] += move.opacity;
   }

@@ -12,6 +12,11 @@ const FLAME_START_PATTERN = /<(jwf-)?flame[\s/>]/i;
 /** Text copied from a web page can have these between attributes, where XML does not allow them. */
 const NO_BREAK_SPACE_PATTERN = /\u00a0/g;
 
+/** What a lost `>` or quotation mark leaves in an attribute's name. */
+const MARKUP_PATTERN = /[<"]/;
+
+const TRANSFORM_TAGS = ['xform', 'finalxform', 'motion'];
+
 /**
  * @typedef {object} XmlElement
  * @property {string} tag The element name in lower case.
@@ -24,6 +29,7 @@ const NO_BREAK_SPACE_PATTERN = /\u00a0/g;
  * @property {[string, string][]} attributes
  * @property {XmlElement[]} descendants In document order, without the `<edit>` history.
  * @property {boolean} isComplete Whether the end tag is present.
+ * @property {boolean} isGarbled Whether corrupt markup hides an element or one of its attributes.
  */
 
 /**
@@ -46,18 +52,31 @@ function assertFlameCount(text) {
   }
 }
 
+function isGarbledElement({tag, attributes}) {
+  return attributes.some(
+    ([name]) =>
+      MARKUP_PATTERN.test(name) ||
+      (name === 'coefs' && !TRANSFORM_TAGS.includes(tag)),
+  );
+}
+
 /** Creates parser callbacks that append each flame to `state.flames` once it has ended. */
 function createParserCallbacks(state) {
   let flame = null;
+  let flameText = '';
   let element = null;
   let editDepth = 0;
   let namePrefix = '';
 
   const endFlame = (isComplete) => {
     if (flame) {
-      state.flames.push({...flame, isComplete});
+      const isGarbled =
+        flameText.includes('coefs=') ||
+        flame.descendants.some(isGarbledElement);
+      state.flames.push({...flame, isComplete, isGarbled});
     }
     flame = null;
+    flameText = '';
   };
 
   return {
@@ -84,6 +103,7 @@ function createParserCallbacks(state) {
       }
     },
     ontext(text) {
+      flameText += editDepth === 0 ? text : '';
       if (element) {
         element.text += text;
       }

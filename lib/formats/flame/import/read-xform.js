@@ -24,14 +24,14 @@ function readOpacity(reader, dialect) {
  * @param {import('./attribute-reader').AttributeReader} reader Reads an `<xform>` or `<finalxform>`.
  * @param {number} index Among the flame's transforms. Its parity is the default color.
  * @param {import('./flame-source').FlameSource} source
- * @returns {import('../symmetry-group').Xform}
+ * @returns {Omit<import('../symmetry-group').Xform, 'weight'>} Its `chaos` can have any length.
  */
 export function readXform(reader, index, source) {
   const {dialect, addWarning} = source;
   reportXformFeatures(reader, addWarning);
   return {
     ...reader.getAffine('coefs'),
-    weight: reader.getNumber('weight'),
+    chaos: reader.getNumbers('chaos'),
     colorIndex: reader.getNumber('color', index % 2),
     colorSpeed: readColorSpeed(reader),
     bends: readBends(reader, source),

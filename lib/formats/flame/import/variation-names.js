@@ -20,7 +20,7 @@ function registerVariation(variation) {
     definition,
     fixedParams,
     parameterPrefix,
-    depthParams = [],
+    ignoredParams = [],
   } = variation;
   const name = variation.name.toLowerCase();
   const others = variationsByName.get(name) ?? [];
@@ -32,7 +32,7 @@ function registerVariation(variation) {
     ...definition.parameters.map(
       (parameter) => variation.params?.[parameter.name] ?? parameter.name,
     ),
-    ...depthParams,
+    ...ignoredParams,
   ];
   for (const suffix of suffixes.filter((value) => typeof value === 'string')) {
     parameterNames.add(`${name}_${suffix}`.toLowerCase());

@@ -15,10 +15,10 @@ export const IMPORT_WARNINGS = {
     title: 'Some settings were left out',
     message: `Filigree doesn’t have ${names}, so the piece may look different.`,
   }),
-  xaos: () => ({
-    title: 'Xaos was left out',
+  missingWeight: () => ({
+    title: 'A weight was missing',
     message:
-      'The original uses xaos to choose which Move follows which. Here any Move can follow any other, so the piece will look different.',
+      'The file gives no weight for one or more Moves, so Filigree used the average of the others. The piece may look different.',
   }),
   threeDimensions: () => ({
     title: '3D was flattened',
