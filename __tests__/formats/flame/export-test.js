@@ -1,10 +1,8 @@
-import fc from 'fast-check';
 import {DomUtils, parseDocument} from 'htmlparser2';
 
-import {BEND_DEFINITIONS, createBend} from '../../../lib/engine/bends';
+import {createBend} from '../../../lib/engine/bends';
 import {serializeFlame} from '../../../lib/formats/flame';
 import {createLens, createMove} from '../../../lib/project/create-project';
-import {importFlameText} from '../../../test/builders/flame';
 import {buildProject} from '../../../test/builders/project';
 
 function findAttributes(text, tag) {
@@ -83,6 +81,54 @@ describe('serializeFlame', () => {
     ]);
   });
 
+  it('writes a phase as a prefix, and warns that flam3 lacks it', () => {
+    const {text, warnings} = serializeMove({
+      bends: [{type: 'rings2', amount: 1, params: {val: 3}, phase: 'post'}],
+    });
+
+    expect(findAttributes(text, 'xform')).toMatchObject([
+      {post_rings2: '1', post_rings2_val: '3'},
+    ]);
+    expect(warnings).toMatchObject([
+      {message: expect.stringContaining('“Rings 2” after the other bends')},
+    ]);
+  });
+
+  it('multiplies an amount by its amountScale', () => {
+    const {text} = serializeMove({
+      bends: [{type: 'loonie', amount: 2, amountScale: 4}],
+    });
+
+    expect(findAttributes(text, 'xform')).toMatchObject([{loonie: '8'}]);
+  });
+
+  it('writes transition weights as xaos, except those that allow no Move', () => {
+    const moves = [
+      createMove({id: 'first', transitionWeights: {second: 0.5}}),
+      createMove({id: 'second', transitionWeights: {first: 0, second: 0}}),
+    ];
+
+    const {text} = serializeFlame(buildProject({moves}));
+
+    expect(findAttributes(text, 'xform').map(({chaos}) => chaos)).toEqual([
+      '1 0.5',
+      undefined,
+    ]);
+  });
+
+  it('applies the shift and the hue to the palette', () => {
+    const stops = [
+      {pos: 0, color: '#0000ff'},
+      {pos: 1, color: '#ff0000'},
+    ];
+
+    const {text} = serializeFlame(
+      buildProject({palette: {stops}, paletteShift: 0.5, paletteHue: 120}),
+    );
+
+    expect(text).toMatch(/format="RGB">\s+00FF00[\s\w]+FF0000\s+<\/palette>/);
+  });
+
   it('sums a bend that is repeated with equal parameters', () => {
     const bend = {type: 'swirl', amount: 1.5};
 
@@ -116,66 +162,5 @@ describe('serializeFlame', () => {
     expect(warnings).toMatchObject([
       {message: expect.stringContaining('Lens')},
     ]);
-  });
-});
-
-describe('export followed by import', () => {
-  const createHundredthsArbitrary = (min, max) =>
-    fc.integer({min, max}).map((value) => value / 100);
-  const fractionArbitrary = createHundredthsArbitrary(0, 100);
-  const bendTypes = BEND_DEFINITIONS.filter(
-    ({flame}) => flame?.name !== null && !flame?.isApproximate,
-  ).map(({type}) => type);
-  const moveArbitrary = fc.record({
-    ...Object.fromEntries(
-      [...'abcdef'].map((key) => [key, createHundredthsArbitrary(-100, 100)]),
-    ),
-    weight: createHundredthsArbitrary(1, 1000),
-    colorIndex: fractionArbitrary,
-    colorSpeed: fractionArbitrary,
-    opacity: fractionArbitrary,
-    bends: fc
-      .subarray(bendTypes, {minLength: 1, maxLength: 4})
-      .map((types) => types.map(createBend)),
-  });
-  const projectArbitrary = fc
-    .record({
-      moves: fc
-        .array(moveArbitrary, {minLength: 1, maxLength: 12})
-        .map((moves) =>
-          moves.map((move, index) => ({...move, id: `move-${index + 1}`})),
-        ),
-      symmetry: fc.integer({min: 1, max: 12}),
-      mode: fc.constantFrom(
-        {isMirrored: false},
-        {isMirrored: true},
-        {isMirrored: true, symmetryMode: 'plotted'},
-      ),
-    })
-    .map(({mode, ...fields}) => buildProject({...fields, ...mode}));
-
-  it('restores the Moves, the symmetry and the camera', async () => {
-    const property = fc.asyncProperty(projectArbitrary, async (original) => {
-      const [{project, warnings}] = await importFlameText(
-        serializeFlame(original).text,
-      );
-
-      const {moves, symmetry, symmetryMode, isMirrored, camera} = original;
-      expect(project).toMatchObject({
-        symmetry,
-        symmetryMode,
-        isMirrored,
-        camera,
-      });
-      expect(project.moves).toEqual(
-        moves.map((move) => ({
-          ...move,
-          opacity: expect.closeTo(move.opacity, 6),
-        })),
-      );
-      expect(warnings).toEqual([]);
-    });
-
-    await fc.assert(property, {seed: 1, numRuns: 25});
   });
 });

@@ -52,31 +52,27 @@ function assertFlameCount(text) {
   }
 }
 
-function isGarbledElement({tag, attributes}) {
-  return attributes.some(
-    ([name]) =>
-      MARKUP_PATTERN.test(name) ||
-      (name === 'coefs' && !TRANSFORM_TAGS.includes(tag)),
-  );
+function isGarbledAttribute(name, tag) {
+  // Some editors do not escape the quotation marks in a flame's name.
+  return MARKUP_PATTERN.test(name)
+    ? !FLAME_TAGS.includes(tag)
+    : name === 'coefs' && !TRANSFORM_TAGS.includes(tag);
 }
 
 /** Creates parser callbacks that append each flame to `state.flames` once it has ended. */
 function createParserCallbacks(state) {
   let flame = null;
-  let flameText = '';
+  let isGarbled = false;
   let element = null;
   let editDepth = 0;
   let namePrefix = '';
 
   const endFlame = (isComplete) => {
     if (flame) {
-      const isGarbled =
-        flameText.includes('coefs=') ||
-        flame.descendants.some(isGarbledElement);
       state.flames.push({...flame, isComplete, isGarbled});
     }
     flame = null;
-    flameText = '';
+    isGarbled = false;
   };
 
   return {
@@ -93,6 +89,7 @@ function createParserCallbacks(state) {
       }
     },
     onattribute(name, value, quote) {
+      isGarbled ||= element !== null && isGarbledAttribute(name, element.tag);
       // JWildfire writes names with spaces, whose first words parse as names without a value.
       if (quote === undefined) {
         namePrefix += `${name} `;
@@ -103,7 +100,8 @@ function createParserCallbacks(state) {
       }
     },
     ontext(text) {
-      flameText += editDepth === 0 ? text : '';
+      // A transform that has lost its `<` parses as text.
+      isGarbled ||= editDepth === 0 && text.includes('coefs=');
       if (element) {
         element.text += text;
       }
