@@ -31,17 +31,13 @@ function getExtent(values, margin, max) {
  */
 export default function Overlay({points, margin = 0, children}) {
   const windowSize = useWindowDimensions();
-  const allPoints = points ?? [
-    {x: 0, y: 0},
-    {x: windowSize.width, y: windowSize.height},
-  ];
   const [left, width] = getExtent(
-    allPoints.map(({x}) => x),
+    points.map(({x}) => x),
     margin,
     windowSize.width,
   );
   const [top, height] = getExtent(
-    allPoints.map(({y}) => y),
+    points.map(({y}) => y),
     margin,
     windowSize.height,
   );

@@ -1,72 +1,88 @@
+import pLimit from 'p-limit';
+
+import {throwIfCancelled, waitForDuration} from '../../cancellation';
 import {requestRenderFrameSync} from '../../workers/requests';
 import {scaleSize} from '../image-size';
-import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from '../request-size';
+import {adaptSampleCount} from '../request-size';
 
-/** Leaves room for the transfer within one display frame at 60 Hz. */
-const TARGET_DRAFT_MS = 12;
+/** Three workers that take turns then deliver over 30 drafts a second, and two over 20. */
+const TARGET_DRAFT_MS = 80;
 
 /** Samples for each pixel of the largest square that fits in a draft. It sets the resolution. */
-const DRAFT_DENSITY = 1;
+const DRAFT_DENSITY = 5;
 
-/** @typedef {{frame: import('../../service-types').Frame, sampleCount: number}} Draft */
+/** The samples of a draft before any duration is known. */
+const INITIAL_SAMPLE_COUNT = 100e3;
 
-/**
- * @typedef {object} DraftRenderer
- * @property {(scene: import('.').LiveScene) => Promise<Draft>} renderDraft One call at a time.
- * @property {() => void} resetDrafts Makes the next draft start a new stream.
- */
+/** After a longer pause, the next project need not resemble the last one. */
+const MAX_STREAM_AGE_MS = 500;
 
-/**
- * @param {import('../../engine/camera').Size} viewSize The size of the view in physical pixels.
- * @param {number} sampleCount
- * @returns {import('../../engine/camera').Size} The largest size that `sampleCount` fills.
- */
-export function getDraftSize(viewSize, sampleCount) {
-  const shortSide = Math.sqrt(sampleCount / DRAFT_DENSITY);
-  const scale = shortSide / Math.min(viewSize.width, viewSize.height);
-  return scaleSize(viewSize, Math.min(scale, 1));
+/** Returns the largest size, up to `viewSize`, that `sampleCount` fills. */
+function getDraftSize(viewSize, sampleCount) {
+  const side = Math.sqrt(sampleCount / DRAFT_DENSITY);
+  return scaleSize(
+    viewSize,
+    Math.min(side / Math.min(viewSize.width, viewSize.height), 1),
+  );
 }
 
 /**
- * @param {number} sampleCount The samples of the last draft.
- * @param {number} durationMs The duration of the last draft.
- * @returns {number} The samples of the next draft.
- */
-export function adaptDraftSampleCount(sampleCount, durationMs) {
-  return adaptSampleCount(sampleCount, durationMs, TARGET_DRAFT_MS);
-}
-
-/**
- * Renders each draft in one request, with as many samples and pixels as fit in a display frame.
+ * Renders each draft in one request. During a drag, every worker has a draft of its own.
  * @param {import('../../workers/worker-pool').WorkerPool} workerPool
- * @returns {DraftRenderer}
+ * @returns {(scene: import('.').LiveScene, signal: AbortSignal) =>
+ *   Promise<import('.').RenderedFrame>} `signal` cancels only a draft that no worker has started.
  */
 export function createDraftRenderer(workerPool) {
-  let sampleCount = INITIAL_SAMPLE_COUNT;
-  // The drafts of one drag share their walkers, which saves each draft the burn-in.
-  let stream = null;
+  const {workerCount} = workerPool;
+  const limitConcurrency = pLimit(workerCount);
+  let nextSampleCount = INITIAL_SAMPLE_COUNT;
+  let nextSeed = 0;
+  let lastDraft = {startTime: -Infinity, endTime: -Infinity, durationMs: 0};
+  // The drafts of one drag continue each other's streams, which saves them the burn-in.
+  let idleStreams = [];
 
-  return {
-    async renderDraft({project, size, isTransparent = false}) {
-      const reply = await requestRenderFrameSync(workerPool, {
+  /** Spreads the starts evenly, so that the drafts do not arrive in bursts. */
+  async function waitForTurn(signal) {
+    const delayMs =
+      lastDraft.startTime +
+      lastDraft.durationMs / workerCount -
+      performance.now();
+    if (delayMs > 0) {
+      await waitForDuration(delayMs, signal);
+    }
+    throwIfCancelled(signal);
+  }
+
+  async function renderDraft({project, size, isTransparent}, signal) {
+    await waitForTurn(signal);
+    lastDraft.startTime = performance.now();
+    if (lastDraft.startTime - lastDraft.endTime > MAX_STREAM_AGE_MS) {
+      idleStreams = [];
+    }
+    const sampleCount = nextSampleCount;
+    const stream = idleStreams.pop();
+    const {frame, durationMs, ...reply} = await requestRenderFrameSync(
+      workerPool,
+      {
         project,
         options: {
           ...getDraftSize(size, sampleCount),
           sampleCount,
           stream,
+          seed: nextSeed++,
           isTransparent,
         },
-      });
-      const draft = {frame: reply.frame, sampleCount};
-      // The duration of a new stream includes its burn-in, which the next draft does not repeat.
-      if (stream) {
-        sampleCount = adaptDraftSampleCount(sampleCount, reply.durationMs);
-      }
-      stream = reply.stream;
-      return draft;
-    },
-    resetDrafts() {
-      stream = null;
-    },
-  };
+      },
+    );
+    idleStreams.push(reply.stream);
+    lastDraft = {...lastDraft, endTime: performance.now(), durationMs};
+    nextSampleCount = adaptSampleCount(
+      sampleCount,
+      durationMs,
+      TARGET_DRAFT_MS,
+    );
+    return {frame, sampleCount};
+  }
+
+  return (scene, signal) => limitConcurrency(renderDraft, scene, signal);
 }

@@ -1,27 +1,40 @@
-import {createPauseController, waitForDuration} from '../../cancellation';
+import {throwIfCancelled, waitForDuration} from '../../cancellation';
 import {createDraftRenderer} from './draft';
-import {refineScene} from './refinement';
+import {createRefinement} from './refinement';
+import {classifyChange, isSameImage, isSharperFrame} from './scene-change';
 
-/** Refinement starts after this long without an edit, so that a drag has the workers to itself. */
-const REFINEMENT_DELAY_MS = 80;
+/** A gesture is at rest after this long without a new scene. */
+const REST_DELAY_MS = 150;
+
+/** The durations of the cross-fade to a frame. A draft's spans about three drafts of a drag. */
+const BLEND_MS = {draft: 90, preview: 40, refined: 250};
 
 /**
  * @typedef {object} LiveScene
  * @property {import('../../project/types').Project} project
- * @property {import('../../engine/camera').Size} size The size of the view, in physical pixels.
+ * @property {import('../../engine/camera').Size} size The size of the sharpest frame, in pixels.
  * @property {'low' | 'med' | 'high'} liveQuality
  * @property {boolean} [isTransparent]
  */
 
 /**
+ * @typedef {object} RenderedFrame
+ * @property {import('../../service-types').Frame} frame
+ * @property {number} sampleCount
+ * @property {import('../../engine/coverage').Coverage} [coverage]
+ */
+
+/** @typedef {RenderedFrame & {scene: LiveScene, blendMs: number}} LiveFrame */
+
+/**
  * @typedef {object} LiveStatus
  * @property {'accumulating' | 'converged' | 'failed'} phase
- * @property {'normal' | 'empty' | 'collapsed'} coverage
+ * @property {import('../../engine/coverage').Coverage} coverage Of the last refined frame.
  */
 
 /**
  * @typedef {object} LiveRender
- * @property {(scene: LiveScene) => void} start Restarts with `scene`; the latest call wins.
+ * @property {(scene: LiveScene) => void} start Shows `scene`; the latest call wins.
  * @property {() => void} pause Suspends all work. A scene that is started meanwhile waits.
  * @property {() => void} resume
  * @property {() => void} stop Ends all work and frees the histogram.
@@ -31,22 +44,31 @@ const REFINEMENT_DELAY_MS = 80;
 export const INITIAL_LIVE_STATUS = {phase: 'accumulating', coverage: 'normal'};
 
 /**
- * Keeps a view up to date with an edited project. Each scene first gets a draft, which one worker
- * renders within a display frame, and then sharpens on all workers until it has converged.
+ * Keeps a view up to date with an edited project. Each scene first gets a quick frame: a preview
+ * from the histogram after a change of tone, and otherwise a draft. Once the edits rest, it
+ * sharpens until it has converged. Nothing is rendered while the camera or the viewport moves.
  * @param {import('../../workers/worker-pool').WorkerPool} workerPool
  * @param {object} listeners
- * @param {(image: LiveImage) => void} listeners.onFrame
+ * @param {(liveFrame: LiveFrame) => void} listeners.onFrame
+ * @param {(liveFrame: LiveFrame | null) => void} listeners.onRetainedFrame Receives a frame of an
+ *   earlier view, to be shown over those of `onFrame`, and `null` once they are as sharp.
  * @param {(status: LiveStatus) => void} listeners.onStatusChange
  * @returns {LiveRender}
  */
-export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
-  const {renderDraft, resetDrafts} = createDraftRenderer(workerPool);
-  const pauseController = createPauseController();
+export function createLiveRender(
+  workerPool,
+  {onFrame, onRetainedFrame, onStatusChange},
+) {
+  const renderDraft = createDraftRenderer(workerPool);
   let status = INITIAL_LIVE_STATUS;
+  let isPaused = false;
   let latestScene = null;
-  let draftedScene = null;
-  let isDrafting = false;
-  let refinementController = null;
+  let refinement = null;
+  let displayedFrame = null;
+  let retainedFrame = null;
+  let jobController = null;
+  let jobCount = 0;
+  let displayedJobIndex = 0;
 
   function updateStatus(changes) {
     const next = {...status, ...changes};
@@ -56,82 +78,112 @@ export function createLiveRender(workerPool, {onFrame, onStatusChange}) {
     }
   }
 
-  function showRefinedResult({frame, coverage}) {
-    resetDrafts();
-    updateStatus({coverage});
-    onFrame({frame, scene: latestScene, blendMs: 0});
+  function setRetainedFrame(liveFrame) {
+    if (liveFrame !== retainedFrame) {
+      retainedFrame = liveFrame;
+      onRetainedFrame(liveFrame);
+    }
   }
 
-  async function runRefinement(scene, draft) {
-    refinementController = new AbortController();
-    const {signal} = refinementController;
+  /** The frame of a replaced scene is shown too, unless that of a later job arrived first. */
+  function showFrame(liveFrame, jobIndex) {
+    if (jobIndex < displayedJobIndex) {
+      return;
+    }
+    displayedJobIndex = jobIndex;
+    displayedFrame = liveFrame;
+    onFrame(liveFrame);
+    if (retainedFrame && !isSharperFrame(retainedFrame, liveFrame)) {
+      setRetainedFrame(null);
+    }
+  }
+
+  function closeRefinement() {
+    refinement?.close();
+    refinement = null;
+  }
+
+  async function renderQuickFrame(scene, signal) {
+    if (refinement?.canReadPreview()) {
+      return {
+        ...(await refinement.readPreview(scene, signal)),
+        blendMs: BLEND_MS.preview,
+      };
+    }
+    if (isSameImage(displayedFrame?.scene, scene)) {
+      setRetainedFrame(retainedFrame ?? displayedFrame);
+      await waitForDuration(REST_DELAY_MS, signal);
+    }
+    return {...(await renderDraft(scene, signal)), blendMs: BLEND_MS.draft};
+  }
+
+  async function renderScene(scene, signal) {
+    const jobIndex = jobCount++;
+    const resumeBackground = workerPool.suspendBackground();
     try {
-      await waitForDuration(REFINEMENT_DELAY_MS, signal);
-      await pauseController.waitUntilResumed(signal);
-      await refineScene(workerPool, scene, {
-        draft,
-        signal,
-        pauseController,
-        onResult: showRefinedResult,
+      if (
+        !refinement ||
+        classifyChange(displayedFrame.scene, scene) !== 'none'
+      ) {
+        showFrame(
+          {...(await renderQuickFrame(scene, signal)), scene},
+          jobIndex,
+        );
+      }
+      await waitForDuration(REST_DELAY_MS, signal);
+      refinement ??= createRefinement(
+        workerPool,
+        scene,
+        displayedFrame.sampleCount,
+      );
+      await refinement.refineScene(scene, signal, (result) => {
+        resumeBackground();
+        updateStatus({coverage: result.coverage});
+        showFrame({...result, scene, blendMs: BLEND_MS.refined}, jobIndex);
       });
+      throwIfCancelled(signal);
+      setRetainedFrame(null);
       updateStatus({phase: 'converged'});
     } catch {
       if (!signal.aborted) {
+        closeRefinement();
         updateStatus({phase: 'failed'});
       }
+    } finally {
+      resumeBackground();
     }
   }
 
-  /** The draft of a replaced scene is shown too, because a drag replaces every scene. */
-  async function runDraft(scene) {
-    try {
-      const draft = await renderDraft(scene);
-      if (latestScene) {
-        onFrame({frame: draft.frame, scene, blendMs: 0});
-      }
-      if (scene === latestScene) {
-        runRefinement(scene, draft);
-      }
-    } catch {
-      if (scene === latestScene) {
-        updateStatus({phase: 'failed'});
-      }
+  function restartJob() {
+    jobController?.abort();
+    if (latestScene && !isPaused && status.phase === 'accumulating') {
+      jobController = new AbortController();
+      renderScene(latestScene, jobController.signal);
     }
-  }
-
-  const needsDraft = () =>
-    latestScene && latestScene !== draftedScene && !pauseController.isPaused();
-
-  /** Renders one draft at a time, until a draft shows the latest scene. */
-  async function runDrafts() {
-    if (isDrafting) {
-      return;
-    }
-    isDrafting = true;
-    while (needsDraft()) {
-      draftedScene = latestScene;
-      await runDraft(draftedScene);
-    }
-    isDrafting = false;
-  }
-
-  function stop() {
-    latestScene = null;
-    refinementController?.abort();
   }
 
   return {
     start(scene) {
-      stop();
+      if (['view', 'samples'].includes(classifyChange(latestScene, scene))) {
+        closeRefinement();
+      }
       latestScene = {...scene};
       updateStatus({phase: 'accumulating'});
-      runDrafts();
+      restartJob();
     },
-    pause: pauseController.pause,
+    pause() {
+      isPaused = true;
+      restartJob();
+    },
     resume() {
-      pauseController.resume();
-      runDrafts();
+      isPaused = false;
+      restartJob();
     },
-    stop,
+    stop() {
+      latestScene = null;
+      displayedJobIndex = jobCount;
+      closeRefinement();
+      restartJob();
+    },
   };
 }

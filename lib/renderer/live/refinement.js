@@ -1,86 +1,166 @@
+import pLimit from 'p-limit';
+
+import {throwIfCancelled, waitForDuration} from '../../cancellation';
+import {getCentralSquare} from '../../engine/camera';
+import {createSymmetryAffines} from '../../engine/symmetry';
 import {createAccumulator} from '../accumulator';
-import {scaleSize} from '../image-size';
-import {createRateLimiter} from './rate-limiter';
+import {hasConverged, MAX_SAMPLING_MS} from './stop-rule';
 
 /** Iterations for each second, across all workers, by live quality. */
 const LIVE_ITERATION_RATES = {low: 200e3, med: 1e6, high: 4e6};
 
-const CONVERGED_SAMPLES_PER_PIXEL = 30;
-const MIN_CONVERGENCE_MS = 5000;
+/** The workers take the samples of this much time at once, and are idle for the rest of it. */
+const SAMPLING_INTERVAL_MS = 400;
 
-/** Each frame has this many times the samples for each pixel of the frame before it. */
-const DENSITY_GROWTH = 1.4;
+/** Each frame has this many times the samples of the one before it, because a read is slow. */
+const SAMPLE_GROWTH = 2.5;
 
-/** The resolutions below the view's own, as fractions of it. Each shows one frame. */
-const INTERMEDIATE_SCALES = [1 / 6, 1 / 3, 1 / 2];
+/** The divisors of the view's width and height at which a histogram can be read. */
+const REDUCTIONS = [1, 2, 4, 8, 16];
 
-/** A density is the samples for each pixel of the largest square that fits in the frame. */
-const getSquareArea = ({width, height}) => Math.min(width, height) ** 2;
+/** The fewest samples for each pixel of a frame's central square. */
+const MIN_DENSITY = 1.5;
+
+/** From this reduction on, a read reuses the density estimate of the previous one. */
+const PREVIEW_REDUCTION = 4;
+
+/** @typedef {import('.').LiveScene} LiveScene */
+/** @typedef {import('.').RenderedFrame} RenderedFrame */
 
 /**
- * Sharpens an image until it has converged: first in steps of resolution, then at the view's own.
- * No frame has fewer samples for each pixel than the one before it.
- * @param {import('../../workers/worker-pool').WorkerPool} workerPool
- * @param {import('.').LiveScene} scene
- * @param {object} options
- * @param {import('./draft').Draft} options.draft The frame on display.
- * @param {AbortSignal} options.signal
- * @param {import('../../cancellation').PauseController} options.pauseController
- * @param {(result: {frame: import('../../service-types').Frame,
- *   coverage: import('../../engine/coverage').Coverage}) => void} options.onResult
- * @returns {Promise<void>}
+ * The histogram of a scene. Its methods accept that scene with any tone.
+ * @typedef {object} Refinement
+ * @property {(scene: LiveScene, signal: AbortSignal, onFrame: (result: RenderedFrame) => void) =>
+ *   Promise<void>} refineScene Adds samples until the image has converged. After `signal` is
+ *   aborted, another call continues.
+ * @property {() => boolean} canReadPreview
+ * @property {(scene: LiveScene, signal: AbortSignal) => Promise<RenderedFrame>} readPreview Reads
+ *   the existing samples at a reduced size. `signal` cancels only a read that has not started.
+ * @property {() => void} close Frees the histogram.
  */
-export async function refineScene(
+
+/**
+ * @param {import('../../workers/worker-pool').WorkerPool} workerPool
+ * @param {LiveScene} scene
+ * @param {number} draftSampleCount The samples of the frame on display.
+ * @returns {Refinement}
+ */
+export function createRefinement(
   workerPool,
-  scene,
-  {draft, signal, pauseController, onResult},
+  {project, size},
+  draftSampleCount,
 ) {
-  const {project, size, liveQuality, isTransparent} = scene;
-  const startTime = performance.now();
-  const convergedSampleCount =
-    CONVERGED_SAMPLES_PER_PIXEL * getSquareArea(size);
-  const intermediateSizes = INTERMEDIATE_SCALES.map((scale) =>
-    scaleSize(size, scale),
-  ).filter(({width}) => width > draft.frame.width);
-  const limitRate = createRateLimiter(
-    LIVE_ITERATION_RATES[liveQuality],
-    signal,
-  );
+  const controller = new AbortController();
+  const limitRefinements = pLimit(1);
+  const limitPreviews = pLimit(1);
+  let sampleCount = 0;
+  let elapsedMs = 0;
+  let nextSamplingTime = 0;
+  let isConverged = false;
+  let lastResult = null;
+  let startPromise = null;
   const accumulator = createAccumulator(workerPool, project, {
-    signal,
-    async onBatch(iterationCount) {
-      await limitRate(iterationCount);
-      await pauseController.waitUntilResumed(signal);
+    signal: controller.signal,
+    streamCount: workerPool.workerCount + 1,
+    onBatch(_, batchSampleCount) {
+      sampleCount += batchSampleCount;
     },
   });
-  let density = draft.sampleCount / getSquareArea(draft.frame);
 
-  function getNextSampleCount(frameSize) {
-    density *= DENSITY_GROWTH;
-    return density * getSquareArea(frameSize);
+  function getReduction() {
+    const density = sampleCount / getCentralSquare(size).side ** 2;
+    return (
+      REDUCTIONS.find((reduction) => density * reduction ** 2 >= MIN_DENSITY) ??
+      REDUCTIONS.at(-1)
+    );
   }
 
-  try {
-    for (const intermediateSize of intermediateSizes) {
-      await accumulator.start(intermediateSize);
-      await accumulator.sampleUntil(getNextSampleCount(intermediateSize));
-      onResult(await accumulator.readFrame({isTransparent}));
+  /** Samples at the rate of `liveQuality`, until `endSampleCount` or `endTime`. */
+  async function sampleUntil(endSampleCount, {liveQuality, endTime, signal}) {
+    const samplesPerMs =
+      (LIVE_ITERATION_RATES[liveQuality] *
+        createSymmetryAffines(project).length) /
+      1000;
+    const shouldStop = () => signal.aborted || performance.now() >= endTime;
+    while (sampleCount < endSampleCount && !shouldStop()) {
+      await waitForDuration(
+        Math.max(0, nextSamplingTime - performance.now()),
+        signal,
+      );
+      const addedCount = Math.min(
+        endSampleCount - sampleCount,
+        samplesPerMs * SAMPLING_INTERVAL_MS,
+      );
+      nextSamplingTime = performance.now() + addedCount / samplesPerMs;
+      await accumulator.sampleUntil(sampleCount + addedCount, {shouldStop});
     }
-    await accumulator.start(size);
-    let sampleCount = 0;
-    let isConverged = false;
+    throwIfCancelled(signal);
+  }
+
+  async function refineScene(scene, signal, onFrame) {
+    const {isTransparent, liveQuality} = scene;
+    const startTime = performance.now() - elapsedMs;
+
+    async function showFrame() {
+      throwIfCancelled(signal);
+      const options = {
+        project: scene.project,
+        isTransparent,
+        reduction: getReduction(),
+        signal,
+      };
+      lastResult = {
+        ...(await accumulator.readFrame(options)),
+        scene,
+        sampleCount,
+      };
+      elapsedMs = performance.now() - startTime;
+      onFrame(lastResult);
+    }
+
+    startPromise ??= accumulator.start(size);
+    await startPromise;
+    if (lastResult && lastResult.scene !== scene) {
+      await showFrame();
+    }
     while (!isConverged) {
-      // One frame stops exactly at convergence. More follow only until `MIN_CONVERGENCE_MS`.
-      const maxSampleCount =
-        sampleCount < convergedSampleCount ? convergedSampleCount : Infinity;
-      sampleCount = Math.min(getNextSampleCount(size), maxSampleCount);
-      await accumulator.sampleUntil(sampleCount);
-      isConverged =
-        sampleCount >= convergedSampleCount &&
-        performance.now() - startTime >= MIN_CONVERGENCE_MS;
-      onResult(await accumulator.readFrame({isTransparent}));
+      const previousFrame = lastResult?.frame;
+      await sampleUntil(
+        SAMPLE_GROWTH * (lastResult?.sampleCount ?? draftSampleCount),
+        {
+          liveQuality,
+          endTime: startTime + MAX_SAMPLING_MS,
+          signal,
+        },
+      );
+      await showFrame();
+      isConverged = hasConverged({
+        elapsedMs,
+        frame: lastResult.frame,
+        previousFrame,
+      });
     }
-  } finally {
-    accumulator.close();
   }
+
+  async function readPreview(scene, signal) {
+    throwIfCancelled(signal);
+    const {frame} = await accumulator.readFrame({
+      project: scene.project,
+      isTransparent: scene.isTransparent,
+      reduction: Math.max(PREVIEW_REDUCTION, getReduction()),
+      isStaleAllowed: true,
+    });
+    // Its resolution limits a preview, however many samples it has.
+    return {frame, sampleCount: 0};
+  }
+
+  return {
+    refineScene: (...args) => limitRefinements(refineScene, ...args),
+    canReadPreview: () => lastResult !== null,
+    readPreview: (...args) => limitPreviews(readPreview, ...args),
+    close() {
+      controller.abort();
+      accumulator.close();
+    },
+  };
 }
