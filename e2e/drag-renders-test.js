@@ -39,7 +39,7 @@ test('a drag renders only the dragged frame and its readout', async ({
 }) => {
   await openPreset(page, 'Elliptic Flower');
   await tapControl(page, 'Moves');
-  await tapControl(page, 'Left–right', 'radio');
+  await tapControl(page, /^Move 1,/);
   const from = await getCenter(page.getByTestId('handle-origin'));
   await page.evaluate(installRenderCounter);
 

@@ -1,3 +1,4 @@
+import {sizes} from '../lib/theme';
 import {extractDisc} from '../test/drivers/frame-metrics';
 import {correlateFrames} from '../test/reference/correlation';
 import {expectSavedProject, openPreset} from './support/app';
@@ -162,7 +163,7 @@ test('holding a Move shows only its part, until the pointer lifts', async ({
   const dispatchTouches = await openTouchSession(page);
 
   await dispatchTouches('touchStart', [
-    await getCenter(getControl(page, /^Move 1/, 'radio')),
+    await getCenter(getControl(page, /^Move 1,/)),
   ]);
   await pollSimilarity(page, wholeFrame).toBeLessThan(0.9);
   await dispatchTouches('touchEnd', []);
@@ -180,8 +181,11 @@ test('acceptance 6: at symmetry 6 the image equals itself turned by 60°', async
 
   await waitForConvergence(page);
   const frame = await readCanvasFrame(page);
-  // The first Move's origin is the center of this preset.
-  const {y: centerY} = await getOriginCenter(page);
+  // The image is centered between the header and the toolbar.
+  const header = await getControl(page, 'More').boundingBox();
+  const toolbar = await getControl(page, 'Fit').boundingBox();
+  const centerY =
+    (header.y + (header.height + sizes.header) / 2 + toolbar.y) / 2;
   const correlateRotated = (degrees) =>
     correlateFrames(
       extractDisc(frame, {centerY}),

@@ -30,6 +30,7 @@ test('the back button closes a dialog before the sheet under it', async ({
 }) => {
   await openPreset(page, 'Spiral');
   await tapControl(page, 'Moves');
+  await tapControl(page, /^Move 1,/);
   await tapControl(page, /^Type Weight/);
   await getControl(page, 'Weight', 'dialog').waitFor();
 

@@ -108,7 +108,7 @@ test.describe('on a tablet', () => {
     await page.setViewportSize({width: 1180, height: 820});
 
     await expect(async () => {
-      const {x, y} = await getCenter(getControl(page, /^Move 1/, 'radio'));
+      const {x, y} = await getCenter(getControl(page, 'Add Move'));
       expect(x).toBeGreaterThan(780);
       expect(y).toBeLessThan(160);
     }).toPass();

@@ -54,8 +54,9 @@ test('an experienced maker builds elliptic splits from Blank and exports it in 4
   await test.step('type the frames', async () => {
     await tapControl(page, 'Moves');
     await tapControl(page, 'Delete Move');
+    await tapControl(page, /^Move 1,/);
     await typeAffineValues(page, {Size: '1.045', 'Left–right': '-0,02'});
-    await tapControl(page, /^Move 2/, 'radio');
+    await tapControl(page, /^Move 2,/);
     await typeNumber(page, 'Weight', '1.3');
     await typeAffineValues(page, {Rotation: '90', Size: '1.296'});
   });

@@ -1,13 +1,14 @@
 import {createSimilarity} from '../../lib/math/affine';
 import {createMove} from '../../lib/project/create-project';
 import {buildProject} from '../../test/builders/project';
-import {openPreset, openProject} from '../support/app';
-import {waitForImage} from '../support/canvas';
+import {buildVersion1Preset} from '../../test/builders/version-1-presets';
+import {openProject} from '../support/app';
 import {failWorkers, setDiskCapacity} from '../support/faults';
 import {pauseNoticeTimers} from '../support/notices';
-import {copyPreset, LONG_NAME} from '../support/projects';
+import {LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {
+  dragHandle,
   getCenter,
   getControl,
   openTouchSession,
@@ -17,8 +18,9 @@ import {
 } from '../support/touch';
 
 test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
-  await openPreset(page, 'Elliptic Flower');
-  await waitForImage(page);
+  await openProject(page, buildVersion1Preset('Snowflake'), {
+    hasSeenEditorHints: false,
+  });
   await inspectState('editor-hint-frames', getControl(page, 'Next tip'));
   await tapControl(page, 'Next tip');
   await inspectState('editor-hint-diamond', page.getByText('Pull the diamond'));
@@ -47,13 +49,52 @@ test('the hints, Shape mode and View mode', async ({page, inspectState}) => {
   );
 });
 
+test('full-bleed art, with and without the controls', async ({
+  page,
+  inspectState,
+}) => {
+  const camera = {cx: 0, cy: 0, zoom: 2.4, rotation: 0};
+  await openProject(page, buildVersion1Preset('Rose Window', {camera}));
+  await inspectState('editor-full-bleed', page.getByTestId('handle-corner'));
+  await tapControl(page, 'View', 'radio');
+  await tapControl(page, 'Your piece', 'img');
+  await getControl(page, 'Fit').waitFor({state: 'hidden'});
+  await inspectState(
+    'editor-image-alone',
+    getControl(page, 'Your piece', 'img'),
+  );
+});
+
+test('a sensitive Move', async ({page, inspectState}) => {
+  await openProject(page, buildVersion1Preset('Marigold'));
+  await inspectState(
+    'editor-sensitive',
+    getControl(page, 'Fine drag', 'switch'),
+  );
+  await dragHandle(page, 'handle-x', {x: -30, y: 27});
+  await inspectState(
+    'editor-diverged',
+    getControl(page, 'Undo the last change'),
+  );
+  await tapControl(page, 'Undo the last change');
+  await tapControl(page, 'Fine drag', 'switch');
+  await inspectState(
+    'editor-fine-drag',
+    getControl(page, 'Fine drag', 'switch'),
+  );
+  await tapControl(page, 'Moves');
+  await tapControl(page, 'Hide Move 1');
+  await tapControl(page, 'Hide Move 2');
+  await inspectState('editor-all-hidden', getControl(page, 'Show every Move'));
+});
+
 test('white art with a long name, and the overflow menu', async ({
   page,
   inspectState,
 }) => {
   await openProject(
     page,
-    copyPreset('Coronet', {name: LONG_NAME, background: '#ffffff'}),
+    buildVersion1Preset('Coronet', {name: LONG_NAME, background: '#ffffff'}),
   );
   await inspectState('editor-white-art', page.getByTestId('origin-L'));
   await tapControl(page, 'More');
@@ -87,26 +128,27 @@ test('a collapsed and an empty canvas', async ({page, inspectState}) => {
   await openProject(page, buildProject({moves}));
   await inspectState('editor-collapsed', page.getByText('a dot'));
   await tapControl(page, 'Moves');
+  await tapControl(page, /^Move 1,/);
   await tapControl(page, 'Increase Weight');
   await inspectState(
     'editor-collapsed-over-sheet',
     getControl(page, 'Undo the last change'),
   );
-  await tapControl(page, 'Size', 'radio');
-  await typeNumber(page, 'Size', '900');
+  await typeNumber(page, 'Left–right', '9');
   await inspectState(
     'editor-empty-over-sheet',
     page.getByText('Nothing is in view'),
   );
+  await tapControl(page, 'Size', 'radio');
+  await typeNumber(page, 'Size', '900');
   await tapControl(page, 'Moves');
-  await inspectState('editor-empty', getControl(page, 'View', 'radio'));
   await pauseNoticeTimers(page);
   await tapControl(page, 'Fit');
   await inspectState('editor-nothing-to-fit', page.getByText('nothing to fit'));
 });
 
 test('a failed image and a failed save', async ({page, inspectState}) => {
-  await openProject(page, copyPreset('Spiral'));
+  await openProject(page, buildProject());
   await tapControl(page, 'Symmetry');
   await failWorkers(page);
   await tapControl(page, 'Increase Symmetry');

@@ -2,12 +2,7 @@ import {createViewAffine} from '../engine/camera';
 import {fitCamera} from '../engine/fit-camera';
 import {sampleImage} from '../engine/frame-render';
 import {createSymmetryAffines} from '../engine/symmetry';
-import {
-  applyAffine,
-  composeAffines,
-  createSimilarity,
-  invertAffine,
-} from '../math/affine';
+import {applyAffine, composeAffines, invertAffine} from '../math/affine';
 import {roundToDecimals} from '../math/scalar';
 import {addVectors, getDistance, scaleVector} from '../math/vector';
 import {clampZoom} from './camera-edits';

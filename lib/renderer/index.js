@@ -1,4 +1,5 @@
 import {requestMeasureBounds} from '../workers/requests';
+import {detectOverflow} from './detect-overflow';
 import {createLiveRender} from './live';
 import {findStarters, measureMotion} from './measure-motion';
 import {measureRenderSpeed} from './measure-render-speed';
@@ -16,6 +17,7 @@ export function createRenderer(workerPool) {
   const bindJob = (runJob) => runJob.bind(null, workerPool);
   return {
     createLiveRender: bindJob(createLiveRender),
+    detectOverflow: bindJob(detectOverflow),
     findStarters: bindJob(findStarters),
     measureBounds: (project, signal) =>
       requestMeasureBounds(workerPool, {project}, signal),

@@ -24,6 +24,7 @@ export function createFakeRenderer() {
       resume() {},
       stop() {},
     })),
+    detectOverflow: jest.fn(async () => false),
     findStarters: jest.fn(async (project) =>
       STARTER_PARAMS.flatMap((param) =>
         listStarterCandidates(project, param).slice(0, 1),

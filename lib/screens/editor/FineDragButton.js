@@ -3,12 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {Icon, Text, Touchable} from '../../components';
-import {isSensitiveTarget} from '../../project/targets';
 import {
   selectIsFineDragEnabled,
+  selectIsSelectionSensitive,
   selectIsViewMode,
-  selectSelectedTargetId,
-  selectSettledProject,
   setFineDragEnabled,
 } from '../../store/editor';
 import {colors, radii, spacing} from '../../theme';
@@ -29,11 +27,7 @@ const styles = StyleSheet.create({
 
 const selectIsOffered = (state) =>
   !selectIsViewMode(state) &&
-  (selectIsFineDragEnabled(state) ||
-    isSensitiveTarget(
-      selectSettledProject(state),
-      selectSelectedTargetId(state),
-    ));
+  (selectIsFineDragEnabled(state) || selectIsSelectionSensitive(state));
 
 /** Switches fine dragging. It appears for a sensitive Move, and stays while it is on. */
 export default function FineDragButton() {

@@ -3,19 +3,43 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getBends} from '../../engine/transform';
 import {LENS_ID} from '../../project/limits';
 import {isolateMove} from '../../project/move-edits';
-import {findTarget, getTargetAffine} from '../../project/targets';
+import {
+  findTarget,
+  getTargetAffine,
+  isSensitiveTarget,
+} from '../../project/targets';
 import {projectReducer} from './project-slice';
 import {VIEW_MODE_SHEETS} from './selection-slice';
 
 /** The project last opened, with its edits; `null` before the first. */
 export const selectProject = (state) => state.history.snapshots.present;
 
+/** Returns the snapshot `stepCount` undo steps back, not counting an unfinished gesture. */
+function getSettledSnapshot(
+  {snapshots, isGestureActive, gestureCount},
+  stepCount,
+) {
+  const hasOpenStep = isGestureActive && snapshots.group === gestureCount;
+  const offset = hasOpenStep ? stepCount + 1 : stepCount;
+  return offset === 0 ? snapshots.present : snapshots.past.at(-offset);
+}
+
 /** The project without the edits of an unfinished gesture, for views that need not follow a drag. */
-export function selectSettledProject(state) {
-  const {snapshots, isGestureActive, gestureCount} = state.history;
-  return isGestureActive && snapshots.group === gestureCount
-    ? snapshots.past.at(-1)
-    : snapshots.present;
+export const selectSettledProject = (state) =>
+  getSettledSnapshot(state.history, 0);
+
+/**
+ * The `previousProject` and the `project` of the latest finished undo step if it changed a Move or
+ * the Lens under the same camera, else `null`. Compare the result with `shallowEqual`.
+ */
+export function selectLastShapeEdit(state) {
+  const project = selectSettledProject(state);
+  const previousProject = getSettledSnapshot(state.history, 1);
+  const isShapeEdit =
+    previousProject?.camera === project.camera &&
+    (previousProject.moves !== project.moves ||
+      previousProject.lens !== project.lens);
+  return isShapeEdit ? {previousProject, project} : null;
 }
 
 /** The project as it was when it was opened. */
@@ -78,6 +102,12 @@ export function selectSelectedTargetId(state) {
   const {targetId} = state.selection;
   return targetIds.includes(targetId) ? targetId : targetIds[0];
 }
+
+/** Whether small drags of the selected target change the image greatly. */
+export const selectIsSelectionSensitive = createSelector(
+  [selectSettledProject, selectSelectedTargetId],
+  isSensitiveTarget,
+);
 
 /** Whether the target's handles show its post affine. */
 export const selectIsPostEdited = (state, targetId) =>

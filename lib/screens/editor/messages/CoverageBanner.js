@@ -23,6 +23,11 @@ const COVERAGE_MESSAGES = {
     title: 'The picture flew apart',
     message: 'Shorter arrows pull it back together.',
   },
+  overflowed: {
+    icon: Expand,
+    title: 'It spilled out of view',
+    message: 'Undo, and try a smaller change with Fine drag.',
+  },
   collapsed: {
     icon: Shrink,
     title: 'The picture shrank to a dot',

@@ -6,6 +6,7 @@ import {selectSaveStatus} from '../../../store/autosave';
 import {selectDisplayedProject, selectProject} from '../../../store/editor';
 import Banner from './Banner';
 import CoverageBanner from './CoverageBanner';
+import {useHasOverflowed} from './use-has-overflowed';
 import {useHints} from './use-hints';
 
 const selectHasSaveFailed = (state) => selectSaveStatus(state) === 'failed';
@@ -30,7 +31,12 @@ export function useCanvasMessage({
 }) {
   const hasSaveFailed = useSelector(selectHasSaveFailed);
   const isPreviewing = useSelector(selectIsPreviewing);
+  const hasOverflowed = useHasOverflowed();
   const hint = useHints();
+  const coverage =
+    status.coverage === 'normal' && hasOverflowed
+      ? 'overflowed'
+      : status.coverage;
   if (hasSaveFailed) {
     return <SaveFailureBanner />;
   }
@@ -47,8 +53,8 @@ export function useCanvasMessage({
     );
   }
   // Undo and Fit act on the project, so they cannot correct the coverage of a preview.
-  if (status.coverage !== 'normal' && !isPreviewing) {
-    return <CoverageBanner coverage={status.coverage} isCompact={isCompact} />;
+  if (coverage !== 'normal' && !isPreviewing) {
+    return <CoverageBanner coverage={coverage} isCompact={isCompact} />;
   }
   return hint && canShowHint ? <Banner {...hint} /> : null;
 }

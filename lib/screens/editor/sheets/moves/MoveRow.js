@@ -70,7 +70,7 @@ function MoveRow({moveId, isSelected, isExpanded}) {
     (state) => selectRowContent(state, moveId),
     shallowEqual,
   );
-  const {startSolo, stopSolo} = useSoloMove(moveId);
+  const {isSolo, startSolo, stopSolo} = useSoloMove(moveId);
 
   function toggleRow() {
     dispatch(setSelectedTarget(moveId));
@@ -99,7 +99,7 @@ function MoveRow({moveId, isSelected, isExpanded}) {
             {name}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>
-            {caption}
+            {isSolo ? 'Showing only this part' : caption}
           </Text>
         </View>
         <Text variant="value" color="secondary" style={styles.probability}>

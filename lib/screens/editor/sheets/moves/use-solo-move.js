@@ -5,7 +5,7 @@ import {setSoloMove} from '../../../../store/editor';
 
 /**
  * @param {string} moveId
- * @returns {{startSolo: () => void, stopSolo: () => void}} Between the two calls, or until the
+ * @returns {{isSolo: boolean, startSolo: () => void, stopSolo: () => void}} Between the two calls, or until the
  *   caller unmounts, the canvas plots only the Move `moveId`.
  */
 export function useSoloMove(moveId) {
@@ -18,5 +18,9 @@ export function useSoloMove(moveId) {
     dispatch(setSoloMove(moveId));
     return () => dispatch(setSoloMove(null));
   }, [dispatch, isSolo, moveId]);
-  return {startSolo: () => setIsSolo(true), stopSolo: () => setIsSolo(false)};
+  return {
+    isSolo,
+    startSolo: () => setIsSolo(true),
+    stopSolo: () => setIsSolo(false),
+  };
 }
