@@ -1,23 +1,24 @@
 import {openPreset} from './support/app';
 import {expect, test} from './support/fixtures';
-import {tapForDownload} from './support/output';
+import {countOutputFiles, tapForDownload} from './support/output';
 import {getControl, tapControl, typeNumber} from './support/touch';
 
 /** Opens Animate with the quickest export settings: 1 s at 15 fps, 480×480. */
-async function openAnimateScreen(page, query) {
+async function openAnimateScreen(page, {query, format = 'MP4'} = {}) {
   await openPreset(page, 'Elliptic Flower', query);
   await tapControl(page, 'Render');
   await tapControl(page, 'Animate', 'radio');
+  await tapControl(page, 'Clip settings');
   await typeNumber(page, 'Length', '1');
-  for (const name of ['15 fps', /^Small/, /^Draft/]) {
+  for (const name of ['15 fps', /^Small/, 'Draft', format]) {
     await tapControl(page, name, 'radio');
   }
+  await tapControl(page, 'Clip settings');
 }
 
 async function exportGif(page) {
-  await openAnimateScreen(page);
-  await tapControl(page, 'GIF', 'radio');
-  await tapControl(page, 'Orbit');
+  await openAnimateScreen(page, {format: 'GIF'});
+  await tapControl(page, 'Dive in', 'checkbox');
   await tapControl(page, 'Export clip');
 }
 
@@ -53,7 +54,7 @@ test('acceptance 10: seven changes disable the add button and export a playable 
 test('a starter plays as a preview loop', async ({page}) => {
   await openAnimateScreen(page);
 
-  await tapControl(page, 'Spin');
+  await tapControl(page, 'Turn', 'checkbox');
 
   await expect
     .poll(() => readVideoState(page))
@@ -81,9 +82,18 @@ test('Pause stops a finished GIF', async ({page}) => {
   await expect(page.getByAltText('Finished clip')).not.toBeAttached();
 });
 
+test('a discarded GIF leaves no file', async ({page}) => {
+  await exportGif(page);
+
+  await tapControl(page, 'Done');
+  await tapControl(page, 'Discard');
+
+  await expect.poll(() => countOutputFiles(page)).toBe(0);
+});
+
 test('an interrupted encoder is explained, with Retry', async ({page}) => {
-  await openAnimateScreen(page, '?encoder=ENCODER_INTERRUPTED');
-  await tapControl(page, 'Spin');
+  await openAnimateScreen(page, {query: '?encoder=ENCODER_INTERRUPTED'});
+  await tapControl(page, 'Turn', 'checkbox');
 
   await tapControl(page, 'Export clip');
 

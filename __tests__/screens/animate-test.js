@@ -137,6 +137,7 @@ describe('changes', () => {
           targetId: 'lens',
           param: 'bendAmount',
           bendType: 'swirl',
+          baseValue: 0.8,
           from: 0.8,
           to: -1.5,
         },

@@ -7,6 +7,8 @@ import {
   VideoSampleSource,
 } from 'mediabunny';
 
+import {getBitRate} from '../../lib/exporter/bit-rate';
+
 /**
  * Encodes H.264 with the browser's WebCodecs.
  * @param {import('../../lib/service-types').FileSystem} fileSystem
@@ -15,14 +17,14 @@ import {
 export function createWebCodecsMp4Encoder(fileSystem) {
   let encoding = null;
   return {
-    async startEncoding({outputPath, fps}) {
+    async startEncoding({outputPath, width, height, fps}) {
       const output = new Output({
         format: new Mp4OutputFormat(),
         target: new BufferTarget(),
       });
       const source = new VideoSampleSource({
         codec: 'avc',
-        quality: new Quality('very-high'),
+        quality: new Quality({bitrate: getBitRate({width, height, fps})}),
       });
       output.addVideoTrack(source, {frameRate: fps});
       encoding = {output, source, outputPath, fps, frameCount: 0};

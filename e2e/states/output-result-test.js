@@ -36,6 +36,15 @@ test('an image job and its destinations', async ({page, inspectState}) => {
   await resumeEnd();
   await inspectState('result-image', getControl(page, 'Share'));
 
+  await tapControl(page, 'View full screen');
+  await inspectState('result-full-screen', getControl(page, 'Close'));
+  await tapControl(page, '100%', 'radio');
+  await inspectState('result-actual-size', getControl(page, 'Close'));
+  await tapControl(page, 'Close');
+  await tapControl(page, 'Done');
+  await inspectState('result-discard-prompt', getControl(page, 'Discard'));
+  await tapControl(page, 'Cancel');
+
   const dismissNotice = await pauseNoticeTimers(page);
   // A dismissed share sheet resolves without sending the file.
   await page.evaluate(() => {
@@ -112,6 +121,7 @@ test('a full disk, a wallpaper and a time-lapse, with a long name', async ({
   await inspectState('result-wallpaper', getControl(page, 'Set as wallpaper'));
 
   await tapControl(page, 'Back');
+  await tapControl(page, 'Discard');
   await tapControl(page, 'Time-lapse', 'radio');
   await tapControl(page, 'Render time-lapse');
   await inspectState('result-time-lapse', getControl(page, 'Play'));

@@ -52,7 +52,7 @@ async function encodeGif(fileSystem, source, options) {
     const frame = await source.getFrame(frameIndex);
     const {indices} = await requestMapToGifPalette(
       workerPool,
-      {pixels: frame.pixels, palette},
+      {frame, palette},
       signal,
     );
     const {bytes} = await requestEncodeGifFrame(

@@ -1,4 +1,4 @@
-import {applyPalette, GIFEncoder, quantize} from 'gifenc';
+import {GIFEncoder, quantize} from 'gifenc';
 import tinycolor from 'tinycolor2';
 
 import {concatenateBytes} from './bytes';
@@ -36,18 +36,6 @@ export function createGifPalette(samples, background) {
   return [[r, g, b], ...colors];
 }
 
-/**
- * @param {Uint8ClampedArray} pixels RGBA.
- * @param {GifPalette} palette
- * @returns {Uint8Array} The palette index of each pixel.
- */
-export function mapToGifPalette(pixels, palette) {
-  // `applyPalette` gives similar colors the index of the first of them. A leading
-  // background pixel keeps the background from changing between frames.
-  const input = concatenateBytes([Uint8Array.of(...palette[0], 255), pixels]);
-  return applyPalette(input, palette).slice(1);
-}
-
 /** Rounds the timestamps instead of the delays, so that the delays add up to the true duration. */
 function getDelayMs(frameIndex, fps) {
   const getTimestampMs = (index) =>
@@ -57,7 +45,7 @@ function getDelayMs(frameIndex, fps) {
 
 /**
  * Encodes one frame of a looping GIF, independently of the others.
- * @param {Uint8Array} indices The result of `mapToGifPalette`.
+ * @param {Uint8Array} indices The palette index of each pixel.
  * @param {number} frameIndex
  * @param {{width: number, height: number, fps: number, frameCount: number, palette: GifPalette}}
  *   format

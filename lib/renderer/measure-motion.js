@@ -49,16 +49,15 @@ function sumDifferences(pixels, otherPixels) {
 export async function measureMotion(workerPool, project, change, signal) {
   const clip = {...DEFAULT_CLIP, changes: [change], loopMode: 'seamless'};
   const {r, g, b} = tinycolor(project.background).toRgb();
-  const frames = await Promise.all(
-    FRAME_INDICES.map(async (frameIndex) => {
-      const {pixels} = await renderFrame(
-        workerPool,
-        getFrameProject({...project, clip}, frameIndex),
-        {...FRAME_OPTIONS, signal},
-      );
-      return {pixels, content: sumDifferences(pixels, [r, g, b, 255])};
-    }),
-  );
+  const frames = [];
+  for (const frameIndex of FRAME_INDICES) {
+    const {pixels} = await renderFrame(
+      workerPool,
+      getFrameProject({...project, clip}, frameIndex),
+      {...FRAME_OPTIONS, signal},
+    );
+    frames.push({pixels, content: sumDifferences(pixels, [r, g, b, 255])});
+  }
   const getDistance = (first, second) =>
     sumDifferences(first.pixels, second.pixels) /
     Math.max(first.content, second.content, 1);

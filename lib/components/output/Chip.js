@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
     borderWidth: 1.5,
-    borderColor: colors.raised,
+    borderColor: colors.hairline,
     backgroundColor: colors.raised,
   },
   wide: {paddingHorizontal: spacing.lg},

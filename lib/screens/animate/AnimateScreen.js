@@ -59,7 +59,7 @@ export default function AnimateScreen() {
 
   return (
     <PreviewScreen
-      minPreviewFraction={isEditing ? 0.42 : 0.58}
+      minPreviewFraction={isEditing ? 0.38 : 0.58}
       header={<Header title="Animate" actions={<UndoRedoButtons />} />}
       preview={
         <ClipPreview

@@ -1,3 +1,4 @@
+import pMap from 'p-map';
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -23,7 +24,7 @@ const styles = StyleSheet.create({
  */
 export default function FitButton({project, clip, size, onFit}) {
   const dispatch = useDispatch();
-  const {renderer} = useServices();
+  const {renderer, workerPool} = useServices();
   const [pendingFrames, setPendingFrames] = useState(null);
 
   const applyBounds = useLatestCallback((boundsList) => {
@@ -37,14 +38,16 @@ export default function FitButton({project, clip, size, onFit}) {
 
   const measureFrames = useCallback(
     async (signal) => {
-      const results = await Promise.allSettled(
-        pendingFrames.map((frame) => renderer.measureBounds(frame, signal)),
-      );
+      const boundsList = await pMap(
+        pendingFrames,
+        (frame) => renderer.measureBounds(frame, signal),
+        {concurrency: workerPool.workerCount},
+      ).catch(() => []);
       if (!signal.aborted) {
-        applyBounds(results.flatMap(({value}) => value ?? []));
+        applyBounds(boundsList.filter(Boolean));
       }
     },
-    [applyBounds, pendingFrames, renderer],
+    [applyBounds, pendingFrames, renderer, workerPool],
   );
   useJob(measureFrames, pendingFrames !== null);
 

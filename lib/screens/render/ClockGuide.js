@@ -12,9 +12,9 @@ const LINES = [
 ];
 
 const styles = StyleSheet.create({
-  guide: {...StyleSheet.absoluteFill, opacity: 0.85, pointerEvents: 'none'},
+  guide: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
   lines: {position: 'absolute', top: '9%', width: '100%'},
-  line: {fontFamily: fonts.bold, textAlign: 'center'},
+  line: {fontFamily: fonts.bold, textAlign: 'center', textShadowRadius: 8},
 });
 
 /** Shows where a lock screen puts its clock on a wallpaper of the color `background`. */
@@ -36,7 +36,10 @@ export default function ClockGuide({background}) {
               <Text
                 key={pattern}
                 allowFontScaling={false}
-                style={[styles.line, {color, fontSize, lineHeight}]}>
+                style={[
+                  styles.line,
+                  {color, textShadowColor: background, fontSize, lineHeight},
+                ]}>
                 {format(Date.now(), pattern)}
               </Text>
             );
