@@ -70,6 +70,25 @@ describe('the grid', () => {
     },
   );
 
+  it('reads a project again instead of offering to delete it after a failed read', async () => {
+    const services = createFileServices();
+    const {readText} = services.fileSystem;
+    const spy = jest
+      .spyOn(services.fileSystem, 'readText')
+      .mockImplementation((path) =>
+        path.includes(FERN.id)
+          ? Promise.reject(new Error('I/O error'))
+          : readText(path),
+      );
+    await renderScreen(MenuScreen, {services, projects: [FERN]});
+    await screen.findByText('Piece not loaded');
+    spy.mockRestore();
+
+    await pressControl('Piece not loaded');
+
+    expect(await findTileNames()).toEqual(['Fern']);
+  });
+
   it('renders an undecodable thumbnail again, but only once', async () => {
     const services = await renderScreen(MenuScreen, {projects: [FERN]});
 
@@ -93,6 +112,25 @@ describe('the search of a large library', () => {
 
   it('matches names, ignoring case and accents', async () => {
     expect(await findTileNames()).toEqual(['Fleur d’été']);
+  });
+
+  it('stays after a rename', async () => {
+    await pressControl('Actions for Fleur d’été');
+    await pressControl('Rename');
+
+    await enterText('Name', 'Grande fleur d’été');
+    await pressControl('Save');
+
+    await screen.findByText('Grande fleur d’été');
+    expect(await findTileNames()).toEqual(['Grande fleur d’été']);
+  });
+
+  it('is cleared when a project is added', async () => {
+    await pressControl('Actions for Fleur d’été');
+
+    await pressControl('Duplicate');
+
+    expect(await screen.findByText('A')).toBeOnTheScreen();
   });
 
   it('shows the other projects again once it is cleared', async () => {

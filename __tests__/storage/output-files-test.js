@@ -101,6 +101,14 @@ describe('assertFreeSpace', () => {
     ).resolves.toBeUndefined();
   });
 
+  it('accepts a small file on a nearly full disk', async () => {
+    const fullFileSystem = createMemoryFileSystem({capacity: 3 * MEGABYTE});
+
+    await expect(
+      assertFreeSpace(fullFileSystem, 1024),
+    ).resolves.toBeUndefined();
+  });
+
   it('rejects a file that would leave no margin', async () => {
     await expect(
       assertFreeSpace(fileSystem, 99 * MEGABYTE),

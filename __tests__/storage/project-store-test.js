@@ -32,9 +32,11 @@ describe('listProjects', () => {
     });
   });
 
-  it('leaves one JSON file for a project that was saved repeatedly', async () => {
+  it('leaves one JSON file for a project whose last save is a minute old', async () => {
+    jest.useFakeTimers();
     await projectStore.saveProject(buildProject());
     await projectStore.saveProject(buildProject({symmetry: 6}));
+    jest.advanceTimersByTime(60000);
 
     await projectStore.listProjects();
 
@@ -53,7 +55,7 @@ describe('listProjects', () => {
     it('lists it separately from the projects', async () => {
       expect(await projectStore.listProjects()).toMatchObject({
         entries: [{project: {id: 'project-1'}}],
-        corruptFiles: [{id: 'damaged', isNewerVersion: false}],
+        corruptFiles: [{id: 'damaged', reason: 'invalid'}],
       });
     });
 
@@ -62,6 +64,28 @@ describe('listProjects', () => {
 
       expect(await listFileNames('projects')).toContain('damaged.json');
     });
+  });
+
+  it('lists a project whose first read fails', async () => {
+    await projectStore.saveProject(buildProject());
+    jest
+      .spyOn(fileSystem, 'readText')
+      .mockRejectedValueOnce(new Error('I/O error'));
+
+    const {entries} = await projectStore.listProjects();
+
+    expect(entries).toMatchObject([{project: {id: 'project-1'}}]);
+  });
+
+  it('does not call a file invalid that it cannot read', async () => {
+    await projectStore.saveProject(buildProject());
+    jest
+      .spyOn(fileSystem, 'readText')
+      .mockRejectedValue(new Error('I/O error'));
+
+    const {corruptFiles} = await projectStore.listProjects();
+
+    expect(corruptFiles).toMatchObject([{reason: 'readFailure'}]);
   });
 
   it('identifies a file from a newer version', async () => {
@@ -73,7 +97,7 @@ describe('listProjects', () => {
 
     const {corruptFiles} = await projectStore.listProjects();
 
-    expect(corruptFiles).toMatchObject([{id: 'newer', isNewerVersion: true}]);
+    expect(corruptFiles).toMatchObject([{id: 'newer', reason: 'newerVersion'}]);
   });
 
   it('takes the id from the file name, not from the content', async () => {
@@ -126,6 +150,26 @@ describe('saveProject', () => {
     await expect(save).rejects.toThrow('project.gamma');
     const {entries} = await projectStore.listProjects();
     expect(entries).toMatchObject([{project: {gamma: 2}}]);
+  });
+
+  it('keeps about a minute of backups during ten minutes of saves', async () => {
+    jest.useFakeTimers();
+    for (let index = 0; index < 300; index++) {
+      jest.advanceTimersByTime(2000);
+      await projectStore.saveProject(buildProject());
+    }
+
+    const names = await listFileNames('projects/project-1.json.backups');
+
+    expect(names).toHaveLength(30);
+  });
+
+  it('frees the space of a save that filled the disk', async () => {
+    fileSystem.setCapacity(100);
+
+    await Promise.allSettled([projectStore.saveProject(buildProject())]);
+
+    expect(await fileSystem.getFreeSpace()).toBe(100);
   });
 
   it('stores no absolute path', async () => {
@@ -198,6 +242,14 @@ describe('a thumbnail', () => {
     expect(await listFileNames('thumbnails')).toEqual([
       'project-1.1801440000000.png',
     ]);
+  });
+
+  it('is replaced without a listing of the other thumbnails', async () => {
+    const listDirectory = jest.spyOn(fileSystem, 'listDirectory');
+
+    await projectStore.saveThumbnail(buildProject(), PNG_BYTES);
+
+    expect(listDirectory).not.toHaveBeenCalled();
   });
 
   it('is not stored for a project whose deletion is queued', async () => {

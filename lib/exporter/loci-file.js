@@ -60,9 +60,13 @@ export function packProject(services, {project, thumbnail}) {
  * @param {string} library.name The file name, without an extension.
  * @param {import('../project/types').Project[]} library.projects
  * @param {import('../project/types').Palette[]} library.palettes
+ * @param {{path: string}[]} [library.corruptFiles] Project files that are copied unchanged.
  * @returns {Promise<import('../service-types').OutputFile>}
  */
-export function packLibrary(services, {name, projects, palettes}) {
+export function packLibrary(
+  services,
+  {name, projects, palettes, corruptFiles = []},
+) {
   const {fileSystem} = services;
   const digitCount = String(projects.length).length;
   return writeArchive(services, name, async (directory) => {
@@ -75,6 +79,12 @@ export function packLibrary(services, {name, projects, palettes}) {
       await fileSystem.writeText(
         `${directory}/${number}.${PROJECT_ENTRY_NAME}`,
         formatJson({...project, thumbnailPath: ''}),
+      );
+    }
+    for (const [index, {path}] of corruptFiles.entries()) {
+      await fileSystem.copyFile(
+        path,
+        `${directory}/unreadable-${index + 1}.${PROJECT_ENTRY_NAME}`,
       );
     }
   });

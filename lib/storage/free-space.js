@@ -1,7 +1,10 @@
 import {createCodedError, ERROR_CODES} from '../errors';
 
-/** Android's free space includes reserved blocks, so writes fail before it reaches 0. */
-const FREE_SPACE_MARGIN = 32 * 1024 ** 2;
+/** The space that an output file must leave free, so that edits can still be saved. */
+const FREE_SPACE_MARGIN = 2 * 1024 ** 2;
+
+/** A native library can delete its partial output, so a full disk does not always report 0. */
+const FULL_DISK_THRESHOLD = 32 * 1024 ** 2;
 
 /**
  * @param {import('../service-types').FileSystem} fileSystem
@@ -35,13 +38,13 @@ export async function detectFullDisk(fileSystem, writeFiles) {
     const isClassified = Object.values(ERROR_CODES).includes(error.code);
     if (
       isClassified ||
-      (await fileSystem.getFreeSpace()) >= FREE_SPACE_MARGIN
+      (await fileSystem.getFreeSpace()) >= FULL_DISK_THRESHOLD
     ) {
       throw error;
     }
     throw createCodedError(
       ERROR_CODES.NO_SPACE,
-      `A write failed with less than ${FREE_SPACE_MARGIN} bytes free`,
+      `A write failed with less than ${FULL_DISK_THRESHOLD} bytes free`,
       error,
     );
   }

@@ -1,17 +1,25 @@
+import {nanoid} from 'nanoid/non-secure';
 import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import {paletteSchema} from '../project/schema';
-import {detectFullDisk} from './free-space';
 import {parseJson} from './json-file';
-import {getVersion1SettingsPath} from './paths';
-import {readVersions, recoverVersion, writeVersion} from './versioned-file';
+import {getVersion1SettingsPath, listOptionalDirectory} from './paths';
+import {
+  deleteObsoleteBackups,
+  readVersions,
+  writeVersion,
+} from './versioned-file';
 
-/** Matches one palette, up to its closing brace, as `formatJson` writes it. */
+const CORRUPT_FILE_PREFIX = 'corrupt-';
+
+/** Matches the JSON of one palette, without its closing brace. */
 const PALETTE_PATTERN =
   /\{\s*"name":\s*"(?:[^"\\]|\\.)*",\s*"stops":\s*\[[^[\]]*\]/g;
 
 const fileSchema = z.object({
+  /** The names of the corrupt files whose palettes have been added to `savedPalettes`. */
+  salvagedFiles: z.array(z.string()).default([]),
   savedPalettes: z.array(paletteSchema).default([]),
 });
 
@@ -26,32 +34,21 @@ const fileSchema = z.object({
  *   Requires a successful `loadPalettes`.
  */
 
-function salvagePalettes(text) {
-  return (text.match(PALETTE_PATTERN) ?? []).flatMap(
+const parseFile = (text) => fileSchema.safeParse(parseJson(text)).data;
+
+/** Prepends the valid palettes in the corrupt `text`. Each replaces its namesake in `palettes`. */
+function addSalvagedPalettes(palettes, {text}) {
+  const salvagedPalettes = (text.match(PALETTE_PATTERN) ?? []).flatMap(
     (match) => paletteSchema.safeParse(parseJson(`${match}}`)).data ?? [],
   );
-}
-
-/** Joins the palettes of the newest valid version with those of the corrupt versions after it. */
-function mergeVersions([version, ...olderVersions]) {
-  const {data} = fileSchema.safeParse(version ? version.value : {});
-  if (data) {
-    return {palettes: data.savedPalettes, corruptTexts: []};
-  }
-  const palettes = salvagePalettes(version.text);
-  const names = new Set(palettes.map(({name}) => name));
-  const older = mergeVersions(olderVersions);
-  return {
-    palettes: palettes.concat(
-      older.palettes.filter(({name}) => !names.has(name)),
-    ),
-    corruptTexts: [version.text, ...older.corruptTexts],
-  };
+  const names = new Set(salvagedPalettes.map(({name}) => name));
+  return salvagedPalettes.concat(palettes.filter(({name}) => !names.has(name)));
 }
 
 /**
- * Stores the saved palettes in one JSON file. The settings file of release 1.0.0 counts as its
- * oldest version and is never written, so an interrupted migration loses nothing.
+ * Stores the saved palettes in one JSON file. While that file has no valid version, they are read
+ * from the settings file of release 1.0.0. That file is never written and a corrupt file is only
+ * renamed, so an interrupted migration or salvage is repeated at the next launch.
  * @param {import('../service-types').FileSystem} fileSystem
  * @returns {PaletteStore}
  */
@@ -59,46 +56,74 @@ export function createPaletteStore(fileSystem) {
   const directory = `${fileSystem.documentsDirectory}/palettes`;
   const path = `${directory}/palettes.json`;
   const runSerially = pLimit(1);
-  /** The result of `mergeVersions` for the files on disk. */
-  let stored = null;
+  let content = null;
 
-  /** A corrupt file can hold parts of palettes, so a copy of it outlives its replacement. */
-  async function keepCorruptTexts() {
-    for (const [index, text] of stored.corruptTexts.entries()) {
-      await fileSystem.makeDirectory(directory);
-      await fileSystem.writeText(
-        `${directory}/corrupt-${Date.now()}-${index}.txt`,
-        text,
-      );
+  /** Resolves with the newest valid content, if any, and renames the corrupt versions after it. */
+  async function readOwnFile() {
+    const {value, validPath, corruptVersions} = await readVersions(
+      fileSystem,
+      path,
+      parseFile,
+    );
+    for (const version of corruptVersions) {
+      const name = `${CORRUPT_FILE_PREFIX}${nanoid()}.txt`;
+      await fileSystem.moveFile(version.path, `${directory}/${name}`);
     }
+    if (validPath === path) {
+      await deleteObsoleteBackups(fileSystem, path);
+    }
+    return value;
   }
 
-  async function updatePalettes(update) {
-    const palettes = update(stored.palettes);
-    await detectFullDisk(fileSystem, keepCorruptTexts);
-    await writeVersion(fileSystem, path, {
-      savedPalettes: palettes.map(({name, stops}) => ({name, stops})),
-    });
-    stored = {palettes, corruptTexts: []};
-    return palettes;
+  /** Resolves with the renamed corrupt files that are not among `salvagedFiles`, oldest first. */
+  async function readCorruptFiles({salvagedFiles}) {
+    const entries = await listOptionalDirectory(fileSystem, directory);
+    return Promise.all(
+      entries
+        .filter(({name}) => name.startsWith(CORRUPT_FILE_PREFIX))
+        .filter(({name}) => !salvagedFiles.includes(name))
+        .sort((first, second) => first.modifiedAt - second.modifiedAt)
+        .map(async (entry) => ({
+          name: entry.name,
+          text: await fileSystem.readText(entry.path),
+        })),
+    );
   }
 
   async function loadPalettes() {
-    const versions = await readVersions(fileSystem, path);
-    const version1Files = versions.some(({value}) => value)
-      ? []
-      : await readVersions(fileSystem, getVersion1SettingsPath(fileSystem));
-    stored = mergeVersions([...versions, ...version1Files]);
-    const isSalvaged = stored.corruptTexts.length > 0;
-    try {
-      if (isSalvaged || version1Files.length > 0) {
-        await updatePalettes((palettes) => palettes);
-      }
-      await recoverVersion(fileSystem, path);
-    } catch {
-      // A full disk must not keep the app from starting. The next launch reads the same files.
+    const ownValue = await readOwnFile();
+    const version1File = ownValue
+      ? {corruptVersions: []}
+      : await readVersions(
+          fileSystem,
+          getVersion1SettingsPath(fileSystem),
+          parseFile,
+        );
+    const value = ownValue ?? version1File.value ?? fileSchema.parse({});
+    const corruptFiles = await readCorruptFiles(value);
+    const salvageSources = [...version1File.corruptVersions, ...corruptFiles];
+    content = {
+      salvagedFiles: value.salvagedFiles.concat(
+        corruptFiles.map(({name}) => name),
+      ),
+      savedPalettes: salvageSources.reduce(
+        addSalvagedPalettes,
+        value.savedPalettes,
+      ),
+    };
+    const isSalvaged = salvageSources.length > 0;
+    if (isSalvaged || version1File.value) {
+      // A full disk must not keep the app from starting. The next launch reads the same sources.
+      await writeVersion(fileSystem, path, content).catch(() => {});
     }
-    return {palettes: stored.palettes, isSalvaged};
+    return {palettes: content.savedPalettes, isSalvaged};
+  }
+
+  async function updatePalettes(update) {
+    const savedPalettes = update(content.savedPalettes);
+    await writeVersion(fileSystem, path, {...content, savedPalettes});
+    content = {...content, savedPalettes};
+    return savedPalettes;
   }
 
   return {

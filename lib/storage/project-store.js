@@ -4,10 +4,8 @@ import {ERROR_CODES} from '../errors';
 import {parseProject} from '../project/parse-project';
 import {parseJson} from './json-file';
 import {
-  deleteThumbnails,
+  createThumbnailFiles,
   getRelativeThumbnailPath,
-  listThumbnails,
-  replaceThumbnail,
 } from './thumbnail-files';
 import {
   deleteVersions,
@@ -23,8 +21,16 @@ const READ_BATCH_SIZE = 24;
  * @typedef {import('../project/types').Project} Project
  * @typedef {import('./thumbnail-files').Thumbnail} Thumbnail
  * @typedef {{project: Project, thumbnail: Thumbnail | null}} LibraryEntry
- * @typedef {{id: string, path: string, isNewerVersion: boolean}} CorruptFile
  * @typedef {{entries: LibraryEntry[], corruptFiles: CorruptFile[]}} Listing
+ */
+
+/**
+ * A project file that did not open.
+ * @typedef {object} CorruptFile
+ * @property {string} id
+ * @property {string} path
+ * @property {'invalid' | 'newerVersion' | 'readFailure'} reason After `readFailure`, nothing is
+ *   known about the content.
  */
 
 /**
@@ -42,6 +48,16 @@ const READ_BATCH_SIZE = 24;
  *   that was open when the app last ran; `null` if there is none or it is unreadable.
  */
 
+/** The file name gives `id`, so that no content chooses a path. */
+function parseStoredProject(id, data) {
+  try {
+    return {project: {...parseProject(data).project, id}};
+  } catch ({code}) {
+    const isNewer = code === ERROR_CODES.UNSUPPORTED_VERSION;
+    return {reason: isNewer ? 'newerVersion' : 'invalid'};
+  }
+}
+
 /**
  * @param {import('../service-types').FileSystem} fileSystem
  * @returns {ProjectStore}
@@ -50,35 +66,42 @@ export function createProjectStore(fileSystem) {
   const directory = `${fileSystem.documentsDirectory}/projects`;
   const openProjectIdPath = `${directory}/open-project-id.txt`;
   const getProjectPath = (id) => `${directory}/${id}.json`;
+  const thumbnailFiles = createThumbnailFiles(fileSystem);
   const runSerially = pLimit(1);
   const serializeCalls = (task) => runSerially.bind(null, task);
 
-  /** Returns `null` if the project's first save was interrupted. The file name gives the id. */
-  async function readProject(id, {needsRecovery}) {
+  /** Resolves with `null` if the project's first save was interrupted. */
+  function readFile(id, {needsRecovery}) {
     const path = getProjectPath(id);
-    const version = needsRecovery
-      ? await recoverVersion(fileSystem, path)
-      : {value: parseJson(await fileSystem.readText(path))};
-    return version && {...parseProject(version.value).project, id};
+    const readVersion = async () =>
+      needsRecovery
+        ? recoverVersion(fileSystem, path)
+        : {value: parseJson(await fileSystem.readText(path))};
+    // A read can fail transiently, for example when the process has no free file descriptor.
+    return readVersion().catch(readVersion);
   }
+
+  /** Resolves with the `project`, the `reason` of its `CorruptFile`, or neither if it has no file. */
+  const readProject = (id, options) =>
+    readFile(id, options).then(
+      (version) => (version ? parseStoredProject(id, version.value) : {}),
+      () => ({reason: 'readFailure'}),
+    );
 
   async function listProjects({onFirstBatch} = {}) {
     const [files, thumbnails] = await Promise.all([
       listVersionedFiles(fileSystem, directory),
-      listThumbnails(fileSystem),
+      thumbnailFiles.listThumbnails(),
     ]);
     const entries = [];
     const corruptFiles = [];
 
     async function readEntry({stem: id, needsRecovery}) {
-      try {
-        const project = await readProject(id, {needsRecovery});
-        if (project) {
-          entries.push({project, thumbnail: thumbnails.get(id) ?? null});
-        }
-      } catch (error) {
-        const isNewerVersion = error.code === ERROR_CODES.UNSUPPORTED_VERSION;
-        corruptFiles.push({id, path: getProjectPath(id), isNewerVersion});
+      const {project, reason} = await readProject(id, {needsRecovery});
+      if (project) {
+        entries.push({project, thumbnail: thumbnails.get(id) ?? null});
+      } else if (reason) {
+        corruptFiles.push({id, path: getProjectPath(id), reason});
       }
     }
 
@@ -106,7 +129,7 @@ export function createProjectStore(fileSystem) {
   }
 
   async function deleteProject(id) {
-    await deleteThumbnails(fileSystem, id);
+    await thumbnailFiles.deleteThumbnail(id);
     await deleteVersions(fileSystem, getProjectPath(id));
   }
 
@@ -115,7 +138,7 @@ export function createProjectStore(fileSystem) {
     if (!(await fileSystem.hasPath(getProjectPath(project.id)))) {
       throw new Error(`No stored project has the id ${project.id}`);
     }
-    return replaceThumbnail(fileSystem, project, writePng);
+    return thumbnailFiles.replaceThumbnail(project, writePng);
   }
 
   const saveThumbnail = (project, pngBytes) =>
@@ -131,13 +154,10 @@ export function createProjectStore(fileSystem) {
   }
 
   async function loadOpenProject() {
-    try {
-      const id = await fileSystem.readText(openProjectIdPath);
-      return await readProject(id, {needsRecovery: true});
-    } catch {
-      // No project was open, or its file is corrupt, which `listProjects` reports.
-      return null;
-    }
+    // The file is missing unless a project was open.
+    const id = await fileSystem.readText(openProjectIdPath).catch(() => null);
+    const result = id && (await readProject(id, {needsRecovery: true}));
+    return result?.project ?? null;
   }
 
   return {

@@ -62,17 +62,10 @@ export function createSettingsStore({fileSystem, keyValueStorage}) {
   const serializeCalls = (task) => runSerially.bind(null, task);
   let unsavedChanges = {};
 
-  async function readVersion1File() {
-    const versions = await readVersions(
-      fileSystem,
-      getVersion1SettingsPath(fileSystem),
-    );
-    return versions.find(({value}) => value)?.value;
-  }
-
-  /** Resolves with `undefined` if no readable version is stored. */
+  /** Falls back on the file of release 1.0.0. Resolves with `undefined` if neither is valid. */
   const readFile = async () =>
-    (await recoverVersion(fileSystem, path))?.value ?? readVersion1File();
+    (await recoverVersion(fileSystem, path))?.value ??
+    (await readVersions(fileSystem, getVersion1SettingsPath(fileSystem))).value;
 
   async function loadSettings() {
     const [storedValues, stepSize] = await Promise.all([

@@ -11,9 +11,6 @@ const FILE_NAME_PATTERN = /^(.+)\.(-?\d+)\.png$/;
  * @property {number} revision `updatedAt` of the project that it shows, in milliseconds.
  */
 
-const getDirectory = (fileSystem) =>
-  `${fileSystem.documentsDirectory}/${DIRECTORY_NAME}`;
-
 const getRevision = (project) => Date.parse(project.updatedAt);
 
 /**
@@ -33,60 +30,64 @@ export function hasCurrentThumbnail({project, thumbnail}) {
 }
 
 /**
- * @param {import('../service-types').FileSystem} fileSystem
- * @returns {Promise<Map<string, Thumbnail>>} The last written thumbnail of each project id.
+ * Calls must not overlap.
+ * @typedef {object} ThumbnailFiles
+ * @property {() => Promise<Map<string, Thumbnail>>} listThumbnails Resolves with the thumbnail of
+ *   each project id.
+ * @property {(projectId: string) => Promise<void>} deleteThumbnail
+ * @property {(project: import('../project/types').Project, writePng: (path: string) =>
+ *   Promise<void>) => Promise<Thumbnail>} replaceThumbnail `writePng` creates the file at `path`. An
+ *   interruption can leave no thumbnail, but never two or a partial one.
  */
-export async function listThumbnails(fileSystem) {
-  const entries = await listOptionalDirectory(
-    fileSystem,
-    getDirectory(fileSystem),
-  );
-  entries.sort((first, second) => first.modifiedAt - second.modifiedAt);
-  const thumbnails = new Map();
-  for (const {name, path, size} of entries) {
-    const [, projectId, revision] = name.match(FILE_NAME_PATTERN) ?? [];
-    if (projectId && size > 0) {
-      thumbnails.set(projectId, {path, revision: Number(revision)});
+
+/**
+ * @param {import('../service-types').FileSystem} fileSystem
+ * @returns {ThumbnailFiles}
+ */
+export function createThumbnailFiles(fileSystem) {
+  const directory = `${fileSystem.documentsDirectory}/${DIRECTORY_NAME}`;
+  const temporaryPath = `${directory}/thumbnail.tmp`;
+  /** The file of each project id, so that a save does not list `directory`. */
+  let pathsById = null;
+
+  async function listThumbnails() {
+    const entries = await listOptionalDirectory(fileSystem, directory);
+    const thumbnails = new Map();
+    pathsById = new Map();
+    for (const {name, path, size} of entries) {
+      const [, projectId, revision] = name.match(FILE_NAME_PATTERN) ?? [];
+      if (projectId) {
+        pathsById.set(projectId, path);
+      }
+      if (projectId && size > 0) {
+        thumbnails.set(projectId, {path, revision: Number(revision)});
+      }
+    }
+    return thumbnails;
+  }
+
+  async function deleteThumbnail(projectId) {
+    if (!pathsById) {
+      await listThumbnails();
+    }
+    if (pathsById.has(projectId)) {
+      await fileSystem.deletePath(pathsById.get(projectId));
+      pathsById.delete(projectId);
     }
   }
-  return thumbnails;
-}
 
-/**
- * @param {import('../service-types').FileSystem} fileSystem
- * @param {string} projectId
- * @returns {Promise<void>}
- */
-export async function deleteThumbnails(fileSystem, projectId) {
-  const entries = await listOptionalDirectory(
-    fileSystem,
-    getDirectory(fileSystem),
-  );
-  await Promise.all(
-    entries
-      .filter(({name}) => name.startsWith(`${projectId}.`))
-      .map(({path}) => fileSystem.deletePath(path)),
-  );
-}
+  function replaceThumbnail(project, writePng) {
+    const path = `${fileSystem.documentsDirectory}/${getRelativeThumbnailPath(project)}`;
+    return detectFullDisk(fileSystem, async () => {
+      await fileSystem.makeDirectory(directory);
+      await fileSystem.deletePath(temporaryPath);
+      await writePng(temporaryPath);
+      await deleteThumbnail(project.id);
+      await fileSystem.moveFile(temporaryPath, path);
+      pathsById.set(project.id, path);
+      return {path, revision: getRevision(project)};
+    });
+  }
 
-/**
- * Replaces the thumbnail of `project`. An interruption can leave none, but never a partial one.
- * Calls must not overlap.
- * @param {import('../service-types').FileSystem} fileSystem
- * @param {import('../project/types').Project} project
- * @param {(path: string) => Promise<void>} writePng Creates the file at `path`.
- * @returns {Promise<Thumbnail>}
- */
-export function replaceThumbnail(fileSystem, project, writePng) {
-  const directory = getDirectory(fileSystem);
-  const temporaryPath = `${directory}/thumbnail.tmp`;
-  const path = `${fileSystem.documentsDirectory}/${getRelativeThumbnailPath(project)}`;
-  return detectFullDisk(fileSystem, async () => {
-    await fileSystem.makeDirectory(directory);
-    await fileSystem.deletePath(temporaryPath);
-    await writePng(temporaryPath);
-    await deleteThumbnails(fileSystem, project.id);
-    await fileSystem.moveFile(temporaryPath, path);
-    return {path, revision: getRevision(project)};
-  });
+  return {listThumbnails, deleteThumbnail, replaceThumbnail};
 }

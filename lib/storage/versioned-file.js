@@ -5,124 +5,157 @@
  */
 import {detectFullDisk} from './free-space';
 import {formatJson, parseJson} from './json-file';
+import {discardPath} from './output-files';
 import {getParentDirectory, listOptionalDirectory} from './paths';
 
-/** The age at which a file counts as synced. Both kernels flush a write within about 35 s. */
+/** The age at which a file counts as synced. Both kernels flush their caches about every 30 s. */
 export const SYNC_DELAY_MS = 60000;
-
-const TEMPORARY_SUFFIX = '.tmp';
-
-/** Newest first: the current version, the previous one, one that waits for its sync, a synced one. */
-const VERSION_SUFFIXES = ['', '.bak', '.bak2', '.bak3'];
 
 /**
  * @typedef {import('../service-types').FileSystem} FileSystem
- * @typedef {object} FileVersion
- * @property {string} path
- * @property {string} text
- * @property {unknown} value `undefined` if `text` is not JSON.
+ * @typedef {{path: string, text: string}} FileVersion
  */
 
-const getVersionPaths = (path) =>
-  VERSION_SUFFIXES.map((suffix) => `${path}${suffix}`);
+const getTemporaryPath = (path) => `${path}.tmp`;
+const getBackupDirectory = (path) => `${path}.backups`;
+
+/** The only backup that release 1.0.0 kept. */
+const getVersion1BackupPath = (path) => `${path}.bak`;
 
 /** The absolute value covers a clock that was set back after the write. */
-async function isAwaitingSync(fileSystem, path) {
-  return (
-    (await fileSystem.hasPath(path)) &&
-    Math.abs(Date.now() - (await fileSystem.getModifiedAt(path))) <
-      SYNC_DELAY_MS
+const isSynced = (modifiedAt) =>
+  Math.abs(Date.now() - modifiedAt) >= SYNC_DELAY_MS;
+
+/** Resolves with the backups, newest first. The name of each is its sequence number. */
+async function listBackups(fileSystem, path) {
+  const entries = await listOptionalDirectory(
+    fileSystem,
+    getBackupDirectory(path),
   );
+  return entries.sort((first, second) => second.name - first.name);
 }
 
-/** Vacates `path` by moving each file to the next path. The file at the last path is deleted. */
-async function shiftVersions(fileSystem, [path, ...olderPaths]) {
-  if (olderPaths.length === 0) {
-    await fileSystem.deletePath(path);
-  } else if (await fileSystem.hasPath(path)) {
-    await shiftVersions(fileSystem, olderPaths);
-    await fileSystem.moveFile(path, olderPaths[0]);
+/** Moves the file at `path` to the backups, and deletes those older than the newest synced one. */
+async function moveToBackups(fileSystem, path) {
+  const directory = getBackupDirectory(path);
+  const backups = await listBackups(fileSystem, path);
+  const syncedBackups = backups.filter(({modifiedAt}) => isSynced(modifiedAt));
+  for (const backup of syncedBackups.slice(1)) {
+    await fileSystem.deletePath(backup.path);
   }
+  await fileSystem.makeDirectory(directory);
+  const sequenceNumber = Number(backups[0]?.name ?? 0) + 1;
+  await fileSystem.moveFile(path, `${directory}/${sequenceNumber}`);
+}
+
+async function deleteBackups(fileSystem, path) {
+  await fileSystem.deletePath(getVersion1BackupPath(path));
+  await fileSystem.deletePath(getBackupDirectory(path));
 }
 
 /**
- * Makes `value` the current version of `path`. After a rejection the previous one is the newest.
+ * Makes `value` the newest version of `path`. After a rejection the previous one is the newest.
  * @param {FileSystem} fileSystem
  * @param {string} path
  * @param {unknown} value
  * @returns {Promise<void>} Rejects with `NO_SPACE` if the disk is full.
  */
-export function writeVersion(fileSystem, path, value) {
-  const temporaryPath = `${path}${TEMPORARY_SUFFIX}`;
-  const versionPaths = getVersionPaths(path);
-  const [, previousPath, waitingPath] = versionPaths;
-  return detectFullDisk(fileSystem, async () => {
-    await fileSystem.makeDirectory(getParentDirectory(path));
-    await fileSystem.writeText(temporaryPath, formatJson(value));
-    await shiftVersions(
-      fileSystem,
-      (await isAwaitingSync(fileSystem, waitingPath))
-        ? [path, previousPath]
-        : versionPaths,
-    );
-    await fileSystem.moveFile(temporaryPath, path);
-  });
+export async function writeVersion(fileSystem, path, value) {
+  const temporaryPath = getTemporaryPath(path);
+  try {
+    await detectFullDisk(fileSystem, async () => {
+      await fileSystem.makeDirectory(getParentDirectory(path));
+      await fileSystem.writeText(temporaryPath, formatJson(value));
+      if (await fileSystem.hasPath(path)) {
+        await moveToBackups(fileSystem, path);
+      }
+      await fileSystem.moveFile(temporaryPath, path);
+    });
+  } catch (error) {
+    await discardPath(fileSystem, temporaryPath);
+    throw error;
+  }
 }
 
 /**
+ * Reads the versions of `path`, newest first, until `parseText` accepts one. Changes no file.
+ * @template T
  * @param {FileSystem} fileSystem
  * @param {string} path
- * @returns {Promise<FileVersion[]>} The stored versions of `path`, newest first.
+ * @param {(text: string) => T | undefined} [parseText] Returns `undefined` for a corrupt version.
+ * @returns {Promise<{value?: T, validPath?: string, corruptVersions: FileVersion[]}>} The accepted
+ *   version, if any, and those that are newer.
  */
-export async function readVersions(fileSystem, path) {
-  const versions = [];
-  for (const versionPath of getVersionPaths(path)) {
+export async function readVersions(fileSystem, path, parseText = parseJson) {
+  const backups = await listBackups(fileSystem, path);
+  const corruptVersions = [];
+  for (const versionPath of [
+    path,
+    ...backups.map((backup) => backup.path),
+    getVersion1BackupPath(path),
+  ]) {
     if (await fileSystem.hasPath(versionPath)) {
       const text = await fileSystem.readText(versionPath);
-      versions.push({path: versionPath, text, value: parseJson(text)});
+      const value = parseText(text);
+      if (value !== undefined) {
+        return {value, validPath: versionPath, corruptVersions};
+      }
+      corruptVersions.push({path: versionPath, text});
     }
   }
-  return versions;
+  return {corruptVersions};
 }
 
 /**
- * Moves the newest complete version to `path`, and deletes the files that it makes obsolete. If no
- * version is complete, the newest is kept.
+ * Deletes the backups of `path` if the file at `path` is synced.
+ * @param {FileSystem} fileSystem
+ * @param {string} path Holds a valid version.
+ * @returns {Promise<void>}
+ */
+export async function deleteObsoleteBackups(fileSystem, path) {
+  if (isSynced(await fileSystem.getModifiedAt(path))) {
+    await deleteBackups(fileSystem, path);
+  }
+}
+
+/**
+ * Reads the newest valid version, moves it to `path` and deletes the files that it makes obsolete.
+ * If no version is valid, the newest corrupt one is kept instead.
  * @param {FileSystem} fileSystem
  * @param {string} path
- * @returns {Promise<{value: unknown} | null>} That version; `null` if `path` has none.
+ * @returns {Promise<{value: unknown} | null>} `null` if `path` has no version. `value` is
+ *   `undefined` if none is JSON.
  */
 export async function recoverVersion(fileSystem, path) {
-  await fileSystem.deletePath(`${path}${TEMPORARY_SUFFIX}`);
-  const versions = await readVersions(fileSystem, path);
-  if (versions.length === 0) {
+  await fileSystem.deletePath(getTemporaryPath(path));
+  const {value, validPath, corruptVersions} = await readVersions(
+    fileSystem,
+    path,
+  );
+  const newestPath = validPath ?? corruptVersions.shift()?.path;
+  if (!newestPath) {
     return null;
   }
-  const isComplete = ({value}) => value !== undefined;
-  const newest = versions.find(isComplete) ?? versions[0];
-  const needsBackups = await isAwaitingSync(fileSystem, newest.path);
-  for (const version of versions) {
-    if (version !== newest && !(needsBackups && isComplete(version))) {
-      await fileSystem.deletePath(version.path);
-    }
+  for (const version of corruptVersions) {
+    await fileSystem.deletePath(version.path);
   }
-  if (newest.path !== path) {
-    await fileSystem.moveFile(newest.path, path);
+  if (newestPath !== path) {
+    await fileSystem.moveFile(newestPath, path);
   }
-  return {value: newest.value};
+  await deleteObsoleteBackups(fileSystem, path);
+  return {value};
 }
 
 /**
- * Deletes every version of `path`, oldest first, so that an interruption cannot restore a backup.
+ * Deletes `path` after its backups, so that an interruption cannot restore one of them.
  * @param {FileSystem} fileSystem
  * @param {string} path
  * @returns {Promise<void>}
  */
 export async function deleteVersions(fileSystem, path) {
-  await fileSystem.deletePath(`${path}${TEMPORARY_SUFFIX}`);
-  for (const versionPath of getVersionPaths(path).reverse()) {
-    await fileSystem.deletePath(versionPath);
-  }
+  await fileSystem.deletePath(getTemporaryPath(path));
+  await deleteBackups(fileSystem, path);
+  await fileSystem.deletePath(path);
 }
 
 /**

@@ -5,6 +5,7 @@ import {writeOutputFile} from '../storage/output-files';
 import {flushAutosave} from './autosave';
 import {
   refreshThumbnail,
+  selectExportableCorruptFiles,
   selectLibraryEntry,
   selectStoredProjects,
   waitForLibrary,
@@ -64,7 +65,7 @@ export const shareCorruptFile = (corruptFile) =>
     (fileSystem, path) => fileSystem.copyFile(corruptFile.path, path),
   );
 
-/** Shares every project and saved palette as one archive. */
+/** Shares every project, saved palette and readable corrupt file as one archive. */
 export const shareLibrary = () =>
   shareWrittenFile(async (dispatch, getState, services) => {
     await dispatch(waitForLibrary());
@@ -73,5 +74,6 @@ export const shareLibrary = () =>
       // Oldest first: a restore saves in this order, and `listProjects` reads the newest file first.
       projects: [...selectStoredProjects(getState())].reverse(),
       palettes: selectSavedPalettes(getState()),
+      corruptFiles: selectExportableCorruptFiles(getState()),
     });
   });

@@ -23,7 +23,7 @@ export default function CorruptFileDialog({file, onDismiss}) {
     <Dialog
       title="This piece can’t be opened"
       message={
-        file.isNewerVersion
+        file.reason === 'newerVersion'
           ? 'It was saved by a newer version of Filigree. Update the app to open it.'
           : 'Its file is damaged. Your other pieces are fine. You can share the file to try to repair it on a computer.'
       }

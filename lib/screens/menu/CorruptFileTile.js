@@ -4,16 +4,21 @@ import {StyleSheet} from 'react-native';
 import {Icon, Tile} from '../../components';
 import {colors} from '../../theme';
 
+const LABELS_BY_REASON = {
+  invalid: {title: 'Damaged piece', caption: 'Can’t be opened'},
+  newerVersion: {title: 'Newer piece', caption: 'Update to open'},
+  readFailure: {title: 'Piece not loaded', caption: 'Tap to try again'},
+};
+
 const styles = StyleSheet.create({
   image: {backgroundColor: colors.surface},
 });
 
-/** The tile of a project file that could not be read. */
+/** The tile of a project file that did not open. */
 export default function CorruptFileTile({file, onPress}) {
   return (
     <Tile
-      title={file.isNewerVersion ? 'Newer piece' : 'Damaged piece'}
-      caption={file.isNewerVersion ? 'Update to open' : 'Can’t be opened'}
+      {...LABELS_BY_REASON[file.reason]}
       imageStyle={styles.image}
       onPress={onPress}>
       <Icon icon={TriangleAlert} color="warning" size={28} />

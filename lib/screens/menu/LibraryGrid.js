@@ -5,7 +5,11 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {StatusMessage, TileGrid} from '../../components';
 import {startEditing} from '../../store/autosave';
-import {selectCorruptFiles, selectLibraryEntries} from '../../store/library';
+import {
+  reloadProject,
+  selectCorruptFiles,
+  selectLibraryEntries,
+} from '../../store/library';
 import CorruptFileDialog from './CorruptFileDialog';
 import CorruptFileTile from './CorruptFileTile';
 import {filterEntries} from './filter-entries';
@@ -14,6 +18,7 @@ import ProjectActions from './ProjectActions';
 import ProjectTile from './ProjectTile';
 import SearchField from './SearchField';
 import {useCurrentTime} from './use-current-time';
+import {useSearchQuery} from './use-search-query';
 
 /** The number of projects from which the search field is shown. */
 const MIN_SEARCHABLE_COUNT = 12;
@@ -31,7 +36,7 @@ export default function LibraryGrid() {
   const corruptFiles = useSelector(selectCorruptFiles);
   const now = useCurrentTime();
   const listRef = useRef(null);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useSearchQuery();
   const [selectedCorruptFile, setSelectedCorruptFile] = useState(null);
   const [actionSheet, setActionSheet] = useState(null);
   const items = useMemo(
@@ -43,7 +48,6 @@ export default function LibraryGrid() {
   // A new or edited project moves to the top; keep it in view.
   const latestProjectId = entries[0]?.project.id;
   useEffect(() => {
-    setQuery('');
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [latestProjectId]);
 
@@ -72,7 +76,11 @@ export default function LibraryGrid() {
     ) : (
       <CorruptFileTile
         file={item}
-        onPress={() => setSelectedCorruptFile(item)}
+        onPress={() =>
+          item.reason === 'readFailure'
+            ? dispatch(reloadProject(item.id))
+            : setSelectedCorruptFile(item)
+        }
       />
     );
 

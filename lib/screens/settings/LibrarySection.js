@@ -6,7 +6,11 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {Icon, ListRow, Row, Spinner, Text} from '../../components';
 import {describeCounts} from '../../project/describe-project';
-import {selectLibraryEntries} from '../../store/library';
+import {
+  selectCorruptFiles,
+  selectExportableCorruptFiles,
+  selectLibraryEntries,
+} from '../../store/library';
 import {selectSavedPalettes} from '../../store/palettes';
 import {shareLibrary} from '../../store/sharing';
 import {spacing} from '../../theme';
@@ -17,11 +21,25 @@ const styles = StyleSheet.create({
   statementTitle: {flex: 1},
 });
 
+/** Says what the export does with the project files that did not open. */
+function selectCorruptFileNote(state) {
+  const copiedCount = selectExportableCorruptFiles(state).length;
+  const omittedCount = selectCorruptFiles(state).length - copiedCount;
+  const copiedPieces = describeCounts({piece: copiedCount});
+  const omittedPieces = describeCounts({piece: omittedCount});
+  return [
+    copiedPieces &&
+      ` It also keeps a copy of ${copiedPieces} that can’t be opened.`,
+    omittedPieces && ` It leaves out ${omittedPieces} that couldn’t be loaded.`,
+  ].join('');
+}
+
 /** The privacy statement, and the export that serves as a backup. */
 export default function LibrarySection() {
   const dispatch = useDispatch();
   const projectCount = useSelector(selectLibraryEntries).length;
   const savedPalettes = useSelector(selectSavedPalettes);
+  const corruptFileNote = useSelector(selectCorruptFileNote);
   const [isExporting, setIsExporting] = useState(false);
   const contents = describeCounts({
     piece: projectCount,
@@ -54,7 +72,7 @@ export default function LibrarySection() {
       </View>
       <ListRow
         label="Export all pieces"
-        description={`${contents}, in one file that Import restores.`}
+        description={`${contents}, in one file that Import restores.${corruptFileNote}`}
         disabledReason={isEmpty && 'There is nothing to export yet.'}
         aria-busy={isExporting}
         onPress={exportLibrary}>

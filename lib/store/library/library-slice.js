@@ -23,6 +23,7 @@ const librarySlice = createSlice({
     corruptFiles: [],
     /** The names of the new projects whose first save has not finished. */
     reservedNames: [],
+    lastAddedProjectId: null,
   }),
   reducers: {
     setLibraryStatus(library, {payload: status}) {
@@ -42,6 +43,9 @@ const librarySlice = createSlice({
       );
     },
     upsertProjects(library, {payload: projects}) {
+      library.lastAddedProjectId =
+        projects.find(({id}) => !library.entities[id])?.id ??
+        library.lastAddedProjectId;
       const entries = projects.map((project) => ({
         project,
         thumbnail: library.entities[project.id]?.thumbnail ?? null,
@@ -81,8 +85,18 @@ export const {selectAll: selectLibraryEntries, selectById: selectLibraryEntry} =
 /** `loading`, `ready` or `failed`. A large library has its first entries while it is loading. */
 export const selectLibraryStatus = (state) => state.library.status;
 
-/** The project files that could not be read. */
+/** The id of the project that was created, duplicated or imported last since launch, or `null`. */
+export const selectLastAddedProjectId = (state) =>
+  state.library.lastAddedProjectId;
+
+/** The project files that did not open. */
 export const selectCorruptFiles = (state) => state.library.corruptFiles;
+
+/** The project files that did not open, but whose bytes can be copied. */
+export const selectExportableCorruptFiles = createSelector(
+  [selectCorruptFiles],
+  (files) => files.filter(({reason}) => reason !== 'readFailure'),
+);
 
 /** The stored projects, the latest edit first. */
 export const selectStoredProjects = createSelector(

@@ -4,7 +4,7 @@ import {nanoid} from 'nanoid/non-secure';
 import {throwIfCancelled} from '../../cancellation';
 import {createNameAllocator, getNameStem} from '../../project/names';
 import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
-import {showFailureNotice} from '../notice-slice';
+import {showFailureNotice, showNotice} from '../notice-slice';
 import {
   releaseNames,
   removeEntry,
@@ -31,6 +31,18 @@ export const loadLibrary =
       dispatch(setLibraryStatus('failed'));
     }
   };
+
+/** Reads the library again after a failed read of the project `id`, with a notice if it fails too. */
+export const reloadProject = (id) => async (dispatch, getState) => {
+  await dispatch(loadLibrary());
+  if (!selectLibraryEntry(getState(), id)) {
+    dispatch(
+      showNotice(
+        'The piece still can’t be loaded. Try restarting your device.',
+      ),
+    );
+  }
+};
 
 /** Resolves when the whole library is in the store, and rejects if it failed to load. */
 export const waitForLibrary = () => async (dispatch, getState) => {
@@ -155,14 +167,22 @@ export const renameProject = (id, name) => async (dispatch, getState) => {
   }
 };
 
-/** Deletes the project or the corrupt file `id`. */
+/**
+ * Deletes the project or the corrupt file `id`. A project leaves the library at once, so that it
+ * cannot be opened meanwhile, and returns if the deletion fails.
+ */
 export const deleteProject =
   (id) =>
-  async (dispatch, _, {projectStore}) => {
+  async (dispatch, getState, {projectStore}) => {
+    const entry = selectLibraryEntry(getState(), id);
+    if (entry) {
+      dispatch(removeEntry(id));
+    }
     try {
       await projectStore.deleteProject(id);
       dispatch(removeEntry(id));
     } catch (error) {
+      dispatch(upsertProjects(entry ? [entry.project] : []));
       dispatch(showFailureNotice('The piece couldn’t be deleted.', error));
     }
   };
