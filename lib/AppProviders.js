@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 
 /**
  * Provides the services, the store and the theme to `children`. When the app leaves the foreground,
- * it saves the open project and pauses the workers.
+ * it saves the open project and pauses the workers. When it returns, it retries a failed save.
  */
 export default function AppProviders({services, children}) {
   const [appServices] = useState(() => createAppServices(services));
@@ -38,8 +38,8 @@ export default function AppProviders({services, children}) {
       workerPool.resume();
     } else {
       workerPool.pause();
-      store.dispatch(flushAutosave());
     }
+    store.dispatch(flushAutosave());
   }, [isAppActive, store, workerPool]);
 
   return (

@@ -42,6 +42,66 @@ describe('fileSystem', () => {
     expect(await device.disk.readBytes(FILE_PATH)).toEqual(bytes);
   });
 
+  describe('with a large file', () => {
+    // Each repetition has 7 bytes and 3 code units, so slices end inside its characters.
+    const text = '€🔥'.repeat(100000);
+    const bytes = strToU8(text);
+    const isEqualToBytes = (other) => Buffer.compare(other, bytes) === 0;
+    const getMaxLength = (arrays) =>
+      Math.max(...arrays.map(({length}) => length));
+
+    it.each([
+      ['writeText', text],
+      ['writeBytes', bytes],
+      ['appendBytes', bytes],
+    ])(
+      '%s writes it whole, at most 64 kB at a time',
+      async (method, content) => {
+        const spies = ['writeBytes', 'appendBytes'].map((name) =>
+          jest.spyOn(device.disk, name),
+        );
+
+        await fileSystem[method](FILE_PATH, content);
+
+        const slices = spies.flatMap(({mock}) =>
+          mock.calls.map(([, slice]) => slice),
+        );
+        expect(isEqualToBytes(await device.disk.readBytes(FILE_PATH))).toBe(
+          true,
+        );
+        expect(getMaxLength(slices)).toBeLessThanOrEqual(65536);
+      },
+    );
+
+    it('reads its text whole, at most 64 kB at a time', async () => {
+      await device.disk.writeBytes(FILE_PATH, bytes);
+      const {mock} = jest.spyOn(device.disk, 'readBytes');
+
+      expect(await fileSystem.readText(FILE_PATH)).toBe(text);
+      expect(
+        getMaxLength(mock.calls.map(([, range]) => range)),
+      ).toBeLessThanOrEqual(65536);
+    });
+
+    it('reads its bytes whole', async () => {
+      await device.disk.writeBytes(FILE_PATH, bytes);
+
+      expect(isEqualToBytes(await fileSystem.readBytes(FILE_PATH))).toBe(true);
+    });
+  });
+
+  it.each([
+    [{position: 1, length: 2}, [1, 2]],
+    [{position: 3, length: 10}, [3]],
+    [{position: 4}, []],
+  ])('reads the range %j', async (range, expectedBytes) => {
+    await device.disk.writeBytes(FILE_PATH, Uint8Array.of(0, 1, 2, 3));
+
+    expect([...(await fileSystem.readBytes(FILE_PATH, range))]).toEqual(
+      expectedBytes,
+    );
+  });
+
   it('excludes a new directory from backup', async () => {
     await fileSystem.makeDirectory(DIRECTORY);
 

@@ -2,7 +2,6 @@ import {createViewAffine} from '../../lib/engine/camera';
 import {applyAffine} from '../../lib/math/affine';
 import {AFFINE_PROPERTIES, flipAxis} from '../../lib/project/affine-edits';
 import {moveCamera} from '../../lib/project/camera-edits';
-import {createUniqueName} from '../../lib/project/names';
 import {
   findWidestGapCenter,
   insertStop,
@@ -111,21 +110,5 @@ describe('moveCamera', () => {
 
   it('ignores the slight rotation of a pinch', () => {
     expect(moveCamera(CAMERA, SIZE, {...PINCH, angle: 0.05}).rotation).toBe(0);
-  });
-});
-
-describe('createUniqueName', () => {
-  it.each([
-    [['Moth'], 'Fern'],
-    [['Fern'], 'Fern (2)'],
-    [['Fern', 'Fern (2)'], 'Fern (3)'],
-  ])('with the used names %j returns %j', (usedNames, expectedName) => {
-    expect(createUniqueName('Fern', usedNames)).toBe(expectedName);
-  });
-
-  it('shortens a name of 60 code points to fit the suffix', () => {
-    const name = '🔥'.repeat(60);
-
-    expect(createUniqueName(name, [name])).toBe(`${'🔥'.repeat(56)} (2)`);
   });
 });

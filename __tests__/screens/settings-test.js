@@ -5,6 +5,7 @@ import {createSettingsStore} from '../../lib/storage/settings-store';
 import {buildProject} from '../../test/builders/project';
 import {renderScreen} from '../../test/drivers/render-screen';
 import {pressControl} from '../../test/drivers/touch';
+import {createScreenServices} from '../../test/fakes/services';
 
 it('counts what "Export all pieces" holds', async () => {
   await renderScreen(SettingsScreen, {
@@ -13,6 +14,24 @@ it('counts what "Export all pieces" holds', async () => {
 
   expect(await screen.findByText(/^1 palette, in one file/)).toBeOnTheScreen();
 });
+
+it.each([
+  ['invalid', /also keeps a copy of 1 piece/],
+  ['readFailure', /leaves out 1 piece/],
+])(
+  'says what the export does with a file whose reason is %s',
+  async (reason, expectedText) => {
+    const services = createScreenServices();
+    jest.spyOn(services.projectStore, 'listProjects').mockResolvedValue({
+      entries: [{project: buildProject(), thumbnail: null}],
+      corruptFiles: [{id: 'corrupt', path: '/corrupt.json', reason}],
+    });
+
+    await renderScreen(SettingsScreen, {services});
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 describe('Settings', () => {
   let services;

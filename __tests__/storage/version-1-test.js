@@ -1,7 +1,4 @@
 /** Opens the files that release 1.0.0 wrote. They must open whole in every later release. */
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
-
 import {FILE_VERSION} from '../../lib/project/limits';
 import {selectProject} from '../../lib/store/editor';
 import {selectStoredProjects} from '../../lib/store/library';
@@ -9,21 +6,17 @@ import {selectSavedPalettes} from '../../lib/store/palettes';
 import {selectSettings} from '../../lib/store/settings';
 import {importContent} from '../../test/drivers/import';
 import {launchStore} from '../../test/drivers/library';
+import {
+  readVersion1Fixture,
+  writeVersion1Documents,
+} from '../../test/drivers/version-1';
 import {createTestServices} from '../../test/fakes/services';
 
-const FIXTURE_DIRECTORY = path.join(__dirname, '../../test/fixtures/version-1');
-
-const readFixture = (name) =>
-  new Uint8Array(readFileSync(path.join(FIXTURE_DIRECTORY, name)));
-
-/** Version 2 names the bend `pre_blur` by its formula and its phase. */
-const renamePreBlur = (_, value) =>
-  value?.type === 'pre_blur'
-    ? {...value, type: 'gaussian_blur', phase: 'pre'}
-    : value;
-
 const readDocument = (name) =>
-  JSON.parse(Buffer.from(readFixture(`documents/${name}.json`)), renamePreBlur);
+  JSON.parse(
+    Buffer.from(readVersion1Fixture(`documents/${name}.json`)),
+    renamePreBlur,
+  );
 
 /** Every field of the stored JSON. `thumbnailPath` differs in an archive, and is never read. */
 function readExpectedProject(id) {
@@ -39,19 +32,7 @@ const {savedPalettes: PALETTES, ...SETTINGS} =
 
 async function launchWithDocuments() {
   const services = createTestServices();
-  const {fileSystem} = services;
-  for (const name of ['projects', 'settings', 'thumbnails']) {
-    const directory = `${fileSystem.documentsDirectory}/${name}`;
-    await fileSystem.makeDirectory(directory);
-    for (const fileName of readdirSync(
-      path.join(FIXTURE_DIRECTORY, 'documents', name),
-    )) {
-      await fileSystem.writeBytes(
-        `${directory}/${fileName}`,
-        readFixture(`documents/${name}/${fileName}`),
-      );
-    }
-  }
+  await writeVersion1Documents(services.fileSystem);
   return (await launchStore(services)).getState();
 }
 
@@ -87,13 +68,15 @@ describe('the documents directory', () => {
 });
 
 it('imports every field of a .loci file, without a warning', async () => {
-  const {entries} = await importContent(readFixture('project.loci'));
+  const {entries} = await importContent(readVersion1Fixture('project.loci'));
 
   expect(entries).toMatchObject([{project: FULL_PROJECT, warnings: []}]);
 });
 
 it('imports every project and palette of a library archive', async () => {
-  expect(await importContent(readFixture('library.loci'))).toMatchObject({
+  expect(
+    await importContent(readVersion1Fixture('library.loci')),
+  ).toMatchObject({
     entries: [{project: FULL_PROJECT}, {project: PRESET_PROJECT}],
     palettes: PALETTES,
     isLibrary: true,

@@ -47,6 +47,20 @@ describe('an edit', () => {
     expect(getSaveStatus()).toBe('pending');
   });
 
+  it('is saved within two seconds while other edits keep following', async () => {
+    const unsavedCounts = [];
+
+    for (let editCount = 1; editCount <= 24; editCount++) {
+      store.dispatch(
+        updateProject({camera: {...PROJECT.camera, cx: editCount}}),
+      );
+      await jest.advanceTimersByTimeAsync(500);
+      unsavedCounts.push(editCount - (await readProject()).camera.cx);
+    }
+
+    expect(Math.max(...unsavedCounts)).toBe(3);
+  });
+
   it('is saved and dated after a second', async () => {
     setSymmetry(2);
 

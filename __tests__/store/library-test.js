@@ -154,6 +154,25 @@ it.each([
   },
 );
 
+describe('deleteProject', () => {
+  it('removes the project before its file is deleted, so that it cannot be opened', async () => {
+    const deletion = store.dispatch(deleteProject(PROJECT.id));
+
+    expect(selectProjectNames(store.getState())).toEqual([]);
+    await deletion;
+  });
+
+  it('lists the project again if its file cannot be deleted', async () => {
+    jest
+      .spyOn(services.fileSystem, 'deletePath')
+      .mockRejectedValue(new Error('I/O error'));
+
+    await store.dispatch(deleteProject(PROJECT.id));
+
+    expect(selectProjectNames(store.getState())).toEqual(['Fern']);
+  });
+});
+
 describe('on a full disk', () => {
   it.each([
     ['addProject', () => addProject(PROJECT)],

@@ -30,7 +30,7 @@ export async function openProject(page, project, settings) {
   await startWithDocuments(page, {
     [`projects/${project.id}.json`]: JSON.stringify(project),
     'projects/open-project-id.txt': project.id,
-    'settings/settings.json': JSON.stringify({
+    'settings/preferences.json': JSON.stringify({
       hasSeenEditorHints: true,
       ...settings,
     }),

@@ -22,7 +22,7 @@ import {convertPathToUri} from './file-uri';
  * The bytes, or UTF-16 code units, of one native call. Content crosses the bridge as base64, which
  * the JavaScript thread converts, so a large file is transferred in slices.
  */
-export const SLICE_LENGTH = 48 * 1024;
+const SLICE_LENGTH = 24 * 1024;
 
 /** Passes the bytes of `range` to `onSlice`, in order. */
 async function readSlices(path, {position = 0, length = Infinity}, onSlice) {

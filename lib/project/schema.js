@@ -16,7 +16,7 @@ import {
   UNKNOWN_TIMESTAMP,
 } from './limits';
 import {assignUniqueMoveIds} from './move-ids';
-import {isValidName} from './names';
+import {createValidName, isValidName} from './names';
 
 const createNumberSchema = ({min, max}) => z.number().min(min).max(max);
 
@@ -160,7 +160,7 @@ const timestampSchema = z.iso
 const projectFieldsSchema = z.object({
   fileVersion: z.literal(FILE_VERSION),
   id: z.string().catch(''),
-  name: z.string().trim().refine(isValidName),
+  name: z.string().trim().refine(isValidName).transform(createValidName),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   moves: createArraySchema(moveSchema, LIMITS.moveCount).transform(

@@ -33,9 +33,9 @@ async function createOutputDirectory(fileSystem) {
 
 /**
  * Deletes a temporary file or directory. Never rejects, so that it cannot replace the result of
- * the operation that it follows; the system purges what remains in the caches.
+ * the operation that it follows; a later launch deletes what remains.
  * @param {import('../service-types').FileSystem} fileSystem
- * @param {string} path A path in `cachesDirectory`.
+ * @param {string} path
  * @returns {Promise<void>}
  */
 export function discardPath(fileSystem, path) {

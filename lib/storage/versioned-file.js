@@ -9,7 +9,7 @@ import {discardPath} from './output-files';
 import {getParentDirectory, listOptionalDirectory} from './paths';
 
 /** The age at which a file counts as synced. Both kernels flush their caches about every 30 s. */
-export const SYNC_DELAY_MS = 60000;
+const SYNC_DELAY_MS = 60000;
 
 /**
  * @typedef {import('../service-types').FileSystem} FileSystem

@@ -38,7 +38,7 @@ export const updateSettings =
       await settingsStore.saveSettings(changes);
       return true;
     } catch (error) {
-      dispatch(showFailureNotice('That couldn’t be saved.', error));
+      dispatch(showFailureNotice('That setting couldn’t be saved.', error));
       return false;
     }
   };
