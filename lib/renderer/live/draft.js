@@ -5,11 +5,14 @@ import {requestRenderFrameSync} from '../../workers/requests';
 import {scaleSize} from '../image-size';
 import {adaptSampleCount} from '../request-size';
 
-/** Three workers that take turns then deliver over 30 drafts a second, and two over 20. */
-const TARGET_DRAFT_MS = 80;
+/** The workers take turns, so that a drag gets a draft at least this often. */
+const DRAFT_INTERVAL_MS = 40;
+
+/** Bounds the time by which the image trails the pointer. */
+const MAX_DRAFT_MS = 120;
 
 /** Samples for each pixel of the largest square that fits in a draft. It sets the resolution. */
-const DRAFT_DENSITY = 5;
+const DRAFT_DENSITY = 7;
 
 /** The samples of a draft before any duration is known. */
 const INITIAL_SAMPLE_COUNT = 100e3;
@@ -34,6 +37,7 @@ function getDraftSize(viewSize, sampleCount) {
  */
 export function createDraftRenderer(workerPool) {
   const {workerCount} = workerPool;
+  const targetMs = Math.min(DRAFT_INTERVAL_MS * workerCount, MAX_DRAFT_MS);
   const limitConcurrency = pLimit(workerCount);
   let nextSampleCount = INITIAL_SAMPLE_COUNT;
   let nextSeed = 0;
@@ -76,11 +80,7 @@ export function createDraftRenderer(workerPool) {
     );
     idleStreams.push(reply.stream);
     lastDraft = {...lastDraft, endTime: performance.now(), durationMs};
-    nextSampleCount = adaptSampleCount(
-      sampleCount,
-      durationMs,
-      TARGET_DRAFT_MS,
-    );
+    nextSampleCount = adaptSampleCount(sampleCount, durationMs, targetMs);
     return {frame, sampleCount};
   }
 

@@ -6,7 +6,7 @@ import {classifyChange, isSameImage, isSharperFrame} from './scene-change';
 /** A gesture is at rest after this long without a new scene. */
 const REST_DELAY_MS = 150;
 
-/** The durations of the cross-fade to a frame. A draft's spans about three drafts of a drag. */
+/** The durations of the cross-fade to a frame. A draft's spans several drafts of a drag. */
 const BLEND_MS = {draft: 90, preview: 40, refined: 250};
 
 /**

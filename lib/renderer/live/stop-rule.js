@@ -8,7 +8,7 @@ export const MAX_SAMPLING_MS = 28000;
 const MIN_VISIBLE_GROWTH = 1.3;
 
 /** In levels of 255, the smallest root mean square difference between two frames that shows. */
-const MIN_VISIBLE_DIFFERENCE = 3;
+const MIN_VISIBLE_DIFFERENCE = 5;
 
 /** Keeps a comparison on the main thread to a few milliseconds. */
 const MAX_COMPARED_PIXEL_COUNT = 16000;
