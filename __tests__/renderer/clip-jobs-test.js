@@ -213,25 +213,45 @@ describe('renderTimeLapse', () => {
   });
 
   it('ends on the pixels of the still image', async () => {
-    const image = await renderProject(project, options);
+    const image = await renderProject(project, {
+      ...options,
+      isSingleCopy: true,
+    });
 
     expect(measureDifference(frames.at(-1), image)).toBe(0);
   });
 
-  it('shows each pass for two frames', () => {
-    const hasChanged = measureSteps(frames.slice(-7))
-      .slice(1)
-      .map((step) => step > 0);
+  it('repeats no frame of a symmetric image at 322×402', async () => {
+    const symmetricFrames = await recordFrames(
+      renderTimeLapse,
+      buildProject({symmetry: 12}),
+      {width: 322, height: 402, passes: 15, durationSec: 10},
+    );
 
-    expect(hasChanged).toEqual([false, true, false, true, false, true]);
+    const repeatedFrames = symmetricFrames.filter((frame, index) =>
+      Buffer.from(frame.pixels.buffer).equals(
+        Buffer.from(symmetricFrames.at(index - 1).pixels.buffer),
+      ),
+    );
+
+    expect(repeatedFrames.length).toBe(0);
   });
 
-  it('is still emerging halfway through', () => {
+  it('is recognizable after 2 s', () => {
     const totalDifference = measureDifference(frames[0], frames.at(-1));
 
-    const remainingDifference = measureDifference(frames[150], frames.at(-1));
+    expect(measureDifference(frames[60], frames.at(-1))).toBeLessThan(
+      totalDifference,
+    );
+  });
 
-    expect(remainingDifference / totalDifference).toBeGreaterThan(0.08);
+  it('gains detail in every second', () => {
+    const errors = [2, 3, 4, 5, 6, 7, 8, 9].map((timeSec) =>
+      measureDifference(frames[30 * timeSec], frames.at(-1)),
+    );
+
+    expect(errors).toEqual([...errors].sort((first, second) => second - first));
+    expect(errors.at(-1)).toBeGreaterThan(0);
   });
 });
 

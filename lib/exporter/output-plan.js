@@ -1,17 +1,19 @@
 import {getFrameCount} from '../project/clip';
-import {getClipWorkSize, renderClip} from '../renderer/render-clip';
-import {getImageWorkSize, renderImage} from '../renderer/render-image';
-import {
-  getTimeLapseWorkSize,
-  renderTimeLapse,
-  TIME_LAPSE_FPS,
-} from '../renderer/render-time-lapse';
+import {getBandCount} from '../renderer/image-size';
+import {renderClip} from '../renderer/render-clip';
+import {renderImage} from '../renderer/render-image';
+import {renderTimeLapse, TIME_LAPSE_FPS} from '../renderer/render-time-lapse';
+import {MP4_BITS_PER_PIXEL} from './bit-rate';
 
 /** `bytesPerPixel` is typical of flames. A larger file that fills the disk fails as it is written. */
 const FILE_FORMATS = {
   png: {extension: 'png', mimeType: 'image/png', bytesPerPixel: 1.5},
   gif: {extension: 'gif', mimeType: 'image/gif', bytesPerPixel: 0.4},
-  mp4: {extension: 'mp4', mimeType: 'video/mp4', bytesPerPixel: 0.04},
+  mp4: {
+    extension: 'mp4',
+    mimeType: 'video/mp4',
+    bytesPerPixel: MP4_BITS_PER_PIXEL / 8,
+  },
 };
 
 /**
@@ -21,7 +23,7 @@ const FILE_FORMATS = {
  * @property {number} width
  * @property {number} height
  * @property {number} passes
- * @property {number} [sampleCost] See `RenderSpeed`.
+ * @property {number} [pixelCost] The time of one pixel, in samples. It weights the progress.
  * @property {boolean} [isTransparent] Applies only to an image.
  * @property {number} [durationSec] Applies only to a time-lapse.
  */
@@ -31,7 +33,7 @@ const FILE_FORMATS = {
  * @property {{extension: string, mimeType: string, bytesPerPixel: number}} format
  * @property {number} frameCount
  * @property {number} [durationSec] The duration of a clip or a time-lapse.
- * @property {number} workSize The work in the units of `RenderSpeed`.
+ * @property {import('../renderer/measure-render-speed').Workload} workload
  * @property {typeof renderImage | typeof renderClip} renderOutput
  */
 
@@ -40,30 +42,36 @@ const FILE_FORMATS = {
  * @returns {OutputPlan}
  */
 export function planOutput(request) {
-  const {outputType, project, durationSec} = request;
-  switch (outputType) {
-    case 'clip':
-      return {
-        format: FILE_FORMATS[project.clip.format],
-        frameCount: getFrameCount(project.clip),
-        durationSec: project.clip.durationSec,
-        workSize: getClipWorkSize(project.clip, request),
-        renderOutput: renderClip,
-      };
-    case 'timeLapse':
-      return {
-        format: FILE_FORMATS.mp4,
-        frameCount: getFrameCount({durationSec, fps: TIME_LAPSE_FPS}),
-        durationSec,
-        workSize: getTimeLapseWorkSize(request),
-        renderOutput: renderTimeLapse,
-      };
-    default:
-      return {
-        format: FILE_FORMATS.png,
-        frameCount: 1,
-        workSize: getImageWorkSize(request),
-        renderOutput: renderImage,
-      };
+  const {outputType, project, width, height, passes, durationSec} = request;
+  const createWorkload = (histogramCount, frameCount) => ({
+    histogramCount,
+    sampleCount: histogramCount * width * height * passes,
+    pixelCount: frameCount * width * height,
+  });
+  if (outputType === 'clip') {
+    const frameCount = getFrameCount(project.clip);
+    return {
+      format: FILE_FORMATS[project.clip.format],
+      frameCount,
+      durationSec: project.clip.durationSec,
+      workload: createWorkload(frameCount, frameCount),
+      renderOutput: renderClip,
+    };
   }
+  if (outputType === 'timeLapse') {
+    const frameCount = getFrameCount({durationSec, fps: TIME_LAPSE_FPS});
+    return {
+      format: FILE_FORMATS.mp4,
+      frameCount,
+      durationSec,
+      workload: createWorkload(1, frameCount),
+      renderOutput: renderTimeLapse,
+    };
+  }
+  return {
+    format: FILE_FORMATS.png,
+    frameCount: 1,
+    workload: createWorkload(getBandCount(request), 1),
+    renderOutput: renderImage,
+  };
 }

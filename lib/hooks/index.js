@@ -18,7 +18,6 @@ export {useKeyboardHeight} from './use-keyboard-height';
 export {useLayoutSize} from './use-layout-size';
 export {useLiveRender} from './use-live-render';
 export {usePlayback} from './use-playback';
-export {useRenderSpeed} from './use-render-speed';
 export {ServicesContext, useServices} from './use-services';
 export {useSetting} from './use-setting';
 export {useTileRender} from './use-tile-render';

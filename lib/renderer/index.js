@@ -1,7 +1,8 @@
-import {requestMeasureBounds} from '../workers/requests';
+import {requestMeasureBounds, requestMeasureMotion} from '../workers/requests';
 import {detectOverflow} from './detect-overflow';
+import {findStarters} from './find-starters';
 import {createLiveRender} from './live';
-import {findStarters, measureMotion} from './measure-motion';
+import {measurePassMultiplier} from './measure-pass-multiplier';
 import {measureRenderSpeed} from './measure-render-speed';
 import {renderFrame} from './render-frame';
 import {renderThumbnail} from './render-thumbnail';
@@ -21,7 +22,9 @@ export function createRenderer(workerPool) {
     findStarters: bindJob(findStarters),
     measureBounds: (project, signal) =>
       requestMeasureBounds(workerPool, {project}, signal),
-    measureMotion: bindJob(measureMotion),
+    measureMotion: (project, change, signal) =>
+      requestMeasureMotion(workerPool, {project, change}, signal),
+    measurePassMultiplier: bindJob(measurePassMultiplier),
     measureRenderSpeed: bindJob(measureRenderSpeed),
     renderFrame: bindJob(renderFrame),
     renderThumbnail: bindJob(renderThumbnail),

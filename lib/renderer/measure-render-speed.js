@@ -1,84 +1,127 @@
-import {createBand} from '../engine/histogram';
-import {createProject} from '../project/create-project';
-import {
-  requestCreateHistogram,
-  requestCreateStreams,
-  requestSampleIntoHistogram,
-} from '../workers/requests';
-import {adaptSampleCount, INITIAL_SAMPLE_COUNT} from './request-size';
+import {createAccumulator} from './accumulator';
+import {scaleSize} from './image-size';
 
-const BAND = createBand({width: 480, height: 480});
-const REQUEST_COUNT = 6;
+/** Each timed step runs this often and the fastest run counts, because the first fills caches. */
+const RUN_COUNT = 2;
 
-/** In a job, a sample also pays for its transport, the density grid and the burn-in. */
-const SAMPLE_OVERHEAD_FACTOR = 1.25;
+const SAMPLING_DURATION_MS = 100;
+
+/** A histogram of this size already misses the processor's caches, as a larger one does. */
+const MAX_HISTOGRAM_PIXEL_COUNT = 2 ** 20;
 
 /**
- * A unit of work is one sample of the Blank project.
- * @typedef {object} RenderSpeed
- * @property {number} workRate The units of work that this device does in a second.
- * @property {number} sampleCost The units of work in one sample of a project. It varies several
- *   times over with the bends.
+ * What a job does.
+ * @typedef {object} Workload
+ * @property {number} histogramCount
+ * @property {number} sampleCount
+ * @property {number} pixelCount The pixels that it reads and encodes, over all frames.
  */
 
-async function measureWorkerRate(session, project) {
-  const rates = [];
-  let [stream] = (await requestCreateStreams(session, {project})).streams;
-  let sampleCount = INITIAL_SAMPLE_COUNT;
-  await requestCreateHistogram(session, {
-    band: BAND,
-    project,
-    stream,
-  });
-  while (rates.length < REQUEST_COUNT) {
-    const reply = await requestSampleIntoHistogram(session, {
-      project,
-      stream,
-      sampleCount,
-    });
-    rates.push(
-      (1000 * (reply.stream.sampleCount - stream.sampleCount)) /
-        Math.max(reply.durationMs, 1),
-    );
-    stream = reply.stream;
-    sampleCount = adaptSampleCount(sampleCount, reply.durationMs);
-  }
-  // The median ignores a request that a garbage collection or a screen transition slowed down.
-  return rates.sort((first, second) => first - second)[REQUEST_COUNT / 2];
+/**
+ * The wall-clock duration of each unit of a `Workload`, with all workers in use.
+ * @typedef {object} RenderSpeed
+ * @property {number} setupMs Spent once by a job of any size.
+ * @property {number} histogramMs
+ * @property {number} sampleMs
+ * @property {number} pixelMs
+ */
+
+/**
+ * @param {Workload} workload
+ * @param {RenderSpeed} speed
+ * @returns {number} Milliseconds.
+ */
+export function estimateDuration(workload, speed) {
+  return (
+    speed.setupMs +
+    speed.histogramMs * workload.histogramCount +
+    speed.sampleMs * workload.sampleCount +
+    speed.pixelMs * workload.pixelCount
+  );
 }
 
-/** Resolves with the samples of `project` that all workers make in a second. */
-async function measureSampleRate(workerPool, project, {signal}) {
-  const sessions = Array.from({length: workerPool.workerCount}, () =>
-    workerPool.openSession(signal),
+async function measureSampling(
+  workerPool,
+  project,
+  {width, height, isParallel, signal},
+) {
+  const scale = Math.min(
+    1,
+    Math.sqrt(MAX_HISTOGRAM_PIXEL_COUNT / (width * height)),
+  );
+  let sampleCount = 0;
+  const accumulators = Array.from(
+    {length: isParallel ? 1 : workerPool.workerCount},
+    () =>
+      createAccumulator(workerPool, project, {
+        signal,
+        isParallel,
+        onBatch(_, batchSampleCount) {
+          sampleCount += batchSampleCount;
+        },
+      }),
   );
   try {
-    const rates = await Promise.all(
-      sessions.map((session) => measureWorkerRate(session, project)),
+    const startTime = performance.now();
+    await Promise.all(
+      accumulators.map(({start}) => start(scaleSize({width, height}, scale))),
     );
-    return rates.reduce((sum, rate) => sum + rate, 0);
+    const samplingTime = performance.now();
+    const shouldStop = () =>
+      performance.now() - samplingTime > SAMPLING_DURATION_MS;
+    await Promise.all(
+      accumulators.map(({sampleUntil}) => sampleUntil(Infinity, {shouldStop})),
+    );
+    return {
+      histogramMs: (samplingTime - startTime) / accumulators.length,
+      sampleMs: (performance.now() - samplingTime) / sampleCount,
+    };
   } finally {
-    sessions.forEach((session) => session.close());
+    accumulators.forEach(({close}) => close());
   }
+}
+
+async function measureFastestRun(measureRun, key) {
+  const results = [];
+  while (results.length < RUN_COUNT) {
+    results.push(await measureRun());
+  }
+  return results.sort((first, second) => first[key] - second[key])[0];
 }
 
 /**
- * Samples the Blank project, then `project`, each for about a tenth of a second.
+ * Times the sampling of `project`, then a small real job, whose remaining time is that of its
+ * pixels. Other requests wait meanwhile.
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
+ * @param {number} options.width
+ * @param {number} options.height
+ * @param {boolean} options.isParallel See `createAccumulator`.
+ * @param {(workerPool: object) => Promise<{setupMs: number, durationMs: number}>} options.runTrial
+ *   Runs the small job. `durationMs` excludes `setupMs`.
+ * @param {Workload} options.trialWorkload
  * @param {AbortSignal} [options.signal]
  * @returns {Promise<RenderSpeed>}
  */
-export async function measureRenderSpeed(workerPool, project, options) {
-  const workRate = await measureSampleRate(
-    workerPool,
-    createProject(),
-    options,
-  );
-  const sampleRate = await measureSampleRate(workerPool, project, options);
-  return {
-    workRate,
-    sampleCost: (SAMPLE_OVERHEAD_FACTOR * workRate) / sampleRate,
-  };
+export function measureRenderSpeed(workerPool, project, options) {
+  const {runTrial, trialWorkload} = options;
+  return workerPool.runExclusively(async (sender) => {
+    const sampling = await measureFastestRun(
+      () => measureSampling(sender, project, options),
+      'sampleMs',
+    );
+    const {setupMs, durationMs} = await measureFastestRun(
+      () => runTrial(sender),
+      'durationMs',
+    );
+    const samplingMs = estimateDuration(trialWorkload, {
+      ...sampling,
+      setupMs: 0,
+      pixelMs: 0,
+    });
+    const pixelMs =
+      Math.max(0, durationMs - samplingMs) / trialWorkload.pixelCount;
+    return {...sampling, setupMs, pixelMs};
+  });
 }

@@ -1,14 +1,16 @@
-import {getFrameCount, getFrameProject} from '../project/clip';
+import {
+  getFrameCount,
+  getFrameProject,
+  sampleFrameProjects,
+} from '../project/clip';
 import {requestCreateGifPalette} from '../workers/requests';
 import {assertImageSize, scaleSize} from './image-size';
 import {renderFrame} from './render-frame';
 
 /** A GIF's palette comes from this many small frames, spread evenly over the clip. */
-const PALETTE_FRAME_COUNT = 8;
+const PALETTE_FRAME_COUNT = 9;
 const PALETTE_FRAME_PIXEL_COUNT = 128 ** 2;
-
-/** Tone mapping and encoding one pixel, in the units of `RenderSpeed`. */
-const PIXEL_COSTS = {gif: 8, mp4: 5};
+const PALETTE_FRAME_PASSES = 6;
 
 /**
  * What the clip and time-lapse jobs share.
@@ -23,36 +25,21 @@ const PIXEL_COSTS = {gif: 8, mp4: 5};
  * @property {(frame: import('../service-types').Frame) => void} [onPreview] Receives each frame.
  */
 
-/**
- * @param {import('../project/types').Clip} clip
- * @param {{width: number, height: number, passes: number, sampleCost?: number}} options
- * @returns {number} The work of `renderClip`, in the units of `RenderSpeed`.
- */
-export function getClipWorkSize(clip, {width, height, passes, sampleCost = 1}) {
-  const workPerPixel = passes * sampleCost + PIXEL_COSTS[clip.format];
-  return getFrameCount(clip) * width * height * workPerPixel;
-}
-
 /** @returns {import('../exporter/clip-encoder').FrameSource} */
 function createFrameSource(workerPool, project, options) {
   const {width, height, passes, signal} = options;
   const frameCount = getFrameCount(project.clip);
-  const renderClipFrame = (frameIndex, size) =>
-    renderFrame(workerPool, getFrameProject(project, frameIndex), {
-      ...size,
-      passes,
-      signal,
-    });
 
   async function createPalette() {
     const scale = Math.sqrt(PALETTE_FRAME_PIXEL_COUNT / (width * height));
-    const size = scaleSize(options, Math.min(scale, 1));
+    const size = scaleSize(options, scale);
     const frames = await Promise.all(
-      Array.from({length: PALETTE_FRAME_COUNT}, (_, index) =>
-        renderClipFrame(
-          Math.round((index * (frameCount - 1)) / (PALETTE_FRAME_COUNT - 1)),
-          size,
-        ),
+      sampleFrameProjects(project, PALETTE_FRAME_COUNT).map((still) =>
+        renderFrame(workerPool, still, {
+          ...size,
+          passes: PALETTE_FRAME_PASSES,
+          signal,
+        }),
       ),
     );
     const samples = frames.map(({pixels}) => pixels);
@@ -71,7 +58,13 @@ function createFrameSource(workerPool, project, options) {
     frameCount,
     // The extra frame uses a worker that is idle between two requests of another frame.
     concurrency: workerPool.workerCount + 1,
-    getFrame: (frameIndex) => renderClipFrame(frameIndex, {width, height}),
+    getFrame: (frameIndex) =>
+      renderFrame(workerPool, getFrameProject(project, frameIndex), {
+        width,
+        height,
+        passes,
+        signal,
+      }),
     createPalette,
   };
 }

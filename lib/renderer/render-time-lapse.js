@@ -7,24 +7,15 @@ export const TIME_LAPSE_FPS = 30;
 /** The bounds of `durationSec`. */
 export const TIME_LAPSE_DURATION_RANGE = {min: 10, max: 30};
 
-/** A capture is one step of sampling, followed by tone mapping. */
-const FRAMES_PER_CAPTURE = 2;
+/** At this time, the image has enough samples for each pixel to be recognized. */
+const RECOGNITION_TIME_SEC = 1.5;
+const RECOGNITION_PASSES = 0.1;
 
-/** Samples for each pixel from which the geometric growth starts: a few scattered dots. */
-const BASE_DENSITY = 0.001;
-
-/** Tone mapping one pixel of a capture, in the units of `RenderSpeed`. */
-const PIXEL_COST = 3.5;
+/** The smallest step of an accumulator. A frame with fewer new samples would repeat the last. */
+const MIN_SAMPLES_PER_FRAME = 512;
 
 /** What the H.264 encoders of phones accept. */
 const VIDEO_LIMITS = {minSide: 128, maxShortSide: 1080, maxLongSide: 1920};
-
-const getCaptureCount = (durationSec) =>
-  getFrameCount({durationSec, fps: TIME_LAPSE_FPS / FRAMES_PER_CAPTURE});
-
-/** Index 0 is the empty histogram, which only frame 0 shows. */
-const getCaptureIndex = (frameIndex) =>
-  Math.ceil(frameIndex / FRAMES_PER_CAPTURE);
 
 /**
  * @param {import('../engine/camera').Size} size
@@ -43,85 +34,85 @@ export function fitVideoSize({width, height}) {
   return {width: fitSide(width), height: fitSide(height)};
 }
 
-/** The sample count grows geometrically, because equal ratios look like equal steps. */
-function getSampleCount(options, captureIndex) {
-  const {width, height, passes, durationSec} = options;
-  const growth = passes / BASE_DENSITY;
-  const fraction = captureIndex / getCaptureCount(durationSec);
-  return width * height * passes * ((growth ** fraction - 1) / (growth - 1));
-}
-
-function getCompletedWorkSize(options, captureIndex) {
-  const {width, height, sampleCost = 1} = options;
-  const captureCost = width * height * PIXEL_COST;
-  return (
-    sampleCost * getSampleCount(options, captureIndex) +
-    captureCost * captureIndex
+/**
+ * Returns the total samples of each frame. They grow as a power of the time, which leaves most of
+ * the time-lapse to the counts at which the image still changes visibly.
+ */
+function listSampleCounts({width, height, passes, durationSec}) {
+  const lastIndex = getFrameCount({durationSec, fps: TIME_LAPSE_FPS}) - 1;
+  const exponent =
+    Math.log(passes / RECOGNITION_PASSES) /
+    Math.log(
+      Math.max(durationSec, TIME_LAPSE_DURATION_RANGE.min) /
+        RECOGNITION_TIME_SEC,
+    );
+  const growth = Math.max(
+    0,
+    width * height * passes - MIN_SAMPLES_PER_FRAME * lastIndex,
+  );
+  return Array.from(
+    {length: lastIndex + 1},
+    (_, index) =>
+      MIN_SAMPLES_PER_FRAME * index + growth * (index / lastIndex) ** exponent,
   );
 }
 
 /**
- * @param {{width: number, height: number, passes: number, durationSec: number,
- *   sampleCost?: number}} options
- * @returns {number} The work of `renderTimeLapse`, in the units of `RenderSpeed`.
- */
-export function getTimeLapseWorkSize(options) {
-  return getCompletedWorkSize(options, getCaptureCount(options.durationSec));
-}
-
-/** @returns {import('../exporter/clip-encoder').FrameSource} */
-function createFrameSource(accumulator, options) {
-  let capture = null;
-  return {
-    width: options.width,
-    height: options.height,
-    fps: TIME_LAPSE_FPS,
-    frameCount: FRAMES_PER_CAPTURE * getCaptureCount(options.durationSec),
-    concurrency: 1,
-    async getFrame(frameIndex) {
-      const captureIndex = getCaptureIndex(frameIndex);
-      if (capture?.index !== captureIndex) {
-        await accumulator.sampleUntil(getSampleCount(options, captureIndex));
-        const {frame} = await accumulator.readFrame();
-        capture = {index: captureIndex, frame};
-      }
-      return capture.frame;
-    },
-  };
-}
-
-/**
- * Renders an MP4 in which `project` emerges from its background. The last frame has the pixels
- * of `renderImage` at the same size and passes.
+ * Renders an MP4 in which `project` emerges from its background. Every frame is a capture of its
+ * own, and the last has the pixels of `renderImage` with `isSingleCopy`.
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
- * @param {import('./render-clip').ClipJobOptions & {durationSec: number}} options The size is a
- *   result of `fitVideoSize`.
+ * @param {import('./render-clip').ClipJobOptions & {durationSec: number, pixelCost?: number}} options
+ *   The size is a result of `fitVideoSize`. `pixelCost` is the time of one pixel of a frame, in
+ *   samples, which keeps the progress proportional to time.
  * @returns {Promise<void>}
  */
 export async function renderTimeLapse(workerPool, project, options) {
   const {clipEncoder, outputPath, signal, onProgress, onPreview} = options;
-  const accumulator = createAccumulator(workerPool, project, {signal});
+  const {width, height, pixelCost = 1} = options;
+  const sampleCounts = listSampleCounts(options);
+  const frameCount = sampleCounts.length;
+  const accumulator = createAccumulator(workerPool, project, {
+    signal,
+    isSingleCopy: true,
+  });
+
+  const getCost = (frameIndex) =>
+    sampleCounts[frameIndex] + frameIndex * width * height * pixelCost;
+
+  async function getFrame(frameIndex) {
+    await accumulator.sampleUntil(sampleCounts[frameIndex]);
+    return (await accumulator.readFrame()).frame;
+  }
 
   function reportFrame(frame, frameIndex) {
-    const captureIndex = getCaptureIndex(frameIndex);
-    const progress =
-      getCompletedWorkSize(options, captureIndex) /
-      getTimeLapseWorkSize(options);
     onPreview?.(frame);
-    onProgress?.({progress, isEncoding: false});
+    onProgress?.({
+      progress: getCost(frameIndex) / getCost(frameCount - 1),
+      isEncoding: false,
+    });
   }
 
   try {
-    await accumulator.start(options);
-    await clipEncoder.encodeClip(createFrameSource(accumulator, options), {
-      format: 'mp4',
-      outputPath,
-      workerPool,
-      signal,
-      onFrame: reportFrame,
-      onEncoding: () => onProgress?.({progress: 1, isEncoding: true}),
-    });
+    await accumulator.start({width, height});
+    await clipEncoder.encodeClip(
+      {
+        width,
+        height,
+        fps: TIME_LAPSE_FPS,
+        frameCount,
+        concurrency: 1,
+        getFrame,
+      },
+      {
+        format: 'mp4',
+        outputPath,
+        workerPool,
+        signal,
+        onFrame: reportFrame,
+        onEncoding: () => onProgress?.({progress: 1, isEncoding: true}),
+      },
+    );
   } finally {
     accumulator.close();
   }

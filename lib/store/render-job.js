@@ -2,6 +2,7 @@ import {createAction, createAsyncThunk, createSlice} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
 import {ERROR_CODES} from '../errors';
+import {compensatePasses} from '../exporter/measure-output';
 import {writeOutput} from '../exporter/write-output';
 import {getFrameProject} from '../project/clip';
 import {scaleSize} from '../renderer/image-size';
@@ -72,7 +73,12 @@ export const runRenderJob = createAsyncThunk(
         ),
       );
     }
-    return writeOutput(services, request, {
+    const fullRequest = await compensatePasses(
+      services.renderer,
+      request,
+      signal,
+    );
+    return writeOutput(services, fullRequest, {
       signal,
       onPreview,
       onProgress(status) {

@@ -1,5 +1,5 @@
+import clipHandlers from './handlers/clip-handlers';
 import generatorHandlers from './handlers/generator-handlers';
-import gifHandlers from './handlers/gif-handlers';
 import histogramHandlers from './handlers/histogram-handlers';
 import importHandlers from './handlers/import-handlers';
 import renderHandlers from './handlers/render-handlers';
@@ -8,7 +8,7 @@ const HANDLERS = {
   ...renderHandlers,
   ...histogramHandlers,
   ...generatorHandlers,
-  ...gifHandlers,
+  ...clipHandlers,
   ...importHandlers,
 };
 

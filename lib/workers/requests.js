@@ -39,7 +39,8 @@ export const requestGenerateRandomProject = defineRequest(
 );
 export const requestMutateProject = defineRequest('mutateProject');
 
-// handlers/gif-handlers.js
+// handlers/clip-handlers.js
+export const requestMeasureMotion = defineRequest('measureMotion');
 export const requestCreateGifPalette = defineRequest('createGifPalette');
 export const requestMapToGifPalette = defineRequest('mapToGifPalette');
 export const requestEncodeGifFrame = defineRequest('encodeGifFrame');

@@ -3,6 +3,9 @@ import {listStarterCandidates, STARTER_PARAMS} from '../../lib/project/clip';
 /** The square from −1 to 1. */
 const BOUNDS = {center: {x: 0, y: 0}, radii: {x: 1, y: 1}, rotation: 0};
 
+/** Ten million samples a second. */
+const SPEED = {setupMs: 0, histogramMs: 0, sampleMs: 1e-4, pixelMs: 0};
+
 const FRAME = {width: 1, height: 1, pixels: Uint8ClampedArray.of(0, 0, 0, 255)};
 
 /**
@@ -32,7 +35,8 @@ export function createFakeRenderer() {
     ),
     measureBounds: jest.fn(async () => BOUNDS),
     measureMotion: jest.fn(async () => ({distance: 1, isSteady: true})),
-    measureRenderSpeed: jest.fn(async () => ({workRate: 1e7, sampleCost: 1})),
+    measurePassMultiplier: jest.fn(async () => 1),
+    measureRenderSpeed: jest.fn(async () => SPEED),
     renderFrame: jest.fn(async () => FRAME),
     renderThumbnail: jest.fn(async () => Uint8Array.of(1)),
     renderTile: jest.fn(async () => FRAME),

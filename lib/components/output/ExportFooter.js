@@ -2,11 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {planOutput} from '../../exporter/output-plan';
-import {useFontScale, useRenderSpeed} from '../../hooks';
 import {spacing} from '../../theme';
 import {Button, Text} from '..';
 import {describeFile, formatEstimate} from './output-text';
-import {useStillProject} from './use-framing';
+import {useEstimate} from './use-estimate';
 
 const styles = StyleSheet.create({
   summary: {marginBottom: spacing.sm, textAlign: 'center'},
@@ -14,22 +13,16 @@ const styles = StyleSheet.create({
 
 const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
 
-/** Sums up `request`, with a time estimate if `renderSpeed` is known, and starts it. */
+/** Sums up the memoized `request`, with its estimated time once that is known, and starts it. */
 export default function ExportFooter({request, ...buttonProps}) {
-  const renderSpeed = useRenderSpeed(useStillProject(), {
-    isEveryCopyPlotted: request.outputType === 'clip',
-  });
   const navigation = useNavigation();
-  const measuredRequest = {...request, sampleCost: renderSpeed?.sampleCost};
-  const {frameCount, workSize} = planOutput(measuredRequest);
-  const estimatedSec = renderSpeed && workSize / renderSpeed.workRate;
-  const isTextEnlarged = useFontScale() > 1;
-  const countText =
-    frameCount > 1 ? `${frameCount} frames` : `${request.passes} passes`;
-  // A second line would take its height from the controls.
+  const {passes, estimatedSec, pixelCost} = useEstimate(request);
+  // The row above the footer of a clip already names its file.
   const summaryParts = [
-    describeFile(request),
-    !isTextEnlarged && countText,
+    request.outputType === 'clip'
+      ? `${planOutput(request).frameCount} frames`
+      : describeFile(request),
+    `${passes} passes`,
     estimatedSec && formatEstimate(estimatedSec),
   ];
   return (
@@ -41,7 +34,7 @@ export default function ExportFooter({request, ...buttonProps}) {
         variant="primary"
         onPress={() =>
           navigation.navigate('Result', {
-            request: measuredRequest,
+            request: {...request, pixelCost},
             estimatedSec,
           })
         }

@@ -5,6 +5,11 @@ import {useLiveRender} from '../../hooks';
 import {cardStyles, LiveImage, RenderFailure} from '..';
 import ImageBox from './ImageBox';
 
+const styles = StyleSheet.create({
+  // Also covers the border of the frame.
+  failure: {...StyleSheet.absoluteFill, margin: -1},
+});
+
 /**
  * A live render of `project` in a frame of `width` × `height` points, under `children`. A failure
  * fills the parent, because a narrow frame has no room for it.
@@ -31,7 +36,7 @@ export default function FramedImage({
         {children}
       </ImageBox>
       {status.phase === 'failed' && (
-        <View style={[cardStyles.image, StyleSheet.absoluteFill]}>
+        <View style={[cardStyles.image, styles.failure]}>
           <RenderFailure onRetry={retryRender} />
         </View>
       )}

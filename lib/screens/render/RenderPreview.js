@@ -47,7 +47,10 @@ function getLayout(imageSize, {width, height}) {
         hasHint: false,
       }
     : {
-        content: {width: above.width, height: above.height + TOOLBAR_EXTENT},
+        content: {
+          width: above.width,
+          height: Math.max(above.height + TOOLBAR_EXTENT, height / 2),
+        },
         toolbar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
         hasHint: true,
       };

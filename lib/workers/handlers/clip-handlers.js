@@ -1,5 +1,6 @@
 import {createDitherer} from '../../formats/dither';
 import {createGifPalette, encodeGifFrame} from '../../formats/gif';
+import {measureMotion} from '../../project/clip/measure-motion';
 
 let cachedDitherer = null;
 
@@ -11,8 +12,10 @@ function getDitherer(palette) {
   return cachedDitherer.ditherFrame;
 }
 
-/** Worker requests that encode a GIF. They keep only a cache, so any worker can answer each. */
+/** Worker requests for clips. They keep only a cache, so any worker can answer each. */
 export default {
+  measureMotion: ({project, change}) => measureMotion(project, change),
+
   createGifPalette: ({samples, background}) => ({
     palette: createGifPalette(samples, background),
   }),

@@ -1,8 +1,8 @@
-import {createClipEncoder} from '../../lib/exporter/clip-encoder';
+import {createClipEncoder} from './clip-encoder';
 
 const discardOutput = async () => {};
 
-/** Encodes a GIF but writes no file. MP4 frames are discarded, because Node has no H.264 encoder. */
+/** For timing a clip: encodes a GIF but writes no file, and discards the frames of an MP4. */
 export const discardingClipEncoder = createClipEncoder({
   fileSystem: {writeBytes: discardOutput, appendBytes: discardOutput},
   mp4Encoder: {

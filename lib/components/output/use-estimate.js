@@ -1,0 +1,71 @@
+import {useCallback, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import {waitForDuration} from '../../cancellation';
+import {
+  compensatePasses,
+  measureOutputSpeed,
+} from '../../exporter/measure-output';
+import {planOutput} from '../../exporter/output-plan';
+import {useIsScreenVisible, useJob, useServices} from '../../hooks';
+import {estimateDuration} from '../../renderer/measure-render-speed';
+import {describeFile} from './output-text';
+
+/** A slider drag measures nothing until it rests this long. */
+const PASSES_DELAY_MS = 100;
+
+/** The trial render holds the workers, so the preview gets this long to draw first. */
+const TRIAL_DELAY_MS = 600;
+
+/**
+ * Measures the speed again only for another size or file format.
+ * @param {import('../../exporter/output-plan').RenderRequest} request A memoized request.
+ * @returns {{passes: number, estimatedSec?: number, pixelCost?: number}} The passes that the job will
+ *   take. The other fields are missing until they are measured, and after a failure.
+ */
+export function useEstimate(request) {
+  const services = useServices();
+  const isVisible = useIsScreenVisible();
+  const [passMultiplier, setPassMultiplier] = useState(1);
+  useJob(
+    useCallback(
+      async (signal) => {
+        await waitForDuration(PASSES_DELAY_MS, signal);
+        const {passes} = await compensatePasses(
+          services.renderer,
+          request,
+          signal,
+        );
+        setPassMultiplier(passes / request.passes);
+      },
+      [request, services],
+    ),
+    isVisible,
+  );
+
+  const measureSpeed = useLatestCallback((signal) =>
+    measureOutputSpeed(services, request, signal),
+  );
+  const fileKey = describeFile(request);
+  const [speedsByFile, setSpeedsByFile] = useState({});
+  const speed = speedsByFile[fileKey];
+  useJob(
+    useCallback(
+      async (signal) => {
+        await waitForDuration(TRIAL_DELAY_MS, signal);
+        const measuredSpeed = await measureSpeed(signal);
+        setSpeedsByFile((speeds) => ({...speeds, [fileKey]: measuredSpeed}));
+      },
+      [fileKey, measureSpeed],
+    ),
+    isVisible && !speed,
+  );
+
+  const passes = Math.round(request.passes * passMultiplier);
+  const {workload} = planOutput({...request, passes});
+  return {
+    passes,
+    estimatedSec: speed && estimateDuration(workload, speed) / 1000,
+    pixelCost: speed && speed.pixelMs / speed.sampleMs,
+  };
+}
