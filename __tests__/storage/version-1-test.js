@@ -12,6 +12,12 @@ import {
 } from '../../test/drivers/version-1';
 import {createTestServices} from '../../test/fakes/services';
 
+/** Version 2 names the bend `pre_blur` by its formula and its phase. */
+const renamePreBlur = (_, value) =>
+  value?.type === 'pre_blur'
+    ? {...value, type: 'gaussian_blur', phase: 'pre'}
+    : value;
+
 const readDocument = (name) =>
   JSON.parse(
     Buffer.from(readVersion1Fixture(`documents/${name}.json`)),
