@@ -83,7 +83,11 @@ export const storeEditedProject =
  *   can have a numbered name.
  */
 export function getProjectKey({id, name, thumbnailPath, clip, ...fields}) {
-  return JSON.stringify([getNameStem(name), fields]);
+  // A field that a migration adds has another index once the project has been stored.
+  const values = Object.keys(fields)
+    .sort()
+    .map((key) => fields[key]);
+  return JSON.stringify([getNameStem(name), values]);
 }
 
 /** Reserves and returns the name under which `addProjects` stores each of `templates`. */
