@@ -159,6 +159,22 @@ describe('the attributes of an export', () => {
     }
   });
 
+  it.each(['iterated', 'plotted'])(
+    'restore the mirror angle of %s symmetry',
+    async (symmetryMode) => {
+      const fields = {
+        symmetry: 3,
+        symmetryMode,
+        isMirrored: true,
+        mirrorAngle: 25,
+      };
+
+      const {project} = await reimportAttributes(buildProject(fields));
+
+      expect(project).toMatchObject(fields);
+    },
+  );
+
   it('keep a Lens that only resembles exported symmetry', async () => {
     const lens = createLens({
       bend: {...createBend('cpow'), params: {r: 3, i: 0, power: 3}},

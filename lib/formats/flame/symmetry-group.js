@@ -5,7 +5,7 @@ import {createLinearBend} from './merge-bends';
 
 /** @typedef {import('../../math/affine').Affine} Affine */
 
-/** @typedef {{symmetry: number, isMirrored: boolean}} SymmetryGroup */
+/** @typedef {{symmetry: number, isMirrored: boolean, mirrorAngle?: number}} SymmetryGroup */
 
 /**
  * A flam3 transform: a Move without an id, whose values may exceed `LIMITS`. `chaos` holds its
@@ -16,6 +16,9 @@ import {createLinearBend} from './merge-bends';
 
 /** The attribute of `<flame>` that names the symmetry which its transforms express. */
 export const SYMMETRY_ATTRIBUTE = 'filigree_symmetry';
+
+/** The attribute of `<flame>` that holds the `mirrorAngle` of that symmetry. */
+export const MIRROR_ANGLE_ATTRIBUTE = 'filigree_mirror_angle';
 
 /**
  * @param {SymmetryGroup & {symmetryMode: string}} project

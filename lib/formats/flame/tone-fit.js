@@ -1,98 +1,97 @@
-import {sampleImage} from '../../engine/frame-render';
-import {clampToRange, roundToDecimals} from '../../math/scalar';
+import {clampToRange} from '../../math/scalar';
 
-const SAMPLE_COUNT = 16384;
-const IMAGE_SIZE = 64;
-const GAMMA_STEP = 0.1;
-
-/** An alpha that saturates all but the darkest colors. */
-const MAX_ALPHA = 10;
-
-/** Each error is divided by the target alpha plus this, so the error of a large alpha is relative. */
-const ALPHA_ERROR_FLOOR = 0.5;
+/** @typedef {import('../color-table').Rgb} Rgb */
 
 /**
- * The pixel counts of a short render. Tone settings convert to and from flam3's only for a given
- * image, because only our tone mapping divides by the peak.
- * @typedef {object} CountDistribution
- * @property {{count: number, pixelCount: number}[]} groups Empty if no sample lands in the view.
- * @property {import('../../engine/exposure').Exposure} exposure
- * @property {number} densityScale Converts a count to a fraction of all samples in a unit of world area.
+ * Both tone mappers have the form alpha = gain · intensity ^ exponent.
+ * @typedef {object} ToneCurve
+ * @property {number} gain
+ * @property {number} exponent
+ * @property {number} colorSetting The value of one more setting from 0 to 2, neutral at 1.
  */
 
-/** Groups the nonzero pixels of `sums` by the octave of their count. */
-function groupPixelCounts(sums) {
-  const octaves = [];
-  for (let pixelIndex = 0; pixelIndex < IMAGE_SIZE ** 2; pixelIndex++) {
-    const count = sums[4 * pixelIndex + 3];
-    if (count > 0) {
-      const octaveIndex = Math.floor(Math.log2(count));
-      octaves[octaveIndex] ??= {countSum: 0, pixelCount: 0};
-      octaves[octaveIndex].countSum += count;
-      octaves[octaveIndex].pixelCount++;
+/** The search runs over log₂ of the alpha at the mean intensity, log₂ `exponent` and `colorSetting`. */
+const SEARCH_START = [-1, -1, 1];
+const SEARCH_RANGES = [
+  {min: -10, max: 5},
+  {min: -3.3, max: 1},
+  {min: 0, max: 2},
+];
+const STEP_SIZES = [1 / 2, 1 / 4, 1 / 8, 1 / 16, 1 / 32];
+
+/** The error that a `colorSetting` of 0 or 2 must save, so that it stays neutral without cause. */
+const COLOR_SETTING_COST = 1;
+
+/** Walks from `SEARCH_START` along one axis at a time, in ever smaller steps. */
+function findMinimum(computeCost) {
+  let best = {point: SEARCH_START, cost: computeCost(SEARCH_START)};
+  const tryStep = (axis, step) => {
+    const point = best.point.map((value, index) =>
+      index === axis ? clampToRange(value + step, SEARCH_RANGES[axis]) : value,
+    );
+    const cost = computeCost(point);
+    const isBetter = cost < best.cost;
+    best = isBetter ? {point, cost} : best;
+    return isBetter;
+  };
+  for (const stepSize of STEP_SIZES) {
+    let hasMoved = true;
+    while (hasMoved) {
+      hasMoved = SEARCH_START.map(
+        (_, axis) => tryStep(axis, stepSize) || tryStep(axis, -stepSize),
+      ).includes(true);
     }
   }
-  return octaves.filter(Boolean).map(({countSum, pixelCount}) => ({
-    count: countSum / pixelCount,
-    pixelCount,
-  }));
+  return best.point;
 }
 
 /**
- * @param {import('../../project/types').Project} project
- * @returns {CountDistribution}
+ * Finds the settings with which one tone mapper comes closest to the pixels of the other.
+ * @template Settings
+ * @param {import('./pixel-groups').PixelGroup[]} groups Must not be empty.
+ * @param {Rgb[]} targetPixels One for each group.
+ * @param {object} toneMapper
+ * @param {(group: import('./pixel-groups').PixelGroup) => number} toneMapper.getIntensity
+ * @param {(curve: ToneCurve) => Settings} toneMapper.createSettings
+ * @param {(settings: Settings) => Rgb[]} toneMapper.renderGroups
+ * @returns {{settings: Settings, error: number}} `error` is the root mean square over the image, in
+ *   RGB units.
  */
-export function measureCountDistribution(project) {
-  const {sums, sampleCount, exposure} = sampleImage(project, {
-    width: IMAGE_SIZE,
-    height: IMAGE_SIZE,
-    sampleCount: SAMPLE_COUNT,
-  });
-  const pixelArea = (2 / (project.camera.zoom * IMAGE_SIZE)) ** 2;
-  return {
-    groups: groupPixelCounts(sums),
-    exposure,
-    densityScale: 1 / (sampleCount * pixelArea),
+export function fitTone(
+  groups,
+  targetPixels,
+  {getIntensity, createSettings, renderGroups},
+) {
+  const sumOverArea = (getValue) =>
+    groups.reduce(
+      (sum, group, index) => sum + group.areaFraction * getValue(group, index),
+      0,
+    );
+  const meanIntensity = sumOverArea(getIntensity) / sumOverArea(() => 1);
+  const convertToSettings = ([logAlpha, logExponent, colorSetting]) => {
+    const exponent = 2 ** logExponent;
+    return createSettings({
+      gain: 2 ** logAlpha / meanIntensity ** exponent,
+      exponent,
+      colorSetting,
+    });
   };
-}
-
-/** Solves for the brightness with the least squared error at `gamma`. */
-function fitBrightness(levels, gamma, brightnessRange) {
-  const sumLevels = (getTerm) =>
-    levels.reduce((sum, {intensity, targetAlpha, pixelCount}) => {
-      const target = Math.min(MAX_ALPHA, targetAlpha);
-      const weight = pixelCount / (ALPHA_ERROR_FLOOR + target) ** 2;
-      return sum + weight * getTerm(intensity ** (1 / gamma), target);
-    }, 0);
-  const idealGain =
-    sumLevels((alpha, target) => alpha * target) /
-    sumLevels((alpha) => alpha ** 2);
-  const brightness = roundToDecimals(
-    clampToRange(idealGain ** gamma, brightnessRange),
-    2,
-  );
-  const gain = brightness ** (1 / gamma);
-  return {
-    brightness,
-    gamma,
-    error: sumLevels((alpha, target) => (gain * alpha - target) ** 2),
+  const measureError = (settings) => {
+    const pixels = renderGroups(settings);
+    const getSquaredDistance = (_, index) =>
+      pixels[index].reduce(
+        (sum, value, channel) =>
+          sum + (value - targetPixels[index][channel]) ** 2,
+        0,
+      );
+    return Math.sqrt(sumOverArea(getSquaredDistance) / 3);
   };
-}
-
-/**
- * Fits (intensity · brightness) ^ (1 / gamma) to the `targetAlpha` of each level.
- * @param {{intensity: number, targetAlpha: number, pixelCount: number}[]} levels Must not be empty.
- * @param {Record<'brightness' | 'gamma', {min: number, max: number}>} limits
- * @returns {{brightness: number, gamma: number}}
- */
-export function fitTone(levels, limits) {
-  const {min, max} = limits.gamma;
-  const gammas = Array.from(
-    {length: Math.round((max - min) / GAMMA_STEP) + 1},
-    (_, index) => roundToDecimals(min + index * GAMMA_STEP, 1),
+  const settings = convertToSettings(
+    findMinimum(
+      (point) =>
+        measureError(convertToSettings(point)) +
+        COLOR_SETTING_COST * Math.abs(point[2] - 1),
+    ),
   );
-  const {brightness, gamma} = gammas
-    .map((candidate) => fitBrightness(levels, candidate, limits.brightness))
-    .reduce((best, fit) => (fit.error < best.error ? fit : best));
-  return {brightness, gamma};
+  return {settings, error: measureError(settings)};
 }

@@ -1,21 +1,34 @@
 import tinycolor from 'tinycolor2';
 
-import {createProjectColorTable, PALETTE_SIZE} from '../../../engine/palette';
+import {PALETTE_SIZE} from '../../../engine/palette';
 import {isIdentityAffine} from '../../../math/affine';
 import {embedProject} from '../embedded-project';
 import {OPACITY_EXPONENT} from '../flam3-model';
-import {formatSymmetry, SYMMETRY_ATTRIBUTE} from '../symmetry-group';
+import {convertToRgb} from '../pixel-groups';
+import {
+  formatSymmetry,
+  MIRROR_ANGLE_ATTRIBUTE,
+  SYMMETRY_ATTRIBUTE,
+} from '../symmetry-group';
 import {createWarningLog} from '../warning-log';
 import {createXforms} from './create-xforms';
 import {createElement, formatFlame} from './flame-xml';
-import {matchFlameTone} from './match-flame-tone';
+import {createFlameColors, matchFlameTone} from './match-flame-tone';
 import {createVariationAttributes} from './variation-attributes';
+import {EXPORT_WARNINGS} from './warnings';
 
 const DEFAULT_SIZE = {width: 1080, height: 1080};
 const SAMPLES_PER_PIXEL = 200;
 
 /** Eight colors, which is the line length that Apophysis writes. */
 const PALETTE_LINE_PATTERN = /.{48}/g;
+
+/** A predicate for each effect that other editors lack. The keys appear in the warning. */
+const FINISHING_EFFECTS = {
+  Glow: ({bloom}) => bloom > 0,
+  Vignette: ({vignette}) => vignette > 0,
+  Ink: ({blendMode}) => blendMode === 'subtractive',
+};
 
 const listCoefficients = ({a, b, c, d, e, f}) => [a, d, b, e, c, f];
 
@@ -50,8 +63,8 @@ function createFinalXformElement(xform, addWarning) {
 }
 
 function createPaletteElement(project) {
-  const hexLines = createProjectColorTable(project)
-    .map((color) => tinycolor(color).toHex().toUpperCase())
+  const hexLines = createFlameColors(project)
+    .map(([r, g, b]) => tinycolor({r, g, b}).toHex().toUpperCase())
     .join('')
     .replace(PALETTE_LINE_PATTERN, '    $&\n');
   return createElement(
@@ -63,7 +76,6 @@ function createPaletteElement(project) {
 
 function createFlameAttributes(project, {width, height}, plottedFraction) {
   const {cx, cy, zoom, rotation} = project.camera;
-  const {r, g, b} = tinycolor(project.background).toRgb();
   return {
     name: project.name,
     version: 'Filigree',
@@ -72,11 +84,12 @@ function createFlameAttributes(project, {width, height}, plottedFraction) {
     scale: (zoom * Math.min(width, height)) / 2,
     rotate: rotation,
     quality: SAMPLES_PER_PIXEL,
-    background: [r / 255, g / 255, b / 255],
+    background: convertToRgb(project.background).map((value) => value / 255),
     ...matchFlameTone(project, plottedFraction),
     vibrancy: 1,
     estimator_radius: 0,
     [SYMMETRY_ATTRIBUTE]: formatSymmetry(project),
+    ...(project.isMirrored && {[MIRROR_ANGLE_ATTRIBUTE]: project.mirrorAngle}),
   };
 }
 
@@ -93,6 +106,9 @@ export function serializeFlame(project, size = DEFAULT_SIZE) {
     project,
     addWarning,
   );
+  Object.entries(FINISHING_EFFECTS)
+    .filter(([, isUsed]) => isUsed(project))
+    .forEach(([label]) => addWarning(EXPORT_WARNINGS.omittedEffect, label));
   const flame = {
     ...createElement(
       'flame',

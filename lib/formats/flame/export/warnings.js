@@ -2,7 +2,7 @@
 export const EXPORT_WARNINGS = {
   replacedBend: (bendLabels) => ({
     title: 'A bend was changed',
-    message: `Flame files have nothing like ${bendLabels}. It became linear, so the picture will look different.`,
+    message: `Other editors have nothing like ${bendLabels}. They get Linear instead, so their picture will look different.`,
   }),
   pluginBend: (bendLabels) => ({
     title: 'A bend isn’t in every editor',
@@ -15,6 +15,10 @@ export const EXPORT_WARNINGS = {
   repeatedBend: (bendLabels) => ({
     title: 'A repeated bend was left out',
     message: `A flame file holds each bend once per Move, so repeats of ${bendLabels} were left out. The picture may look different.`,
+  }),
+  omittedEffect: (labels) => ({
+    title: 'Some effects show only in Filigree',
+    message: `Other editors will draw the piece without ${labels}.`,
   }),
   lensOrder: () => ({
     title: 'The copies go through the Lens',

@@ -8,8 +8,8 @@ import {convertMoves} from './convert-moves';
 import {convertPalette} from './convert-palette';
 import {createFlameSource} from './flame-source';
 import {foldRotatingLens} from './fold-symmetry';
-import {matchTone} from './match-tone';
-import {readBackground, readTone} from './read-tone';
+import {convertBackground, matchTone} from './match-tone';
+import {readTone} from './read-tone';
 import {reportFlameFeatures} from './unsupported-features';
 
 /**
@@ -45,10 +45,10 @@ export function convertFlame(flame, name) {
     ...symmetryFields,
     ...convertCamera(source.reader, lens),
     ...(palette && {palette}),
-    background: readBackground(source.reader),
+    background: convertBackground(tone),
   });
   return {
-    project: {...project, ...matchTone(project, tone)},
+    project: {...project, ...matchTone(project, tone, addWarning)},
     warnings: getWarnings(),
   };
 }

@@ -4,6 +4,7 @@ import {getTransitionProbabilities} from '../../../engine/transitions';
 import {createRandom} from '../../../math/random';
 import {clampToRange, interpolateLinear} from '../../../math/scalar';
 import {fitStops} from '../../fit-stops';
+import {adjustPaletteColor} from './match-tone';
 import {readColors} from './read-colors';
 import {IMPORT_WARNINGS} from './warnings';
 
@@ -48,13 +49,6 @@ function countColorUsage(moves) {
   return counts;
 }
 
-/** Below a vibrancy of 1, flam3 applies gamma to each channel too, which pales the color. */
-function applyVibrancy(color, {vibrancy, gamma}) {
-  return color.map((value) =>
-    interpolateLinear(255 * (value / 255) ** (1 / gamma), value, vibrancy),
-  );
-}
-
 function measureMeanError(stops, colors, weights) {
   let errorSum = 0;
   let weightSum = 0;
@@ -84,7 +78,7 @@ function reportMissingColors({reader, getChildren, addWarning}) {
  * @param {string} options.name
  * @param {import('../../../project/types').Move[]} options.moves
  * @param {import('./convert-lens').ColorMap} options.finalColorMap
- * @param {import('./read-tone').FlameTone} options.tone
+ * @param {import('./read-tone').FlameAppearance} options.tone
  * @returns {import('../../../project/types').Palette | null} `null` if the flame has no colors.
  */
 export function convertPalette(source, {name, moves, finalColorMap, tone}) {
@@ -95,7 +89,7 @@ export function convertPalette(source, {name, moves, finalColorMap, tone}) {
   }
   const colors = flameColors.map((_, index) => {
     const position = applyColorMap((index + 0.5) / PALETTE_SIZE, finalColorMap);
-    return applyVibrancy(flameColors[getPaletteIndex(position)], tone);
+    return adjustPaletteColor(flameColors[getPaletteIndex(position)], tone);
   });
   const weights = countColorUsage(moves);
   const stops = fitStops(colors, weights);

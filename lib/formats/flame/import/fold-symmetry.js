@@ -7,6 +7,7 @@ import {
   createXaosCopies,
   formatSymmetry,
   getGroupSize,
+  MIRROR_ANGLE_ATTRIBUTE,
   SYMMETRY_ATTRIBUTE,
 } from '../symmetry-group';
 import {areXformListsEqual} from './compare-xforms';
@@ -33,9 +34,10 @@ const SYMMETRIES = Array.from(
 /** Release 1.0.0 wrote no `SYMMETRY_ATTRIBUTE`, and other editors drop it when they save. */
 function listCandidates(reader) {
   const text = reader.getText(SYMMETRY_ATTRIBUTE);
+  const mirrorAngle = reader.getNumber(MIRROR_ANGLE_ATTRIBUTE);
   return SYMMETRIES.filter(
     (symmetry) => !text || formatSymmetry(symmetry) === text,
-  );
+  ).map((symmetry) => ({...symmetry, mirrorAngle}));
 }
 
 /** The inverse of `createSymmetricCopies`, or `null` if `xforms` are not its result. */

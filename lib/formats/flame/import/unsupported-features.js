@@ -7,15 +7,6 @@ const FLAME_3D_PATTERN =
   /^(cam_(pitch|yaw|roll|persp|perspective|dof|pos_[xyz]|zdimish)|sld_render_enabled)$/;
 const AFFINE_3D_NAMES = ['yzcoefs', 'yzpost', 'zxcoefs', 'zxpost'];
 
-/** The values per control point in each curve attribute: x, y and, in Apophysis, a weight. */
-const CURVE_STRIDES = {
-  curves: 3,
-  overall_curve: 2,
-  red_curve: 2,
-  green_curve: 2,
-  blue_curve: 2,
-};
-
 /** Whether an attribute whose name matches `pattern` has a value other than `neutralValue`. */
 function hasActiveNumber(reader, pattern, neutralValue = 0) {
   return reader.names.some(
@@ -28,16 +19,6 @@ function hasActiveMode(reader, name, neutralModes) {
   return mode !== undefined && !neutralModes.includes(mode);
 }
 
-/** A neutral curve has x = y. Comparing the text keeps an invalid number from failing the flame. */
-function hasColorCurves(reader) {
-  return Object.entries(CURVE_STRIDES).some(([name, stride]) => {
-    const values = reader.getText(name)?.split(/\s+/) ?? [];
-    return values.some(
-      (value, index) => index % stride === 1 && value !== values[index - 1],
-    );
-  });
-}
-
 function hasBackgroundGradient(reader) {
   const colors = ['ul', 'ur', 'll', 'lr', 'cc']
     .map((corner) => reader.getText(`background_${corner}`))
@@ -47,10 +28,6 @@ function hasBackgroundGradient(reader) {
 
 /** A predicate for each feature that a project cannot hold. The keys appear in the warning. */
 const FLAME_FEATURES = {
-  'color curves': hasColorCurves,
-  'color balance': (reader) =>
-    hasActiveNumber(reader, /^balancing_(red|green|blue)$/, 1),
-  saturation: (reader) => hasActiveNumber(reader, /^saturation$/, 1),
   'a channel mixer': (reader) => hasActiveMode(reader, 'mixer_mode', ['OFF']),
   'background gradients': hasBackgroundGradient,
   'background images': (reader) => reader.names.includes('background_image'),

@@ -52,6 +52,11 @@ export const IMPORT_WARNINGS = {
     message:
       'The original’s symmetry takes more Moves than a piece holds. The shape is the same, but some copies may be brighter or dimmer.',
   }),
+  approximateTone: () => ({
+    title: 'The light isn’t an exact match',
+    message:
+      'The original’s color curves or exposure go beyond what Filigree’s Light controls can do, so the colors may look different.',
+  }),
   libraryPalette: (number) => ({
     title: 'The colors were replaced',
     message: `The file only points to palette number ${number} in another app’s library, so Filigree used a palette of its own.`,
