@@ -62,19 +62,6 @@ export function getTotalWeight(moves) {
 }
 
 /**
- * @param {import('../project/types').Move[]} moves
- * @param {import('../math/random').Random} random
- * @returns {import('../project/types').Move} Each with a probability in proportion to its weight.
- */
-export function pickRandomMove(moves, random) {
-  let remainingWeight = random() * getTotalWeight(moves);
-  return moves.find((move) => {
-    remainingWeight -= move.weight;
-    return remainingWeight <= 0;
-  });
-}
-
-/**
  * @param {number} length
  * @returns {PointBuffer}
  */

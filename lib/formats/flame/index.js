@@ -1,4 +1,3 @@
 export {serializeFlame} from './export/serialize-flame';
 export {readFlameName} from './import/flame-source';
 export {isFlameText, readFlameElements} from './import/read-elements';
-export {createFileWarnings} from './import/warnings';

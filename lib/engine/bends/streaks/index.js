@@ -1,5 +1,6 @@
 import arch from './arch';
 import blade from './blade';
+import blurLinear from './blur-linear';
 import blurZoom from './blur-zoom';
 import conic from './conic';
 import cross from './cross';
@@ -15,6 +16,7 @@ export default {
   label: 'Rays and streaks',
   bends: [
     blurZoom,
+    blurLinear,
     radialBlur,
     rays,
     blade,

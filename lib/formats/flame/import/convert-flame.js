@@ -37,16 +37,20 @@ export function convertFlame(flame, name) {
     source.reader,
   );
   const tone = readTone(source.reader);
-  const palette = convertPalette(source, {name, moves, finalColorMap, tone});
   reportFlameFeatures(source.reader, addWarning);
-  const project = createProject({
+  const baseProject = createProject({
     name,
     moves,
     ...symmetryFields,
     ...convertCamera(source.reader, lens),
-    ...(palette && {palette}),
     background: convertBackground(tone),
   });
+  const palette = convertPalette(source, {
+    project: baseProject,
+    finalColorMap,
+    tone,
+  });
+  const project = {...baseProject, palette};
   return {
     project: {...project, ...matchTone(project, tone, addWarning)},
     warnings: getWarnings(),

@@ -1,5 +1,4 @@
 import {LIMITS} from '../../../project/limits';
-import {createWarningLog, quoteName} from '../warning-log';
 
 /** @type {Record<string, import('../warning-log').WarningTemplate>} */
 export const IMPORT_WARNINGS = {
@@ -70,28 +69,4 @@ export const IMPORT_WARNINGS = {
     title: 'The palette was smoothed',
     message: `The original palette has more stripes than ${LIMITS.stopCount.max} stops can hold, so the colors may look softer.`,
   }),
-  corruptFlame: (names) => ({
-    title: 'Part of this file can’t be opened',
-    message: `Left out because of damage: ${names}. This piece isn’t affected.`,
-  }),
-  truncatedFile: () => ({
-    title: 'This file ends early',
-    message:
-      'It may not have finished copying, so later pieces may be missing. This piece isn’t affected.',
-  }),
 };
-
-/**
- * @param {{corruptNames: string[], isTruncated: boolean}} corruption
- * @returns {import('../../../project/types').Warning[]} The warnings about a file as a whole.
- */
-export function createFileWarnings({corruptNames, isTruncated}) {
-  const {addWarning, getWarnings} = createWarningLog();
-  corruptNames.forEach((name) =>
-    addWarning(IMPORT_WARNINGS.corruptFlame, quoteName(name)),
-  );
-  if (isTruncated) {
-    addWarning(IMPORT_WARNINGS.truncatedFile);
-  }
-  return getWarnings();
-}
