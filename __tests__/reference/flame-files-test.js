@@ -32,6 +32,16 @@ const ASYMMETRIC_MOVES = [
   }),
 ];
 
+/** The second Move never repeats, and the third rarely follows the first. */
+const XAOS_MOVES = ASYMMETRIC_MOVES.map((move, index) => ({
+  ...move,
+  transitionWeights: [
+    {'move-1': 3, 'move-3': 0.1},
+    {'move-2': 0},
+    {'move-1': 0},
+  ][index],
+}));
+
 async function compareWithFlam3(project, flameText, settings) {
   const expectedFrame = renderWithFlam3(flameText, settings);
   const {width, height} = expectedFrame;
@@ -71,6 +81,11 @@ describe('flam3 draws the image of an exported project', () => {
 
   it.each([
     ['a concentrated picture', {camera: {cx: 0, cy: 0, zoom: 0.2}}],
+    ['contrast and saturation', {contrast: 1.5, saturation: 0.4}],
+    [
+      'a shifted, repeated and rotated palette',
+      {paletteShift: 0.3, paletteRepeat: 2, paletteHue: 90},
+    ],
     ['a high gamma', {gamma: 4, brightness: 0.5}],
     [
       'symmetric copies',
@@ -83,6 +98,18 @@ describe('flam3 draws the image of an exported project', () => {
   });
 
   it.each([
+    ['xaos', {moves: XAOS_MOVES}],
+    ['xaos and iterated symmetry', {moves: XAOS_MOVES, symmetry: 3}],
+    [
+      'xaos and mirrored plotted symmetry',
+      {
+        moves: XAOS_MOVES,
+        symmetry: 2,
+        symmetryMode: 'plotted',
+        isMirrored: true,
+        mirrorAngle: 20,
+      },
+    ],
     ['iterated symmetry', {symmetry: 5}],
     ['mirrored iterated symmetry', {symmetry: 3, isMirrored: true}],
     [
@@ -121,11 +148,26 @@ describe('flam3 draws the image of an exported project', () => {
   });
 });
 
+it('does not match the image of a flame with xaos without its transition weights', async () => {
+  const {text} = serializeFlame(buildProject({moves: XAOS_MOVES}), SIZE);
+
+  const {correlation} = await compareWithFlam3(
+    buildProject({moves: ASYMMETRIC_MOVES}),
+    text,
+    {qs: 0.4},
+  );
+
+  expect(correlation).toBeLessThan(MIN_CORRELATION);
+});
+
 describe('an imported flame looks as it does in flam3', () => {
   it.each([
     ['apophysis-pack.flame', 0],
     ['apophysis-pack.flame', 1],
     ['sheep.flam3', 0],
+    ['xaos.flame', 0],
+    ['low-gamma.flame', 0],
+    ['highlight-power.flame', 0],
   ])('%s, flame %d', async (fileName, index) => {
     const flameText =
       readFixtureText(fileName).match(/<flame .*?<\/flame>/gs)[index];

@@ -8,6 +8,7 @@ import {CHANNEL_RANGE} from './color-table';
 
 /** A segment whose colors are all this close, in RGB units, needs no further stop. */
 const DISTANCE_TOLERANCE = 2;
+const CANDIDATE_STOP_COUNT = 3 * LIMITS.stopCount.max;
 const REFINEMENT_PASS_COUNT = 3;
 const POSITION_DECIMAL_COUNT = 6;
 const CHANNELS = [0, 1, 2];
@@ -41,10 +42,35 @@ function measureSegment(colors, weights, start, end) {
     : {...segment, error: 0};
 }
 
-/** Splits the segment with the largest error at its farthest color, up to the stop limit. */
+/** Joins the two adjacent segments that lose the least by it, until the stops are within the limit. */
+function mergeSegments(colors, weights, segments) {
+  const measureMerge = (index) => {
+    const [first, second] = segments.slice(index, index + 2);
+    if (!second) {
+      return {cost: Infinity};
+    }
+    const segment = measureSegment(colors, weights, first.start, second.end);
+    return {segment, cost: segment.error - first.error - second.error};
+  };
+  const merges = segments.map((_, index) => measureMerge(index));
+  while (segments.length >= LIMITS.stopCount.max) {
+    const costs = merges.map(({cost}) => cost);
+    const index = costs.indexOf(Math.min(...costs));
+    segments.splice(index, 2, merges[index].segment);
+    merges.splice(index, 2, measureMerge(index));
+    if (index > 0) {
+      merges[index - 1] = measureMerge(index - 1);
+    }
+  }
+}
+
+/**
+ * Splits the segment with the largest error at its farthest color, up to `CANDIDATE_STOP_COUNT`, and
+ * then removes the least useful stops.
+ */
 function chooseStopIndexes(colors, weights) {
   const segments = [measureSegment(colors, weights, 0, colors.length - 1)];
-  while (segments.length + 1 < LIMITS.stopCount.max) {
+  while (segments.length + 1 < CANDIDATE_STOP_COUNT) {
     const errors = segments.map((segment) => segment.error);
     const worstIndex = errors.indexOf(Math.max(...errors));
     const {start, end, error, splitIndex} = segments[worstIndex];
@@ -58,6 +84,7 @@ function chooseStopIndexes(colors, weights) {
       measureSegment(colors, weights, splitIndex, end),
     );
   }
+  mergeSegments(colors, weights, segments);
   return [0, ...segments.map((segment) => segment.end)];
 }
 

@@ -43,6 +43,7 @@ import waves from './waves';
  * @property {string} name
  * @property {'flat' | 'similar'} [match] `flat`: the formulas are equal while z is 0. `similar`:
  *   they differ, so the import warns. By default they are always equal.
+ * @property {boolean} [createsDepth] As in `FlameMapping`.
  * @property {'pre' | 'post'} [phase] The phase that `name` implies.
  * @property {Record<string, number | string>} [params] For a parameter of the bend, its constant
  *   value or the name of the variation's parameter.

@@ -1,7 +1,10 @@
 import circlecrop from './circlecrop';
+import collideoscope from './collideoscope';
 import crop from './crop';
+import eclipse from './eclipse';
 import fan from './fan';
 import fan2 from './fan2';
+import mirror from './mirror';
 import separation from './separation';
 import split2 from './split2';
 import splits from './splits';
@@ -21,5 +24,8 @@ export default {
     wedgeSph,
     fan,
     fan2,
+    mirror,
+    eclipse,
+    collideoscope,
   ],
 };

@@ -8,6 +8,8 @@ import lazysusan from './lazysusan';
 import rings from './rings';
 import rings2 from './rings2';
 import spiral from './spiral';
+import spirograph from './spirograph';
+import taurus from './taurus';
 import unpolar from './unpolar';
 import whorl from './whorl';
 
@@ -27,5 +29,7 @@ export default {
     exponential,
     exp,
     unpolar,
+    spirograph,
+    taurus,
   ],
 };

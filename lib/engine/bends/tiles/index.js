@@ -9,6 +9,7 @@ import hypertile2 from './hypertile2';
 import modulus from './modulus';
 import rectangles from './rectangles';
 import stripes from './stripes';
+import waffle from './waffle';
 
 /** @type {import('..').BendGroup} */
 export default {
@@ -25,5 +26,6 @@ export default {
     cell,
     modulus,
     stripes,
+    waffle,
   ],
 };

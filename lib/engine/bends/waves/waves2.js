@@ -12,7 +12,21 @@ export default {
     {name: 'freqx', label: 'Ripples x', min: 0, max: 20, defaultValue: 5},
     {name: 'freqy', label: 'Ripples y', min: 0, max: 20, defaultValue: 5},
   ],
-  flame: {ignoredParams: ['freqz', 'scalez']},
+  flame: {
+    aliases: [
+      {
+        name: 'waves2_3D',
+        params: {
+          scalex: 'scale',
+          scaley: 'scale',
+          freqx: 'freq',
+          freqy: 'freq',
+        },
+        createsDepth: true,
+      },
+    ],
+    ignoredParams: ['freqz', 'scalez'],
+  },
   applyBend(input, output, start, end, {amount, params}) {
     const {sin} = Math;
     const {x: inputX, y: inputY} = input;

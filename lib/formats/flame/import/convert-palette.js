@@ -14,8 +14,11 @@ const GRID_SIZE = {width: 32, height: 32};
 /** The weight of a color that no sampled point has, where a cell with one point has 1. */
 const MIN_COLOR_WEIGHT = 0.5;
 
-/** A larger mean error of the cells' colors, in RGB units, adds a warning. */
-const MAX_SILENT_COLOR_ERROR = 30;
+/**
+ * A larger mean distance of the plotted colors, in RGB units, adds a warning. A pixel averages and
+ * dims its colors, so this is about 8 in each channel of the image.
+ */
+const MAX_SILENT_COLOR_ERROR = 40;
 
 function getPaletteIndex(position) {
   return clampToRange(Math.floor(position * PALETTE_SIZE), {
@@ -29,10 +32,10 @@ function applyColorMap(position, {colorIndex, colorSpeed}) {
 }
 
 /**
- * Returns the palette indices that a short run plots in each cell of the view. A cell's `weight`
- * grows as its brightness does, so a rare color that covers a wide area counts too.
+ * Returns how much each palette index contributes to the image of a short run. The points of a cell
+ * share its logarithmic brightness, so a rare color that covers a wide area counts too.
  */
-function sampleCells(project) {
+function measureColorUsage(project) {
   const {width, height} = GRID_SIZE;
   const viewAffine = createViewAffine(project.camera, GRID_SIZE);
   const cells = [];
@@ -44,38 +47,24 @@ function sampleCells(project) {
       cells[cellIndex].push(getPaletteIndex(point.colorIndex));
     }
   }
-  return cells
-    .filter(Boolean)
-    .map((indices) => ({indices, weight: Math.log2(1 + indices.length)}));
-}
-
-function sumColorWeights(cells) {
   const weights = new Array(PALETTE_SIZE).fill(MIN_COLOR_WEIGHT);
-  for (const {indices, weight} of cells) {
+  for (const indices of cells.filter(Boolean)) {
     indices.forEach((index) => {
-      weights[index] += weight / indices.length;
+      weights[index] += Math.log2(1 + indices.length) / indices.length;
     });
   }
   return weights;
 }
 
-/** A cell shows the mean of its colors, so stripes that mix within it are no loss. */
-function isVisiblySmoothed(stops, colors, cells) {
-  const differences = createColorTable(stops).map(({r, g, b}, index) =>
-    [r, g, b].map((value, channel) => value - colors[index][channel]),
-  );
-  const measureError = (indices) =>
-    Math.hypot(
-      ...differences[0].map((_, channel) =>
-        indices.reduce((sum, index) => sum + differences[index][channel], 0),
-      ),
-    ) / indices.length;
-  const excessError = cells.reduce(
-    (sum, {indices, weight}) =>
-      sum + weight * (measureError(indices) - MAX_SILENT_COLOR_ERROR),
-    0,
-  );
-  return excessError > 0;
+function measureMeanError(stops, colors, weights) {
+  let errorSum = 0;
+  let weightSum = 0;
+  createColorTable(stops).forEach(({r, g, b}, index) => {
+    const [red, green, blue] = colors[index];
+    errorSum += weights[index] * Math.hypot(r - red, g - green, b - blue);
+    weightSum += weights[index];
+  });
+  return errorSum / weightSum;
 }
 
 function reportMissingColors({reader, getChildren, addWarning}) {
@@ -108,9 +97,9 @@ export function convertPalette(source, {project, finalColorMap, tone}) {
     const position = applyColorMap((index + 0.5) / PALETTE_SIZE, finalColorMap);
     return adjustPaletteColor(flameColors[getPaletteIndex(position)], tone);
   });
-  const cells = sampleCells(project);
-  const stops = fitStops(colors, sumColorWeights(cells));
-  if (isVisiblySmoothed(stops, colors, cells)) {
+  const weights = measureColorUsage(project);
+  const stops = fitStops(colors, weights);
+  if (measureMeanError(stops, colors, weights) > MAX_SILENT_COLOR_ERROR) {
     source.addWarning(IMPORT_WARNINGS.smoothedPalette);
   }
   return {name: project.name, stops};
