@@ -14,7 +14,7 @@ export default {
       label: 'Hollow',
       min: 0,
       max: 10,
-      defaultValue: 3,
+      defaultValue: 1.2,
       flameDefault: 1,
     },
   ],
