@@ -48,6 +48,25 @@ it('starts the segments inside a view that is zoomed in on the first Move', () =
   expect(segments.map(({from}) => from.x >= 0.55)).toEqual(Array(5).fill(true));
 });
 
+describe('with transition weights that make two Moves alternate', () => {
+  // The Moves halve x and add 0.4 or −0.4, so the orbit alternates between ±0.8 / 3.
+  const project = buildProject({moveCount: 2});
+  project.moves[0].transitionWeights = {'move-1': 0};
+  project.moves[1].transitionWeights = {'move-2': 0};
+
+  it('picks the Moves of the orbit by them', () => {
+    const lengths = traceOrbit(project).orbitSegments.map(({from, to}) => Math.abs(to.x - from.x));
+
+    expect(lengths).toEqual(Array(5).fill(expect.closeTo(1.6 / 3)));
+  });
+
+  it('starts the segments of a Move at results of the other', () => {
+    const [segments] = traceOrbit(project).moveSegments;
+
+    expect(segments.map(({from}) => from.x)).toEqual(Array(5).fill(expect.closeTo(-0.8 / 3)));
+  });
+});
+
 describe('with plotted symmetry', () => {
   const project = buildDotProject({symmetry: 2, symmetryMode: 'plotted'});
 

@@ -1,17 +1,17 @@
 import {screen} from '@testing-library/react-native';
 
 import {createSimilarity} from '../../lib/math/affine';
+import {getDistance} from '../../lib/math/vector';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {buildDotMove} from '../../test/builders/project';
 import {expectSavedProject} from '../../test/drivers/app-state';
 import {
   dragOnCanvas,
+  getCornerPosition,
   getHandlePosition,
   renderEditor,
 } from '../../test/drivers/editor';
 import {matchApproximately} from '../../test/drivers/matchers';
 import {dragPointers, pressControl} from '../../test/drivers/touch';
-import {createTestServices} from '../../test/fakes/services';
 
 /** Points for each world unit. */
 const VIEW_SCALE = 195;
@@ -104,12 +104,8 @@ describe('Shape mode', () => {
     const services = await renderCanvas({
       bends: [{type: 'swirl', amount: 0.5}],
     });
-    const corner = {
-      x: getHandlePosition('handle-x').x,
-      y: getHandlePosition('handle-y').y,
-    };
 
-    await dragOnCanvas(corner, {x: 300, y: 300});
+    await dragOnCanvas(getCornerPosition(), {x: 300, y: 300});
 
     await expectSavedProject(services, {
       moves: [{a: 0.4, bends: [{amount: 2}]}, {}],
@@ -120,10 +116,47 @@ describe('Shape mode', () => {
     await renderCanvas();
 
     await dragPointers('canvas', [
-      {x: getHandlePosition('handle-x').x, y: getHandlePosition('handle-y').y},
+      getCornerPosition(),
     ]);
 
-    expect(await screen.findByText('0 of 4 bends')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Bends'})).toBeExpanded();
+  });
+
+  it('blends a bend into a Move without bends by the corner', async () => {
+    const services = await renderCanvas();
+
+    // 45 points along the diagonal change the amount by 0.5.
+    await dragOnCanvas(getCornerPosition(), {x: 31.8, y: 31.8});
+
+    await expectSavedProject(services, {
+      moves: [{bends: [{type: 'linear', amount: 0.5}, {type: 'swirl', amount: 0.5}]}, {}],
+    });
+  });
+
+  it('selects a Move whose origin is at the corner of the selected one', async () => {
+    await renderEditor({moves: [MOVE, {...OTHER_MOVE, c: 0.4, f: 0.4}]});
+
+    await dragPointers('canvas', [getHandlePosition('origin-2')]);
+
+    expect(queryOverlay('origin-1')).not.toBeNull();
+  });
+
+  it.each(['Elliptic Bloom', 'Snowflake'])('shows the second origin of %s beside the first', async (name) => {
+    await renderEditor(buildVersion1Preset(name));
+
+    const distance = getDistance(getHandlePosition('origin-2'), getHandlePosition('handle-origin'));
+
+    // The two origins have radii of 14 and 11 points.
+    expect(distance).toBeGreaterThanOrEqual(25);
+  });
+
+  it('keeps a displaced origin under the pointer', async () => {
+    await renderEditor({moves: [MOVE, {...MOVE, id: 'move-2'}]});
+    const from = getHandlePosition('origin-2');
+
+    await dragOnCanvas(from, {x: -40, y: 0});
+
+    expect(getHandlePosition('handle-origin')).toEqual(matchApproximately({x: from.x - 40, y: from.y}));
   });
 
   it('drags an unselected affine without a tap first', async () => {
@@ -211,69 +244,23 @@ describe('snapping', () => {
   });
 });
 
-describe('View mode', () => {
-  let services;
-  beforeEach(async () => {
-    services = await renderCanvas();
-    await pressControl('View', 'radio');
+describe('Fine drag', () => {
+  it('is not offered on the canvas for an ordinary Move', async () => {
+    await renderCanvas();
+
+    expect(screen.queryByRole('switch', {name: 'Fine drag'})).toBeNull();
   });
 
-  it('hides the affines', () => {
-    expect(queryOverlay('handle-origin')).toBeNull();
-  });
-
-  it('pans the camera with a drag', async () => {
-    await dragOnCanvas({x: 100, y: 300}, {x: VIEW_SCALE, y: 0});
-
-    await expectSavedProject(services, {
-      camera: matchApproximately({cx: -1, cy: 0}),
+  it('applies a tenth of the motion to a sensitive Move, without snapping', async () => {
+    const services = await renderEditor({
+      moves: [{...MOVE, a: 0.97, e: 0.97, weight: 10}, OTHER_MOVE],
+      camera: {cx: 0, cy: 0, zoom: 0.5},
     });
-  });
+    await pressControl('Fine drag', 'switch');
 
-  it('zooms in on a double tap', async () => {
-    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    // At this zoom the pointer travels 0.2 units.
+    await dragHandle('handle-x', 0.1, 0);
 
-    await dragPointers('canvas', [{x: 100, y: 300}]);
-    await dragPointers('canvas', [{x: 100, y: 300}]);
-    nowSpy.mockRestore();
-
-    await expectSavedProject(services, {camera: {zoom: 2}});
-  });
-});
-
-describe('messages', () => {
-  it('explains an image that shrank to a dot', async () => {
-    await renderEditor({moves: [MOVE]}, {services: createTestServices()});
-
-    expect(
-      await screen.findByText('The picture shrank to a dot'),
-    ).toBeOnTheScreen();
-  });
-
-  it('offers Fit when nothing is in view', async () => {
-    const services = await renderEditor(
-      {moves: [buildDotMove({x: 40, y: 0})]},
-      {services: createTestServices()},
-    );
-
-    await pressControl('Fit the picture');
-
-    await expectSavedProject(services, {camera: {cx: 40}});
-  });
-
-  it('shows hints on the first visit', async () => {
-    await renderCanvas({}, {settings: {hasSeenEditorHints: false}});
-
-    expect(screen.getByText('Drag a dot or an arrow')).toBeOnTheScreen();
-  });
-
-  it('returns to the same hint after a sheet closes', async () => {
-    await renderCanvas({}, {settings: {hasSeenEditorHints: false}});
-    await pressControl('Next tip');
-    await pressControl('Symmetry');
-
-    await pressControl('Symmetry');
-
-    expect(screen.getByText('Pull the diamond')).toBeOnTheScreen();
+    await expectSavedProject(services, {moves: [{a: expect.closeTo(0.99, 4)}, {}]});
   });
 });

@@ -52,6 +52,41 @@ describe('the overflow menu', () => {
     await expectSavedProject(services, {camera: {zoom: 100}});
   });
 
+  it('at most halves the zoom with a step of 1', async () => {
+    const services = await renderEditor({camera: {cx: 0, cy: 0, zoom: 0.85}}, {settings: {stepSize: 1}});
+    await pressControl('More');
+    await pressControl('Zoom and position');
+
+    await pressControl('Decrease Zoom');
+
+    await expectSavedProject(services, {camera: {zoom: 0.425}});
+  });
+
+  it('moves a rotated camera along the axes of the screen', async () => {
+    const services = await renderEditor({camera: {cx: 0, cy: 0, zoom: 1, rotation: -90}});
+    await pressControl('More');
+    await pressControl('Zoom and position');
+
+    await typeNumber('Left–right', '1');
+
+    await expectSavedProject(services, {camera: {cx: expect.closeTo(0), cy: 1}});
+  });
+
+  it('keeps a new name when it reverts', async () => {
+    const services = await renderEditor();
+    await pressControl('Moves');
+    await pressControl('Delete Move');
+    await pressControl('More');
+    await pressControl('Rename');
+    await enterText('Name', 'Night bloom');
+    await pressControl('Save');
+    await pressControl('More');
+
+    await pressControl('Revert to when opened');
+
+    await expectSavedProject(services, {name: 'Night bloom', moves: [{}, {}, {}]});
+  });
+
   it('reverts saved edits to when the project was opened', async () => {
     const services = await renderEditor();
     await pressControl('Symmetry');

@@ -32,6 +32,11 @@ export function getHandlePosition(testID) {
   return width ? {x: x + width / 2, y: y + width / 2} : {x: cx, y: cy};
 }
 
+/** @returns {import('../../lib/math/affine').Point} The corner handle of a selected, upright affine. */
+export function getCornerPosition() {
+  return {x: getHandlePosition('handle-x').x, y: getHandlePosition('handle-y').y};
+}
+
 /** Drags one pointer on the canvas from `from` by `offset`. */
 export function dragOnCanvas(from, offset) {
   return dragPointers(

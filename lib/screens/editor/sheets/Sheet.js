@@ -133,6 +133,8 @@ export default function Sheet({
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         enableOverDrag={false}
+        // The library pads the content for an over-drag even when that is disabled.
+        overDragResistanceFactor={0}
         enablePanDownToClose
         // Otherwise scrolling the list would first expand the sheet over the image.
         enableContentPanningGesture={!isExpandable}

@@ -1,4 +1,6 @@
 import {Fragment} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
 import {useSelector} from 'react-redux';
 
 import {Section} from '../../../../components';
@@ -10,6 +12,10 @@ import {useMoveSelection} from '../use-move-selection';
 import MoveControls from './MoveControls';
 import MoveRow from './MoveRow';
 import MovesHeader from './MovesHeader';
+
+const styles = StyleSheet.create({
+  precision: {marginTop: spacing.sm},
+});
 
 /** Lists the Moves. The row of the selected one expands to its controls. */
 export default function MovesSheet() {
@@ -33,7 +39,7 @@ export default function MovesSheet() {
           );
         })}
         {!isExpanded && (
-          <Section title="Precision">
+          <Section title="Precision" style={styles.precision}>
             <StepSizePicker />
             <DragSwitches />
           </Section>

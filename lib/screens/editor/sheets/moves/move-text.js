@@ -38,7 +38,8 @@ export function getMoveCaption(project, move) {
     return 'Hidden';
   }
   const {summary} = describeTarget(move);
-  return summary[0].toUpperCase() + summary.slice(1);
+  const caption = summary[0].toUpperCase() + summary.slice(1);
+  return caption.includes(' ') ? caption : `${caption} the picture`;
 }
 
 /**
