@@ -55,7 +55,9 @@ describe('with transition weights that make two Moves alternate', () => {
   project.moves[1].transitionWeights = {'move-2': 0};
 
   it('picks the Moves of the orbit by them', () => {
-    const lengths = traceOrbit(project).orbitSegments.map(({from, to}) => Math.abs(to.x - from.x));
+    const lengths = traceOrbit(project).orbitSegments.map(({from, to}) =>
+      Math.abs(to.x - from.x),
+    );
 
     expect(lengths).toEqual(Array(5).fill(expect.closeTo(1.6 / 3)));
   });
@@ -63,7 +65,9 @@ describe('with transition weights that make two Moves alternate', () => {
   it('starts the segments of a Move at results of the other', () => {
     const [segments] = traceOrbit(project).moveSegments;
 
-    expect(segments.map(({from}) => from.x)).toEqual(Array(5).fill(expect.closeTo(-0.8 / 3)));
+    expect(segments.map(({from}) => from.x)).toEqual(
+      Array(5).fill(expect.closeTo(-0.8 / 3)),
+    );
   });
 });
 

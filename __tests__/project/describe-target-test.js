@@ -1,7 +1,10 @@
 import {createBend} from '../../lib/engine/bends';
 import {createSimilarity, IDENTITY_AFFINE} from '../../lib/math/affine';
 import {createMove} from '../../lib/project/create-project';
-import {describeTarget, formatProbability} from '../../lib/project/describe-target';
+import {
+  describeTarget,
+  formatProbability,
+} from '../../lib/project/describe-target';
 import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 
 it.each([
@@ -19,7 +22,10 @@ it.each([
   [{a: 1.05, e: 0.95}, 'It stretches the picture one way.'],
   [{a: 0}, 'It flattens the picture into a line.'],
   [{a: 0, e: 0}, 'It gathers the picture into one spot.'],
-  [{a: 3, e: 3, post: createSimilarity({scale: 0.1})}, 'It shrinks the picture to 30%.'],
+  [
+    {a: 3, e: 3, post: createSimilarity({scale: 0.1})},
+    'It shrinks the picture to 30%.',
+  ],
   [
     {bends: [createBend('swirl')], post: createSimilarity({x: 1})},
     'It shrinks the picture to 50% and bends it with Swirl. Then it slides the result to the right.',
@@ -29,7 +35,9 @@ it.each([
 });
 
 it("takes the size of Cherry Tree's trunk from its post affine", () => {
-  const {sentence} = describeTarget(buildVersion1Preset('Cherry Tree').moves[2]);
+  const {sentence} = describeTarget(
+    buildVersion1Preset('Cherry Tree').moves[2],
+  );
 
   expect(sentence).toMatch(/Then it shrinks the result/);
   expect(sentence).not.toMatch(/grows/);

@@ -13,9 +13,15 @@ it.each([
 ])('tells whether %s scatters Marigold', async (_, fields, expected) => {
   const previousProject = buildVersion1Preset('Marigold');
   const [firstMove, secondMove] = previousProject.moves;
-  const project = {...previousProject, moves: [{...firstMove, ...fields}, secondMove]};
+  const project = {
+    ...previousProject,
+    moves: [{...firstMove, ...fields}, secondMove],
+  };
 
-  const hasOverflowed = await detectOverflow(createInProcessPool(), {previousProject, project});
+  const hasOverflowed = await detectOverflow(createInProcessPool(), {
+    previousProject,
+    project,
+  });
 
   expect(hasOverflowed).toBe(expected);
 });
@@ -26,5 +32,7 @@ it.each([
   ["Orrery's frequent but bent Move", buildVersion1Preset('Orrery'), 0, false],
   ['a half-size Move', buildProject({moveCount: 1}), 0, false],
 ])('tells whether %s is sensitive', (_, project, moveIndex, expected) => {
-  expect(isSensitiveTarget(project, project.moves[moveIndex].id)).toBe(expected);
+  expect(isSensitiveTarget(project, project.moves[moveIndex].id)).toBe(
+    expected,
+  );
 });

@@ -115,9 +115,7 @@ describe('Shape mode', () => {
   it('opens the Bends sheet from the corner of a Move without bends', async () => {
     await renderCanvas();
 
-    await dragPointers('canvas', [
-      getCornerPosition(),
-    ]);
+    await dragPointers('canvas', [getCornerPosition()]);
 
     expect(screen.getByRole('button', {name: 'Bends'})).toBeExpanded();
   });
@@ -129,7 +127,15 @@ describe('Shape mode', () => {
     await dragOnCanvas(getCornerPosition(), {x: 31.8, y: 31.8});
 
     await expectSavedProject(services, {
-      moves: [{bends: [{type: 'linear', amount: 0.5}, {type: 'swirl', amount: 0.5}]}, {}],
+      moves: [
+        {
+          bends: [
+            {type: 'linear', amount: 0.5},
+            {type: 'swirl', amount: 0.5},
+          ],
+        },
+        {},
+      ],
     });
   });
 
@@ -141,14 +147,20 @@ describe('Shape mode', () => {
     expect(queryOverlay('origin-1')).not.toBeNull();
   });
 
-  it.each(['Elliptic Bloom', 'Snowflake'])('shows the second origin of %s beside the first', async (name) => {
-    await renderEditor(buildVersion1Preset(name));
+  it.each(['Elliptic Bloom', 'Snowflake'])(
+    'shows the second origin of %s beside the first',
+    async (name) => {
+      await renderEditor(buildVersion1Preset(name));
 
-    const distance = getDistance(getHandlePosition('origin-2'), getHandlePosition('handle-origin'));
+      const distance = getDistance(
+        getHandlePosition('origin-2'),
+        getHandlePosition('handle-origin'),
+      );
 
-    // The two origins have radii of 14 and 11 points.
-    expect(distance).toBeGreaterThanOrEqual(25);
-  });
+      // The two origins have radii of 14 and 11 points.
+      expect(distance).toBeGreaterThanOrEqual(25);
+    },
+  );
 
   it('keeps a displaced origin under the pointer', async () => {
     await renderEditor({moves: [MOVE, {...MOVE, id: 'move-2'}]});
@@ -156,7 +168,9 @@ describe('Shape mode', () => {
 
     await dragOnCanvas(from, {x: -40, y: 0});
 
-    expect(getHandlePosition('handle-origin')).toEqual(matchApproximately({x: from.x - 40, y: from.y}));
+    expect(getHandlePosition('handle-origin')).toEqual(
+      matchApproximately({x: from.x - 40, y: from.y}),
+    );
   });
 
   it('drags an unselected affine without a tap first', async () => {
@@ -261,6 +275,8 @@ describe('Fine drag', () => {
     // At this zoom the pointer travels 0.2 units.
     await dragHandle('handle-x', 0.1, 0);
 
-    await expectSavedProject(services, {moves: [{a: expect.closeTo(0.99, 4)}, {}]});
+    await expectSavedProject(services, {
+      moves: [{a: expect.closeTo(0.99, 4)}, {}],
+    });
   });
 });

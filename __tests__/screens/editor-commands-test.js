@@ -53,7 +53,10 @@ describe('the overflow menu', () => {
   });
 
   it('at most halves the zoom with a step of 1', async () => {
-    const services = await renderEditor({camera: {cx: 0, cy: 0, zoom: 0.85}}, {settings: {stepSize: 1}});
+    const services = await renderEditor(
+      {camera: {cx: 0, cy: 0, zoom: 0.85}},
+      {settings: {stepSize: 1}},
+    );
     await pressControl('More');
     await pressControl('Zoom and position');
 
@@ -63,13 +66,17 @@ describe('the overflow menu', () => {
   });
 
   it('moves a rotated camera along the axes of the screen', async () => {
-    const services = await renderEditor({camera: {cx: 0, cy: 0, zoom: 1, rotation: -90}});
+    const services = await renderEditor({
+      camera: {cx: 0, cy: 0, zoom: 1, rotation: -90},
+    });
     await pressControl('More');
     await pressControl('Zoom and position');
 
     await typeNumber('Left–right', '1');
 
-    await expectSavedProject(services, {camera: {cx: expect.closeTo(0), cy: 1}});
+    await expectSavedProject(services, {
+      camera: {cx: expect.closeTo(0), cy: 1},
+    });
   });
 
   it('keeps a new name when it reverts', async () => {
@@ -84,7 +91,10 @@ describe('the overflow menu', () => {
 
     await pressControl('Revert to when opened');
 
-    await expectSavedProject(services, {name: 'Night bloom', moves: [{}, {}, {}]});
+    await expectSavedProject(services, {
+      name: 'Night bloom',
+      moves: [{}, {}, {}],
+    });
   });
 
   it('reverts saved edits to when the project was opened', async () => {

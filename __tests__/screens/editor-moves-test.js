@@ -5,7 +5,11 @@ import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {expectSavedProject} from '../../test/drivers/app-state';
 import {getHandlePosition, renderEditor} from '../../test/drivers/editor';
 import {matchApproximately} from '../../test/drivers/matchers';
-import {dragHorizontally, pressControl, typeNumber} from '../../test/drivers/touch';
+import {
+  dragHorizontally,
+  pressControl,
+  typeNumber,
+} from '../../test/drivers/touch';
 
 async function renderMoveList(fields) {
   const services = await renderEditor({moveCount: 2, ...fields});
@@ -36,7 +40,10 @@ describe('the list', () => {
       moves.map((move) => move.opacity),
     );
 
-    expect(opacities).toEqual([[1, 0], [0, 1]]);
+    expect(opacities).toEqual([
+      [1, 0],
+      [0, 1],
+    ]);
   });
 
   it('hides a Move', async () => {

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {createLens} from '../../lib/project/create-project';
 import {getSheetLayout} from '../../lib/screens/editor/sheets/sheet-layout';
+import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {expectSavedProject} from '../../test/drivers/app-state';
 import {getCornerPosition, renderEditor} from '../../test/drivers/editor';
 import {
@@ -52,7 +52,10 @@ describe('Symmetry', () => {
   });
 
   it('aligns the mirror with a rotated camera', async () => {
-    const services = await renderSheet('Symmetry', buildVersion1Preset('Rose Window'));
+    const services = await renderSheet(
+      'Symmetry',
+      buildVersion1Preset('Rose Window'),
+    );
 
     await pressControl('Mirror', 'switch');
 
@@ -67,7 +70,10 @@ describe('Symmetry', () => {
 
     await pressControl('Decrease Symmetry');
 
-    await expectSavedProject(services, {symmetryMode: 'iterated', camera: project.camera});
+    await expectSavedProject(services, {
+      symmetryMode: 'iterated',
+      camera: project.camera,
+    });
   });
 
   it('keeps the mode that the user chose', async () => {
@@ -76,7 +82,10 @@ describe('Symmetry', () => {
 
     await pressControl('Increase Symmetry');
 
-    await expectSavedProject(services, {symmetryMode: 'iterated', camera: {cx: 0, cy: 0}});
+    await expectSavedProject(services, {
+      symmetryMode: 'iterated',
+      camera: {cx: 0, cy: 0},
+    });
   });
 });
 
@@ -97,9 +106,7 @@ describe('Lens', () => {
   it('opens its own bends from the corner of its affine', async () => {
     await renderSheet('Lens', {lens: createLens()});
 
-    await dragPointers('canvas', [
-      getCornerPosition(),
-    ]);
+    await dragPointers('canvas', [getCornerPosition()]);
 
     expect(await screen.findByRole('radio', {name: 'Lens'})).toBeChecked();
   });

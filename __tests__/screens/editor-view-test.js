@@ -5,13 +5,21 @@ import {createSettingsStore} from '../../lib/storage/settings-store';
 import {buildDotMove} from '../../test/builders/project';
 import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {expectSavedProject} from '../../test/drivers/app-state';
-import {installAndroidBackHandler, pressBackButton} from '../../test/drivers/back-button';
-import {dragOnCanvas, getHandlePosition, renderEditor} from '../../test/drivers/editor';
+import {
+  installAndroidBackHandler,
+  pressBackButton,
+} from '../../test/drivers/back-button';
+import {
+  dragOnCanvas,
+  getHandlePosition,
+  renderEditor,
+} from '../../test/drivers/editor';
 import {matchApproximately} from '../../test/drivers/matchers';
 import {dragPointers, pressControl} from '../../test/drivers/touch';
 import {createTestServices} from '../../test/fakes/services';
 
-const queryHandle = () => screen.queryByTestId('handle-origin', {includeHiddenElements: true});
+const queryHandle = () =>
+  screen.queryByTestId('handle-origin', {includeHiddenElements: true});
 
 beforeAll(installAndroidBackHandler);
 
@@ -37,7 +45,9 @@ describe('View mode', () => {
   describe('after a tap', () => {
     beforeEach(async () => {
       await dragPointers('canvas', [{x: 100, y: 300}]);
-      await waitFor(() => expect(screen.queryByRole('button', {name: 'Fit'})).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByRole('button', {name: 'Fit'})).toBeNull(),
+      );
     });
 
     it('shows no control', () => {
@@ -50,7 +60,9 @@ describe('View mode', () => {
     ])('shows the controls again on %s', async (_, restoreControls) => {
       await restoreControls();
 
-      expect(await screen.findByRole('button', {name: 'Moves'})).toBeOnTheScreen();
+      expect(
+        await screen.findByRole('button', {name: 'Moves'}),
+      ).toBeOnTheScreen();
     });
   });
 
@@ -117,7 +129,10 @@ describe('messages', () => {
   });
 
   it('explains an image that shrank to a dot', async () => {
-    await renderEditor({moves: [createMove()]}, {services: createTestServices()});
+    await renderEditor(
+      {moves: [createMove()]},
+      {services: createTestServices()},
+    );
 
     expect(
       await screen.findByText('The picture shrank to a dot'),
@@ -145,7 +160,10 @@ describe('messages', () => {
     [[], false],
     [['Next tip', 'Next tip', 'Got it'], true],
   ])('after %j records the hints as seen: %p', async (labels, expected) => {
-    const services = await renderEditor({}, {settings: {hasSeenEditorHints: false}});
+    const services = await renderEditor(
+      {},
+      {settings: {hasSeenEditorHints: false}},
+    );
 
     for (const label of labels) {
       await pressControl(label);

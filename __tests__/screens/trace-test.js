@@ -1,14 +1,14 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {traceOrbit} from '../../lib/engine/trace-orbit';
 import {createViewAffine} from '../../lib/engine/camera';
+import {traceOrbit} from '../../lib/engine/trace-orbit';
 import {applyAffine} from '../../lib/math/affine';
 import {createLens} from '../../lib/project/create-project';
 import {appendLinkedMove} from '../../lib/project/move-edits';
-import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {createTraceSteps} from '../../lib/screens/trace/trace-steps';
 import TraceOverlay from '../../lib/screens/trace/TraceOverlay';
 import {buildProject} from '../../test/builders/project';
+import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {renderScreen} from '../../test/drivers/render-screen';
 import {pressControl} from '../../test/drivers/touch';
 import {createInProcessWorker} from '../../test/fakes/in-process-worker';
@@ -55,25 +55,34 @@ describe('the text', () => {
 async function renderOverlay(project) {
   const services = await renderScreen(TraceOverlay, {params: {project}});
   await screen.findByText('One point draws it all');
-  await waitFor(() => expect(screen.queryByLabelText('Tracing the piece')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Tracing the piece')).toBeNull(),
+  );
   return services;
 }
 
-it.each(['Mosaic', 'Paisley'])('keeps the hops of step 3 of %s in view', async (name) => {
-  const project = buildVersion1Preset(name);
-  const {renderer} = await renderOverlay(project);
+it.each(['Mosaic', 'Paisley'])(
+  'keeps the hops of step 3 of %s in view',
+  async (name) => {
+    const project = buildVersion1Preset(name);
+    const {renderer} = await renderOverlay(project);
 
-  await pressControl('Next');
-  await pressControl('Next');
+    await pressControl('Next');
+    await pressControl('Next');
 
-  const [{project: {camera}}] = renderer.startScene.mock.lastCall;
-  const viewAffine = createViewAffine(camera, {width: 1, height: 1});
-  const coordinates = traceOrbit(project)
-    .moveSegments[1].flatMap(({from, to}) => [from, to])
-    .flatMap((point) => Object.values(applyAffine(viewAffine, point)));
-  expect(coordinates.length).toBeGreaterThan(0);
-  expect(coordinates.filter((value) => value < 0 || value > 1)).toEqual([]);
-});
+    const [
+      {
+        project: {camera},
+      },
+    ] = renderer.startScene.mock.lastCall;
+    const viewAffine = createViewAffine(camera, {width: 1, height: 1});
+    const coordinates = traceOrbit(project)
+      .moveSegments[1].flatMap(({from, to}) => [from, to])
+      .flatMap((point) => Object.values(applyAffine(viewAffine, point)));
+    expect(coordinates.length).toBeGreaterThan(0);
+    expect(coordinates.filter((value) => value < 0 || value > 1)).toEqual([]);
+  },
+);
 
 describe('the overlay', () => {
   beforeEach(async () => {

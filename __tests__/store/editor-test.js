@@ -99,7 +99,9 @@ describe('Moves', () => {
 
     store.dispatch(deleteMove('move-2'));
 
-    expect(selectProject(store.getState()).clip.changes).toMatchObject([changes[0]]);
+    expect(selectProject(store.getState()).clip.changes).toMatchObject([
+      changes[0],
+    ]);
   });
 
   it('displays only the solo Move', () => {
@@ -225,14 +227,20 @@ describe('an edit of something that was deleted', () => {
 it('displays preview edits without applying them', () => {
   const store = createStoreWithProject();
 
-  store.dispatch(setPreviewEdits([addBend({targetId: 'move-1', type: 'swirl'})]));
+  store.dispatch(
+    setPreviewEdits([addBend({targetId: 'move-1', type: 'swirl'})]),
+  );
 
-  expect(selectDisplayedProject(store.getState()).moves[0].bends).toMatchObject([{type: 'swirl'}]);
+  expect(selectDisplayedProject(store.getState()).moves[0].bends).toMatchObject(
+    [{type: 'swirl'}],
+  );
   expect(selectProject(store.getState())).toEqual(buildProject());
 });
 
 it('measures the exposure on the fitted view', async () => {
-  const store = createStoreWithProject(buildProject({camera: {cx: 5, cy: 0, zoom: 9}}));
+  const store = createStoreWithProject(
+    buildProject({camera: {cx: 5, cy: 0, zoom: 9}}),
+  );
 
   await store.dispatch(fitView());
 

@@ -1,4 +1,8 @@
-import {getMoveProbabilities, getTransitionWeight} from '../../lib/engine/transitions';
+import {renderFrameSync} from '../../lib/engine/frame-render';
+import {
+  getMoveProbabilities,
+  getTransitionWeight,
+} from '../../lib/engine/transitions';
 import {
   addLinkedMove,
   addMove,
@@ -15,13 +19,14 @@ import {
 import {selectNotice} from '../../lib/store/notice-slice';
 import {buildProject} from '../../test/builders/project';
 import {createStoreWithProject} from '../../test/drivers/editor-store';
-import {renderFrameSync} from '../../lib/engine/frame-render';
 import {correlateFrames} from '../../test/reference/correlation';
 
 /** Returns one row for each Move, with its transition weight to each Move. */
 function getTransitionMatrix(store) {
   const moves = selectMoves(store.getState());
-  return moves.map((move) => moves.map((nextMove) => getTransitionWeight(move, nextMove)));
+  return moves.map((move) =>
+    moves.map((nextMove) => getTransitionWeight(move, nextMove)),
+  );
 }
 
 /** Creates a store whose transition matrix is [[2, 3], [0, 1]]. */
@@ -45,25 +50,35 @@ describe('deleteMove', () => {
   });
 
   it.each([
-    ['move-2', 'Deleted Move 2 and its 1 Animate change. Undo brings them back.'],
+    [
+      'move-2',
+      'Deleted Move 2 and its 1 Animate change. Undo brings them back.',
+    ],
     ['move-1', null],
-  ])('of %s reports the clip changes that it deletes', (moveId, expectedNotice) => {
-    const changes = [{targetId: 'move-2', param: 'rotation', from: 0, to: 90}];
-    const store = createStoreWithProject(
-      buildProject({clip: {changes, durationSec: 2, fps: 15, format: 'gif'}}),
-    );
+  ])(
+    'of %s reports the clip changes that it deletes',
+    (moveId, expectedNotice) => {
+      const changes = [
+        {targetId: 'move-2', param: 'rotation', from: 0, to: 90},
+      ];
+      const store = createStoreWithProject(
+        buildProject({clip: {changes, durationSec: 2, fps: 15, format: 'gif'}}),
+      );
 
-    store.dispatch(deleteMove(moveId));
+      store.dispatch(deleteMove(moveId));
 
-    expect(selectNotice(store.getState())).toBe(expectedNotice);
-  });
+      expect(selectNotice(store.getState())).toBe(expectedNotice);
+    },
+  );
 
   it('removes the transition weights that name the Move', () => {
     const store = createStoreWithTransitions();
 
     store.dispatch(deleteMove('move-2'));
 
-    expect(selectMoves(store.getState())[0].transitionWeights).toEqual({'move-1': 2});
+    expect(selectMoves(store.getState())[0].transitionWeights).toEqual({
+      'move-1': 2,
+    });
   });
 });
 
@@ -80,7 +95,9 @@ it('restores the opacity of a Move that is hidden and shown', () => {
 it('does not store a transition weight of 1', () => {
   const store = createStoreWithTransitions();
 
-  store.dispatch(updateTransitionWeight({moveId: 'move-2', nextMoveId: 'move-1', weight: 1}));
+  store.dispatch(
+    updateTransitionWeight({moveId: 'move-2', nextMoveId: 'move-1', weight: 1}),
+  );
 
   expect(selectMoves(store.getState())[1].transitionWeights).toEqual({});
 });
@@ -124,12 +141,18 @@ describe('a linked Move', () => {
   it('leaves the image as it is', () => {
     const store = createStoreWithProject();
     const renderFrame = () =>
-      renderFrameSync(selectProject(store.getState()), {width: 64, height: 64, sampleCount: 2e5}).frame;
+      renderFrameSync(selectProject(store.getState()), {
+        width: 64,
+        height: 64,
+        sampleCount: 2e5,
+      }).frame;
     const originalFrame = renderFrame();
 
     store.dispatch(addLinkedMove('move-2'));
 
-    expect(correlateFrames(originalFrame, renderFrame())).toBeGreaterThan(0.995);
+    expect(correlateFrames(originalFrame, renderFrame())).toBeGreaterThan(
+      0.995,
+    );
   });
 
   it('stays the only successor of its source when a Move is added', () => {

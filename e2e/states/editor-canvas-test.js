@@ -155,7 +155,10 @@ test('a failed image and a failed save', async ({page, inspectState}) => {
   await inspectState('editor-picture-failed', page.getByText('stopped'));
   await setDiskCapacity(page, 0);
   await tapControl(page, 'Increase Symmetry');
-  await inspectState('editor-save-failed', page.getByText('Free up').filter({visible: true}));
+  await inspectState(
+    'editor-save-failed',
+    page.getByText('Free up').filter({visible: true}),
+  );
   await tapControl(page, 'Save and exit');
   await inspectState('editor-leave-unsaved', getControl(page, 'Stay'));
   await tapControl(page, 'Stay');

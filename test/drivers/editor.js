@@ -34,7 +34,10 @@ export function getHandlePosition(testID) {
 
 /** @returns {import('../../lib/math/affine').Point} The corner handle of a selected, upright affine. */
 export function getCornerPosition() {
-  return {x: getHandlePosition('handle-x').x, y: getHandlePosition('handle-y').y};
+  return {
+    x: getHandlePosition('handle-x').x,
+    y: getHandlePosition('handle-y').y,
+  };
 }
 
 /** Drags one pointer on the canvas from `from` by `offset`. */

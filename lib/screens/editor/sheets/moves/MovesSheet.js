@@ -1,10 +1,10 @@
 import {Fragment} from 'react';
 import {StyleSheet} from 'react-native';
-import {spacing} from '../../../../theme';
 import {useSelector} from 'react-redux';
 
 import {Section} from '../../../../components';
 import {selectIsMoveExpanded} from '../../../../store/editor';
+import {spacing} from '../../../../theme';
 import DragSwitches from '../DragSwitches';
 import SheetScrollView from '../SheetScrollView';
 import StepSizePicker from '../StepSizePicker';
