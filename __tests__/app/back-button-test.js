@@ -3,11 +3,13 @@ import {BackHandler} from 'react-native';
 
 import {createFakeClipEncoder} from '../../dev/services/fake-clip-encoder';
 import {navigationRef} from '../../lib/Navigator';
+import {readFixtureText} from '../../test/builders/flame';
 import {buildProject} from '../../test/builders/project';
 import {
   installAndroidBackHandler,
   pressBackButton,
 } from '../../test/drivers/back-button';
+import {pickFile} from '../../test/drivers/file-picker';
 import {renderApp} from '../../test/drivers/render-app';
 import {pressControl} from '../../test/drivers/touch';
 import {createScreenServices} from '../../test/fakes/services';
@@ -95,6 +97,15 @@ describe('from the Menu, Back', () => {
       expect(getRouteName()).toBe('Menu');
     },
   );
+});
+
+it('closes the preview of a pack before the pack', async () => {
+  await pickFile(await renderApp(), readFixtureText('apophysis-pack.flame'));
+  await pressControl('Preview Lantern');
+
+  await pressBackButton();
+
+  expect(screen.getByRole('checkbox', {name: 'Lantern'})).toBeOnTheScreen();
 });
 
 describe('during a render, Back', () => {

@@ -1,18 +1,20 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {configureStore} from '@reduxjs/toolkit';
 import {act, render, screen} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Dimensions} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Portal} from 'react-native-paper';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
+import ActionSheet from '../../lib/components/dialogs/ActionSheet';
+import Dialog from '../../lib/components/dialogs/Dialog';
 import NameDialog from '../../lib/components/dialogs/NameDialog';
 import NoticeHost from '../../lib/components/NoticeHost';
 import {noticeReducer} from '../../lib/store/notice-slice';
 import {enterText, pressControl} from '../../test/drivers/touch';
 
-const INSETS = {top: 0, right: 0, bottom: 0, left: 0};
+const INSETS = {top: 20, right: 0, bottom: 0, left: 0};
 const SHORT_NOTICE = 'Saved to Photos';
 const LONG_NOTICE =
   'The piece couldn’t be saved. Not enough space. Free some up, then try again.';
@@ -64,6 +66,19 @@ describe('NoticeHost', () => {
 
     expect(screen.queryByText(notice)).not.toBeOnTheScreen();
   });
+});
+
+// Under Jest, Paper renders the two nested surfaces of iOS.
+it.each([
+  ['ActionSheet', ActionSheet],
+  ['Dialog', Dialog],
+])('%s limits its inner surface to the safe area', async (_, Modal) => {
+  Dimensions.set({window: {width: 375, height: 667, scale: 2, fontScale: 1}});
+
+  await renderOverlay(<Modal title="Target" actions={[]} />);
+
+  const {style} = screen.getByTestId('modal-surface').props;
+  expect(style.maxHeight).toBeLessThan(667 - INSETS.top);
 });
 
 describe('NameDialog', () => {

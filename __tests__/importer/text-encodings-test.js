@@ -30,6 +30,14 @@ it('opens a .map file in UTF-16', async () => {
   expect(palettes[0].stops.at(-1)).toEqual({pos: 1, color: '#0000ff'});
 });
 
+it('opens a palette file with a stray U+0000', async () => {
+  const {palettes} = await importContent(
+    'a\0 {\ngradient:\n index=0 color=1\n}',
+  );
+
+  expect(palettes).toHaveLength(1);
+});
+
 describe('a name in Latin-1', () => {
   const expectedWarnings = [
     {

@@ -44,12 +44,13 @@ describe('shareSheet', () => {
     ]);
   });
 
-  it('asks the library to treat a dismissal as a success', async () => {
-    await shareSheet.shareFile(FILE);
+  it.each([
+    ['a choice', true],
+    ['a dismissal', false],
+  ])('resolves after %s with %s', async (_, isShared) => {
+    device.isShareDismissed = !isShared;
 
-    expect(Share.open).toHaveBeenCalledWith(
-      expect.objectContaining({failOnCancel: false}),
-    );
+    expect(await shareSheet.shareFile(FILE)).toBe(isShared);
   });
 
   it('rejects when the chosen activity fails', async () => {

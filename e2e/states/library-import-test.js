@@ -14,7 +14,12 @@ import {expect} from '../support/fixtures';
 import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
-import {getControl, tapControl, tapDisabledControl} from '../support/touch';
+import {
+  getControl,
+  tapControl,
+  tapDisabledControl,
+  waitForTouchInput,
+} from '../support/touch';
 
 const ORRERY = copyPreset('Orrery');
 
@@ -25,8 +30,9 @@ function waitForImages(page) {
       .locator('canvas:not([data-testid="retained-image"] *)')
       .evaluateAll(
         (canvases) =>
-          canvases.filter(({width, clientWidth}) => width < clientWidth - 1)
-            .length,
+          canvases.filter(
+            (canvas) => canvas.getAttribute('width') < canvas.clientWidth - 1,
+          ).length,
       );
   return expect.poll(countCoarseImages).toBe(0);
 }
@@ -48,7 +54,7 @@ test('Import of one project', async ({page, inspectState}) => {
     ...ORRERY.moves[0],
     id: 'move-9',
     weight: 0.01,
-    bends: [{type: 'crackle', amount: 0.5}],
+    bends: [{type: 'maze', amount: 0.5}],
   };
   const archive = buildZip({
     'project.json': JSON.stringify({
@@ -61,7 +67,7 @@ test('Import of one project', async ({page, inspectState}) => {
   await importFile(page, archive, `${LONG_NAME}.zip`);
   await getLiveCanvas(page).waitFor();
   await waitForImages(page);
-  await inspectState('import-project-warnings', page.getByText('“crackle”'));
+  await inspectState('import-project-warnings', page.getByText('“maze”'));
 
   await pauseNoticeTimers(page);
   const resumeSaving = await suspendMethod(page, 'fileSystem', 'writeText');
@@ -77,8 +83,8 @@ test('Import of one project', async ({page, inspectState}) => {
 
 test('Import of a flame pack', async ({page, inspectState}) => {
   const packText = await readFile('test/fixtures/apophysis-pack.flame', 'utf8');
-  // The unknown variation gives the first flame a warning.
-  const pack = packText.replace('<xform ', '<xform crackle="0.01" ');
+  // The unknown variation gives the first flame a warning, and the third flame is truncated.
+  const pack = `${packText.replace('<xform ', '<xform maze="0.01" ')}<flame name="Cut"><xf`;
   await page.goto('/');
   const dismissNotice = await pauseNoticeTimers(page);
   await importFile(page, pack, 'pack.flame');
@@ -88,7 +94,9 @@ test('Import of a flame pack', async ({page, inspectState}) => {
   await tapDisabledControl(page, 'Choose what to save');
   await inspectState('import-pack-no-selection', page.getByRole('status'));
   await dismissNotice();
-  await tapControl(page, 'Preview Lantern');
+  await waitForTouchInput(page);
+  await page.getByText('1 warning').scrollIntoViewIfNeeded();
+  await page.getByText('1 warning').tap({force: true, position: {x: 20, y: 9}});
   await getControl(page, 'Preview of Lantern', 'img').waitFor();
   await waitForImages(page);
   await inspectState(
@@ -104,6 +112,8 @@ test('Import of a flame pack', async ({page, inspectState}) => {
   await tapControl(page, 'Close');
   await tapControl(page, 'Select all');
   await tapControl(page, 'Save 2 pieces');
+  await inspectState('import-pack-warnings', getControl(page, 'Save'));
+  await tapControl(page, 'Save');
   await inspectState(
     'import-pack-saved',
     getControl(page, 'Actions for Lantern'),
@@ -153,6 +163,27 @@ test('Import of palettes and of a library archive', async ({
   await inspectState('import-saved-in-editor', getControl(page, 'Render'));
 });
 
+test('Paste and Copy', async ({page, context, inspectState}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/?samples=1');
+  await page.evaluate(() => navigator.clipboard.writeText('Shopping list'));
+  await tapControl(page, 'Import');
+  await inspectState('import-sources', getControl(page, 'Paste'));
+  await tapControl(page, 'Paste');
+  await inspectState('import-paste-empty', page.getByText('No flame to paste'));
+  await tapControl(page, 'Close');
+
+  await tapControl(page, /^Actions for/);
+  await tapControl(page, 'Export .flame');
+  await inspectState('menu-flame-export', getControl(page, 'Copy'));
+  await tapControl(page, 'Copy');
+  await tapControl(page, 'Import');
+  await tapControl(page, 'Paste');
+  await getLiveCanvas(page).waitFor();
+  await waitForImages(page);
+  await inspectState('import-pasted', getControl(page, 'Save as a new piece'));
+});
+
 test('refused files', async ({page, inspectState}) => {
   await page.goto('/');
   for (const [stateName, content, text] of [
@@ -165,4 +196,7 @@ test('refused files', async ({page, inspectState}) => {
     await inspectState(stateName, page.getByText(text));
     await tapControl(page, 'Close');
   }
+  await failWorkers(page);
+  await importFile(page, buildLoci());
+  await inspectState('import-worker-failure', getControl(page, 'Try again'));
 });

@@ -1,5 +1,6 @@
 import {assertWellFormed} from '../formats/assertions';
 import {isFlameText} from '../formats/flame';
+import {isPaletteText} from '../formats/palette-files';
 import {requestDecodeText} from '../workers/requests';
 
 /** The bytes at the start of a file that decide whether it is text. */
@@ -24,9 +25,14 @@ export async function readTextFile({fileSystem, workerPool}, {path, name}) {
     (await requestDecodeText(workerPool, {bytes})).text;
 
   const headBytes = await fileSystem.readBytes(path, {length: HEAD_LENGTH});
+  assertWellFormed(
+    headBytes.length > 0,
+    'The file has 0 bytes',
+    'It is empty. It may not have finished downloading.',
+  );
   const head = await decodeBytes(headBytes);
   assertWellFormed(
-    !BINARY_PATTERN.test(head) || isFlameText(head),
+    !BINARY_PATTERN.test(head) || isFlameText(head) || isPaletteText(head),
     `The first ${headBytes.length} bytes are not text`,
     MEDIA_NAME_PATTERN.test(name) ? MEDIA_DETAIL : undefined,
   );

@@ -4,6 +4,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {FlameTile, Gradient, Icon, Tile, Touchable} from '../../components';
+import {useLayoutSize} from '../../hooks';
 import {describeProject, formatCount} from '../../project/describe-project';
 import {spacing} from '../../theme';
 import SelectionMark from './SelectionMark';
@@ -39,12 +40,13 @@ function describeItem({entry, palette, isStored}) {
  * `isCompact` halves the image's height, for a grid of palettes only.
  */
 function ImportTile({item, isSelected, isCompact, onToggle, onPreview}) {
+  const [size, handleLayout] = useLayoutSize();
   const {entry, palette} = item;
   const {name} = palette ?? entry.project;
   const hasWarnings = entry?.warnings.length > 0;
   const color = hasWarnings ? 'warning' : 'secondary';
   return (
-    <View>
+    <View onLayout={handleLayout}>
       <Tile
         role="checkbox"
         aria-checked={isSelected}
@@ -54,7 +56,11 @@ function ImportTile({item, isSelected, isCompact, onToggle, onPreview}) {
         imageStyle={isCompact && styles.compactImage}
         onPress={() => onToggle(item)}>
         {entry ? (
-          <FlameTile project={entry.project} style={styles.flame} />
+          <FlameTile
+            project={size && entry.project}
+            size={size?.width}
+            style={styles.flame}
+          />
         ) : (
           <Gradient stops={palette.stops} style={StyleSheet.absoluteFill} />
         )}

@@ -13,6 +13,7 @@ export const CACHES_DIRECTORY = '/app/caches';
  *   `content:` URI.
  * @property {Set<Function>} urlListeners
  * @property {string} clipboardText
+ * @property {boolean} isShareDismissed Whether the user closes the share sheet without a choice.
  * @property {ReceivedFile[]} sharedFiles What the share sheet received.
  * @property {ReceivedFile[]} savedAssets What the photo library received.
  * @property {Uint8Array[]} wallpapers What the wallpaper chooser received.
@@ -44,6 +45,7 @@ export async function resetDevice(platform, {apiLevel = 35} = {}) {
     providerFiles: new Map(),
     urlListeners: new Set(),
     clipboardText: '',
+    isShareDismissed: false,
     sharedFiles: [],
     savedAssets: [],
     wallpapers: [],
@@ -56,6 +58,7 @@ export async function resetDevice(platform, {apiLevel = 35} = {}) {
   jest
     .spyOn(Platform, 'Version', 'get')
     .mockReturnValue(platform === 'ios' ? '18.0' : apiLevel);
+  Linking.openSettings.mockResolvedValue();
   Linking.getInitialURL.mockResolvedValue(null);
   Linking.addEventListener.mockImplementation((type, listener) => {
     device.urlListeners.add(listener);

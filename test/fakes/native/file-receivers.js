@@ -17,7 +17,13 @@ async function readReceivedFile(uri, type) {
 }
 
 export const shareModule = {
-  open: jest.fn(async ({url, type}) => {
+  open: jest.fn(async ({url, type, failOnCancel = true}) => {
+    if (device.isShareDismissed) {
+      if (failOnCancel) {
+        throw new Error('User did not share');
+      }
+      return {dismissedAction: true, success: false, message: ''};
+    }
     device.sharedFiles.push(await readReceivedFile(url, type));
     return {success: true, message: ''};
   }),
