@@ -1,7 +1,7 @@
 import '../../test/fakes/native/mock-device-libraries';
 
 import {CameraRoll} from '@react-native-camera-roll/camera-roll';
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {Linking, PermissionsAndroid} from 'react-native';
 import Share from 'react-native-share';
 
@@ -37,6 +37,8 @@ function startRender(outputType) {
 async function finishRender(outputType) {
   await startRender(outputType);
   await screen.findByRole('heading', {name: 'Ready'});
+  // Runs the effects that React has scheduled after that commit.
+  await act(async () => {});
 }
 
 const waitForOneItem = (items) => waitFor(() => expect(items).toHaveLength(1));
