@@ -74,9 +74,8 @@ describe('renderClip', () => {
     const sampleCountsBySessionId = {};
     async function sendRequest(request) {
       const reply = await worker.sendRequest(request);
-      if (reply?.batch) {
-        sampleCountsBySessionId[request.sessionId] ??= 0;
-        sampleCountsBySessionId[request.sessionId] += reply.batch.sampleCount;
+      if (reply?.stream) {
+        sampleCountsBySessionId[request.sessionId] = reply.stream.sampleCount;
       }
       return reply;
     }
@@ -235,6 +234,14 @@ describe('renderTimeLapse', () => {
     );
 
     expect(repeatedFrames.length).toBe(0);
+  });
+
+  it('fades in without a flash', () => {
+    const totalDifference = measureDifference(frames[0], frames.at(-1));
+
+    expect(Math.max(...measureSteps(frames).slice(1))).toBeLessThan(
+      totalDifference / 5,
+    );
   });
 
   it('is recognizable after 2 s', () => {

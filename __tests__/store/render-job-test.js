@@ -1,5 +1,6 @@
 import {createFakeClipEncoder} from '../../dev/services/fake-clip-encoder';
 import {writeOutput} from '../../lib/exporter/write-output';
+import {createRenderer} from '../../lib/renderer';
 import {createStore} from '../../lib/store';
 import {runRenderJob, selectRenderJob} from '../../lib/store/render-job';
 import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
@@ -18,9 +19,11 @@ const CLIP_REQUEST = {...IMAGE_REQUEST, outputType: 'clip'};
 
 function createServices({capacity, failureCode} = {}) {
   const fileSystem = createMemoryFileSystem({capacity});
+  const workerPool = createInProcessPool();
   return {
     fileSystem,
-    workerPool: createInProcessPool(),
+    workerPool,
+    renderer: createRenderer(workerPool),
     clipEncoder: createFakeClipEncoder({
       fileSystem,
       failureCode,

@@ -112,7 +112,7 @@ export function measureRenderSpeed(workerPool, project, options) {
       'sampleMs',
     );
     const {setupMs, durationMs} = await measureFastestRun(
-      () => runTrial(sender),
+      () => runTrial({...workerPool, ...sender}),
       'durationMs',
     );
     const samplingMs = estimateDuration(trialWorkload, {

@@ -7,9 +7,9 @@ export const TIME_LAPSE_FPS = 30;
 /** The bounds of `durationSec`. */
 export const TIME_LAPSE_DURATION_RANGE = {min: 10, max: 30};
 
-/** At this time, the image has enough samples for each pixel to be recognized. */
+/** At this time, the image has faded in, and has enough samples to be recognized. */
 const RECOGNITION_TIME_SEC = 1.5;
-const RECOGNITION_PASSES = 0.1;
+const RECOGNITION_SAMPLE_COUNT = 20000;
 
 /** The smallest step of an accumulator. A frame with fewer new samples would repeat the last. */
 const MIN_SAMPLES_PER_FRAME = 512;
@@ -40,21 +40,32 @@ export function fitVideoSize({width, height}) {
  */
 function listSampleCounts({width, height, passes, durationSec}) {
   const lastIndex = getFrameCount({durationSec, fps: TIME_LAPSE_FPS}) - 1;
-  const exponent =
-    Math.log(passes / RECOGNITION_PASSES) /
-    Math.log(
-      Math.max(durationSec, TIME_LAPSE_DURATION_RANGE.min) /
-        RECOGNITION_TIME_SEC,
-    );
   const growth = Math.max(
     0,
     width * height * passes - MIN_SAMPLES_PER_FRAME * lastIndex,
+  );
+  const exponent = Math.max(
+    1,
+    Math.log(growth / RECOGNITION_SAMPLE_COUNT) /
+      Math.log(durationSec / RECOGNITION_TIME_SEC),
   );
   return Array.from(
     {length: lastIndex + 1},
     (_, index) =>
       MIN_SAMPLES_PER_FRAME * index + growth * (index / lastIndex) ** exponent,
   );
+}
+
+/** Exposure does not depend on the sample count, so without this the first samples would flash. */
+function applyFadeIn(project, frameIndex) {
+  const opacity = Math.min(
+    1,
+    frameIndex / (RECOGNITION_TIME_SEC * TIME_LAPSE_FPS),
+  );
+  return {
+    ...project,
+    brightness: project.brightness * opacity ** project.gamma,
+  };
 }
 
 /**
@@ -82,7 +93,10 @@ export async function renderTimeLapse(workerPool, project, options) {
 
   async function getFrame(frameIndex) {
     await accumulator.sampleUntil(sampleCounts[frameIndex]);
-    return (await accumulator.readFrame()).frame;
+    const {frame} = await accumulator.readFrame({
+      project: applyFadeIn(project, frameIndex),
+    });
+    return frame;
   }
 
   function reportFrame(frame, frameIndex) {

@@ -13,7 +13,7 @@ const FRAME_OPTIONS = {width: 24, height: 24, sampleCount: 8192};
 const FRAME_INDICES = [0, 1, 43, 44, 19, 71];
 
 /** A step between adjacent frames flickers if it exceeds both this and half of `distance`. */
-const MAX_STEP_DISTANCE = 0.35;
+const MAX_STEP_DISTANCE = 0.2;
 
 /** A frame with less of the first frame's content has scattered or collapsed. */
 const MIN_CONTENT_FRACTION = 0.45;
