@@ -89,7 +89,7 @@ describe.each([
   ['GIF', 'createGifPalette'],
   ['GIF', 'encodeGifFrame'],
   ['MP4', 'sampleIntoHistogram'],
-  ['MP4', 'measureExposure'],
+  ['MP4', 'startRead'],
 ])('the %s job at the request %s', (jobName, requestType) => {
   const cancelJob = (controller) => controller.abort();
   const failWorker = () => {

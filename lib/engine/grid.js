@@ -16,6 +16,17 @@ export function createGrid({width, height}) {
 }
 
 /**
+ * @param {{width: number, height: number}} size
+ * @returns {Grid} One cell, filled with 0, for each 2 × 2 block of `size`.
+ */
+export function createHalfSizeGrid({width, height}) {
+  return createGrid({
+    width: Math.ceil(width / 2),
+    height: Math.ceil(height / 2),
+  });
+}
+
+/**
  * @param {Grid} grid
  * @param {number} startRow
  * @param {number} endRow Exclusive. It can exceed the height.
@@ -44,10 +55,7 @@ export function copyRows(grid, startRow, endRow) {
  * @returns {Grid}
  */
 export function downsampleGrid({width, height, values}) {
-  const output = createGrid({
-    width: Math.ceil(width / 2),
-    height: Math.ceil(height / 2),
-  });
+  const output = createHalfSizeGrid({width, height});
   const sums = output.values;
   const lastColumn = Math.max(0, width - 2);
   const columnStep = width > 1 ? 4 : 0;
@@ -90,35 +98,38 @@ export function downsampleGrid({width, height, values}) {
   return output;
 }
 
-/** Applies the kernel (1, 2, 1) / 4 to `length` values that lie `stride` apart, in place. */
-function blurLine(values, start, stride, length) {
-  const lastOffset = start + stride * (length - 1);
-  let current = values[start];
-  let previous = current;
-  for (let offset = start; offset < lastOffset; offset += stride) {
-    const next = values[offset + stride];
-    values[offset] = 0.25 * (previous + next) + 0.5 * current;
-    previous = current;
-    current = next;
-  }
-  values[lastOffset] = 0.25 * previous + 0.75 * current;
-}
-
 /**
  * @param {Grid} grid
  * @returns {Grid} `grid` after a 3 × 3 binomial blur, which conserves the total of each channel.
  */
-export function blurGrid({width, height, values: input}) {
-  const values = new Float32Array(input);
+export function blurGrid({width, height, values}) {
+  const blurred = createGrid({width, height});
+  const output = blurred.values;
+  const rowLength = 4 * width;
   for (let row = 0; row < height; row++) {
+    const up = row > 0 ? -rowLength : 0;
+    const down = row < height - 1 ? rowLength : 0;
+    const rowEnd = rowLength * (row + 1);
     for (let channel = 0; channel < 4; channel++) {
-      blurLine(values, 4 * width * row + channel, 4, width);
+      // Three column sums slide along the row.
+      let offset = rowLength * row + channel;
+      let current =
+        values[offset + up] + 2 * values[offset] + values[offset + down];
+      let previous = current;
+      for (let next = offset + 4; next < rowEnd; offset = next, next += 4) {
+        const following =
+          values[next + up] + 2 * values[next] + values[next + down];
+        const sum = previous + 2 * current + following;
+        if (sum !== 0) {
+          output[offset] = sum / 16;
+        }
+        previous = current;
+        current = following;
+      }
+      output[offset] = (previous + 3 * current) / 16;
     }
   }
-  for (let offset = 0; offset < 4 * width; offset++) {
-    blurLine(values, offset, 4 * width, height);
-  }
-  return {width, height, values};
+  return blurred;
 }
 
 /**

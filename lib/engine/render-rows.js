@@ -11,10 +11,10 @@ import {toneMapGrid} from './tone-mapping';
  * whole band, and the finer ones for a few rows at a time.
  */
 const FIRST_SHARED_LEVEL = 2;
-const COARSEST_LEVEL = 5;
+const COARSEST_LEVEL = 6;
 
 /** The rows on each side of a pixel that the finer levels and the anti-aliasing read. */
-const ROW_MARGIN = 8;
+const ROW_MARGIN = 12;
 
 /** The rows of the histogram that are downsampled at once, which bounds the temporary memory. */
 const DOWNSAMPLED_ROW_COUNT = 64;
@@ -23,7 +23,7 @@ const DOWNSAMPLED_ROW_COUNT = 64;
  * A band of a larger image starts at a multiple of this, and includes this many rows on each side
  * of those that are read. The density estimation then leaves no seam.
  */
-export const BAND_MARGIN = 2 ** (COARSEST_LEVEL + 1);
+export const BAND_MARGIN = 2 ** COARSEST_LEVEL;
 
 /**
  * What all rows of a histogram share, whatever the tone.
@@ -68,10 +68,10 @@ function downsampleToSharedLevel(sums) {
 
 /** Returns the densities of the levels from `level` up. `sums` are at `level`. */
 function estimateLevels(sums, level) {
-  const coarser =
-    level < COARSEST_LEVEL
-      ? estimateLevels(downsampleGrid(sums), level + 1)
-      : [];
+  if (level === COARSEST_LEVEL) {
+    return [sums];
+  }
+  const coarser = estimateLevels(downsampleGrid(sums), level + 1);
   return [estimateDensity(sums, coarser[0]), ...coarser];
 }
 
@@ -154,8 +154,14 @@ export function createRowExtractor(histogram, summary, toneSettings) {
  */
 export function renderRows(source) {
   const {sums, coarseDensity, marginRowCount, band, tone} = source;
-  const density = sums ? estimateDensity(sums, coarseDensity) : coarseDensity;
-  const colors = toneMapGrid(density, tone);
-  const endRow = marginRowCount + band.endRow - band.startRow;
-  return finishPixels(getRows(colors, marginRowCount, endRow), source);
+  const rowCount = band.endRow - band.startRow;
+  // The anti-aliasing reads one row on each side.
+  const startRow = Math.max(0, marginRowCount - 1);
+  const endRow = marginRowCount + rowCount + 1;
+  const density = sums
+    ? estimateDensity(sums, coarseDensity, startRow, endRow)
+    : coarseDensity;
+  const colors = toneMapGrid(getRows(density, startRow, endRow), tone);
+  const firstRow = marginRowCount - startRow;
+  return finishPixels(getRows(colors, firstRow, firstRow + rowCount), source);
 }

@@ -32,10 +32,15 @@ export function applyContrast(alpha, contrast) {
 }
 
 /**
- * An overexposed color is scaled back into range and then mixed with white, which keeps its hue.
- * @param {number} overexposure The color's largest channel as a multiple of 255; at least 1.
- * @returns {number} The fraction of white, from 0 at an `overexposure` of 1 toward 1.
+ * An overexposed color is scaled back into range and then mixed with white, which keeps its hue. The
+ * white restores part of the lightness that the scaling removed, so highlights keep their detail. A
+ * pale color turns white quickly, and a saturated one slowly.
+ * @param {number} overexposure The color's largest channel as a multiple of 255; more than 1.
+ * @param {number} lightness The mean of its channels as a fraction of the largest.
+ * @returns {number} The fraction of white, from 0 to 1.
  */
-export function getHighlightWhiteness(overexposure) {
-  return 1 - overexposure ** -0.6;
+export function getHighlightWhiteness(overexposure, lightness) {
+  const excess = (overexposure - 1) * lightness * lightness;
+  const headroom = 1 - lightness;
+  return excess / Math.sqrt(excess * excess + headroom * headroom);
 }

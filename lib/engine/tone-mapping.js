@@ -52,11 +52,13 @@ function computeAlphas({width, height, values}, tone) {
 /** Writes the mean color times `alpha`. */
 function writeLight(output, offset, red, green, blue, alpha) {
   const maxOfTwo = red > green ? red : green;
-  const overexposure = ((maxOfTwo > blue ? maxOfTwo : blue) * alpha) / 255;
+  const maxChannel = maxOfTwo > blue ? maxOfTwo : blue;
+  const overexposure = (maxChannel * alpha) / 255;
   let scale = alpha;
   let white = 0;
   if (overexposure > 1) {
-    const whiteness = getHighlightWhiteness(overexposure);
+    const lightness = (red + green + blue) / (3 * maxChannel);
+    const whiteness = getHighlightWhiteness(overexposure, lightness);
     scale *= (1 - whiteness) / overexposure;
     white = 255 * whiteness;
   }

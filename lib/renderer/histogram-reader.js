@@ -12,7 +12,7 @@ import {
 /** Keeps each request short, because a running request cannot be interrupted. */
 const PIXELS_PER_REQUEST = 2 ** 16;
 
-/** A request also filters 16 rows around its own, so it takes a multiple of this many. */
+/** A request also reads 24 rows around its own, so it takes a multiple of this many. */
 const ROW_COUNT_STEP = 32;
 
 /**

@@ -14,7 +14,7 @@ const SMALL_GRID_HIT_RANGE = {min: 2 ** 13, max: 2 ** 18};
 const SMALL_GRID_ROUND_INTERVAL = 8;
 
 /** The side, in pixels, of the square over which the samples are jittered to anti-alias lines. */
-const JITTER_WIDTH = 0.5;
+const JITTER_WIDTH = 0.6;
 
 /** The multiples of these fractions cover the unit square evenly (the R2 sequence). */
 const JITTER_STEPS = {x: 0.7548776662, y: 0.569840291};
