@@ -162,6 +162,18 @@ describe.each([
   });
 });
 
+it('lets background requests run before the refinement of a retained frame', async () => {
+  const {liveRender, frames, workerPool} = await convergeScene();
+  liveRender.start(moveCamera({cx: 0.3}));
+
+  const frameCount = workerPool.background
+    .sendRequest({type: 'loadModules'})
+    .then(() => frames.length);
+  await advanceUntil(() => frames.length >= 2);
+
+  expect(await frameCount).toBe(1);
+});
+
 it('releases a strongly magnified frame at the first draft', async () => {
   const {liveRender, frames, onRetainedFrame} = await convergeScene();
 

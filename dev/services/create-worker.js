@@ -2,8 +2,8 @@ import pLimit from 'p-limit';
 
 import {waitForDuration} from '../../lib/cancellation';
 
-/** The time of a render request on Hermes, as a multiple of its time on V8. */
-const HERMES_SLOWDOWN = 8;
+/** The time of a render request on Hermes, as a multiple of its time on V8. Drafts range from 5 to 9. */
+const HERMES_SLOWDOWN = 7;
 
 /** @returns {import('../../lib/service-types').WorkerHandle} A Web Worker. */
 export function createWebWorker() {

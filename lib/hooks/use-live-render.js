@@ -15,9 +15,6 @@ import {useViewTransition} from './use-view-transition';
 /** Bounds the histogram of a tablet's screen to 32 MB. */
 const MAX_PIXEL_COUNT = 2e6;
 
-/** A frame of this fraction of the full width is as sharp as a thumbnail. */
-const PLACEHOLDER_RESOLUTION = 0.5;
-
 function getRenderSize(viewSize) {
   const maxScale = Math.sqrt(
     MAX_PIXEL_COUNT / (viewSize.width * viewSize.height),
@@ -67,10 +64,7 @@ export function useLiveRender(
     renderer.createLiveRender({
       onFrame(liveFrame) {
         currentLayerRef.current?.showFrame(liveFrame);
-        if (
-          liveFrame.frame.width >=
-          PLACEHOLDER_RESOLUTION * liveFrame.scene.size.width
-        ) {
+        if (liveFrame.frame.width === liveFrame.scene.size.width) {
           isPlaceholderVisible.set(false);
         }
       },

@@ -6,8 +6,8 @@ import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {MAX_LAYER_COUNT} from '../renderer/cross-fade';
 import {createFramePresenter} from './frame-presenter';
 
-/** Mitchell's cubic filter. A linear one shows the pixel grid of a magnified draft. */
-const SAMPLING = {B: 1 / 3, C: 1 / 3};
+/** The Catmull–Rom cubic filter. A linear one shows the pixel grid of a magnified draft. */
+const SAMPLING = {B: 0, C: 0.5};
 
 const LAYER_INDICES = [...Array(MAX_LAYER_COUNT).keys()];
 

@@ -131,6 +131,10 @@ export function createLiveRender(
         );
       }
       await waitForDuration(REST_DELAY_MS, signal);
+      // Background requests wait for the first refined frame only while a draft is on display.
+      if (refinement || retainedFrame) {
+        resumeBackground();
+      }
       refinement ??= createRefinement(
         workerPool,
         scene,
