@@ -20,6 +20,8 @@ const HERMESC_PATH = resolvePath(
   'hermesc',
 );
 
+const WORKLETS_ENTRY_PATH = 'node_modules/react-native-worklets/src/index.ts';
+
 const DEVELOPMENT_PATH =
   /^(__tests__|bench|dev|e2e|scripts|test)\/|node_modules\/(next|react-dom|react-native-web)\//;
 
@@ -79,7 +81,15 @@ for (const platform of ['android', 'ios']) {
         sourcePath.startsWith('lib/native/create-worker.inline-'),
       );
       assert.ok(worklet, 'Bundle Mode emitted no module for the worker');
-      return findReachableModules(modules, worklet);
+      // Bundle Mode starts every runtime from worklets' entry, so requiring that loads nothing more.
+      const entry = modules.find(
+        ({sourcePath}) => sourcePath === WORKLETS_ENTRY_PATH,
+      );
+      const appModules = modules.map((module) => ({
+        ...module,
+        dependencyIds: module.dependencyIds.filter((id) => id !== entry.id),
+      }));
+      return findReachableModules(appModules, worklet);
     }
 
     it('compiles to Hermes bytecode', () => {
