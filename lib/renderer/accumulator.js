@@ -34,6 +34,7 @@ const PARALLEL_STREAM_COUNT = 12;
  * @param {AbortSignal} [options.signal]
  * @param {boolean} [options.isParallel] Whether every worker samples and filters. Otherwise the one
  *   that holds the histogram does all the work, and no samples pass between workers.
+ * @param {number} [options.streamCount] The number of batches in flight. The image depends on it.
  * @param {boolean} [options.isSingleCopy] An iteration yields one sample, instead of one for each
  *   symmetric copy.
  * @param {(iterationCount: number, sampleCount: number) => unknown} [options.onBatch] Awaited after
@@ -42,7 +43,7 @@ const PARALLEL_STREAM_COUNT = 12;
  */
 export function createAccumulator(workerPool, project, options) {
   const {signal, onBatch, isParallel = true, isSingleCopy} = options;
-  const streamCount = isParallel ? PARALLEL_STREAM_COUNT : 1;
+  const {streamCount = isParallel ? PARALLEL_STREAM_COUNT : 1} = options;
   const hasOtherWorkers = isParallel && workerPool.workerCount > 1;
   const session = workerPool.openSession(signal);
   const reader = createHistogramReader(workerPool, session, {
