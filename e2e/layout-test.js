@@ -89,6 +89,7 @@ test.describe('on a small phone', () => {
   test('expanded controls scroll into view', async ({page}) => {
     await openPreset(page, 'Blank');
     await tapControl(page, 'Color');
+    await tapControl(page, 'Light', 'radio');
 
     await tapControl(page, 'Custom background');
 

@@ -26,7 +26,7 @@ async function addBend(page, label, query = label) {
 
 async function choosePalette(page, name) {
   await tapControl(page, 'Color');
-  await tapControl(page, 'Palette');
+  await tapControl(page, 'Edit palette');
   await tapControl(page, 'Library');
   await tapControl(page, name, 'radio');
   await tapControl(page, 'Back');

@@ -13,6 +13,7 @@
  * @property {ShareSheet} shareSheet
  * @property {Clipboard} clipboard
  * @property {PhotoLibrary} photoLibrary
+ * @property {PhotoPicker} photoPicker
  * @property {WallpaperManager} wallpaperManager
  * @property {FileImportSource} fileImportSource
  * @property {DeviceCapabilities} deviceCapabilities
@@ -144,6 +145,12 @@
  * @typedef {object} PhotoLibrary
  * @property {(file: OutputFile) => Promise<void>} saveFile Rejects with `PERMISSION_DENIED`.
  * @property {() => Promise<void>} openPermissionSettings
+ */
+
+/**
+ * @typedef {object} PhotoPicker
+ * @property {() => Promise<Frame | null>} pickPhoto Opens the system's picker, which needs no
+ *   permission. Resolves with a downscaled image, or `null` if the user cancels. Leaves no file.
  */
 
 /**

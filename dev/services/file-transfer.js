@@ -16,6 +16,21 @@ export async function downloadFile(fileSystem, path) {
 }
 
 /**
+ * @param {string} [accept] The file input's `accept` attribute.
+ * @returns {Promise<File | null>} `null` if the user cancels.
+ */
+export function pickBrowserFile(accept = '') {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = accept;
+    input.onchange = () => resolve(input.files[0]);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+}
+
+/**
  * A file input stands in for the picker, and a file dropped on the page for one that another app
  * opens with this one.
  * @param {import('../../lib/service-types').FileSystem} fileSystem
@@ -32,14 +47,10 @@ export function createFileImportSource(fileSystem) {
     });
 
   return {
-    pickFile: () =>
-      new Promise((resolve) => {
-        const input = document.createElement('input');
-        input.type = 'file';
-        input.onchange = () => resolve(copyToCaches(input.files[0]));
-        input.oncancel = () => resolve(null);
-        input.click();
-      }),
+    async pickFile() {
+      const file = await pickBrowserFile();
+      return file && copyToCaches(file);
+    },
     subscribeToFiles({onFile, onError}) {
       window.ondragover = (event) => event.preventDefault();
       window.ondrop = (event) => {

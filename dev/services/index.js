@@ -12,6 +12,7 @@ import {
 import {createFakeClipEncoder} from './fake-clip-encoder';
 import {createBrowserFileSystem} from './file-system';
 import {createFileImportSource, downloadFile} from './file-transfer';
+import {photoPicker} from './photo-picker';
 import PixelView from './PixelView';
 import SafeAreaProvider from './SafeAreaProvider';
 import {createVideoPlayer} from './video-player';
@@ -74,6 +75,7 @@ export async function createPreviewServices(query) {
       fileSystem,
       query.get('photos') === 'denied',
     ),
+    photoPicker,
     wallpaperManager: {openChooser: (path) => downloadFile(fileSystem, path)},
     fileImportSource: createFileImportSource(fileSystem),
     deviceCapabilities: {

@@ -15,7 +15,7 @@ const COLORS = BUILT_IN_PALETTES.flatMap(({stops}) =>
 async function openPalette(page, fields, settings) {
   await openProject(page, copyPreset('Elliptic Flower', fields), settings);
   await tapControl(page, 'Color');
-  await tapControl(page, 'Palette');
+  await tapControl(page, 'Edit palette');
   await getControl(page, 'Library').waitFor();
   await waitForImage(page);
 }
@@ -46,6 +46,16 @@ test('the stops, a typed color and the library', async ({
     'palette-library-saved',
     getControl(page, LONG_NAME, 'radio'),
   );
+  await tapControl(page, 'Edit');
+  await tapControl(page, 'Reverse palette');
+  await tapControl(page, 'Library');
+  await inspectState(
+    'palette-library-edited',
+    getControl(page, `Update ${LONG_NAME}`),
+  );
+  await tapControl(page, `Update ${LONG_NAME}`);
+  await inspectState('palette-update', getControl(page, 'Update'));
+  await tapControl(page, 'Update');
   await tapControl(page, `Delete ${LONG_NAME}`);
   await inspectState('palette-delete', getControl(page, 'Delete'));
   await setDiskCapacity(page, 0);
@@ -53,7 +63,7 @@ test('the stops, a typed color and the library', async ({
   await tapControl(page, 'Delete');
   await inspectState(
     'palette-library-save-failed',
-    page.getByText('That couldn’t be saved.'),
+    page.getByText('The palette couldn’t be deleted.'),
   );
 });
 
@@ -66,7 +76,7 @@ test('32 stops, recent colors and a failed image', async ({
     {palette: buildPalette(...COLORS.slice(0, 32))},
     {recentColors: COLORS.slice(0, 6)},
   );
-  await page.getByTestId('stop-bar').tap();
+  await page.getByTestId('stop-markers').tap();
   await tapControl(page, 'HSL', 'radio');
   await inspectState(
     'palette-inner-stop',

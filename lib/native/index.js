@@ -9,6 +9,7 @@ import {createFileImportSource} from './file-import-source';
 import {fileSystem} from './file-system';
 import {mp4Encoder} from './mp4-encoder';
 import {photoLibrary} from './photo-library';
+import {photoPicker} from './photo-picker';
 import PixelView from './PixelView';
 import SafeAreaProvider from './SafeAreaProvider';
 import {shareSheet} from './share-sheet';
@@ -31,6 +32,7 @@ export function createNativeServices() {
     shareSheet,
     clipboard,
     photoLibrary,
+    photoPicker,
     wallpaperManager,
     fileImportSource: createFileImportSource(),
     deviceCapabilities: createDeviceCapabilities(),

@@ -1,7 +1,8 @@
-import {roundToDecimals} from '../math/scalar';
+import {BANDED_COLORS_BY_NAME} from './banded-palettes';
+import {createEvenStops} from './stop-edits';
 
-/** The colors of each palette, by name. No color is near black, which would hide part of an image. */
-const COLORS_BY_NAME = {
+/** The colors of each smooth palette, by name. No color is near black, which would hide part of an image. */
+const SMOOTH_COLORS_BY_NAME = {
   Lagoon: ['#247ba0', '#70c1b3', '#f3ffbd', '#ff1654'],
   Orchid: ['#3a0ca3', '#f72585', '#ff9e40', '#fff3c4'],
   Glacier: ['#4318b8', '#4d8bff', '#7ef0ff', '#ffffff'],
@@ -48,17 +49,29 @@ const COLORS_BY_NAME = {
   Peppermint: ['#d9143a', '#ff9aa8', '#ffffff', '#8ff0dc', '#12a890'],
 };
 
-function createEvenStops(colors) {
-  return colors.map((color, index) => ({
-    pos: roundToDecimals(index / (colors.length - 1), 3),
-    color,
-  }));
-}
+const createPalette = (name, colors) => ({
+  name,
+  stops: createEvenStops(colors),
+});
+
+const SMOOTH_PALETTES = Object.entries(SMOOTH_COLORS_BY_NAME).map(
+  ([name, colors]) => createPalette(name, colors),
+);
 
 /**
- * The palettes that ship with the app, in the order of the Palette screen.
+ * The built-in palettes that have many light and dark bands.
  * @type {import('./types').Palette[]}
  */
-export const BUILT_IN_PALETTES = Object.entries(COLORS_BY_NAME).map(
-  ([name, colors]) => ({name, stops: createEvenStops(colors)}),
+export const BANDED_PALETTES = Object.entries(BANDED_COLORS_BY_NAME).map(
+  ([name, colors]) => createPalette(name, colors.split(' ')),
 );
+
+/**
+ * The palettes that ship with the app, in display order. Smooth and banded ones alternate, so that
+ * the start of a list shows both kinds.
+ * @type {import('./types').Palette[]}
+ */
+export const BUILT_IN_PALETTES = SMOOTH_PALETTES.flatMap((palette, index) => [
+  palette,
+  ...BANDED_PALETTES.slice(index, index + 1),
+]);

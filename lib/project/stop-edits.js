@@ -9,6 +9,17 @@ import {clampToRange, roundToDecimals} from '../math/scalar';
 export const INNER_STOP_RANGE = {min: 0.001, max: 0.999};
 
 /**
+ * @param {string[]} colors At least two, as `#rrggbb`.
+ * @returns {PaletteStop[]} Evenly spaced from 0 to 1.
+ */
+export function createEvenStops(colors) {
+  return colors.map((color, index) => ({
+    pos: roundToDecimals(index / (colors.length - 1), 3),
+    color,
+  }));
+}
+
+/**
  * @param {PaletteStop[]} stops
  * @param {number} stopIndex
  * @returns {boolean} Whether the stop is pinned at 0 or 1.

@@ -49,6 +49,7 @@ export function createTestServices({
       saveFile: jest.fn(async () => {}),
       openPermissionSettings: jest.fn(async () => {}),
     },
+    photoPicker: {pickPhoto: jest.fn(async () => null)},
     wallpaperManager: {openChooser: jest.fn(async () => {})},
     fileImportSource: {
       pickFile: jest.fn(async () => null),

@@ -1,35 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {SectionList, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
-import {
-  Button,
-  ConfirmDialog,
-  IconButton,
-  NameDialog,
-  Section,
-  Text,
-} from '../../components';
+import {Button, NameDialog, Section, Text} from '../../components';
 import {BUILT_IN_PALETTES} from '../../project/built-in-palettes';
-import {
-  deletePalette,
-  savePalette,
-  selectSavedPalettes,
-} from '../../store/palettes';
+import {isSamePalette} from '../../project/palette-edits';
+import {savePalette, selectSavedPalettes} from '../../store/palettes';
 import {spacing} from '../../theme';
 import PaletteRow from './PaletteRow';
+import SavedPaletteActions from './SavedPaletteActions';
 
 const styles = StyleSheet.create({
   content: {gap: spacing.sm, paddingHorizontal: spacing.screen},
 });
-
-const isSamePalette = (first, second) =>
-  first.name === second.name &&
-  first.stops.length === second.stops.length &&
-  first.stops.every((stop, index) => shallowEqual(stop, second.stops[index]));
 
 /** The user's saved palettes and the built-in ones. `palette` is the project's. */
 export default function PaletteLibrary({palette, onChange}) {
@@ -37,7 +22,6 @@ export default function PaletteLibrary({palette, onChange}) {
   const dispatch = useDispatch();
   const savedPalettes = useSelector(selectSavedPalettes);
   const [isNaming, setIsNaming] = useState(false);
-  const [paletteToDelete, setPaletteToDelete] = useState(null);
 
   async function savePaletteAs(name) {
     const savedPalette = await dispatch(savePalette({...palette, name}));
@@ -91,11 +75,9 @@ export default function PaletteLibrary({palette, onChange}) {
             isSelected={isSamePalette(item, palette)}
             onPress={() => onChange(item)}>
             {section.key === 'saved' && (
-              <IconButton
-                label={`Delete ${item.name}`}
-                icon={Trash}
-                variant="plain"
-                onPress={() => setPaletteToDelete(item)}
+              <SavedPaletteActions
+                savedPalette={item}
+                projectPalette={palette}
               />
             )}
           </PaletteRow>
@@ -107,16 +89,6 @@ export default function PaletteLibrary({palette, onChange}) {
           initialName={palette.name}
           onSubmit={savePaletteAs}
           onDismiss={() => setIsNaming(false)}
-        />
-      )}
-      {paletteToDelete && (
-        <ConfirmDialog
-          isDestructive
-          title="Delete this palette?"
-          message={`Pieces that use “${paletteToDelete.name}” keep their colors.`}
-          confirmLabel="Delete"
-          onConfirm={() => dispatch(deletePalette(paletteToDelete.name))}
-          onDismiss={() => setPaletteToDelete(null)}
         />
       )}
     </>

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selectedChoice: {borderColor: colors.accent},
-  gradient: {width: 120, height: 28, borderRadius: spacing.sm},
+  gradient: {width: '42%', height: 28, borderRadius: spacing.sm},
   name: {flex: 1},
 });
 

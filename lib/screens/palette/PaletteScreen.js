@@ -12,14 +12,18 @@ import {
   PreviewScreen,
   UndoRedoButtons,
 } from '../../components';
-import {useBackButton, useUndoScope} from '../../hooks';
+import {useBackButton, useIsTablet, useUndoScope} from '../../hooks';
+import {getPaletteFields} from '../../project/palette-edits';
 import {selectProject, updateProject} from '../../store/editor';
-import {spacing} from '../../theme';
+import {selectDisplayedPalette} from '../../store/project-palette';
 import PaletteLibrary from './PaletteLibrary';
 import StopEditor from './StopEditor';
 
+/** Constant, so that the bar does not move under the pointer when the controls change. */
+const PREVIEW_FRACTIONS = {phone: 0.34, tablet: 0.5};
+
 const styles = StyleSheet.create({
-  preview: {flex: 1, marginBottom: spacing.sm},
+  preview: {flex: 1},
 });
 
 /** Edits the open project's palette, or chooses another, under a live preview. */
@@ -27,9 +31,10 @@ export default function PaletteScreen() {
   const dispatch = useDispatch();
   const project = useSelector(selectProject);
   const [isLibraryOpen, setIsLibraryOpen] = useState(false);
-  const {palette} = project;
+  const palette = useSelector(selectDisplayedPalette);
+  const previewFraction = PREVIEW_FRACTIONS[useIsTablet() ? 'tablet' : 'phone'];
   const setPalette = (nextPalette) =>
-    dispatch(updateProject({palette: nextPalette}));
+    dispatch(updateProject(getPaletteFields(nextPalette)));
 
   useUndoScope();
   useBackButton(() => setIsLibraryOpen(false), isLibraryOpen);
@@ -47,6 +52,7 @@ export default function PaletteScreen() {
 
   return (
     <PreviewScreen
+      previewFraction={previewFraction}
       header={<Header title="Palette" actions={actions} />}
       preview={
         <LiveFlame

@@ -28,6 +28,7 @@ jest.mock('react-native-device-info', () => ({
   getVersion: () => '1.2.3',
 }));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
+jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 jest.mock(
   'react-native-share',
   () => jest.requireActual('./file-receivers').shareModule,

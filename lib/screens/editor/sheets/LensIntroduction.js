@@ -2,8 +2,15 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import {StyleSheet, View} from 'react-native';
 
 import {Icon, Row, Text} from '../../../components';
+import {LENS_ID} from '../../../project/limits';
+import {addBend, setLensEnabled} from '../../../store/editor';
 import {spacing} from '../../../theme';
-import BendImage from './bends/BendImage';
+import BendTile from './bends/BendTile';
+
+const EXAMPLE_EDITS = [
+  setLensEnabled(true),
+  addBend({targetId: LENS_ID, type: 'swirl'}),
+];
 
 const styles = StyleSheet.create({
   container: {
@@ -20,9 +27,9 @@ export default function LensIntroduction() {
   return (
     <View style={styles.container}>
       <Row>
-        <BendImage type="linear" />
+        <BendTile />
         <Icon icon={ArrowRight} color="secondary" />
-        <BendImage type="bubble" />
+        <BendTile edits={EXAMPLE_EDITS} />
       </Row>
       <Text variant="caption" color="secondary" style={styles.text}>
         The Lens is like curved glass in front of the piece. It has a frame and

@@ -13,7 +13,7 @@ import {
 } from '../../../store/editor';
 import AdvancedControls from './AdvancedControls';
 import AffineControls from './AffineControls';
-import BendImage from './bends/BendImage';
+import BendTile from './bends/BendTile';
 import LensIntroduction from './LensIntroduction';
 import SheetScrollView from './SheetScrollView';
 
@@ -48,7 +48,7 @@ export default function LensSheet() {
                 : 'None yet. Try Julia or Spherical.'
             }
             onPress={openLensBends}>
-            {bendType && <BendImage type={bendType} />}
+            {bendType && <BendTile />}
             <Icon icon={ChevronRight} color="secondary" />
           </ListRow>
           <AffineControls targetId={LENS_ID} />

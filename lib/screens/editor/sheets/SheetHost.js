@@ -3,7 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {selectOpenSheet, setOpenSheet} from '../../../store/editor';
 import BendsSheet from './bends/BendsSheet';
 import CameraSheet from './CameraSheet';
-import ColorSheet from './ColorSheet';
+import ColorSheet from './color/ColorSheet';
 import LensSheet from './LensSheet';
 import MovesSheet from './moves/MovesSheet';
 import Sheet from './Sheet';

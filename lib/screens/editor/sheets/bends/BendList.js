@@ -1,123 +1,143 @@
 import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import {useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
-import {useDispatch} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
 import {Section, Text} from '../../../../components';
-import {addBend, removeBend, setCurrentBend} from '../../../../store/editor';
+import {useLayoutSize} from '../../../../hooks';
 import {spacing} from '../../../../theme';
-import {useBends} from '../../use-target';
-import {getAddDisabledReason} from './add-disabled-reason';
-import {createBendListItems} from './bend-list';
+import {USED_SECTION} from './bend-list';
+import {describeBendCount} from './bend-text';
+import BendListHeader from './BendListHeader';
+import BendPanel from './BendPanel';
 import BendRow from './BendRow';
+import {useBendList} from './use-bend-list';
+import {useItemLayouts} from './use-item-layouts';
 
-/** Leaves room to scroll the last row up before its panel has been laid out. */
-const END_PADDING = 120;
+/** Fills the sheet at its full height on a phone. */
+const INITIAL_ITEM_COUNT = 12;
+
+const VIEWABILITY_CONFIG = {itemVisiblePercentThreshold: 5};
 
 const styles = StyleSheet.create({
-  content: {
-    paddingTop: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingBottom: END_PADDING,
-  },
-  heading: {paddingHorizontal: spacing.md, paddingVertical: spacing.xs},
+  content: {paddingHorizontal: spacing.sm},
+  heading: {paddingTop: spacing.sm, paddingHorizontal: spacing.md},
   empty: {padding: spacing.screen, textAlign: 'center'},
 });
 
-/** The bends that match `query`, with at most one panel open. Opening a panel edits nothing. */
-export default function BendList({targetId, query}) {
-  const dispatch = useDispatch();
-  const bends = useBends(targetId);
-  const isMotionReduced = useReducedMotion();
+/** The bends that match `query`, which is `null` while the search field is closed. */
+export default function BendList({targetId, query, onQueryChange, onOpenBend}) {
+  const {
+    items,
+    usedTypes,
+    openItem,
+    isPreviewing,
+    toggleItem,
+    addOpenBend,
+    removeOpenBend,
+  } = useBendList(targetId, query ?? '');
   const listRef = useRef(null);
-  const [openKey, setOpenKey] = useState(null);
-  // A bend that its own slider adds stays under the pointer until its panel closes.
-  const [pinnedType, setPinnedType] = useState(null);
-  const items = createBendListItems(bends, query, pinnedType);
+  const [listSize, handleLayout] = useLayoutSize();
+  const [panelSize, handlePanelLayout] = useLayoutSize();
+  const [visibleItems, setVisibleItems] = useState([]);
+  const {headingHeight, rowHeight, layouts} = useItemLayouts(
+    items,
+    openItem,
+    panelSize?.height ?? 0,
+  );
+
+  const scrollToItem = useLatestCallback((key) => {
+    const index = items.findIndex((item) => item.key === key);
+    listRef.current.scrollToIndex({index, animated: false});
+  });
 
   useEffect(() => {
     listRef.current.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
+  }, [query, targetId]);
 
-  const togglePanel = useLatestCallback((key) => {
+  // Add and Undo move the open item to another section.
+  useEffect(() => {
+    if (openItem?.key) {
+      scrollToItem(openItem.key);
+    }
+  }, [openItem?.key, openItem?.section, scrollToItem]);
+
+  const handleToggle = useLatestCallback((item) => {
     Keyboard.dismiss();
-    setPinnedType(null);
-    if (key === openKey) {
-      setOpenKey(null);
-      return;
+    toggleItem(item);
+    if (item !== openItem) {
+      onOpenBend();
     }
-    setOpenKey(key);
-    const index = items.findIndex((item) => item.key === key);
-    const {definition, bendIndex} = items[index];
-    if (bendIndex === undefined) {
-      setPinnedType(definition.type);
-    } else {
-      dispatch(setCurrentBend({targetId, type: definition.type}));
+  });
+
+  const handleViewableItems = useLatestCallback(({viewableItems}) =>
+    setVisibleItems(viewableItems.map(({item}) => item)),
+  );
+
+  function renderItem({item}) {
+    if (!item.definition) {
+      return (
+        <Section
+          title={
+            item.section === USED_SECTION
+              ? `${USED_SECTION} · ${describeBendCount(targetId, usedTypes)}`
+              : item.section
+          }
+          style={[styles.heading, {height: headingHeight}]}
+        />
+      );
     }
-    listRef.current.scrollToIndex({
-      index,
-      viewOffset: spacing.xs,
-      animated: !isMotionReduced,
-    });
-  });
-
-  const addBendOfType = useLatestCallback((type) => {
-    setPinnedType(null);
-    dispatch(addBend({targetId, type}));
-    dispatch(setCurrentBend({targetId, type}));
-    // The bend moves up, to follow the target's other bends.
-    listRef.current.scrollToIndex({
-      index: query === '' ? bends.length : 0,
-      animated: false,
-    });
-  });
-
-  const removeBendAt = useLatestCallback((bendIndex) => {
-    setOpenKey(null);
-    dispatch(removeBend({targetId, bendIndex}));
-  });
-
-  const renderItem = ({item}) =>
-    item.heading ? (
-      <Section title={item.heading} style={styles.heading} />
-    ) : (
+    const isOpen = item === openItem;
+    const bendProps = {item, targetId, usedTypes, onAdd: addOpenBend};
+    return (
       <BendRow
-        itemKey={item.key}
-        targetId={targetId}
-        definition={item.definition}
-        bendIndex={item.bendIndex}
-        isOpen={item.key === openKey}
-        addDisabledReason={getAddDisabledReason(
-          targetId,
-          bends.length,
-          item.definition,
-        )}
-        onToggle={togglePanel}
-        onAdd={addBendOfType}
-        onRemove={removeBendAt}
-      />
+        {...bendProps}
+        height={rowHeight}
+        isVisible={visibleItems.some(({key}) => key === item.key)}
+        isPreviewing={isOpen && isPreviewing}
+        onToggle={handleToggle}
+        onRemove={removeOpenBend}>
+        {isOpen && <BendPanel {...bendProps} onLayout={handlePanelLayout} />}
+      </BendRow>
     );
+  }
 
   return (
-    <BottomSheetFlatList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      initialNumToRender={12}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
-      onScrollToIndexFailed={({index, averageItemLength}) =>
-        listRef.current.scrollToOffset({offset: index * averageItemLength})
-      }
-      contentContainerStyle={styles.content}
-      ListEmptyComponent={
-        <Text color="secondary" style={styles.empty}>
-          No bend matches “{query.trim()}”. Try a shape, such as “ring” or
-          “wave”.
-        </Text>
-      }
-    />
+    <>
+      <BendListHeader
+        targetId={targetId}
+        sections={items
+          .filter((item) => !item.definition)
+          .map(({section}) => section)}
+        currentSection={(visibleItems[0] ?? items[0])?.section}
+        query={query}
+        onSectionChange={scrollToItem}
+        onQueryChange={onQueryChange}
+      />
+      <BottomSheetFlatList
+        ref={listRef}
+        testID="bend-list"
+        data={items}
+        renderItem={renderItem}
+        getItemLayout={(_, index) => layouts[index]}
+        initialNumToRender={INITIAL_ITEM_COUNT}
+        windowSize={5}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItems}
+        onLayout={handleLayout}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          // The last row can scroll to the top.
+          listSize && {paddingBottom: Math.max(0, listSize.height - rowHeight)},
+        ]}
+        ListEmptyComponent={
+          <Text color="secondary" style={styles.empty}>
+            No bend matches “{query?.trim()}”. Try a shape, such as “ring” or
+            “wave”.
+          </Text>
+        }
+      />
+    </>
   );
 }

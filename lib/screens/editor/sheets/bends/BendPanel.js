@@ -3,21 +3,24 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {Text, UndoableNumberField} from '../../../../components';
 import {createBend} from '../../../../engine/bends';
-import {LIMITS} from '../../../../project/limits';
+import {LENS_ID, LIMITS} from '../../../../project/limits';
 import {
   selectBends,
-  setBendAmount,
   setBendParameter,
+  updateBend,
 } from '../../../../store/editor';
 import {showNotice} from '../../../../store/notice-slice';
 import {spacing} from '../../../../theme';
-import {editUnusedBend} from './edit-unused-bend';
+import {getAddDisabledReason, getReplacedBendLabel} from './bend-text';
+import PhasePicker from './PhasePicker';
 
 /** Bounds a typed parameter whose own range only bounds its slider. */
 const TYPED_PARAMETER_RANGE = {min: -10000, max: 10000};
 
+const AMOUNT_SCALE_SLIDER_RANGE = {min: 1, max: 10};
+
 const styles = StyleSheet.create({
-  panel: {gap: spacing.xs, paddingBottom: spacing.xs},
+  panel: {gap: spacing.xs, paddingBottom: spacing.md},
   description: {marginBottom: spacing.sm},
 });
 
@@ -27,17 +30,22 @@ const styles = StyleSheet.create({
  * show its defaults, and the first change adds it.
  */
 export default function BendPanel({
+  item: {definition, bendIndex},
   targetId,
-  bendIndex,
-  definition,
-  addDisabledReason,
+  usedTypes,
+  onAdd,
+  onLayout,
 }) {
   const dispatch = useDispatch();
-  const {type} = definition;
   const usedBend = useSelector(
     (state) => selectBends(state, targetId)[bendIndex],
   );
-  const bend = usedBend ?? createBend(type);
+  const bend = usedBend ?? createBend(definition.type);
+  const addDisabledReason = getAddDisabledReason(usedTypes);
+  const replacedLabel = getReplacedBendLabel(targetId, usedTypes);
+  const addHint = replacedLabel
+    ? `changing it replaces ${replacedLabel}`
+    : 'changing it adds the bend';
 
   function editBend(createAction, fields) {
     const createEdit = (index) =>
@@ -47,18 +55,18 @@ export default function BendPanel({
     } else if (addDisabledReason) {
       dispatch(showNotice(addDisabledReason));
     } else {
-      dispatch(editUnusedBend({targetId, type}, createEdit));
+      onAdd(createEdit);
     }
   }
 
   return (
-    <View style={styles.panel}>
+    <View onLayout={onLayout} style={styles.panel}>
       <UndoableNumberField
         label="Amount"
-        hint={!usedBend && !addDisabledReason && 'changing it adds the bend'}
+        hint={!usedBend && !addDisabledReason && addHint}
         value={bend.amount}
         range={LIMITS.bendAmount}
-        onChange={(amount) => editBend(setBendAmount, {amount})}
+        onChange={(amount) => editBend(updateBend, {amount})}
       />
       <Text variant="caption" color="secondary" style={styles.description}>
         {definition.description}
@@ -75,6 +83,21 @@ export default function BendPanel({
             onChange={(value) => editBend(setBendParameter, {name, value})}
           />
         ),
+      )}
+      {bend.amountScale !== undefined && (
+        <UndoableNumberField
+          label="Amount multiplier"
+          value={bend.amountScale}
+          range={LIMITS.bendAmountScale}
+          sliderRange={AMOUNT_SCALE_SLIDER_RANGE}
+          onChange={(amountScale) => editBend(updateBend, {amountScale})}
+        />
+      )}
+      {targetId !== LENS_ID && (
+        <PhasePicker
+          phase={bend.phase}
+          onChange={(phase) => editBend(updateBend, {phase})}
+        />
       )}
     </View>
   );

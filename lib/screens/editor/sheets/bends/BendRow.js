@@ -1,87 +1,99 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button, Icon, Text, Touchable} from '../../../../components';
+import {addBend} from '../../../../store/editor';
 import {colors, radii, spacing} from '../../../../theme';
-import BendImage from './BendImage';
-import BendPanel from './BendPanel';
+import {getAddDisabledReason, getReplacedBendLabel} from './bend-text';
+import BendTile from './BendTile';
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: spacing.md, borderRadius: radii.card},
-  openRow: {marginBottom: spacing.xs, backgroundColor: colors.raised},
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  openRow: {backgroundColor: colors.raised},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  toggle: {flex: 1, alignSelf: 'stretch'},
+  disabledTile: {opacity: 0.3},
   titles: {flex: 1},
-  // Reserves space for the action, which lies over the header so that the two are separate controls.
-  openTitles: {marginRight: 84},
-  action: {position: 'absolute', top: spacing.sm, right: 36},
 });
 
-/** One bend of the list, which a tap expands to its `BendPanel`. */
+/**
+ * One bend of the list. `children` is its panel while it is open. Its image is rendered only while
+ * `isVisible`.
+ */
 function BendRow({
-  itemKey,
+  item,
   targetId,
-  definition,
-  bendIndex,
-  isOpen,
-  addDisabledReason,
+  usedTypes,
+  height,
+  isVisible,
+  isPreviewing,
   onToggle,
   onAdd,
   onRemove,
+  children,
 }) {
-  const {type, label, summary} = definition;
-  const isInUse = bendIndex !== undefined;
-  const action = isInUse
-    ? {label: 'Remove', onPress: () => onRemove(bendIndex)}
-    : {
-        label: 'Add',
-        disabledReason: addDisabledReason,
-        onPress: () => onAdd(type),
-      };
+  const {type, label, summary} = item.definition;
+  const isOpen = Boolean(children);
+  const isUsed = item.bendIndex !== undefined;
+  const disabledReason = !isUsed && getAddDisabledReason(usedTypes);
+  const replacedLabel = !isUsed && getReplacedBendLabel(targetId, usedTypes);
+  const edits = useMemo(
+    () => (isUsed || disabledReason ? [] : [addBend({targetId, type})]),
+    [disabledReason, isUsed, targetId, type],
+  );
+  const addProps = replacedLabel
+    ? {
+        label: 'Replace',
+        accessibilityLabel: `Replace ${replacedLabel} with ${label}`,
+      }
+    : {label: 'Add', accessibilityLabel: `Add ${label}`};
+  const buttonProps = isUsed
+    ? {
+        label: 'Remove',
+        accessibilityLabel: `Remove ${label}`,
+        variant: 'text',
+        onPress: onRemove,
+      }
+    : {...addProps, variant: 'primary', disabledReason, onPress: onAdd};
+  const previewText = replacedLabel
+    ? `Preview, in place of ${replacedLabel}`
+    : 'Preview, not added yet';
+
   return (
     <View style={[styles.row, isOpen && styles.openRow]}>
-      <Touchable
-        isRepeatable
-        label={label}
-        accessibilityHint={summary}
-        aria-expanded={isOpen}
-        onPress={() => onToggle(itemKey)}
-        style={styles.header}>
-        <BendImage type={type} />
-        <View style={[styles.titles, isOpen && styles.openTitles]}>
-          <Text variant="bodyBold">{label}</Text>
-          {!isOpen && (
-            <Text variant="caption" color="secondary">
-              {summary}
+      <View style={[styles.header, {height}]}>
+        <Touchable
+          isRepeatable
+          label={label}
+          accessibilityHint={summary}
+          aria-expanded={isOpen}
+          onPress={() => onToggle(item)}
+          style={[styles.header, styles.toggle]}>
+          <BendTile
+            edits={edits}
+            isPaused={!isVisible}
+            style={disabledReason && styles.disabledTile}
+          />
+          <View style={styles.titles}>
+            <Text variant="bodyBold" numberOfLines={1} adjustsFontSizeToFit>
+              {label}
             </Text>
-          )}
-        </View>
-        <Icon icon={isOpen ? ChevronUp : ChevronDown} color="secondary" />
-      </Touchable>
-      {isOpen && (
-        <>
-          <Button
-            isCompact
-            variant="text"
-            {...action}
-            accessibilityLabel={`${action.label} ${label}`}
-            style={styles.action}
-          />
-
-          <BendPanel
-            targetId={targetId}
-            bendIndex={bendIndex}
-            definition={definition}
-            addDisabledReason={addDisabledReason}
-          />
-        </>
-      )}
+            {(!isOpen || isPreviewing) && (
+              <Text
+                variant="caption"
+                color={isPreviewing ? 'accent' : 'secondary'}
+                numberOfLines={2}>
+                {isPreviewing ? previewText : summary}
+              </Text>
+            )}
+          </View>
+          <Icon icon={isOpen ? ChevronUp : ChevronDown} color="secondary" />
+        </Touchable>
+        {isOpen && <Button isCompact {...buttonProps} />}
+      </View>
+      {children}
     </View>
   );
 }

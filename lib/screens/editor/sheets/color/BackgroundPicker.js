@@ -1,25 +1,33 @@
 import Pipette from 'lucide-react-native/icons/pipette';
 import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 
-import {ColorPicker, Swatches} from '../../../color-picker';
-import {IconButton, Section} from '../../../components';
-import {useUndoStep} from '../../../hooks';
-import ExpandedContent from './ExpandedContent';
-import {useProjectField} from './use-project-field';
+import {ColorPicker, Swatches} from '../../../../color-picker';
+import {IconButton, Section} from '../../../../components';
+import {useUndoStep} from '../../../../hooks';
+import {
+  DEFAULT_BACKGROUNDS,
+  getBackgroundFields,
+} from '../../../../project/tone-presets';
+import {selectProject, updateProject} from '../../../../store/editor';
+import ExpandedContent from '../ExpandedContent';
 
 const BACKGROUND_SWATCHES = [
-  {color: '#000000', label: 'Black'},
+  {color: DEFAULT_BACKGROUNDS.additive, label: 'Black'},
   {color: '#0a1030', label: 'Midnight'},
   {color: '#24091f', label: 'Plum'},
-  {color: '#f4efe4', label: 'Paper'},
+  {color: DEFAULT_BACKGROUNDS.subtractive, label: 'Paper'},
   {color: '#ffffff', label: 'White'},
 ];
 
 /** A few common backgrounds, and a color picker for any other. */
 export default function BackgroundPicker() {
-  const [background, setBackground] = useProjectField('background');
+  const dispatch = useDispatch();
+  const background = useSelector((state) => selectProject(state).background);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {beginUndoStep, endUndoStep} = useUndoStep();
+  const setBackground = (color) =>
+    dispatch(updateProject(getBackgroundFields(color)));
   return (
     <>
       <Section title="Background">
