@@ -81,10 +81,10 @@ describe('the grid', () => {
           : readText(path),
       );
     await renderScreen(MenuScreen, {services, projects: [FERN]});
-    await screen.findByText('Piece not loaded');
+    await screen.findByText('Not loaded');
     spy.mockRestore();
 
-    await pressControl('Piece not loaded');
+    await pressControl('Not loaded');
 
     expect(await findTileNames()).toEqual(['Fern']);
   });

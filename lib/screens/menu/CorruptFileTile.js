@@ -7,7 +7,7 @@ import {colors} from '../../theme';
 const LABELS_BY_REASON = {
   invalid: {title: 'Damaged piece', caption: 'Can’t be opened'},
   newerVersion: {title: 'Newer piece', caption: 'Update to open'},
-  readFailure: {title: 'Piece not loaded', caption: 'Tap to try again'},
+  readFailure: {title: 'Not loaded', caption: 'Tap to try again'},
 };
 
 const styles = StyleSheet.create({
