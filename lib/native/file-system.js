@@ -65,11 +65,17 @@ async function writeText(path, text) {
   // A surrogate pair that spans `index` belongs to the earlier slice.
   const alignIndex = (index) =>
     text.codePointAt(index - 1) > 0xffff ? index + 1 : index;
-  const getSlice = (start) =>
-    text.slice(alignIndex(start), alignIndex(start + SLICE_LENGTH));
-  await writeFile(path, getSlice(0), 'utf8');
+  const encoder = new TextEncoder();
+  function encodeSlice(start) {
+    const slice = text.slice(
+      alignIndex(start),
+      alignIndex(start + SLICE_LENGTH),
+    );
+    return fromByteArray(encoder.encode(slice));
+  }
+  await writeFile(path, encodeSlice(0), 'base64');
   for (let start = SLICE_LENGTH; start < text.length; start += SLICE_LENGTH) {
-    await appendFile(path, getSlice(start), 'utf8');
+    await appendFile(path, encodeSlice(start), 'base64');
   }
 }
 
