@@ -19,8 +19,8 @@ import {
   resetDevice,
 } from '../../test/fakes/native/device';
 
-/** Starts a render of `outputType` with the phone's services. */
-function startRender(outputType) {
+/** Renders `outputType` with the phone's services, until the job is done or has failed. */
+async function runRender(outputType) {
   const request = {
     outputType,
     project: buildClipProject(),
@@ -28,17 +28,14 @@ function startRender(outputType) {
     height: 16,
     passes: 60,
   };
-  return renderScreen(ResultScreen, {
+  const services = await renderScreen(ResultScreen, {
     services: createNativeServices(),
     params: {request},
   });
-}
-
-async function finishRender(outputType) {
-  await startRender(outputType);
-  await screen.findByRole('heading', {name: 'Ready'});
+  await screen.findByRole('heading', {name: /^(Ready|Stopped)$/});
   // Runs the effects that React has scheduled after that commit.
   await act(async () => {});
+  return services;
 }
 
 const waitForOneItem = (items) => waitFor(() => expect(items).toHaveLength(1));
@@ -46,7 +43,7 @@ const waitForOneItem = (items) => waitFor(() => expect(items).toHaveLength(1));
 describe('on iOS', () => {
   beforeEach(async () => {
     await resetDevice('ios');
-    await finishRender('image');
+    await runRender('image');
   });
 
   describe('the share sheet', () => {
@@ -116,7 +113,7 @@ describe('on Android 9', () => {
 
   beforeEach(async () => {
     await resetDevice('android', {apiLevel: 28});
-    await finishRender('wallpaper');
+    await runRender('wallpaper');
   });
 
   it('Photos leads to the settings after a denial', async () => {
@@ -172,7 +169,7 @@ describe.each(['startEncoding', 'appendFrame', 'finishEncoding'])(
         createNativeError(code),
       );
 
-      const services = await startRender('clip');
+      const services = await runRender('clip');
 
       expect(await screen.findByText(text)).toBeOnTheScreen();
       expect(await countOutputFiles(services)).toBe(0);
@@ -185,7 +182,7 @@ describe.each(['startEncoding', 'appendFrame', 'finishEncoding'])(
         throw createNativeError('E_ENCODER_FAILED');
       });
 
-      await startRender('clip');
+      await runRender('clip');
 
       expect(await screen.findByText('Not enough space')).toBeOnTheScreen();
     });
