@@ -34,6 +34,12 @@ it('reports a last flame that was copied only in part', async () => {
   });
 });
 
+it('keeps typographic quotes inside a name', async () => {
+  const {entries} = await pasteText(PACK_TEXT.replace('Lantern', 'E=“mc”'));
+
+  expect(entries[0].project.name).toBe('E=“mc”');
+});
+
 it('reads copied gradients', async () => {
   const {palettes} = await pasteText(readFixtureText('gradients.ugr'));
 

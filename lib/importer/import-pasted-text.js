@@ -17,7 +17,9 @@ function extractFlameText(text) {
   const unquotedSpan = UNQUOTED_LINE_PATTERN.test(span)
     ? span
     : span.replace(QUOTE_PREFIX_PATTERN, '');
-  return unquotedSpan.replace(TYPOGRAPHIC_VALUE_PATTERN, '="$1"');
+  return unquotedSpan.includes('="')
+    ? unquotedSpan
+    : unquotedSpan.replace(TYPOGRAPHIC_VALUE_PATTERN, '="$1"');
 }
 
 /**

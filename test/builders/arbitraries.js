@@ -131,12 +131,9 @@ const projectFieldsArbitrary = fc.record({
   symmetryMode: fc.constantFrom('iterated', 'plotted'),
   isMirrored: fc.boolean(),
   palette: fc.record({name: nameArbitrary, stops: stopsArbitrary}),
-  camera: fc.record({
-    cx: createNumberArbitrary(),
-    cy: createNumberArbitrary(),
-    zoom: createNumberArbitrary(LIMITS.zoom),
-    rotation: createNumberArbitrary(),
-  }),
+  camera: cameraArbitrary,
+  exposureView: cameraArbitrary,
+  framings: fc.record({'1:1': cameraArbitrary}, {requiredKeys: []}),
   background: colorArbitrary,
   gamma: createNumberArbitrary(LIMITS.gamma),
   brightness: createNumberArbitrary(LIMITS.brightness),
@@ -150,6 +147,13 @@ const projectFieldsArbitrary = fc.record({
   blendMode: fc.constantFrom('additive', 'subtractive'),
   clip: fc.option(clipArbitrary),
   thumbnailPath: fc.constant(''),
+});
+
+const cameraArbitrary = fc.record({
+  cx: createNumberArbitrary(),
+  cy: createNumberArbitrary(),
+  zoom: createNumberArbitrary(LIMITS.zoom),
+  rotation: createNumberArbitrary(),
 });
 
 /** Generates valid projects over the whole range of each field, without using the schema. */
