@@ -119,6 +119,13 @@ const clipArbitrary = fc.record({
   loopMode: fc.constantFrom('restart', 'alternate'),
 });
 
+const cameraArbitrary = fc.record({
+  cx: createNumberArbitrary(),
+  cy: createNumberArbitrary(),
+  zoom: createNumberArbitrary(LIMITS.zoom),
+  rotation: createNumberArbitrary(),
+});
+
 const projectFieldsArbitrary = fc.record({
   fileVersion: fc.constant(FILE_VERSION),
   id: fc.stringMatching(/^[a-z\d]{1,18}$/),
@@ -147,13 +154,6 @@ const projectFieldsArbitrary = fc.record({
   blendMode: fc.constantFrom('additive', 'subtractive'),
   clip: fc.option(clipArbitrary),
   thumbnailPath: fc.constant(''),
-});
-
-const cameraArbitrary = fc.record({
-  cx: createNumberArbitrary(),
-  cy: createNumberArbitrary(),
-  zoom: createNumberArbitrary(LIMITS.zoom),
-  rotation: createNumberArbitrary(),
 });
 
 /** Generates valid projects over the whole range of each field, without using the schema. */
