@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {createMove} from '../../lib/project/create-project';
 import RenderScreen from '../../lib/screens/render/RenderScreen';
 import {buildProject} from '../../test/builders/project';
 import {readSavedProject} from '../../test/drivers/library';
@@ -34,6 +35,25 @@ it.each([
   expect(
     await screen.findByText(new RegExp(`^${summary} · about \\d+`)),
   ).toBeOnTheScreen();
+});
+
+it('shows the cost of a view that most samples miss', async () => {
+  const services = createScreenServices();
+  services.renderer.measurePassMultiplier.mockResolvedValue(4);
+
+  await openRenderScreen(services, {lastRenderSize: '1000x1000'});
+
+  expect(
+    await screen.findByText(/240 passes · about 24 seconds$/),
+  ).toBeOnTheScreen();
+});
+
+it('does not render a project whose Moves are all hidden', async () => {
+  const openProject = buildProject({moves: [createMove({opacity: 0})]});
+
+  await renderScreen(RenderScreen, {openProject});
+
+  expect(screen.getByRole('button', {name: 'Render image'})).toBeDisabled();
 });
 
 it('refuses custom sides outside 16 to 8192', async () => {

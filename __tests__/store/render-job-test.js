@@ -85,6 +85,18 @@ describe('a successful job', () => {
   });
 });
 
+it('multiplies the passes of a view that most samples miss', async () => {
+  async function readOutput(passes, multiplier) {
+    const services = createServices();
+    services.renderer.measurePassMultiplier = async () => multiplier;
+    const store = createStore(services);
+    await startJob(store, {...IMAGE_REQUEST, passes});
+    return services.fileSystem.readBytes(getJob(store).outputPath);
+  }
+
+  expect(await readOutput(4, 3)).toEqual(await readOutput(12, 1));
+});
+
 describe('a failing job', () => {
   const NO_SPACE_JOB = {
     state: 'failed',

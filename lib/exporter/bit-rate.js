@@ -1,7 +1,7 @@
 import {clampToRange} from '../math/scalar';
 
-/** Thin filaments and noise need more bits than camera footage. */
-export const MP4_BITS_PER_PIXEL = 0.3;
+/** Thin filaments and noise take most of the bits. With fewer, dark gradients break into blocks. */
+const BITS_PER_PIXEL = 1;
 
 /** `max` is the limit of H.264 level 4, the lowest level that carries 1080 × 1920 at 30 fps. */
 const BIT_RATE_RANGE = {min: 1e6, max: 20e6};
@@ -12,7 +12,7 @@ const BIT_RATE_RANGE = {min: 1e6, max: 20e6};
  */
 export function getBitRate({width, height, fps}) {
   return clampToRange(
-    Math.round(width * height * fps * MP4_BITS_PER_PIXEL),
+    Math.round(width * height * fps * BITS_PER_PIXEL),
     BIT_RATE_RANGE,
   );
 }

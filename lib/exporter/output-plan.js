@@ -3,18 +3,16 @@ import {getBandCount} from '../renderer/image-size';
 import {renderClip} from '../renderer/render-clip';
 import {renderImage} from '../renderer/render-image';
 import {renderTimeLapse, TIME_LAPSE_FPS} from '../renderer/render-time-lapse';
-import {MP4_BITS_PER_PIXEL} from './bit-rate';
+import {getBitRate} from './bit-rate';
 
-/** `bytesPerPixel` is typical of flames. A larger file that fills the disk fails as it is written. */
 const FILE_FORMATS = {
-  png: {extension: 'png', mimeType: 'image/png', bytesPerPixel: 1.5},
-  gif: {extension: 'gif', mimeType: 'image/gif', bytesPerPixel: 0.4},
-  mp4: {
-    extension: 'mp4',
-    mimeType: 'video/mp4',
-    bytesPerPixel: MP4_BITS_PER_PIXEL / 8,
-  },
+  png: {extension: 'png', mimeType: 'image/png'},
+  gif: {extension: 'gif', mimeType: 'image/gif'},
+  mp4: {extension: 'mp4', mimeType: 'video/mp4'},
 };
+
+/** Typical of flames. A larger file that fills the disk fails as it is written. */
+const BYTES_PER_PIXEL = {png: 1.5, gif: 0.4};
 
 /**
  * @typedef {object} RenderRequest
@@ -30,7 +28,7 @@ const FILE_FORMATS = {
 
 /**
  * @typedef {object} OutputPlan
- * @property {{extension: string, mimeType: string, bytesPerPixel: number}} format
+ * @property {{extension: string, mimeType: string}} format
  * @property {number} frameCount
  * @property {number} [durationSec] The duration of a clip or a time-lapse.
  * @property {import('../renderer/measure-render-speed').Workload} workload
@@ -74,4 +72,16 @@ export function planOutput(request) {
     workload: createWorkload(getBandCount(request), 1),
     renderOutput: renderImage,
   };
+}
+
+/**
+ * @param {RenderRequest} request
+ * @returns {number} The expected size of its file, in bytes.
+ */
+export function estimateFileSize(request) {
+  const {format, frameCount, durationSec, workload} = planOutput(request);
+  return format === FILE_FORMATS.mp4
+    ? (getBitRate({...request, fps: frameCount / durationSec}) * durationSec) /
+        8
+    : workload.pixelCount * BYTES_PER_PIXEL[format.extension];
 }

@@ -1,7 +1,7 @@
 import {throwIfCancelled} from '../cancellation';
 import {assertFreeSpace} from '../storage/free-space';
 import {writeOutputFile} from '../storage/output-files';
-import {planOutput} from './output-plan';
+import {estimateFileSize, planOutput} from './output-plan';
 
 /**
  * Renders `request` to a new file in the caches. A rejection leaves no file.
@@ -13,8 +13,8 @@ import {planOutput} from './output-plan';
  */
 export async function writeOutput(services, request, options) {
   const {clipEncoder, fileSystem, workerPool} = services;
-  const {project, width, height} = request;
-  const {format, frameCount, renderOutput} = planOutput(request);
+  const {project} = request;
+  const {format, renderOutput} = planOutput(request);
   let fileSize;
 
   async function writeFile(outputPath) {
@@ -30,10 +30,7 @@ export async function writeOutput(services, request, options) {
     throwIfCancelled(options.signal);
   }
 
-  await assertFreeSpace(
-    fileSystem,
-    width * height * frameCount * format.bytesPerPixel,
-  );
+  await assertFreeSpace(fileSystem, estimateFileSize(request));
   const outputPath = await writeOutputFile(
     fileSystem,
     {name: project.name, extension: format.extension},

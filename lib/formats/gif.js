@@ -8,10 +8,18 @@ const MAX_COLOR_COUNT = 256;
 /** The time of `quantize` grows with the square of the number of distinct colors. */
 const MAX_QUANTIZED_PIXEL_COUNT = 2048;
 
+/** Keeps the top 5 bits of each channel of a pixel. */
+const COARSE_COLOR_MASK = 0xf8f8f8f8;
+
 /** A GIF stores each delay as a multiple of this. */
 const DELAY_UNIT_MS = 10;
 
 /** @typedef {number[][]} GifPalette `[red, green, blue]` entries. The first is the background. */
+
+function sampleEvenly(words) {
+  const stride = Math.ceil((2 * words.length) / MAX_QUANTIZED_PIXEL_COUNT);
+  return Array.from(words.filter((_, index) => index % stride === 0));
+}
 
 /**
  * Chooses the one palette of a whole clip.
@@ -25,9 +33,13 @@ export function createGifPalette(samples, background) {
   const foregroundWords = new Uint32Array(
     concatenateBytes(samples).buffer,
   ).filter((word) => word !== backgroundWord);
-  const stride = Math.ceil(foregroundWords.length / MAX_QUANTIZED_PIXEL_COUNT);
-  const sampledWords = foregroundWords.filter(
-    (_, index) => index % stride === 0,
+  // Half of the samples go by area and half by variety, so that a small highlight gets colors too.
+  const wordsByBin = new Map();
+  foregroundWords.forEach((word) =>
+    wordsByBin.set(word & COARSE_COLOR_MASK, word),
+  );
+  const sampledWords = Uint32Array.from(
+    [foregroundWords, [...wordsByBin.values()]].flatMap(sampleEvenly),
   );
   const colors =
     sampledWords.length > 0

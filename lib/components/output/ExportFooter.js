@@ -14,9 +14,10 @@ const styles = StyleSheet.create({
 const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
 
 /** Sums up the memoized `request`, with its estimated time once that is known, and starts it. */
-export default function ExportFooter({request, ...buttonProps}) {
+export default function ExportFooter({request, label, disabledReason}) {
   const navigation = useNavigation();
   const {passes, estimatedSec, pixelCost} = useEstimate(request);
+  const isHidden = request.project.moves.every(({opacity}) => opacity === 0);
   // The row above the footer of a clip already names its file.
   const summaryParts = [
     request.outputType === 'clip'
@@ -32,13 +33,18 @@ export default function ExportFooter({request, ...buttonProps}) {
       </Text>
       <Button
         variant="primary"
+        label={label}
+        disabledReason={
+          isHidden
+            ? 'Every Move is hidden. Show one in Moves first.'
+            : disabledReason
+        }
         onPress={() =>
           navigation.navigate('Result', {
             request: {...request, pixelCost},
             estimatedSec,
           })
         }
-        {...buttonProps}
       />
     </>
   );
