@@ -1,6 +1,8 @@
 import {composeAffines, createSimilarity} from '../math/affine';
-import {getCentralSquare} from './camera';
-import {blurGrid, downsampleGrid, readInterpolatedRow} from './grid';
+import {getCentralSquare, getViewportRectangle} from './camera';
+import {readColorSums} from './color-sums';
+import {blurGrid, downsampleGrid} from './grid';
+import {screenGrid} from './screen-grid';
 import {toneMapGrid} from './tone-mapping';
 
 /** The cells across the central square. It is fixed, so that bloom looks the same at every size. */
@@ -12,12 +14,18 @@ const MAX_CELLS_PER_LONG_SIDE = 256;
 /** The cells beyond each edge of the image, from which light still reaches it. */
 const MARGIN = 10;
 
-/** The weight of each blur, whose radius doubles from one to the next. */
-const BLUR_WEIGHTS = [0.5, 0.35, 0.3, 0.25];
+/** The opacity of each blur at full strength, from the narrowest to the widest. */
+const BLUR_OPACITIES = [0.4, 0.3, 0.22, 0.12];
+
+/** Multiplies a faint halo. A strong one gains less, so thin lines glow and solid areas do not blur. */
+const HALO_GAIN = 7;
+
+/** Without this factor on the saturation, the halo of a pale highlight is a gray fog. */
+const HALO_SATURATION = 1.5;
 
 /**
  * @param {import('./camera').Size} size
- * @returns {import('./grid').GridMapping} The map from pixels to the cells of the bloom grid.
+ * @returns {import('./screen-grid').GridMapping} The map from pixels to the cells of the bloom grid.
  */
 export function getBloomMapping(size) {
   const scale = Math.min(
@@ -55,22 +63,49 @@ export function createBloomTarget(viewAffine, size) {
   };
 }
 
-/** Returns the sum of ever wider blurs of `grid`, each times its entry of `weights`. */
-function sumBlurs(grid, [weight, ...widerWeights]) {
-  const blurred = blurGrid(grid);
-  const {width, height, values} = blurred;
+/** Returns the viewport of an image of `size` in the cells of its bloom grid. */
+function getBloomViewport(size) {
+  const {scale, origin} = getBloomMapping(size);
+  const {x, y, width, height} = getViewportRectangle(size);
+  return {
+    x: origin + scale * x,
+    y: origin + scale * y,
+    width: scale * width,
+    height: scale * height,
+  };
+}
+
+/** Multiplies each cell of `grid` by the result of `getGain` for its alpha, in place. */
+function scaleCells({values}, getGain) {
+  const {length} = values;
+  for (let offset = 0; offset < length; offset += 4) {
+    const alpha = values[offset + 3];
+    if (alpha > 0) {
+      const gain = getGain(alpha);
+      values[offset] *= gain;
+      values[offset + 1] *= gain;
+      values[offset + 2] *= gain;
+      values[offset + 3] = gain * alpha;
+    }
+  }
+}
+
+/** Layers a blur of `colors` over ever wider ones, each with its entry of `opacities`. */
+function layerBlurs(colors, [opacity, ...widerOpacities]) {
+  const blurred = blurGrid(colors);
+  // A downsampled cell is the sum of four cells.
   const wider =
-    widerWeights.length > 0 && sumBlurs(downsampleGrid(blurred), widerWeights);
-  const widerRow = new Float32Array(4 * width);
-  const rowLength = widerRow.length;
-  for (let row = 0, offset = 0; row < height; row++) {
-    if (wider) {
-      readInterpolatedRow(wider, {scale: 0.5, origin: 0}, row, widerRow);
-    }
-    for (let index = 0; index < rowLength; index++, offset++) {
-      // A cell of `wider` is the sum of four cells.
-      values[offset] = weight * values[offset] + widerRow[index] / 4;
-    }
+    widerOpacities.length > 0 &&
+    layerBlurs(
+      downsampleGrid(blurred),
+      widerOpacities.map((value) => value / 4),
+    );
+  scaleCells(blurred, () => opacity);
+  if (wider) {
+    screenGrid(blurred, wider, {
+      mapping: {scale: 0.5, origin: 0},
+      occlusion: 0,
+    });
   }
   return blurred;
 }
@@ -81,25 +116,24 @@ function sumBlurs(grid, [weight, ...widerWeights]) {
  * @param {number} sampleCount The samples of the image that `tone.countScale` is for.
  * @returns {import('./grid').Grid} The light that the bright areas spread, in premultiplied colors.
  */
-export function computeBloom(
-  {band, bloomSums, bloomSampleCount},
-  tone,
-  sampleCount,
-) {
+export function computeBloom({band, bloomSums}, tone, sampleCount) {
   const cellsPerPixel = getBloomMapping(band).scale ** 2;
-  const colors = toneMapGrid(bloomSums, {
-    ...tone,
-    countScale:
-      (tone.countScale * cellsPerPixel * sampleCount) / bloomSampleCount,
-  });
-  const {values} = colors;
-  for (let offset = 0; offset < values.length; offset += 4) {
-    // The factor of alpha makes highlights bloom, while a faint haze stays dark.
-    const gain = tone.bloom * values[offset + 3];
-    values[offset] *= gain;
-    values[offset + 1] *= gain;
-    values[offset + 2] *= gain;
-    values[offset + 3] *= gain;
-  }
-  return sumBlurs(colors, BLUR_WEIGHTS);
+  const colors = toneMapGrid(
+    readColorSums(bloomSums),
+    {
+      ...tone,
+      saturation: HALO_SATURATION * tone.saturation,
+      countScale:
+        (tone.countScale * cellsPerPixel * sampleCount) / bloomSums.sampleCount,
+    },
+    getBloomViewport(band),
+  );
+  // The extra factor of alpha makes highlights bloom, while a faint haze stays dark.
+  scaleCells(colors, (alpha) => alpha);
+  const bloom = layerBlurs(colors, BLUR_OPACITIES);
+  scaleCells(
+    bloom,
+    (alpha) => (tone.bloom * HALO_GAIN) / (1 + HALO_GAIN * alpha),
+  );
+  return bloom;
 }

@@ -22,10 +22,11 @@ const FULL_VIEWPORT = {top: 0, bottom: 1};
 /** As a fraction of the height. At 0 the view affine has no inverse, and below 0 it is upside down. */
 const MIN_VIEWPORT_HEIGHT = 0.1;
 
+/** @typedef {{x: number, y: number, width: number, height: number}} ViewportRectangle (x, y) is its center. */
+
 /**
  * @param {Size} size
- * @returns {{x: number, y: number, width: number, height: number}} The center and the size of the
- *   viewport.
+ * @returns {ViewportRectangle}
  */
 export function getViewportRectangle({
   width,

@@ -60,8 +60,8 @@ function classifyCoverage({project, attractor, exposureGrid}, visibleFraction) {
  *   samples that were plotted in the histogram.
  */
 export function measureCoverage(histogram) {
-  const visibleFraction =
-    histogram.hitCount / Math.max(1, histogram.sampleCount);
+  const {hitCount, sampleCount} = histogram.imageSums;
+  const visibleFraction = hitCount / Math.max(1, sampleCount);
   return {
     coverage: classifyCoverage(histogram, visibleFraction),
     visibleFraction,

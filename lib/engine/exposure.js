@@ -71,9 +71,10 @@ function countFrequencies(counts) {
 }
 
 /**
- * Estimates the expected hits of the densest cell. The largest count overestimates them when hits
- * are few, which would darken the image. The ratio of two consecutive factorial moments has no such
- * bias under Poisson noise, and approaches the largest count as its order grows with the hits.
+ * Estimates the expected hits of the densest cell. While hits are few, noise inflates the largest
+ * count, which would darken the image. A ratio of two consecutive factorial moments ignores Poisson
+ * noise, but underrates a narrow peak. The result is the geometric mean of these two bounds, which
+ * meet as the hits grow.
  * @param {Uint32Array} counts At least one is nonzero.
  * @returns {number}
  */
@@ -89,7 +90,7 @@ export function estimatePeakCount(counts) {
     weightedSum += weight * frequencies[count] * (count - order);
     weight *= (count - order) / count;
   }
-  return weightedSum / weightSum;
+  return Math.sqrt((maxCount * weightedSum) / weightSum);
 }
 
 /**
@@ -101,14 +102,14 @@ export function measureExposure({
   band,
   attractor,
   exposureGrid,
-  sampleCount,
+  imageSums,
 }) {
   const {counts, hitCount} = exposureGrid;
   const viewSide =
     (getCentralSquare(band).side * project.camera.zoom) /
     attractor.exposureView.zoom;
   const countScale =
-    (REFERENCE_DENSITY * viewSide ** 2) / Math.max(1, sampleCount);
+    (REFERENCE_DENSITY * viewSide ** 2) / Math.max(1, imageSums.sampleCount);
   if (hitCount === 0) {
     return {countScale, maxCount: DEFAULT_MAX_COUNT};
   }

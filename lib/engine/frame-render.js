@@ -1,3 +1,4 @@
+import {readColorSums} from './color-sums';
 import {measureCoverage} from './coverage';
 import {measureExposure} from './exposure';
 import {addBatch, createBand, createHistogram} from './histogram';
@@ -65,15 +66,15 @@ export function sampleHistogram(project, options) {
  * Samples a small image for analysis, on the current thread.
  * @param {import('../project/types').Project} project
  * @param {SamplingOptions} options
- * @returns {{sums: Uint32Array, sampleCount: number, visibleFraction: number,
+ * @returns {{sums: Float32Array, sampleCount: number, visibleFraction: number,
  *   exposure: import('./exposure').Exposure}} `sums` holds the summed red, green and blue, and the
  *   count, of each pixel.
  */
 export function sampleImage(project, options) {
   const {histogram} = sampleHistogram(project, options);
   return {
-    sums: histogram.sums.values,
-    sampleCount: histogram.sampleCount,
+    sums: readColorSums(histogram.imageSums).values,
+    sampleCount: histogram.imageSums.sampleCount,
     visibleFraction: measureCoverage(histogram).visibleFraction,
     exposure: measureExposure(histogram),
   };

@@ -1,10 +1,13 @@
+/** A smaller alpha changes no channel by as much as half of 1 in 255. */
+export const MIN_VISIBLE_ALPHA = 0.0004;
+
 /**
  * Cells in row-major order, with four values each: red, green, blue, and a count or an alpha by
  * which those three are multiplied.
  * @typedef {object} Grid
  * @property {number} width
  * @property {number} height
- * @property {Float32Array | Uint32Array} values
+ * @property {Float32Array} values
  */
 
 /**
@@ -38,15 +41,6 @@ export function getRows({width, height, values}, startRow, endRow) {
     height: Math.min(endRow, height) - startRow,
     values: values.subarray(4 * width * startRow, 4 * width * endRow),
   };
-}
-
-/**
- * Like `getRows`, but the result has its own memory, so it can be sent to another worker.
- * @type {typeof getRows}
- */
-export function copyRows(grid, startRow, endRow) {
-  const rows = getRows(grid, startRow, endRow);
-  return {...rows, values: rows.values.slice()};
 }
 
 /**
@@ -130,49 +124,4 @@ export function blurGrid({width, height, values}) {
     }
   }
   return blurred;
-}
-
-/**
- * Maps a coordinate on either axis of an output to `origin + scale · coordinate` in a grid.
- * @typedef {{scale: number, origin: number}} GridMapping
- */
-
-/**
- * Fills one row of an enlarged copy of `grid` by bilinear interpolation.
- * @param {Grid} grid
- * @param {GridMapping} mapping
- * @param {number} row A row of the output.
- * @param {Float32Array} output Four values for each column of the output.
- */
-export function readInterpolatedRow(
-  {width, height, values},
-  {scale, origin},
-  row,
-  output,
-) {
-  const start = origin + scale / 2 - 0.5;
-  const y = Math.max(0, start + scale * row);
-  const topOffset = 4 * width * Math.floor(y);
-  const bottomOffset = 4 * width * Math.min(Math.floor(y) + 1, height - 1);
-  const bottomWeight = y % 1;
-  const {length} = output;
-  for (let channel = 0; channel < 4; channel++) {
-    const readColumn = (column) => {
-      const offset = 4 * (column < width ? column : width - 1) + channel;
-      const top = values[topOffset + offset];
-      return top + bottomWeight * (values[bottomOffset + offset] - top);
-    };
-    let column = Math.floor(start);
-    let fraction = start - column;
-    let left = readColumn(Math.max(0, column));
-    let right = readColumn(++column);
-    for (let offset = channel; offset < length; offset += 4) {
-      for (; fraction >= 1; fraction--) {
-        left = right;
-        right = readColumn(++column);
-      }
-      output[offset] = left + fraction * (right - left);
-      fraction += scale;
-    }
-  }
 }

@@ -1,9 +1,11 @@
 import {computeBloom} from './bloom';
+import {getViewportRectangle} from './camera';
+import {readColorSums} from './color-sums';
 import {measureCoverage} from './coverage';
 import {estimateDensity} from './density-estimation';
 import {measureExposure} from './exposure';
 import {finishPixels} from './finishing';
-import {copyRows, createGrid, downsampleGrid, getRows} from './grid';
+import {createGrid, downsampleGrid, getRows} from './grid';
 import {toneMapGrid} from './tone-mapping';
 
 /**
@@ -45,6 +47,12 @@ export const BAND_MARGIN = 2 ** COARSEST_LEVEL;
  * @property {import('./grid').Grid | null} bloom
  */
 
+/** A view would take the whole of its buffer along to another worker. */
+function copyRows(grid, startRow, endRow) {
+  const rows = getRows(grid, startRow, endRow);
+  return {...rows, values: rows.values.slice()};
+}
+
 const downsampleToLevel = (grid, level) =>
   level === 0 ? grid : downsampleToLevel(downsampleGrid(grid), level - 1);
 
@@ -57,7 +65,7 @@ function downsampleToSharedLevel(sums) {
   for (let row = 0; row < sums.height; row += DOWNSAMPLED_ROW_COUNT) {
     // The extra cell gives the last block of an odd height the rows that it overlaps.
     const startRow = Math.max(0, row - cellSize);
-    const rows = getRows(sums, startRow, row + DOWNSAMPLED_ROW_COUNT);
+    const rows = readColorSums(sums, startRow, row + DOWNSAMPLED_ROW_COUNT);
     output.values.set(
       downsampleToLevel(rows, FIRST_SHARED_LEVEL).values,
       (4 * output.width * startRow) / cellSize,
@@ -81,10 +89,10 @@ function estimateLevels(sums, level) {
  */
 export function summarizeHistogram(histogram) {
   return {
-    sampleCount: histogram.sampleCount,
+    sampleCount: histogram.imageSums.sampleCount,
     exposure: measureExposure(histogram),
     densities: estimateLevels(
-      downsampleToSharedLevel(histogram.sums),
+      downsampleToSharedLevel(histogram.imageSums),
       FIRST_SHARED_LEVEL,
     ),
     status: measureCoverage(histogram),
@@ -119,8 +127,8 @@ export function createRowExtractor(histogram, summary, toneSettings) {
       sums:
         level < coarseLevel
           ? downsampleToLevel(
-              copyRows(
-                histogram.sums,
+              readColorSums(
+                histogram.imageSums,
                 cellSize * startCell,
                 cellSize * endCell,
               ),
@@ -161,7 +169,11 @@ export function renderRows(source) {
   const density = sums
     ? estimateDensity(sums, coarseDensity, startRow, endRow)
     : coarseDensity;
-  const colors = toneMapGrid(getRows(density, startRow, endRow), tone);
   const firstRow = marginRowCount - startRow;
+  const viewport = getViewportRectangle(band);
+  const colors = toneMapGrid(getRows(density, startRow, endRow), tone, {
+    ...viewport,
+    y: viewport.y - band.startRow + firstRow,
+  });
   return finishPixels(getRows(colors, firstRow, firstRow + rowCount), source);
 }

@@ -1,6 +1,7 @@
 import {antiAliasAlphas} from './anti-aliasing';
-import {createGrid} from './grid';
+import {createGrid, MIN_VISIBLE_ALPHA} from './grid';
 import {applyContrast, computeAlpha, getHighlightWhiteness} from './tone-curve';
+import {applyVignette} from './vignette';
 
 /**
  * The tone curve is interpolated in a table, because `log` and `pow` are slow on Hermes. Entry i is
@@ -120,10 +121,15 @@ function addSaturation(writeColor, saturation) {
  * The fourth stage: converts density to color.
  * @param {import('./grid').Grid} density
  * @param {import('./tone').Tone} tone
+ * @param {import('./camera').ViewportRectangle} [viewport] In the cells of `density`. It positions
+ *   the vignette, which is left out without it.
  * @returns {import('./grid').Grid} Premultiplied colors from 0 to 255, and alpha from 0 to 1.
  */
-export function toneMapGrid(density, tone) {
+export function toneMapGrid(density, tone, viewport) {
   const alphas = antiAliasAlphas(density, computeAlphas(density, tone));
+  if (viewport && tone.vignette > 0) {
+    applyVignette(alphas, density, viewport, tone.vignette);
+  }
   const writeBlendedColor =
     tone.blendMode === 'subtractive' ? writeInk : writeLight;
   const writeColor =
@@ -136,7 +142,7 @@ export function toneMapGrid(density, tone) {
   const cellCount = alphas.length;
   for (let index = 0; index < cellCount; index++) {
     const alpha = alphas[index];
-    if (alpha > 0) {
+    if (alpha >= MIN_VISIBLE_ALPHA) {
       const offset = 4 * index;
       const scale = 1 / values[offset + 3];
       writeColor(

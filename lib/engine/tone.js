@@ -10,22 +10,6 @@ export const TONE_FIELDS = [
   'background',
 ];
 
-/** The project fields that a histogram depends on. */
-export const SAMPLE_FIELDS = [
-  'moves',
-  'lens',
-  'symmetry',
-  'symmetryMode',
-  'isMirrored',
-  'mirrorAngle',
-  'palette',
-  'paletteShift',
-  'paletteRepeat',
-  'paletteHue',
-  'camera',
-  'exposureView',
-];
-
 /**
  * The `TONE_FIELDS` of a project, and whether the background is left transparent.
  * @typedef {Partial<import('../project/types').Project> & {isTransparent: boolean}} ToneSettings
@@ -43,14 +27,4 @@ export function getToneSettings(project, isTransparent = false) {
     ...Object.fromEntries(TONE_FIELDS.map((field) => [field, project[field]])),
     isTransparent,
   };
-}
-
-/**
- * @param {import('../project/types').Project} first
- * @param {import('../project/types').Project} second
- * @returns {boolean} Whether a histogram of `first` is also one of `second`. Fields are compared by
- *   identity.
- */
-export function hasSameSamples(first, second) {
-  return SAMPLE_FIELDS.every((field) => first[field] === second[field]);
 }

@@ -1,8 +1,8 @@
 /** Bounds of each side of an exported image, in pixels. */
 export const IMAGE_DIMENSION_RANGE = {min: 16, max: 8192};
 
-/** With its margins, a band stays below the 2²⁴ pixels that a record can address, and 205 MB. */
-const MAX_BAND_PIXEL_COUNT = 11.3e6;
+/** With its margins, a band has fewer than the 2²⁴ pixels that a record can address, and takes 265 MB. */
+const MAX_BAND_PIXEL_COUNT = 9.6e6;
 
 /**
  * @param {number} dimension

@@ -9,17 +9,8 @@ const MAX_PREVIEW_DIMENSION = 1350;
 /** Fractions of a band's samples after which the preview is refreshed. */
 const PREVIEW_FRACTIONS = [0.005, 0.05, 0.3, 1];
 
-/** Tone mapping and compressing one pixel, in the units of `RenderSpeed`. */
-const PIXEL_COST = 8;
-
-/**
- * @param {{width: number, height: number, passes: number, sampleCost?: number}} options
- * @returns {number} The work of `renderImage`, in the units of `RenderSpeed`.
- */
-export function getImageWorkSize({width, height, passes, sampleCost = 1}) {
-  const bandCount = getBandCount({width, height});
-  return width * height * (passes * bandCount * sampleCost + PIXEL_COST);
-}
+/** The typical time of filtering and compressing one pixel, as a multiple of one sample's. */
+const DEFAULT_PIXEL_COST = 10;
 
 /** Splits the rows at multiples of `BAND_MARGIN`. */
 function splitRows(height, bandCount) {
@@ -90,7 +81,7 @@ function createPreviews(options) {
  * @param {boolean} [options.isSingleCopy] Makes each sample one iteration, whatever the symmetry.
  * @param {(bytes: Uint8Array) => unknown} options.writeBytes Awaited with each part of the file.
  * @param {boolean} [options.isTransparent]
- * @param {number} [options.sampleCost] Keeps the progress proportional to time. See `RenderSpeed`.
+ * @param {number} [options.pixelCost] Replaces `DEFAULT_PIXEL_COST` in the progress.
  * @param {AbortSignal} [options.signal]
  * @param {(status: {progress: number, isEncoding: boolean}) => void} [options.onProgress]
  *   `isEncoding` becomes true when the last band has all its samples.
@@ -101,11 +92,11 @@ function createPreviews(options) {
 export async function renderImage(workerPool, project, options) {
   assertImageSize(options);
   const {width, height, passes, writeBytes, signal, onProgress} = options;
-  const {isTransparent = false, sampleCost = 1} = options;
+  const {isTransparent = false, pixelCost = DEFAULT_PIXEL_COST} = options;
   const sampleCount = width * height * passes;
   const rowRanges = splitRows(height, getBandCount(options));
   const {reducedPreview, fullPreview} = createPreviews(options);
-  const workSize = getImageWorkSize(options);
+  const workSize = rowRanges.length * sampleCount + width * height * pixelCost;
   let completedWorkSize = 0;
 
   function reportWork(addedWorkSize, isEncoding = false) {
@@ -119,7 +110,7 @@ export async function renderImage(workerPool, project, options) {
   const accumulator = createAccumulator(workerPool, project, {
     signal,
     isSingleCopy: options.isSingleCopy,
-    onBatch: (_, batchSampleCount) => reportWork(batchSampleCount * sampleCost),
+    onBatch: (_, batchSampleCount) => reportWork(batchSampleCount),
   });
   const format = {width, height, hasAlpha: isTransparent};
   const pngWriter = createPngWriter(format);
@@ -149,7 +140,7 @@ export async function renderImage(workerPool, project, options) {
       async (compressedRows) => {
         await writeBytes(pngWriter.appendRows(compressedRows));
         reportWork(
-          compressedRows.rowCount * width * PIXEL_COST,
+          compressedRows.rowCount * width * pixelCost,
           rows.endRow === height,
         );
       },

@@ -10,7 +10,7 @@ import {WALKER_COUNT} from './walkers';
  * The exposure and bloom grids need few samples. A stream plots every round into such a grid until
  * it has `min` hits there, then every `SMALL_GRID_ROUND_INTERVAL`th round until it has `max`.
  */
-const SMALL_GRID_HIT_RANGE = {min: 2 ** 13, max: 2 ** 18};
+const SMALL_GRID_HIT_RANGE = {min: 2 ** 14, max: 2 ** 18};
 const SMALL_GRID_ROUND_INTERVAL = 8;
 
 /** The side, in pixels, of the square over which the samples are jittered to anti-alias lines. */

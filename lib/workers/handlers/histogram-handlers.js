@@ -23,10 +23,10 @@ function getSession(sessionId) {
 /** Worker requests of a session, whose histogram the worker keeps between them. */
 export default {
   createHistogram({sessionId, project, band, stream}) {
-    const buffer = sessionsById.get(sessionId)?.histogram.sums.values.buffer;
+    const previous = sessionsById.get(sessionId)?.histogram;
     const {attractor} = stream;
     sessionsById.set(sessionId, {
-      histogram: createHistogram({project, band, attractor}, buffer),
+      histogram: createHistogram({project, band, attractor}, previous),
     });
   },
 
@@ -48,7 +48,8 @@ export default {
     const {histogram, summary} = session;
     if (
       !summary ||
-      (summary.sampleCount !== histogram.sampleCount && !isStaleAllowed)
+      (summary.sampleCount !== histogram.imageSums.sampleCount &&
+        !isStaleAllowed)
     ) {
       session.summary = summarizeHistogram(histogram);
     }

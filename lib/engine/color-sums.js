@@ -1,0 +1,124 @@
+import {createGrid} from './grid';
+
+/**
+ * A cell's latest hits are buffered in one double: `count · COUNT_UNIT + red · RED_UNIT +
+ * green · GREEN_UNIT + blue`. On Hermes that takes 50 to 100 ns for each hit, where adding to four
+ * integers takes 190 to 250 ns and lowers the rate of iterations by about 30%.
+ */
+const COUNT_UNIT = 2 ** 45;
+const RED_UNIT = 2 ** 30;
+const GREEN_UNIT = 2 ** 15;
+const CHANNEL_MASK = GREEN_UNIT - 1;
+
+/** A buffer is flushed at this many hits, before a channel can exceed `CHANNEL_MASK`. */
+const BUFFER_CAPACITY = 128;
+
+/** Later flushes would overflow the 32-bit color totals, so they add only to the count. */
+const MAX_COLORED_FLUSH_COUNT = 2 ** 17;
+
+/**
+ * The count and the summed color of each cell of a grid. They are exact integers up to 2²⁴ hits in
+ * a cell, so the order of the hits does not matter.
+ * @typedef {object} ColorSums
+ * @property {number} width
+ * @property {number} height
+ * @property {Float64Array} buffers One for each cell.
+ * @property {Uint32Array} totals The flushed red, green and blue of each cell, and its flush count.
+ * @property {Float64Array} increments What one hit adds to a buffer, by palette index.
+ * @property {number} hitCount The samples inside the grid.
+ * @property {number} sampleCount All samples, inside the grid or not.
+ */
+
+/**
+ * @param {{width: number, height: number}} size
+ * @param {{r: number, g: number, b: number}[]} colorTable
+ * @param {ColorSums} [previous] Discarded sums, whose memory is reused if it suffices.
+ * @returns {ColorSums}
+ */
+export function createColorSums({width, height}, colorTable, previous) {
+  const cellCount = width * height;
+  const isReused = previous?.buffers.length >= cellCount;
+  return {
+    width,
+    height,
+    buffers: isReused ? previous.buffers.fill(0) : new Float64Array(cellCount),
+    totals: isReused ? previous.totals.fill(0) : new Uint32Array(4 * cellCount),
+    increments: new Float64Array(
+      colorTable.map(
+        ({r, g, b}) => COUNT_UNIT + r * RED_UNIT + g * GREEN_UNIT + b,
+      ),
+    ),
+    hitCount: 0,
+    sampleCount: 0,
+  };
+}
+
+function flushBuffer({buffers, totals}, cellIndex) {
+  const buffer = buffers[cellIndex];
+  const offset = 4 * cellIndex;
+  if (totals[offset + 3]++ < MAX_COLORED_FLUSH_COUNT) {
+    totals[offset] += (buffer / RED_UNIT) & CHANNEL_MASK;
+    totals[offset + 1] += (buffer / GREEN_UNIT) & CHANNEL_MASK;
+    totals[offset + 2] += buffer & CHANNEL_MASK;
+  }
+  buffers[cellIndex] = 0;
+}
+
+/**
+ * @param {ColorSums} sums
+ * @param {import('./sampling/plotter').Plot} plot
+ */
+export function addPlot(sums, {records, sampleCount}) {
+  const {buffers, increments} = sums;
+  const recordCount = records.length;
+  const fullBuffer = BUFFER_CAPACITY * COUNT_UNIT;
+  for (let index = 0; index < recordCount; index++) {
+    const record = records[index];
+    const cellIndex = record >>> 8;
+    const buffer = buffers[cellIndex] + increments[record & 0xff];
+    buffers[cellIndex] = buffer;
+    if (buffer >= fullBuffer) {
+      flushBuffer(sums, cellIndex);
+    }
+  }
+  sums.hitCount += recordCount;
+  sums.sampleCount += sampleCount;
+}
+
+/**
+ * @param {ColorSums} sums
+ * @param {number} [startRow]
+ * @param {number} [endRow] Exclusive. It can exceed the height.
+ * @returns {import('./grid').Grid} The summed color, from 0 to 255 for each hit, and the count.
+ */
+export function readColorSums(
+  {width, height, buffers, totals},
+  startRow = 0,
+  endRow = height,
+) {
+  const grid = createGrid({width, height: Math.min(endRow, height) - startRow});
+  const {values} = grid;
+  const {length} = values;
+  for (
+    let offset = 0, cellIndex = width * startRow;
+    offset < length;
+    offset += 4, cellIndex++
+  ) {
+    const buffer = buffers[cellIndex];
+    if (buffer > 0) {
+      values[offset] = (buffer / RED_UNIT) & CHANNEL_MASK;
+      values[offset + 1] = (buffer / GREEN_UNIT) & CHANNEL_MASK;
+      values[offset + 2] = buffer & CHANNEL_MASK;
+      values[offset + 3] = (buffer / COUNT_UNIT) | 0;
+    }
+    const flushCount = totals[4 * cellIndex + 3];
+    if (flushCount > 0) {
+      const colorScale = Math.max(1, flushCount / MAX_COLORED_FLUSH_COUNT);
+      values[offset] += colorScale * totals[4 * cellIndex];
+      values[offset + 1] += colorScale * totals[4 * cellIndex + 1];
+      values[offset + 2] += colorScale * totals[4 * cellIndex + 2];
+      values[offset + 3] += BUFFER_CAPACITY * flushCount;
+    }
+  }
+  return grid;
+}
