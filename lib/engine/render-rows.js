@@ -103,12 +103,18 @@ export function summarizeHistogram(histogram) {
  * @param {import('./histogram').Histogram} histogram
  * @param {HistogramSummary} summary It can be older than `histogram` for a `reduction` of 4 or more.
  * @param {import('./tone').ToneSettings} toneSettings
+ * @param {number} [maxCount] Replaces the measured one.
  * @returns {(rows: {startRow: number, endRow: number, reduction?: number}) => RowSource} Takes rows
  *   of the full-size image. `reduction` is a power of two up to 32 that divides `startRow`.
  */
-export function createRowExtractor(histogram, summary, toneSettings) {
+export function createRowExtractor(
+  histogram,
+  summary,
+  toneSettings,
+  maxCount = summary.exposure.maxCount,
+) {
   const {band} = histogram;
-  const tone = {...toneSettings, ...summary.exposure};
+  const tone = {...toneSettings, ...summary.exposure, maxCount};
   const bloom =
     tone.bloom > 0 ? computeBloom(histogram, tone, summary.sampleCount) : null;
 

@@ -19,6 +19,7 @@ const ROW_COUNT_STEP = 32;
  * @typedef {object} ReadOptions
  * @property {import('../project/types').Project} [project] Supplies the `TONE_FIELDS`.
  * @property {boolean} [isTransparent]
+ * @property {number} [maxCount] Replaces the exposure's own, so that a clip's frames can share one.
  * @property {1 | 2 | 4 | 8 | 16} [reduction] Divides the width and the height, rounding up.
  * @property {boolean} [isStaleAllowed] For a `reduction` of 4 or more: shows the samples of the last
  *   read again, so that only the tone mapping and the finishing run.
@@ -65,7 +66,11 @@ export function createHistogramReader(workerPool, session, jobOptions) {
     } = options;
     const toneSettings = getToneSettings(project, isTransparent);
     const status = await waitForResult(
-      requestStartRead(session, {toneSettings, isStaleAllowed}),
+      requestStartRead(session, {
+        toneSettings,
+        maxCount: options.maxCount,
+        isStaleAllowed,
+      }),
       signal,
     );
     const rowsPerGroup =

@@ -9,13 +9,14 @@ import {createAccumulator} from './accumulator';
  * @param {number} options.width
  * @param {number} options.height
  * @param {number} options.passes Samples for each pixel.
+ * @param {number} [options.maxCount] See `ReadOptions`.
  * @param {AbortSignal} [options.signal]
  * @returns {Promise<import('../service-types').Frame>}
  */
 export async function renderFrame(
   workerPool,
   project,
-  {width, height, passes, signal},
+  {width, height, passes, maxCount, signal},
 ) {
   const accumulator = createAccumulator(workerPool, project, {
     signal,
@@ -24,7 +25,7 @@ export async function renderFrame(
   try {
     await accumulator.start({width, height});
     await accumulator.sampleUntil(width * height * passes);
-    const {frame} = await accumulator.readFrame();
+    const {frame} = await accumulator.readFrame({maxCount});
     return frame;
   } finally {
     accumulator.close();

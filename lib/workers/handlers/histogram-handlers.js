@@ -43,7 +43,7 @@ export default {
   }),
 
   /** Sets the tone of the rows that follow, and replies with the result of `measureCoverage`. */
-  startRead({sessionId, toneSettings, isStaleAllowed}) {
+  startRead({sessionId, toneSettings, maxCount, isStaleAllowed}) {
     const session = getSession(sessionId);
     const {histogram, summary} = session;
     if (
@@ -57,6 +57,7 @@ export default {
       histogram,
       session.summary,
       toneSettings,
+      maxCount,
     );
     return session.summary.status;
   },
