@@ -1,7 +1,13 @@
-import {buildProject} from '../test/builders/project';
+import {createProject} from '../lib/project/create-project';
 import {expectSavedProject, openProject} from './support/app';
 import {expect, test} from './support/fixtures';
-import {dragPointers, getCenter, getControl, tapControl} from './support/touch';
+import {
+  dragPointers,
+  getCenter,
+  getControl,
+  tapControl,
+  waitForTouchInput,
+} from './support/touch';
 
 const getHandle = (page) => page.getByTestId('sheet-handle');
 
@@ -19,7 +25,9 @@ async function dragSheet(page, distance) {
 const pollHandleY = (page) =>
   expect.poll(async () => (await getSettledHandleCenter(page)).y);
 
-test.beforeEach(({page}) => openProject(page, buildProject()));
+test.beforeEach(({page}) =>
+  openProject(page, createProject({id: 'project-1'})),
+);
 
 [
   ['part of the way', 240],
@@ -69,5 +77,35 @@ test.describe('the Bends sheet', () => {
 
     await pollHandleY(page).toBeGreaterThan(420);
     await expect(getControl(page, 'Add Move')).toBeInViewport();
+  });
+});
+
+test('a sheet says that more lies below until its end is in view', async ({
+  page,
+}) => {
+  await tapControl(page, 'Moves');
+  await page.getByText('More below').waitFor();
+
+  await getControl(page, 'Snap arrows', 'switch').scrollIntoViewIfNeeded();
+
+  await expect(page.getByText('More below')).toBeHidden();
+});
+
+test.describe('on a small phone', () => {
+  test.use({
+    viewport: {width: 360, height: 640},
+    contextOptions: {reducedMotion: 'reduce'},
+  });
+
+  test("a tap on Blank's third origin selects its Move", async ({page}) => {
+    await tapControl(page, 'Moves');
+    await getSettledHandleCenter(page);
+    await waitForTouchInput(page);
+    const {x, y} = await getCenter(page.getByTestId('origin-3'));
+
+    await page.touchscreen.tap(x, y);
+
+    await expect(page.getByTestId('origin-3')).toBeHidden();
+    await expect(getControl(page, 'Add Move')).toBeVisible();
   });
 });

@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {createSimilarity} from '../../lib/math/affine';
 import {getDistance} from '../../lib/math/vector';
 import {createLens, createMove} from '../../lib/project/create-project';
+import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {expectSavedProject} from '../../test/drivers/app-state';
 import {
   dragOnCanvas,
@@ -263,6 +264,20 @@ describe('Fine drag', () => {
     await renderCanvas();
 
     expect(screen.queryByRole('switch', {name: 'Fine drag'})).toBeNull();
+  });
+
+  it('applies a tenth of a twist whose angle wraps around', async () => {
+    const services = await renderCanvas({a: 1, e: 1, weight: 10});
+    await pressControl('Fine drag', 'switch');
+    const pivot = {x: 300, y: 600};
+
+    await dragPointers(
+      'canvas',
+      [pivot, {x: 200, y: 700}],
+      [pivot, {x: 200, y: 500}],
+    );
+
+    await expectFirstMove(services, {d: Math.sin(Math.PI / 20)});
   });
 
   it('applies a tenth of the motion to a sensitive Move, without snapping', async () => {

@@ -9,7 +9,6 @@ import {
   dragHorizontally,
   dragPointers,
   pressControl,
-  typeNumber,
 } from '../../test/drivers/touch';
 
 async function renderSheet(tabLabel, fields) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {BEND_DEFINITIONS} from '../../lib/engine/bends';
-import {renderFrameSync} from '../../lib/engine/frame-render';
+import {renderFrameSync, sampleImage} from '../../lib/engine/frame-render';
 import {IDENTITY_AFFINE} from '../../lib/math/affine';
 import {LENS_ID} from '../../lib/project/limits';
 import {projectSchema} from '../../lib/project/schema';
@@ -32,8 +32,9 @@ import {editArbitrary} from '../../test/builders/edit-arbitrary';
 import {buildDotMove, buildProject} from '../../test/builders/project';
 import {createStoreWithProject} from '../../test/drivers/editor-store';
 
-const renderSmallFrame = (project) =>
-  renderFrameSync(project, {width: 24, height: 24, sampleCount: 2000});
+const SMALL_IMAGE = {width: 24, height: 24, sampleCount: 2000};
+
+const renderSmallFrame = (project) => renderFrameSync(project, SMALL_IMAGE);
 
 const getBendTypes = (store, targetId) =>
   selectBends(store.getState(), targetId).map((bend) => bend.type);
@@ -294,7 +295,7 @@ describe('after any sequence of edits', () => {
 
   it('the project renders', () => {
     for (const state of editedStates) {
-      const {exposure} = renderSmallFrame(selectProject(state));
+      const {exposure} = sampleImage(selectProject(state), SMALL_IMAGE);
 
       expect(exposure.countScale).toBeGreaterThan(0);
     }

@@ -71,6 +71,18 @@ it.each([
   });
 });
 
+it.each([{symmetry: 2}, {symmetry: 12}, {isMirrored: true}])(
+  'keeps Fern crisp by plotted copies for %j',
+  async (fields) => {
+    const {symmetryMode} = await applySymmetry(
+      buildVersion1Preset('Fern'),
+      fields,
+    );
+
+    expect(symmetryMode).toBe('plotted');
+  },
+);
+
 it('keeps the iterated mode if plotted copies would be sparse', async () => {
   const project = buildVersion1Preset('Rose Window', {symmetry: 1});
 

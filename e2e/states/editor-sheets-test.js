@@ -29,7 +29,7 @@ test('Moves', async ({page, inspectState}) => {
   await dispatchTouches('touchStart', [
     await getCenter(getControl(page, /^Move 2,/)),
   ]);
-  await inspectState('moves-solo', page.getByText('Showing only this part'));
+  await inspectState('moves-solo', page.getByText('Shown alone'));
   await dispatchTouches('touchCancel', []);
 
   await tapControl(page, /^Move 2,/);
@@ -70,6 +70,11 @@ test('Symmetry and Lens', async ({page, inspectState}) => {
   await inspectState('lens-off', page.getByText('like curved glass'));
   await tapControl(page, 'Use the Lens', 'switch');
   await inspectState('lens-on', page.getByText('None yet.'));
+  // In landscape the sheet already has its full height.
+  const {width, height} = page.viewportSize();
+  if (width > height) {
+    return;
+  }
   await tapControl(page, 'Bends');
   await tapControl(page, 'Make the list taller');
   await inspectState(

@@ -1,7 +1,8 @@
 import {buildProject} from '../../test/builders/project';
+import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {openProject} from '../support/app';
+import {waitForImage} from '../support/canvas';
 import {failWorkerRequests, failWorkers, stallWorkers} from '../support/faults';
-import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
 
@@ -10,7 +11,7 @@ const getHeading = (page, name) => getControl(page, name, 'heading');
 test('each kind of step', async ({page, inspectState}) => {
   await openProject(
     page,
-    copyPreset('Coronet', {symmetry: 2, isMirrored: true}),
+    buildVersion1Preset('Coronet', {symmetry: 2, isMirrored: true}),
   );
   await tapControl(page, 'See how');
   await inspectState('trace-introduction', getHeading(page, /^One point/));
@@ -24,6 +25,16 @@ test('each kind of step', async ({page, inspectState}) => {
   await tapControl(page, 'Play');
   await tapControl(page, 'Next');
   await inspectState('trace-accumulation', getControl(page, 'Done'));
+});
+
+test('a step that zooms out', async ({page, inspectState}) => {
+  await openProject(page, buildVersion1Preset('Mosaic'));
+  await tapControl(page, 'See how');
+  await tapControl(page, 'Next');
+  await tapControl(page, 'Next');
+  await page.getByLabel('Tracing the piece').waitFor({state: 'hidden'});
+  await waitForImage(page);
+  await inspectState('trace-zoomed-out', getHeading(page, /^Move 2/));
 });
 
 test('12 Moves on white, loading and a failure', async ({
@@ -43,7 +54,7 @@ test('12 Moves on white, loading and a failure', async ({
 });
 
 test('a failed image', async ({page, inspectState}) => {
-  await openProject(page, copyPreset('Coronet'));
+  await openProject(page, buildVersion1Preset('Coronet'));
   await failWorkerRequests(page, 'createHistogram');
   await tapControl(page, 'See how');
   await getControl(page, 'Close').waitFor();

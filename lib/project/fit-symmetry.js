@@ -17,8 +17,8 @@ const PROBE_OPTIONS = {
 /** An image counts as symmetric from this correlation with its symmetric copy. */
 const MIN_CORRELATION = 0.9;
 
-/** Copies that cover less of the probe are too sparse to form an image. */
-const MIN_NONZERO_FRACTION = 0.2;
+/** Copies are too sparse to form an image if they cover less of the probe, both each and in all. */
+const MIN_NONZERO_FRACTIONS = {copy: 0.03, total: 0.2};
 
 /** As a fraction of the view's radius, the largest offset of a view that counts as centered. */
 const MAX_CENTER_OFFSET = 0.15;
@@ -95,9 +95,13 @@ function sampleCenteredProbe(project, minVisibleFraction) {
       );
 }
 
-const isSparse = ({sums}) =>
-  sums.filter((sum, index) => index % 4 === 3 && sum > 0).length <
-  MIN_NONZERO_FRACTION * PROBE_SIDE ** 2;
+function isSparse({sums}, copyCount) {
+  const {copy, total} = MIN_NONZERO_FRACTIONS;
+  const nonzeroCounts = sums.filter((sum, index) => index % 4 === 3 && sum > 0);
+  return (
+    nonzeroCounts.length / PROBE_SIDE ** 2 < Math.min(copyCount * copy, total)
+  );
+}
 
 /**
  * Iterated symmetry changes the attractor, which blurs one that was shaped without it, and it
@@ -106,14 +110,15 @@ const isSparse = ({sums}) =>
 function chooseProbe(previousProject, project, sampleMode) {
   const wasIterated =
     previousProject.symmetryMode === 'iterated' && hasSymmetry(previousProject);
+  const affines = createSymmetryAffines(project);
   const plottedProbe = sampleMode('plotted');
-  if (!wasIterated && !isSparse(plottedProbe)) {
+  if (!wasIterated && !isSparse(plottedProbe, affines.length)) {
     return plottedProbe;
   }
   const iteratedProbe = sampleMode('iterated');
   const isSymmetric =
     !project.lens?.enabled ||
-    createSymmetryAffines(project).every(
+    affines.every(
       (affine) => correlateWithCopy(iteratedProbe, affine) >= MIN_CORRELATION,
     );
   return isSymmetric ? iteratedProbe : plottedProbe;

@@ -86,6 +86,9 @@ export default function EditorCanvas({screenSize, sheetLayout, onExit}) {
         <LiveImage {...imageProps}>
           <StartThumbnail size={size} />
         </LiveImage>
+      </Animated.View>
+      {hasControls && <TopScrim background={background} />}
+      <Animated.View style={[StyleSheet.absoluteFill, imageStyle]}>
         <TouchLayer
           size={size}
           handleInsets={handleInsets}
@@ -94,7 +97,6 @@ export default function EditorCanvas({screenSize, sheetLayout, onExit}) {
       </Animated.View>
       {hasControls && (
         <>
-          <TopScrim background={background} />
           <View style={[styles.header, {marginTop: insets.top}]}>
             <EditorHeader
               isAccumulating={

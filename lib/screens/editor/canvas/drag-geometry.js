@@ -36,7 +36,8 @@ export function scaleMotion({from, to, scale, angle}, gain) {
     from,
     to: addVectors(from, scaleVector(subtractVectors(to, from), gain)),
     scale: scale ** gain,
-    angle: angle * gain,
+    // The pointers' `angle` can differ from their rotation by a full turn.
+    angle: getAngle(createPolarVector(1, angle)) * gain,
   };
 }
 

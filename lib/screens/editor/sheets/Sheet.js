@@ -12,7 +12,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
 import {useKeyboardHeight} from '../../../hooks';
-import {colors, radii, sizes, spacing, TRANSITION_MS} from '../../../theme';
+import {colors, radii, TRANSITION_MS} from '../../../theme';
 import {SHEET_TIMING} from '../use-translation-style';
 import SheetHandle from './SheetHandle';
 
@@ -26,14 +26,7 @@ const EXIT_ANIMATION = SlideOutDown.duration(TRANSITION_MS);
 const DRAG_THRESHOLDS = [-10, 10];
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    pointerEvents: 'box-none',
-  },
-  sidebar: {right: spacing.lg, width: sizes.sidebar - spacing.lg},
+  sheet: {flex: 1, pointerEvents: 'box-none'},
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
@@ -120,13 +113,7 @@ export default function Sheet({
   );
 
   return (
-    <Animated.View
-      exiting={EXIT_ANIMATION}
-      style={[
-        styles.container,
-        layout.isSidebar && styles.sidebar,
-        {bottom, height: maxHeight},
-      ]}>
+    <Animated.View exiting={EXIT_ANIMATION} style={styles.sheet}>
       <BottomSheet
         index={isExpanded ? EXPANDED_INDEX : COLLAPSED_INDEX}
         animatedIndex={animatedIndex}

@@ -1,6 +1,8 @@
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {selectOpenSheet, setOpenSheet} from '../../../store/editor';
+import {sizes, spacing} from '../../../theme';
 import BendsSheet from './bends/BendsSheet';
 import CameraSheet from './CameraSheet';
 import ColorSheet from './color/ColorSheet';
@@ -18,20 +20,41 @@ const SHEETS = {
   camera: CameraSheet,
 };
 
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  sidebar: {right: spacing.lg, width: sizes.sidebar - spacing.lg},
+});
+
 /** Mounts a `Sheet` exactly while the store names one, so that no other open state exists. */
 export default function SheetHost({layout}) {
   const dispatch = useDispatch();
   const openSheet = useSelector(selectOpenSheet);
   return (
-    openSheet !== null && (
-      <Sheet
-        // The library can leave a sheet between its snap points when the window is resized.
-        key={layout.maxHeight}
-        layout={layout}
-        content={SHEETS[openSheet]}
-        isExpandable={openSheet === 'bends' && layout.height < layout.maxHeight}
-        onDismiss={() => dispatch(setOpenSheet(null))}
-      />
-    )
+    <View
+      style={[
+        styles.container,
+        layout.isSidebar && styles.sidebar,
+        {bottom: layout.bottom, height: layout.maxHeight},
+      ]}>
+      {openSheet !== null && (
+        <Sheet
+          // The library can leave a sheet between its snap points when the window is resized.
+          key={layout.maxHeight}
+          layout={layout}
+          content={SHEETS[openSheet]}
+          isExpandable={
+            openSheet === 'bends' && layout.height < layout.maxHeight
+          }
+          onDismiss={() => dispatch(setOpenSheet(null))}
+        />
+      )}
+    </View>
   );
 }

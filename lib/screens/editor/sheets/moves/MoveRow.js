@@ -99,7 +99,7 @@ function MoveRow({moveId, isSelected, isExpanded}) {
             {name}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>
-            {isSolo ? 'Showing only this part' : caption}
+            {isSolo ? 'Shown alone' : caption}
           </Text>
         </View>
         <Text variant="value" color="secondary" style={styles.probability}>

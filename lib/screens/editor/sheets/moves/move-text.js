@@ -38,8 +38,9 @@ export function getMoveCaption(project, move) {
     return 'Hidden';
   }
   const {summary} = describeTarget(move);
-  const caption = summary[0].toUpperCase() + summary.slice(1);
-  return caption.includes(' ') ? caption : `${caption} the picture`;
+  return summary.includes(' ')
+    ? summary[0].toUpperCase() + summary.slice(1)
+    : `Only ${summary}`;
 }
 
 /**
