@@ -18,13 +18,13 @@ import {
   selectMoves,
   selectProject,
   selectSelectedTargetId,
-  setBendAmount,
   setBendParameter,
   setLensEnabled,
   setPostTarget,
   setPreviewEdits,
   setSoloMove,
   undoEdit,
+  updateBend,
   updateEditedAffine,
   updateMove,
 } from '../../lib/store/editor';
@@ -208,10 +208,10 @@ describe('an edit of something that was deleted', () => {
     ["a Move's weight", updateMove({moveId: 'move-9', weight: 2})],
     [
       "a Move's bend",
-      setBendAmount({targetId: 'move-9', bendIndex: 0, amount: 2}),
+      updateBend({targetId: 'move-9', bendIndex: 0, amount: 2}),
     ],
     ["the Lens's frame", updateEditedAffine(LENS_ID, IDENTITY_AFFINE)],
-    ["a bend's amount", setBendAmount({...bendAddress, amount: 2})],
+    ["a bend's amount", updateBend({...bendAddress, amount: 2})],
     [
       "a bend's parameter",
       setBendParameter({...bendAddress, name: 'splitX', value: 2}),

@@ -6,6 +6,7 @@ import {LIMITS} from '../../lib/project/limits';
 import {insertStop, reverseStops} from '../../lib/project/stop-edits';
 import {
   addBend,
+  addLinkedMove,
   addMove,
   deleteMove,
   duplicateMove,
@@ -15,10 +16,10 @@ import {
   selectMoves,
   selectProject,
   selectTargetIds,
-  setBendAmount,
   setBendParameter,
   setLensEnabled,
   setPostTarget,
+  updateBend,
   updateEditedAffine,
   updateMove,
   updateProject,
@@ -91,6 +92,7 @@ export const editArbitrary = fc.oneof(
     })
     .map(updateProject),
   createEditArbitrary(selectMoveIds, noValue, duplicateMove),
+  createEditArbitrary(selectMoveIds, noValue, addLinkedMove),
   createEditArbitrary(selectMoveIds, noValue, deleteMove),
   createEditArbitrary(
     selectMoveIds,
@@ -114,7 +116,7 @@ export const editArbitrary = fc.oneof(
   createEditArbitrary(
     selectBendAddresses,
     createRangeArbitrary(LIMITS.bendAmount),
-    (address, amount) => setBendAmount({...address, amount}),
+    (address, amount) => updateBend({...address, amount}),
   ),
   createEditArbitrary(
     selectParameterAddresses,

@@ -66,12 +66,6 @@ const projectSlice = createSlice({
         findTarget(project, targetId).bends.splice(bendIndex, 1);
       }
     },
-    setBendAmount(project, {payload: {amount, ...address}}) {
-      const bend = findBend(project, address);
-      if (bend) {
-        bend.amount = amount;
-      }
-    },
     updateBend(project, {payload: {targetId, bendIndex, ...fields}}) {
       const bend = findBend(project, {targetId, bendIndex});
       if (bend) {
@@ -98,7 +92,6 @@ const projectSlice = createSlice({
 export const {
   addBend,
   removeBend,
-  setBendAmount,
   setBendParameter,
   setTargetAffine,
   setLensEnabled,

@@ -16,9 +16,9 @@ import {
   selectIsPostEdited,
 } from '../../../store/editor';
 import {colors, sizes, spacing} from '../../../theme';
-import {createBentGrid, formatGridPath, getGridCorners} from '../bent-grid';
 import {useBends, useEditedAffine, useTargetAppearance} from '../use-target';
 import BendReadout from './BendReadout';
+import {createBentGrid, formatGridPath, getGridCorners} from './bent-grid';
 import {resolveHandleGeometry} from './handle-geometry';
 
 const POST_LABEL_OFFSET = {x: 0, y: -28};
