@@ -13,6 +13,8 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+// eslint-disable-next-line import/extensions -- The package exports this name.
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {fromByteArray, toByteArray} from 'base64-js';
 
 import {concatenateBytes} from '../formats/bytes';
