@@ -89,6 +89,8 @@ test('acceptance 1: a fresh install in airplane mode shows "New piece" and no er
   await expect(getControl(page, 'New piece')).toBeEnabled();
   await expect(page.getByRole('status')).toHaveCount(0);
   expect(await page.evaluate(() => navigator.onLine)).toBe(false);
+  // The scripts of the workers can still be loading.
+  await context.unrouteAll({behavior: 'wait'});
 });
 
 test('acceptance 11: a shared project has the same preview and thumbnail in a second, empty install', async ({
