@@ -31,7 +31,7 @@ function waitForImages(page) {
       .evaluateAll(
         (canvases) =>
           canvases.filter(
-            (canvas) => canvas.getAttribute('width') < canvas.clientWidth - 1,
+            ({width, parentElement}) => width < parentElement.clientWidth - 1,
           ).length,
       );
   return expect.poll(countCoarseImages).toBe(0);

@@ -44,6 +44,8 @@ const UNSUPPORTED_CALL =
 
 /** References that cannot fail on a phone, by the directory that holds them. */
 const SAFE_REFERENCES = {
+  // Each is behind a check or in a try block, with a JavaScript decoder as the alternative.
+  'node_modules/@exodus/bytes/': ['SharedArrayBuffer', 'TextDecoder'],
   // Web implementation; never called.
   'node_modules/@shopify/react-native-skia/src/skia/web/': ['Buffer'],
   // Behind a typeof check.

@@ -12,6 +12,7 @@ import {
   MAX_MAGNITUDE,
   QUALITY_LEVELS,
 } from '../../lib/project/limits';
+import {isBlankName} from '../../lib/project/names';
 
 /** Adding 0 turns -0, which JSON cannot represent, into 0. */
 const createNumberArbitrary = ({
@@ -29,7 +30,7 @@ const colorArbitrary = fc
 const nameArbitrary = fc
   .string({unit: 'binary', maxLength: LIMITS.nameLength.max, size: 'max'})
   .map((name) => name.trim())
-  .filter((name) => name !== '');
+  .filter((name) => !isBlankName(name));
 
 const timestampArbitrary = fc
   .date({min: new Date(0), max: new Date('2999-12-31'), noInvalidDate: true})
@@ -137,6 +138,7 @@ const projectFieldsArbitrary = fc.record({
   symmetry: fc.integer(LIMITS.symmetry),
   symmetryMode: fc.constantFrom('iterated', 'plotted'),
   isMirrored: fc.boolean(),
+  mirrorAngle: createNumberArbitrary(),
   palette: fc.record({name: nameArbitrary, stops: stopsArbitrary}),
   camera: cameraArbitrary,
   exposureView: cameraArbitrary,
