@@ -132,6 +132,18 @@ describe('PixelView', () => {
     });
   });
 
+  it('smooths a magnified frame with the cubic B-spline', async () => {
+    await fireEvent(screen.root, 'layout', {
+      nativeEvent: {layout: {width: 300, height: 200}},
+    });
+
+    drawUniformFrame(1);
+
+    await waitFor(() =>
+      expect(getImageProps().sampling.value).toEqual({B: 1, C: 0}),
+    );
+  });
+
   it('skips a frame that is superseded while another is in flight', async () => {
     [1, 2, 3].forEach(drawUniformFrame);
     await waitForUniformFrame(3);

@@ -10,6 +10,9 @@ const CANVAS_STYLE = {
   objectFit: 'cover',
 };
 
+/** In a frame's pixels, the blur that makes linear scaling resemble the phone's cubic B-spline. */
+const SPLINE_BLUR_RADIUS = 0.4;
+
 function createImage({width, height, pixels}) {
   const image = new OffscreenCanvas(width, height);
   image
@@ -26,6 +29,9 @@ function drawLayers(canvas, allLayers) {
   canvas.hidden = layers.length === 0;
   canvas.width = layers[0]?.image.width ?? 1;
   canvas.height = layers[0]?.image.height ?? 1;
+  const scale = canvas.clientWidth / canvas.width;
+  canvas.style.filter =
+    scale > 1.1 ? `blur(${SPLINE_BLUR_RADIUS * scale}px)` : '';
   const context = canvas.getContext('2d');
   context.globalCompositeOperation = 'lighter';
   for (const {image, weight} of layers) {

@@ -6,8 +6,11 @@ import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {MAX_LAYER_COUNT} from '../renderer/cross-fade';
 import {createFramePresenter} from './frame-presenter';
 
-/** The Catmull–Rom cubic filter. A linear one shows the pixel grid of a magnified draft. */
-const SAMPLING = {B: 0, C: 0.5};
+/** The cubic B-spline hides the pixel grid of a frame with less than a pixel for each point. */
+const SOFT_SAMPLING = {B: 1, C: 0};
+
+/** The Catmull–Rom filter leaves an unscaled frame as it is. */
+const SHARP_SAMPLING = {B: 0, C: 0.5};
 
 const LAYER_INDICES = [...Array(MAX_LAYER_COUNT).keys()];
 
@@ -18,6 +21,11 @@ const styles = StyleSheet.create({
 function LayerImage({layers, index, bounds}) {
   const image = useDerivedValue(() => layers.value[index]?.image ?? null);
   const weight = useDerivedValue(() => layers.value[index]?.weight ?? 0);
+  const sampling = useDerivedValue(() =>
+    image.value?.width() < Math.floor(bounds.value.width)
+      ? SOFT_SAMPLING
+      : SHARP_SAMPLING,
+  );
   return (
     <Image
       blendMode="plus"
@@ -25,7 +33,7 @@ function LayerImage({layers, index, bounds}) {
       image={image}
       opacity={weight}
       rect={bounds}
-      sampling={SAMPLING}
+      sampling={sampling}
     />
   );
 }

@@ -46,7 +46,7 @@ export const Skia = {
       if (bytesPerRow * info.height !== data.bytes.length) {
         return null;
       }
-      const image = createDisposable({info, data});
+      const image = createDisposable({info, data, width: () => info.width});
       device.skiaImages.push(image);
       return image;
     },
