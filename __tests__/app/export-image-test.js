@@ -58,7 +58,7 @@ describe('options', () => {
   it('encodes a time-lapse of the chosen length, at up to 1080p', async () => {
     const services = await openRenderScreen();
     await pressControl('Time-lapse', 'radio');
-    await pressControl('Full HD', 'radio');
+    await pressControl('HD', 'radio');
     await typeNumber('Length', '30');
 
     await pressControl('Render time-lapse');

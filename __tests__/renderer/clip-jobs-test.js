@@ -1,5 +1,7 @@
 import {createCodedError} from '../../lib/errors';
 import {createClipEncoder} from '../../lib/exporter/clip-encoder';
+import {createSimilarity} from '../../lib/math/affine';
+import {createMove} from '../../lib/project/create-project';
 import {renderClip} from '../../lib/renderer/render-clip';
 import {
   fitVideoSize,
@@ -96,6 +98,33 @@ describe('renderClip', () => {
     const frames = await recordFrames(renderClip, project);
 
     expect(measureSteps(frames)).toEqual(Array(15).fill(0));
+  });
+
+  it('keeps the brightness of a still part while another part condenses to a dot', async () => {
+    const buildCloud = (id, x) =>
+      createMove({
+        id,
+        bends: [{type: 'blur', amount: 0.4}],
+        post: createSimilarity({x}),
+      });
+    const project = buildClipProject(
+      {changes: [{targetId: 'left', param: 'bendAmount', from: 0.4, to: 0}]},
+      {
+        moves: [buildCloud('left', -0.5), buildCloud('right', 0.5)],
+        brightness: 0.8,
+      },
+    );
+
+    const frames = await recordFrames(renderClip, project);
+
+    const rightSums = frames.map(({pixels}) =>
+      pixels
+        .filter((_, index) => index % 4 < 3 && (index / 4) % 48 >= 30)
+        .reduce((sum, value) => sum + value, 0),
+    );
+    expect(Math.min(...rightSums) / Math.max(...rightSums)).toBeGreaterThan(
+      0.97,
+    );
   });
 
   it('gives the same frames in the same order with 1 worker and with 4', async () => {

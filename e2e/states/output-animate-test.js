@@ -141,6 +141,7 @@ test('seven changes and their pickers', async ({page, inspectState}) => {
     getControl(page, 'Value', 'textbox'),
   );
   await tapControl(page, 'Cancel');
+  await page.getByRole('button', {expanded: true}).tap();
   await tapControl(page, 'Clip settings');
   await tapControl(page, /^Story/, 'radio');
   await tapControl(page, 'Best', 'radio');

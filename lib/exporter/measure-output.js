@@ -92,17 +92,21 @@ function createTrialRunner(trialRequest, signal) {
  * Times a small render of `request` that writes no file.
  * @param {Pick<import('../app-services').AppServices, 'renderer' | 'workerPool'>} services
  * @param {RenderRequest} request
- * @param {AbortSignal} [signal]
+ * @param {{pauseMs?: number, signal?: AbortSignal}} [options] See `measureRenderSpeed`.
  * @returns {Promise<import('../renderer/measure-render-speed').RenderSpeed>}
  */
-export function measureOutputSpeed({renderer, workerPool}, request, signal) {
+export function measureOutputSpeed(
+  {renderer, workerPool},
+  request,
+  options = {},
+) {
   const trialRequest = createTrialRequest(request, workerPool.workerCount);
   return renderer.measureRenderSpeed(request.project, {
     width: request.width,
     height: request.height,
     isParallel: request.outputType !== 'clip',
-    runTrial: createTrialRunner(trialRequest, signal),
+    runTrial: createTrialRunner(trialRequest, options.signal),
     trialWorkload: planOutput(trialRequest).workload,
-    signal,
+    ...options,
   });
 }

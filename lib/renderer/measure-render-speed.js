@@ -1,3 +1,4 @@
+import {waitForDuration} from '../cancellation';
 import {createAccumulator} from './accumulator';
 import {scaleSize} from './image-size';
 
@@ -81,17 +82,9 @@ async function measureSampling(
   }
 }
 
-async function measureFastestRun(measureRun, key) {
-  const results = [];
-  while (results.length < RUN_COUNT) {
-    results.push(await measureRun());
-  }
-  return results.sort((first, second) => first[key] - second[key])[0];
-}
-
 /**
  * Times the sampling of `project`, then a small real job, whose remaining time is that of its
- * pixels. Other requests wait meanwhile.
+ * pixels. Other requests wait during each timed run.
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
@@ -101,27 +94,37 @@ async function measureFastestRun(measureRun, key) {
  * @param {(workerPool: object) => Promise<{setupMs: number, durationMs: number}>} options.runTrial
  *   Runs the small job. `durationMs` excludes `setupMs`.
  * @param {Workload} options.trialWorkload
+ * @param {number} [options.pauseMs] The time that other requests get before each run.
  * @param {AbortSignal} [options.signal]
  * @returns {Promise<RenderSpeed>}
  */
-export function measureRenderSpeed(workerPool, project, options) {
-  const {runTrial, trialWorkload} = options;
-  return workerPool.runExclusively(async (sender) => {
-    const sampling = await measureFastestRun(
-      () => measureSampling(sender, project, options),
-      'sampleMs',
-    );
-    const {setupMs, durationMs} = await measureFastestRun(
-      () => runTrial({...workerPool, ...sender}),
-      'durationMs',
-    );
-    const samplingMs = estimateDuration(trialWorkload, {
-      ...sampling,
-      setupMs: 0,
-      pixelMs: 0,
-    });
-    const pixelMs =
-      Math.max(0, durationMs - samplingMs) / trialWorkload.pixelCount;
-    return {...sampling, setupMs, pixelMs};
+export async function measureRenderSpeed(workerPool, project, options) {
+  const {runTrial, trialWorkload, pauseMs = 0, signal} = options;
+
+  async function measureMinima(measureRun) {
+    const minima = {};
+    for (let runIndex = 0; runIndex < RUN_COUNT; runIndex++) {
+      await waitForDuration(pauseMs, signal);
+      const durations = await workerPool.runExclusively((sender) =>
+        measureRun({...workerPool, ...sender}),
+      );
+      Object.entries(durations).forEach(([name, durationMs]) => {
+        minima[name] = Math.min(durationMs, minima[name] ?? Infinity);
+      });
+    }
+    return minima;
+  }
+
+  const sampling = await measureMinima((pool) =>
+    measureSampling(pool, project, options),
+  );
+  const {setupMs, durationMs} = await measureMinima(runTrial);
+  const samplingMs = estimateDuration(trialWorkload, {
+    ...sampling,
+    setupMs: 0,
+    pixelMs: 0,
   });
+  const pixelMs =
+    Math.max(0, durationMs - samplingMs) / trialWorkload.pixelCount;
+  return {...sampling, setupMs, pixelMs};
 }

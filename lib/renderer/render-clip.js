@@ -3,12 +3,15 @@ import {
   getFrameProject,
   sampleFrameProjects,
 } from '../project/clip';
-import {requestCreateGifPalette} from '../workers/requests';
+import {
+  requestCreateGifPalette,
+  requestMeasureMaxCount,
+} from '../workers/requests';
 import {assertImageSize, scaleSize} from './image-size';
 import {renderFrame} from './render-frame';
 
-/** A GIF's palette comes from this many small frames, spread evenly over the clip. */
-const PALETTE_FRAME_COUNT = 9;
+/** The exposure, and a GIF's palette, come from this many frames spread evenly over the clip. */
+const SAMPLED_FRAME_COUNT = 9;
 const PALETTE_FRAME_PIXEL_COUNT = 128 ** 2;
 const PALETTE_FRAME_PASSES = 6;
 
@@ -25,19 +28,33 @@ const PALETTE_FRAME_PASSES = 6;
  * @property {(frame: import('../service-types').Frame) => void} [onPreview] Receives each frame.
  */
 
-/** @returns {import('../exporter/clip-encoder').FrameSource} */
-function createFrameSource(workerPool, project, options) {
+/** The densest point of a frame can differ severalfold from the next frame's, which would flicker. */
+async function measureMedianMaxCount(workerPool, stills, signal) {
+  const replies = await Promise.all(
+    stills.map((project) =>
+      requestMeasureMaxCount(workerPool, {project}, signal),
+    ),
+  );
+  const maxCounts = Float64Array.from(replies, ({maxCount}) => maxCount).sort();
+  return maxCounts[Math.floor(maxCounts.length / 2)];
+}
+
+/** @returns {Promise<import('../exporter/clip-encoder').FrameSource>} */
+async function createFrameSource(workerPool, project, options) {
   const {width, height, passes, signal} = options;
   const frameCount = getFrameCount(project.clip);
+  const stills = sampleFrameProjects(project, SAMPLED_FRAME_COUNT);
+  const maxCount = await measureMedianMaxCount(workerPool, stills, signal);
 
   async function createPalette() {
     const scale = Math.sqrt(PALETTE_FRAME_PIXEL_COUNT / (width * height));
     const size = scaleSize(options, scale);
     const frames = await Promise.all(
-      sampleFrameProjects(project, PALETTE_FRAME_COUNT).map((still) =>
+      stills.map((still) =>
         renderFrame(workerPool, still, {
           ...size,
           passes: PALETTE_FRAME_PASSES,
+          maxCount,
           signal,
         }),
       ),
@@ -63,6 +80,7 @@ function createFrameSource(workerPool, project, options) {
         width,
         height,
         passes,
+        maxCount,
         signal,
       }),
     createPalette,
@@ -70,8 +88,8 @@ function createFrameSource(workerPool, project, options) {
 }
 
 /**
- * Renders `project.clip` to a file in the clip's format. Every frame has the same seed and sample
- * count, so the parts of the image that stand still do not flicker.
+ * Renders `project.clip` to a file in the clip's format. Every frame has the same seed, sample
+ * count and exposure, so the parts of the image that stand still do not flicker.
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project Its `clip` is not null.
  * @param {ClipJobOptions} options
@@ -80,7 +98,7 @@ function createFrameSource(workerPool, project, options) {
 export async function renderClip(workerPool, project, options) {
   assertImageSize(options);
   const {clipEncoder, outputPath, onProgress, onPreview, signal} = options;
-  const source = createFrameSource(workerPool, project, options);
+  const source = await createFrameSource(workerPool, project, options);
   await clipEncoder.encodeClip(source, {
     format: project.clip.format,
     outputPath,

@@ -40,6 +40,7 @@ export const requestGenerateRandomProject = defineRequest(
 export const requestMutateProject = defineRequest('mutateProject');
 
 // handlers/clip-handlers.js
+export const requestMeasureMaxCount = defineRequest('measureMaxCount');
 export const requestMeasureMotion = defineRequest('measureMotion');
 export const requestCreateGifPalette = defineRequest('createGifPalette');
 export const requestMapToGifPalette = defineRequest('mapToGifPalette');

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {planOutput} from '../../exporter/output-plan';
+import {useFontScale} from '../../hooks';
 import {spacing} from '../../theme';
 import {Button, Text} from '..';
 import {describeFile, formatEstimate} from './output-text';
@@ -18,12 +19,12 @@ export default function ExportFooter({request, label, disabledReason}) {
   const navigation = useNavigation();
   const {passes, estimatedSec, pixelCost} = useEstimate(request);
   const isHidden = request.project.moves.every(({opacity}) => opacity === 0);
-  // The row above the footer of a clip already names its file.
+  const isClip = request.outputType === 'clip';
+  // With enlarged text, a second line would take its height from the preview.
+  const hasRoomForPasses = useFontScale() <= 1 || isClip;
   const summaryParts = [
-    request.outputType === 'clip'
-      ? `${planOutput(request).frameCount} frames`
-      : describeFile(request),
-    `${passes} passes`,
+    isClip ? `${planOutput(request).frameCount} frames` : describeFile(request),
+    hasRoomForPasses && `${passes} passes`,
     estimatedSec && formatEstimate(estimatedSec),
   ];
   return (

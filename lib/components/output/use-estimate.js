@@ -1,5 +1,4 @@
 import {useCallback, useState} from 'react';
-import useLatestCallback from 'use-latest-callback';
 
 import {waitForDuration} from '../../cancellation';
 import {
@@ -14,8 +13,8 @@ import {describeFile} from './output-text';
 /** A slider drag measures nothing until it rests this long. */
 const PASSES_DELAY_MS = 100;
 
-/** The trial render holds the workers, so the preview gets this long to draw first. */
-const TRIAL_DELAY_MS = 600;
+/** Each timed run holds the workers, so the preview gets this long to draw before it. */
+const TRIAL_PAUSE_MS = 350;
 
 /**
  * Measures the speed again only for another size or file format.
@@ -43,20 +42,19 @@ export function useEstimate(request) {
     isVisible,
   );
 
-  const measureSpeed = useLatestCallback((signal) =>
-    measureOutputSpeed(services, request, signal),
-  );
   const fileKey = describeFile(request);
   const [speedsByFile, setSpeedsByFile] = useState({});
   const speed = speedsByFile[fileKey];
   useJob(
     useCallback(
       async (signal) => {
-        await waitForDuration(TRIAL_DELAY_MS, signal);
-        const measuredSpeed = await measureSpeed(signal);
+        const measuredSpeed = await measureOutputSpeed(services, request, {
+          pauseMs: TRIAL_PAUSE_MS,
+          signal,
+        });
         setSpeedsByFile((speeds) => ({...speeds, [fileKey]: measuredSpeed}));
       },
-      [fileKey, measureSpeed],
+      [fileKey, request, services],
     ),
     isVisible && !speed,
   );

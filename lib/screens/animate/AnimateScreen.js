@@ -50,7 +50,7 @@ export default function AnimateScreen() {
   const [stillFraction, setStillFraction] = useState(0);
   const [expandedIndex, setExpandedIndex] = useState(null);
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
-  const isEditing = areSettingsOpen || Boolean(clip.changes[expandedIndex]);
+  const isChangeOpen = !areSettingsOpen && Boolean(clip.changes[expandedIndex]);
 
   useBackButton(() => setAreSettingsOpen(false), areSettingsOpen);
 
@@ -59,7 +59,7 @@ export default function AnimateScreen() {
 
   return (
     <PreviewScreen
-      minPreviewFraction={isEditing ? 0.38 : 0.58}
+      minPreviewFraction={areSettingsOpen || isChangeOpen ? 0.38 : 0.58}
       header={<Header title="Animate" actions={<UndoRedoButtons />} />}
       preview={
         <ClipPreview
@@ -95,11 +95,13 @@ export default function AnimateScreen() {
           onSeek={setStillFraction}
         />
       )}
-      <ClipSummary
-        clip={clip}
-        isExpanded={areSettingsOpen}
-        onPress={() => setAreSettingsOpen(!areSettingsOpen)}
-      />
+      {!isChangeOpen && (
+        <ClipSummary
+          clip={clip}
+          isExpanded={areSettingsOpen}
+          onPress={() => setAreSettingsOpen(!areSettingsOpen)}
+        />
+      )}
       {areSettingsOpen && <ClipSettings clip={clip} onChange={updateClip} />}
     </PreviewScreen>
   );

@@ -16,7 +16,7 @@ export const SIZE_PRESETS = [
   {id: SCREEN_SIZE_ID, label: 'Screen'},
   {id: SQUARE_SIZE_ID, label: 'Square'},
   {id: '1080x1350', label: 'Portrait'},
-  {id: '3840x2160', label: '4K', videoLabel: 'Full HD'},
+  {id: '3840x2160', label: '4K', videoLabel: 'HD'},
 ];
 
 /** The noise of a larger image is finer, so fewer passes look as smooth. */
