@@ -109,6 +109,7 @@ const clipArbitrary = fc.record({
       param: fc.constantFrom(...CHANGE_PARAMS),
       from: createNumberArbitrary(),
       to: createNumberArbitrary(),
+      baseValue: createNumberArbitrary(),
     }),
     LIMITS.changeCount,
   ),
