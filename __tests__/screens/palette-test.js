@@ -1,9 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {BUILT_IN_PALETTES} from '../../lib/project/built-in-palettes';
 import PaletteScreen from '../../lib/screens/palette/PaletteScreen';
 import {buildPalette, buildProject} from '../../test/builders/project';
 import {expectSavedProject} from '../../test/drivers/app-state';
+import {listStoredPalettes} from '../../test/drivers/library';
 import {renderScreen} from '../../test/drivers/render-screen';
 import {
   dragHorizontally,
@@ -169,6 +170,19 @@ describe('the color picker', () => {
     },
   );
 
+  it('applies a hue rotation to the other stops when one is recolored', async () => {
+    const services = await renderScreen(PaletteScreen, {
+      openProject: buildProject({palette: PALETTE, paletteHue: 120}),
+    });
+
+    await typeColor('#ff0000');
+
+    await expectSavedProject(services, {
+      paletteHue: 0,
+      palette: buildPalette('#ff0000', '#0000c8', '#c80000'),
+    });
+  });
+
   it('shows the value in the chosen format', async () => {
     await renderPalette();
 
@@ -243,6 +257,24 @@ describe('the library', () => {
     await pressControl('Save');
 
     expect(screen.getByRole('radio', {name: 'Ash (2)'})).toBeChecked();
+  });
+
+  it('updates a saved palette with its edited copy', async () => {
+    const services = await renderPalette({
+      palette: SAVED_PALETTE,
+      savedPalettes: [SAVED_PALETTE],
+    });
+    await typeColor('#ff0000');
+    await pressControl('Library');
+    await pressControl('Update Ash');
+
+    await pressControl('Update');
+
+    await waitFor(async () =>
+      expect(await listStoredPalettes(services)).toEqual([
+        {...buildPalette('#ff0000', '#eeeeee'), name: 'Ash'},
+      ]),
+    );
   });
 
   it('deletes a saved palette after a confirmation', async () => {

@@ -5,6 +5,7 @@ import {openProject} from '../support/app';
 import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
+import {waitForTiles} from '../support/tiles';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
 
 const searchBends = (page, query) =>
@@ -15,8 +16,10 @@ test('the list, a preview and the search', async ({page, inspectState}) => {
     recentBendTypes: ['swirl', 'bubble'],
   });
   await tapControl(page, 'Bends');
+  await waitForTiles(page);
   await inspectState('bends-list', getControl(page, 'Elliptic'));
   await tapControl(page, 'Make the list taller');
+  await waitForTiles(page);
   await inspectState(
     'bends-expanded',
     getControl(page, 'Make the list shorter'),
@@ -32,8 +35,10 @@ test('the list, a preview and the search', async ({page, inspectState}) => {
   await searchBends(page, 'zebra');
   await inspectState('bends-search-empty', page.getByText('No bend matches'));
   await searchBends(page, 'split');
+  await waitForTiles(page);
   await inspectState('bends-search', getControl(page, 'Gap'));
   await tapControl(page, 'Split');
+  await waitForTiles(page);
   await inspectState('bends-preview', getControl(page, 'Add Split'));
 });
 
@@ -52,6 +57,7 @@ test('12 Moves, 4 bends and a Lens with a bend', async ({
   await tapControl(page, 'Bends');
   await tapControl(page, 'Lens', 'radio');
   await tapControl(page, 'Spherical');
+  await waitForTiles(page);
   await inspectState(
     'bends-of-lens',
     getControl(page, 'Replace Julia with Spherical'),

@@ -3,6 +3,7 @@ import {failWorkers} from '../support/faults';
 import {pauseNoticeTimers} from '../support/notices';
 import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
+import {waitForTiles} from '../support/tiles';
 import {getControl, tapControl} from '../support/touch';
 
 async function pickPhoto(page, buffer) {
@@ -15,8 +16,11 @@ async function pickPhoto(page, buffer) {
 test('Palette and Moves', async ({page, inspectState}) => {
   await openProject(page, copyPreset('Medallions'));
   await tapControl(page, 'Color');
+  await waitForTiles(page);
   await inspectState('color-palette', getControl(page, 'Shift', 'slider'));
   await pickPhoto(page, await page.screenshot());
+  await getControl(page, 'Custom', 'radio').waitFor();
+  await waitForTiles(page);
   await inspectState('color-photo', getControl(page, 'Custom', 'radio'));
   const dismissNotice = await pauseNoticeTimers(page);
   await pickPhoto(page, Buffer.from('text'));
@@ -38,8 +42,10 @@ test('Light', async ({page, inspectState}) => {
   await tapControl(page, 'Light', 'radio');
   await tapControl(page, 'Radiant', 'radio');
   await tapControl(page, 'Glow', 'radio');
+  await waitForTiles(page);
   await inspectState('color-light', getControl(page, 'Glow', 'slider'));
   await tapControl(page, 'White', 'radio');
+  await waitForTiles(page);
   await inspectState('color-background', getControl(page, 'Custom background'));
   await tapControl(page, 'Custom background');
   await inspectState(

@@ -35,7 +35,7 @@ export default function ChannelSlider({
     const pos = index / (stopCount - 1);
     return {
       pos,
-      color: convertToHex({...trackHsl, [channel]: pos * range.max}),
+      color: convertToHex(setHslChannel(trackHsl, channel, pos * range.max)),
     };
   });
   return (

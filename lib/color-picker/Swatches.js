@@ -1,25 +1,26 @@
 import Check from 'lucide-react-native/icons/check';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {getContrastColor, Row, Touchable} from '../components';
-import {colors, radii} from '../theme';
+import {colors, radii, spacing} from '../theme';
 
 const styles = StyleSheet.create({
+  row: {gap: 0},
+  target: {padding: spacing.xs},
   swatch: {
-    flex: 1,
-    maxWidth: 64,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.control,
+    borderRadius: radii.round,
     borderWidth: 1,
-    borderColor: colors.selected,
+    borderColor: colors.disabled,
   },
 });
 
 /** A row of `swatches`, each `{color, label}`, followed by `children`. */
 export default function Swatches({swatches, value, onChange, children}) {
   return (
-    <Row>
+    <Row style={styles.row}>
       {swatches.map(({color, label}) => (
         <Touchable
           key={color}
@@ -27,10 +28,12 @@ export default function Swatches({swatches, value, onChange, children}) {
           label={label}
           aria-checked={color === value}
           onPress={() => onChange(color)}
-          style={[styles.swatch, {backgroundColor: color}]}>
-          {color === value && (
-            <Check color={getContrastColor(color)} size={18} />
-          )}
+          style={styles.target}>
+          <View style={[styles.swatch, {backgroundColor: color}]}>
+            {color === value && (
+              <Check color={getContrastColor(color)} size={18} />
+            )}
+          </View>
         </Touchable>
       ))}
       {children}

@@ -1,9 +1,13 @@
 import tinycolor from 'tinycolor2';
 
+import {applyContrast} from '../engine/tone-curve';
+import {clampToRange, roundToDecimals} from '../math/scalar';
+import {LIMITS} from './limits';
+
 /** @typedef {import('./types').Project} Project */
 
 /**
- * A preset leaves `brightness` and `gamma` alone, since they fit the density of one project.
+ * A preset has no `brightness` or `gamma`, since they fit the density of one project.
  * @typedef {object} TonePreset
  * @property {string} name Shown to the user.
  * @property {Pick<Project, 'contrast' | 'saturation' | 'bloom' | 'vignette' | 'blendMode'>} fields
@@ -19,15 +23,15 @@ const NEUTRAL_FIELDS = {
 
 const CHANGED_FIELDS_BY_NAME = {
   Natural: {},
-  Radiant: {contrast: 1.1, saturation: 1.2, bloom: 0.5},
-  Deep: {contrast: 1.5, saturation: 1.3, bloom: 0.15, vignette: 0.5},
-  Ink: {contrast: 1.1, saturation: 1.1, blendMode: 'subtractive'},
-  Mist: {contrast: 0.7, saturation: 0.75, bloom: 0.8, vignette: 0.3},
-  Silver: {contrast: 1.3, saturation: 0, bloom: 0.2, vignette: 0.3},
+  Radiant: {contrast: 1.1, saturation: 1.35, bloom: 0.8},
+  Deep: {contrast: 1.6, saturation: 1.6, bloom: 0.15, vignette: 0.55},
+  Ink: {contrast: 1.2, saturation: 1.1, blendMode: 'subtractive'},
+  Mist: {contrast: 0.8, saturation: 0.6, bloom: 0.6, vignette: 0.3},
+  Silver: {contrast: 1.4, saturation: 0, bloom: 0.3, vignette: 0.25},
   Graphite: {
-    contrast: 1.2,
+    contrast: 1.4,
     saturation: 0,
-    vignette: 0.4,
+    vignette: 0.3,
     blendMode: 'subtractive',
   },
 };
@@ -55,16 +59,34 @@ export function getBackgroundFields(background) {
   };
 }
 
+/** Returns the brightness at which the same density reaches alpha 1 with `nextContrast`. */
+function getCompensatedBrightness({brightness, contrast, gamma}, nextContrast) {
+  const alphaScale =
+    applyContrast(1, 1 / nextContrast) / applyContrast(1, 1 / contrast);
+  return alphaScale === 1
+    ? brightness
+    : clampToRange(
+        roundToDecimals(brightness * alphaScale ** gamma, 2),
+        LIMITS.brightness,
+      );
+}
+
 /**
  * @param {Project} project
  * @param {TonePreset} preset
- * @returns {Partial<Project>} The fields that apply `preset`. The background of `project` is kept
- *   if it suits the preset's blend mode.
+ * @returns {Partial<Project>} The fields that apply `preset` without moving the white point. The
+ *   background of `project` is kept if it suits the preset's blend mode.
  */
-export function getTonePresetFields({background}, {fields}) {
-  return getBackgroundFields(background).blendMode === fields.blendMode
-    ? fields
-    : {...fields, background: DEFAULT_BACKGROUNDS[fields.blendMode]};
+export function getTonePresetFields(project, {fields}) {
+  const {background, blendMode} = getBackgroundFields(project.background);
+  return {
+    ...fields,
+    brightness: getCompensatedBrightness(project, fields.contrast),
+    background:
+      blendMode === fields.blendMode
+        ? background
+        : DEFAULT_BACKGROUNDS[fields.blendMode],
+  };
 }
 
 /**

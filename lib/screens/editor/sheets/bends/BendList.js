@@ -17,7 +17,7 @@ import {useItemLayouts} from './use-item-layouts';
 /** Fills the sheet at its full height on a phone. */
 const INITIAL_ITEM_COUNT = 12;
 
-const VIEWABILITY_CONFIG = {itemVisiblePercentThreshold: 5};
+const VIEWABILITY_CONFIG = {itemVisiblePercentThreshold: 15};
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.sm},
@@ -48,7 +48,11 @@ export default function BendList({targetId, query, onQueryChange, onOpenBend}) {
 
   const scrollToItem = useLatestCallback((key) => {
     const index = items.findIndex((item) => item.key === key);
-    listRef.current.scrollToIndex({index, animated: false});
+    listRef.current.scrollToIndex({
+      index,
+      viewOffset: spacing.xs,
+      animated: false,
+    });
   });
 
   useEffect(() => {
@@ -129,7 +133,12 @@ export default function BendList({targetId, query, onQueryChange, onOpenBend}) {
         contentContainerStyle={[
           styles.content,
           // The last row can scroll to the top.
-          listSize && {paddingBottom: Math.max(0, listSize.height - rowHeight)},
+          listSize && {
+            paddingBottom: Math.max(
+              0,
+              listSize.height - rowHeight - spacing.xs,
+            ),
+          },
         ]}
         ListEmptyComponent={
           <Text color="secondary" style={styles.empty}>

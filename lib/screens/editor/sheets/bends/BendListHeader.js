@@ -11,11 +11,9 @@ import TargetPicker from '../TargetPicker';
 
 const styles = StyleSheet.create({
   sectionButton: {
-    maxWidth: '45%',
+    width: '42%',
     marginLeft: 'auto',
     marginRight: spacing.xs,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
     borderRadius: radii.round,
   },
   searchField: {flex: 1, marginRight: spacing.xs},

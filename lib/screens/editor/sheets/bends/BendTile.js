@@ -4,15 +4,18 @@ import {useSelector} from 'react-redux';
 
 import {FlameTile} from '../../../../components';
 import {projectReducer, selectSettledProject} from '../../../../store/editor';
-import {spacing} from '../../../../theme';
+import {colors, spacing} from '../../../../theme';
 
-/** The side of a `BendTile` in points. */
-export const BEND_TILE_SIZE = 56;
+const BEND_TILE_SIZE = 56;
 
 const NO_EDITS = [];
 
 const styles = StyleSheet.create({
-  tile: {overflow: 'hidden', borderRadius: spacing.md},
+  tile: {
+    overflow: 'hidden',
+    borderRadius: spacing.md,
+    backgroundColor: colors.hairline,
+  },
 });
 
 /**
@@ -29,7 +32,7 @@ export default function BendTile({edits = NO_EDITS, isPaused = false, style}) {
     <FlameTile
       project={editedProject}
       size={BEND_TILE_SIZE}
-      style={[styles.tile, {backgroundColor: project.background}, style]}
+      style={[styles.tile, style]}
     />
   );
 }

@@ -1,9 +1,10 @@
 import Pipette from 'lucide-react-native/icons/pipette';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {ColorPicker, Swatches} from '../../../../color-picker';
-import {IconButton, Section} from '../../../../components';
+import {IconButton, Row, Text} from '../../../../components';
 import {useUndoStep} from '../../../../hooks';
 import {
   DEFAULT_BACKGROUNDS,
@@ -20,6 +21,10 @@ const BACKGROUND_SWATCHES = [
   {color: '#ffffff', label: 'White'},
 ];
 
+const styles = StyleSheet.create({
+  row: {flexWrap: 'wrap', justifyContent: 'space-between', gap: 0},
+});
+
 /** A few common backgrounds, and a color picker for any other. */
 export default function BackgroundPicker() {
   const dispatch = useDispatch();
@@ -30,7 +35,8 @@ export default function BackgroundPicker() {
     dispatch(updateProject(getBackgroundFields(color)));
   return (
     <>
-      <Section title="Background">
+      <Row style={styles.row}>
+        <Text variant="caption">Background</Text>
         <Swatches
           swatches={BACKGROUND_SWATCHES}
           value={background}
@@ -38,12 +44,12 @@ export default function BackgroundPicker() {
           <IconButton
             label="Custom background"
             icon={Pipette}
-            variant={isPickerOpen ? 'active' : 'raised'}
+            variant={isPickerOpen ? 'active' : 'plain'}
             aria-expanded={isPickerOpen}
             onPress={() => setIsPickerOpen(!isPickerOpen)}
           />
         </Swatches>
-      </Section>
+      </Row>
       {isPickerOpen && (
         <ExpandedContent>
           <ColorPicker

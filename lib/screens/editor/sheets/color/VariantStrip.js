@@ -13,7 +13,7 @@ const END_PADDING = spacing.lg;
 /** Fills the width of a phone. */
 const INITIAL_TILE_COUNT = 6;
 
-const VIEWABILITY_CONFIG = {itemVisiblePercentThreshold: 100};
+const VIEWABILITY_CONFIG = {itemVisiblePercentThreshold: 1};
 
 const styles = StyleSheet.create({
   strip: {flexGrow: 0, marginHorizontal: -spacing.screen},
@@ -33,29 +33,37 @@ const getItemLayout = (_, index) => ({
 export default function VariantStrip({label, variants, selectedIndex}) {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
-  const visibleIndexesRef = useRef([]);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [visibleRange, setVisibleRange] = useState(null);
+  const isLaidOut = visibleRange !== null;
+  const isNearViewport = (index) =>
+    !isLaidOut ||
+    (index >= visibleRange.min - 1 && index <= visibleRange.max + 1);
 
-  const recordVisibleIndexes = useLatestCallback(({viewableItems}) => {
-    visibleIndexesRef.current = viewableItems.map(({index}) => index);
-    setIsLaidOut(true);
+  const handleViewableItems = useLatestCallback(({viewableItems}) => {
+    if (viewableItems.length > 0) {
+      setVisibleRange({
+        min: viewableItems[0].index,
+        max: viewableItems.at(-1).index,
+      });
+    }
+  });
+
+  // The first and the last visible tile can be clipped.
+  const revealTile = useLatestCallback((index) => {
+    if (index <= visibleRange.min || index >= visibleRange.max) {
+      listRef.current.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: isNearViewport(index) && !isMotionReduced,
+      });
+    }
   });
 
   useEffect(() => {
-    const distance = Math.min(
-      ...visibleIndexesRef.current.map((index) =>
-        Math.abs(index - selectedIndex),
-      ),
-    );
-    if (isLaidOut && selectedIndex !== -1 && distance > 0) {
-      listRef.current.scrollToIndex({
-        index: selectedIndex,
-        viewPosition: 0.5,
-        // A longer animation would mount every tile on its way.
-        animated: distance === 1 && !isMotionReduced,
-      });
+    if (isLaidOut && selectedIndex !== -1) {
+      revealTile(selectedIndex);
     }
-  }, [isLaidOut, isMotionReduced, selectedIndex]);
+  }, [isLaidOut, revealTile, selectedIndex]);
 
   return (
     <FlatList
@@ -69,13 +77,14 @@ export default function VariantStrip({label, variants, selectedIndex}) {
           label={item.label}
           fields={item.fields}
           isSelected={index === selectedIndex}
+          isVisible={isNearViewport(index)}
         />
       )}
       getItemLayout={getItemLayout}
       initialNumToRender={INITIAL_TILE_COUNT}
-      windowSize={2}
+      windowSize={3}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={recordVisibleIndexes}
+      onViewableItemsChanged={handleViewableItems}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}

@@ -22,13 +22,17 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   selectedRing: {borderColor: colors.accent},
-  image: {overflow: 'hidden', borderRadius: radii.control},
+  image: {
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    backgroundColor: colors.hairline,
+  },
   gradient: {position: 'absolute', right: 0, bottom: 0, left: 0, height: 5},
   label: {textAlign: 'center'},
 });
 
-/** Shows the open project with `fields` replaced. A tap applies them. */
-function VariantTile({label, fields, isSelected}) {
+/** Renders the open project with `fields` replaced, while `isVisible`. A tap applies them. */
+function VariantTile({label, fields, isSelected, isVisible}) {
   const dispatch = useDispatch();
   const project = useSelector(selectSettledProject);
   const variant = useMemo(() => ({...project, ...fields}), [fields, project]);
@@ -40,8 +44,8 @@ function VariantTile({label, fields, isSelected}) {
       onPress={() => dispatch(updateProject(fields))}
       style={styles.tile}>
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <View style={[styles.image, {backgroundColor: variant.background}]}>
-          <FlameTile project={variant} size={IMAGE_SIZE} />
+        <View style={styles.image}>
+          <FlameTile project={isVisible ? variant : null} size={IMAGE_SIZE} />
           {fields.palette && (
             <Gradient stops={fields.palette.stops} style={styles.gradient} />
           )}
