@@ -65,3 +65,9 @@ export const PRESET_THUMBNAILS = new Map([
   ['rangoli', rangoli],
   ['genie', genie],
 ]);
+
+/** A portrait image that fills the welcome screen. */
+export const WELCOME_IMAGE = medallions;
+
+/** A wide image for the entry to the random projects. */
+export const RANDOM_PROJECT_BANNER = cathedral;
