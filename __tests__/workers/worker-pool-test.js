@@ -227,7 +227,21 @@ describe('an exclusive job', () => {
     expect(getTypes()).toEqual(['exclusive']);
   });
 
-  it('releases them although it fails', async () => {
+  it('starts once the requests in flight are answered', async () => {
+    const {pool, workers} = createManualPool(1);
+    const events = [];
+    await sendRequests(pool, 1);
+    const job = pool.runExclusively(async () => events.push('job'));
+    await setImmediate();
+
+    events.push('reply');
+    workers[0].calls[0].resolve({});
+    await job;
+
+    expect(events).toEqual(['reply', 'job']);
+  });
+
+  it('releases the other requests although it fails', async () => {
     const {job, call, getTypes} = await startExclusiveJob();
 
     call.reject(new Error('Out of memory'));

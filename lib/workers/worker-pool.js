@@ -24,7 +24,8 @@ const MAX_REQUESTS_IN_FLIGHT = 2;
  * @property {() => () => void} suspendBackground Holds the requests of `background` until the
  *   function that it returns is called.
  * @property {<T>(runJob: (sender: WorkerPool['background']) => Promise<T>) => Promise<T>}
- *   runExclusively Holds every request but those of `sender` until `runJob` has settled.
+ *   runExclusively Holds every request but those of `sender` until `runJob` has settled. The job
+ *   starts once the requests in flight are answered.
  * @property {() => void} pause Holds every request that no worker has received yet.
  * @property {() => void} resume
  * @property {(signal?: AbortSignal) => Promise<void>} waitUntilResumed
@@ -79,10 +80,10 @@ export function createWorkerPool(createWorker, workerCount) {
     }
   }
 
+  const getRunningTasks = () => slots.flatMap(({tasks}) => [...tasks]);
+
   const isBackgroundRunning = () =>
-    slots.some(({tasks}) =>
-      [...tasks].some(({priority}) => priority === 'background'),
-    );
+    getRunningTasks().some(({priority}) => priority === 'background');
 
   function canRunTask({tasks}, {priority}) {
     if (pauseController.isPaused() || tasks.size >= MAX_REQUESTS_IN_FLIGHT) {
@@ -114,11 +115,11 @@ export function createWorkerPool(createWorker, workerCount) {
   }
 
   function enqueueTask(task) {
-    const reply = new Promise((resolve, reject) => {
-      queue.push({...task, resolve, reject});
-      dispatchTasks();
+    task.reply = new Promise((resolve, reject) => {
+      queue.push(Object.assign(task, {resolve, reject}));
     });
-    return waitForResult(reply, task.signal);
+    dispatchTasks();
+    return waitForResult(task.reply, task.signal);
   }
 
   /** Ignores the reply. If the worker fails, the pool replaces it on the next request. */
@@ -171,6 +172,7 @@ export function createWorkerPool(createWorker, workerCount) {
     async runExclusively(runJob) {
       const resumePriorities = suspendPriorities('background', 'normal');
       try {
+        await Promise.allSettled(getRunningTasks().map(({reply}) => reply));
         return await runJob(createSender('exclusive'));
       } finally {
         resumePriorities();
