@@ -1,6 +1,8 @@
 import tinycolor from 'tinycolor2';
 
+import {REFERENCE_DENSITY} from '../../engine/exposure';
 import {sampleImage} from '../../engine/frame-render';
+import {createStreams} from '../../engine/sampling/stream';
 import {toneMapGrid} from '../../engine/tone-mapping';
 
 /** @typedef {import('../color-table').Rgb} Rgb */
@@ -15,76 +17,118 @@ import {toneMapGrid} from '../../engine/tone-mapping';
  * @property {number} areaFraction The fraction of the image that the pixels cover.
  */
 
-const IMAGE_SIDE = 64;
-const SAMPLE_COUNT = 2 ** 14;
+/** The side of the engine's exposure grid, so that the densest pixel is its densest cell. */
+const IMAGE_SIDE = 128;
+const SAMPLE_COUNT = 2 ** 16;
 
 /** A view that holds less than this fraction of the samples gets `CLOSE_UP_SAMPLE_COUNT`. */
 const CLOSE_UP_FRACTION = 0.25;
-const CLOSE_UP_SAMPLE_COUNT = 2 ** 17;
+const CLOSE_UP_SAMPLE_COUNT = 2 ** 18;
 
 /** Pixels with fewer samples are mostly noise, so those of each block are averaged. */
 const MIN_RELIABLE_COUNT = 4;
-const BLOCK_SIDE = 4;
+const BLOCK_SIDE = 8;
 
-/** @returns {Map} `pools`, after adding `values` to the sums that it holds for `key`. */
-function addToPool(pools, key, values) {
-  const sums = pools.get(key);
-  return pools.set(
-    key,
-    sums ? values.map((value, index) => value + sums[index]) : values,
-  );
+/** The summed red, green and blue of some pixels, their samples and their number. */
+const createTotals = () => [0, 0, 0, 0, 0];
+
+function addTotals(totals, values, offset, pixelCount) {
+  for (let channel = 0; channel < 4; channel++) {
+    totals[channel] += values[offset + channel];
+  }
+  totals[4] += pixelCount;
 }
 
-/** Returns the summed red, green, blue, samples and pixels of each group. */
+/** Returns the totals of each combination of an octave of the count and a strongest channel. */
 function groupPixels(sums) {
-  const regions = new Map();
-  for (let index = 0; index < IMAGE_SIDE ** 2; index++) {
-    const offset = 4 * index;
-    const values = [
-      sums[offset],
-      sums[offset + 1],
-      sums[offset + 2],
-      sums[offset + 3],
-      1,
-    ];
-    const blockIndex =
-      Math.floor(index / (IMAGE_SIDE * BLOCK_SIDE)) * IMAGE_SIDE +
-      Math.floor((index % IMAGE_SIDE) / BLOCK_SIDE);
-    addToPool(
-      regions,
-      values[3] < MIN_RELIABLE_COUNT ? -1 - blockIndex : index,
-      values,
-    );
-  }
   const groups = new Map();
-  for (const values of regions.values()) {
-    const [red, green, blue, sampleCount, pixelCount] = values;
-    if (sampleCount > 0) {
-      const octave = Math.floor(Math.log2(sampleCount / pixelCount));
-      addToPool(
-        groups,
-        3 * octave + values.indexOf(Math.max(red, green, blue)),
-        values,
+  function addToGroup(values, offset, pixelCount) {
+    const octave = Math.floor(Math.log2(values[offset + 3] / pixelCount));
+    const redOrGreen = values[offset] > values[offset + 1] ? 0 : 1;
+    const key =
+      3 * octave +
+      (values[offset + redOrGreen] > values[offset + 2] ? redOrGreen : 2);
+    if (!groups.has(key)) {
+      groups.set(key, createTotals());
+    }
+    addTotals(groups.get(key), values, offset, pixelCount);
+  }
+
+  const blocksPerRow = IMAGE_SIDE / BLOCK_SIDE;
+  const blocks = Array.from({length: blocksPerRow ** 2}, createTotals);
+  for (let index = 0; index < IMAGE_SIDE * IMAGE_SIDE; index++) {
+    if (sums[4 * index + 3] >= MIN_RELIABLE_COUNT) {
+      addToGroup(sums, 4 * index, 1);
+    } else {
+      const blockRow = (index / (IMAGE_SIDE * BLOCK_SIDE)) | 0;
+      const blockColumn = ((index % IMAGE_SIDE) / BLOCK_SIDE) | 0;
+      addTotals(
+        blocks[blockRow * blocksPerRow + blockColumn],
+        sums,
+        4 * index,
+        1,
       );
     }
   }
+  blocks
+    .filter((totals) => totals[3] > 0)
+    .forEach((totals) => addToGroup(totals, 0, totals[4]));
   return Array.from(groups.values());
+}
+
+const areViewsEqual = (first, second) =>
+  Object.keys(first).every((key) => first[key] === second[key]);
+
+/**
+ * The engine moves an exposure view that is off the attractor's core by a distance that varies from
+ * run to run. A view on the core stays where it is.
+ */
+function getStableExposureView(project) {
+  const [{attractor}] = createStreams(project);
+  const {core, exposureView} = attractor;
+  return areViewsEqual(exposureView, project.exposureView)
+    ? exposureView
+    : {...exposureView, cx: core.x, cy: core.y};
+}
+
+function sampleView(project) {
+  const size = {width: IMAGE_SIDE, height: IMAGE_SIDE};
+  const image = sampleImage(project, {...size, sampleCount: SAMPLE_COUNT});
+  return image.visibleFraction < CLOSE_UP_FRACTION
+    ? sampleImage(project, {...size, sampleCount: CLOSE_UP_SAMPLE_COUNT})
+    : image;
+}
+
+/**
+ * The engine's `maxCount` is cautious while hits are few, and rises as a small hot spot emerges from
+ * the noise. The largest count in the exposure view, less its standard deviation, predicts its limit.
+ */
+function predictMaxCount({sums, sampleCount, visibleFraction}) {
+  let largestCount = 0;
+  for (let offset = 3; offset < sums.length; offset += 4) {
+    largestCount = Math.max(largestCount, sums[offset]);
+  }
+  const meanCount =
+    Math.max(1, sampleCount * visibleFraction) / IMAGE_SIDE ** 2;
+  const relativePeak = (largestCount - Math.sqrt(largestCount)) / meanCount;
+  return REFERENCE_DENSITY * Math.max(1, relativePeak);
 }
 
 /**
  * @param {import('../../project/types').Project} project
- * @returns {{groups: PixelGroup[], exposure: import('../../engine/exposure').Exposure}} `groups` is
- *   empty if no sample lands in the view.
+ * @returns {{groups: PixelGroup[], exposure: import('../../engine/exposure').Exposure,
+ *   exposureView: import('../../engine/camera').Camera}} `groups` is empty if no sample lands in the view.
  */
 export function measurePixelGroups(project) {
-  const sampleView = (sampleCount) =>
-    sampleImage(project, {width: IMAGE_SIDE, height: IMAGE_SIDE, sampleCount});
-  const probe = sampleView(SAMPLE_COUNT);
-  const {sums, sampleCount, exposure} =
-    probe.visibleFraction < CLOSE_UP_FRACTION
-      ? sampleView(CLOSE_UP_SAMPLE_COUNT)
-      : probe;
-  const pixelArea = (2 / (project.camera.zoom * IMAGE_SIDE)) ** 2;
+  const {camera} = project;
+  const exposureView = getStableExposureView(project);
+  const image = sampleView({...project, exposureView});
+  const {sums, sampleCount, exposure} = image;
+  const exposureImage = areViewsEqual(exposureView, camera)
+    ? image
+    : sampleView({...project, exposureView, camera: exposureView});
+  const maxCount = Math.max(exposure.maxCount, predictMaxCount(exposureImage));
+  const pixelArea = (2 / (camera.zoom * IMAGE_SIDE)) ** 2;
   const groups = groupPixels(sums).map(
     ([red, green, blue, hitCount, pixelCount]) => ({
       count: hitCount / pixelCount,
@@ -93,7 +137,7 @@ export function measurePixelGroups(project) {
       areaFraction: pixelCount / IMAGE_SIDE ** 2,
     }),
   );
-  return {groups, exposure};
+  return {groups, exposure: {...exposure, maxCount}, exposureView};
 }
 
 /**

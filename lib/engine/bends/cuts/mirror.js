@@ -45,6 +45,7 @@ export default {
   flame: {
     name: 'axis_symmetry_wf',
     isPlugin: true,
+    ignoredParams: ['centre_z'],
     // JWildfire has it only in the phase `post`, and there also mirrors along z.
     isApproximate: ({phase, params}) => phase !== 'post' || params.axis > 1,
   },

@@ -33,7 +33,7 @@ export default {
       flameDefault: 1.5,
     },
   ],
-  flame: {isPlugin: true, createsDepth: true},
+  flame: {isPlugin: true, createsDepth: true, ignoredParams: ['sor']},
   applyBend(input, output, start, end, {amount, params}) {
     const {cos, sin} = Math;
     const {x: inputX, y: inputY} = input;

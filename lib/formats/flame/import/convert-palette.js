@@ -32,10 +32,10 @@ function applyColorMap(position, {colorIndex, colorSpeed}) {
 }
 
 /**
- * Returns how much each palette index contributes to the image of a short run. The points of a cell
+ * Returns the palette position and the weight of each point of a short run. The points of a cell
  * share its logarithmic brightness, so a rare color that covers a wide area counts too.
  */
-function measureColorUsage(project) {
+function sampleColorPositions(project) {
   const {width, height} = GRID_SIZE;
   const viewAffine = createViewAffine(project.camera, GRID_SIZE);
   const cells = [];
@@ -44,16 +44,35 @@ function measureColorUsage(project) {
     if (x >= 0 && x < width && y >= 0 && y < height) {
       const cellIndex = Math.floor(y) * width + Math.floor(x);
       cells[cellIndex] ??= [];
-      cells[cellIndex].push(getPaletteIndex(point.colorIndex));
+      cells[cellIndex].push(point.colorIndex);
     }
   }
-  const weights = new Array(PALETTE_SIZE).fill(MIN_COLOR_WEIGHT);
-  for (const indices of cells.filter(Boolean)) {
-    indices.forEach((index) => {
-      weights[index] += Math.log2(1 + indices.length) / indices.length;
-    });
+  return cells.flatMap((positions) => {
+    const weight = Math.log2(1 + positions.length) / positions.length;
+    return positions.map((position) => ({position, weight}));
+  });
+}
+
+/**
+ * Averages the flame's colors over the samples of each palette index. The engine rounds a color
+ * coordinate where flam3 truncates it, so the two can pick neighboring entries.
+ */
+function createWeightedTable(colorSamples, getFlameColor) {
+  const colors = Array.from({length: PALETTE_SIZE}, (_, index) =>
+    getFlameColor((index + 0.5) / PALETTE_SIZE),
+  );
+  const weights = colors.map(() => MIN_COLOR_WEIGHT);
+  for (const {position, weight} of colorSamples) {
+    const index = getPaletteIndex(position);
+    const color = getFlameColor(
+      (position * PALETTE_SIZE - 0.5) / (PALETTE_SIZE - 1),
+    );
+    weights[index] += weight;
+    colors[index] = colors[index].map((value, channel) =>
+      interpolateLinear(value, color[channel], weight / weights[index]),
+    );
   }
-  return weights;
+  return {colors, weights};
 }
 
 function measureMeanError(stops, colors, weights) {
@@ -93,11 +112,14 @@ export function convertPalette(source, {project, finalColorMap, tone}) {
     reportMissingColors(source);
     return project.palette;
   }
-  const colors = flameColors.map((_, index) => {
-    const position = applyColorMap((index + 0.5) / PALETTE_SIZE, finalColorMap);
-    return adjustPaletteColor(flameColors[getPaletteIndex(position)], tone);
-  });
-  const weights = measureColorUsage(project);
+  const adjustedColors = flameColors.map((color) =>
+    adjustPaletteColor(color, tone),
+  );
+  const {colors, weights} = createWeightedTable(
+    sampleColorPositions(project),
+    (coordinate) =>
+      adjustedColors[getPaletteIndex(applyColorMap(coordinate, finalColorMap))],
+  );
   const stops = fitStops(colors, weights);
   if (measureMeanError(stops, colors, weights) > MAX_SILENT_COLOR_ERROR) {
     source.addWarning(IMPORT_WARNINGS.smoothedPalette);
