@@ -1,9 +1,10 @@
 import tinycolor from 'tinycolor2';
 
+import {measureCoverage} from '../../engine/coverage';
 import {REFERENCE_DENSITY} from '../../engine/exposure';
-import {sampleImage} from '../../engine/frame-render';
-import {createStreams} from '../../engine/sampling/stream';
+import {sampleHistogram, sampleImage} from '../../engine/frame-render';
 import {toneMapGrid} from '../../engine/tone-mapping';
+import {clampToRange} from '../../math/scalar';
 
 /** @typedef {import('../color-table').Rgb} Rgb */
 
@@ -19,11 +20,11 @@ import {toneMapGrid} from '../../engine/tone-mapping';
 
 /** The side of the engine's exposure grid, so that the densest pixel is its densest cell. */
 const IMAGE_SIDE = 128;
-const SAMPLE_COUNT = 2 ** 16;
+const PROBE_SAMPLE_COUNT = 2 ** 13;
 
-/** A view that holds less than this fraction of the samples gets `CLOSE_UP_SAMPLE_COUNT`. */
-const CLOSE_UP_FRACTION = 0.25;
-const CLOSE_UP_SAMPLE_COUNT = 2 ** 18;
+/** The samples that should land in the view, and the most that are taken to reach them. */
+const HIT_COUNT = 2 ** 16;
+const MAX_SAMPLE_COUNT = 2 ** 18;
 
 /** Pixels with fewer samples are mostly noise, so those of each block are averaged. */
 const MIN_RELIABLE_COUNT = 4;
@@ -76,34 +77,28 @@ function groupPixels(sums) {
   return Array.from(groups.values());
 }
 
-const areViewsEqual = (first, second) =>
-  Object.keys(first).every((key) => first[key] === second[key]);
-
-/**
- * The engine moves an exposure view that is off the attractor's core by a distance that varies from
- * run to run. A view on the core stays where it is.
- */
-function getStableExposureView(project) {
-  const [{attractor}] = createStreams(project);
-  const {core, exposureView} = attractor;
-  return areViewsEqual(exposureView, project.exposureView)
-    ? exposureView
-    : {...exposureView, cx: core.x, cy: core.y};
-}
-
+/** The probe's stream is continued, so the image holds none of the walkers' transient points. */
 function sampleView(project) {
   const size = {width: IMAGE_SIDE, height: IMAGE_SIDE};
-  const image = sampleImage(project, {...size, sampleCount: SAMPLE_COUNT});
-  return image.visibleFraction < CLOSE_UP_FRACTION
-    ? sampleImage(project, {...size, sampleCount: CLOSE_UP_SAMPLE_COUNT})
-    : image;
+  const {histogram, stream} = sampleHistogram(project, {
+    ...size,
+    sampleCount: PROBE_SAMPLE_COUNT,
+  });
+  const sampleCount = Math.min(
+    MAX_SAMPLE_COUNT,
+    Math.ceil(HIT_COUNT / measureCoverage(histogram).visibleFraction),
+  );
+  return {
+    ...sampleImage(project, {...size, stream, sampleCount}),
+    exposureView: stream.attractor.exposureView,
+  };
 }
 
 /**
- * The engine's `maxCount` is cautious while hits are few, and rises as a small hot spot emerges from
- * the noise. The largest count in the exposure view, less its standard deviation, predicts its limit.
+ * The engine estimates `maxCount` from only a part of the hits. The largest count in an image of the
+ * exposure view, less its standard deviation, is nearer to the value of a long render.
  */
-function predictMaxCount({sums, sampleCount, visibleFraction}) {
+function predictMaxCount({sums, sampleCount, visibleFraction, exposure}) {
   let largestCount = 0;
   for (let offset = 3; offset < sums.length; offset += 4) {
     largestCount = Math.max(largestCount, sums[offset]);
@@ -111,23 +106,27 @@ function predictMaxCount({sums, sampleCount, visibleFraction}) {
   const meanCount =
     Math.max(1, sampleCount * visibleFraction) / IMAGE_SIDE ** 2;
   const relativePeak = (largestCount - Math.sqrt(largestCount)) / meanCount;
-  return REFERENCE_DENSITY * Math.max(1, relativePeak);
+  // The image's jitter can carry in a far denser spot from just outside the view.
+  return clampToRange(REFERENCE_DENSITY * relativePeak, {
+    min: exposure.maxCount / 2,
+    max: 2 * exposure.maxCount,
+  });
 }
 
 /**
  * @param {import('../../project/types').Project} project
- * @returns {{groups: PixelGroup[], exposure: import('../../engine/exposure').Exposure,
- *   exposureView: import('../../engine/camera').Camera}} `groups` is empty if no sample lands in the view.
+ * @returns {{groups: PixelGroup[], exposure: import('../../engine/exposure').Exposure}} `groups` is
+ *   empty if no sample lands in the view.
  */
 export function measurePixelGroups(project) {
   const {camera} = project;
-  const exposureView = getStableExposureView(project);
-  const image = sampleView({...project, exposureView});
-  const {sums, sampleCount, exposure} = image;
-  const exposureImage = areViewsEqual(exposureView, camera)
-    ? image
-    : sampleView({...project, exposureView, camera: exposureView});
-  const maxCount = Math.max(exposure.maxCount, predictMaxCount(exposureImage));
+  const image = sampleView(project);
+  const {sums, sampleCount, exposure, exposureView} = image;
+  const maxCount = predictMaxCount(
+    JSON.stringify(exposureView) === JSON.stringify(camera)
+      ? image
+      : sampleView({...project, camera: exposureView}),
+  );
   const pixelArea = (2 / (camera.zoom * IMAGE_SIDE)) ** 2;
   const groups = groupPixels(sums).map(
     ([red, green, blue, hitCount, pixelCount]) => ({
@@ -137,7 +136,7 @@ export function measurePixelGroups(project) {
       areaFraction: pixelCount / IMAGE_SIDE ** 2,
     }),
   );
-  return {groups, exposure: {...exposure, maxCount}, exposureView};
+  return {groups, exposure: {...exposure, maxCount}};
 }
 
 /**

@@ -117,7 +117,7 @@ export function matchTone(project, appearance, addWarning) {
   if (appearance.channelCurves.some(isStrongCurve)) {
     addWarning(IMPORT_WARNINGS.approximateTone);
   }
-  const {groups, exposure, exposureView} = measurePixelGroups(project);
+  const {groups, exposure} = measurePixelGroups(project);
   if (groups.length === 0) {
     return {};
   }
@@ -134,5 +134,5 @@ export function matchTone(project, appearance, addWarning) {
   if (error > MAX_SILENT_TONE_ERROR) {
     addWarning(IMPORT_WARNINGS.approximateTone);
   }
-  return {...settings, exposureView};
+  return settings;
 }
