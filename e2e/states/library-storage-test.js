@@ -41,7 +41,7 @@ test('a failed save on each screen that edits', async ({
   await getControl(page, 'Retry').waitFor();
 
   await tapControl(page, 'Color');
-  await tapControl(page, /^Palette/);
+  await tapControl(page, 'Edit palette');
   await inspectScreen('Palette');
   await tapControl(page, 'Back');
   await tapControl(page, 'Explore');
