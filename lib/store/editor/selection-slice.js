@@ -3,7 +3,7 @@ import {createSlice} from '@reduxjs/toolkit';
 import {openProject} from './history';
 
 /** These sheets put the canvas in View mode while they are open, so that no handle covers the image. */
-export const VIEW_MODE_SHEETS = ['color', 'symmetry', 'camera'];
+export const VIEW_MODE_SHEETS = ['color', 'symmetry'];
 
 const initialState = {
   targetId: null,
