@@ -1,3 +1,4 @@
+import {renderFrameSync} from '../lib/engine/frame-render';
 import {sizes} from '../lib/theme';
 import {extractDisc} from '../test/drivers/frame-metrics';
 import {correlateFrames} from '../test/reference/correlation';
@@ -30,20 +31,40 @@ async function waitForFullResolution(page) {
 const pollSimilarity = (page, frame) =>
   expect.poll(async () => correlateFrames(frame, await readCanvasFrame(page)));
 
+/** Runs in the page. Keeps the request that creates the live view's histogram. */
+function recordFirstHistogram() {
+  const {postMessage} = Worker.prototype;
+  Worker.prototype.postMessage = function recordRequest(request) {
+    if (request.type === 'createHistogram' && request.band.viewport) {
+      window.histogramRequest ??= request;
+    }
+    postMessage.call(this, request);
+  };
+}
+
 test('acceptance 2: a preset opens in the Editor and sharpens', async ({
   page,
 }) => {
+  await page.addInitScript(recordFirstHistogram);
   await openPreset(page, 'Elliptic Flower');
   const earlyFrame = await waitForFullResolution(page);
 
   await waitForConvergence(page);
 
-  const measureNoise = ({pixels}) =>
-    pixels
-      .subarray(4)
-      .reduce((sum, value, index) => sum + Math.abs(value - pixels[index]), 0);
-  expect(measureNoise(await readCanvasFrame(page))).toBeLessThan(
-    0.9 * measureNoise(earlyFrame),
+  // The difference from a long, independent render counts both noise and blur.
+  const {project, band} = await page.evaluate(() => window.histogramRequest);
+  const {frame: reference} = renderFrameSync(project, {
+    ...band,
+    sampleCount: 60e6,
+    seed: 1,
+  });
+  const measureError = ({pixels}) =>
+    pixels.reduce(
+      (sum, value, index) => sum + Math.abs(value - reference.pixels[index]),
+      0,
+    );
+  expect(measureError(await readCanvasFrame(page))).toBeLessThan(
+    0.9 * measureError(earlyFrame),
   );
 });
 
