@@ -75,3 +75,11 @@ export const BUILT_IN_PALETTES = SMOOTH_PALETTES.flatMap((palette, index) => [
   palette,
   ...BANDED_PALETTES.slice(index, index + 1),
 ]);
+
+/**
+ * @param {string} name The name of one of `BUILT_IN_PALETTES`.
+ * @returns {import('./types').Palette}
+ */
+export function getBuiltInPalette(name) {
+  return BUILT_IN_PALETTES.find((palette) => palette.name === name);
+}
