@@ -92,6 +92,16 @@ describe('editing', () => {
     await expectSavedBends(services, [{type: 'split', params: {splitX: 2}}]);
   });
 
+  it('adds a second bend at the amount that its panel shows', async () => {
+    const services = await renderBendsSheet({bends: [createBend('julia')]});
+    await pressControl('Swirl');
+    expect(getButton('Type Amount, 0.15')).toBeOnTheScreen();
+
+    await pressControl('Add Swirl');
+
+    await expectSavedBends(services, [{amount: 1}, {amount: 0.15}]);
+  });
+
   it('removes a bend', async () => {
     const services = await renderBendsSheet({bends: [createBend('swirl')]});
     await pressControl('Swirl');

@@ -3,6 +3,7 @@ import {createSlice} from '@reduxjs/toolkit';
 import {createBend, getBendDefinition} from '../../engine/bends';
 import {getBends} from '../../engine/transform';
 import {extractAffine, isIdentityAffine} from '../../math/affine';
+import {createAddedBend} from '../../project/bend-edits';
 import {createLens} from '../../project/create-project';
 import {LENS_ID, LIMITS} from '../../project/limits';
 import {findTarget} from '../../project/targets';
@@ -13,7 +14,7 @@ function appendBend(move, type) {
     move.bends.push(createBend('linear'));
   }
   if (move.bends.length < LIMITS.bendCount.max) {
-    move.bends.push(createBend(type));
+    move.bends.push(createAddedBend(type, move.bends));
   }
 }
 

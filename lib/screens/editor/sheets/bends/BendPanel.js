@@ -1,16 +1,13 @@
 import {StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import {Text, UndoableNumberField} from '../../../../components';
-import {createBend} from '../../../../engine/bends';
+import {createAddedBend, getPhaseFields} from '../../../../project/bend-edits';
 import {LENS_ID, LIMITS} from '../../../../project/limits';
-import {
-  selectBends,
-  setBendParameter,
-  updateBend,
-} from '../../../../store/editor';
+import {setBendParameter, updateBend} from '../../../../store/editor';
 import {showNotice} from '../../../../store/notice-slice';
 import {spacing} from '../../../../theme';
+import {useBends} from '../../use-target';
 import {getAddDisabledReason, getReplacedBendLabel} from './bend-text';
 import PhasePicker from './PhasePicker';
 
@@ -37,10 +34,11 @@ export default function BendPanel({
   onLayout,
 }) {
   const dispatch = useDispatch();
-  const usedBend = useSelector(
-    (state) => selectBends(state, targetId)[bendIndex],
-  );
-  const bend = usedBend ?? createBend(definition.type);
+  const bends = useBends(targetId);
+  const usedBend = bends[bendIndex];
+  const otherBends =
+    targetId === LENS_ID ? [] : bends.filter((_, index) => index !== bendIndex);
+  const bend = usedBend ?? createAddedBend(definition.type, otherBends);
   const addDisabledReason = getAddDisabledReason(usedTypes);
   const replacedLabel = getReplacedBendLabel(targetId, usedTypes);
   const addHint = replacedLabel
@@ -96,7 +94,9 @@ export default function BendPanel({
       {targetId !== LENS_ID && (
         <PhasePicker
           phase={bend.phase}
-          onChange={(phase) => editBend(updateBend, {phase})}
+          onChange={(phase) =>
+            editBend(updateBend, getPhaseFields(bend, otherBends, phase))
+          }
         />
       )}
     </View>
