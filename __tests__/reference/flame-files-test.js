@@ -12,6 +12,14 @@ const SIZE = {width: 96, height: 96};
 const PASS_COUNT = 60;
 const MIN_CORRELATION = 0.95;
 
+/** flam3 has no bloom, vignette or subtractive blending. */
+const PLAIN_FINISH = {
+  bloom: 0,
+  vignette: 0,
+  blendMode: 'additive',
+  background: '#000000',
+};
+
 /** Has no symmetry of its own, so that a missing or misplaced copy lowers the correlation. */
 const ASYMMETRIC_MOVES = [
   createMove({id: 'move-1', a: 0.3, e: 0.2, c: 0.55, f: 0.2, colorIndex: 0.3}),
@@ -73,7 +81,10 @@ async function compareExport(project) {
 
 describe('flam3 draws the image of an exported project', () => {
   it.each(PRESETS)('preset $name', async (preset) => {
-    const {correlation, warnings} = await compareExport(preset);
+    const {correlation, warnings} = await compareExport({
+      ...preset,
+      ...PLAIN_FINISH,
+    });
 
     expect(warnings).toEqual([]);
     expect(correlation).toBeGreaterThan(MIN_CORRELATION);
@@ -160,6 +171,12 @@ it('does not match the image of a flame with xaos without its transition weights
   expect(correlation).toBeLessThan(MIN_CORRELATION);
 });
 
+/** flam3's estimator blurs by a fixed number of pixels, which adds a wide halo to a small image. */
+const disableDensityEstimation = (text) =>
+  text
+    .replace(/ estimator_radius="[^"]*"/, '')
+    .replace('<flame ', '<flame estimator_radius="0" ');
+
 describe('an imported flame looks as it does in flam3', () => {
   it.each([
     ['apophysis-pack.flame', 0],
@@ -175,7 +192,7 @@ describe('an imported flame looks as it does in flam3', () => {
 
     const {correlation, maxChannelError} = await compareWithFlam3(
       project,
-      flameText,
+      disableDensityEstimation(flameText),
     );
 
     expect(correlation).toBeGreaterThan(MIN_CORRELATION);

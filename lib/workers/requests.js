@@ -49,4 +49,5 @@ export const requestEncodeGifFrame = defineRequest('encodeGifFrame');
 // handlers/import-handlers.js
 export const requestDecodeText = defineRequest('decodeText');
 export const requestConvertFlame = defineRequest('convertFlame');
+export const requestSerializeFlame = defineRequest('serializeFlame');
 export const requestConvertGradient = defineRequest('convertGradient');

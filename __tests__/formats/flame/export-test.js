@@ -129,6 +129,16 @@ describe('serializeFlame', () => {
     expect(text).toMatch(/format="RGB">\s+00FF00[\s\w]+FF0000\s+<\/palette>/);
   });
 
+  it('warns of the effects that other editors lack', () => {
+    const {warnings} = serializeFlame(
+      buildProject({bloom: 0.5, vignette: 0.5, blendMode: 'subtractive'}),
+    );
+
+    expect(warnings).toMatchObject([
+      {message: expect.stringContaining('Glow, Vignette and Ink')},
+    ]);
+  });
+
   it('sums a bend that is repeated with equal parameters', () => {
     const bend = {type: 'swirl', amount: 1.5};
 

@@ -3,8 +3,14 @@ import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-import {serializeFlame} from '../../formats/flame';
+import {useServices} from '../../hooks';
+import {
+  dismissNotice,
+  showFailureNotice,
+  showNotice,
+} from '../../store/notice-slice';
 import {shareProjectFile} from '../../store/sharing';
+import {requestSerializeFlame} from '../../workers/requests';
 import ActionSheet from './ActionSheet';
 import FlameExportDialog from './FlameExportDialog';
 
@@ -20,10 +26,19 @@ export default function ProjectActionSheet({
   onDismiss,
 }) {
   const dispatch = useDispatch();
+  const {workerPool} = useServices();
   const [pendingFlame, setPendingFlame] = useState(null);
 
-  const exportFlame = () =>
-    setPendingFlame({name: project.name, ...serializeFlame(project)});
+  async function exportFlame() {
+    dispatch(showNotice('Preparing the flame…'));
+    try {
+      const flame = await requestSerializeFlame(workerPool, {project});
+      dispatch(dismissNotice());
+      setPendingFlame({name: project.name, ...flame});
+    } catch (error) {
+      dispatch(showFailureNotice('The flame couldn’t be made.', error));
+    }
+  }
 
   const shareActions = [
     {

@@ -7,11 +7,10 @@ import {clampToRange} from '../../math/scalar';
  * @typedef {object} ToneCurve
  * @property {number} gain
  * @property {number} exponent
- * @property {number} colorSetting The value of one more setting from 0 to 2, neutral at 1.
+ * @property {number} colorSetting The value of one more setting from 0 to 2.
  */
 
 /** The search runs over log₂ of the alpha at the mean intensity, log₂ `exponent` and `colorSetting`. */
-const SEARCH_START = [-1, -1, 1];
 const SEARCH_RANGES = [
   {min: -10, max: 5},
   {min: -3.3, max: 1},
@@ -19,12 +18,12 @@ const SEARCH_RANGES = [
 ];
 const STEP_SIZES = [1 / 2, 1 / 4, 1 / 8, 1 / 16, 1 / 32];
 
-/** The error that a `colorSetting` of 0 or 2 must save, so that it stays neutral without cause. */
-const COLOR_SETTING_COST = 1;
+/** The error that a change of `colorSetting` by 1 must save, so that it does not drift without cause. */
+const COLOR_SETTING_COST = 3;
 
-/** Walks from `SEARCH_START` along one axis at a time, in ever smaller steps. */
-function findMinimum(computeCost) {
-  let best = {point: SEARCH_START, cost: computeCost(SEARCH_START)};
+/** Walks from `start` along one axis at a time, in ever smaller steps. */
+function findMinimum(start, computeCost) {
+  let best = {point: start, cost: computeCost(start)};
   const tryStep = (axis, step) => {
     const point = best.point.map((value, index) =>
       index === axis ? clampToRange(value + step, SEARCH_RANGES[axis]) : value,
@@ -37,9 +36,9 @@ function findMinimum(computeCost) {
   for (const stepSize of STEP_SIZES) {
     let hasMoved = true;
     while (hasMoved) {
-      hasMoved = SEARCH_START.map(
-        (_, axis) => tryStep(axis, stepSize) || tryStep(axis, -stepSize),
-      ).includes(true);
+      hasMoved = start
+        .map((_, axis) => tryStep(axis, stepSize) || tryStep(axis, -stepSize))
+        .includes(true);
     }
   }
   return best.point;
@@ -54,13 +53,14 @@ function findMinimum(computeCost) {
  * @param {(group: import('./pixel-groups').PixelGroup) => number} toneMapper.getIntensity
  * @param {(curve: ToneCurve) => Settings} toneMapper.createSettings
  * @param {(settings: Settings) => Rgb[]} toneMapper.renderGroups
+ * @param {number} [toneMapper.defaultColorSetting]
  * @returns {{settings: Settings, error: number}} `error` is the root mean square over the image, in
  *   RGB units.
  */
 export function fitTone(
   groups,
   targetPixels,
-  {getIntensity, createSettings, renderGroups},
+  {getIntensity, createSettings, renderGroups, defaultColorSetting = 1},
 ) {
   const sumOverArea = (getValue) =>
     groups.reduce(
@@ -88,9 +88,10 @@ export function fitTone(
   };
   const settings = convertToSettings(
     findMinimum(
+      [-1, -1, defaultColorSetting],
       (point) =>
         measureError(convertToSettings(point)) +
-        COLOR_SETTING_COST * Math.abs(point[2] - 1),
+        COLOR_SETTING_COST * Math.abs(point[2] - defaultColorSetting),
     ),
   );
   return {settings, error: measureError(settings)};

@@ -2,6 +2,7 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 
 import {ERROR_CODES} from '../../errors';
+import {serializeFlame} from '../../formats/flame/export/serialize-flame';
 // The directory's index would also load the XML parser, which workers do not need.
 import {convertFlame} from '../../formats/flame/import/convert-flame';
 import {convertGradient} from '../../formats/palette-files';
@@ -18,7 +19,7 @@ function catchMalformedFile(convertItem) {
   }
 }
 
-/** Worker requests that decode an imported file and convert its items. */
+/** Worker requests that convert from and to the files of other apps. */
 export default {
   /**
    * Returns `{text}`: `bytes` as UTF-8, or as UTF-16 after its byte order mark. Each invalid
@@ -29,6 +30,9 @@ export default {
   /** Returns `{project, warnings}`, or `{errorMessage}` for a malformed flame. */
   convertFlame: ({flame, name}) =>
     catchMalformedFile(() => convertFlame(flame, name)),
+
+  /** Returns `{text, warnings}`. */
+  serializeFlame: ({project}) => serializeFlame(project),
 
   /** Returns `{palette}`, or `{errorMessage}` for a malformed gradient. */
   convertGradient: ({source, defaultName}) =>

@@ -94,7 +94,7 @@ function createFlameAttributes(project, {width, height}, plottedFraction) {
 }
 
 /**
- * Writes `project` as a .flame file.
+ * Writes `project` as a .flame file. It runs a short render, so call it in a worker.
  * @param {import('../../../project/types').Project} project
  * @param {import('../../../engine/camera').Size} [size] Of the image that the file describes.
  * @returns {{text: string, warnings: import('../../../project/types').Warning[]}} The warnings

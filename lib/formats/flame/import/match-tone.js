@@ -129,6 +129,7 @@ export function matchTone(project, appearance, addWarning) {
     getIntensity: ({count}) =>
       computeAlpha({...exposure, brightness: 1, gamma: 1}, count),
     createSettings,
+    defaultColorSetting: clampToRange(appearance.saturation, LIMITS.saturation),
     renderGroups: (candidate) => computePixels(groups, {...tone, ...candidate}),
   });
   if (error > MAX_SILENT_TONE_ERROR) {
