@@ -1,4 +1,4 @@
-import {getProjectColor} from '../../lib/engine/palette';
+import {createColorTable, getProjectColor} from '../../lib/engine/palette';
 import {buildPalette, buildProject} from '../../test/builders/project';
 
 it.each([
@@ -18,3 +18,9 @@ it.each([
     expect(getProjectColor(project, colorIndex)).toBe(expectedColor);
   },
 );
+
+it('interpolates a palette to 256 steps', () => {
+  const table = createColorTable(buildPalette('#000000', '#ff0000').stops);
+
+  expect(table.map(({r}) => r)).toEqual([...Array(256).keys()]);
+});

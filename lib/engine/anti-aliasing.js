@@ -1,5 +1,5 @@
 /** The fraction of the way from a pixel's own alpha to the alpha of its coverage. */
-const STRENGTH = 0.6;
+const STRENGTH = 0.55;
 
 /** Below this ratio of a neighborhood's counts, the tone curve is nearly linear across it. */
 const MIN_EDGE_RATIO = 1.5;

@@ -33,11 +33,11 @@ const PROBE_SAMPLE_COUNT = 2 ** 15;
 /**
  * Runs the first two stages in one call, on the current thread.
  * @param {import('../project/types').Project} project
- * @param {SamplingOptions} options
+ * @param {SamplingOptions & {jitterWidth?: number}} options
  * @returns {{histogram: import('./histogram').Histogram, stream: import('./sampling/stream').Stream}}
  */
 export function sampleHistogram(project, options) {
-  const {sampleCount} = options;
+  const {sampleCount, jitterWidth} = options;
   const band = createBand(options);
   let [stream] = createStreams(project, options);
   const histogram = createHistogram({
@@ -54,6 +54,7 @@ export function sampleHistogram(project, options) {
         sampleCount - stream.sampleCount,
         MAX_BATCH_SAMPLE_COUNT,
       ),
+      jitterWidth,
       hasBloom: project.bloom > 0,
     });
     addBatch(histogram, result.batch);
@@ -63,7 +64,7 @@ export function sampleHistogram(project, options) {
 }
 
 /**
- * Samples a small image for analysis, on the current thread.
+ * Samples a small image for analysis, without anti-aliasing, on the current thread.
  * @param {import('../project/types').Project} project
  * @param {SamplingOptions} options
  * @returns {{sums: Float32Array, sampleCount: number, visibleFraction: number,
@@ -71,7 +72,7 @@ export function sampleHistogram(project, options) {
  *   count, of each pixel.
  */
 export function sampleImage(project, options) {
-  const {histogram} = sampleHistogram(project, options);
+  const {histogram} = sampleHistogram(project, {...options, jitterWidth: 0});
   return {
     sums: readColorSums(histogram.imageSums).values,
     sampleCount: histogram.imageSums.sampleCount,

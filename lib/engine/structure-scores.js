@@ -1,7 +1,7 @@
 import {blurGrid, createHalfSizeGrid} from './grid';
 
 /** Added to the variance, so that two or three samples in one cell are not taken for structure. */
-const VARIANCE_FLOOR = 2;
+const VARIANCE_FLOOR = 1;
 
 /** The weight of a squared color difference, in units of 255², relative to one of the counts. */
 const COLOR_WEIGHT = 0.4 / 255 ** 2;

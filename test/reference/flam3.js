@@ -11,10 +11,10 @@ import {PNG} from 'pngjs';
  * @param {string} xml One flame. Its `size` and `quality` attributes set the amount of work.
  * @param {Record<string, string | number>} [settings] Environment variables of `flam3-render`,
  *   such as `nthreads`, `qs` (quality scale) and `ss` (size scale).
- * @returns {import('../../lib/service-types').Frame}
+ * @returns {Buffer} The PNG file.
  * @throws {Error} If `flam3-render` is missing or writes no image.
  */
-export function renderWithFlam3(xml, settings) {
+export function runFlam3(xml, settings) {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'filigree-flam3-'));
   const outputPath = path.join(outputDirectory, 'flame.png');
   try {
@@ -41,9 +41,18 @@ export function renderWithFlam3(xml, settings) {
         `flam3-render wrote no image (exit status ${status}): ${stderr}`,
       );
     }
-    const {width, height, data} = PNG.sync.read(readFileSync(outputPath));
-    return {width, height, pixels: new Uint8ClampedArray(data)};
+    return readFileSync(outputPath);
   } finally {
     rmSync(outputDirectory, {recursive: true});
   }
+}
+
+/**
+ * @param {string} xml
+ * @param {Record<string, string | number>} [settings]
+ * @returns {import('../../lib/service-types').Frame} The decoded result of `runFlam3`.
+ */
+export function renderWithFlam3(xml, settings) {
+  const {width, height, data} = PNG.sync.read(runFlam3(xml, settings));
+  return {width, height, pixels: new Uint8ClampedArray(data)};
 }

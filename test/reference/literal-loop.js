@@ -37,12 +37,13 @@ function applySymmetry({symmetry, isMirrored}, {x, y}, random) {
   };
 }
 
-/** Uses rejection sampling, unlike the engine. */
-function pickRandomMove(moves, maxWeight, random) {
+/** Uses rejection sampling, unlike the engine. No transition weight may exceed 1. */
+function pickRandomMove(moves, previousMove, maxWeight, random) {
   const move = moves[Math.floor(random() * moves.length)];
-  return random() * maxWeight < move.weight
+  const multiplier = previousMove?.transitionWeights[move.id] ?? 1;
+  return random() * maxWeight < move.weight * multiplier
     ? move
-    : pickRandomMove(moves, maxWeight, random);
+    : pickRandomMove(moves, previousMove, maxWeight, random);
 }
 
 /**
@@ -60,8 +61,9 @@ export function runLiteralLoop(project, {side, iterationCount}) {
   const maxWeight = Math.max(...moves.map((move) => move.weight));
   let point = {x: 2 * random() - 1, y: 2 * random() - 1};
   let color = random();
+  let move = null;
   for (let iteration = -20; iteration < iterationCount; iteration++) {
-    const move = pickRandomMove(moves, maxWeight, random);
+    move = pickRandomMove(moves, move, maxWeight, random);
     point = applyTarget(move, move.bends, point);
     color = color * (1 - move.colorSpeed) + move.colorIndex * move.colorSpeed;
     if (symmetryMode === 'iterated') {

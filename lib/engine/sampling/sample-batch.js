@@ -50,9 +50,9 @@ const getPlot = ({records, recordCount, sampleCount}) => ({
   sampleCount,
 });
 
-function createImageTarget(viewAffine, {width, startRow, endRow}, roundIndex) {
+function createImageTarget(viewAffine, {width, startRow, endRow}, roundIndex, jitterWidth) {
   const getJitter = (step) =>
-    JITTER_WIDTH * (((0.5 + roundIndex * step) % 1) - 0.5);
+    jitterWidth * (((0.5 + roundIndex * step) % 1) - 0.5);
   return {
     width,
     height: endRow - startRow,
@@ -76,6 +76,7 @@ function isRoundPlotted(roundIndex, hitCount) {
  * @param {import('../histogram').Band} options.band
  * @param {number} options.sampleCount Rounded up to a multiple of `stream.granularity`.
  * @param {boolean} [options.hasBloom] If false, the batch has no samples for the bloom grid.
+ * @param {number} [options.jitterWidth] In pixels.
  * @returns {{batch: SampleBatch, stream: import('./stream').Stream, iterationCount: number}}
  */
 export function sampleBatch({
@@ -84,6 +85,7 @@ export function sampleBatch({
   band,
   sampleCount,
   hasBloom = true,
+  jitterWidth = JITTER_WIDTH,
 }) {
   const {granularity, hitCounts, attractor} = stream;
   const roundCount = Math.ceil(sampleCount / granularity);
@@ -116,7 +118,7 @@ export function sampleBatch({
     ) {
       recorders.push(bloom);
     }
-    image.target = createImageTarget(viewAffine, band, roundIndex);
+    image.target = createImageTarget(viewAffine, band, roundIndex, jitterWidth);
     sampler.runRounds();
     sampler.visitSamples(
       (samples) =>
