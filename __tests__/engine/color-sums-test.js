@@ -1,7 +1,14 @@
-import {addPlot, createColorSums, readColorSums} from '../../lib/engine/color-sums';
+import {
+  addPlot,
+  createColorSums,
+  readColorSums,
+} from '../../lib/engine/color-sums';
 
 const SIZE = {width: 1, height: 2};
-const COLOR_TABLE = [{r: 255, g: 100, b: 40}, {r: 0, g: 255, b: 255}];
+const COLOR_TABLE = [
+  {r: 255, g: 100, b: 40},
+  {r: 0, g: 255, b: 255},
+];
 
 function addHits(sums, {cellIndex = 0, paletteIndex = 0, hitCount}) {
   const records = new Int32Array(hitCount).fill(256 * cellIndex + paletteIndex);
@@ -13,7 +20,9 @@ it.each([1, 127, 128, 129, 50000])('sums %i hits exactly', (hitCount) => {
 
   addHits(sums, {cellIndex: 1, hitCount});
 
-  expect([...readColorSums(sums, 1, 2).values]).toEqual([255, 100, 40, 1].map((value) => value * hitCount));
+  expect([...readColorSums(sums, 1, 2).values]).toEqual(
+    [255, 100, 40, 1].map((value) => value * hitCount),
+  );
 });
 
 it('sums hits of different colors', () => {
@@ -22,7 +31,9 @@ it('sums hits of different colors', () => {
   addHits(sums, {paletteIndex: 0, hitCount: 100});
   addHits(sums, {paletteIndex: 1, hitCount: 200});
 
-  expect([...readColorSums(sums, 0, 1).values]).toEqual([25500, 61000, 55000, 300]);
+  expect([...readColorSums(sums, 0, 1).values]).toEqual([
+    25500, 61000, 55000, 300,
+  ]);
 });
 
 // 32-bit sums overflow before this count. The reference suite goes on to 10⁹ hits.
@@ -33,7 +44,11 @@ it('keeps the count and the color of a cell with 3 · 10⁷ hits', () => {
     addHits(sums, {hitCount: 1e6});
   }
 
-  expect(Array.from(readColorSums(sums, 0, 1).values, (sum) => Math.round(sum / 3e4))).toEqual([255000, 100000, 40000, 1000]);
+  expect(
+    Array.from(readColorSums(sums, 0, 1).values, (sum) =>
+      Math.round(sum / 3e4),
+    ),
+  ).toEqual([255000, 100000, 40000, 1000]);
 });
 
 it('clears the memory that it reuses', () => {

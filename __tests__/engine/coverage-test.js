@@ -1,6 +1,9 @@
 import {createBend} from '../../lib/engine/bends';
 import {getPassMultiplier} from '../../lib/engine/coverage';
-import {measureVisibleFraction, renderFrameSync} from '../../lib/engine/frame-render';
+import {
+  measureVisibleFraction,
+  renderFrameSync,
+} from '../../lib/engine/frame-render';
 import {buildDotMove, buildProject} from '../../test/builders/project';
 
 const buildMoves = (moveCount, fields) =>
@@ -16,7 +19,11 @@ it.each([
   ['offscreen', {camera: {cx: 1.65, cy: 0, zoom: 1}}],
   ['collapsed', {moves: [buildDotMove({x: 0.2, y: 0.1})]}],
 ])('reports the coverage %s (case %#)', (expectedCoverage, fields) => {
-  const {coverage} = renderFrameSync(buildProject(fields), {width: 32, height: 32, sampleCount: 5000});
+  const {coverage} = renderFrameSync(buildProject(fields), {
+    width: 32,
+    height: 32,
+    sampleCount: 5000,
+  });
 
   expect(coverage).toBe(expectedCoverage);
 });
@@ -26,7 +33,10 @@ it.each([
   [{width: 2000, height: 1000}, 1],
 ])('measures the visible fraction at %j as %d', (size, expectedFraction) => {
   const project = buildProject({
-    moves: [buildDotMove({x: 0, y: 0, weight: 3}), buildDotMove({x: 1.5, y: 0})],
+    moves: [
+      buildDotMove({x: 0, y: 0, weight: 3}),
+      buildDotMove({x: 1.5, y: 0}),
+    ],
   });
 
   expect(measureVisibleFraction(project, size)).toBeCloseTo(expectedFraction);
@@ -36,9 +46,12 @@ it.each([
   [0.9, 1],
   [0.2, 4],
   [0, 8],
-])('multiplies the passes for a visible fraction of %d by %d', (visibleFraction, expectedMultiplier) => {
-  expect(getPassMultiplier(visibleFraction)).toBe(expectedMultiplier);
-});
+])(
+  'multiplies the passes for a visible fraction of %d by %d',
+  (visibleFraction, expectedMultiplier) => {
+    expect(getPassMultiplier(visibleFraction)).toBe(expectedMultiplier);
+  },
+);
 
 describe('at the limits of a project', () => {
   const FOUR_BENDS = ['linear', 'swirl', 'julia', 'elliptic'].map((type) => ({
@@ -68,4 +81,3 @@ describe('at the limits of a project', () => {
     expect(coverage).toBe('normal');
   });
 });
-

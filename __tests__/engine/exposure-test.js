@@ -1,6 +1,10 @@
 import {renderFrameSync, sampleImage} from '../../lib/engine/frame-render';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {buildDotMove, buildPalette, buildProject} from '../../test/builders/project';
+import {
+  buildDotMove,
+  buildPalette,
+  buildProject,
+} from '../../test/builders/project';
 import {getMeanBrightness, getPixel} from '../../test/drivers/frame-metrics';
 import {renderPasses} from '../../test/drivers/render-passes';
 
@@ -13,8 +17,7 @@ describe('the exposure of two dots, of which the heavier is in the central squar
     camera: {cx: 0, cy: 0, zoom: 1},
   });
   const getExposure = () =>
-    sampleImage(project, {width: 60, height: 30, sampleCount: 2048})
-      .exposure;
+    sampleImage(project, {width: 60, height: 30, sampleCount: 2048}).exposure;
 
   it('scales counts to 8 hits for each pixel of that square', () => {
     expect(getExposure().countScale).toBeCloseTo((8 * 30 ** 2) / (0.75 * 2048));
@@ -44,16 +47,34 @@ it('shows an image that lies wholly outside the central square', () => {
 describe('a filled square whose density rises toward one corner', () => {
   const CAMERA = {cx: 0, cy: 0, zoom: 1, rotation: 0};
   const SIZE = {width: 80, height: 80};
-  const moves = [[-0.5, -0.5, 1], [0.5, -0.5, 1], [-0.5, 0.5, 1], [0.5, 0.5, 1.4]].map(([c, f, weight]) => createMove({c, f, weight}));
+  const moves = [
+    [-0.5, -0.5, 1],
+    [0.5, -0.5, 1],
+    [-0.5, 0.5, 1],
+    [0.5, 0.5, 1.4],
+  ].map(([c, f, weight]) => createMove({c, f, weight}));
   const buildSquare = (fields) =>
-    buildProject({moves, palette: buildPalette('#ffffff', '#ffffff'), brightness: 1, camera: CAMERA, exposureView: CAMERA, ...fields});
-  const renderSquare = (fields, size = SIZE) => renderPasses(buildSquare(fields), {...size, passes: 100});
+    buildProject({
+      moves,
+      palette: buildPalette('#ffffff', '#ffffff'),
+      brightness: 1,
+      camera: CAMERA,
+      exposureView: CAMERA,
+      ...fields,
+    });
+  const renderSquare = (fields, size = SIZE) =>
+    renderPasses(buildSquare(fields), {...size, passes: 100});
 
   it.each([
     ['panning', {camera: {...CAMERA, cx: -1}}, SIZE, [60, 20]],
     ['turning', {camera: {...CAMERA, rotation: 180}}, SIZE, [59, 59]],
     ['a wider aspect ratio', {}, {width: 160, height: 80}, [60, 20]],
-    ['an edit that moves it out of the exposure view', {lens: createLens({c: 2}), camera: {...CAMERA, cx: 2}}, SIZE, [20, 20]],
+    [
+      'an edit that moves it out of the exposure view',
+      {lens: createLens({c: 2}), camera: {...CAMERA, cx: 2}},
+      SIZE,
+      [20, 20],
+    ],
   ])('keeps the color of a point after %s', (_, fields, size, position) => {
     const [expectedRed] = getPixel(renderSquare(), 20, 20);
 
@@ -66,7 +87,11 @@ describe('a filled square whose density rises toward one corner', () => {
     const camera = {...CAMERA, cx: 0.3, zoom: 12};
     const project = buildSquare({camera, exposureView: camera});
 
-    const [early, converged] = [6, 600].map((passes) => getMeanBrightness(renderPasses(project, {width: 160, height: 160, passes})));
+    const [early, converged] = [6, 600].map((passes) =>
+      getMeanBrightness(
+        renderPasses(project, {width: 160, height: 160, passes}),
+      ),
+    );
 
     expect(Math.abs(early / converged - 1)).toBeLessThan(0.25);
   });

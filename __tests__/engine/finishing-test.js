@@ -1,18 +1,40 @@
 import {finishPixels} from '../../lib/engine/finishing';
 import {createBand} from '../../lib/engine/histogram';
 import {buildGrid, buildTone} from '../../test/builders/grid';
-import {buildDotMove, buildPalette, buildProject} from '../../test/builders/project';
+import {
+  buildDotMove,
+  buildPalette,
+  buildProject,
+} from '../../test/builders/project';
 import {getPixel} from '../../test/drivers/frame-metrics';
 import {renderPasses} from '../../test/drivers/render-passes';
 
 it.each([
-  ['blends with the background', 0.5, {background: '#0000c8'}, [100, 50, 120, 255]],
-  ['shows the background where nothing was plotted', 0, {background: '#102030'}, [16, 32, 48, 255]],
-  ['gives straight alpha without a background', 0.4, {isTransparent: true}, [200, 100, 40, 102]],
+  [
+    'blends with the background',
+    0.5,
+    {background: '#0000c8'},
+    [100, 50, 120, 255],
+  ],
+  [
+    'shows the background where nothing was plotted',
+    0,
+    {background: '#102030'},
+    [16, 32, 48, 255],
+  ],
+  [
+    'gives straight alpha without a background',
+    0.4,
+    {isTransparent: true},
+    [200, 100, 40, 102],
+  ],
 ])('%s', (_, alpha, fields, expectedPixel) => {
   const band = createBand({width: 1, height: 1});
 
-  const pixels = finishPixels(buildGrid(band, () => alpha), {band, tone: buildTone(fields), bloom: null});
+  const pixels = finishPixels(
+    buildGrid(band, () => alpha),
+    {band, tone: buildTone(fields), bloom: null},
+  );
 
   expect([...pixels]).toEqual(expectedPixel);
 });
@@ -29,7 +51,8 @@ describe('the bloom of a red disc of radius 0.3', () => {
     });
     return renderPasses(project, {width: side, height: side, passes: 6});
   }
-  const getHalo = (frame) => getPixel(frame, 0.695 * frame.width, 0.5 * frame.height);
+  const getHalo = (frame) =>
+    getPixel(frame, 0.695 * frame.width, 0.5 * frame.height);
 
   it('spreads its color beyond its edge', () => {
     const [red, green] = getHalo(renderDisc());
@@ -43,7 +66,10 @@ describe('the bloom of a red disc of radius 0.3', () => {
   });
 
   it('is the same at three times the size', () => {
-    expect(getHalo(renderDisc({}, 300))[0]).toBeCloseTo(getHalo(renderDisc())[0], -1);
+    expect(getHalo(renderDisc({}, 300))[0]).toBeCloseTo(
+      getHalo(renderDisc())[0],
+      -1,
+    );
   });
 
   it('reaches into the image from outside its edge', () => {
@@ -53,7 +79,9 @@ describe('the bloom of a red disc of radius 0.3', () => {
   });
 
   it('darkens the paper around ink', () => {
-    const [, green] = getHalo(renderDisc({blendMode: 'subtractive', background: '#ffffff'}));
+    const [, green] = getHalo(
+      renderDisc({blendMode: 'subtractive', background: '#ffffff'}),
+    );
 
     expect(green).toBeLessThan(225);
   });

@@ -1,6 +1,9 @@
 import {sampleImage} from '../../lib/engine/frame-render';
-import {createSampler, createSamplerState} from '../../lib/engine/sampling/sampler';
 import {collectPoints} from '../../lib/engine/sample-points';
+import {
+  createSampler,
+  createSamplerState,
+} from '../../lib/engine/sampling/sampler';
 import {WALKER_COUNT} from '../../lib/engine/sampling/walkers';
 import {createSimilarity, IDENTITY_AFFINE} from '../../lib/math/affine';
 import {bindRandomState} from '../../lib/math/random';
@@ -46,8 +49,12 @@ function sampleProject(project) {
     height: SIDE,
     sampleCount: ITERATION_COUNT,
   });
-  const getChannel = (channel) => sums.filter((_, index) => index % 4 === channel);
-  return {counts: getChannel(3), colorSums: getChannel(0).map((red) => red / 255)};
+  const getChannel = (channel) =>
+    sums.filter((_, index) => index % 4 === channel);
+  return {
+    counts: getChannel(3),
+    colorSums: getChannel(0).map((red) => red / 255),
+  };
 }
 
 /** Returns the fraction of the samples that would have to move for the two to be equal. */
@@ -68,9 +75,15 @@ function buildScene(fields) {
   });
 }
 
-function runRounds(roundCount, {project = buildProject(), state = createSamplerState(project, 0)} = {}) {
+function runRounds(
+  roundCount,
+  {project = buildProject(), state = createSamplerState(project, 0)} = {},
+) {
   const sampler = createSampler(project, state);
-  return {points: collectPoints(sampler, roundCount), state: sampler.getState()};
+  return {
+    points: collectPoints(sampler, roundCount),
+    state: sampler.getState(),
+  };
 }
 
 describe.each([

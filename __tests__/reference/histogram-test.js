@@ -1,9 +1,15 @@
-import {addPlot, createColorSums, readColorSums} from '../../lib/engine/color-sums';
+import {
+  addPlot,
+  createColorSums,
+  readColorSums,
+} from '../../lib/engine/color-sums';
 import {toneMapGrid} from '../../lib/engine/tone-mapping';
 import {buildTone, getCounts} from '../../test/builders/grid';
 
 describe('a pixel with 10⁹ hits', () => {
-  const sums = createColorSums({width: 1, height: 1}, [{r: 255, g: 100, b: 40}]);
+  const sums = createColorSums({width: 1, height: 1}, [
+    {r: 255, g: 100, b: 40},
+  ]);
 
   beforeAll(() => {
     const plot = {records: new Int32Array(1e6), sampleCount: 1e6};
@@ -17,7 +23,10 @@ describe('a pixel with 10⁹ hits', () => {
   });
 
   it('keeps its color', () => {
-    const {values} = toneMapGrid(readColorSums(sums), buildTone({maxCount: 1e9}));
+    const {values} = toneMapGrid(
+      readColorSums(sums),
+      buildTone({maxCount: 1e9}),
+    );
 
     expect(Array.from(values, Math.round)).toEqual([255, 100, 40, 1]);
   });

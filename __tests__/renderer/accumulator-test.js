@@ -14,7 +14,9 @@ const TONE_EDIT = {gamma: 2, contrast: 1.2, bloom: 0.5, vignette: 0.5};
 let accumulator;
 
 beforeEach(async () => {
-  accumulator = createAccumulator(createInProcessPool(), PROJECT, {streamCount: 1});
+  accumulator = createAccumulator(createInProcessPool(), PROJECT, {
+    streamCount: 1,
+  });
   await accumulator.start(IMAGE);
   await accumulator.sampleUntil(SAMPLE_COUNT);
 });
@@ -37,21 +39,29 @@ it.each([
   [2, 203, 151],
   [4, 102, 76],
   [16, 26, 19],
-])('reads at a reduction of %i with the same brightness', async (reduction, width, height) => {
-  const project = {...PROJECT, bloom: 0.5, vignette: 0.5};
-  const full = await accumulator.readFrame({project});
+])(
+  'reads at a reduction of %i with the same brightness',
+  async (reduction, width, height) => {
+    const project = {...PROJECT, bloom: 0.5, vignette: 0.5};
+    const full = await accumulator.readFrame({project});
 
-  const {frame} = await accumulator.readFrame({project, reduction});
+    const {frame} = await accumulator.readFrame({project, reduction});
 
-  expect([frame.width, frame.height]).toEqual([width, height]);
-  expect(getMeanBrightness(frame) / getMeanBrightness(full.frame)).toBeCloseTo(1, 0.7);
-});
+    expect([frame.width, frame.height]).toEqual([width, height]);
+    expect(
+      getMeanBrightness(frame) / getMeanBrightness(full.frame),
+    ).toBeCloseTo(1, 0.7);
+  },
+);
 
 it('repeats the last read if a stale one is allowed', async () => {
   const first = await accumulator.readFrame({reduction: 4});
   await accumulator.sampleUntil(2 * SAMPLE_COUNT);
 
-  const stale = await accumulator.readFrame({reduction: 4, isStaleAllowed: true});
+  const stale = await accumulator.readFrame({
+    reduction: 4,
+    isStaleAllowed: true,
+  });
   const fresh = await accumulator.readFrame({reduction: 4});
 
   expect(countDifferences(stale.frame, first.frame)).toBe(0);
@@ -67,7 +77,9 @@ it('stops sampling early on request', async () => {
 });
 
 it('stays usable after a read is cancelled', async () => {
-  await expect(accumulator.readFrame({signal: AbortSignal.abort()})).rejects.toMatchObject({code: ERROR_CODES.CANCELLED});
+  await expect(
+    accumulator.readFrame({signal: AbortSignal.abort()}),
+  ).rejects.toMatchObject({code: ERROR_CODES.CANCELLED});
 
   expect((await accumulator.readFrame()).coverage).toBe('normal');
 });

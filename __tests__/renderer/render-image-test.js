@@ -70,16 +70,23 @@ it('gives the same pixels in three bands as in one, so there is no seam', async 
 it.each([
   ['bloom and a vignette', {bloom: 1, vignette: 1}],
   ['a nearly empty view', {camera: {cx: 0.1, cy: 0, zoom: 5, rotation: 0}}],
-])('leaves no seam between the bands of a tall image with %s', async (_, fields) => {
-  const project = {...getPreset('crossing'), ...fields};
-  const options = {width: 200, height: 570, passes: 2};
-  const expected = await renderProject(project, options);
-  mockBandCount(3);
+])(
+  'leaves no seam between the bands of a tall image with %s',
+  async (_, fields) => {
+    const project = {...getPreset('crossing'), ...fields};
+    const options = {width: 200, height: 570, passes: 2};
+    const expected = await renderProject(project, options);
+    mockBandCount(3);
 
-  const {pixels} = await renderProject(project, options);
+    const {pixels} = await renderProject(project, options);
 
-  expect(pixels.filter((value, index) => Math.abs(value - expected.pixels[index]) > 1)).toHaveLength(0);
-});
+    expect(
+      pixels.filter(
+        (value, index) => Math.abs(value - expected.pixels[index]) > 1,
+      ),
+    ).toHaveLength(0);
+  },
+);
 
 it('splits the largest image into bands whose pixels a 24-bit index can address', () => {
   const bandCount = imageSize.getBandCount({width: 8192, height: 8192});

@@ -2,7 +2,7 @@ import {computeBloom} from './bloom';
 import {getViewportRectangle} from './camera';
 import {readColorSums} from './color-sums';
 import {measureCoverage} from './coverage';
-import {estimateDensity} from './density-estimation';
+import {estimateDensity} from './density/estimate-density';
 import {measureExposure} from './exposure';
 import {finishPixels} from './finishing';
 import {createGrid, downsampleGrid, getRows} from './grid';

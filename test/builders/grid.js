@@ -13,7 +13,10 @@ export function buildGrid(size, getCount, getColor = () => [200, 100, 40]) {
   for (let index = 0; index < size.width * size.height; index++) {
     const position = [index % size.width, Math.floor(index / size.width)];
     const count = getCount(...position);
-    grid.values.set([...getColor(...position), 1].map((value) => value * count), 4 * index);
+    grid.values.set(
+      [...getColor(...position), 1].map((value) => value * count),
+      4 * index,
+    );
   }
   return grid;
 }

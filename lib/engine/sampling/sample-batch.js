@@ -50,7 +50,12 @@ const getPlot = ({records, recordCount, sampleCount}) => ({
   sampleCount,
 });
 
-function createImageTarget(viewAffine, {width, startRow, endRow}, roundIndex, jitterWidth) {
+function createImageTarget(
+  viewAffine,
+  {width, startRow, endRow},
+  roundIndex,
+  jitterWidth,
+) {
   const getJitter = (step) =>
     jitterWidth * (((0.5 + roundIndex * step) % 1) - 0.5);
   return {

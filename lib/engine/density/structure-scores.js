@@ -1,4 +1,4 @@
-import {blurGrid, createHalfSizeGrid} from './grid';
+import {blurGrid, createHalfSizeGrid} from '../grid';
 
 /** Added to the variance, so that two or three samples in one cell are not taken for structure. */
 const VARIANCE_FLOOR = 1;
@@ -42,8 +42,8 @@ function scoreColors(values, first, second) {
 
 /**
  * Measures how much more adjacent cells differ than sampling noise explains.
- * @param {import('./grid').Grid} sums
- * @returns {import('./grid').Grid} Four scores for the neighborhood of each 2 × 2 block: along the
+ * @param {import('../grid').Grid} sums
+ * @returns {import('../grid').Grid} Four scores for the neighborhood of each 2 × 2 block: along the
  *   rows, the columns, the falling diagonal and the rising diagonal. A score is the ratio of the
  *   signal's variance to the noise's.
  */
