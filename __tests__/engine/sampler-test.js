@@ -216,19 +216,19 @@ it('plots every walker at the 21st iteration', () => {
 it.each([
   ['x', NaN],
   ['x', Infinity],
-  ['x', -2e10],
+  ['x', -4e10],
   ['y', NaN],
   ['y', -Infinity],
-  ['y', 2e10],
+  ['y', 4e10],
 ])(
-  'seeds a walker at %s = %p again, and skips 20 of its iterations',
+  'discards the next point of a walker at %s = %p, seeds it again and skips 20 iterations',
   (axis, value) => {
     const {state} = runRounds(30);
     state.walkers[axis][0] = value;
 
     const {points} = runRounds(25, {state});
 
-    expect(points).toHaveLength(25 * WALKER_COUNT - 20);
+    expect(points).toHaveLength(25 * WALKER_COUNT - 1 - 20);
   },
 );
 

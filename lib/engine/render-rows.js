@@ -22,10 +22,11 @@ const ROW_MARGIN = 12;
 const DOWNSAMPLED_ROW_COUNT = 64;
 
 /**
- * A band of a larger image starts at a multiple of this, and includes this many rows on each side
- * of those that are read. The density estimation then leaves no seam.
+ * The density estimation leaves no seam if each band of an image starts at a multiple of
+ * `BAND_ALIGNMENT`, and includes `BAND_MARGIN` rows on each side of those that are read.
  */
-export const BAND_MARGIN = 2 ** COARSEST_LEVEL;
+export const BAND_ALIGNMENT = 2 ** COARSEST_LEVEL;
+export const BAND_MARGIN = 2 * BAND_ALIGNMENT;
 
 /**
  * What all rows of a histogram share, whatever the tone.

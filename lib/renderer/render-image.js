@@ -1,4 +1,4 @@
-import {BAND_MARGIN} from '../engine/render-rows';
+import {BAND_ALIGNMENT, BAND_MARGIN} from '../engine/render-rows';
 import {createPngWriter} from '../formats/png';
 import {requestCompressPngRows} from '../workers/requests';
 import {createAccumulator} from './accumulator';
@@ -12,9 +12,10 @@ const PREVIEW_FRACTIONS = [0.005, 0.05, 0.3, 1];
 /** The typical time of filtering and compressing one pixel, as a multiple of one sample's. */
 const DEFAULT_PIXEL_COST = 10;
 
-/** Splits the rows at multiples of `BAND_MARGIN`. */
+/** Splits the rows at multiples of `BAND_ALIGNMENT`. */
 function splitRows(height, bandCount) {
-  const rowCount = BAND_MARGIN * Math.ceil(height / bandCount / BAND_MARGIN);
+  const rowCount =
+    BAND_ALIGNMENT * Math.ceil(height / bandCount / BAND_ALIGNMENT);
   return Array.from({length: Math.ceil(height / rowCount)}, (_, index) => ({
     startRow: index * rowCount,
     endRow: Math.min((index + 1) * rowCount, height),
