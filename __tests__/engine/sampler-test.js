@@ -8,12 +8,12 @@ import {WALKER_COUNT} from '../../lib/engine/sampling/walkers';
 import {createSimilarity, IDENTITY_AFFINE} from '../../lib/math/affine';
 import {bindRandomState} from '../../lib/math/random';
 import {createLens, createMove} from '../../lib/project/create-project';
-import {PRESETS} from '../../lib/project/presets';
 import {
   buildDotMove,
   buildPalette,
   buildProject,
 } from '../../test/builders/project';
+import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {runLiteralLoop} from '../../test/reference/literal-loop';
 
 const SIDE = 16;
@@ -88,10 +88,7 @@ function runRounds(
 
 describe.each([
   ['weighted Moves with summed bends', {}],
-  [
-    'a slowly contracting Move',
-    {moves: PRESETS.find(({id}) => id === 'spiral').moves},
-  ],
+  ['a slowly contracting Move', {moves: buildVersion1Preset('spiral').moves}],
   [
     'all weights at their minimum',
     {moves: MOVES.map((move) => ({...move, weight: 0.01}))},

@@ -1,13 +1,11 @@
 import {ERROR_CODES} from '../../lib/errors';
-import {PRESETS} from '../../lib/project/presets';
 import * as imageSize from '../../lib/renderer/image-size';
 import {buildProject} from '../../test/builders/project';
+import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {getMeanBrightness, getPixel} from '../../test/drivers/frame-metrics';
 import {renderPng, renderProject} from '../../test/drivers/render-project';
 
 const SMALL_IMAGE = {width: 96, height: 80, passes: 10};
-
-const getPreset = (id) => PRESETS.find((preset) => preset.id === id);
 
 const mockBandCount = (bandCount) =>
   jest.spyOn(imageSize, 'getBandCount').mockReturnValue(bandCount);
@@ -37,12 +35,12 @@ it.each([15, 8193, 100.5])('rejects the width %p', async (width) => {
 });
 
 it('writes the same bytes with 1 worker and with 4', async () => {
-  const expected = await renderPng(getPreset('orrery'), {
+  const expected = await renderPng(buildVersion1Preset('orrery'), {
     ...SMALL_IMAGE,
     workerCount: 1,
   });
 
-  const actual = await renderPng(getPreset('orrery'), {
+  const actual = await renderPng(buildVersion1Preset('orrery'), {
     ...SMALL_IMAGE,
     workerCount: 4,
   });
@@ -59,10 +57,16 @@ it('writes the same bytes for a project with another id', async () => {
 });
 
 it('gives the same pixels in three bands as in one, so there is no seam', async () => {
-  const expected = await renderProject(getPreset('crossing'), SMALL_IMAGE);
+  const expected = await renderProject(
+    buildVersion1Preset('crossing'),
+    SMALL_IMAGE,
+  );
   mockBandCount(3);
 
-  const actual = await renderProject(getPreset('crossing'), SMALL_IMAGE);
+  const actual = await renderProject(
+    buildVersion1Preset('crossing'),
+    SMALL_IMAGE,
+  );
 
   expect(actual).toEqual(expected);
 });
@@ -73,7 +77,7 @@ it.each([
 ])(
   'leaves no seam between the bands of a tall image with %s',
   async (_, fields) => {
-    const project = {...getPreset('crossing'), ...fields};
+    const project = {...buildVersion1Preset('crossing'), ...fields};
     const options = {width: 200, height: 570, passes: 2};
     const expected = await renderProject(project, options);
     mockBandCount(3);
@@ -95,7 +99,7 @@ it('splits the largest image into bands whose pixels a 24-bit index can address'
 });
 
 it('writes the same bytes on a slow device, whose batches are smaller', async () => {
-  // With this many passes, the density grid reaches its quota part-way through a batch.
+  // With this many passes, the exposure grid reaches its quota part-way through a batch.
   const options = {...SMALL_IMAGE, passes: 320};
   const expected = await renderPng(buildProject(), options);
   let time = 0;
@@ -116,7 +120,7 @@ it.each([
 ])(
   'keeps the mean brightness of %s with %j within 12%% from 10 to 300 passes',
   async (id, fields) => {
-    const preset = {...getPreset(id), ...fields};
+    const preset = {...buildVersion1Preset(id), ...fields};
     const project = {...preset, exposureView: preset.camera};
 
     const early = await renderMeanBrightness(project, 10);

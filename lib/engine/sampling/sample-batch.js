@@ -6,13 +6,6 @@ import {plotSamples} from './plotter';
 import {createSampler} from './sampler';
 import {WALKER_COUNT} from './walkers';
 
-/**
- * The exposure and bloom grids need few samples. A stream plots every round into such a grid until
- * it has `min` hits there, then every `SMALL_GRID_ROUND_INTERVAL`th round until it has `max`.
- */
-const SMALL_GRID_HIT_RANGE = {min: 2 ** 14, max: 2 ** 18};
-const SMALL_GRID_ROUND_INTERVAL = 8;
-
 /** The side, in pixels, of the square over which the samples are jittered to anti-alias lines. */
 const JITTER_WIDTH = 0.6;
 
@@ -68,11 +61,6 @@ function createImageTarget(
   };
 }
 
-function isRoundPlotted(roundIndex, hitCount) {
-  const {min, max} = SMALL_GRID_HIT_RANGE;
-  return hitCount < (roundIndex % SMALL_GRID_ROUND_INTERVAL === 0 ? max : min);
-}
-
 /**
  * The first stage: continues `stream`. The samples do not depend on the sizes of the batches.
  * @param {object} options
@@ -92,7 +80,7 @@ export function sampleBatch({
   hasBloom = true,
   jitterWidth = JITTER_WIDTH,
 }) {
-  const {granularity, hitCounts, attractor} = stream;
+  const {granularity, hitQuotas, attractor} = stream;
   const roundCount = Math.ceil(sampleCount / granularity);
   const capacity = roundCount * granularity;
   const viewAffine = createViewAffine(project.camera, band);
@@ -114,13 +102,10 @@ export function sampleBatch({
     const roundIndex = stream.sampleCount / granularity + index;
     // A grid takes whole rounds, because a part of one holds only some of the symmetric copies.
     const recorders = [image];
-    if (isRoundPlotted(roundIndex, hitCounts.exposure + exposure.recordCount)) {
+    if (exposure.recordCount < hitQuotas.exposure) {
       recorders.push(exposure);
     }
-    if (
-      hasBloom &&
-      isRoundPlotted(roundIndex, hitCounts.bloom + bloom.recordCount)
-    ) {
+    if (hasBloom && bloom.recordCount < hitQuotas.bloom) {
       recorders.push(bloom);
     }
     image.target = createImageTarget(viewAffine, band, roundIndex, jitterWidth);
@@ -142,9 +127,9 @@ export function sampleBatch({
       sampleCount: stream.sampleCount + capacity,
       state: sampler.getState(),
       pendingRoundCount: 0,
-      hitCounts: {
-        exposure: hitCounts.exposure + exposure.recordCount,
-        bloom: hitCounts.bloom + bloom.recordCount,
+      hitQuotas: {
+        exposure: hitQuotas.exposure - exposure.recordCount,
+        bloom: hitQuotas.bloom - bloom.recordCount,
       },
     },
     iterationCount: roundCount * WALKER_COUNT,

@@ -13,6 +13,19 @@ const CONTINUATION_ROUND_COUNT = 4;
 const DECORRELATION_FRACTION = 1 / 3;
 
 /**
+ * The hits after which the exposure grid takes no more samples. A continued stream renders a frame
+ * of a drag, where speed matters more than precision.
+ */
+const EXPOSURE_HIT_QUOTAS = {
+  total: 2 ** 21,
+  stream: 2 ** 19,
+  continuedStream: 2 ** 15,
+};
+
+/** The bloom grid is blurred, so it needs only this fraction of those hits. */
+const BLOOM_HIT_FRACTION = 1 / 3;
+
+/**
  * What all streams of a project know about it before the first sample.
  * @typedef {object} Attractor
  * @property {import('../exposure-view').Core | null} core
@@ -30,7 +43,7 @@ const DECORRELATION_FRACTION = 1 / 3;
  * @property {Attractor} attractor
  * @property {boolean} isSingleCopy
  * @property {number} pendingRoundCount Rounds that must run before the next sample.
- * @property {Record<'exposure' | 'bloom', number>} hitCounts The hits so far in each small grid.
+ * @property {Record<'exposure' | 'bloom', number>} hitQuotas The hits that each small grid still needs.
  */
 
 function measureAttractor(project, sampler) {
@@ -72,13 +85,19 @@ export function createStreams(project, options = {}) {
   const attractor = measureAttractor(project, sampler);
   const {walkers, randomState} = sampler.getState();
   const copyCount = isSingleCopy ? 1 : createSymmetryAffines(project).length;
+  const hitQuota = options.stream
+    ? EXPOSURE_HIT_QUOTAS.continuedStream
+    : Math.min(
+        EXPOSURE_HIT_QUOTAS.stream,
+        EXPOSURE_HIT_QUOTAS.total / streamCount,
+      );
   return Array.from({length: streamCount}, (_, index) => ({
     sampleCount: 0,
     granularity: WALKER_COUNT * copyCount,
     state: {walkers, randomState: createRandomState(randomState.carry + index)},
     attractor,
     isSingleCopy,
-    hitCounts: {exposure: 0, bloom: 0},
+    hitQuotas: {exposure: hitQuota, bloom: BLOOM_HIT_FRACTION * hitQuota},
     pendingRoundCount:
       index === 0 ? 0 : Math.ceil(DECORRELATION_FRACTION * roundCount),
   }));
