@@ -16,6 +16,7 @@ import MenuScreen from './screens/menu/MenuScreen';
 import MutationScreen from './screens/mutation/MutationScreen';
 import PaletteScreen from './screens/palette/PaletteScreen';
 import PresetPickerScreen from './screens/preset-picker/PresetPickerScreen';
+import RandomFeedScreen from './screens/random-feed/RandomFeedScreen';
 import RenderScreen from './screens/render/RenderScreen';
 import ResultScreen from './screens/result/ResultScreen';
 import LicensesScreen from './screens/settings/LicensesScreen';
@@ -67,6 +68,11 @@ export default function Navigator() {
         }}>
         <Stack.Screen name="Menu" component={MenuScreen} />
         <Stack.Screen name="PresetPicker" component={PresetPickerScreen} />
+        <Stack.Screen
+          name="RandomFeed"
+          component={RandomFeedScreen}
+          options={NO_BACK_SWIPE}
+        />
         <Stack.Screen
           name="Editor"
           component={EditorScreen}

@@ -30,6 +30,7 @@ export const fonts = {
 export const typography = {
   display: {fontFamily: fonts.title, fontSize: 32, lineHeight: 38},
   title: {fontFamily: fonts.title, fontSize: 22, lineHeight: 28},
+  titleSmall: {fontFamily: fonts.title, fontSize: 16, lineHeight: 22},
   body: {fontFamily: fonts.medium, fontSize: 15, lineHeight: 22},
   bodyBold: {fontFamily: fonts.bold, fontSize: 15, lineHeight: 22},
   caption: {fontFamily: fonts.medium, fontSize: 13, lineHeight: 18},

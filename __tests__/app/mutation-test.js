@@ -32,7 +32,7 @@ describe('Explore', () => {
   it('saves the kept mutation', async () => {
     const services = await exploreTwice();
 
-    await pressControl('Keep the middle one');
+    await pressControl('Keep this one');
 
     await expectSavedProject(services, {
       moves: expect.not.arrayContaining(ORIGINAL_MOVES),
@@ -41,7 +41,7 @@ describe('Explore', () => {
 
   it('keeps several mutations as one undo step', async () => {
     await exploreTwice();
-    await pressControl('Keep the middle one');
+    await pressControl('Keep this one');
 
     await pressControl('Undo');
 

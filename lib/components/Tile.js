@@ -36,7 +36,7 @@ export default function Tile({
         <View style={[cardStyles.image, styles.image, imageStyle]}>
           {children}
         </View>
-        <Text variant="bodyBold" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="titleSmall" numberOfLines={1} ellipsizeMode="middle">
           {title}
         </Text>
         <Text

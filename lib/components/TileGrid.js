@@ -1,5 +1,4 @@
 import {FlatList, StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useLayoutSize} from '../hooks';
 import {spacing} from '../theme';
@@ -16,8 +15,7 @@ const styles = StyleSheet.create({
   row: {gap: spacing.md, paddingBottom: spacing.lg},
 });
 
-function Grid({width, bottomPadding = spacing.lg, renderTile, ...props}) {
-  const insets = useSafeAreaInsets();
+function Grid({width, renderTile, ...props}) {
   const rowWidth = width - 2 * spacing.screen + spacing.md;
   const columnCount = Math.max(
     2,
@@ -33,10 +31,7 @@ function Grid({width, bottomPadding = spacing.lg, renderTile, ...props}) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       columnWrapperStyle={styles.row}
-      contentContainerStyle={[
-        styles.content,
-        {paddingBottom: insets.bottom + bottomPadding},
-      ]}
+      contentContainerStyle={styles.content}
       renderItem={({item}) => (
         <View style={{width: tileWidth}}>{renderTile(item)}</View>
       )}
@@ -46,8 +41,8 @@ function Grid({width, bottomPadding = spacing.lg, renderTile, ...props}) {
 }
 
 /**
- * A virtualized grid that fills its parent. `renderTile(item)` fills a cell's width; other
- * props go to the `FlatList`.
+ * A virtualized grid that fills the space above a footer. `renderTile(item)` fills a cell's width;
+ * other props go to the `FlatList`.
  */
 export default function TileGrid(props) {
   const [size, handleLayout] = useLayoutSize();

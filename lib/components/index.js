@@ -1,6 +1,8 @@
+export {default as BottomScrim} from './BottomScrim';
 export {default as Button} from './Button';
 export {default as Callout} from './Callout';
 export {cardStyles, default as Card} from './Card';
+export {default as CoverImage} from './CoverImage';
 export {default as Gradient} from './Gradient';
 export {default as Header} from './Header';
 export {default as HeaderButton} from './HeaderButton';

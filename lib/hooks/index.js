@@ -20,6 +20,7 @@ export {useLiveRender} from './use-live-render';
 export {usePlayback} from './use-playback';
 export {ServicesContext, useServices} from './use-services';
 export {useSetting} from './use-setting';
+export {useStartProject} from './use-start-project';
 export {useTileRender} from './use-tile-render';
 export {useUndoScope} from './use-undo-scope';
 export {useUndoStep} from './use-undo-step';

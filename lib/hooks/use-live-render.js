@@ -4,9 +4,8 @@ import {shallowEqual} from 'react-redux';
 
 import {createViewAffine} from '../engine/camera';
 import {getImageFields} from '../renderer/image-fields';
-import {scaleSize} from '../renderer/image-size';
 import {INITIAL_LIVE_STATUS} from '../renderer/live';
-import {getRenderScale} from './render-scale';
+import {getRenderSize} from './render-scale';
 import {useIsScreenVisible} from './use-is-screen-visible';
 import {useServices} from './use-services';
 import {useSetting} from './use-setting';
@@ -14,13 +13,6 @@ import {useViewTransition} from './use-view-transition';
 
 /** Bounds the histogram of a tablet's screen to 32 MB. */
 const MAX_PIXEL_COUNT = 2e6;
-
-function getRenderSize(viewSize) {
-  const maxScale = Math.sqrt(
-    MAX_PIXEL_COUNT / (viewSize.width * viewSize.height),
-  );
-  return scaleSize(viewSize, Math.min(getRenderScale(), maxScale));
-}
 
 const isSameScene = (
   {project, ...view},
@@ -58,7 +50,10 @@ export function useLiveRender(
   const currentLayerRef = useRef(null);
   const retainedLayerRef = useRef(null);
   const sceneRef = useRef(null);
-  const size = useMemo(() => getRenderSize(viewSize), [viewSize]);
+  const size = useMemo(
+    () => getRenderSize(viewSize, MAX_PIXEL_COUNT),
+    [viewSize],
+  );
   const [status, setStatus] = useState(INITIAL_LIVE_STATUS);
   const [liveRender] = useState(() =>
     renderer.createLiveRender({

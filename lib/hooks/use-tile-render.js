@@ -2,12 +2,8 @@ import {useCallback, useRef, useState} from 'react';
 
 import {getRenderScale} from './render-scale';
 import {useIsScreenVisible} from './use-is-screen-visible';
-import {useIsTablet} from './use-is-tablet';
 import {useJob} from './use-job';
 import {useServices} from './use-services';
-
-/** The side in points of a tile in a grid of three columns. */
-const GRID_TILE_SIZES = {phone: 144, tablet: 256};
 
 /** A tile of over twice this many pixels on a side first shows an image of this side. */
 const PREVIEW_SIDE = 96;
@@ -20,27 +16,25 @@ function getStageSides(size) {
 /**
  * Renders a small square image into a `PixelView` while the screen is visible.
  * @param {import('../project/types').Project | null} project
- * @param {number} [size] The side of the view in points. Defaults to that of a grid's tile.
+ * @param {number} size The side of the view in points.
  * @returns {{pixelViewRef: React.RefObject, status: 'pending' | 'drawn' | 'failed'}} Unless the
  *   status is `drawn`, the view can still show the previous project.
  */
 export function useTileRender(project, size) {
   const {renderer} = useServices();
   const isVisible = useIsScreenVisible();
-  const gridTileSize = GRID_TILE_SIZES[useIsTablet() ? 'tablet' : 'phone'];
-  const tileSize = size ?? gridTileSize;
   const pixelViewRef = useRef(null);
   const [drawnProject, setDrawnProject] = useState();
 
   const renderStages = useCallback(
     async (signal) => {
-      for (const side of getStageSides(tileSize)) {
+      for (const side of getStageSides(size)) {
         const frame = await renderer.renderTile(project, {side, signal});
         pixelViewRef.current?.drawFrame(frame);
         setDrawnProject(project);
       }
     },
-    [project, renderer, tileSize],
+    [project, renderer, size],
   );
   const {status} = useJob(renderStages, Boolean(project) && isVisible);
 

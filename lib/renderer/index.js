@@ -27,7 +27,7 @@ export function createRenderer(workerPool) {
     measurePassMultiplier: bindJob(measurePassMultiplier),
     measureRenderSpeed: bindJob(measureRenderSpeed),
     renderFrame: bindJob(renderFrame),
-    renderThumbnail: bindJob(renderThumbnail),
+    renderThumbnail: renderThumbnail.bind(null, workerPool.background),
     renderTile: createTileRenderer(workerPool),
   };
 }

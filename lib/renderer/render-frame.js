@@ -1,8 +1,8 @@
 import {createAccumulator} from './accumulator';
 
 /**
- * Renders a small or medium image, such as a tile or a frame of a clip. It keeps only one worker
- * busy, so render several at once. Equal inputs give equal pixels.
+ * Renders a small or medium image, such as a tile or a frame of a clip. Unless `isParallel`, it
+ * keeps only one worker busy, so render several at once. Equal inputs give equal pixels.
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {object} options
@@ -10,17 +10,18 @@ import {createAccumulator} from './accumulator';
  * @param {number} options.height
  * @param {number} options.passes Samples for each pixel.
  * @param {number} [options.maxCount] See `ReadOptions`.
+ * @param {boolean} [options.isParallel] See `createAccumulator`.
  * @param {AbortSignal} [options.signal]
  * @returns {Promise<import('../service-types').Frame>}
  */
 export async function renderFrame(
   workerPool,
   project,
-  {width, height, passes, maxCount, signal},
+  {width, height, passes, maxCount, isParallel = false, signal},
 ) {
   const accumulator = createAccumulator(workerPool, project, {
     signal,
-    isParallel: false,
+    isParallel,
   });
   try {
     await accumulator.start({width, height});

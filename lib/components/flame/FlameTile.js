@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 
 /**
  * A small square image of `project`, rendered at background priority. `size` is its side in
- * points; without one it fills the width of its parent.
+ * points.
  */
 function FlameTile({project, size, style}) {
   const {PixelView} = useServices();

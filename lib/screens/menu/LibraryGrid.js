@@ -13,7 +13,7 @@ import {
 import CorruptFileDialog from './CorruptFileDialog';
 import CorruptFileTile from './CorruptFileTile';
 import {filterEntries} from './filter-entries';
-import GridFooter, {GRID_FOOTER_HEIGHT} from './GridFooter';
+import LibraryFooter from './LibraryFooter';
 import ProjectActions from './ProjectActions';
 import ProjectTile from './ProjectTile';
 import SearchField from './SearchField';
@@ -94,7 +94,6 @@ export default function LibraryGrid() {
         data={items}
         keyExtractor={(item) => (item.project ?? item).id}
         renderTile={renderTile}
-        bottomPadding={GRID_FOOTER_HEIGHT}
         ListEmptyComponent={
           <StatusMessage
             title="No pieces found"
@@ -103,7 +102,7 @@ export default function LibraryGrid() {
           />
         }
       />
-      <GridFooter />
+      <LibraryFooter projectCount={entries.length} />
       {actionSheet && (
         <ProjectActions
           {...actionSheet}

@@ -1,58 +1,74 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import pLimit from 'p-limit';
-import {useCallback, useRef} from 'react';
-import {Image, StyleSheet} from 'react-native';
+import {memo, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
-import {Icon, Spinner} from '../../components';
-import {useIsScreenVisible, useJob, useServices} from '../../hooks';
+import {CoverImage, Gradient, Icon} from '../../components';
+import {useIsScreenVisible, useServices} from '../../hooks';
 import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
-import {refreshThumbnail, setThumbnail} from '../../store/library';
+import {setThumbnail} from '../../store/library';
+import {useThumbnailJob} from './use-thumbnail-job';
 
-/** Renders one thumbnail at a time, because each render uses every worker. */
-const runSerially = pLimit(1);
+const styles = StyleSheet.create({
+  placeholder: {...StyleSheet.absoluteFill, opacity: 0.16},
+});
 
-/** Shows the stored thumbnail, and requests a new one if it is missing, stale or undecodable. */
+const ThumbnailImage = memo(({path, onLoad, onError}) => {
+  const {fileSystem} = useServices();
+  return (
+    <CoverImage
+      testID="project-thumbnail"
+      source={{uri: fileSystem.getFileUri(path)}}
+      onLoad={() => onLoad(path)}
+      onError={() => onError(path)}
+    />
+  );
+});
+
+/**
+ * Shows the stored thumbnail, and requests a new one if it is missing, stale or undecodable. The
+ * previous image stays until its replacement is decoded. Without any, it shows the palette.
+ */
 export default function ProjectThumbnail({entry}) {
   const dispatch = useDispatch();
-  const {fileSystem} = useServices();
   const isVisible = useIsScreenVisible();
   const hasDiscardedThumbnailRef = useRef(false);
-
-  const renderThumbnail = useCallback(
-    (signal) =>
-      runSerially(() => dispatch(refreshThumbnail(entry.project.id, signal))),
-    [dispatch, entry],
-  );
-  const {result} = useJob(
-    renderThumbnail,
+  const [decodedPath, setDecodedPath] = useState(null);
+  const {project, thumbnail} = entry;
+  const {hasFailed} = useThumbnailJob(
+    entry,
     isVisible && !hasCurrentThumbnail(entry),
   );
-  const hasFailed = result === null;
 
   // Acts once, so that an error with another cause does not render in a loop.
-  const discardThumbnail = useLatestCallback(() => {
-    if (!hasDiscardedThumbnailRef.current) {
+  const discardThumbnail = useLatestCallback((path) => {
+    if (path === thumbnail?.path && !hasDiscardedThumbnailRef.current) {
       hasDiscardedThumbnailRef.current = true;
-      dispatch(setThumbnail({id: entry.project.id, thumbnail: null}));
+      dispatch(setThumbnail({id: project.id, thumbnail: null}));
     }
   });
 
-  if (!entry.thumbnail) {
+  if (!thumbnail) {
     return hasFailed ? (
       <Icon icon={ImageOff} color="secondary" />
     ) : (
-      <Spinner label="Drawing the thumbnail" />
+      <View testID="thumbnail-placeholder" style={styles.placeholder}>
+        <Gradient
+          isVertical
+          stops={project.palette.stops}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
     );
   }
-  return (
-    <Image
-      testID="project-thumbnail"
-      source={{uri: fileSystem.getFileUri(entry.thumbnail.path)}}
-      fadeDuration={0}
+  const paths = new Set([decodedPath ?? thumbnail.path, thumbnail.path]);
+  return Array.from(paths, (path) => (
+    <ThumbnailImage
+      key={path}
+      path={path}
+      onLoad={setDecodedPath}
       onError={discardThumbnail}
-      style={StyleSheet.absoluteFill}
     />
-  );
+  ));
 }

@@ -4,10 +4,14 @@ import {StyleSheet, View} from 'react-native';
 
 import {cardStyles, Icon, Spinner, Text, Touchable} from '../../components';
 import {useJob, useServices, useTileRender} from '../../hooks';
-import {colors, spacing} from '../../theme';
+import {colors, radii, spacing} from '../../theme';
 import {requestMutateProject} from '../../workers/requests';
 
+/** The side in points at which a candidate is rendered. */
+export const CANDIDATE_SIZE = 96;
+
 const styles = StyleSheet.create({
+  tile: {flex: 1, aspectRatio: 1, borderRadius: radii.control},
   image: {flex: 1, pointerEvents: 'none'},
   spinner: {...StyleSheet.absoluteFill, backgroundColor: colors.scrim},
   failure: {
@@ -27,7 +31,6 @@ export default function CandidateTile({
   strength,
   aspect,
   onChoose,
-  style,
 }) {
   const {PixelView, workerPool} = useServices();
   const mutateProject = useCallback(
@@ -40,7 +43,7 @@ export default function CandidateTile({
     [aspect, project, seed, strength, workerPool],
   );
   const {result: candidate, error, retryJob} = useJob(mutateProject);
-  const {pixelViewRef, status} = useTileRender(candidate);
+  const {pixelViewRef, status} = useTileRender(candidate, CANDIDATE_SIZE);
   const hasFailed = Boolean(error) || status === 'failed';
   const isPending = !hasFailed && status === 'pending';
   return (
@@ -48,7 +51,7 @@ export default function CandidateTile({
       label={hasFailed ? `Retry ${label}` : label}
       disabledReason={isPending && 'This variation is still being made.'}
       onPress={hasFailed ? retryJob : () => onChoose(candidate)}
-      style={[cardStyles.image, style]}>
+      style={[cardStyles.image, styles.tile]}>
       <View style={styles.image}>
         <PixelView ref={pixelViewRef} style={StyleSheet.absoluteFill} />
       </View>

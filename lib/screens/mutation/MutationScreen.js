@@ -8,15 +8,14 @@ import {
   Button,
   Header,
   IconButton,
-  LabelledChoice,
   PreviewScreen,
   ScreenScrollView,
   SegmentedControl,
 } from '../../components';
-import {useIsNarrowWindow} from '../../hooks';
 import {createSeed} from '../../math/random';
 import {selectProject, updateProject} from '../../store/editor';
 import {spacing} from '../../theme';
+import CurrentImage from './CurrentImage';
 import MutationGrid from './MutationGrid';
 
 const ASPECT_OPTIONS = [
@@ -32,10 +31,8 @@ const STRENGTH_OPTIONS = [
   {value: 1, label: 'Wild'},
 ];
 
-const RESERVED_HEIGHT = 266;
-
 const styles = StyleSheet.create({
-  controls: {justifyContent: 'flex-end', gap: spacing.sm},
+  controls: {justifyContent: 'center', gap: spacing.sm},
 });
 
 /** Explores mutations of the open project. Only Keep edits it, as one undo step. */
@@ -46,7 +43,6 @@ export default function MutationScreen({navigation}) {
   const [seed, setSeed] = useState(createSeed);
   const [aspect, setAspect] = useState('shape');
   const [strength, setStrength] = useState(STRENGTH_OPTIONS[1].value);
-  const Choice = useIsNarrowWindow() ? SegmentedControl : LabelledChoice;
   const project = chosenProjects[0] ?? openProject;
   const noChoiceReason =
     chosenProjects.length === 0 && 'Tap a variation first.';
@@ -81,9 +77,18 @@ export default function MutationScreen({navigation}) {
 
   return (
     <PreviewScreen
-      reservedHeight={RESERVED_HEIGHT}
       header={<Header title="Explore" actions={actions} />}
-      preview={
+      minPreviewFraction={0.3}
+      preview={<CurrentImage project={project} />}
+      footer={
+        <Button
+          variant="primary"
+          label="Keep this one"
+          disabledReason={noChoiceReason}
+          onPress={keepProject}
+        />
+      }>
+      <ScreenScrollView hasFooter contentContainerStyle={styles.controls}>
         <MutationGrid
           project={project}
           seed={seed}
@@ -91,26 +96,14 @@ export default function MutationScreen({navigation}) {
           strength={strength}
           onChoose={chooseCandidate}
         />
-      }
-      footer={
-        <Button
-          variant="primary"
-          label="Keep the middle one"
-          disabledReason={noChoiceReason}
-          onPress={keepProject}
-        />
-      }>
-      <ScreenScrollView hasFooter contentContainerStyle={styles.controls}>
-        <Choice
+        <SegmentedControl
           label="Change"
-          labelWidth={58}
           options={ASPECT_OPTIONS}
           value={aspect}
           onChange={setAspect}
         />
-        <Choice
+        <SegmentedControl
           label="Strength"
-          labelWidth={58}
           options={STRENGTH_OPTIONS}
           value={strength}
           onChange={setStrength}
