@@ -89,6 +89,22 @@ describe('the grid', () => {
     expect(await findTileNames()).toEqual(['Fern']);
   });
 
+  it('keeps a stale thumbnail until its replacement is decoded', async () => {
+    const listThumbnails = () => screen.getAllByTestId('project-thumbnail');
+    await renderScreen(MenuScreen, {projects: [FERN]});
+    await fireEvent(await screen.findByTestId('project-thumbnail'), 'load');
+    await pressControl('Actions for Fern');
+    await pressControl('Rename');
+    await enterText('Name', 'Bracken');
+    await pressControl('Save');
+    await waitFor(() => expect(listThumbnails()).toHaveLength(2));
+    const [, replacement] = listThumbnails();
+
+    await fireEvent(replacement, 'load');
+
+    expect(screen.getByTestId('project-thumbnail')).toBe(replacement);
+  });
+
   it('renders an undecodable thumbnail again, but only once', async () => {
     const services = await renderScreen(MenuScreen, {projects: [FERN]});
 

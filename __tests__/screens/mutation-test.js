@@ -33,6 +33,27 @@ it.each([
   },
 );
 
+it('renders the chosen candidate as the large image', async () => {
+  const candidate = buildProject({symmetry: 5});
+  const {renderer} = await renderScreen(MutationScreen, {
+    openProject: buildProject(),
+    services: createScreenServices({
+      createWorker: () => ({
+        sendRequest: async () => candidate,
+        terminate() {},
+      }),
+    }),
+  });
+  await screen.findByRole('button', {name: 'Variation 1', disabled: false});
+
+  await pressControl('Variation 1');
+
+  expect(renderer.renderFrame).toHaveBeenLastCalledWith(
+    candidate,
+    expect.anything(),
+  );
+});
+
 it('keeps a mutation disabled while its image is not drawn', async () => {
   const mutateProject = jest.fn(async () => buildProject());
   const services = createTestServices({

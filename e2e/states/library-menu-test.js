@@ -48,6 +48,10 @@ test('the grid and its search', async ({page, inspectState}) => {
   const searchField = getControl(page, 'Search by name', 'textbox');
   await page.goto('/?samples=14');
   await inspectState('menu-grid', getControl(page, 'Spiral'));
+  await page.getByTestId('library-grid').evaluate((grid) => {
+    grid.scrollTop = grid.scrollHeight;
+  });
+  await inspectState('menu-grid-end', getControl(page, 'New piece'));
   await searchField.fill('elliptic');
   await inspectState('menu-search', getControl(page, 'Elliptic Bloom'));
   await searchField.fill('nebula');

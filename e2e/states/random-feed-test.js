@@ -24,9 +24,16 @@ async function openPresetPicker(page) {
   await tapControl(page, 'New piece');
 }
 
-test('Surprise me on dark and on white art', async ({page, inspectState}) => {
+test('Surprise me on dark, bright and white art', async ({
+  page,
+  inspectState,
+}) => {
   const projectsByState = {
     'feed-dark': copyPreset('Elliptic Bloom'),
+    'feed-bright': copyPreset('Elliptic Bloom', {
+      brightness: 10,
+      camera: {cx: 0, cy: 0, zoom: 4, rotation: 0},
+    }),
     'feed-white': {
       ...copyPreset('Spiral'),
       name: 'Shimmering Kaleidoscope',

@@ -1,39 +1,38 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {CoverImage, Gradient} from '../../components';
-import {useServices} from '../../hooks';
-import {selectLibraryEntries} from '../../store/library';
+import {Gradient} from '../../components';
+import {getProjectColor} from '../../engine/palette';
+import {selectStoredProjects} from '../../store/library';
 import {colors} from '../../theme';
 
+/** The palette's ends are left out, because they are often black or white. */
+const COLOR_INDICES = [0.2, 0.45, 0.7];
+
 const FADE_STOPS = [
-  {pos: 0, color: colors.background, opacity: 0.55},
-  {pos: 0.45, color: colors.background, opacity: 0.84},
-  {pos: 1, color: colors.background, opacity: 1},
+  {pos: 0, color: colors.background, opacity: 0.62},
+  {pos: 0.3, color: colors.background, opacity: 0.82},
+  {pos: 0.65, color: colors.background, opacity: 0.95},
+  {pos: 0.95, color: colors.background, opacity: 1},
 ];
 
 const styles = StyleSheet.create({
-  backdrop: {
-    position: 'absolute',
-    width: '100%',
-    height: '50%',
-    overflow: 'hidden',
-  },
+  backdrop: {position: 'absolute', width: '100%', height: '50%'},
 });
 
-const selectLatestThumbnailPath = (state) =>
-  selectLibraryEntries(state)[0]?.thumbnail?.path;
-
-/** Tints the top of the Menu with a blurred thumbnail of the project that was edited last. */
+/** Tints the top of the Menu with the colors of the project that was edited last. */
 export default function LibraryBackdrop() {
-  const {fileSystem} = useServices();
-  const path = useSelector(selectLatestThumbnailPath);
-  if (!path) {
+  const project = useSelector((state) => selectStoredProjects(state)[0]);
+  if (!project) {
     return null;
   }
+  const stops = COLOR_INDICES.map((colorIndex, index) => ({
+    pos: index / (COLOR_INDICES.length - 1),
+    color: getProjectColor(project, colorIndex),
+  }));
   return (
     <View style={styles.backdrop}>
-      <CoverImage source={{uri: fileSystem.getFileUri(path)}} blurRadius={40} />
+      <Gradient stops={stops} style={StyleSheet.absoluteFill} />
       <Gradient isVertical stops={FADE_STOPS} style={StyleSheet.absoluteFill} />
     </View>
   );

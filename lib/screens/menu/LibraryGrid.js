@@ -91,6 +91,7 @@ export default function LibraryGrid() {
       )}
       <TileGrid
         ref={listRef}
+        testID="library-grid"
         data={items}
         keyExtractor={(item) => (item.project ?? item).id}
         renderTile={renderTile}

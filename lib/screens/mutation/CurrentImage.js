@@ -1,17 +1,24 @@
 import {useCallback, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {cardStyles, LabelledPixels, RenderFailure} from '../../components';
+import {
+  cardStyles,
+  FlameTile,
+  LabelledPixels,
+  RenderFailure,
+} from '../../components';
 import {useJob, useLayoutSize, useServices} from '../../hooks';
-import {getRenderScale} from '../../hooks/render-scale';
+import {getRenderSize} from '../../hooks/render-scale';
 import {TRANSITION_MS} from '../../theme';
 import {CANDIDATE_SIZE} from './CandidateTile';
 
-/** In points. It bounds the render time on a tablet. */
-const MAX_RENDER_SIZE = 480;
+/** The largest pixel count of each stage. Both use one worker, and leave the rest to the candidates. */
+const STAGE_PIXEL_COUNTS = [8e4, 8e5];
+
+const PASSES = 10;
 
 const styles = StyleSheet.create({
-  container: {
+  image: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
@@ -19,34 +26,47 @@ const styles = StyleSheet.create({
 });
 
 /**
- * The largest square image of `project` that its parent holds. It starts from the cached frame of
- * the chosen candidate, so that a choice shows at once, and then sharpens.
+ * Fills its parent with an image of `project`. The chosen candidate's cached tile shows at once,
+ * and sharper frames then cover it.
  */
 export default function CurrentImage({project}) {
   const {renderer} = useServices();
   const pixelViewRef = useRef(null);
-  const [bounds, handleLayout] = useLayoutSize();
-  const viewSize = bounds ? Math.min(bounds.width, bounds.height) : 0;
-  const renderSize = Math.min(viewSize, MAX_RENDER_SIZE);
+  const [size, handleLayout] = useLayoutSize();
 
   const renderStages = useCallback(
     async (signal) => {
-      for (const size of [CANDIDATE_SIZE, renderSize / 2, renderSize]) {
-        const side = Math.round(size * getRenderScale());
-        const frame = await renderer.renderTile(project, {side, signal});
+      pixelViewRef.current.drawFrame(null, TRANSITION_MS);
+      for (const maxPixelCount of STAGE_PIXEL_COUNTS) {
+        const frame = await renderer.renderFrame(project, {
+          ...getRenderSize(size, maxPixelCount),
+          passes: PASSES,
+          signal,
+        });
         pixelViewRef.current?.drawFrame(frame, TRANSITION_MS);
       }
     },
-    [project, renderSize, renderer],
+    [project, renderer, size],
   );
-  const {status, retryJob} = useJob(renderStages, viewSize > 0);
+  const {status, retryJob} = useJob(renderStages, size !== null);
 
   return (
-    <View onLayout={handleLayout} style={styles.container}>
-      <View style={[cardStyles.image, {width: viewSize, height: viewSize}]}>
-        <LabelledPixels ref={pixelViewRef} label="Current version" />
-        {status === 'failed' && <RenderFailure onRetry={retryJob} />}
-      </View>
+    <View
+      onLayout={handleLayout}
+      style={[
+        cardStyles.image,
+        styles.image,
+        {backgroundColor: project.background},
+      ]}>
+      {size && (
+        <FlameTile
+          project={project}
+          size={CANDIDATE_SIZE}
+          style={{width: Math.min(size.width, size.height)}}
+        />
+      )}
+      <LabelledPixels ref={pixelViewRef} label="Current version" />
+      {status === 'failed' && <RenderFailure onRetry={retryJob} />}
     </View>
   );
 }

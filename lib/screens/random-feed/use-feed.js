@@ -45,8 +45,7 @@ export function useFeed() {
     ),
     pendingStep,
     hasSettledPage,
-    requestStep: (step) =>
-      setPendingStep(hasSettledPage(0) && index + step >= 0 ? step : 0),
+    requestStep: (step) => setPendingStep(index + step >= 0 ? step : 0),
     registerPage,
   };
 }
