@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import tinycolor from 'tinycolor2';
 
 import {colors, radii, spacing} from '../theme';
 import Gradient from './Gradient';
+import {isDarkBackground} from './TopScrim';
 
 /** The opacity at the top of the content, which gives text a contrast of 4.5 over white art. */
 const CONTENT_OPACITY = 0.66;
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
  * from `fadeHeight` points above them; where that color is too light, a solid panel covers it.
  */
 export default function BottomScrim({background, fadeHeight = 96, children}) {
-  if (!tinycolor.isReadable(background, colors.secondary)) {
+  if (!isDarkBackground(background)) {
     return <View style={styles.panel}>{children}</View>;
   }
   const addColor = (stop) => ({...stop, color: background});

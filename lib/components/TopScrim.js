@@ -18,13 +18,17 @@ const styles = StyleSheet.create({
   bar: {backgroundColor: colors.surface},
 });
 
+/** @returns {boolean} Whether the app's text is legible on the color `background`. */
+export const isDarkBackground = (background) =>
+  tinycolor.isReadable(background, colors.secondary);
+
 /**
  * Keeps the status bar and a header legible over full-bleed art. The art fades into its
  * `background`; where that is too light for the header's text, a solid bar covers it.
  */
 function TopScrim({background}) {
   const height = useSafeAreaInsets().top + sizes.header;
-  if (!tinycolor.isReadable(background, colors.secondary)) {
+  if (!isDarkBackground(background)) {
     return <View style={[styles.scrim, styles.bar, {height}]} />;
   }
   return (
