@@ -58,10 +58,7 @@ it.each([
   });
   const expectedMs = performance.now();
 
-  const speed = await measureOutputSpeed(
-    {renderer: createRenderer(workerPool), workerPool},
-    request,
-  );
+  const speed = await measureOutputSpeed(createRenderer(workerPool), request);
 
   expect(estimateDuration(workload, speed) / expectedMs).toBeCloseTo(1, 1);
 });

@@ -62,7 +62,8 @@ export function planOutput(request) {
       format: FILE_FORMATS.mp4,
       frameCount,
       durationSec,
-      workload: createWorkload(1, frameCount),
+      // The blank first frame takes little time.
+      workload: createWorkload(1, frameCount - 1),
       renderOutput: renderTimeLapse,
     };
   }

@@ -23,21 +23,17 @@ const TRIAL_PAUSE_MS = 350;
  *   take. The other fields are missing until they are measured, and after a failure.
  */
 export function useEstimate(request) {
-  const services = useServices();
+  const {renderer} = useServices();
   const isVisible = useIsScreenVisible();
   const [passMultiplier, setPassMultiplier] = useState(1);
   useJob(
     useCallback(
       async (signal) => {
         await waitForDuration(PASSES_DELAY_MS, signal);
-        const {passes} = await compensatePasses(
-          services.renderer,
-          request,
-          signal,
-        );
+        const {passes} = await compensatePasses(renderer, request, signal);
         setPassMultiplier(passes / request.passes);
       },
-      [request, services],
+      [request, renderer],
     ),
     isVisible,
   );
@@ -48,13 +44,13 @@ export function useEstimate(request) {
   useJob(
     useCallback(
       async (signal) => {
-        const measuredSpeed = await measureOutputSpeed(services, request, {
+        const measuredSpeed = await measureOutputSpeed(renderer, request, {
           pauseMs: TRIAL_PAUSE_MS,
           signal,
         });
         setSpeedsByFile((speeds) => ({...speeds, [fileKey]: measuredSpeed}));
       },
-      [fileKey, request, services],
+      [fileKey, request, renderer],
     ),
     isVisible && !speed,
   );
