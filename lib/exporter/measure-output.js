@@ -3,7 +3,7 @@ import {discardingClipEncoder} from './discarding-encoder';
 import {planOutput} from './output-plan';
 
 const TRIAL_PASSES = 2;
-const TRIAL_TIME_LAPSE_SEC = 0.1;
+const TRIAL_TIME_LAPSE_SEC = 1 / 6;
 
 /** @typedef {import('./output-plan').RenderRequest} RenderRequest */
 /** @typedef {import('../renderer').Renderer} Renderer */

@@ -62,8 +62,7 @@ export function planOutput(request) {
       format: FILE_FORMATS.mp4,
       frameCount,
       durationSec,
-      // The blank first frame takes little time.
-      workload: createWorkload(1, frameCount - 1),
+      workload: createWorkload(1, frameCount),
       renderOutput: renderTimeLapse,
     };
   }
