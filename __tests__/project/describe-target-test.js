@@ -43,6 +43,12 @@ it("takes the size of Cherry Tree's trunk from its post affine", () => {
   expect(sentence).not.toMatch(/grows/);
 });
 
+it('leaves the size before a bend out of the summary', () => {
+  const move = createMove({a: 3, e: 3, bends: [createBend('bubble')]});
+
+  expect(describeTarget(move).summary).toBe('bends');
+});
+
 it('gives directions as a rotated camera shows them', () => {
   const move = createMove(createSimilarity({x: 1}));
 

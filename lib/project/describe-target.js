@@ -182,9 +182,13 @@ export function describeTarget(target, cameraRotation = 0) {
       sentence: 'It leaves every point where it is.',
     };
   }
-  const verbs = [
-    ...new Set([...effects, ...postEffects].map(({verb}) => verb)),
+  // Bends rescale their input, so the size before them says nothing about the result.
+  const isBent = effects.some(({verb}) => verb === 'bends');
+  const summaryEffects = [
+    ...effects.filter(({isSize}) => !(isSize && isBent)),
+    ...postEffects,
   ];
+  const verbs = [...new Set(summaryEffects.map(({verb}) => verb))];
   const mainVerbs = VERB_PRIORITY.filter((verb) => verbs.includes(verb)).slice(
     0,
     2,
