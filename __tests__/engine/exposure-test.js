@@ -94,6 +94,21 @@ describe('a filled square whose density rises toward one corner', () => {
     expect(Math.abs(ratio - 1)).toBeLessThan(0.15);
   });
 
+  it('is not overexposed after a Lens turns it inside out and the camera zooms out', () => {
+    const camera = {...CAMERA, zoom: 0.25};
+    const fields = {
+      lens: createLens({bend: {type: 'spherical', amount: 1.8}}),
+      camera,
+    };
+
+    const ratio =
+      getMeanBrightness(renderSquare(fields)) /
+      getMeanBrightness(renderSquare({...fields, exposureView: camera}));
+
+    expect(ratio).toBeGreaterThan(0.6);
+    expect(ratio).toBeLessThan(1.4);
+  });
+
   it('has nearly its converged brightness at 12 times the zoom and 6 passes', () => {
     const camera = {...CAMERA, cx: 0.3, zoom: 12};
     const project = buildSquare({camera, exposureView: camera});

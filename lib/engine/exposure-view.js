@@ -6,6 +6,9 @@ const TAIL_FRACTION = 0.1;
 /** As a multiple of the view's radius, the distance up to which a core counts as in view. */
 const MAX_CORE_OFFSET = 0.9;
 
+/** A close-up can lie anywhere on the attractor, so its bound is this times its squared magnification. */
+const CLOSE_UP_OFFSET_SCALE = 1.4;
+
 /** The view reaches the core at this multiple of the distance at which it starts to follow. */
 const FULL_FOLLOW_RATIO = 1.4;
 
@@ -53,9 +56,11 @@ export function resolveExposureView(view, core) {
   const offset =
     view.zoom *
     Math.max(Math.abs(core.x - view.cx), Math.abs(core.y - view.cy));
-  // A close-up can lie anywhere on the attractor, so the bound grows with the magnification.
   const magnification = view.zoom * core.radius;
-  const maxOffset = Math.max(MAX_CORE_OFFSET, 1.4 * magnification ** 2);
+  const maxOffset = Math.max(
+    MAX_CORE_OFFSET,
+    CLOSE_UP_OFFSET_SCALE * magnification ** 2,
+  );
   const fraction = clampToRange(
     (offset / maxOffset - 1) / (FULL_FOLLOW_RATIO - 1),
     {min: 0, max: 1},

@@ -10,6 +10,12 @@ export const REFERENCE_DENSITY = 8;
 const DEFAULT_MAX_COUNT = 256;
 
 /**
+ * An edit can leave the exposure view in a hole of the attractor. For a camera that has zoomed out
+ * of that view, it counts as at least this dense, relative to the attractor's core.
+ */
+const MIN_RELATIVE_DENSITY = 0.4;
+
+/**
  * @typedef {object} ExposureGrid
  * @property {Uint32Array} counts The hits of each cell.
  * @property {number} hitCount The sum of `counts`.
@@ -78,7 +84,7 @@ function countFrequencies(counts) {
  * @param {Uint32Array} counts At least one is nonzero.
  * @returns {number}
  */
-export function estimatePeakCount(counts) {
+function estimatePeakCount(counts) {
   const frequencies = countFrequencies(counts);
   const maxCount = frequencies.length - 1;
   const order = Math.floor(Math.sqrt(maxCount));
@@ -93,29 +99,42 @@ export function estimatePeakCount(counts) {
   return Math.sqrt((maxCount * weightedSum) / weightSum);
 }
 
+/** Returns the fraction of the samples that the exposure view is taken to hold. */
+function getHitFraction({project, attractor, exposureGrid}) {
+  const {core, exposureView} = attractor;
+  const {hitCount, sampleCount} = exposureGrid;
+  const areaFraction =
+    1 / Math.max(1, exposureView.zoom * (core?.radius ?? 0)) ** 2;
+  if (hitCount === 0) {
+    return areaFraction;
+  }
+  const floorWeight = Math.min(1, exposureView.zoom / project.camera.zoom - 1);
+  return Math.max(
+    hitCount / sampleCount,
+    floorWeight * MIN_RELATIVE_DENSITY * areaFraction,
+  );
+}
+
+function measureMaxCount({counts, hitCount}) {
+  return hitCount === 0
+    ? DEFAULT_MAX_COUNT
+    : REFERENCE_DENSITY *
+        Math.max(1, (estimatePeakCount(counts) * counts.length) / hitCount);
+}
+
 /**
  * @param {import('./histogram').Histogram} histogram
  * @returns {Exposure} It is equal for all bands of an image.
  */
-export function measureExposure({
-  project,
-  band,
-  attractor,
-  exposureGrid,
-  imageSums,
-}) {
-  const {counts, hitCount} = exposureGrid;
+export function measureExposure(histogram) {
+  const {project, band, attractor, exposureGrid, imageSums} = histogram;
   const viewSide =
     (getCentralSquare(band).side * project.camera.zoom) /
     attractor.exposureView.zoom;
-  const countScale =
-    (REFERENCE_DENSITY * viewSide ** 2) / Math.max(1, imageSums.sampleCount);
-  if (hitCount === 0) {
-    return {countScale, maxCount: DEFAULT_MAX_COUNT};
-  }
-  const relativePeak = (estimatePeakCount(counts) * counts.length) / hitCount;
+  const hitCount =
+    Math.max(1, imageSums.sampleCount) * getHitFraction(histogram);
   return {
-    countScale: (countScale * exposureGrid.sampleCount) / hitCount,
-    maxCount: REFERENCE_DENSITY * Math.max(1, relativePeak),
+    countScale: (REFERENCE_DENSITY * viewSide ** 2) / hitCount,
+    maxCount: measureMaxCount(exposureGrid),
   };
 }

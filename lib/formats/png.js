@@ -10,6 +10,8 @@ const EMPTY_FINAL_BLOCK = Uint8Array.of(0x03, 0x00);
 const BIT_DEPTH = 8;
 const COLOR_TYPE_RGB = 2;
 const COLOR_TYPE_RGBA = 6;
+const FILTER_TYPE_NONE = 0;
+const FILTER_TYPE_UP = 2;
 
 /** Higher levels take half as long again and save under 2%. */
 const DEFLATE_OPTIONS = {level: 1, mem: 4};
@@ -40,30 +42,41 @@ function encodeHeader({width, height, hasAlpha}) {
   ]);
 }
 
-function copyRgb(rgba, rgb) {
-  const {length} = rgba;
-  let rgbOffset = 0;
+/** Writes the bytes of `row` minus those of `previousRow`. Both are RGBA. */
+function writeDifferences(row, previousRow, hasAlpha, output) {
+  const {length} = row;
+  let outputOffset = 0;
   for (let offset = 0; offset < length; offset += 4) {
-    rgb[rgbOffset++] = rgba[offset];
-    rgb[rgbOffset++] = rgba[offset + 1];
-    rgb[rgbOffset++] = rgba[offset + 2];
+    output[outputOffset++] = row[offset] - previousRow[offset];
+    output[outputOffset++] = row[offset + 1] - previousRow[offset + 1];
+    output[outputOffset++] = row[offset + 2] - previousRow[offset + 2];
+    if (hasAlpha) {
+      output[outputOffset++] = row[offset + 3] - previousRow[offset + 3];
+    }
   }
 }
 
-/** Each scanline starts with filter type 0, "none": prediction does not help on noise. */
+/** Predicts each row from the one above, except the first, whose predecessor another worker has. */
 function createScanlines(pixels, {width, hasAlpha}) {
   const rowLength = 4 * width;
   const rowCount = pixels.length / rowLength;
   const scanlineLength = 1 + (hasAlpha ? 4 : 3) * width;
   const scanlines = new Uint8Array(rowCount * scanlineLength);
-  for (let row = 0; row < rowCount; row++) {
-    const rgba = pixels.subarray(row * rowLength, (row + 1) * rowLength);
-    const samples = scanlines.subarray(row * scanlineLength + 1);
-    if (hasAlpha) {
-      samples.set(rgba);
-    } else {
-      copyRgb(rgba, samples);
-    }
+  let previousRow = new Uint8ClampedArray(rowLength);
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    const row = pixels.subarray(
+      rowIndex * rowLength,
+      (rowIndex + 1) * rowLength,
+    );
+    const offset = rowIndex * scanlineLength;
+    scanlines[offset] = rowIndex === 0 ? FILTER_TYPE_NONE : FILTER_TYPE_UP;
+    writeDifferences(
+      row,
+      previousRow,
+      hasAlpha,
+      scanlines.subarray(offset + 1),
+    );
+    previousRow = row;
   }
   return scanlines;
 }

@@ -15,6 +15,9 @@ const PIXELS_PER_REQUEST = 2 ** 16;
 /** A request also reads 24 rows around its own, so it takes a multiple of this many. */
 const ROW_COUNT_STEP = 32;
 
+/** Wider rows are filtered where the histogram is, because each worker would need about 50 MB. */
+const MAX_PARALLEL_WIDTH = 4096;
+
 /**
  * @typedef {object} ReadOptions
  * @property {import('../project/types').Project} [project] Supplies the `TONE_FIELDS`.
@@ -48,9 +51,13 @@ const ROW_COUNT_STEP = 32;
  * @returns {HistogramReader} Its options must include `project`, the rows and the image's `width`.
  */
 export function createHistogramReader(workerPool, session, jobOptions) {
-  async function renderRows(rows) {
+  async function renderRows(rows, width) {
     // With a reduction, most of the work is the extraction, so another worker would save nothing.
-    if (!jobOptions.isParallel || rows.reduction > 1) {
+    if (
+      !jobOptions.isParallel ||
+      rows.reduction > 1 ||
+      width > MAX_PARALLEL_WIDTH
+    ) {
       return requestReadRows(session, {rows});
     }
     const {source} = await requestExtractRows(session, {rows});
@@ -86,7 +93,7 @@ export function createHistogramReader(workerPool, session, jobOptions) {
         endRow: Math.min(row + rowsPerGroup, endRow),
         reduction,
       };
-      const {pixels} = await waitForResult(renderRows(rows), signal);
+      const {pixels} = await waitForResult(renderRows(rows, width), signal);
       return {row, group: await mapPixels(pixels, row)};
     }
     const concurrency = jobOptions.isParallel ? workerPool.workerCount + 1 : 2;
