@@ -9,7 +9,7 @@ import {adaptSampleCount} from '../request-size';
 const DRAFT_INTERVAL_MS = 40;
 
 /** Bounds the time by which the image trails the pointer. */
-const MAX_DRAFT_MS = 120;
+const MAX_DRAFT_MS = 100;
 
 /** Samples for each pixel of the largest square that fits in a draft. It sets the resolution. */
 const DRAFT_DENSITY = 7;
@@ -49,7 +49,7 @@ export function createDraftRenderer(workerPool) {
   async function waitForTurn(signal) {
     const delayMs =
       lastDraft.startTime +
-      lastDraft.durationMs / workerCount -
+      Math.min(lastDraft.durationMs, targetMs) / workerCount -
       performance.now();
     if (delayMs > 0) {
       await waitForDuration(delayMs, signal);
