@@ -42,12 +42,15 @@ async function renderFeed(services = createFeedServices()) {
 /** Resolves with a function that finishes the frames of every project but the first. */
 async function renderFeedWithPendingFrames() {
   const services = createFeedServices();
-  const {promise, resolve} = Promise.withResolvers();
+  let resolveFrame;
+  const pendingFrame = new Promise((resolve) => {
+    resolveFrame = resolve;
+  });
   services.renderer.renderFrame.mockImplementation(async ({name}) =>
-    name === 'Seed 0' ? {} : promise,
+    name === 'Seed 0' ? {} : pendingFrame,
   );
   await renderFeed(services);
-  return () => act(async () => resolve({}));
+  return () => act(async () => resolveFrame({}));
 }
 
 const listPreloadedNames = ({renderer}) =>
