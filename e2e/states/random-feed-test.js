@@ -31,8 +31,8 @@ test('Surprise me on dark, bright and white art', async ({
   const projectsByState = {
     'feed-dark': copyPreset('Elliptic Bloom'),
     'feed-bright': copyPreset('Elliptic Bloom', {
-      brightness: 10,
-      camera: {cx: 0, cy: 0, zoom: 4, rotation: 0},
+      brightness: 3,
+      camera: {cx: 0, cy: 0, zoom: 2, rotation: 0},
     }),
     'feed-white': {
       ...copyPreset('Spiral'),

@@ -8,6 +8,7 @@ import {createAccumulator} from './accumulator';
  * @param {object} options
  * @param {number} options.width
  * @param {number} options.height
+ * @param {object} [options.viewport] See `Size`.
  * @param {number} options.passes Samples for each pixel.
  * @param {number} [options.maxCount] See `ReadOptions`.
  * @param {boolean} [options.isParallel] See `createAccumulator`.
@@ -17,14 +18,14 @@ import {createAccumulator} from './accumulator';
 export async function renderFrame(
   workerPool,
   project,
-  {width, height, passes, maxCount, isParallel = false, signal},
+  {width, height, viewport, passes, maxCount, isParallel = false, signal},
 ) {
   const accumulator = createAccumulator(workerPool, project, {
     signal,
     isParallel,
   });
   try {
-    await accumulator.start({width, height});
+    await accumulator.start({width, height, viewport});
     await accumulator.sampleUntil(width * height * passes);
     const {frame} = await accumulator.readFrame({maxCount});
     return frame;

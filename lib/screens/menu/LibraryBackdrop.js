@@ -10,9 +10,9 @@ import {colors} from '../../theme';
 const COLOR_INDICES = [0.2, 0.45, 0.7];
 
 const FADE_STOPS = [
-  {pos: 0, color: colors.background, opacity: 0.62},
-  {pos: 0.3, color: colors.background, opacity: 0.82},
-  {pos: 0.65, color: colors.background, opacity: 0.95},
+  {pos: 0, color: colors.background, opacity: 0.8},
+  {pos: 0.3, color: colors.background, opacity: 0.9},
+  {pos: 0.65, color: colors.background, opacity: 0.97},
   {pos: 0.95, color: colors.background, opacity: 1},
 ];
 

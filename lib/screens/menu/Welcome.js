@@ -9,7 +9,7 @@ import {
   Text,
   TopScrim,
 } from '../../components';
-import {useFilePicker, useFooterInset} from '../../hooks';
+import {useFilePicker, useFooterInset, useIsNarrowWindow} from '../../hooks';
 import {colors, sizes, spacing} from '../../theme';
 import MenuHeader from './MenuHeader';
 import NewProjectButton from './NewProjectButton';
@@ -32,6 +32,7 @@ export default function Welcome() {
   const pickFile = useFilePicker();
   const marginTop = useSafeAreaInsets().top;
   const paddingBottom = useFooterInset();
+  const titleVariant = useIsNarrowWindow() ? 'title' : 'display';
   return (
     <View style={styles.screen}>
       <CoverImage source={WELCOME_IMAGE} />
@@ -41,7 +42,7 @@ export default function Welcome() {
       </View>
       <BottomScrim background={colors.canvas}>
         <View style={[styles.content, {paddingBottom}]}>
-          <Text role="heading" variant="display" style={styles.title}>
+          <Text role="heading" variant={titleVariant} style={styles.title}>
             Shape light by hand
           </Text>
           <Text style={styles.message}>

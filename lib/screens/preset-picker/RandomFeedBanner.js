@@ -14,7 +14,7 @@ import {
 import {useIsTablet} from '../../hooks';
 import {colors, spacing} from '../../theme';
 
-const DESCRIPTION = 'Swipe through pieces nobody has seen';
+const DESCRIPTION = 'Pieces that nobody has seen';
 
 const styles = StyleSheet.create({
   banner: {minHeight: 164, justifyContent: 'flex-end'},

@@ -3,12 +3,7 @@ import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
-import {
-  Button,
-  LabelledPixels,
-  StatusMessage,
-  TopScrim,
-} from '../../components';
+import {LabelledPixels, StatusMessage, TopScrim} from '../../components';
 import PageCaption from './PageCaption';
 import {useRandomProject} from './use-random-project';
 
@@ -43,8 +38,11 @@ export default function FeedPage({
   }));
 
   useEffect(
-    () => (project || hasFailed ? registerPage(pageIndex, project) : undefined),
-    [hasFailed, pageIndex, project, registerPage],
+    () =>
+      project || hasFailed
+        ? registerPage(pageIndex, {project, retryJob})
+        : undefined,
+    [hasFailed, pageIndex, project, registerPage, retryJob],
   );
 
   function renderContent() {
@@ -56,7 +54,7 @@ export default function FeedPage({
             label={`Preview of ${project.name}`}
           />
           <TopScrim background={project.background} />
-          <PageCaption project={project} />
+          <PageCaption project={project} hasHint={pageIndex === 0} />
         </>
       );
     }
@@ -65,9 +63,8 @@ export default function FeedPage({
         icon={TriangleAlert}
         color="warning"
         title="This piece couldn’t be made"
-        message="If this keeps happening, close other apps.">
-        <Button isCompact label="Try again" onPress={retryJob} />
-      </StatusMessage>
+        message="If this keeps happening, close other apps."
+      />
     ) : (
       <StatusMessage isBusy title="Making something new" />
     );

@@ -53,7 +53,7 @@ export default function FeedPager({feed, size}) {
       testID="feed-pager"
       onDragStart={startDrag}
       onDragEnd={endDrag}
-      onTap={() => feed.project && requestStep(1)}
+      onTap={() => feed.currentPage && requestStep(1)}
       style={StyleSheet.absoluteFill}>
       {pageIndices.map((pageIndex) => (
         <FeedPage

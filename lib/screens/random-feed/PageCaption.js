@@ -1,22 +1,25 @@
 import {View} from 'react-native';
 
 import {BottomScrim, Text} from '../../components';
-import {useFooterInset} from '../../hooks';
-import {sizes, spacing} from '../../theme';
-import {feedStyles} from './feed-styles';
+import {useFooterInset, useIsNarrowWindow} from '../../hooks';
+import {spacing} from '../../theme';
+import {BUTTON_ROW_HEIGHT, feedStyles} from './feed-styles';
 
 /** The name of `project`, on a scrim that extends under the screen's buttons. */
-export default function PageCaption({project}) {
-  const paddingBottom = useFooterInset() + sizes.button + spacing.lg;
+export default function PageCaption({project, hasHint}) {
+  const paddingBottom = useFooterInset() + BUTTON_ROW_HEIGHT;
+  const nameVariant = useIsNarrowWindow() ? 'title' : 'display';
   return (
     <BottomScrim background={project.background}>
       <View style={[feedStyles.column, {gap: spacing.xs, paddingBottom}]}>
-        <Text testID="project-name" role="heading" variant="display">
+        <Text testID="project-name" role="heading" variant={nameVariant}>
           {project.name}
         </Text>
-        <Text variant="caption">
-          Swipe for another. Nothing is saved until you keep it.
-        </Text>
+        {hasHint && (
+          <Text variant="caption">
+            Swipe for another. Nothing is saved until you keep it.
+          </Text>
+        )}
       </View>
     </BottomScrim>
   );

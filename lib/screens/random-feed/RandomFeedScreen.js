@@ -1,29 +1,38 @@
 import Dices from 'lucide-react-native/icons/dices';
 import Undo from 'lucide-react-native/icons/undo-2';
-import {useEffect} from 'react';
+import {useEffect, useMemo} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button, Header, IconButton, Row} from '../../components';
+import {insetViewport} from '../../engine/camera';
 import {useFooterInset, useLayoutSize, useStartProject} from '../../hooks';
-import {feedStyles} from './feed-styles';
+import {sizes, typography} from '../../theme';
+import {BUTTON_ROW_HEIGHT, feedStyles} from './feed-styles';
 import FeedPager from './FeedPager';
 import {useFeed} from './use-feed';
 
 const styles = StyleSheet.create({
   screen: {flex: 1, justifyContent: 'space-between', overflow: 'hidden'},
   nextButton: {flexGrow: 1},
-  keepButton: {flexGrow: 3},
+  primaryButton: {flexGrow: 3},
 });
 
 /** A full-screen feed of random projects. Only Keep stores one. */
 export default function RandomFeedScreen() {
   const marginTop = useSafeAreaInsets().top;
   const marginBottom = useFooterInset();
-  const [size, handleLayout] = useLayoutSize();
+  const [screenSize, handleLayout] = useLayoutSize();
   const {startProject, isStarting} = useStartProject();
   const feed = useFeed();
-  const {project} = feed;
+  const {project, retryJob} = feed.currentPage ?? {};
+  const topInset = marginTop + sizes.header;
+  const bottomInset =
+    marginBottom + BUTTON_ROW_HEIGHT + typography.display.lineHeight;
+  const size = useMemo(
+    () => screenSize && insetViewport(screenSize, topInset, bottomInset),
+    [bottomInset, screenSize, topInset],
+  );
 
   useEffect(() => {
     if (project) {
@@ -61,14 +70,23 @@ export default function RandomFeedScreen() {
           onPress={() => feed.requestStep(1)}
           style={styles.nextButton}
         />
-        <Button
-          variant="primary"
-          label="Keep and edit"
-          isBusy={isStarting}
-          disabledReason={!project && 'There is no piece to keep yet.'}
-          onPress={keepProject}
-          style={styles.keepButton}
-        />
+        {project === null ? (
+          <Button
+            variant="primary"
+            label="Try again"
+            onPress={retryJob}
+            style={styles.primaryButton}
+          />
+        ) : (
+          <Button
+            variant="primary"
+            label="Keep and edit"
+            isBusy={isStarting}
+            disabledReason={!project && 'The piece is still being made.'}
+            onPress={keepProject}
+            style={styles.primaryButton}
+          />
+        )}
       </Row>
     </View>
   );

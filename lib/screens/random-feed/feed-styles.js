@@ -2,6 +2,9 @@ import {StyleSheet} from 'react-native';
 
 import {sizes, spacing} from '../../theme';
 
+/** The buttons and the gap above them. */
+export const BUTTON_ROW_HEIGHT = sizes.button + spacing.lg;
+
 /** Aligns the caption, which moves with its page, with the buttons, which do not. */
 export const feedStyles = StyleSheet.create({
   column: {

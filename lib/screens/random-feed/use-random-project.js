@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {useJob, useServices} from '../../hooks';
 import {getRenderSize} from '../../hooks/render-scale';
@@ -27,7 +28,7 @@ const REFINEMENT_BLEND_MS = 400;
  *   hasFailed: boolean,
  *   pixelViewRef: React.RefObject,
  *   retryJob: () => void,
- * }} `project` is `null` until it has a frame.
+ * }} `project` is `null` until it has a frame. `retryJob` keeps its identity.
  */
 export function useRandomProject(
   seed,
@@ -75,5 +76,10 @@ export function useRandomProject(
     pixelViewRef.current?.drawFrame(frameRef.current);
   }, [hasView, project]);
 
-  return {project, hasFailed: status === 'failed', pixelViewRef, retryJob};
+  return {
+    project,
+    hasFailed: status === 'failed',
+    pixelViewRef,
+    retryJob: useLatestCallback(retryJob),
+  };
 }
