@@ -15,7 +15,7 @@ const MAX_DRAFT_MS = 100;
 const DRAFT_DENSITY = 7;
 
 /** The samples of a draft before any duration is known. */
-const INITIAL_SAMPLE_COUNT = 75e3;
+const INITIAL_SAMPLE_COUNT = 90e3;
 
 /** After a longer pause, the next project need not resemble the last one. */
 const MAX_STREAM_AGE_MS = 500;
