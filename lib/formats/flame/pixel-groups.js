@@ -1,8 +1,6 @@
 import tinycolor from 'tinycolor2';
 
-import {measureCoverage} from '../../engine/coverage';
-import {REFERENCE_DENSITY} from '../../engine/exposure';
-import {sampleHistogram, sampleImage} from '../../engine/frame-render';
+import {sampleImage} from '../../engine/frame-render';
 import {toneMapGrid} from '../../engine/tone-mapping';
 import {clampToRange} from '../../math/scalar';
 
@@ -18,13 +16,18 @@ import {clampToRange} from '../../math/scalar';
  * @property {number} areaFraction The fraction of the image that the pixels cover.
  */
 
-/** The side of the engine's exposure grid, so that the densest pixel is its densest cell. */
+/** Most images are not square, so they show this much more than the camera's central square. */
+const VIEW_SCALE = 1.25;
+
 const IMAGE_SIDE = 128;
 const PROBE_SAMPLE_COUNT = 2 ** 13;
 
-/** The samples that should land in the view, and the most that are taken to reach them. */
-const HIT_COUNT = 2 ** 16;
-const MAX_SAMPLE_COUNT = 2 ** 18;
+/**
+ * A low peak needs more samples to stand out from the noise. This many measure the exposure well if
+ * `maxCount` and the visible fraction are both 1.
+ */
+const UNIT_PEAK_SAMPLE_COUNT = 2 ** 25;
+const SAMPLE_COUNT_RANGE = {min: 2 ** 16, max: 2 ** 18};
 
 /** Pixels with fewer samples are mostly noise, so those of each block are averaged. */
 const MIN_RELIABLE_COUNT = 4;
@@ -77,40 +80,18 @@ function groupPixels(sums) {
   return Array.from(groups.values());
 }
 
-/** The probe's stream is continued, so the image holds none of the walkers' transient points. */
 function sampleView(project) {
   const size = {width: IMAGE_SIDE, height: IMAGE_SIDE};
-  const {histogram, stream} = sampleHistogram(project, {
+  const probe = sampleImage(project, {
     ...size,
     sampleCount: PROBE_SAMPLE_COUNT,
   });
-  const sampleCount = Math.min(
-    MAX_SAMPLE_COUNT,
-    Math.ceil(HIT_COUNT / measureCoverage(histogram).visibleFraction),
+  const peak = probe.exposure.maxCount * probe.visibleFraction;
+  const sampleCount = clampToRange(
+    Math.ceil(UNIT_PEAK_SAMPLE_COUNT / peak),
+    SAMPLE_COUNT_RANGE,
   );
-  return {
-    ...sampleImage(project, {...size, stream, sampleCount}),
-    exposureView: stream.attractor.exposureView,
-  };
-}
-
-/**
- * The engine estimates `maxCount` from only a part of the hits. The largest count in an image of the
- * exposure view, less its standard deviation, is nearer to the value of a long render.
- */
-function predictMaxCount({sums, sampleCount, visibleFraction, exposure}) {
-  let largestCount = 0;
-  for (let offset = 3; offset < sums.length; offset += 4) {
-    largestCount = Math.max(largestCount, sums[offset]);
-  }
-  const meanCount =
-    Math.max(1, sampleCount * visibleFraction) / IMAGE_SIDE ** 2;
-  const relativePeak = (largestCount - Math.sqrt(largestCount)) / meanCount;
-  // The image's jitter can carry in a far denser spot from just outside the view.
-  return clampToRange(REFERENCE_DENSITY * relativePeak, {
-    min: exposure.maxCount / 2,
-    max: 2 * exposure.maxCount,
-  });
+  return sampleImage(project, {...size, sampleCount});
 }
 
 /**
@@ -119,14 +100,8 @@ function predictMaxCount({sums, sampleCount, visibleFraction, exposure}) {
  *   empty if no sample lands in the view.
  */
 export function measurePixelGroups(project) {
-  const {camera} = project;
-  const image = sampleView(project);
-  const {sums, sampleCount, exposure, exposureView} = image;
-  const maxCount = predictMaxCount(
-    JSON.stringify(exposureView) === JSON.stringify(camera)
-      ? image
-      : sampleView({...project, camera: exposureView}),
-  );
+  const camera = {...project.camera, zoom: project.camera.zoom / VIEW_SCALE};
+  const {sums, sampleCount, exposure} = sampleView({...project, camera});
   const pixelArea = (2 / (camera.zoom * IMAGE_SIDE)) ** 2;
   const groups = groupPixels(sums).map(
     ([red, green, blue, hitCount, pixelCount]) => ({
@@ -136,7 +111,7 @@ export function measurePixelGroups(project) {
       areaFraction: pixelCount / IMAGE_SIDE ** 2,
     }),
   );
-  return {groups, exposure: {...exposure, maxCount}};
+  return {groups, exposure};
 }
 
 /**

@@ -12,7 +12,7 @@ import {IMPORT_WARNINGS} from './warnings';
 const GRID_SIZE = {width: 32, height: 32};
 
 /** The weight of a color that no sampled point has, where a cell with one point has 1. */
-const MIN_COLOR_WEIGHT = 0.5;
+const MIN_COLOR_WEIGHT = 0.1;
 
 /**
  * A larger mean distance of the plotted colors, in RGB units, adds a warning. A pixel averages and
