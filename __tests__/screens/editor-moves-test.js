@@ -29,8 +29,8 @@ describe('the list', () => {
   it('names each Move after its bends', async () => {
     await renderMoveList(buildVersion1Preset('Orrery'));
 
-    expect(getButton('Move 1, Julian 2, 81%')).toBeOnTheScreen();
-    expect(getButton('Move 2, Julian 6, 14%')).toBeOnTheScreen();
+    expect(getButton('Move 1, Julian ×2, 81%')).toBeOnTheScreen();
+    expect(getButton('Move 2, Julian ×6, 14%')).toBeOnTheScreen();
   });
 
   it("renders a tile of each Move's part", async () => {

@@ -9,12 +9,12 @@ function formatBendName({type, params}) {
   const {label} = getBendDefinition(type);
   return params.power === undefined
     ? label
-    : `${label} ${roundToDecimals(params.power, 1)}`;
+    : `${label} ×${roundToDecimals(params.power, 1)}`;
 }
 
 /**
  * @param {import('../../../../project/types').Move} move
- * @returns {string} Its bends other than Linear, strongest first, such as "Julian 6 + Swirl".
+ * @returns {string} Its bends other than Linear, strongest first, such as "Julian ×6 + Swirl".
  */
 export function getMoveName({bends}) {
   const names = bends
