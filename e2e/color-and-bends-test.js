@@ -1,8 +1,8 @@
 import {BEND_GROUPS} from '../lib/engine/bends';
+import {BUILT_IN_PALETTES} from '../lib/project/built-in-palettes';
 import {buildProject} from '../test/builders/project';
 import {openProject} from './support/app';
 import {expect, test} from './support/fixtures';
-import {copyPreset} from './support/projects';
 import {
   getCenter,
   getControl,
@@ -12,7 +12,7 @@ import {
 } from './support/touch';
 
 test("the strip opens on the project's palette", async ({page}) => {
-  await openProject(page, copyPreset('Genie'));
+  await openProject(page, buildProject({palette: BUILT_IN_PALETTES[30]}));
 
   await tapControl(page, 'Color');
 

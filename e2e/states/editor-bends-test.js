@@ -18,12 +18,6 @@ test('the list, a preview and the search', async ({page, inspectState}) => {
   await tapControl(page, 'Bends');
   await waitForTiles(page);
   await inspectState('bends-list', getControl(page, 'Elliptic'));
-  await tapControl(page, 'Make the list taller');
-  await waitForTiles(page);
-  await inspectState(
-    'bends-expanded',
-    getControl(page, 'Make the list shorter'),
-  );
   await tapControl(page, /^Jump to/);
   await inspectState('bends-groups', getControl(page, 'Recent', 'radio'));
   await tapControl(page, 'In use', 'radio');

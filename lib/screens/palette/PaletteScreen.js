@@ -12,7 +12,12 @@ import {
   PreviewScreen,
   UndoRedoButtons,
 } from '../../components';
-import {useBackButton, useIsTablet, useUndoScope} from '../../hooks';
+import {
+  useBackButton,
+  useIsNarrowWindow,
+  useIsTablet,
+  useUndoScope,
+} from '../../hooks';
 import {getPaletteFields} from '../../project/palette-edits';
 import {selectProject, updateProject} from '../../store/editor';
 import {selectDisplayedPalette} from '../../store/project-palette';
@@ -33,18 +38,21 @@ export default function PaletteScreen() {
   const [isLibraryOpen, setIsLibraryOpen] = useState(false);
   const palette = useSelector(selectDisplayedPalette);
   const previewFraction = PREVIEW_FRACTIONS[useIsTablet() ? 'tablet' : 'phone'];
+  const isNarrowWindow = useIsNarrowWindow();
   const setPalette = (nextPalette) =>
     dispatch(updateProject(getPaletteFields(nextPalette)));
 
   useUndoScope();
   useBackButton(() => setIsLibraryOpen(false), isLibraryOpen);
 
+  // Beside Undo and Redo, the header has room for the label or the icon, but not both.
+  const toggleIcon = isLibraryOpen ? SlidersHorizontal : Library;
   const actions = (
     <>
       <UndoRedoButtons />
       <HeaderButton
         label={isLibraryOpen ? 'Edit' : 'Library'}
-        icon={isLibraryOpen ? SlidersHorizontal : Library}
+        icon={isNarrowWindow ? toggleIcon : undefined}
         onPress={() => setIsLibraryOpen(!isLibraryOpen)}
       />
     </>

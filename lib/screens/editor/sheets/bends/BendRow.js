@@ -57,9 +57,6 @@ function BendRow({
         onPress: onRemove,
       }
     : {...addProps, variant: 'primary', disabledReason, onPress: onAdd};
-  const previewText = replacedLabel
-    ? `Preview, in place of ${replacedLabel}`
-    : 'Preview, not added yet';
 
   return (
     <View style={[styles.row, isOpen && styles.openRow]}>
@@ -85,7 +82,7 @@ function BendRow({
                 variant="caption"
                 color={isPreviewing ? 'accent' : 'secondary'}
                 numberOfLines={2}>
-                {isPreviewing ? previewText : summary}
+                {isPreviewing ? 'Preview only' : summary}
               </Text>
             )}
           </View>

@@ -1,10 +1,13 @@
-import {useState} from 'react';
+import {useContext, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {Text, Touchable} from '../../../../components';
+import {useIsTablet} from '../../../../hooks';
 import {colors, radii, spacing} from '../../../../theme';
 import ProjectField from '../ProjectField';
+import {SheetScrollContext} from '../SheetScrollView';
 
 const TAB_PADDING = 3;
 
@@ -12,6 +15,7 @@ const styles = StyleSheet.create({
   // A tab's touch target is taller than its chip, so the row needs less of a gap.
   tabs: {marginTop: -spacing.xs, marginHorizontal: -spacing.screen},
   content: {paddingHorizontal: spacing.screen - TAB_PADDING},
+  wrappedContent: {width: '100%', flexWrap: 'wrap'},
   tab: {justifyContent: 'center', paddingHorizontal: TAB_PADDING},
   chip: {
     paddingHorizontal: 14,
@@ -26,15 +30,36 @@ const styles = StyleSheet.create({
 /** One `ProjectField`, for whichever of `fields` is chosen. Each of `fields` holds its props. */
 export default function FieldTabs({label, fields}) {
   const [selectedField, setSelectedField] = useState(fields[0]);
+  const scrollViewRef = useContext(SheetScrollContext);
+  const isMotionReduced = useReducedMotion();
+  const isTablet = useIsTablet();
+  const topRef = useRef(0);
+
+  function selectField(field) {
+    setSelectedField(field);
+    // In a short sheet, the slider can be out of view.
+    scrollViewRef.current.scrollTo({
+      y: topRef.current - spacing.sm,
+      animated: !isMotionReduced,
+    });
+  }
+
+  function handleLayout({nativeEvent}) {
+    topRef.current = nativeEvent.layout.y;
+  }
+
   return (
-    <View>
+    <View onLayout={handleLayout}>
       <ScrollView
         horizontal
         role="radiogroup"
         aria-label={label}
         showsHorizontalScrollIndicator={false}
         style={styles.tabs}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={[
+          styles.content,
+          isTablet && styles.wrappedContent,
+        ]}>
         {fields.map((field) => {
           const isSelected = field === selectedField;
           return (
@@ -43,7 +68,7 @@ export default function FieldTabs({label, fields}) {
               role="radio"
               label={field.label}
               aria-checked={isSelected}
-              onPress={() => setSelectedField(field)}
+              onPress={() => selectField(field)}
               style={styles.tab}>
               <View style={[styles.chip, isSelected && styles.selectedChip]}>
                 <Text
