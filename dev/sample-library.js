@@ -28,6 +28,16 @@ function createSampleProjects(projectCount) {
   }).reverse();
 }
 
+/** Resolves with the central square of the portrait image at `url`, as the bytes of a PNG. */
+async function loadSquarePng(url) {
+  const response = await fetch(url);
+  const image = await createImageBitmap(await response.blob());
+  const canvas = new OffscreenCanvas(image.width, image.width);
+  canvas.getContext('2d').drawImage(image, 0, (image.width - image.height) / 2);
+  const png = await canvas.convertToBlob();
+  return new Uint8Array(await png.arrayBuffer());
+}
+
 /**
  * Fills an empty library. The first copy of each preset gets its thumbnail; the Menu renders the
  * others.
@@ -42,10 +52,9 @@ export async function writeSampleLibrary(fileSystem, projectCount) {
   for (const project of createSampleProjects(projectCount)) {
     await projectStore.saveProject(project);
     if (PRESET_THUMBNAILS.has(project.id)) {
-      const response = await fetch(PRESET_THUMBNAILS.get(project.id));
       await projectStore.saveThumbnail(
         project,
-        new Uint8Array(await response.arrayBuffer()),
+        await loadSquarePng(PRESET_THUMBNAILS.get(project.id)),
       );
     }
   }

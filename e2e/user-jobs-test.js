@@ -1,6 +1,6 @@
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 
-import presets from '../lib/project/presets.json';
+import presets from '../test/fixtures/version-1-presets.json';
 import {expectSavedProject, openPreset} from './support/app';
 import {importFile, receiveSharedFile} from './support/files';
 import {expect, test} from './support/fixtures';

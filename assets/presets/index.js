@@ -1,35 +1,45 @@
 // Written by `npm run generate:thumbnails`.
-import bauble from './bauble.png';
-import cathedral from './cathedral.png';
-import cherryTree from './cherry-tree.png';
-import chrysanthemum from './chrysanthemum.png';
-import coronet from './coronet.png';
-import crossing from './crossing.png';
-import dragonfly from './dragonfly.png';
-import eclipse from './eclipse.png';
-import ellipticBloom from './elliptic-bloom.png';
-import ellipticFlower from './elliptic-flower.png';
-import fern from './fern.png';
-import genie from './genie.png';
-import hoarfrost from './hoarfrost.png';
-import locket from './locket.png';
-import maelstrom from './maelstrom.png';
-import marigold from './marigold.png';
-import medallions from './medallions.png';
-import mosaic from './mosaic.png';
-import moth from './moth.png';
-import orrery from './orrery.png';
-import paisley from './paisley.png';
-import pearlStrand from './pearl-strand.png';
-import rangoli from './rangoli.png';
-import roseWindow from './rose-window.png';
-import seaDragon from './sea-dragon.png';
-import seaStar from './sea-star.png';
-import silk from './silk.png';
-import snowflake from './snowflake.png';
-import spiral from './spiral.png';
-import sunburst from './sunburst.png';
-import valentine from './valentine.png';
+import acanthus from './acanthus.jpg';
+import basilica from './basilica.jpg';
+import cathedral from './cathedral.jpg';
+import champagne from './champagne.jpg';
+import delft from './delft.jpg';
+import dewdrops from './dewdrops.jpg';
+import ellipticBloom from './elliptic-bloom.jpg';
+import ellipticFlower from './elliptic-flower.jpg';
+import fireAndWater from './fire-and-water.jpg';
+import firebird from './firebird.jpg';
+import goldenNest from './golden-nest.jpg';
+import greatWave from './great-wave.jpg';
+import halo from './halo.jpg';
+import hoarfrost from './hoarfrost.jpg';
+import incense from './incense.jpg';
+import kelpForest from './kelp-forest.jpg';
+import kingfisher from './kingfisher.jpg';
+import maelstrom from './maelstrom.jpg';
+import marbledPaper from './marbled-paper.jpg';
+import medallions from './medallions.jpg';
+import moons from './moons.jpg';
+import nocturne from './nocturne.jpg';
+import northernLights from './northern-lights.jpg';
+import orrery from './orrery.jpg';
+import paisley from './paisley.jpg';
+import paperweight from './paperweight.jpg';
+import plumage from './plumage.jpg';
+import pressedLeaves from './pressed-leaves.jpg';
+import radiolarian from './radiolarian.jpg';
+import roseWindow from './rose-window.jpg';
+import spinnaker from './spinnaker.jpg';
+import spiral from './spiral.jpg';
+import sumi from './sumi.jpg';
+import supernova from './supernova.jpg';
+import thunderhead from './thunderhead.jpg';
+import undertow from './undertow.jpg';
+import veil from './veil.jpg';
+import wisteria from './wisteria.jpg';
+
+export {default as RANDOM_PROJECT_BANNER} from './random-project-banner.jpg';
+export {default as WELCOME_IMAGE} from './welcome.jpg';
 
 /** The image source of each preset, by id. */
 export const PRESET_THUMBNAILS = new Map([
@@ -37,37 +47,38 @@ export const PRESET_THUMBNAILS = new Map([
   ['elliptic-bloom', ellipticBloom],
   ['spiral', spiral],
   ['hoarfrost', hoarfrost],
-  ['marigold', marigold],
-  ['maelstrom', maelstrom],
-  ['snowflake', snowflake],
-  ['sea-dragon', seaDragon],
-  ['orrery', orrery],
   ['medallions', medallions],
-  ['crossing', crossing],
-  ['coronet', coronet],
   ['rose-window', roseWindow],
-  ['cherry-tree', cherryTree],
+  ['firebird', firebird],
+  ['kingfisher', kingfisher],
+  ['wisteria', wisteria],
+  ['acanthus', acanthus],
+  ['plumage', plumage],
   ['cathedral', cathedral],
-  ['moth', moth],
-  ['sunburst', sunburst],
+  ['incense', incense],
+  ['veil', veil],
+  ['northern-lights', northernLights],
+  ['spinnaker', spinnaker],
+  ['maelstrom', maelstrom],
+  ['nocturne', nocturne],
+  ['supernova', supernova],
+  ['undertow', undertow],
+  ['golden-nest', goldenNest],
+  ['thunderhead', thunderhead],
+  ['kelp-forest', kelpForest],
+  ['paperweight', paperweight],
+  ['moons', moons],
+  ['fire-and-water', fireAndWater],
+  ['dewdrops', dewdrops],
+  ['champagne', champagne],
+  ['orrery', orrery],
+  ['basilica', basilica],
+  ['halo', halo],
   ['paisley', paisley],
-  ['fern', fern],
-  ['sea-star', seaStar],
-  ['bauble', bauble],
-  ['silk', silk],
-  ['pearl-strand', pearlStrand],
-  ['mosaic', mosaic],
-  ['eclipse', eclipse],
-  ['chrysanthemum', chrysanthemum],
-  ['locket', locket],
-  ['dragonfly', dragonfly],
-  ['valentine', valentine],
-  ['rangoli', rangoli],
-  ['genie', genie],
+  ['radiolarian', radiolarian],
+  ['delft', delft],
+  ['sumi', sumi],
+  ['pressed-leaves', pressedLeaves],
+  ['great-wave', greatWave],
+  ['marbled-paper', marbledPaper],
 ]);
-
-/** A portrait image that fills the welcome screen. */
-export const WELCOME_IMAGE = medallions;
-
-/** A wide image for the entry to the random projects. */
-export const RANDOM_PROJECT_BANNER = cathedral;

@@ -12,7 +12,7 @@ const waitForCandidates = (page) =>
   ).toHaveCount(8);
 
 test('Explore', async ({page, inspectState}) => {
-  await openProject(page, copyPreset('Marigold'));
+  await openProject(page, copyPreset('Firebird'));
   await tapControl(page, 'Explore');
   await waitForCandidates(page);
   await inspectState('mutation-start', getControl(page, 'Variation 8'));

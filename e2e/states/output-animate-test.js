@@ -1,7 +1,7 @@
+import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {openProject} from '../support/app';
 import {rejectMethod, suspendMethod} from '../support/faults';
 import {pauseNoticeTimers} from '../support/notices';
-import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
 
@@ -16,7 +16,7 @@ const QUICK_CLIP = {
 async function openAnimateScreen(page, presetName, changes) {
   await openProject(
     page,
-    copyPreset(presetName, {clip: {...QUICK_CLIP, changes}}),
+    buildVersion1Preset(presetName, {clip: {...QUICK_CLIP, changes}}),
   );
   await tapControl(page, 'Render');
   await tapControl(page, 'Animate', 'radio');

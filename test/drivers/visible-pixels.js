@@ -1,11 +1,13 @@
+import tinycolor from 'tinycolor2';
+
 import {renderFrameSync} from '../../lib/engine/frame-render';
 
 const SIZE = 48;
-const MIN_VISIBLE_CHANNEL = 48;
+const MIN_CHANNEL_DIFFERENCE = 48;
 
 /**
- * @param {import('../../lib/project/types').Project} project Its background must be dark.
- * @returns {boolean[]} Whether each pixel of a small render is clearly visible.
+ * @param {import('../../lib/project/types').Project} project
+ * @returns {boolean[]} Whether each pixel of a small render differs clearly from the background.
  */
 export function renderVisibilityMask(project) {
   const {pixels} = renderFrameSync(project, {
@@ -13,19 +15,17 @@ export function renderVisibilityMask(project) {
     height: SIZE,
     sampleCount: 10 * SIZE * SIZE,
   }).frame;
-  return Array.from(
-    {length: SIZE * SIZE},
-    (_, index) =>
-      Math.max(
-        pixels[4 * index],
-        pixels[4 * index + 1],
-        pixels[4 * index + 2],
-      ) >= MIN_VISIBLE_CHANNEL,
+  const {r, g, b} = tinycolor(project.background).toRgb();
+  return Array.from({length: SIZE * SIZE}, (_, index) =>
+    [r, g, b].some(
+      (value, channel) =>
+        Math.abs(pixels[4 * index + channel] - value) >= MIN_CHANNEL_DIFFERENCE,
+    ),
   );
 }
 
 /**
- * @param {import('../../lib/project/types').Project} project Its background must be dark.
+ * @param {import('../../lib/project/types').Project} project
  * @returns {number} The share of the pixels of a small render that are clearly visible.
  */
 export function measureVisibleFraction(project) {

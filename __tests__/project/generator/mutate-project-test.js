@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 
 import {createBend} from '../../../lib/engine/bends';
+import {renderFrameSync} from '../../../lib/engine/frame-render';
 import {createRandomSource} from '../../../lib/math/random-source';
 import {mutateProject} from '../../../lib/project/generator';
+import {getDamping} from '../../../lib/project/generator/mutations/damping';
 import {mutateBends} from '../../../lib/project/generator/mutations/mutate-bends';
 import {mutateColor} from '../../../lib/project/generator/mutations/mutate-color';
 import {mutateShape} from '../../../lib/project/generator/mutations/mutate-shape';
+import {appendLinkedMove} from '../../../lib/project/move-edits';
 import {PRESETS} from '../../../lib/project/presets';
 import {projectSchema} from '../../../lib/project/schema';
 import generatorHandlers from '../../../lib/workers/handlers/generator-handlers';
@@ -16,7 +19,7 @@ import {
 } from '../../../test/drivers/visible-pixels';
 
 const ASPECTS = ['shape', 'bends', 'color'];
-const SEEDS = [1, 2, 3, 4, 5, 6];
+const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 const CLIP = {
   changes: [
@@ -69,6 +72,17 @@ describe.each(ASPECTS)('mutateProject with aspect %s', (aspect) => {
       moves: [{id: 'move-1'}, {id: 'move-2'}, {id: 'move-3'}],
       clip: CLIP,
     });
+  });
+
+  it('keeps the transition weights of a linked Move', () => {
+    const {moves} = buildProject();
+    const project = buildProject({
+      moves: appendLinkedMove(moves, moves[0], 'linked'),
+    });
+
+    expect(mutateProject(project, options).moves).toMatchObject(
+      project.moves.map(({transitionWeights}) => ({transitionWeights})),
+    );
   });
 
   it('does not modify its argument', () => {
@@ -130,7 +144,130 @@ describe.each(['shape', 'bends'])(
   },
 );
 
+describe.each(ASPECTS)('a mutation of %s of one Move', (aspect) => {
+  const buildSingleMoveProject = (moveFields) =>
+    buildProject({moves: [{...buildProject().moves[0], ...moveFields}]});
+
+  it.each([
+    ['contracts to a dot', {}],
+    ['is the identity', {a: 1, c: 0, e: 1, f: 0}],
+    ['diverges', {a: 3, e: 3}],
+  ])('is visible when the Move %s', (_, moveFields) => {
+    const mutations = mutateWithEachSeed(buildSingleMoveProject(moveFields), {
+      strength: 0.3,
+      aspect,
+    });
+
+    expect(Math.min(...mutations.map(measureVisibleFraction))).toBeGreaterThan(
+      0.08,
+    );
+  });
+
+  it('adds no Move when the Move fills the view', () => {
+    const project = buildSingleMoveProject({
+      bends: [{type: 'blur', amount: 1}],
+    });
+
+    const {moves} = mutateProject(project, {seed: 1, strength: 0, aspect});
+
+    expect(moves).toHaveLength(1);
+  });
+});
+
+describe('subtle color mutations', () => {
+  const renderPixels = (project) =>
+    renderFrameSync(project, {width: 24, height: 24, sampleCount: 8000}).frame
+      .pixels;
+
+  /** Returns the fraction of the pixels in which a channel differs by at least 32 of 255. */
+  function measureChangedFraction(first, second) {
+    const changes = Array.from({length: first.length / 4}, (_, index) =>
+      [0, 1, 2].some(
+        (channel) =>
+          Math.abs(first[4 * index + channel] - second[4 * index + channel]) >=
+          32,
+      ),
+    );
+    return changes.filter(Boolean).length / changes.length;
+  }
+
+  it.each(['Elliptic Flower', 'Kingfisher', 'Delft', 'Sumi'])(
+    'of %s differ from it and from each other',
+    (presetName) => {
+      const preset = PRESETS.find(({name}) => name === presetName);
+
+      const images = [
+        preset,
+        ...mutateWithEachSeed(preset, {strength: 0, aspect: 'color'}),
+      ].map(renderPixels);
+
+      const changedFractions = images.flatMap((image, index) =>
+        images
+          .slice(0, index)
+          .map((other) => measureChangedFraction(image, other)),
+      );
+      expect(Math.min(...changedFractions)).toBeGreaterThan(0.1);
+    },
+  );
+});
+
+describe('getDamping', () => {
+  it.each([
+    [{}, 2 / 3],
+    [{'move-1': 0}, 1],
+    [{'move-1': 8}, 0.2],
+  ])(
+    'for the first of three Moves with transitionWeights %j is %d',
+    (transitionWeights, expected) => {
+      const {moves} = buildProjectWithMoveFields({transitionWeights});
+
+      expect(getDamping(moves[0], moves)).toBeCloseTo(expected);
+    },
+  );
+});
+
+describe('mutateBends', () => {
+  function sampleBendLists(project) {
+    const randomSource = createRandomSource(1);
+    return Array.from({length: 200}, () =>
+      mutateBends(project, 1, randomSource),
+    ).flatMap(({moves}) => moves.map(({bends}) => bends));
+  }
+
+  it('adds plugin bends too', () => {
+    const types = sampleBendLists(buildProject())
+      .flat()
+      .map(({type}) => type);
+
+    expect(types).toEqual(
+      expect.arrayContaining(['auger', 'bwraps', 'lazysusan']),
+    );
+  });
+
+  it('never replaces a pre bend', () => {
+    const project = buildProjectWithMoveFields({
+      bends: [{type: 'gaussian_blur', amount: 0.01, phase: 'pre'}],
+    });
+
+    const firstTypes = sampleBendLists(project).map(([{type}]) => type);
+
+    expect(new Set(firstTypes)).toEqual(new Set(['gaussian_blur']));
+  });
+});
+
 describe('mutateProject', () => {
+  it.each([
+    ['shape', []],
+    ['bends', []],
+    ['color', ['0.46']],
+  ])('for aspect %s leaves the framings %j', (aspect, expectedKeys) => {
+    const project = buildProject({framings: {0.46: {cx: 1, cy: 1, zoom: 5}}});
+
+    const {framings} = mutateProject(project, {seed: 1, strength: 0, aspect});
+
+    expect(Object.keys(framings)).toEqual(expectedKeys);
+  });
+
   it('keeps a camera that crops the image', () => {
     const spiral = PRESETS.find(({id}) => id === 'spiral');
     const camera = {cx: 0, cy: 0, zoom: 3, rotation: 20};
@@ -153,7 +290,7 @@ describe('mutateProject', () => {
     expect(highTotal).toBeGreaterThan(1.2 * lowTotal);
   });
 
-  it('changes only the palette and the colors of the Moves for aspect color', () => {
+  it('changes only the colors and the brightness for aspect color', () => {
     const project = buildProject();
 
     const mutated = mutateProject(project, {
@@ -164,7 +301,9 @@ describe('mutateProject', () => {
 
     expect(mutated).toEqual({
       ...project,
-      palette: expect.not.objectContaining({stops: project.palette.stops}),
+      paletteHue: expect.any(Number),
+      paletteShift: expect.any(Number),
+      brightness: expect.any(Number),
       moves: project.moves.map((move) => ({
         ...move,
         colorIndex: expect.any(Number),
@@ -216,9 +355,9 @@ describe('a long sequence of mutations', () => {
   function applySequence(project, sequence, seed) {
     const randomSource = createRandomSource(seed);
     return sequence.reduce(
-      (current, mutateFields) => ({
+      (current, mutateFields, index) => ({
         ...current,
-        ...mutateFields(current, 1, randomSource),
+        ...mutateFields(current, 1, randomSource, index),
       }),
       project,
     );

@@ -1,15 +1,10 @@
 import {REFERENCE_DENSITY} from '../../engine/exposure';
 import {sampleImage} from '../../engine/frame-render';
 
-const GRID_SIZE = 48;
+const SQUARE_GRID_SIZE = {width: 48, height: 48};
 
 /** Independent samples, because `measureDetail` assumes Poisson noise. */
-const SAMPLING_OPTIONS = {
-  width: GRID_SIZE,
-  height: GRID_SIZE,
-  sampleCount: 15000,
-  isSingleCopy: true,
-};
+const SAMPLING_OPTIONS = {sampleCount: 15000, isSingleCopy: true};
 
 /** With these fields, the red channel of a sample is 255 times its palette position. */
 const POSITION_COLOR_FIELDS = {
@@ -31,7 +26,7 @@ const MIN_PAIR_HIT_COUNT = 4;
 const HIGHLIGHT_QUANTILE = 0.85;
 
 /**
- * Describes the central square of a project's view.
+ * Describes the view of a project.
  * @typedef {object} ImageMetrics
  * @property {number} visibleFraction Fraction of the samples that are inside it.
  * @property {number} coverage Fraction of its area that is nonzero.
@@ -42,7 +37,7 @@ const HIGHLIGHT_QUANTILE = 0.85;
  * @property {Uint32Array} hitCounts The hits in each cell of a coarse grid.
  */
 
-function measureDetail(hitCounts) {
+function measureDetail(hitCounts, columnCount) {
   let contrastSum = 0;
   let pairCount = 0;
   const addPair = (first, second) => {
@@ -53,9 +48,9 @@ function measureDetail(hitCounts) {
       pairCount++;
     }
   };
-  for (let index = GRID_SIZE; index < hitCounts.length; index++) {
-    addPair(hitCounts[index], hitCounts[index - GRID_SIZE]);
-    if (index % GRID_SIZE > 0) {
+  for (let index = columnCount; index < hitCounts.length; index++) {
+    addPair(hitCounts[index], hitCounts[index - columnCount]);
+    if (index % columnCount > 0) {
       addPair(hitCounts[index], hitCounts[index - 1]);
     }
   }
@@ -76,12 +71,13 @@ function computeStandardDeviation(values) {
 /**
  * Measures a short run of `project`.
  * @param {import('../types').Project} project
- * @returns {ImageMetrics | null} `null` if no sample is inside the central square.
+ * @param {import('../../engine/camera').Size} [gridSize] In cells; it sets the view's aspect ratio.
+ * @returns {ImageMetrics | null} `null` if no sample is inside the view.
  */
-export function measureImage(project) {
-  const {sums, sampleCount, visibleFraction, exposure} = sampleImage(
+export function measureImage(project, gridSize = SQUARE_GRID_SIZE) {
+  const {sums, visibleFraction, exposure} = sampleImage(
     {...project, ...POSITION_COLOR_FIELDS},
-    SAMPLING_OPTIONS,
+    {...gridSize, ...SAMPLING_OPTIONS},
   );
   if (visibleFraction === 0) {
     return null;
@@ -97,10 +93,10 @@ export function measureImage(project) {
   return {
     visibleFraction,
     coverage: nonzeroHitCounts.length / hitCounts.length,
-    detail: measureDetail(hitCounts),
+    detail: measureDetail(hitCounts, gridSize.width),
     colorSpread: computeStandardDeviation(palettePositions),
     highlightDensity:
-      (highlightHitCount * GRID_SIZE ** 2) / (visibleFraction * sampleCount),
+      (highlightHitCount * exposure.countScale) / REFERENCE_DENSITY,
     peakDensity: exposure.maxCount / REFERENCE_DENSITY,
     hitCounts,
   };

@@ -1,6 +1,7 @@
 import {createRandomSource} from '../../math/random-source';
 import {clampToRange, interpolateLinear} from '../../math/scalar';
 import {LIMITS} from '../limits';
+import {extendSingleMove, isDegenerateSingleMove} from './extend-single-move';
 import {computeBrightness, fitProjectCamera} from './fit-view';
 import {measureDistance, measureImage} from './measure-image';
 import {mutateBends} from './mutations/mutate-bends';
@@ -13,7 +14,8 @@ import {selectCandidate} from './select-candidate';
 /**
  * Returns the fields that change. `magnitude` is above 0 and at most 1.
  * @typedef {(project: Project, magnitude: number,
- *   randomSource: import('../../math/random-source').RandomSource) => Partial<Project>} Mutation
+ *   randomSource: import('../../math/random-source').RandomSource,
+ *   seed: number) => Partial<Project>} Mutation
  */
 
 const MUTATIONS_BY_ASPECT = new Map([
@@ -96,35 +98,17 @@ function createCandidate(draft, originalMetrics) {
   };
 }
 
-/**
- * Creates a random variation of `project` with the same id, name, Move ids and clip. A change of
- * shape or bends also corrects the brightness, and the camera if the image left the view. It
- * iterates, so the app calls it on a worker.
- * @param {Project} project Not modified.
- * @param {object} options
- * @param {number} options.seed An integer. Equal arguments give equal results.
- * @param {number} options.strength Ranges from 0 (subtle) to 1.
- * @param {'shape' | 'bends' | 'color'} options.aspect
- * @returns {Project}
- * @throws {RangeError} If `strength` or `aspect` is invalid.
- */
-export function mutateProject(project, {seed, strength, aspect}) {
+function sampleMutation(project, {seed, strength, aspect}) {
   const mutateFields = MUTATIONS_BY_ASPECT.get(aspect);
-  if (!mutateFields) {
-    throw new RangeError(`aspect must be shape, bends or color, got ${aspect}`);
-  }
-  if (!(strength >= 0 && strength <= 1)) {
-    throw new RangeError(`strength must be from 0 to 1, got ${strength}`);
-  }
   const randomSource = createRandomSource(seed);
   let magnitude = interpolateLinear(MIN_MAGNITUDE, 1, strength);
-  const drawDraft = () => ({
+  const sampleDraft = () => ({
     ...project,
-    ...mutateFields(project, magnitude, randomSource),
+    ...mutateFields(project, magnitude, randomSource, seed),
   });
   if (aspect === 'color') {
     // Colors do not affect the density, so there is nothing to measure.
-    return drawDraft();
+    return sampleDraft();
   }
   const originalMetrics = measureImage(project);
   const minMetrics = getMinMetrics(originalMetrics, strength);
@@ -132,10 +116,38 @@ export function mutateProject(project, {seed, strength, aspect}) {
     if (rejected?.metrics && rejected.metrics.distance < minMetrics.distance) {
       magnitude = Math.min(1, MAGNITUDE_GROWTH * magnitude);
     }
-    return createCandidate(drawDraft(), originalMetrics);
+    return createCandidate({...sampleDraft(), framings: {}}, originalMetrics);
   };
   return selectCandidate(sampleCandidate, {
     minMetrics,
     maxAttemptCount: MAX_ATTEMPT_COUNT,
   }).project;
+}
+
+/**
+ * Creates a random variation of `project` with the same id, name, Move ids, transition weights and
+ * clip. A change of shape or bends also resets `framings` and corrects the brightness, and the
+ * camera if the image left the view. A single Move that plots too little gets more Moves. It
+ * iterates, so the app calls it on a worker.
+ * @param {Project} project Not modified.
+ * @param {object} options
+ * @param {number} options.seed An integer. Equal arguments give equal results, and eight consecutive
+ *   seeds give distinct colors.
+ * @param {number} options.strength Ranges from 0 (subtle) to 1.
+ * @param {'shape' | 'bends' | 'color'} options.aspect
+ * @returns {Project}
+ * @throws {RangeError} If `strength` or `aspect` is invalid.
+ */
+export function mutateProject(project, options) {
+  const {strength, aspect} = options;
+  if (!MUTATIONS_BY_ASPECT.has(aspect)) {
+    throw new RangeError(`aspect must be shape, bends or color, got ${aspect}`);
+  }
+  if (!(strength >= 0 && strength <= 1)) {
+    throw new RangeError(`strength must be from 0 to 1, got ${strength}`);
+  }
+  const mutated = sampleMutation(project, options);
+  return isDegenerateSingleMove(mutated)
+    ? sampleMutation(extendSingleMove(project), options)
+    : mutated;
 }

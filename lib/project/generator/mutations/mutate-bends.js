@@ -7,10 +7,13 @@ import {getDamping} from './damping';
 
 /** Bends that distort an image smoothly. The others mostly blur or shatter it when mixed in. */
 const SMOOTH_BEND_TYPES = [
+  'auger',
   'bipolar',
   'bubble',
+  'bwraps',
   'cosine',
   'curl',
+  'curve',
   'cylinder',
   'diamond',
   'disc',
@@ -19,17 +22,26 @@ const SMOOTH_BEND_TYPES = [
   'ex',
   'exponential',
   'eyefish',
+  'flux',
   'handkerchief',
   'heart',
+  'hemisphere',
   'horseshoe',
+  'lazysusan',
+  'loonie',
   'mobius',
   'pdj',
   'polar',
+  'popcorn2',
   'scry',
+  'sin',
   'sinusoidal',
   'spherical',
   'swirl',
+  'tanh',
+  'unpolar',
   'waves2',
+  'whorl',
 ];
 
 /** The largest changes at magnitude 1. */
@@ -84,14 +96,18 @@ function mixInBend(bends, type, fraction) {
   ];
 }
 
+/** A Move without a summed bend is linear, which a new summed bend must not undo. */
+function addImplicitLinearBend(bends) {
+  return bends.some(isSummedBend) || bends.length === LIMITS.bendCount.max
+    ? bends
+    : [...bends, createBend('linear')];
+}
+
 function mutateMoveBends(move, clip, magnitude, randomSource) {
   const {sampleBoolean, pickRandomItem, sampleNumber} = randomSource;
-  const bends =
-    move.bends.length === 0
-      ? [createBend('linear')]
-      : move.bends.map((bend) =>
-          mutateParameters(bend, magnitude, randomSource),
-        );
+  const bends = addImplicitLinearBend(move.bends).map((bend) =>
+    mutateParameters(bend, magnitude, randomSource),
+  );
   const newType = pickRandomItem(
     SMOOTH_BEND_TYPES.filter(
       (type) => !bends.some((bend) => bend.type === type),
@@ -111,7 +127,7 @@ function mutateMoveBends(move, clip, magnitude, randomSource) {
     )
     .map((change) => findAnimatedBend({bends}, change));
   const [replacedBend] = bends
-    .filter((bend) => !animatedBends.includes(bend))
+    .filter((bend) => isSummedBend(bend) && !animatedBends.includes(bend))
     .sort((first, second) => Math.abs(first.amount) - Math.abs(second.amount));
   return bends.map((bend) =>
     bend === replacedBend
@@ -121,8 +137,8 @@ function mutateMoveBends(move, clip, magnitude, randomSource) {
 }
 
 /**
- * In at least one Move, changes the parameters of the bends and adds or replaces one bend. A bend
- * that the clip animates is never replaced.
+ * In at least one Move, changes the parameters of the bends and adds or replaces one summed bend. A
+ * bend that the clip animates is never replaced.
  * @type {import('../mutate-project').Mutation}
  */
 export function mutateBends({moves, clip}, magnitude, randomSource) {

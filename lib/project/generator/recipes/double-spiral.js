@@ -1,44 +1,44 @@
 import {createSimilarity} from '../../../math/affine';
-import {TAU} from '../../../math/scalar';
-import {buildBend, buildLens, buildMove} from './builders';
+import {
+  buildBend,
+  buildMove,
+  PHYLLOTAXIS_ANGLES,
+  TWO_POLE_LENS,
+} from './builders';
+
+/** The distance of the largest sphere from the origin. The Lens maps it next to the second pole. */
+const MOTIF_DISTANCE = 14;
 
 /**
- * An unbounded spiral whose two poles a Möbius Lens brings into view.
+ * A spiral of spheres whose two poles the Lens brings into view.
  * @type {import('.').Recipe}
  */
 export default {
-  nouns: ['Scroll', 'Paisley', 'Arabesque', 'Volute', 'Serpent', 'Current'],
-  sampleFields({
-    sampleAngle,
-    sampleInteger,
-    pickRandomItem,
-    sampleNumber,
-    sampleSign,
-  }) {
-    const armCount = sampleInteger(2, 5);
+  nouns: ['Bubbles', 'Pearls', 'Dewdrops', 'Foam', 'Froth', 'Current'],
+  minMetrics: {colorSpread: 0.12},
+  sampleFields({sampleAngle, pickRandomItem, sampleNumber, sampleSign}) {
+    const contraction = sampleNumber(0.03, 0.07);
     const rotation = buildMove({
-      scale: sampleNumber(0.88, 0.94),
-      angle:
-        TAU / armCount + (sampleSign() * sampleNumber(0.4, 0.7)) / armCount,
+      scale: 1 - contraction,
+      angle: pickRandomItem(PHYLLOTAXIS_ANGLES),
       weight: 10,
-      colorSpeed: 0.04,
+      colorSpeed: 0.3 * contraction,
     });
-    const motif = buildMove({
-      scale: sampleNumber(0.5, 2),
+    const radius = sampleNumber(1.25, 1.4) * Math.sqrt(contraction);
+    const sphere = buildMove({
+      scale: sampleNumber(0.7, 1.6),
       angle: sampleAngle(),
-      weight: 0.4,
+      x: sampleNumber(0, 0.8),
+      weight: 2.5 * contraction,
       colorIndex: 1,
-      colorSpeed: 0.9,
-      bends: [buildBend(pickRandomItem(['bubble', 'hemisphere']))],
-      post: createSimilarity({scale: sampleNumber(1.8, 2.6), x: 7}),
+      colorSpeed: 0.7,
+      bends: [buildBend(pickRandomItem(['bubble', 'hemisphere']), radius)],
+      post: createSimilarity({scale: MOTIF_DISTANCE, x: MOTIF_DISTANCE}),
     });
     return {
-      moves: [rotation, motif],
-      lens: buildLens({
-        bend: buildBend('mobius', 1, {re_b: -1, re_c: 1, im_c: 0}),
-        post: createSimilarity({angle: sampleAngle()}),
-      }),
-      camera: {zoom: 0.45},
+      moves: [rotation, sphere],
+      lens: TWO_POLE_LENS,
+      camera: {zoom: 1.05, rotation: sampleSign() * sampleNumber(65, 115)},
     };
   },
 };

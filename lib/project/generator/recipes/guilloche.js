@@ -7,31 +7,31 @@ import {buildBend, buildCircleBends, buildMove} from './builders';
  * @type {import('.').Recipe}
  */
 export default {
-  nouns: ['Silk', 'Veil', 'Ribbon', 'Gossamer', 'Ripple', 'Thread'],
-  sampleFields({sampleInteger, sampleNumber, sampleSign}) {
-    const armCount = sampleInteger(1, 6);
+  nouns: ['Filigree', 'Weave', 'Ribbon', 'Gossamer', 'Ripple', 'Thread'],
+  sampleFields({pickRandomItem, sampleNumber, sampleSign}) {
+    const armCount = pickRandomItem([3, 5, 6]);
     const flow = buildMove({
-      scale: sampleNumber(0.97, 0.99),
+      scale: sampleNumber(0.988, 0.994),
       angle:
-        TAU / armCount + (sampleSign() * sampleNumber(0.06, 0.2)) / armCount,
+        TAU / armCount + (sampleSign() * sampleNumber(0.03, 0.08)) / armCount,
       weight: 10,
-      colorSpeed: 0.03,
+      colorSpeed: 0.012,
       bends: [
         buildBend('waves2', 1, {
-          scalex: sampleNumber(-0.03, 0.03),
-          scaley: sampleNumber(-0.03, 0.03),
-          freqx: sampleNumber(2, 7),
-          freqy: sampleNumber(2, 7),
+          scalex: sampleNumber(-0.04, 0.04),
+          scaley: sampleNumber(-0.04, 0.04),
+          freqx: sampleNumber(4, 9),
+          freqy: sampleNumber(4, 9),
         }),
       ],
     });
     const circle = buildMove({
-      weight: 0.3,
+      weight: 0.12,
       colorIndex: 1,
       colorSpeed: 1,
       bends: buildCircleBends(sampleNumber(0.25, 0.6)),
       post: createSimilarity({x: sampleNumber(0.5, 0.9)}),
     });
-    return {moves: [flow, circle]};
+    return {moves: [circle, flow], camera: {zoom: 2}};
   },
 };

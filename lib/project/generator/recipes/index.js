@@ -1,51 +1,51 @@
 import disc from './disc';
 import doubleSpiral from './double-spiral';
 import ellipticSplits from './elliptic-splits';
-import flower from './flower';
-import frond from './frond';
-import gasket from './gasket';
-import globe from './globe';
+import filaments from './filaments';
+import gnarl from './gnarl';
 import guilloche from './guilloche';
 import hyperbolicTiling from './hyperbolic-tiling';
-import juliaSet from './julia-set';
 import julian from './julian';
-import kaleidoscope from './kaleidoscope';
-import pearls from './pearls';
-import polygon from './polygon';
+import marbling from './marbling';
+import paisley from './paisley';
+import rose from './rose';
 import smoke from './smoke';
+import spheres from './spheres';
 import spiral from './spiral';
-import tree from './tree';
+import squareTiling from './square-tiling';
 import vortex from './vortex';
-import wings from './wings';
 
 /**
  * A family of projects: a fixed arrangement of Moves with random parameters.
  * @typedef {object} Recipe
  * @property {string[]} nouns Words for the generated name that suit the family's images.
+ * @property {Record<string, number>} [minMetrics] Overrides the generator's lower bounds of the
+ *   `ImageMetrics`.
+ * @property {boolean} [isSubtractiveAllowed] Whether its images also suit a light background.
  * @property {(randomSource: import('../../../math/random-source').RandomSource) =>
- *   Partial<import('../../types').Project>} sampleFields Returns `moves`, and optionally `lens` and
- *   the symmetry. An unbounded image also has a `camera`, because it cannot be fitted.
+ *   Partial<import('../../types').Project>} sampleFields Returns `moves`, a `camera` in which the
+ *   image fills a portrait screen, and optionally `lens` and the symmetry.
  */
 
-/** @type {Recipe[]} */
+/**
+ * Consecutive seeds use consecutive recipes, so similar ones are apart.
+ * @type {Recipe[]}
+ */
 export const RECIPES = [
-  disc,
-  doubleSpiral,
-  ellipticSplits,
-  flower,
-  frond,
-  gasket,
-  globe,
-  guilloche,
-  hyperbolicTiling,
-  juliaSet,
   julian,
-  kaleidoscope,
-  pearls,
-  polygon,
   smoke,
-  spiral,
-  tree,
   vortex,
-  wings,
+  ellipticSplits,
+  gnarl,
+  hyperbolicTiling,
+  paisley,
+  disc,
+  spheres,
+  marbling,
+  squareTiling,
+  spiral,
+  filaments,
+  doubleSpiral,
+  rose,
+  guilloche,
 ];

@@ -1,42 +1,41 @@
-import {buildBend, buildLens, buildMove} from './builders';
-
-const BEND_TYPES = [
-  'spherical',
-  'swirl',
-  'handkerchief',
-  'heart',
-  'ex',
-  'spiral',
-  'polar',
-  'horseshoe',
-  'diamond',
-  'disc',
-];
+import {buildLens, buildLineMove, buildMove, buildWaveBend} from './builders';
 
 /**
- * Three overlapping Moves with strong bends, mirrored by a juliascope Lens.
+ * A line that a slow flow of vortices sweeps into a sheet, which the Lens folds.
  * @type {import('.').Recipe}
  */
 export default {
-  nouns: ['Spirit', 'Genie', 'Oracle', 'Phantom', 'Idol', 'Incense'],
-  sampleFields({sampleAngle, pickRandomItem, sampleNumber}) {
-    const moves = [sampleNumber(2, 5), 1, 1].map((weight, index) =>
-      buildMove({
-        scale: sampleNumber(0.5, 1),
-        angle: sampleAngle(),
-        x: sampleNumber(-0.8, 0.8),
-        y: sampleNumber(-0.8, 0.8),
-        weight,
-        colorIndex: index / 2,
-        colorSpeed: 0.6,
-        bends: [buildBend(pickRandomItem(BEND_TYPES), sampleNumber(0.7, 1))],
-      }),
-    );
-    const power = pickRandomItem([2, 2, 6]);
-    const bend = buildBend('juliascope', 1, {
-      power,
-      dist: power * sampleNumber(0.5, 0.66),
+  nouns: ['Smoke', 'Veil', 'Silk', 'Phantom', 'Wisp', 'Incense'],
+  minMetrics: {coverage: 0.48},
+  isSubtractiveAllowed: true,
+  sampleFields({sampleInteger, sampleNumber}) {
+    const line = buildLineMove({
+      x: sampleNumber(-0.4, 0.4),
+      angle: sampleNumber(-0.4, 0.4),
+      width: sampleNumber(0.005, 0.03),
+      weight: 0.22,
     });
-    return {moves, lens: buildLens({bend})};
+    const slope = sampleNumber(0.08, 0.14);
+    const flow = buildMove({
+      scale: sampleNumber(0.995, 1.002),
+      angle: sampleNumber(-0.015, 0.015),
+      x: sampleNumber(-0.01, 0.01),
+      y: sampleNumber(-0.015, 0.015),
+      weight: 10,
+      colorSpeed: 0.02,
+      bends: [buildWaveBend(sampleNumber(2.5, 4), slope, -slope)],
+    });
+    const fold = buildWaveBend(
+      sampleNumber(2.2, 3.2),
+      sampleNumber(0.8, 1.3),
+      sampleNumber(0.8, 1.4),
+    );
+    const phase = sampleNumber(-0.7, 0.7);
+    return {
+      moves: [line, flow],
+      lens: buildLens({y: phase, bend: fold}),
+      symmetry: sampleInteger(1, 2),
+      camera: {cy: phase, zoom: 1},
+    };
   },
 };

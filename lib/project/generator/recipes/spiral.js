@@ -7,11 +7,8 @@ const MOTIF_BEND_TYPES = [
   'swirl',
   'curl',
   'escher',
-  'julia',
   'eyefish',
   'heart',
-  'disc',
-  'polar2',
 ];
 
 /**
@@ -19,31 +16,27 @@ const MOTIF_BEND_TYPES = [
  * @type {import('.').Recipe}
  */
 export default {
-  nouns: ['Spiral', 'Nautilus', 'Galaxy', 'Whirl', 'Pinwheel', 'Ammonite'],
-  sampleFields({
-    sampleAngle,
-    sampleInteger,
-    pickRandomItem,
-    sampleNumber,
-    sampleSign,
-  }) {
-    const armCount = sampleInteger(2, 9);
+  nouns: ['Spiral', 'Nautilus', 'Galaxy', 'Whirl', 'Fiddlehead', 'Ammonite'],
+  minMetrics: {detail: 0.13, colorSpread: 0.12},
+  isSubtractiveAllowed: true,
+  sampleFields({sampleAngle, pickRandomItem, sampleNumber, sampleSign}) {
+    const armCount = pickRandomItem([3, 5, 6, 7]);
     const rotation = buildMove({
-      scale: sampleNumber(0.93, 0.98),
+      scale: sampleNumber(0.95, 0.975),
       angle:
-        TAU / armCount + (sampleSign() * sampleNumber(0.1, 0.5)) / armCount,
-      weight: sampleNumber(7, 10),
-      colorSpeed: 0.06,
+        TAU / armCount + (sampleSign() * sampleNumber(0.25, 0.6)) / armCount,
+      weight: 10,
+      colorSpeed: 0.05,
     });
     const motif = buildMove({
-      scale: sampleNumber(0.18, 0.34),
+      scale: sampleNumber(0.24, 0.33),
       angle: sampleAngle(),
-      x: sampleNumber(0.8, 1.2),
-      weight: sampleNumber(0.6, 1),
+      x: 1,
+      weight: sampleNumber(0.6, 0.9),
       colorIndex: 1,
-      colorSpeed: 0.9,
+      colorSpeed: 0.6,
       bends: [buildBend(pickRandomItem(MOTIF_BEND_TYPES))],
     });
-    return {moves: [rotation, motif]};
+    return {moves: [rotation, motif], camera: {zoom: 2}};
   },
 };
