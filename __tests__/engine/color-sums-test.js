@@ -3,6 +3,7 @@ import {
   createColorSums,
   readColorSums,
 } from '../../lib/engine/color-sums';
+import {getCounts} from '../../test/builders/grid';
 
 const SIZE = {width: 1, height: 2};
 const COLOR_TABLE = [
@@ -59,4 +60,13 @@ it('clears the memory that it reuses', () => {
 
   expect(sums.totals).toBe(previous.totals);
   expect(readColorSums(sums).values).toEqual(new Float32Array(8));
+});
+
+it('sums blocks of cells, and overlaps the last block of an odd side', () => {
+  const sums = createColorSums({width: 3, height: 2}, COLOR_TABLE);
+  [1, 2, 4, 8, 16, 320].forEach((hitCount, cellIndex) =>
+    addHits(sums, {cellIndex, hitCount}),
+  );
+
+  expect(getCounts(readColorSums(sums, 0, 2, 2))).toEqual([27, 342]);
 });

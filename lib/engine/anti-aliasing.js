@@ -1,29 +1,31 @@
-/** The fraction of the way from a pixel's own alpha to the alpha of its coverage. */
-const STRENGTH = 0.55;
+/** The fraction of the way from a pixel's alpha to the mean alpha of its four neighbors. */
+const BLUR_WEIGHT = 0.16;
 
-/** Below this ratio of a neighborhood's counts, the tone curve is nearly linear across it. */
-const MIN_EDGE_RATIO = 1.5;
+/** The fraction of the way from a pixel's alpha to the alpha of its coverage. */
+const COVERAGE_WEIGHT = 0.45;
 
 /**
  * The logarithmic tone curve makes a pixel that a dense line barely touches almost as bright as the
- * line, which shows as stair steps. This treats each pixel as partly covered by its densest
- * neighbor and otherwise by its sparsest, and mixes their alphas in the same proportion.
+ * line, which shows as stair steps. Besides a slight blur, this treats each pixel as partly covered
+ * by its densest neighbor and otherwise by its sparsest, and mixes their alphas in that proportion.
  * @param {import('./grid').Grid} density
  * @param {Float32Array} alphas The tone curve's result for each cell of `density`.
  * @returns {Float32Array}
  */
 export function antiAliasAlphas({width, height, values}, alphas) {
   const output = alphas.slice();
-  const strength = STRENGTH;
-  const minEdgeRatio = MIN_EDGE_RATIO;
   for (let row = 1; row < height - 1; row++) {
     const rowEnd = (row + 1) * width - 1;
     for (let index = row * width + 1; index < rowEnd; index++) {
       const alpha = alphas[index];
       if (alpha > 0) {
-        const columnStep = alphas[index + 1] > alphas[index - 1] ? 1 : -1;
-        const rowStep =
-          alphas[index + width] > alphas[index - width] ? width : -width;
+        const left = alphas[index - 1];
+        const right = alphas[index + 1];
+        const above = alphas[index - width];
+        const below = alphas[index + width];
+        // Each step leads to the denser neighbor on its axis.
+        const columnStep = right > left ? 1 : -1;
+        const rowStep = below > above ? width : -width;
         const maxIndex =
           index +
           (alphas[index + columnStep] > alphas[index + rowStep]
@@ -34,20 +36,18 @@ export function antiAliasAlphas({width, height, values}, alphas) {
           (alphas[index - columnStep] < alphas[index - rowStep]
             ? columnStep
             : rowStep);
-        const count = values[4 * index + 3];
-        const maxCount = values[4 * maxIndex + 3];
         const minCount = values[4 * minIndex + 3];
-        if (
-          maxCount > minEdgeRatio * minCount &&
-          count < maxCount &&
-          count > minCount
-        ) {
-          const coverage = (count - minCount) / (maxCount - minCount);
+        const coverage =
+          (values[4 * index + 3] - minCount) /
+          (values[4 * maxIndex + 3] - minCount);
+        let change = BLUR_WEIGHT * ((left + right + above + below) / 4 - alpha);
+        if (coverage > 0 && coverage < 1) {
           const minAlpha = alphas[minIndex];
-          const coverageAlpha =
-            minAlpha + coverage * (alphas[maxIndex] - minAlpha);
-          output[index] = alpha + strength * (coverageAlpha - alpha);
+          change +=
+            COVERAGE_WEIGHT *
+            (minAlpha + coverage * (alphas[maxIndex] - minAlpha) - alpha);
         }
+        output[index] = alpha + change;
       }
     }
   }

@@ -29,6 +29,17 @@ const MAX_COLORED_FLUSH_COUNT = 2 ** 17;
  * @property {number} sampleCount All samples, inside the grid or not.
  */
 
+/** Unlike `fill`, this leaves alone the pages that were never written, which take no memory. */
+function clearTotals(totals) {
+  const {length} = totals;
+  for (let offset = 0; offset < length; offset += 4) {
+    if (totals[offset + 3] > 0) {
+      totals.fill(0, offset, offset + 4);
+    }
+  }
+  return totals;
+}
+
 /**
  * @param {{width: number, height: number}} size
  * @param {{r: number, g: number, b: number}[]} colorTable
@@ -42,7 +53,9 @@ export function createColorSums({width, height}, colorTable, previous) {
     width,
     height,
     buffers: isReused ? previous.buffers.fill(0) : new Float64Array(cellCount),
-    totals: isReused ? previous.totals.fill(0) : new Uint32Array(4 * cellCount),
+    totals: isReused
+      ? clearTotals(previous.totals)
+      : new Uint32Array(4 * cellCount),
     increments: new Float64Array(
       colorTable.map(
         ({r, g, b}) => COUNT_UNIT + r * RED_UNIT + g * GREEN_UNIT + b,
@@ -89,35 +102,64 @@ export function addPlot(sums, {records, sampleCount}) {
  * @param {ColorSums} sums
  * @param {number} [startRow]
  * @param {number} [endRow] Exclusive. It can exceed the height.
+ * @param {number} [blockSide] Each cell of the result sums a square of this many cells a side. The
+ *   last square of a row or a column overlaps the one before it, so that it is complete.
  * @returns {import('./grid').Grid} The summed color, from 0 to 255 for each hit, and the count.
  */
 export function readColorSums(
   {width, height, buffers, totals},
   startRow = 0,
   endRow = height,
+  blockSide = 1,
 ) {
-  const grid = createGrid({width, height: Math.min(endRow, height) - startRow});
+  const grid = createGrid({
+    width: Math.ceil(width / blockSide),
+    height: Math.ceil((Math.min(endRow, height) - startRow) / blockSide),
+  });
   const {values} = grid;
-  const {length} = values;
+  const blockWidth = Math.min(blockSide, width);
+  const blockHeight = Math.min(blockSide, height);
+  const lastColumn = width - blockWidth;
+  const cellOffsets = new Int32Array(blockWidth * blockHeight).map(
+    (_, index) => width * Math.floor(index / blockWidth) + (index % blockWidth),
+  );
+  const cellCount = cellOffsets.length;
   for (
-    let offset = 0, cellIndex = width * startRow;
-    offset < length;
-    offset += 4, cellIndex++
+    let row = startRow, offset = 0;
+    offset < values.length;
+    row += blockSide
   ) {
-    const buffer = buffers[cellIndex];
-    if (buffer > 0) {
-      values[offset] = (buffer / RED_UNIT) & CHANNEL_MASK;
-      values[offset + 1] = (buffer / GREEN_UNIT) & CHANNEL_MASK;
-      values[offset + 2] = buffer & CHANNEL_MASK;
-      values[offset + 3] = (buffer / COUNT_UNIT) | 0;
-    }
-    const flushCount = totals[4 * cellIndex + 3];
-    if (flushCount > 0) {
-      const colorScale = Math.max(1, flushCount / MAX_COLORED_FLUSH_COUNT);
-      values[offset] += colorScale * totals[4 * cellIndex];
-      values[offset + 1] += colorScale * totals[4 * cellIndex + 1];
-      values[offset + 2] += colorScale * totals[4 * cellIndex + 2];
-      values[offset + 3] += BUFFER_CAPACITY * flushCount;
+    const rowStart = width * Math.min(row, height - blockHeight);
+    for (let column = 0; column < width; column += blockSide, offset += 4) {
+      const blockStart = rowStart + (column < lastColumn ? column : lastColumn);
+      let red = 0;
+      let green = 0;
+      let blue = 0;
+      let count = 0;
+      for (let index = 0; index < cellCount; index++) {
+        const cellIndex = blockStart + cellOffsets[index];
+        const buffer = buffers[cellIndex];
+        if (buffer > 0) {
+          red += (buffer / RED_UNIT) & CHANNEL_MASK;
+          green += (buffer / GREEN_UNIT) & CHANNEL_MASK;
+          blue += buffer & CHANNEL_MASK;
+          count += (buffer / COUNT_UNIT) | 0;
+        }
+        const flushCount = totals[4 * cellIndex + 3];
+        if (flushCount > 0) {
+          const colorScale = Math.max(1, flushCount / MAX_COLORED_FLUSH_COUNT);
+          red += colorScale * totals[4 * cellIndex];
+          green += colorScale * totals[4 * cellIndex + 1];
+          blue += colorScale * totals[4 * cellIndex + 2];
+          count += BUFFER_CAPACITY * flushCount;
+        }
+      }
+      if (count > 0) {
+        values[offset] = red;
+        values[offset + 1] = green;
+        values[offset + 2] = blue;
+        values[offset + 3] = count;
+      }
     }
   }
   return grid;

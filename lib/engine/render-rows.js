@@ -5,7 +5,7 @@ import {measureCoverage} from './coverage';
 import {estimateDensity} from './density/estimate-density';
 import {measureExposure} from './exposure';
 import {finishPixels} from './finishing';
-import {createGrid, downsampleGrid, getRows} from './grid';
+import {downsampleGrid, getRows} from './grid';
 import {toneMapGrid} from './tone-mapping';
 
 /**
@@ -17,9 +17,6 @@ const COARSEST_LEVEL = 6;
 
 /** The rows on each side of a pixel that the finer levels and the anti-aliasing read. */
 const ROW_MARGIN = 12;
-
-/** The rows of the histogram that are downsampled at once, which bounds the temporary memory. */
-const DOWNSAMPLED_ROW_COUNT = 64;
 
 /**
  * The density estimation leaves no seam if each band of an image starts at a multiple of
@@ -54,27 +51,6 @@ function copyRows(grid, startRow, endRow) {
   return {...rows, values: rows.values.slice()};
 }
 
-const downsampleToLevel = (grid, level) =>
-  level === 0 ? grid : downsampleToLevel(downsampleGrid(grid), level - 1);
-
-function downsampleToSharedLevel(sums) {
-  const cellSize = 2 ** FIRST_SHARED_LEVEL;
-  const output = createGrid({
-    width: Math.ceil(sums.width / cellSize),
-    height: Math.ceil(sums.height / cellSize),
-  });
-  for (let row = 0; row < sums.height; row += DOWNSAMPLED_ROW_COUNT) {
-    // The extra cell gives the last block of an odd height the rows that it overlaps.
-    const startRow = Math.max(0, row - cellSize);
-    const rows = readColorSums(sums, startRow, row + DOWNSAMPLED_ROW_COUNT);
-    output.values.set(
-      downsampleToLevel(rows, FIRST_SHARED_LEVEL).values,
-      (4 * output.width * startRow) / cellSize,
-    );
-  }
-  return output;
-}
-
 /** Returns the densities of the levels from `level` up. `sums` are at `level`. */
 function estimateLevels(sums, level) {
   if (level === COARSEST_LEVEL) {
@@ -89,11 +65,12 @@ function estimateLevels(sums, level) {
  * @returns {HistogramSummary}
  */
 export function summarizeHistogram(histogram) {
+  const {imageSums} = histogram;
   return {
-    sampleCount: histogram.imageSums.sampleCount,
+    sampleCount: imageSums.sampleCount,
     exposure: measureExposure(histogram),
     densities: estimateLevels(
-      downsampleToSharedLevel(histogram.imageSums),
+      readColorSums(imageSums, 0, imageSums.height, 2 ** FIRST_SHARED_LEVEL),
       FIRST_SHARED_LEVEL,
     ),
     status: measureCoverage(histogram),
@@ -114,7 +91,7 @@ export function createRowExtractor(
   toneSettings,
   maxCount = summary.exposure.maxCount,
 ) {
-  const {band} = histogram;
+  const {band, imageSums} = histogram;
   const tone = {...toneSettings, ...summary.exposure, maxCount};
   const bloom =
     tone.bloom > 0 ? computeBloom(histogram, tone, summary.sampleCount) : null;
@@ -133,13 +110,11 @@ export function createRowExtractor(
     return {
       sums:
         level < coarseLevel
-          ? downsampleToLevel(
-              readColorSums(
-                histogram.imageSums,
-                cellSize * startCell,
-                cellSize * endCell,
-              ),
-              level,
+          ? readColorSums(
+              imageSums,
+              cellSize * startCell,
+              cellSize * endCell,
+              reduction,
             )
           : null,
       coarseDensity: copyRows(
