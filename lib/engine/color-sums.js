@@ -23,22 +23,14 @@ const MAX_COLORED_FLUSH_COUNT = 2 ** 17;
  * @property {number} width
  * @property {number} height
  * @property {Float64Array} buffers One for each cell.
- * @property {Uint32Array} totals The flushed red, green and blue of each cell, and its flush count.
+ * @property {Uint32Array} totalOffsets Each cell's offset in `totals`, or 0 before its first flush.
+ * @property {Uint32Array} totals The flushed red, green and blue, and the flush count, of the cells
+ *   in the order of their first flush. The part that is never written takes no physical memory.
+ * @property {number} nextTotalOffset
  * @property {Float64Array} increments What one hit adds to a buffer, by palette index.
  * @property {number} hitCount The samples inside the grid.
  * @property {number} sampleCount All samples, inside the grid or not.
  */
-
-/** Unlike `fill`, this leaves alone the pages that were never written, which take no memory. */
-function clearTotals(totals) {
-  const {length} = totals;
-  for (let offset = 0; offset < length; offset += 4) {
-    if (totals[offset + 3] > 0) {
-      totals.fill(0, offset, offset + 4);
-    }
-  }
-  return totals;
-}
 
 /**
  * @param {{width: number, height: number}} size
@@ -53,9 +45,13 @@ export function createColorSums({width, height}, colorTable, previous) {
     width,
     height,
     buffers: isReused ? previous.buffers.fill(0) : new Float64Array(cellCount),
+    totalOffsets: isReused
+      ? previous.totalOffsets.fill(0)
+      : new Uint32Array(cellCount),
     totals: isReused
-      ? clearTotals(previous.totals)
-      : new Uint32Array(4 * cellCount),
+      ? previous.totals.fill(0, 0, previous.nextTotalOffset)
+      : new Uint32Array(4 * (1 + cellCount)),
+    nextTotalOffset: 4,
     increments: new Float64Array(
       colorTable.map(
         ({r, g, b}) => COUNT_UNIT + r * RED_UNIT + g * GREEN_UNIT + b,
@@ -66,9 +62,14 @@ export function createColorSums({width, height}, colorTable, previous) {
   };
 }
 
-function flushBuffer({buffers, totals}, cellIndex) {
+function flushBuffer(sums, cellIndex) {
+  const {buffers, totalOffsets, totals} = sums;
+  if (totalOffsets[cellIndex] === 0) {
+    totalOffsets[cellIndex] = sums.nextTotalOffset;
+    sums.nextTotalOffset += 4;
+  }
   const buffer = buffers[cellIndex];
-  const offset = 4 * cellIndex;
+  const offset = totalOffsets[cellIndex];
   if (totals[offset + 3]++ < MAX_COLORED_FLUSH_COUNT) {
     totals[offset] += (buffer / RED_UNIT) & CHANNEL_MASK;
     totals[offset + 1] += (buffer / GREEN_UNIT) & CHANNEL_MASK;
@@ -107,7 +108,7 @@ export function addPlot(sums, {records, sampleCount}) {
  * @returns {import('./grid').Grid} The summed color, from 0 to 255 for each hit, and the count.
  */
 export function readColorSums(
-  {width, height, buffers, totals},
+  {width, height, buffers, totalOffsets, totals},
   startRow = 0,
   endRow = height,
   blockSide = 1,
@@ -145,12 +146,13 @@ export function readColorSums(
           blue += buffer & CHANNEL_MASK;
           count += (buffer / COUNT_UNIT) | 0;
         }
-        const flushCount = totals[4 * cellIndex + 3];
-        if (flushCount > 0) {
+        const totalOffset = totalOffsets[cellIndex];
+        if (totalOffset > 0) {
+          const flushCount = totals[totalOffset + 3];
           const colorScale = Math.max(1, flushCount / MAX_COLORED_FLUSH_COUNT);
-          red += colorScale * totals[4 * cellIndex];
-          green += colorScale * totals[4 * cellIndex + 1];
-          blue += colorScale * totals[4 * cellIndex + 2];
+          red += colorScale * totals[totalOffset];
+          green += colorScale * totals[totalOffset + 1];
+          blue += colorScale * totals[totalOffset + 2];
           count += BUFFER_CAPACITY * flushCount;
         }
       }
