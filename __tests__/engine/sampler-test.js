@@ -88,7 +88,7 @@ function runRounds(
 
 describe.each([
   ['weighted Moves with summed bends', {}],
-  ['a slowly contracting Move', {moves: buildVersion1Preset('spiral').moves}],
+  ['a slowly contracting Move', {moves: buildVersion1Preset('Spiral').moves}],
   [
     'all weights at their minimum',
     {moves: MOVES.map((move) => ({...move, weight: 0.01}))},

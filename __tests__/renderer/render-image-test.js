@@ -35,12 +35,12 @@ it.each([15, 8193, 100.5])('rejects the width %p', async (width) => {
 });
 
 it('writes the same bytes with 1 worker and with 4', async () => {
-  const expected = await renderPng(buildVersion1Preset('orrery'), {
+  const expected = await renderPng(buildVersion1Preset('Orrery'), {
     ...SMALL_IMAGE,
     workerCount: 1,
   });
 
-  const actual = await renderPng(buildVersion1Preset('orrery'), {
+  const actual = await renderPng(buildVersion1Preset('Orrery'), {
     ...SMALL_IMAGE,
     workerCount: 4,
   });
@@ -58,13 +58,13 @@ it('writes the same bytes for a project with another id', async () => {
 
 it('gives the same pixels in three bands as in one, so there is no seam', async () => {
   const expected = await renderProject(
-    buildVersion1Preset('crossing'),
+    buildVersion1Preset('Crossing'),
     SMALL_IMAGE,
   );
   mockBandCount(3);
 
   const actual = await renderProject(
-    buildVersion1Preset('crossing'),
+    buildVersion1Preset('Crossing'),
     SMALL_IMAGE,
   );
 
@@ -77,7 +77,7 @@ it.each([
 ])(
   'leaves no seam between the bands of a tall image with %s',
   async (_, fields) => {
-    const project = {...buildVersion1Preset('crossing'), ...fields};
+    const project = {...buildVersion1Preset('Crossing'), ...fields};
     const options = {width: 200, height: 570, passes: 2};
     const expected = await renderProject(project, options);
     mockBandCount(3);
@@ -111,16 +111,16 @@ it('writes the same bytes on a slow device, whose batches are smaller', async ()
 });
 
 it.each([
-  ['elliptic-flower', {}],
-  ['spiral', {}],
-  ['orrery', {}],
-  ['crossing', {}],
-  ['orrery', {gamma: 5, brightness: 1}],
-  ['crossing', {gamma: 2, camera: {cx: 0, cy: 0, zoom: 1.4, rotation: 0}}],
+  ['Elliptic Flower', {}],
+  ['Spiral', {}],
+  ['Orrery', {}],
+  ['Crossing', {}],
+  ['Orrery', {gamma: 5, brightness: 1}],
+  ['Crossing', {gamma: 2, camera: {cx: 0, cy: 0, zoom: 1.4, rotation: 0}}],
 ])(
   'keeps the mean brightness of %s with %j within 12%% from 10 to 300 passes',
-  async (id, fields) => {
-    const preset = {...buildVersion1Preset(id), ...fields};
+  async (name, fields) => {
+    const preset = {...buildVersion1Preset(name), ...fields};
     const project = {...preset, exposureView: preset.camera};
 
     const early = await renderMeanBrightness(project, 10);
