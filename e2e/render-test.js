@@ -31,9 +31,11 @@ test('dragging the preview down empties the top of the export', async ({
 }) => {
   await openRenderScreen(page);
   await chooseSmallSize(page);
-  const from = await getCenter(page.getByTestId('crop-preview'));
+  const preview = page.getByTestId('crop-preview');
+  const from = await getCenter(preview);
+  const {height} = await preview.boundingBox();
 
-  await dragPointers(page, {from, to: {x: from.x, y: from.y + 130}});
+  await dragPointers(page, {from, to: {x: from.x, y: from.y + height / 2}});
   await tapControl(page, 'Render image');
 
   const {data} = await readPng(await tapForDownload(page, 'Share'));
