@@ -7,6 +7,8 @@ const {useAnimatedLayout} = jest.requireActual(
 );
 
 it('a sheet removes its window listener when it unmounts', async () => {
+  // The library passes Reanimated a dependency list, which Reanimated warns about.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const remove = jest.fn();
   jest.spyOn(Dimensions, 'addEventListener').mockReturnValue({remove});
   const {unmount} = await renderHook(() => useAnimatedLayout(undefined, 0, 0));

@@ -1,5 +1,7 @@
+import {waitForDuration} from '../../lib/cancellation';
 import {TONE_FIELDS} from '../../lib/engine/tone';
 import {classifyChange} from '../../lib/renderer/live/scene-change';
+import {handleRequest} from '../../lib/workers/handle-request';
 import {getPixel} from '../../test/drivers/frame-metrics';
 import {
   advanceUntil,
@@ -60,16 +62,38 @@ describe('a tone edit', () => {
     return live;
   }
 
-  it('shows at a reduced size, and then at the full size', async () => {
+  it('shows at reduced sizes, and then at the full size', async () => {
     const {frames} = await editBackground();
 
     expect(
       frames.map((frame) => [frame.width, ...getPixel(frame, 0, 0)]),
     ).toEqual([
+      [5, 0x10, 0x20, 0x30, 255],
       [10, 0x10, 0x20, 0x30, 255],
       [40, 0x10, 0x20, 0x30, 255],
     ]);
   });
+
+  it.each([
+    ['fine', 0, 10],
+    ['coarse', 50, 5],
+  ])(
+    'gets a %s preview after one that took %d ms',
+    async (_, delayMs, expectedWidth) => {
+      const {liveRender, frames, sendRequest} = await convergeScene();
+      sendRequest.mockImplementationOnce(async (request) => {
+        await waitForDuration(delayMs);
+        return handleRequest(request);
+      });
+
+      for (const gamma of [3, 4]) {
+        liveRender.start(editScene(SMALL_SCENE, {gamma}));
+        await jest.advanceTimersByTimeAsync(60);
+      }
+
+      expect(frames[1].width).toBe(expectedWidth);
+    },
+  );
 
   it('takes no new samples', async () => {
     const {getRequests} = await editBackground();

@@ -21,8 +21,11 @@ const REDUCTIONS = [1, 2, 4, 8, 16];
 /** The fewest samples for each pixel of a frame's central square. */
 const MIN_DENSITY = 1.5;
 
-/** From this reduction on, a read reuses the density estimate of the previous one. */
-const PREVIEW_REDUCTION = 4;
+/** At these reductions, a read reuses the density estimate of the previous one. */
+const PREVIEW_REDUCTIONS = {fine: 4, coarse: 8};
+
+/** A slider gets coarse previews until their duration predicts a fine one within this time. */
+const MAX_PREVIEW_MS = 80;
 
 /** @typedef {import('.').LiveScene} LiveScene */
 /** @typedef {import('.').RenderedFrame} RenderedFrame */
@@ -56,6 +59,7 @@ export function createRefinement(
   let sampleCount = 0;
   let elapsedMs = 0;
   let nextSamplingTime = 0;
+  let previewReduction = PREVIEW_REDUCTIONS.coarse;
   let isConverged = false;
   let lastResult = null;
   let startPromise = null;
@@ -97,6 +101,18 @@ export function createRefinement(
     throwIfCancelled(signal);
   }
 
+  async function readReducedFrame(scene, reduction, signal) {
+    const result = await accumulator.readFrame({
+      project: scene.project,
+      isTransparent: scene.isTransparent,
+      reduction,
+      isStaleAllowed: true,
+      signal,
+    });
+    // Its resolution limits a preview, however many samples it has.
+    return {...result, sampleCount: 0};
+  }
+
   async function refineScene(scene, signal, onFrame) {
     const {isTransparent, liveQuality} = scene;
     const startTime = performance.now() - elapsedMs;
@@ -121,6 +137,8 @@ export function createRefinement(
     startPromise ??= accumulator.start(size);
     await startPromise;
     if (lastResult && lastResult.scene !== scene) {
+      throwIfCancelled(signal);
+      onFrame(await readReducedFrame(scene, PREVIEW_REDUCTIONS.fine, signal));
       await showFrame();
     }
     while (!isConverged) {
@@ -144,14 +162,13 @@ export function createRefinement(
 
   async function readPreview(scene, signal) {
     throwIfCancelled(signal);
-    const {frame} = await accumulator.readFrame({
-      project: scene.project,
-      isTransparent: scene.isTransparent,
-      reduction: Math.max(PREVIEW_REDUCTION, getReduction()),
-      isStaleAllowed: true,
-    });
-    // Its resolution limits a preview, however many samples it has.
-    return {frame, sampleCount: 0};
+    const {fine, coarse} = PREVIEW_REDUCTIONS;
+    const startTime = performance.now();
+    const result = await readReducedFrame(scene, previewReduction);
+    const fineMs =
+      (performance.now() - startTime) * (previewReduction / fine) ** 2;
+    previewReduction = fineMs > MAX_PREVIEW_MS ? coarse : fine;
+    return result;
   }
 
   return {
