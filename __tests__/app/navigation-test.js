@@ -72,11 +72,14 @@ it('returns from See how to an unchanged project', async () => {
   expect(await screen.findByRole('button', {name: 'Undo'})).toBeDisabled();
 });
 
-it('shows no hints on the second visit of the Editor', async () => {
+it('shows no hints on a later visit once all were read', async () => {
   await renderApp({
     openProject: buildProject(),
     settings: {hasSeenEditorHints: false},
   });
+  await pressControl('Next tip');
+  await pressControl('Next tip');
+  await pressControl('Got it');
   await pressControl('Save and exit');
 
   await pressControl('Test piece');
