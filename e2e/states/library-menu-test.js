@@ -115,17 +115,11 @@ test('the actions of a project', async ({page, inspectState}) => {
   );
 });
 
-test('unreadable files, missing thumbnails and a lossy export', async ({
+test('unreadable files and missing thumbnails', async ({
   page,
   inspectState,
 }) => {
-  const spiral = copyPreset('Spiral');
-  const bends = ['split', 'hemisphere'].map((type) => ({type, amount: 1}));
-  const project = {
-    ...spiral,
-    moves: [{...spiral.moves[0], bends}],
-    updatedAt: new Date().toISOString(),
-  };
+  const project = copyPreset('Spiral', {updatedAt: new Date().toISOString()});
   await stallWorkersOnLoad(page);
   await startWithDocuments(page, {
     'projects/damaged.json': '{"name": "Lich',
@@ -152,7 +146,15 @@ test('unreadable files, missing thumbnails and a lossy export', async ({
     'menu-damaged-file-delete',
     page.getByText('Delete this piece?'),
   );
-  await tapControl(page, 'Cancel');
+});
+
+test('a lossy export', async ({page, inspectState}) => {
+  const spiral = copyPreset('Spiral');
+  const bends = ['split', 'hemisphere'].map((type) => ({type, amount: 1}));
+  const project = {...spiral, moves: [{...spiral.moves[0], bends}]};
+  await startWithDocuments(page, {
+    'projects/spiral.json': JSON.stringify(project),
+  });
   await tapControl(page, 'Actions for Spiral');
   await tapControl(page, 'Export .flame');
   await inspectState('menu-flame-warnings', getControl(page, 'Export'));

@@ -29,17 +29,15 @@ test('Surprise me on dark, bright and white art', async ({
   inspectState,
 }) => {
   const projectsByState = {
-    'feed-dark': copyPreset('Elliptic Bloom'),
+    'feed-dark': copyPreset('Firebird'),
     'feed-bright': copyPreset('Elliptic Bloom', {
       brightness: 3,
       camera: {cx: 0, cy: 0, zoom: 2, rotation: 0},
     }),
-    'feed-white': {
-      ...copyPreset('Spiral'),
+    'feed-white': copyPreset('Sumi', {
       name: 'Shimmering Kaleidoscope',
       background: '#ffffff',
-      blendMode: 'subtractive',
-    },
+    }),
   };
   await openPresetPicker(page);
   for (const [stateName, project] of Object.entries(projectsByState)) {

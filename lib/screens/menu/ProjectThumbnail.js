@@ -14,6 +14,7 @@ const styles = StyleSheet.create({
   placeholder: {...StyleSheet.absoluteFill, opacity: 0.16},
 });
 
+/** Passes `path` to its callbacks. */
 const ThumbnailImage = memo(({path, onLoad, onError}) => {
   const {fileSystem} = useServices();
   return (
