@@ -27,7 +27,7 @@ function measureMeanColor(project) {
   const {pixels} = renderFrameSync(project, {
     width: 32,
     height: 32,
-    sampleCount: 2 ** 18,
+    sampleCount: 2 ** 17,
   }).frame;
   return [0, 1, 2].map(
     (channel) =>

@@ -2,7 +2,6 @@ import tinycolor from 'tinycolor2';
 
 import {sampleImage} from '../../engine/frame-render';
 import {toneMapGrid} from '../../engine/tone-mapping';
-import {clampToRange} from '../../math/scalar';
 
 /** @typedef {import('../color-table').Rgb} Rgb */
 
@@ -20,14 +19,9 @@ import {clampToRange} from '../../math/scalar';
 const VIEW_SCALE = 1.25;
 
 const IMAGE_SIDE = 128;
-const PROBE_SAMPLE_COUNT = 2 ** 13;
 
-/**
- * A low peak needs more samples to stand out from the noise. This many measure the exposure well if
- * `maxCount` and the visible fraction are both 1.
- */
-const UNIT_PEAK_SAMPLE_COUNT = 2 ** 25;
-const SAMPLE_COUNT_RANGE = {min: 2 ** 16, max: 2 ** 18};
+/** With fewer samples, a small peak does not stand out from the noise, and the exposure is wrong. */
+const SAMPLE_COUNT = 2 ** 17;
 
 /** Pixels with fewer samples are mostly noise, so those of each block are averaged. */
 const MIN_RELIABLE_COUNT = 4;
@@ -80,20 +74,6 @@ function groupPixels(sums) {
   return Array.from(groups.values());
 }
 
-function sampleView(project) {
-  const size = {width: IMAGE_SIDE, height: IMAGE_SIDE};
-  const probe = sampleImage(project, {
-    ...size,
-    sampleCount: PROBE_SAMPLE_COUNT,
-  });
-  const peak = probe.exposure.maxCount * probe.visibleFraction;
-  const sampleCount = clampToRange(
-    Math.ceil(UNIT_PEAK_SAMPLE_COUNT / peak),
-    SAMPLE_COUNT_RANGE,
-  );
-  return sampleImage(project, {...size, sampleCount});
-}
-
 /**
  * @param {import('../../project/types').Project} project
  * @returns {{groups: PixelGroup[], exposure: import('../../engine/exposure').Exposure}} `groups` is
@@ -101,7 +81,10 @@ function sampleView(project) {
  */
 export function measurePixelGroups(project) {
   const camera = {...project.camera, zoom: project.camera.zoom / VIEW_SCALE};
-  const {sums, sampleCount, exposure} = sampleView({...project, camera});
+  const {sums, sampleCount, exposure} = sampleImage(
+    {...project, camera},
+    {width: IMAGE_SIDE, height: IMAGE_SIDE, sampleCount: SAMPLE_COUNT},
+  );
   const pixelArea = (2 / (camera.zoom * IMAGE_SIDE)) ** 2;
   const groups = groupPixels(sums).map(
     ([red, green, blue, hitCount, pixelCount]) => ({

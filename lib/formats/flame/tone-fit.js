@@ -16,7 +16,7 @@ const SEARCH_RANGES = [
   {min: -3.3, max: 1},
   {min: 0, max: 2},
 ];
-const STEP_SIZES = [1 / 2, 1 / 4, 1 / 8, 1 / 16, 1 / 32];
+const STEP_SIZES = [1 / 2, 1 / 8, 1 / 32];
 
 /** The error that a change of `colorSetting` by 1 must save, so that it does not drift without cause. */
 const COLOR_SETTING_COST = 3;
