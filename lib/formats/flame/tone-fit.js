@@ -16,14 +16,19 @@ const SEARCH_RANGES = [
   {min: -3.3, max: 1},
   {min: 0, max: 2},
 ];
+
+/** Far from the optimum the settings are at their limits, where a step shows no direction. */
+const START_LOG_ALPHAS = [-9, -7, -5, -3, -1, 1];
 const STEP_SIZES = [1 / 2, 1 / 8, 1 / 32];
 
 /** The error that a change of `colorSetting` by 1 must save, so that it does not drift without cause. */
 const COLOR_SETTING_COST = 3;
 
-/** Walks from `start` along one axis at a time, in ever smaller steps. */
-function findMinimum(start, computeCost) {
-  let best = {point: start, cost: computeCost(start)};
+/** Walks from the best of `starts` along one axis at a time, in ever smaller steps. */
+function findMinimum(starts, computeCost) {
+  let best = starts
+    .map((point) => ({point, cost: computeCost(point)}))
+    .reduce((first, second) => (second.cost < first.cost ? second : first));
   const tryStep = (axis, step) => {
     const point = best.point.map((value, index) =>
       index === axis ? clampToRange(value + step, SEARCH_RANGES[axis]) : value,
@@ -36,9 +41,9 @@ function findMinimum(start, computeCost) {
   for (const stepSize of STEP_SIZES) {
     let hasMoved = true;
     while (hasMoved) {
-      hasMoved = start
-        .map((_, axis) => tryStep(axis, stepSize) || tryStep(axis, -stepSize))
-        .includes(true);
+      hasMoved = SEARCH_RANGES.map(
+        (_, axis) => tryStep(axis, stepSize) || tryStep(axis, -stepSize),
+      ).includes(true);
     }
   }
   return best.point;
@@ -88,7 +93,7 @@ export function fitTone(
   };
   const settings = convertToSettings(
     findMinimum(
-      [-1, -1, defaultColorSetting],
+      START_LOG_ALPHAS.map((logAlpha) => [logAlpha, -1, defaultColorSetting]),
       (point) =>
         measureError(convertToSettings(point)) +
         COLOR_SETTING_COST * Math.abs(point[2] - defaultColorSetting),
