@@ -46,8 +46,8 @@ const ADDITIVE_SCHEME = {
 const SUBTRACTIVE_SCHEME = {
   tonePresetName: 'Ink',
   adjectivesByPalette: {
+    Amethyst: ['Violet', 'Plum'],
     'Deep Sea': ['Indigo', 'Delft'],
-    Garnet: ['Carmine', 'Madder'],
     Hummingbird: ['Hummingbird', 'Watercolor'],
     Saffron: ['Saffron', 'Henna'],
   },

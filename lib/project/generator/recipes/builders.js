@@ -36,15 +36,6 @@ export function buildLens({scale, angle, x, y, ...fields}) {
 }
 
 /**
- * @param {number} radius
- * @returns {import('../../types').Bend[]} Bends that map every point near a circle around the
- *   origin. The line has a small width, because an exact circle fades at high resolution.
- */
-export function buildCircleBends(radius) {
-  return [PRE_BLUR_BEND, buildBend('julian', radius, {power: 4, dist: 0.05})];
-}
-
-/**
  * @param {object} options The options below, and any fields of a Move.
  * @param {number} options.x The distance of the line from the origin.
  * @param {number} options.angle Radians by which the line is rotated from the vertical.

@@ -6,7 +6,7 @@ import {buildBend, buildMove} from './builders';
  */
 export default {
   nouns: ['Plasma', 'Lightning', 'Spark', 'Web', 'Pulsar', 'Synapse'],
-  minMetrics: {detail: 0.15},
+  minMetrics: {detail: 0.13},
   sampleFields({sampleAngle, sampleNumber}) {
     const core = buildMove({
       angle: sampleAngle(),
@@ -20,7 +20,7 @@ export default {
       scale: sampleNumber(1.12, 1.22),
       angle: sampleAngle(),
       x: sampleNumber(-0.12, 0.12),
-      y: sampleNumber(-0.3, 0.3),
+      y: sampleNumber(-0.18, 0.18),
       weight: 7,
       colorSpeed: 0.17,
       bends: [

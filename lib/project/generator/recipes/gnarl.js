@@ -8,7 +8,6 @@ import {buildMove, buildWaveBend} from './builders';
 export default {
   nouns: ['Tempest', 'Burl', 'Eddy', 'Nova', 'Torrent', 'Cyclone'],
   minMetrics: {coverage: 0.68},
-  isSubtractiveAllowed: true,
   sampleFields({sampleAngle, sampleNumber, sampleSign}) {
     const copy = buildMove({
       scale: sampleNumber(0.15, 0.3),
@@ -21,7 +20,7 @@ export default {
     const slope = sampleNumber(0.3, 0.6);
     const flow = buildMove({
       scale: sampleNumber(0.968, 0.985),
-      angle: TAU / sampleNumber(2.4, 7),
+      angle: TAU / sampleNumber(4.5, 8),
       x: sampleNumber(-0.3, 0.3),
       y: sampleNumber(-0.3, 0.3),
       weight: 10,

@@ -3,7 +3,6 @@ import doubleSpiral from './double-spiral';
 import ellipticSplits from './elliptic-splits';
 import filaments from './filaments';
 import gnarl from './gnarl';
-import guilloche from './guilloche';
 import hyperbolicTiling from './hyperbolic-tiling';
 import julian from './julian';
 import marbling from './marbling';
@@ -47,5 +46,4 @@ export const RECIPES = [
   filaments,
   doubleSpiral,
   rose,
-  guilloche,
 ];

@@ -6,7 +6,7 @@ import {buildBend, buildMove} from './builders';
  */
 export default {
   nouns: ['Rose', 'Peony', 'Whirlpool', 'Nest', 'Maelstrom', 'Camellia'],
-  minMetrics: {coverage: 0.7, detail: 0.09, visibleFraction: 0.55},
+  minMetrics: {coverage: 0.7, detail: 0.07, visibleFraction: 0.55},
   sampleFields({sampleAngle, sampleInteger, sampleNumber}) {
     const twist = buildMove({
       scale: sampleNumber(0.87, 0.94),
