@@ -1,10 +1,10 @@
 import {nanoid} from 'nanoid/non-secure';
-import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import {paletteSchema} from '../project/schema';
 import {parseJson} from './json-file';
 import {getVersion1SettingsPath, listOptionalDirectory} from './paths';
+import {serializeCalls} from './serialize-calls';
 import {
   deleteObsoleteBackups,
   readVersions,
@@ -55,7 +55,6 @@ function addSalvagedPalettes(palettes, {text}) {
 export function createPaletteStore(fileSystem) {
   const directory = `${fileSystem.documentsDirectory}/palettes`;
   const path = `${directory}/palettes.json`;
-  const runSerially = pLimit(1);
   let content = null;
 
   /** Resolves with the newest valid content, if any, and renames the corrupt versions after it. */
@@ -126,8 +125,5 @@ export function createPaletteStore(fileSystem) {
     return savedPalettes;
   }
 
-  return {
-    loadPalettes: () => runSerially(loadPalettes),
-    updatePalettes: (update) => runSerially(updatePalettes, update),
-  };
+  return serializeCalls({loadPalettes, updatePalettes});
 }

@@ -1,8 +1,7 @@
-import pLimit from 'p-limit';
-
 import {ERROR_CODES} from '../errors';
 import {parseProject} from '../project/parse-project';
 import {parseJson} from './json-file';
+import {serializeCalls} from './serialize-calls';
 import {
   createThumbnailFiles,
   getRelativeThumbnailPath,
@@ -67,8 +66,6 @@ export function createProjectStore(fileSystem) {
   const openProjectIdPath = `${directory}/open-project-id.txt`;
   const getProjectPath = (id) => `${directory}/${id}.json`;
   const thumbnailFiles = createThumbnailFiles(fileSystem);
-  const runSerially = pLimit(1);
-  const serializeCalls = (task) => runSerially.bind(null, task);
 
   /** Resolves with `null` if the project's first save was interrupted. */
   function readFile(id, {needsRecovery}) {
@@ -160,13 +157,13 @@ export function createProjectStore(fileSystem) {
     return result?.project ?? null;
   }
 
-  return {
-    listProjects: serializeCalls(listProjects),
-    saveProject: serializeCalls(saveProject),
-    deleteProject: serializeCalls(deleteProject),
-    saveThumbnail: serializeCalls(saveThumbnail),
-    copyThumbnail: serializeCalls(copyThumbnail),
-    setOpenProjectId: serializeCalls(setOpenProjectId),
-    loadOpenProject: serializeCalls(loadOpenProject),
-  };
+  return serializeCalls({
+    listProjects,
+    saveProject,
+    deleteProject,
+    saveThumbnail,
+    copyThumbnail,
+    setOpenProjectId,
+    loadOpenProject,
+  });
 }

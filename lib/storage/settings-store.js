@@ -1,8 +1,8 @@
-import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import {colorSchema} from '../project/schema';
 import {getVersion1SettingsPath} from './paths';
+import {serializeCalls} from './serialize-calls';
 import {readVersions, recoverVersion, writeVersion} from './versioned-file';
 
 const STEP_SIZE_KEY = 'stepSize';
@@ -58,8 +58,6 @@ export const DEFAULT_SETTINGS = settingsSchema.parse({});
  */
 export function createSettingsStore({fileSystem, keyValueStorage}) {
   const path = `${fileSystem.documentsDirectory}/settings/preferences.json`;
-  const runSerially = pLimit(1);
-  const serializeCalls = (task) => runSerially.bind(null, task);
   let unsavedChanges = {};
 
   /** Falls back on the file of release 1.0.0. Resolves with `undefined` if neither is valid. */
@@ -89,8 +87,5 @@ export function createSettingsStore({fileSystem, keyValueStorage}) {
     unsavedChanges = {};
   }
 
-  return {
-    loadSettings: serializeCalls(loadSettings),
-    saveSettings: serializeCalls(saveSettings),
-  };
+  return serializeCalls({loadSettings, saveSettings});
 }
