@@ -1,6 +1,7 @@
 import {strFromU8, unzipSync} from 'fflate';
 
-import {addProjects, getProjectKey} from '../../lib/store/library';
+import {getProjectKey} from '../../lib/project/content-keys';
+import {addProjects} from '../../lib/store/library';
 import {shareLibrary} from '../../lib/store/sharing';
 import {buildProject} from '../../test/builders/project';
 import {importContent} from '../../test/drivers/import';

@@ -1,11 +1,8 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {getPaletteKey} from '../project/content-keys';
 import {describeCounts} from '../project/describe-project';
-import {
-  createNameAllocator,
-  createValidName,
-  getNameStem,
-} from '../project/names';
+import {createNameAllocator, createValidName} from '../project/names';
 import {showFailureNotice, showNotice} from './notice-slice';
 
 /** @typedef {import('../project/types').Palette} Palette */
@@ -80,16 +77,6 @@ export const savePalette = (palette) => async (dispatch) => {
   );
   return additions && additions[0];
 };
-
-/**
- * @param {Palette} palette
- * @returns {string} Equal for an imported palette and its saved copy, whose name can be numbered.
- */
-export const getPaletteKey = ({name, stops}) =>
-  JSON.stringify([
-    getNameStem(createValidName(name)),
-    stops.map(({pos, color}) => [pos, color]),
-  ]);
 
 /**
  * Saves those of `palettes` that are not saved yet, under unique names: all of them or none.

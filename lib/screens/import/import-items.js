@@ -1,6 +1,7 @@
+import {getPaletteKey, getProjectKey} from '../../project/content-keys';
 import {describeCounts} from '../../project/describe-project';
-import {getProjectKey, selectStoredProjects} from '../../store/library';
-import {getPaletteKey, selectSavedPalettes} from '../../store/palettes';
+import {selectStoredProjects} from '../../store/library';
+import {selectSavedPalettes} from '../../store/palettes';
 
 /**
  * One choice in the chooser: either an `entry` or a `palette`.

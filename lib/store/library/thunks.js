@@ -2,7 +2,7 @@ import {addListener} from '@reduxjs/toolkit';
 import {nanoid} from 'nanoid/non-secure';
 
 import {throwIfCancelled} from '../../cancellation';
-import {createNameAllocator, getNameStem} from '../../project/names';
+import {createNameAllocator} from '../../project/names';
 import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
 import {showFailureNotice, showNotice} from '../notice-slice';
 import {
@@ -76,19 +76,6 @@ export const storeEditedProject =
     });
     dispatch(upsertProjects([storedProject]));
   };
-
-/**
- * @param {import('../../project/types').Project} project
- * @returns {string} Equal for a project in a backup and its restored copy, which has another id and
- *   can have a numbered name.
- */
-export function getProjectKey({id, name, thumbnailPath, clip, ...fields}) {
-  // A field that a migration adds has another index once the project has been stored.
-  const values = Object.keys(fields)
-    .sort()
-    .map((key) => fields[key]);
-  return JSON.stringify([getNameStem(name), values]);
-}
 
 /** Reserves and returns the name under which `addProjects` stores each of `templates`. */
 const reserveUniqueNames =
