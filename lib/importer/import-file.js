@@ -1,4 +1,5 @@
 import {assertSizeLimit, assertWellFormed} from '../formats/assertions';
+import {sumValues} from '../math/statistics';
 import {runInTemporaryDirectory} from '../storage/output-files';
 import {
   extractValidEntries,
@@ -6,7 +7,7 @@ import {
   selectEntryPaths,
 } from './archive-entries';
 import {isContentError} from './describe-import-error';
-import {countItems, mergeResults, sumField} from './import-result';
+import {countItems, mergeResults} from './import-result';
 import {importText} from './import-text';
 import {IMPORT_LIMITS, LIBRARY_LIMITS} from './limits';
 import {readTextFile} from './read-text-file';
@@ -17,6 +18,13 @@ import {readTextFile} from './read-text-file';
  * @property {import('../service-types').Archiver} archiver
  * @property {Pick<import('../workers/worker-pool').WorkerPool, 'sendRequest'>} workerPool Decodes
  *   text, and converts flames and gradients.
+ */
+
+/**
+ * The state of one call of `importFile`, which the functions below share as `context`. `totals`
+ * grow with each file, and `limits` become `LIBRARY_LIMITS` inside a library archive.
+ * @typedef {ImportServices & {limits: typeof IMPORT_LIMITS,
+ *   totals: Record<'entryCount' | 'unpackedSize' | 'itemCount', number>}} ImportContext
  */
 
 const assertLimit = ({limits}, name, value) =>
@@ -80,7 +88,7 @@ async function importPath(context, file, archiveDepth) {
     context.limits = LIBRARY_LIMITS;
   }
   totals.entryCount += entries.length;
-  totals.unpackedSize += sumField(entries, 'size');
+  totals.unpackedSize += sumValues(entries.map(({size}) => size));
   assertTotals(context);
   const entryPaths = selectEntryPaths(entries);
   return runInTemporaryDirectory(fileSystem, async (directory) => {

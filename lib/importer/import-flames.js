@@ -24,10 +24,7 @@ function describeFailure({skippedFlameNames, isTruncated}) {
 export async function importFlames(text, {workerPool, defaultName}) {
   async function requestConversion(flame) {
     const name = createValidName(readFlameName(flame) ?? defaultName);
-    const reply = await requestConvertFlame(workerPool, {
-      flame,
-      name,
-    });
+    const reply = await requestConvertFlame(workerPool, {flame, name});
     return {name, ...reply};
   }
 

@@ -1,3 +1,5 @@
+import {sumValues} from '../math/statistics';
+
 /**
  * @typedef {object} ImportEntry
  * @property {import('../project/types').Project} project
@@ -16,14 +18,6 @@
  */
 
 /**
- * @param {object[]} items
- * @param {string} name A numeric field, which counts as 0 where it is missing.
- * @returns {number} The sum of that field over `items`.
- */
-export const sumField = (items, name) =>
-  items.reduce((sum, item) => sum + (item[name] ?? 0), 0);
-
-/**
  * @param {ImportResult} result
  * @returns {number} The number of its projects and palettes.
  */
@@ -40,8 +34,8 @@ export function mergeResults(results) {
   return {
     entries: concatenateField('entries'),
     palettes: concatenateField('palettes'),
-    skippedFileCount: sumField(results, 'skippedFileCount'),
-    skippedPaletteCount: sumField(results, 'skippedPaletteCount'),
+    skippedFileCount: sumValues(concatenateField('skippedFileCount')),
+    skippedPaletteCount: sumValues(concatenateField('skippedPaletteCount')),
     skippedFlameNames: concatenateField('skippedFlameNames'),
     isTruncated: results.some(({isTruncated}) => isTruncated),
     isLibrary: results.some(({isLibrary}) => isLibrary),

@@ -58,11 +58,7 @@ const SMOOTH_PALETTES = Object.entries(SMOOTH_COLORS_BY_NAME).map(
   ([name, colors]) => createPalette(name, colors),
 );
 
-/**
- * The built-in palettes that have many light and dark bands.
- * @type {import('./types').Palette[]}
- */
-export const BANDED_PALETTES = Object.entries(BANDED_COLORS_BY_NAME).map(
+const BANDED_PALETTES = Object.entries(BANDED_COLORS_BY_NAME).map(
   ([name, colors]) => createPalette(name, colors.split(' ')),
 );
 
