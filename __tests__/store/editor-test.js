@@ -157,6 +157,23 @@ describe('bends', () => {
     expect(getBendTypes(store, 'move-1')).toEqual(['linear', 'blur']);
   });
 
+  it.each(['pre', 'post'])(
+    'keeps a linear bend beside a blur if the only other bend has the phase %s',
+    (phase) => {
+      const store = createStoreWithProject();
+      store.dispatch(addBend({targetId: 'move-1', type: 'swirl'}));
+      store.dispatch(updateBend({targetId: 'move-1', bendIndex: 0, phase}));
+
+      store.dispatch(addBend({targetId: 'move-1', type: 'blur'}));
+
+      expect(getBendTypes(store, 'move-1')).toEqual([
+        'swirl',
+        'linear',
+        'blur',
+      ]);
+    },
+  );
+
   it.each(BEND_DEFINITIONS.map(({type}) => type))(
     'does not collapse the image with %s as the first bend',
     (type) => {

@@ -1,6 +1,7 @@
 import {createBend, getBendDefinition} from '../engine/bends';
 import {isSummedBend} from '../engine/transform';
 import {roundToDecimals} from '../math/scalar';
+import {LIMITS} from './limits';
 
 /** @typedef {import('./types').Bend} Bend */
 
@@ -25,6 +26,26 @@ export function createAddedBend(type, otherBends, phase = 'sum') {
   return isBlended
     ? {...bend, amount: roundToDecimals(bend.amount * BLENDED_AMOUNT_SCALE, 3)}
     : bend;
+}
+
+/**
+ * A Move without a summed bend is linear. A blur would erase the image if it replaced that implicit
+ * bend, so it is added together with an explicit one.
+ * @param {Bend[]} bends The bends of a Move.
+ * @param {string} type
+ * @returns {Bend[]} `bends` and a new bend of `type`, or `bends` itself at `LIMITS.bendCount.max`.
+ */
+export function appendBend(bends, type) {
+  const freeCount = LIMITS.bendCount.max - bends.length;
+  if (freeCount === 0) {
+    return bends;
+  }
+  const isLinearAdded =
+    freeCount > 1 &&
+    getBendDefinition(type).needsLinearBase &&
+    !bends.some(isSummedBend);
+  const otherBends = isLinearAdded ? [...bends, createBend('linear')] : bends;
+  return [...otherBends, createAddedBend(type, otherBends)];
 }
 
 /**

@@ -3,20 +3,10 @@ import {createSlice} from '@reduxjs/toolkit';
 import {createBend, getBendDefinition} from '../../engine/bends';
 import {getBends} from '../../engine/transform';
 import {extractAffine, isIdentityAffine} from '../../math/affine';
-import {createAddedBend} from '../../project/bend-edits';
+import {appendBend} from '../../project/bend-edits';
 import {createLens} from '../../project/create-project';
-import {LENS_ID, LIMITS} from '../../project/limits';
+import {LENS_ID} from '../../project/limits';
 import {findTarget} from '../../project/targets';
-
-function appendBend(move, type) {
-  // An empty list means linear. Some bends would erase the image if they replaced it.
-  if (move.bends.length === 0 && getBendDefinition(type).needsLinearBase) {
-    move.bends.push(createBend('linear'));
-  }
-  if (move.bends.length < LIMITS.bendCount.max) {
-    move.bends.push(createAddedBend(type, move.bends));
-  }
-}
 
 function findBend(project, {targetId, bendIndex}) {
   const target = findTarget(project, targetId);
@@ -57,7 +47,7 @@ const projectSlice = createSlice({
         const phase = getBendDefinition(type).isOffset ? 'pre' : 'sum';
         target.bend = {...createBend(type), phase};
       } else {
-        appendBend(target, type);
+        target.bends = appendBend(target.bends, type);
       }
     },
     removeBend(project, {payload: {targetId, bendIndex}}) {
