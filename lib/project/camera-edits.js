@@ -28,7 +28,7 @@ export function clampZoom(camera) {
 /**
  * @param {import('../engine/camera').Camera} camera
  * @param {number} degrees `camera.rotation` converts from the world's axes to the screen's.
- * @returns {import('../engine/camera').Camera} With its center rotated about the world's origin.
+ * @returns {import('../engine/camera').Camera} `camera` with its center rotated about the world's origin.
  */
 export function rotateCameraCenter(camera, degrees) {
   const rotation = createSimilarity({angle: convertToRadians(degrees)});

@@ -8,14 +8,25 @@ export function formatCount(count, noun) {
 }
 
 /**
+ * @param {string[]} phrases
+ * @returns {string} The phrases in the form "a, b and c".
+ */
+export function joinPhrases(phrases) {
+  return phrases.length > 1
+    ? `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`
+    : phrases.join('');
+}
+
+/**
  * @param {Record<string, number>} countsByNoun
  * @returns {string} Such as "3 pieces and 1 palette"; empty if every count is 0.
  */
 export function describeCounts(countsByNoun) {
-  return Object.entries(countsByNoun)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun))
-    .join(' and ');
+  return joinPhrases(
+    Object.entries(countsByNoun)
+      .filter(([, count]) => count > 0)
+      .map(([noun, count]) => formatCount(count, noun)),
+  );
 }
 
 /**

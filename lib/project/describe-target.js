@@ -14,6 +14,7 @@ import {
 } from '../math/scalar';
 import {getAngle, getLength} from '../math/vector';
 import {getAxisAngle} from './affine-edits';
+import {joinPhrases} from './describe-project';
 
 /** Smaller differences from the identity are not mentioned. */
 const TOLERANCE = 0.01;
@@ -119,13 +120,6 @@ function describeTranslation(affine, cameraRotation) {
       detail: DIRECTIONS.at(directionIndex),
     }
   );
-}
-
-/** Joins `phrases` as "a, b and c". */
-function joinPhrases(phrases) {
-  return [phrases.slice(0, -1).join(', '), ...phrases.slice(-1)]
-    .filter(Boolean)
-    .join(' and ');
 }
 
 function describeBends(target) {

@@ -1,8 +1,17 @@
 import {getTransitionWeight} from '../engine/transitions';
-import {IDENTITY_AFFINE, translateAffine} from '../math/affine';
+import {
+  createSimilarity,
+  IDENTITY_AFFINE,
+  translateAffine,
+} from '../math/affine';
+import {TAU} from '../math/scalar';
+import {createPolarVector} from '../math/vector';
 import {createMove} from './create-project';
 
 /** @typedef {import('./types').Move} Move */
+
+/** Multiples of this fraction spread evenly, so each new Move gets its own position and color. */
+const GOLDEN_FRACTION = (3 - Math.sqrt(5)) / 2;
 
 /** Separates a duplicate's handles from the original's. */
 const DUPLICATE_OFFSET = {x: 0.15, y: 0.15};
@@ -42,25 +51,27 @@ export function findLinkedMove(moves, move) {
 }
 
 /**
+ * Appends a half-size linear Move, which can follow every Move that has no linked Move.
  * @param {Move[]} moves
- * @param {Move} newMove It can follow every Move that has no linked Move.
+ * @param {string} id The id of the new Move.
  * @returns {Move[]}
  */
-export function appendMove(moves, newMove) {
+export function appendMove(moves, id) {
+  const fraction = (moves.length * GOLDEN_FRACTION) % 1;
+  const origin = createPolarVector(0.5, TAU * fraction);
+  const affine = createSimilarity({scale: 0.5, ...origin});
   return [
     ...moves.map((move) =>
-      findLinkedMove(moves, move)
-        ? setTransitionWeight(move, newMove.id, 0)
-        : move,
+      findLinkedMove(moves, move) ? setTransitionWeight(move, id, 0) : move,
     ),
-    newMove,
+    createMove({...affine, id, colorIndex: fraction}),
   ];
 }
 
 /**
  * @param {Move[]} moves
  * @param {Move} source The copy has its transition weights, in both directions.
- * @param {string} id Of the copy.
+ * @param {string} id The id of the copy.
  * @returns {Move[]}
  */
 export function appendDuplicateMove(moves, source, id) {
@@ -75,7 +86,7 @@ export function appendDuplicateMove(moves, source, id) {
  * opacity and the transition weights of `source`, so the image is unchanged until it is edited.
  * @param {Move[]} moves
  * @param {Move} source
- * @param {string} id Of the linked Move.
+ * @param {string} id The id of the linked Move.
  * @returns {Move[]}
  */
 export function appendLinkedMove(moves, source, id) {

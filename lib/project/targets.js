@@ -2,6 +2,7 @@ import {compileTransform, transformPoints} from '../engine/transform';
 import {getMoveProbabilities} from '../engine/transitions';
 import {extractAffine, IDENTITY_AFFINE} from '../math/affine';
 import {createRandom} from '../math/random';
+import {getMean} from '../math/statistics';
 import {createPolarVector, getLength} from '../math/vector';
 import {LENS_ID} from './limits';
 
@@ -75,9 +76,7 @@ export function isSensitiveTarget(project, targetId) {
     compileTransform(move, createRandom(0)),
     DISTANT_POINTS,
   );
-  const scale =
-    points.reduce((sum, point) => sum + getLength(point), 0) /
-    (points.length * DISTANT_RADIUS);
+  const scale = getMean(points.map(getLength)) / DISTANT_RADIUS;
   return scale * getMoveProbability(project, targetId) >= MIN_SENSITIVE_GAIN;
 }
 

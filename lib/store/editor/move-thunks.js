@@ -1,7 +1,3 @@
-import {createSimilarity} from '../../math/affine';
-import {TAU} from '../../math/scalar';
-import {createPolarVector} from '../../math/vector';
-import {createMove} from '../../project/create-project';
 import {formatCount} from '../../project/describe-project';
 import {LIMITS} from '../../project/limits';
 import {
@@ -17,9 +13,6 @@ import {updateMove, updateProject} from './project-slice';
 import {setSelectedTarget, setVisibleOpacity} from './selection-slice';
 import {selectMoves, selectProject, selectTarget} from './selectors';
 
-/** Multiples of this fraction spread evenly, so each new Move gets its own position and color. */
-const GOLDEN_FRACTION = (3 - Math.sqrt(5)) / 2;
-
 /** Sets the Moves to `createMoves(state, id)` and selects the new Move `id`, if there is room. */
 const insertMove = (createMoves) => (dispatch, getState) => {
   if (selectMoves(getState()).length < LIMITS.moveCount.max) {
@@ -31,13 +24,7 @@ const insertMove = (createMoves) => (dispatch, getState) => {
 
 /** Adds a half-size linear Move and selects it. */
 export const addMove = () =>
-  insertMove((state, id) => {
-    const moves = selectMoves(state);
-    const fraction = (moves.length * GOLDEN_FRACTION) % 1;
-    const origin = createPolarVector(0.5, TAU * fraction);
-    const affine = createSimilarity({scale: 0.5, ...origin});
-    return appendMove(moves, createMove({...affine, id, colorIndex: fraction}));
-  });
+  insertMove((state, id) => appendMove(selectMoves(state), id));
 
 /** Adds a copy of the Move `moveId` beside it and selects the copy. */
 export const duplicateMove = (moveId) =>
