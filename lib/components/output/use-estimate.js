@@ -13,7 +13,7 @@ import {describeFile} from './output-text';
 /** A slider drag measures nothing until it rests this long. */
 const PASSES_DELAY_MS = 100;
 
-/** Each timed run holds the workers, so the preview gets this long to draw before it. */
+/** Each timed period holds the workers, so the preview gets this long to draw before it. */
 const TRIAL_PAUSE_MS = 350;
 
 /**

@@ -111,8 +111,9 @@ export default function ResultScreen({navigation, route}) {
           onClose={() => setIsViewerOpen(false)}
         />
       )}
-      {isInProgress && <LeaveGuard {...STOP_PROMPT} />}
-      {file && !isDelivered && <LeaveGuard {...DISCARD_PROMPT} />}
+      {(isInProgress || (file && !isDelivered)) && (
+        <LeaveGuard {...(file ? DISCARD_PROMPT : STOP_PROMPT)} />
+      )}
     </>
   );
 }
