@@ -14,7 +14,7 @@ export function assertWellFormed(condition, message, detail) {
 }
 
 /**
- * @param {string} name Of the quantity, for the error message.
+ * @param {string} name The name of the quantity, for the error message.
  * @param {number} value
  * @param {number} maxValue
  * @throws An error with the code `FILE_TOO_LARGE` if `value` exceeds `maxValue`.

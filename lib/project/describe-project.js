@@ -1,7 +1,7 @@
 /**
  * @param {number} count
  * @param {string} noun Singular, with a plural that ends in "s".
- * @returns {string} Such as "1 Move" or "3 Moves".
+ * @returns {string} Text such as "1 Move" or "3 Moves".
  */
 export function formatCount(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -19,7 +19,7 @@ export function joinPhrases(phrases) {
 
 /**
  * @param {Record<string, number>} countsByNoun
- * @returns {string} Such as "3 pieces and 1 palette"; empty if every count is 0.
+ * @returns {string} Text such as "3 pieces and 1 palette"; empty if every count is 0.
  */
 export function describeCounts(countsByNoun) {
   return joinPhrases(
@@ -31,7 +31,7 @@ export function describeCounts(countsByNoun) {
 
 /**
  * @param {import('./types').Project} project
- * @returns {string} Such as "2 Moves · 8-fold · Lens".
+ * @returns {string} Text such as "2 Moves · 8-fold · Lens".
  */
 export function describeProject({moves, symmetry, lens}) {
   return [

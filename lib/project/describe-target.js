@@ -166,7 +166,8 @@ function formatEffects(effects, subject, object) {
  * Says in the user's words what a Move or the Lens does, from its numbers.
  * @param {import('./targets').Target} target
  * @param {number} [cameraRotation] Degrees, so that directions are those on screen.
- * @returns {{summary: string, sentence: string}} Such as "turns and shrinks", and the details.
+ * @returns {{summary: string, sentence: string}} A `summary` such as "turns and shrinks", and a
+ *   `sentence` with the values.
  */
 export function describeTarget(target, cameraRotation = 0) {
   const [effects, postEffects] = listEffects(target, cameraRotation);

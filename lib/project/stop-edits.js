@@ -54,7 +54,7 @@ export function insertStop(
 /**
  * @param {PaletteStop[]} stops
  * @param {number} stopIndex Not an edge stop.
- * @returns {StopEdit} With the previous stop as the edited one.
+ * @returns {StopEdit} The remaining stops, and the index of the previous stop.
  */
 export function deleteStop(stops, stopIndex) {
   return {

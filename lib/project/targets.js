@@ -42,7 +42,7 @@ export function getMoveNumber(project, moveId) {
 /**
  * @param {import('./types').Project} project
  * @param {string} targetId
- * @returns {string} Such as "Move 2" or "Lens".
+ * @returns {string} A label such as "Move 2" or "Lens".
  */
 export function getTargetLabel(project, targetId) {
   return targetId === LENS_ID

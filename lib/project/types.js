@@ -28,7 +28,7 @@
  * @property {number} brightness
  * @property {number} contrast 1 is neutral.
  * @property {number} saturation 1 is neutral.
- * @property {number} bloom The strength of the glow around bright areas.
+ * @property {number} bloom The strength of the halo around bright areas.
  * @property {number} vignette How far the corners fade to the background.
  * @property {'additive' | 'subtractive'} blendMode Whether density adds light, or darkens as ink does.
  * @property {Clip | null} clip
@@ -79,7 +79,8 @@
  * @property {number} to
  * @property {number} [baseValue] The project's own value when `from` and `to` were set. They follow
  *   every later edit of that value.
- * @property {string} [bendType] For `bendAmount`. Defaults to the target's first bend.
+ * @property {string} [bendType] The type of the bend that a change of `bendAmount` animates. It
+ *   defaults to that of the target's first bend.
  * @property {Bend['phase']} [bendPhase] Chooses among several bends of `bendType`.
  */
 

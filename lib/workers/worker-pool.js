@@ -33,6 +33,18 @@ const MAX_REQUESTS_IN_FLIGHT = 2;
  * @property {() => void} terminate Stops the workers, and rejects all requests until `start`.
  */
 
+/**
+ * One request, from its entry into the queue until its reply.
+ * @typedef {object} Task
+ * @property {object} request
+ * @property {'background' | 'normal' | 'exclusive'} [priority] The pool's own requests have none, so
+ *   no suspension holds them.
+ * @property {AbortSignal} [signal]
+ * @property {{slot: object, error?: Error | null}} [session] Its `slot` holds the only worker that
+ *   can run the task. Once `error` is set, the task rejects with it.
+ * @property {Promise<object>} reply The task's `resolve` and `reject` functions settle it.
+ */
+
 let nextSessionId = 0;
 
 /**

@@ -24,7 +24,7 @@ const PARSERS = {
  * @typedef {object} GradientSource
  * @property {'ggr' | 'map' | 'ugr'} format
  * @property {string} text
- * @property {string} [name] Of the .ugr block.
+ * @property {string} [name] The name of the .ugr block.
  * @property {boolean} [isComplete] Whether the .ugr block has its closing brace.
  */
 

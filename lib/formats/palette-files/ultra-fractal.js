@@ -24,7 +24,7 @@ export function isUltraFractalText(text) {
 
 /**
  * Finds the `name { … }` blocks that hold a gradient. The name is on the opening brace's line.
- * @param {string} text Of a .ugr or .gradient file.
+ * @param {string} text The content of a .ugr or .gradient file.
  * @returns {import('.').GradientSource[]} One or more gradients.
  * @throws An error with the code `MALFORMED_FILE`.
  */

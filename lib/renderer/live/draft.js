@@ -41,7 +41,7 @@ export function createDraftRenderer(workerPool) {
   const limitConcurrency = pLimit(workerCount);
   let nextSampleCount = INITIAL_SAMPLE_COUNT;
   let nextSeed = 0;
-  let lastDraft = {startTime: -Infinity, endTime: -Infinity, durationMs: 0};
+  const lastDraft = {startTime: -Infinity, endTime: -Infinity, durationMs: 0};
   // The drafts of one drag continue each other's streams, which saves them the burn-in.
   let idleStreams = [];
 
@@ -79,7 +79,8 @@ export function createDraftRenderer(workerPool) {
       },
     );
     idleStreams.push(reply.stream);
-    lastDraft = {...lastDraft, endTime: performance.now(), durationMs};
+    lastDraft.endTime = performance.now();
+    lastDraft.durationMs = durationMs;
     nextSampleCount = adaptSampleCount(sampleCount, durationMs, targetMs);
     return {frame, sampleCount};
   }

@@ -29,7 +29,8 @@ const BLEND_MS = {draft: 90, preview: 40, refined: 250};
 /**
  * @typedef {object} LiveStatus
  * @property {'accumulating' | 'converged' | 'failed'} phase
- * @property {import('../../engine/coverage').Coverage} coverage Of the last refined frame.
+ * @property {import('../../engine/coverage').Coverage} coverage The coverage of the last refined
+ *   frame.
  */
 
 /**

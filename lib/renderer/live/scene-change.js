@@ -21,7 +21,7 @@ const isEqual = (first, second) =>
  * @param {import('.').LiveScene | null | undefined} previousScene
  * @param {import('.').LiveScene} scene
  * @returns {'none' | 'tone' | 'view' | 'samples'} After a `tone` change the histogram is still
- *   valid. After a `view` change the image is, once it is transformed.
+ *   valid. After a `view` change the last frame is still valid once it is transformed.
  */
 export function classifyChange(previousScene, scene) {
   if (!previousScene) {

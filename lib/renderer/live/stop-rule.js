@@ -15,7 +15,7 @@ const MAX_COMPARED_PIXEL_COUNT = 16000;
 
 /**
  * @param {import('../../service-types').Frame} first
- * @param {import('../../service-types').Frame} second Of the same size.
+ * @param {import('../../service-types').Frame} second A frame of the size of `first`.
  * @returns {number} The root mean square difference of the color channels. Equal pixels are left
  *   out, so that the area of the background does not affect it.
  */
@@ -39,7 +39,8 @@ export function measureDifference({pixels: first}, {pixels: second}) {
  * @param {object} progress
  * @param {number} progress.elapsedMs The time of the refinement so far, without its pauses.
  * @param {import('../../service-types').Frame} progress.frame
- * @param {import('../../service-types').Frame | null} progress.previousFrame With fewer samples.
+ * @param {import('../../service-types').Frame | null} progress.previousFrame The frame before
+ *   `frame`, which has fewer samples.
  * @returns {boolean} Whether the samples that can still follow would not show.
  */
 export function hasConverged({elapsedMs, frame, previousFrame}) {

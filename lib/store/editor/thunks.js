@@ -47,7 +47,7 @@ export const fitView =
  * symmetry, which join the same undo step.
  * @param {Partial<import('../../project/types').Project>} fields
  * @param {{previousProject?: import('../../project/types').Project, isModeFixed?: boolean}} [options]
- *   For `fitSymmetry`. `previousProject` defaults to the project before this edit.
+ *   The options of `fitSymmetry`. `previousProject` defaults to the project before this edit.
  */
 export const updateSymmetry =
   (fields, options = {}) =>
