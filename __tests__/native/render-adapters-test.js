@@ -45,6 +45,10 @@ describe('createWorker', () => {
     expect(Array.from(pixels.subarray(0, 4))).toEqual([0x10, 0x20, 0x30, 0xff]);
   });
 
+  it('delivers a null reply as null', async () => {
+    expect(await createWorker().sendRequest({type: 'loadModules'})).toBeNull();
+  });
+
   it('rejects with the message of an error on the runtime', async () => {
     await expect(createWorker().sendRequest({type: 'unknown'})).rejects.toThrow(
       'got unknown',

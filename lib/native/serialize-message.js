@@ -24,10 +24,11 @@ function removeBufferMappings(value) {
  * WeakMap's values only in a full collection, so cached buffers would pile up. Without their cache
  * entries, the next young collection frees them.
  * @param {object | null} message
- * @returns {import('react-native-worklets').SerializableRef}
+ * @returns {import('react-native-worklets').SerializableRef | null} `null` stays as it is, because
+ *   worklets would deliver the reference to a primitive as an object.
  */
 export function serializeMessage(message) {
-  const serializable = createSerializable(message);
+  const serializable = message && createSerializable(message);
   removeBufferMappings(message);
   return serializable;
 }

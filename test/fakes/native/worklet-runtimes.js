@@ -6,6 +6,7 @@ import {transferMessage} from '../in-process-worker';
 const {isWorkletFunction} = jest.requireActual('react-native-worklets');
 
 const runtimes = [];
+const valuesByReference = new WeakMap();
 
 // Every Hermes runtime has this global.
 globalThis.gc = jest.fn();
@@ -32,7 +33,16 @@ function assertSerializable(value) {
 
 function serializeValue(value) {
   assertSerializable(value);
-  return transferMessage(value);
+  return valuesByReference.get(value) ?? transferMessage(value);
+}
+
+/** The library recognizes the reference to an object, but sends that to a primitive as an object. */
+export function createSerializable(value) {
+  const reference = {__serializableRef: true};
+  if (typeof value === 'object' && value !== null) {
+    valuesByReference.set(reference, serializeValue(value));
+  }
+  return reference;
 }
 
 export const createWorkletRuntime = jest.fn(({abortable = false}) => {
@@ -51,7 +61,7 @@ export async function runOnRuntimeAsync(runtime, worklet, ...args) {
   if (!isWorkletFunction(worklet)) {
     throw new TypeError(`${worklet.name} is not a worklet`);
   }
-  const receivedArgs = serializeValue(args);
+  const receivedArgs = args.map(serializeValue);
   await setImmediate();
   if (runtime.isAborted) {
     throw new Error('The runtime was aborted before the worklet finished');
