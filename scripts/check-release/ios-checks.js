@@ -12,23 +12,45 @@ const {
 
 const XCODE_PROJECT = 'ios/Filigree.xcodeproj/project.pbxproj';
 
+/** App Store Connect refuses a binary that references one of these APIs and lacks its key. */
+const PURPOSE_KEYS_BY_API = {
+  AVCaptureDevice: 'NSCameraUsageDescription',
+  PHAccessLevelAddOnly: 'NSPhotoLibraryAddUsageDescription',
+  PHPhotoLibrary: 'NSPhotoLibraryUsageDescription',
+  requestRecordPermission: 'NSMicrophoneUsageDescription',
+  requestWhenInUseAuthorization: 'NSLocationWhenInUseUsageDescription',
+};
+
 function findFileNames(directory, pattern) {
   return readdirSync(resolvePath(directory)).filter((name) =>
     pattern.test(name),
   );
 }
 
+/** Returns the text of every file under `directory` whose path matches `pattern`. */
+function readMatchingFiles(directory, pattern) {
+  return readdirSync(resolvePath(directory), {recursive: true})
+    .filter((filePath) => pattern.test(filePath))
+    .map((filePath) => readText(directory, filePath));
+}
+
 /** Returns the required reason API categories of every privacy manifest under `directory`. */
 function findPrivacyCategories(directory) {
-  return readdirSync(resolvePath(directory), {recursive: true})
-    .filter((filePath) => filePath.endsWith('.xcprivacy'))
-    .flatMap((filePath) =>
-      findCaptures(
-        readText(directory, filePath),
-        /NSPrivacyAccessedAPICategory(\w+)/g,
-      ),
-    );
+  return readMatchingFiles(directory, /\.xcprivacy$/).flatMap((text) =>
+    findCaptures(text, /NSPrivacyAccessedAPICategory(\w+)/g),
+  );
 }
+
+/** Returns the Info.plist keys that the source files under `directory` require. */
+function findPurposeKeys(directory) {
+  const sources = readMatchingFiles(directory, /\.(m|mm|swift)$/);
+  return Object.entries(PURPOSE_KEYS_BY_API)
+    .filter(([api]) => sources.some((source) => source.includes(api)))
+    .map(([, key]) => key);
+}
+
+const listLibraryDirectories = () =>
+  Object.values(getAutolinkedLibraries()).map(({root}) => root);
 
 /** Asserts that the distinct captures of `pattern` in a file are exactly `expectedValues`. */
 function assertCaptures(filePath, pattern, expectedValues) {
@@ -76,12 +98,20 @@ describe('iOS release', () => {
   it('declares the required reason APIs of every linked library', () => {
     const libraryDirectories = [
       'node_modules/react-native',
-      ...Object.values(getAutolinkedLibraries()).map(({root}) => root),
+      ...listLibraryDirectories(),
     ];
 
     assert.deepEqual(
       new Set(findPrivacyCategories('ios/Filigree')),
       new Set(libraryDirectories.flatMap(findPrivacyCategories)),
+    );
+  });
+
+  it('has a purpose string for each protected API of a linked library', () => {
+    assertCaptures(
+      'ios/Filigree/Info.plist',
+      /<key>(\w+UsageDescription)</g,
+      listLibraryDirectories().flatMap(findPurposeKeys),
     );
   });
 
