@@ -37,8 +37,7 @@ const PARALLEL_STREAM_COUNT = 12;
  * @param {number} [options.streamCount] The number of batches in flight. The image depends on it.
  * @param {boolean} [options.isSingleCopy] An iteration yields one sample, instead of one for each
  *   symmetric copy.
- * @param {(iterationCount: number, sampleCount: number) => unknown} [options.onBatch] Awaited after
- *   each batch.
+ * @param {(sampleCount: number) => void} [options.onBatch] Receives the samples of each batch.
  * @returns {Accumulator}
  */
 export function createAccumulator(workerPool, project, options) {
@@ -85,7 +84,7 @@ export function createAccumulator(workerPool, project, options) {
   async function sampleNextBatch(streamIndex, endSampleCount) {
     const startSampleCount = streams[streamIndex].sampleCount;
     const requestedCount = samplesPerRequest;
-    const {stream, iterationCount, durationMs} = await accumulateBatch(
+    const {stream, durationMs} = await accumulateBatch(
       streams[streamIndex],
       Math.min(requestedCount, endSampleCount - startSampleCount),
     );
@@ -95,7 +94,7 @@ export function createAccumulator(workerPool, project, options) {
     if (sampleCount >= requestedCount) {
       samplesPerRequest = adaptSampleCount(sampleCount, durationMs);
     }
-    await onBatch?.(iterationCount, sampleCount);
+    onBatch?.(sampleCount);
   }
 
   async function sampleUntil(sampleCount, {shouldStop} = {}) {

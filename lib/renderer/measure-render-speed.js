@@ -68,7 +68,7 @@ async function measureSampling(workerPool, project, options) {
   let histogramMs;
   let sampleCount;
 
-  function onBatch(_, batchSampleCount) {
+  function onBatch(batchSampleCount) {
     sampleCount += batchSampleCount;
   }
 

@@ -111,7 +111,7 @@ export async function renderImage(workerPool, project, options) {
   const accumulator = createAccumulator(workerPool, project, {
     signal,
     isSingleCopy: options.isSingleCopy,
-    onBatch: (_, batchSampleCount) => reportWork(batchSampleCount),
+    onBatch: reportWork,
   });
   const format = {width, height, hasAlpha: isTransparent};
   const pngWriter = createPngWriter(format);

@@ -66,7 +66,7 @@ export function createRefinement(
   const accumulator = createAccumulator(workerPool, project, {
     signal: controller.signal,
     streamCount: workerPool.workerCount + 1,
-    onBatch(_, batchSampleCount) {
+    onBatch(batchSampleCount) {
       sampleCount += batchSampleCount;
     },
   });
