@@ -24,8 +24,8 @@ const PROBE_SAMPLE_COUNT = 2 ** 15;
  * @property {number} height
  * @property {import('./camera').Viewport} [viewport]
  * @property {number} sampleCount
- * @property {import('./sampling/stream').Stream} [stream] From an earlier result for a similar
- *   project. It saves the burn-in.
+ * @property {import('./sampling/stream').Stream} [stream] The stream of an earlier result for a
+ *   similar project. It saves the burn-in.
  * @property {number} [seed]
  * @property {boolean} [isSingleCopy] Makes each sample one iteration, whatever the symmetry.
  */
@@ -40,11 +40,7 @@ export function sampleHistogram(project, options) {
   const {sampleCount, jitterWidth} = options;
   const band = createBand(options);
   let [stream] = createStreams(project, options);
-  const histogram = createHistogram({
-    project,
-    band,
-    attractor: stream.attractor,
-  });
+  const histogram = createHistogram({project, band, stream});
   while (stream.sampleCount < sampleCount) {
     const result = sampleBatch({
       project,
@@ -67,14 +63,18 @@ export function sampleHistogram(project, options) {
  * Samples a small image for analysis, without anti-aliasing, on the current thread.
  * @param {import('../project/types').Project} project
  * @param {SamplingOptions} options
- * @returns {{sums: Float32Array, sampleCount: number, visibleFraction: number,
- *   exposure: import('./exposure').Exposure}} `sums` holds the summed red, green and blue, and the
- *   count, of each pixel.
+ * @returns {{sums: Float32Array, hitCounts: Float32Array, sampleCount: number,
+ *   visibleFraction: number, exposure: import('./exposure').Exposure}} `sums` holds the summed red,
+ *   green and blue, and the count, of each pixel. `hitCounts` holds the counts alone.
  */
 export function sampleImage(project, options) {
   const {histogram} = sampleHistogram(project, {...options, jitterWidth: 0});
+  const sums = readColorSums(histogram.imageSums).values;
   return {
-    sums: readColorSums(histogram.imageSums).values,
+    sums,
+    hitCounts: new Float32Array(sums.length / 4).map(
+      (_, index) => sums[4 * index + 3],
+    ),
     sampleCount: histogram.imageSums.sampleCount,
     visibleFraction: measureCoverage(histogram).visibleFraction,
     exposure: measureExposure(histogram),

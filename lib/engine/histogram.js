@@ -34,17 +34,20 @@ export function createBand({
 }
 
 /**
- * @param {Pick<Histogram, 'project' | 'band' | 'attractor'>} fields
+ * @param {object} options
+ * @param {import('../project/types').Project} options.project
+ * @param {Band} options.band
+ * @param {import('./sampling/stream').Stream} options.stream Any of the streams that will fill it.
  * @param {Histogram} [previous] A discarded histogram, whose memory is reused if it suffices.
  * @returns {Histogram}
  */
-export function createHistogram({project, band, attractor}, previous) {
+export function createHistogram({project, band, stream}, previous) {
   const colorTable = createProjectColorTable(project);
   const bandSize = {width: band.width, height: band.endRow - band.startRow};
   return {
     project,
     band,
-    attractor,
+    attractor: stream.attractor,
     imageSums: createColorSums(bandSize, colorTable, previous?.imageSums),
     bloomSums: createColorSums(getBloomGridSize(band), colorTable),
     exposureGrid: createExposureGrid(),

@@ -39,14 +39,14 @@ export function hasSymmetry({symmetry, isMirrored}) {
 const getCenter = ({cx, cy}) => ({x: cx, y: cy});
 
 /** Returns the correlation, within its inscribed disc, of a probe with itself moved by `affine`. */
-function correlateWithCopy({sums, camera}, affine) {
+function correlateWithCopy({hitCounts, camera}, affine) {
   const viewAffine = createViewAffine(camera, PROBE_OPTIONS);
   const pixelAffine = composeAffines(
     composeAffines(viewAffine, affine),
     invertAffine(viewAffine),
   );
   const getDensity = ({x, y}) =>
-    Math.log1p(sums[4 * (Math.floor(y) * PROBE_SIDE + Math.floor(x)) + 3]);
+    Math.log1p(hitCounts[Math.floor(y) * PROBE_SIDE + Math.floor(x)]);
   const radius = PROBE_SIDE / 2;
   let count = 0;
   let sum = 0;
@@ -95,9 +95,9 @@ function sampleCenteredProbe(project, minVisibleFraction) {
       );
 }
 
-function isSparse({sums}, copyCount) {
+function isSparse({hitCounts}, copyCount) {
   const {copy, total} = MIN_NONZERO_FRACTIONS;
-  const nonzeroCounts = sums.filter((sum, index) => index % 4 === 3 && sum > 0);
+  const nonzeroCounts = hitCounts.filter((count) => count > 0);
   return (
     nonzeroCounts.length / PROBE_SIDE ** 2 < Math.min(copyCount * copy, total)
   );

@@ -24,9 +24,8 @@ function getSession(sessionId) {
 export default {
   createHistogram({sessionId, project, band, stream}) {
     const previous = sessionsById.get(sessionId)?.histogram;
-    const {attractor} = stream;
     sessionsById.set(sessionId, {
-      histogram: createHistogram({project, band, attractor}, previous),
+      histogram: createHistogram({project, band, stream}, previous),
     });
   },
 
