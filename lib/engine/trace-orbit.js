@@ -3,6 +3,7 @@ import {createRandom} from '../math/random';
 import {getDistance} from '../math/vector';
 import {createViewAffine} from './camera';
 import {samplePoints} from './sample-points';
+import {createMovePicker} from './sampling/step-assignment';
 import {createSymmetryAffines} from './symmetry';
 import {compileTransform, transformPoints} from './transform';
 import {getTransitionProbabilities, hasTransitionWeights} from './transitions';
@@ -31,7 +32,7 @@ const NO_SYMMETRY = {symmetry: 1, isMirrored: false};
  * @typedef {object} Trace
  * @property {Segment[]} orbitSegments One point through a random sequence of Moves.
  * @property {Segment[][]} moveSegments For each Move, points of the image and where it sends them.
- * @property {Segment[]} symmetrySegments From one point through its symmetric copies.
+ * @property {Segment[]} symmetrySegments The path from one point through its symmetric copies.
  * @property {Segment[]} lensSegments Points before and after the Lens.
  * @property {import('./sample-points').ColoredPoint[]} samples Plotted points.
  */
@@ -94,36 +95,24 @@ function traceSegments(
     : selectNearestSegments(startPoints.map(createSegment));
 }
 
-function pickRandomIndex(probabilities, random) {
-  let remainder = random();
-  const index = probabilities.findIndex((probability) => {
-    remainder -= probability;
-    return remainder < 0;
-  });
-  return index === -1
-    ? probabilities.indexOf(Math.max(...probabilities))
-    : index;
-}
-
 /** Iterates one point by `moves`, and returns the run of segments of which most are visible. */
 function traceRandomMoves({moves, mapFunctions, startPoint, random}, tests) {
   const segments = [];
   let from = startPoint;
-  let moveIndex = -1;
+  let previousMove = null;
   for (
     let index = -BURN_IN_ITERATION_COUNT;
     index < ORBIT_ITERATION_COUNT;
     index++
   ) {
-    moveIndex = pickRandomIndex(
-      getTransitionProbabilities(moves, moves[moveIndex]),
-      random,
-    );
+    const pickMoveIndex = createMovePicker(moves, previousMove, random);
+    const moveIndex = pickMoveIndex();
     const to = mapFunctions[moveIndex](from);
     if (index >= 0) {
       segments.push({from, to});
     }
     from = to;
+    previousMove = moves[moveIndex];
   }
   const bestRun = segments
     .map((_, index) =>
