@@ -69,8 +69,8 @@ export function createViewAffine({cx, cy, zoom, rotation}, size) {
  * @param {Size} size
  * @param {number} topInset
  * @param {number} bottomInset
- * @returns {Size} With a viewport that leaves out the insets. Both shrink in proportion if they
- *   would leave less than `MIN_VIEWPORT_HEIGHT`.
+ * @returns {Size} `size` with a viewport that leaves out the insets. Both shrink in proportion if
+ *   they would leave less than `MIN_VIEWPORT_HEIGHT`.
  */
 export function insetViewport({width, height}, topInset, bottomInset) {
   const requiredHeight = (topInset + bottomInset) / (1 - MIN_VIEWPORT_HEIGHT);

@@ -30,7 +30,8 @@ export const BAND_MARGIN = 2 * BAND_ALIGNMENT;
  * @typedef {object} HistogramSummary
  * @property {number} sampleCount The histogram's samples when it was summarized.
  * @property {import('./exposure').Exposure} exposure
- * @property {import('./grid').Grid[]} densities By level, from `FIRST_SHARED_LEVEL` on.
+ * @property {import('./grid').Grid[]} densities The density of each level, from
+ *   `FIRST_SHARED_LEVEL` on.
  * @property {ReturnType<typeof measureCoverage>} status
  */
 

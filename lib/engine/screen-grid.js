@@ -48,7 +48,7 @@ function screenRow(colors, cells, start, scale, occlusion) {
  * @param {import('./grid').Grid} colors Premultiplied, with alpha from 0 to 1. It is overwritten.
  * @param {import('./grid').Grid} layer Likewise premultiplied.
  * @param {object} options
- * @param {GridMapping} options.mapping From the image of `colors` to `layer`.
+ * @param {GridMapping} options.mapping Maps the image of `colors` to `layer`.
  * @param {number} [options.startRow] The row of that image at which `colors` starts.
  * @param {number} options.occlusion The fraction of `layer` that an opaque color hides.
  */

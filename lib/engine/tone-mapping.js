@@ -121,8 +121,8 @@ function addSaturation(writeColor, saturation) {
  * The fourth stage: converts density to color.
  * @param {import('./grid').Grid} density
  * @param {import('./tone').Tone} tone
- * @param {import('./camera').ViewportRectangle} [viewport] In the cells of `density`. It positions
- *   the vignette, which is left out without it.
+ * @param {import('./camera').ViewportRectangle} [viewport] The area of the vignette, in cells of
+ *   `density`. Without it, the vignette is left out.
  * @returns {import('./grid').Grid} Premultiplied colors from 0 to 255, and alpha from 0 to 1.
  */
 export function toneMapGrid(density, tone, viewport) {

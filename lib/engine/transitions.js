@@ -1,3 +1,5 @@
+import {sumValues} from '../math/statistics';
+
 /** @typedef {import('../project/types').Move} Move */
 
 /** The number of steps over which `getMoveProbabilities` averages, after as many warm-up steps. */
@@ -35,7 +37,7 @@ export function getTransitionProbabilities(moves, previousMove) {
       move.weight *
       (previousMove ? getTransitionWeight(previousMove, move) : 1),
   );
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  const totalWeight = sumValues(weights);
   return totalWeight === 0 && previousMove
     ? getTransitionProbabilities(moves)
     : weights.map((weight) => weight / totalWeight);

@@ -9,8 +9,8 @@ const SQUARED_RADIUS_RANGE = {min: 0.2, max: 2};
  * faded highlight regains its color instead of turning gray.
  * @param {Float32Array} alphas One for each cell of a grid of `size`. They are overwritten.
  * @param {{width: number, height: number}} size
- * @param {import('./camera').ViewportRectangle} viewport In the cells of that grid.
- * @param {number} strength From 0 to 1, at which the corners are empty.
+ * @param {import('./camera').ViewportRectangle} viewport The viewport, in the cells of that grid.
+ * @param {number} strength A fraction from 0 to 1, at which the corners are empty.
  */
 export function applyVignette(alphas, size, viewport, strength) {
   const {min, max} = SQUARED_RADIUS_RANGE;

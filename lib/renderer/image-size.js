@@ -29,7 +29,7 @@ export function assertImageSize({width, height}) {
 }
 
 /**
- * @param {string} text Such as `1080x1350`.
+ * @param {string} text A size such as `1080x1350`.
  * @returns {import('../engine/camera').Size}
  */
 export function parseSize(text) {

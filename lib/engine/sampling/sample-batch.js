@@ -69,7 +69,7 @@ function createImageTarget(
  * @param {import('../histogram').Band} options.band
  * @param {number} options.sampleCount Rounded up to a multiple of `stream.granularity`.
  * @param {boolean} [options.hasBloom] If false, the batch has no samples for the bloom grid.
- * @param {number} [options.jitterWidth] In pixels.
+ * @param {number} [options.jitterWidth] Replaces `JITTER_WIDTH`.
  * @returns {{batch: SampleBatch, stream: import('./stream').Stream, iterationCount: number}}
  */
 export function sampleBatch({
