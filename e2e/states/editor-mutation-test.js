@@ -6,18 +6,20 @@ import {copyPreset} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl, tapDisabledControl} from '../support/touch';
 
-const waitForCandidates = (page) =>
-  expect(
+async function waitForImages(page) {
+  await expect(
     page.getByRole('button', {name: /^Variation/, disabled: false}),
   ).toHaveCount(8);
+  await getControl(page, 'Current version', 'img').locator('canvas').waitFor();
+}
 
 test('Explore', async ({page, inspectState}) => {
   await openProject(page, copyPreset('Firebird'));
   await tapControl(page, 'Explore');
-  await waitForCandidates(page);
+  await waitForImages(page);
   await inspectState('mutation-start', getControl(page, 'Variation 8'));
   await tapControl(page, 'Variation 1');
-  await waitForCandidates(page);
+  await waitForImages(page);
   await inspectState('mutation-chosen', getControl(page, 'Variation 8'));
   await stallWorkers(page);
   await tapControl(page, 'Wild', 'radio');

@@ -2,12 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {Gradient} from '../../components';
-import {getProjectColor} from '../../engine/palette';
 import {selectStoredProjects} from '../../store/library';
 import {colors} from '../../theme';
-
-/** The palette's ends are left out, because they are often black or white. */
-const COLOR_INDICES = [0.2, 0.45, 0.7];
+import PaletteTint from './PaletteTint';
 
 const FADE_STOPS = [
   {pos: 0, color: colors.background, opacity: 0.8},
@@ -26,13 +23,9 @@ export default function LibraryBackdrop() {
   if (!project) {
     return null;
   }
-  const stops = COLOR_INDICES.map((colorIndex, index) => ({
-    pos: index / (COLOR_INDICES.length - 1),
-    color: getProjectColor(project, colorIndex),
-  }));
   return (
     <View style={styles.backdrop}>
-      <Gradient stops={stops} style={StyleSheet.absoluteFill} />
+      <PaletteTint project={project} />
       <Gradient isVertical stops={FADE_STOPS} style={StyleSheet.absoluteFill} />
     </View>
   );

@@ -4,10 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
-import {CoverImage, Gradient, Icon} from '../../components';
+import {CoverImage, Icon} from '../../components';
 import {useIsScreenVisible, useServices} from '../../hooks';
 import {hasCurrentThumbnail} from '../../storage/thumbnail-files';
 import {setThumbnail} from '../../store/library';
+import PaletteTint from './PaletteTint';
 import {useThumbnailJob} from './use-thumbnail-job';
 
 const styles = StyleSheet.create({
@@ -29,7 +30,7 @@ const ThumbnailImage = memo(({path, onLoad, onError}) => {
 
 /**
  * Shows the stored thumbnail, and requests a new one if it is missing, stale or undecodable. The
- * previous image stays until its replacement is decoded. Without any, it shows the palette.
+ * previous image stays until its replacement is decoded. Without any, it shows a tint.
  */
 export default function ProjectThumbnail({entry}) {
   const dispatch = useDispatch();
@@ -55,11 +56,7 @@ export default function ProjectThumbnail({entry}) {
       <Icon icon={ImageOff} color="secondary" />
     ) : (
       <View testID="thumbnail-placeholder" style={styles.placeholder}>
-        <Gradient
-          isVertical
-          stops={project.palette.stops}
-          style={StyleSheet.absoluteFill}
-        />
+        <PaletteTint project={project} />
       </View>
     );
   }
