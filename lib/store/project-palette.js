@@ -4,9 +4,9 @@ import tinycolor from 'tinycolor2';
 import {createProjectColorTable, rotateHues} from '../engine/palette';
 import {createSeed} from '../math/random';
 import {createRandomSource} from '../math/random-source';
-import {extractStops} from '../project/extract-stops';
 import {getPaletteFields, sampleColorFields} from '../project/palette-edits';
 import {createEvenStops} from '../project/stop-edits';
+import {requestExtractStops} from '../workers/requests';
 import {selectProject, updateProject} from './editor';
 import {showNotice} from './notice-slice';
 
@@ -54,11 +54,16 @@ export const shufflePalette = () => (dispatch, getState) => {
 /** Gives the open project the colors of a photo that the user picks. A failure shows a notice. */
 export const applyPhotoPalette =
   () =>
-  async (dispatch, _, {photoPicker}) => {
+  async (dispatch, getState, {photoPicker, workerPool}) => {
+    const {id} = selectProject(getState());
     try {
       const photo = await photoPicker.pickPhoto();
-      if (photo) {
-        const stops = extractStops(photo);
+      if (!photo) {
+        return;
+      }
+      const {stops} = await requestExtractStops(workerPool, {photo});
+      // The system can still be downloading a photo long after its picker has closed.
+      if (selectProject(getState())?.id === id) {
         dispatch(
           stops
             ? updateProject(getPaletteFields({name: 'Photo', stops}))

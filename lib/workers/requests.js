@@ -51,3 +51,4 @@ export const requestDecodeText = defineRequest('decodeText');
 export const requestConvertFlame = defineRequest('convertFlame');
 export const requestSerializeFlame = defineRequest('serializeFlame');
 export const requestConvertGradient = defineRequest('convertGradient');
+export const requestExtractStops = defineRequest('extractStops');

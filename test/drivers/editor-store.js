@@ -5,10 +5,14 @@ import {createInProcessPool} from '../fakes/in-process-worker';
 
 /**
  * @param {import('../../lib/project/types').Project} [project]
+ * @param {Partial<import('../../lib/app-services').AppServices>} [services]
  * @returns {import('@reduxjs/toolkit').Store} With `project` open, and without autosave.
  */
-export function createStoreWithProject(project = buildProject()) {
-  const store = createStore({workerPool: createInProcessPool()});
+export function createStoreWithProject(
+  project = buildProject(),
+  services = {},
+) {
+  const store = createStore({workerPool: createInProcessPool(), ...services});
   store.dispatch(openProject(project));
   return store;
 }

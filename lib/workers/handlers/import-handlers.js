@@ -6,6 +6,7 @@ import {serializeFlame} from '../../formats/flame/export/serialize-flame';
 // The directory's index would also load the XML parser, which workers do not need.
 import {convertFlame} from '../../formats/flame/import/convert-flame';
 import {convertGradient} from '../../formats/palette-files';
+import {extractStops} from '../../project/extract-stops';
 
 /** A thrown error would fail the worker, and with it the other items of the pack. */
 function catchMalformedFile(convertItem) {
@@ -37,4 +38,7 @@ export default {
   /** Returns `{palette}`, or `{errorMessage}` for a malformed gradient. */
   convertGradient: ({source, defaultName}) =>
     catchMalformedFile(() => ({palette: convertGradient(source, defaultName)})),
+
+  /** Returns `{stops}`, which is `null` if `photo` has too few colors. */
+  extractStops: ({photo}) => ({stops: extractStops(photo)}),
 };
