@@ -98,6 +98,18 @@ describe('NameDialog', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('ignores Save while the previous submission is pending', async () => {
+    const onSubmit = jest.fn(() => new Promise(() => {}));
+    await renderOverlay(
+      <NameDialog title="Rename" initialName="Fern" onSubmit={onSubmit} />,
+    );
+
+    await pressControl('Save');
+    await pressControl('Save');
+
+    expect(onSubmit).toHaveBeenCalledTimes(1);
+  });
+
   it('announces its error to a screen reader', async () => {
     await submitName('');
 

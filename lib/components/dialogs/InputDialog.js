@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import TextField from '../TextField';
@@ -19,6 +19,7 @@ export default function InputDialog({
 }) {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState(null);
+  const isSubmittingRef = useRef(false);
 
   function changeText(nextText) {
     setText(nextText);
@@ -28,10 +29,12 @@ export default function InputDialog({
   async function submitText() {
     const result = parseText(text.trim());
     setError(result.error);
-    if (result.error) {
+    if (result.error || isSubmittingRef.current) {
       return;
     }
+    isSubmittingRef.current = true;
     const hasFailed = (await onSubmit(result.value)) === false;
+    isSubmittingRef.current = false;
     if (hasFailed) {
       // The dialog then moves down, clear of the failure's notice.
       Keyboard.dismiss();
