@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {createBend} from '../../lib/engine/bends';
 import {createMove} from '../../lib/project/create-project';
 import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {expectSavedProject} from '../../test/drivers/app-state';
@@ -31,6 +32,17 @@ describe('the list', () => {
 
     expect(getButton('Move 1, Julian ×2, 81%')).toBeOnTheScreen();
     expect(getButton('Move 2, Julian ×6, 14%')).toBeOnTheScreen();
+  });
+
+  it('names the strongest bend first, counting its multiplier', async () => {
+    const bends = [
+      {...createBend('swirl'), amount: 2},
+      {...createBend('spherical'), amount: 1, amountScale: 5},
+    ];
+
+    await renderMoveList({moves: [createMove({id: 'move-1', bends})]});
+
+    expect(getButton('Move 1, Spherical + Swirl, 100%')).toBeOnTheScreen();
   });
 
   it("renders a tile of each Move's part", async () => {

@@ -1,9 +1,12 @@
 import {getBendDefinition} from '../../../../engine/bends';
+import {getEffectiveAmount} from '../../../../engine/transform';
 import {roundToDecimals} from '../../../../math/scalar';
 import {describeTarget} from '../../../../project/describe-target';
 import {LIMITS} from '../../../../project/limits';
 import {findLinkedMove} from '../../../../project/move-edits';
 import {getTargetLabel} from '../../../../project/targets';
+
+const getStrength = (bend) => Math.abs(getEffectiveAmount(bend));
 
 function formatBendName({type, params}) {
   const {label} = getBendDefinition(type);
@@ -19,7 +22,7 @@ function formatBendName({type, params}) {
 export function getMoveName({bends}) {
   const names = bends
     .filter(({type}) => type !== 'linear')
-    .sort((first, second) => Math.abs(second.amount) - Math.abs(first.amount))
+    .sort((first, second) => getStrength(second) - getStrength(first))
     .map(formatBendName);
   return names.join(' + ') || getBendDefinition('linear').label;
 }
