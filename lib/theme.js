@@ -50,6 +50,9 @@ export const typography = {
 /** The largest system text scale that the layouts support. */
 export const MAX_FONT_SCALE = 1.4;
 
+/** The largest text scale at which a full row of labelled controls fits a small phone. */
+export const MAX_ROW_FONT_SCALE = 1.15;
+
 /** Gaps and margins, in points. `screen` is the side margin of a screen. */
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xxl: 32};
 
@@ -64,6 +67,13 @@ export const sizes = {
   icon: 20,
   maxContentWidth: 600,
   sidebar: 400,
+};
+
+/** The style of content that fills a phone's width, and is centered on a tablet. */
+export const contentColumn = {
+  width: '100%',
+  maxWidth: sizes.maxContentWidth,
+  alignSelf: 'center',
 };
 
 /** In the units of Lucide's 24 × 24 grid. */

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing} from '../theme';
+import {isDarkBackground} from './color-contrast';
 import Gradient from './Gradient';
-import {isDarkBackground} from './TopScrim';
 
 /** The opacity at the top of the content, which gives text a contrast of 4.5 over white art. */
 const CONTENT_OPACITY = 0.66;

@@ -1,7 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, sizes, spacing} from '../theme';
+import {colors, contentColumn, sizes, spacing} from '../theme';
 import Screen from './Screen';
 import {canFitSidebar} from './sidebar';
 
@@ -17,9 +17,7 @@ const styles = StyleSheet.create({
   footerDivider: {borderBottomWidth: 1, borderColor: colors.hairline},
   controls: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
   },
   sidebar: {width: sizes.sidebar},
   sidebarFooter: {maxWidth: sizes.sidebar, alignSelf: 'flex-end'},

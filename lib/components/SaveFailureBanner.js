@@ -1,35 +1,25 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {
   flushAutosave,
+  selectHasSaveFailed,
   selectIsDiskFull,
-  selectSaveStatus,
 } from '../store/autosave';
-import {sizes} from '../theme';
+import {contentColumn} from '../theme';
 import Button from './Button';
 import Callout from './Callout';
-
-const styles = StyleSheet.create({
-  container: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-  },
-});
 
 /** Says that the open project's edits are not stored, until a save succeeds. Otherwise empty. */
 export default function SaveFailureBanner({style}) {
   const dispatch = useDispatch();
-  const hasSaveFailed = useSelector(
-    (state) => selectSaveStatus(state) === 'failed',
-  );
+  const hasSaveFailed = useSelector(selectHasSaveFailed);
   const isDiskFull = useSelector(selectIsDiskFull);
   if (!hasSaveFailed) {
     return null;
   }
   return (
-    <View style={[styles.container, style]}>
+    <View style={[contentColumn, style]}>
       <Callout
         title="Not saved"
         message={

@@ -2,13 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useFooterInset, useIsTablet} from '../hooks';
-import {sizes, spacing} from '../theme';
+import {contentColumn, sizes, spacing} from '../theme';
 import SaveFailureBanner from './SaveFailureBanner';
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
   content: {flex: 1, justifyContent: 'center'},
-  column: {width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center'},
+  column: contentColumn,
   banner: {paddingHorizontal: spacing.screen, paddingBottom: spacing.sm},
   footer: {
     gap: spacing.sm,

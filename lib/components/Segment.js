@@ -1,14 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, spacing} from '../theme';
+import {colors, MAX_ROW_FONT_SCALE, radii, spacing} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
 const INSET = 3;
-
-/** Four labels fit side by side on a small phone up to this text scale. */
-const MAX_SEGMENT_FONT_SCALE = 1.15;
 
 const styles = StyleSheet.create({
   segment: {flexGrow: 1, flexShrink: 1, padding: INSET},
@@ -56,7 +53,7 @@ export default function Segment({option, isSelected, isPill, onPress}) {
             variant="captionBold"
             color={color}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
             adjustsFontSizeToFit
             style={styles.label}>
             {option.label}
@@ -67,7 +64,7 @@ export default function Segment({option, isSelected, isPill, onPress}) {
             variant="label"
             color={color}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
             adjustsFontSizeToFit>
             {option.caption}
           </Text>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii} from '../theme';
-import {getContrastColor} from './target-appearance';
+import {getContrastColor} from './color-contrast';
 import Text from './Text';
 
 const styles = StyleSheet.create({

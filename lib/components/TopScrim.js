@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import tinycolor from 'tinycolor2';
 
 import {colors, sizes, spacing} from '../theme';
+import {isDarkBackground} from './color-contrast';
 import Gradient from './Gradient';
 
 const OPACITY_STOPS = [
@@ -17,10 +17,6 @@ const styles = StyleSheet.create({
   scrim: {position: 'absolute', top: 0, left: 0, right: 0},
   bar: {backgroundColor: colors.surface},
 });
-
-/** @returns {boolean} Whether the app's text is legible on the color `background`. */
-export const isDarkBackground = (background) =>
-  tinycolor.isReadable(background, colors.secondary);
 
 /**
  * Keeps the status bar and a header legible over full-bleed art. The art fades into its

@@ -8,7 +8,6 @@ export {default as Header} from './Header';
 export {default as HeaderButton} from './HeaderButton';
 export {default as Icon} from './Icon';
 export {default as IconButton} from './IconButton';
-export {default as LabelledChoice} from './LabelledChoice';
 export {default as ListRow} from './ListRow';
 export {default as NoticeHost} from './NoticeHost';
 export {default as PreviewScreen} from './PreviewScreen';
@@ -52,5 +51,6 @@ export {default as Slider} from './numeric/Slider';
 export {default as UndoableNumberField} from './numeric/UndoableNumberField';
 
 export {formatNumber, parseNumber} from './numeric/number-text';
+export {getContrastColor} from './color-contrast';
 export {canFitSidebar} from './sidebar';
-export {getContrastColor, getTargetAppearance} from './target-appearance';
+export {getTargetAppearance} from './target-appearance';

@@ -1,19 +1,7 @@
-import tinycolor from 'tinycolor2';
-
 import {getProjectColor} from '../engine/palette';
 import {LENS_ID} from '../project/limits';
 import {findTarget, getMoveNumber} from '../project/targets';
 import {colors} from '../theme';
-
-/**
- * @param {string} fillColor
- * @returns {string} Black or white, whichever is more legible on `fillColor`.
- */
-export function getContrastColor(fillColor) {
-  return tinycolor
-    .mostReadable(fillColor, ['#000000', '#ffffff'])
-    .toHexString();
-}
 
 /**
  * @param {import('../project/types').Project} project

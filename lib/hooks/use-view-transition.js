@@ -16,7 +16,11 @@ import {TRANSITION_MS} from '../theme';
 /** A change that follows the previous one within this time belongs to a gesture. */
 const GESTURE_INTERVAL_MS = 150;
 
-const TIMING = {duration: TRANSITION_MS, easing: Easing.out(Easing.cubic)};
+/** The timing of a view's transition, and of the sheet and the layers that move with it. */
+export const TRANSITION_TIMING = {
+  duration: TRANSITION_MS,
+  easing: Easing.out(Easing.cubic),
+};
 
 /**
  * @param {Affine} from The view affine for which a layer is laid out.
@@ -65,7 +69,7 @@ export function useViewTransition() {
         time - lastChange.time > GESTURE_INTERVAL_MS;
       lastChangeRef.current = {view, time};
       targetView.set(view);
-      displayedView.set(isEased ? withTiming(view, TIMING) : view);
+      displayedView.set(isEased ? withTiming(view, TRANSITION_TIMING) : view);
     },
     [displayedView, isMotionReduced, targetView],
   );

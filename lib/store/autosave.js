@@ -34,6 +34,10 @@ export const autosaveReducer = autosaveSlice.reducer;
 /** @returns {'saved' | 'pending' | 'failed'} `failed` lasts until a save succeeds. */
 export const selectSaveStatus = (state) => state.autosave.status;
 
+/** Whether the last save failed. */
+export const selectHasSaveFailed = (state) =>
+  selectSaveStatus(state) === 'failed';
+
 /** Whether the last failed save failed for lack of space. */
 export const selectIsDiskFull = (state) =>
   state.autosave.errorCode === ERROR_CODES.NO_SPACE;

@@ -1,4 +1,4 @@
-import {createContext, use, useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import {getDistance} from '../../math/vector';
@@ -24,7 +24,7 @@ const getBlockerBounds = ({x, y}) => ({
  *   A press by a screen reader, a keyboard or the back button has no position and always passes.
  */
 export function useGuardedPress(onPress, isRepeatable = false) {
-  const acceptTap = use(AcceptTapContext);
+  const acceptTap = useContext(AcceptTapContext);
   return (event) => {
     const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
     const hasPosition = x > 0 || y > 0;

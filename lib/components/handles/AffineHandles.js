@@ -1,7 +1,7 @@
 import {G, Rect, Text} from 'react-native-svg';
 
 import {colors, fonts} from '../../theme';
-import {getContrastColor} from '../target-appearance';
+import {getContrastColor} from '../color-contrast';
 import Arrow from './Arrow';
 import Overlay from './Overlay';
 

@@ -16,6 +16,7 @@ import StartThumbnail from './canvas/StartThumbnail';
 import TouchLayer from './canvas/TouchLayer';
 import EditorHeader from './EditorHeader';
 import FineDragButton from './FineDragButton';
+import CanvasBanner from './messages/CanvasBanner';
 import {useCanvasMessage} from './messages/use-canvas-message';
 import Toolbar from './Toolbar';
 import {useCanvasLayout} from './use-canvas-layout';
@@ -56,12 +57,7 @@ export default function EditorCanvas({screenSize, sheetLayout, onExit}) {
   const {imageProps, transitionStyle, status, retryRender} =
     useCanvasRender(size);
   const isCompact = viewportHeight < MIN_HEIGHT_FOR_FULL_MESSAGE * fontScale;
-  const message = useCanvasMessage({
-    status,
-    isCompact,
-    canShowHint: !isSheetVisible,
-    onRetryRender: retryRender,
-  });
+  const message = useCanvasMessage(status, !isSheetVisible);
   const messageInset = message
     ? MESSAGE_INSETS[isCompact ? 'compact' : 'full'] * fontScale
     : 0;
@@ -107,7 +103,13 @@ export default function EditorCanvas({screenSize, sheetLayout, onExit}) {
             {!isSheetVisible && <FineDragButton />}
           </View>
           <Animated.View style={[styles.footer, footerBounds, footerStyle]}>
-            {message}
+            {message && (
+              <CanvasBanner
+                message={message}
+                isCompact={isCompact}
+                onRetryRender={retryRender}
+              />
+            )}
             <Toolbar />
           </Animated.View>
         </>

@@ -32,10 +32,11 @@ const selectIsOffered = (state) =>
 /** Switches fine dragging. It appears for a sensitive Move, and stays while it is on. */
 export default function FineDragButton() {
   const dispatch = useDispatch();
+  const isOffered = useSelector(selectIsOffered);
   const isEnabled = useSelector(selectIsFineDragEnabled);
   const color = isEnabled ? 'background' : 'text';
   return (
-    useSelector(selectIsOffered) && (
+    isOffered && (
       <Touchable
         role="switch"
         label="Fine drag"

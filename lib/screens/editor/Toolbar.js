@@ -18,15 +18,12 @@ import {
   selectProject,
   setViewMode,
 } from '../../store/editor';
-import {colors, radii, spacing} from '../../theme';
+import {colors, MAX_ROW_FONT_SCALE, radii, spacing} from '../../theme';
 
 const MODE_OPTIONS = [
   {value: false, label: 'Shape'},
   {value: true, label: 'View'},
 ];
-
-/** The row fits a small phone up to this text scale. */
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 const styles = StyleSheet.create({
   row: {gap: spacing.xs, pointerEvents: 'box-none'},
@@ -71,9 +68,7 @@ function Toolbar() {
           navigation.navigate('Trace', {project: selectProject(getState())})
         }
         style={styles.traceButton}>
-        <Text
-          variant="captionBold"
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        <Text variant="captionBold" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
           See how
         </Text>
       </Touchable>

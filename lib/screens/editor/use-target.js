@@ -7,7 +7,7 @@ import {
   selectProject,
 } from '../../store/editor';
 
-/** @returns {import('../../math/affine').Affine} The affine that the target's affine shows. */
+/** @returns {import('../../math/affine').Affine} The affine that the target's handles show. */
 export function useEditedAffine(targetId) {
   return useSelector(
     (state) => selectEditedAffine(state, targetId),

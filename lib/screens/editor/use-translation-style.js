@@ -1,12 +1,6 @@
-import {Easing, useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
-import {TRANSITION_MS} from '../../theme';
-
-/** The timing of a sheet, and of the layers that move with it. */
-export const SHEET_TIMING = {
-  duration: TRANSITION_MS,
-  easing: Easing.out(Easing.cubic),
-};
+import {TRANSITION_TIMING} from '../../hooks';
 
 /**
  * @param {number} x In points.
@@ -16,8 +10,8 @@ export const SHEET_TIMING = {
 export function useTranslationStyle(x, y) {
   return useAnimatedStyle(() => ({
     transform: [
-      {translateX: withTiming(x, SHEET_TIMING)},
-      {translateY: withTiming(y, SHEET_TIMING)},
+      {translateX: withTiming(x, TRANSITION_TIMING)},
+      {translateY: withTiming(y, TRANSITION_TIMING)},
     ],
   }));
 }

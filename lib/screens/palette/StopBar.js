@@ -34,7 +34,7 @@ export default function StopBar({
 }) {
   const [size, handleLayout] = useLayoutSize();
   const barWidth = size && size.width - 2 * BAR_MARGIN;
-  const innerIndexes = stops.map((_, index) => index).slice(1, -1);
+  const innerIndices = stops.map((_, index) => index).slice(1, -1);
   const getCenterX = (index) => BAR_MARGIN + stops[index].pos * barWidth;
   const getStopProps = (index) => ({
     color: stops[index].color,
@@ -45,7 +45,7 @@ export default function StopBar({
 
   /** Selects the nearest inner stop whose touch target holds `x`, and returns its index. */
   function selectStopAt(x) {
-    const [nearest] = innerIndexes
+    const [nearest] = innerIndices
       .map((index) => ({index, distance: Math.abs(getCenterX(index) - x)}))
       .filter(({distance}) => distance <= sizes.touchTarget / 2)
       .sort((first, second) => first.distance - second.distance);
@@ -84,7 +84,7 @@ export default function StopBar({
         onDragEnd={onDragEnd}
         style={styles.markerRow}>
         {size &&
-          innerIndexes.map((index) => (
+          innerIndices.map((index) => (
             <InnerStop
               key={index}
               label={`Stop ${index + 1}`}

@@ -8,12 +8,12 @@ import {useState} from 'react';
  *   selected index in `stops`, and the function that selects a stop of any version.
  */
 export function useStopSelection(stops) {
-  const [{indexesByStops}, setSelection] = useState(() => ({
-    indexesByStops: new WeakMap(),
+  const [{indicesByStops}, setSelection] = useState(() => ({
+    indicesByStops: new WeakMap(),
   }));
   const selectStop = (selection) =>
     setSelection({
-      indexesByStops: indexesByStops.set(selection.stops, selection.stopIndex),
+      indicesByStops: indicesByStops.set(selection.stops, selection.stopIndex),
     });
-  return [indexesByStops.get(stops) ?? 0, selectStop];
+  return [indicesByStops.get(stops) ?? 0, selectStop];
 }

@@ -54,7 +54,7 @@ const DISPLACEMENTS = [
  */
 
 /**
- * @param {{targetId: string, affine: import('../../../math/affine').Affine}} affine
+ * @param {{targetId: string, affine: import('../../../math/affine').Affine}} target
  * @param {import('../../../components/handles/handle-layout').HandleView} view
  * @param {PinnedProjection | null} pinned
  * @returns {HandleGeometry} With the pinned projection while that is dragged or usable.

@@ -60,7 +60,7 @@ export function useShapeListeners(view) {
   }
 
   function openBendsSheet(targetId) {
-    // The open sheet can show an affine as selected that is not the stored selection.
+    // The open sheet can show a target as selected that is not the stored selection.
     store.dispatch(setSelectedTarget(targetId));
     store.dispatch(setOpenSheet('bends'));
   }

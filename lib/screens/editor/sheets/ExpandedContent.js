@@ -1,6 +1,5 @@
 import {useContext, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
 
 import {sizes, spacing} from '../../../theme';
 import {SheetScrollContext} from './SheetScrollView';
@@ -14,18 +13,14 @@ const styles = StyleSheet.create({
 
 /** Scrolls itself into view when it appears. It must be a direct child of a `SheetScrollView`. */
 export default function ExpandedContent({children}) {
-  const scrollViewRef = useContext(SheetScrollContext);
-  const isMotionReduced = useReducedMotion();
+  const scrollToOffset = useContext(SheetScrollContext);
   const [top, setTop] = useState(null);
 
   useEffect(() => {
     if (top !== null) {
-      scrollViewRef.current.scrollTo({
-        y: top - SCROLL_MARGIN,
-        animated: !isMotionReduced,
-      });
+      scrollToOffset(top - SCROLL_MARGIN);
     }
-  }, [isMotionReduced, scrollViewRef, top]);
+  }, [scrollToOffset, top]);
 
   return (
     <View

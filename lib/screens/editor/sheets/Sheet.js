@@ -11,9 +11,8 @@ import Animated, {
 import {scheduleOnRN} from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
-import {useKeyboardHeight} from '../../../hooks';
+import {TRANSITION_TIMING, useKeyboardHeight} from '../../../hooks';
 import {colors, radii, TRANSITION_MS} from '../../../theme';
-import {SHEET_TIMING} from '../use-translation-style';
 import SheetHandle from './SheetHandle';
 
 const CLOSED_INDEX = -1;
@@ -125,7 +124,7 @@ export default function Sheet({
         enablePanDownToClose
         // Otherwise scrolling the list would first expand the sheet over the image.
         enableContentPanningGesture={!isExpandable}
-        animationConfigs={SHEET_TIMING}
+        animationConfigs={TRANSITION_TIMING}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}

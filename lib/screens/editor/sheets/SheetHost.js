@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {selectOpenSheet, setOpenSheet} from '../../../store/editor';
-import {sizes, spacing} from '../../../theme';
+import {contentColumn, sizes, spacing} from '../../../theme';
 import BendsSheet from './bends/BendsSheet';
 import CameraSheet from './CameraSheet';
 import ColorSheet from './color/ColorSheet';
@@ -22,10 +22,8 @@ const SHEETS = {
 
 const styles = StyleSheet.create({
   container: {
+    ...contentColumn,
     position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },

@@ -1,12 +1,13 @@
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {createContext, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
 import {spacing} from '../../../theme';
 import OverflowIndicator from './OverflowIndicator';
 
-/** Holds the ref of the enclosing `SheetScrollView`. */
+/** Holds `scrollToOffset(y)`, which scrolls the enclosing `SheetScrollView`. */
 export const SheetScrollContext = createContext(null);
 
 const BOTTOM_PADDING = spacing.lg;
@@ -23,6 +24,7 @@ const styles = StyleSheet.create({
 
 /** The scrolling body of a sheet. It shows when more content lies below. */
 export default function SheetScrollView({children}) {
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const metricsRef = useRef({contentHeight: 0, height: Infinity, offset: 0});
   const [hasOverflow, setHasOverflow] = useState(false);
@@ -37,6 +39,9 @@ export default function SheetScrollView({children}) {
     );
   }
 
+  const scrollToOffset = useLatestCallback((y) =>
+    scrollViewRef.current.scrollTo({y, animated: !isMotionReduced}),
+  );
   const handleScroll = useLatestCallback(({nativeEvent}) =>
     updateMetrics({offset: nativeEvent.contentOffset.y}),
   );
@@ -53,7 +58,7 @@ export default function SheetScrollView({children}) {
         }
         onScroll={handleScroll}
         contentContainerStyle={styles.content}>
-        <SheetScrollContext value={scrollViewRef}>
+        <SheetScrollContext value={scrollToOffset}>
           {children}
         </SheetScrollContext>
       </BottomSheetScrollView>

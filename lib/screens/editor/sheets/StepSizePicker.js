@@ -1,6 +1,6 @@
-import {LabelledChoice} from '../../../components';
 import {useSetting} from '../../../hooks';
 import {STEP_SIZES} from '../../../storage/settings-store';
+import LabelledChoice from './LabelledChoice';
 
 const STEP_OPTIONS = STEP_SIZES.map((value) => ({value, label: String(value)}));
 

@@ -1,11 +1,7 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {
-  LabelledChoice,
-  SegmentedControl,
-  UndoableNumberField,
-} from '../../../components';
+import {SegmentedControl, UndoableNumberField} from '../../../components';
 import {
   AFFINE_PROPERTIES,
   alignWithScreen,
@@ -13,6 +9,7 @@ import {
 import {selectProject, updateEditedAffine} from '../../../store/editor';
 import {useEditedAffine} from '../use-target';
 import {GEOMETRY_FIELDS} from './geometry-fields';
+import LabelledChoice from './LabelledChoice';
 import StepSizePicker from './StepSizePicker';
 
 const PROPERTY_OPTIONS = Object.entries(GEOMETRY_FIELDS).map(

@@ -1,7 +1,6 @@
 import {useContext, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ScrollView} from 'react-native-gesture-handler';
-import {useReducedMotion} from 'react-native-reanimated';
 
 import {Text, Touchable} from '../../../../components';
 import {useIsTablet} from '../../../../hooks';
@@ -30,18 +29,14 @@ const styles = StyleSheet.create({
 /** One `ProjectField`, for whichever of `fields` is chosen. Each of `fields` holds its props. */
 export default function FieldTabs({label, fields}) {
   const [selectedField, setSelectedField] = useState(fields[0]);
-  const scrollViewRef = useContext(SheetScrollContext);
-  const isMotionReduced = useReducedMotion();
+  const scrollToOffset = useContext(SheetScrollContext);
   const isTablet = useIsTablet();
   const topRef = useRef(0);
 
   function selectField(field) {
     setSelectedField(field);
     // In a short sheet, the slider can be out of view.
-    scrollViewRef.current.scrollTo({
-      y: topRef.current - spacing.sm,
-      animated: !isMotionReduced,
-    });
+    scrollToOffset(topRef.current - spacing.sm);
   }
 
   function handleLayout({nativeEvent}) {
