@@ -5,6 +5,7 @@ import {
   extractAffine,
   IDENTITY_AFFINE,
 } from '../math/affine';
+import {sumValues} from '../math/statistics';
 import {createBend, getBendDefinition} from './bends';
 
 /** @typedef {import('../math/affine').Affine} Affine */
@@ -54,14 +55,6 @@ export function getBends(target) {
 }
 
 /**
- * @param {import('../project/types').Move[]} moves
- * @returns {number}
- */
-export function getTotalWeight(moves) {
-  return moves.reduce((sum, move) => sum + move.weight, 0);
-}
-
-/**
  * @param {number} length
  * @returns {PointBuffer}
  */
@@ -72,9 +65,7 @@ export function createPointBuffer(length) {
 /** Multiplies the affine, the linear bends and the post affine of `target` into one affine. */
 function foldLinearBends(target, bends) {
   const scale =
-    bends.length === 0
-      ? 1
-      : bends.reduce((sum, bend) => sum + getEffectiveAmount(bend), 0);
+    bends.length === 0 ? 1 : sumValues(bends.map(getEffectiveAmount));
   return composeAffines(
     target.post ?? IDENTITY_AFFINE,
     composeAffines(createSimilarity({scale}), target),

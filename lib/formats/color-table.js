@@ -1,3 +1,5 @@
+import tinycolor from 'tinycolor2';
+
 import {PALETTE_SIZE} from '../engine/palette';
 import {interpolateLinear} from '../math/scalar';
 
@@ -5,6 +7,15 @@ import {interpolateLinear} from '../math/scalar';
 
 /** @type {import('../math/scalar').Range} */
 export const CHANNEL_RANGE = {min: 0, max: 255};
+
+/**
+ * @param {string | object} color Anything that tinycolor reads.
+ * @returns {Rgb}
+ */
+export function convertToRgb(color) {
+  const {r, g, b} = tinycolor(color).toRgb();
+  return [r, g, b];
+}
 
 /**
  * Samples a gradient that wraps around from its last color to its first.

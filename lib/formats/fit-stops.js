@@ -68,7 +68,7 @@ function mergeSegments(colors, weights, segments) {
  * Splits the segment with the largest error at its farthest color, up to `CANDIDATE_STOP_COUNT`, and
  * then removes the least useful stops.
  */
-function chooseStopIndexes(colors, weights) {
+function chooseStopIndices(colors, weights) {
   const segments = [measureSegment(colors, weights, 0, colors.length - 1)];
   while (segments.length + 1 < CANDIDATE_STOP_COUNT) {
     const errors = segments.map((segment) => segment.error);
@@ -114,7 +114,7 @@ function solveChannel(colors, weights, {stop, neighbors, channel}) {
  * @returns {import('../engine/palette').PaletteStop[]}
  */
 export function fitStops(colors, weights = colors.map(() => 1)) {
-  const stops = chooseStopIndexes(colors, weights).map((index) => ({
+  const stops = chooseStopIndices(colors, weights).map((index) => ({
     index,
     color: colors[index],
   }));

@@ -1,5 +1,6 @@
-import {createWarningLog, quoteName} from '../formats/flame/warning-log';
+import {createWarningLog} from '../formats/flame/warning-log';
 import {describeCounts} from '../project/describe-project';
+import {quoteName} from '../project/names';
 
 /** @typedef {import('../project/types').Warning} Warning */
 

@@ -37,6 +37,14 @@ export function truncateName(name, maxLength = LIMITS.nameLength.max) {
 }
 
 /**
+ * @param {string} name A name from a file, which can exceed `LIMITS.nameLength`.
+ * @returns {string} The start of `name`, in quotation marks.
+ */
+export function quoteName(name) {
+  return `“${truncateName(name)}”`;
+}
+
+/**
  * @param {string} text Can exceed `LIMITS.nameLength`.
  * @returns {string} The start of `text`, or `DEFAULT_NAME` if it is blank.
  */

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import {getBendDefinition} from '../engine/bends';
 import {createCodedError, ERROR_CODES} from '../errors';
 import {migrateProject} from './migrate-project';
-import {truncateName} from './names';
+import {quoteName} from './names';
 import {projectSchema} from './schema';
 
 const looseBendSchema = z.looseObject({type: z.string()});
@@ -35,7 +35,7 @@ function replaceUnknownBends(data) {
     }
     warnings.push({
       title: 'One bend was changed',
-      message: `${ownerLabel} uses “${truncateName(bend.type)}”, which Filigree doesn’t have. It became linear, so the piece may look different.`,
+      message: `${ownerLabel} uses ${quoteName(bend.type)}, which Filigree doesn’t have. It became linear, so the piece may look different.`,
     });
     return {...bend, type: 'linear', params: {}};
   };

@@ -80,7 +80,7 @@ import waves from './waves';
  * @property {boolean} [isOffset] The result is a random offset that keeps no position. In the
  *   phases `pre` and `post` it is added to the point instead of replacing it.
  * @property {boolean} [needsLinearBase] The bend is meant to blur another one, so the editor adds
- *   it to an empty Move together with linear.
+ *   it together with linear to a Move that has no summed bend.
  * @property {(input: PointBuffer, output: PointBuffer, start: number, end: number,
  *   context: BendContext) => void} applyBend Adds the result for each index from `start` to
  *   `end` (exclusive) to `output`. Each formula has its own loop, because a function call for each

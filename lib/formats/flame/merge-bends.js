@@ -18,7 +18,7 @@ function isAdditive(bend) {
 
 /**
  * Sums the amounts of equal bends, wherever that keeps the image.
- * @param {Bend[]} bends Without an `amountScale`.
+ * @param {Bend[]} bends None of them has an `amountScale`.
  * @returns {Bend[]}
  */
 export function mergeBends(bends) {

@@ -1,7 +1,6 @@
-import tinycolor from 'tinycolor2';
-
 import {sampleImage} from '../../engine/frame-render';
 import {toneMapGrid} from '../../engine/tone-mapping';
+import {convertToRgb} from '../color-table';
 
 /** @typedef {import('../color-table').Rgb} Rgb */
 
@@ -95,15 +94,6 @@ export function measurePixelGroups(project) {
     }),
   );
   return {groups, exposure};
-}
-
-/**
- * @param {string | object} color Anything that tinycolor reads.
- * @returns {Rgb}
- */
-export function convertToRgb(color) {
-  const {r, g, b} = tinycolor(color).toRgb();
-  return [r, g, b];
 }
 
 /**

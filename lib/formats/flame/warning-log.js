@@ -1,4 +1,4 @@
-import {truncateName} from '../../project/names';
+import {joinPhrases} from '../../project/describe-project';
 
 const MAX_LISTED_SUBJECT_COUNT = 12;
 
@@ -14,16 +14,9 @@ const MAX_LISTED_SUBJECT_COUNT = 12;
 function formatList(subjects) {
   const omittedCount = subjects.length - MAX_LISTED_SUBJECT_COUNT;
   const items = subjects.slice(0, MAX_LISTED_SUBJECT_COUNT);
-  const lastItem = omittedCount > 0 ? `${omittedCount} more` : items.pop();
-  return items.length > 0 ? `${items.join(', ')} and ${lastItem}` : lastItem;
-}
-
-/**
- * @param {string} name A name from a file, which can exceed `LIMITS.nameLength`.
- * @returns {string} The start of `name`, in quotation marks.
- */
-export function quoteName(name) {
-  return `“${truncateName(name)}”`;
+  return joinPhrases(
+    omittedCount > 0 ? [...items, `${omittedCount} more`] : items,
+  );
 }
 
 /**

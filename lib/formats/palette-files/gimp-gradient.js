@@ -3,7 +3,7 @@ import tinycolor from 'tinycolor2';
 import {PALETTE_SIZE} from '../../engine/palette';
 import {clampToRange, interpolateLinear} from '../../math/scalar';
 import {assertWellFormed} from '../assertions';
-import {CHANNEL_RANGE} from '../color-table';
+import {CHANNEL_RANGE, convertToRgb} from '../color-table';
 
 const HEADER_PATTERN = /^\s*GIMP Gradient\s*(?:Name:(.*))?/i;
 
@@ -39,12 +39,11 @@ const createHsvMixer = (direction) => (fromRgb, toRgb, weight) => {
     tinycolor({r, g, b}).toHsv(),
   );
   const hueDistance = (direction * (to.h - from.h) + 360) % 360 || 360;
-  const {r, g, b} = tinycolor({
+  return convertToRgb({
     h: (from.h + direction * hueDistance * weight + 360) % 360,
     s: interpolateLinear(from.s, to.s, weight),
     v: interpolateLinear(from.v, to.v, weight),
-  }).toRgb();
-  return [r, g, b];
+  });
 };
 
 /** By their number in a file. */

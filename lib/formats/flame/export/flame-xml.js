@@ -21,7 +21,7 @@ function formatValue(value) {
 
 /**
  * @param {string} tag
- * @param {Record<string, string | number | number[]>} values By attribute name.
+ * @param {Record<string, string | number | number[]>} values The attribute values, by name.
  * @param {string} [text]
  * @returns {XmlElement}
  */

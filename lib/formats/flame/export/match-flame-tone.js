@@ -1,8 +1,9 @@
 import {createProjectColorTable} from '../../../engine/palette';
 import {getToneSettings} from '../../../engine/tone';
 import {LINEAR_COUNT_THRESHOLD} from '../../../engine/tone-curve';
+import {convertToRgb} from '../../color-table';
 import {computeFlamePixel, getFlameIntensity} from '../flam3-model';
-import {computePixels, convertToRgb, measurePixelGroups} from '../pixel-groups';
+import {computePixels, measurePixelGroups} from '../pixel-groups';
 import {fitTone} from '../tone-fit';
 
 const BRIGHTNESS_DIGIT_COUNT = 4;

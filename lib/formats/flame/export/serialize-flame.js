@@ -2,9 +2,9 @@ import tinycolor from 'tinycolor2';
 
 import {PALETTE_SIZE} from '../../../engine/palette';
 import {isIdentityAffine} from '../../../math/affine';
+import {convertToRgb} from '../../color-table';
 import {embedProject} from '../embedded-project';
 import {OPACITY_EXPONENT} from '../flam3-model';
-import {convertToRgb} from '../pixel-groups';
 import {
   formatSymmetry,
   MIRROR_ANGLE_ATTRIBUTE,
@@ -96,7 +96,8 @@ function createFlameAttributes(project, {width, height}, plottedFraction) {
 /**
  * Writes `project` as a .flame file. It runs a short render, so call it in a worker.
  * @param {import('../../../project/types').Project} project
- * @param {import('../../../engine/camera').Size} [size] Of the image that the file describes.
+ * @param {import('../../../engine/camera').Size} [size] The size of the image that the file
+ *   describes.
  * @returns {{text: string, warnings: import('../../../project/types').Warning[]}} The warnings
  *   name what flam3 cannot express.
  */

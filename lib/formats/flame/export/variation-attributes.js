@@ -1,7 +1,7 @@
 import {getBendDefinition} from '../../../engine/bends';
 import {getEffectiveAmount, isSummedBend} from '../../../engine/transform';
+import {quoteName} from '../../../project/names';
 import {createLinearBend, mergeBends} from '../merge-bends';
-import {quoteName} from '../warning-log';
 import {EXPORT_WARNINGS} from './warnings';
 
 const PHASE_SUFFIXES = {

@@ -1,7 +1,7 @@
 import {createSymmetryAffines, MIRROR_AFFINE} from '../../../engine/symmetry';
-import {getTotalWeight} from '../../../engine/transform';
 import {createSimilarity} from '../../../math/affine';
 import {TAU} from '../../../math/scalar';
+import {sumValues} from '../../../math/statistics';
 import {LIMITS} from '../../../project/limits';
 import {createSymmetryXform} from '../symmetry-group';
 import {haveSameGeometry} from './compare-xforms';
@@ -64,6 +64,8 @@ export function approximateSymmetry(xforms) {
   }
   // Repeating the smallest rotation reaches all the others.
   const keptXforms = selectXforms(xforms, [...otherXforms, rotations[0]]);
-  keptXforms[otherXforms.length].weight = getTotalWeight(rotations);
+  keptXforms[otherXforms.length].weight = sumValues(
+    rotations.map(({weight}) => weight),
+  );
   return {xforms: keptXforms, symmetry: 1, isMirrored};
 }

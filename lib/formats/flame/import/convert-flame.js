@@ -36,23 +36,23 @@ export function convertFlame(flame, name) {
     group,
     source.reader,
   );
-  const tone = readTone(source.reader);
+  const appearance = readTone(source.reader);
   reportFlameFeatures(source.reader, addWarning);
   const baseProject = createProject({
     name,
     moves,
     ...symmetryFields,
     ...convertCamera(source.reader, lens),
-    background: convertBackground(tone),
+    background: convertBackground(appearance),
   });
   const palette = convertPalette(source, {
     project: baseProject,
     finalColorMap,
-    tone,
+    appearance,
   });
   const project = {...baseProject, palette};
   return {
-    project: {...project, ...matchTone(project, tone, addWarning)},
+    project: {...project, ...matchTone(project, appearance, addWarning)},
     warnings: getWarnings(),
   };
 }

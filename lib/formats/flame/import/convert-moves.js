@@ -1,4 +1,5 @@
 import {clampToRange} from '../../../math/scalar';
+import {sumValues} from '../../../math/statistics';
 import {createMove} from '../../../project/create-project';
 import {LIMITS} from '../../../project/limits';
 import {assertWellFormed} from '../../assertions';
@@ -32,7 +33,7 @@ function readWeights(readers, addWarning) {
   const knownWeights = readers
     .filter((reader) => reader.getText('weight'))
     .map((reader) => reader.getNumber('weight'));
-  const totalWeight = knownWeights.reduce((sum, weight) => sum + weight, 0);
+  const totalWeight = sumValues(knownWeights);
   assertWellFormed(
     totalWeight > 0 && knownWeights.every((weight) => weight >= 0),
     `<xform> weights must be non-negative with a positive sum, got [${knownWeights}]`,

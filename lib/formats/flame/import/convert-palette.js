@@ -3,6 +3,7 @@ import {createColorTable, PALETTE_SIZE} from '../../../engine/palette';
 import {samplePoints} from '../../../engine/sample-points';
 import {applyAffine} from '../../../math/affine';
 import {clampToRange, interpolateLinear} from '../../../math/scalar';
+import {sumValues} from '../../../math/statistics';
 import {fitStops} from '../../fit-stops';
 import {adjustPaletteColor} from './match-tone';
 import {readColors} from './read-colors';
@@ -76,14 +77,11 @@ function createWeightedTable(colorSamples, getFlameColor) {
 }
 
 function measureMeanError(stops, colors, weights) {
-  let errorSum = 0;
-  let weightSum = 0;
-  createColorTable(stops).forEach(({r, g, b}, index) => {
+  const errors = createColorTable(stops).map(({r, g, b}, index) => {
     const [red, green, blue] = colors[index];
-    errorSum += weights[index] * Math.hypot(r - red, g - green, b - blue);
-    weightSum += weights[index];
+    return weights[index] * Math.hypot(r - red, g - green, b - blue);
   });
-  return errorSum / weightSum;
+  return sumValues(errors) / sumValues(weights);
 }
 
 function reportMissingColors({reader, getChildren, addWarning}) {
@@ -103,17 +101,17 @@ function reportMissingColors({reader, getChildren, addWarning}) {
  * @param {object} options
  * @param {import('../../../project/types').Project} options.project Holds the flame's geometry.
  * @param {import('./convert-lens').ColorMap} options.finalColorMap
- * @param {import('./read-tone').FlameAppearance} options.tone
+ * @param {import('./read-tone').FlameAppearance} options.appearance
  * @returns {import('../../../project/types').Palette} That of `project` if the flame has no colors.
  */
-export function convertPalette(source, {project, finalColorMap, tone}) {
+export function convertPalette(source, {project, finalColorMap, appearance}) {
   const flameColors = readColors(source);
   if (!flameColors) {
     reportMissingColors(source);
     return project.palette;
   }
   const adjustedColors = flameColors.map((color) =>
-    adjustPaletteColor(color, tone),
+    adjustPaletteColor(color, appearance),
   );
   const {colors, weights} = createWeightedTable(
     sampleColorPositions(project),

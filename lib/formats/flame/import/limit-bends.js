@@ -2,7 +2,7 @@ import {isSummedBend} from '../../../engine/transform';
 import {isIdentityAffine} from '../../../math/affine';
 import {clampToRange} from '../../../math/scalar';
 import {LIMITS} from '../../../project/limits';
-import {quoteName} from '../warning-log';
+import {quoteName} from '../../../project/names';
 import {selectTopItems} from './select-top-items';
 import {IMPORT_WARNINGS} from './warnings';
 

@@ -2,7 +2,7 @@ import {findVariation, isKnownParameter} from './variation-names';
 
 /**
  * @typedef {object} ListedVariation
- * @property {string} name In lower case.
+ * @property {string} name The variation's name, in lower case.
  * @property {number} amount Never 0.
  * @property {string[]} unknownParameterNames The attributes of its parameters that no bend has.
  */
@@ -103,7 +103,7 @@ function listIndexedVariations(reader) {
  * Every numeric attribute that is neither a setting nor a parameter is a variation, since plugins
  * may have any name.
  * @param {import('./attribute-reader').AttributeReader} reader Reads an `<xform>`.
- * @returns {ListedVariation[]} In the order of the attributes.
+ * @returns {ListedVariation[]} The variations, in the order of their attributes.
  */
 export function listVariations(reader) {
   return [

@@ -8,9 +8,9 @@ import {
   roundToDecimals,
 } from '../../../math/scalar';
 import {LIMITS} from '../../../project/limits';
-import {CHANNEL_RANGE} from '../../color-table';
+import {CHANNEL_RANGE, convertToRgb} from '../../color-table';
 import {computeFlamePixel} from '../flam3-model';
-import {computePixels, convertToRgb, measurePixelGroups} from '../pixel-groups';
+import {computePixels, measurePixelGroups} from '../pixel-groups';
 import {fitTone} from '../tone-fit';
 import {IMPORT_WARNINGS} from './warnings';
 

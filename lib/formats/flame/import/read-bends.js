@@ -1,6 +1,6 @@
 import {isSummedBend} from '../../../engine/transform';
+import {quoteName} from '../../../project/names';
 import {createLinearBend, mergeBends} from '../merge-bends';
-import {quoteName} from '../warning-log';
 import {isDepthOnlyVariation} from './depth';
 import {listVariations} from './list-variations';
 import {
@@ -78,7 +78,7 @@ function convertVariation(listedVariation, reader, source) {
   const phase = getVariationPhase(name);
   const quotedName = quoteName(removeRepeatSuffix(reader.getWrittenName(name)));
   if (!variation) {
-    // Linear keeps a missing term's share of the sum. A step before or after the sum has none.
+    // Linear keeps a missing term's fraction of the sum. A step before or after the sum has none.
     const isSummed = phase === 'sum';
     addWarning(
       isSummed

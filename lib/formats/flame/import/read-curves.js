@@ -1,4 +1,5 @@
 import {clampToRange, interpolateLinear} from '../../../math/scalar';
+import {sumValues} from '../../../math/statistics';
 
 /** @typedef {(value: number) => number} Curve Maps a channel from 0–255 to 0–255. */
 
@@ -38,10 +39,9 @@ function evaluateBezier(points, position) {
       position ** index *
       (1 - position) ** (3 - index),
   );
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   return (
-    points.reduce((sum, [, y], index) => sum + y * weights[index], 0) /
-    (totalWeight || 1)
+    sumValues(points.map(([, y], index) => y * weights[index])) /
+    (sumValues(weights) || 1)
   );
 }
 

@@ -27,7 +27,8 @@ const TRANSFORM_TAGS = ['xform', 'finalxform', 'motion'];
 /**
  * @typedef {object} FlameElement
  * @property {[string, string][]} attributes
- * @property {XmlElement[]} descendants In document order, without the `<edit>` history.
+ * @property {XmlElement[]} descendants The elements in document order, without the `<edit>`
+ *   history.
  * @property {boolean} isComplete Whether the end tag is present.
  * @property {boolean} isGarbled Whether corrupt markup hides an element or one of its attributes.
  */

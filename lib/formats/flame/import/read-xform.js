@@ -22,7 +22,7 @@ function readOpacity(reader, dialect) {
 
 /**
  * @param {import('./attribute-reader').AttributeReader} reader Reads an `<xform>` or `<finalxform>`.
- * @param {number} index Among the flame's transforms. Its parity is the default color.
+ * @param {number} index The index of the transform. Its parity is the default color.
  * @param {import('./flame-source').FlameSource} source
  * @returns {Omit<import('../symmetry-group').Xform, 'weight'>} Its `chaos` can have any length.
  */
