@@ -3,7 +3,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 
-import {DoubleTapGuard, IconButton} from '../../components';
+import {IconButton} from '../../components';
 import {Checkerboard, fitSize} from '../../components/output';
 import {
   useBackButton,
@@ -87,7 +87,6 @@ export default function OutputViewer({file, request, onClose}) {
           {top: insets.top + spacing.sm, left: insets.left + spacing.screen},
         ]}
       />
-      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {Button, Header} from '../../components';
 import {planOutput} from '../../exporter/output-plan';
@@ -73,37 +74,45 @@ export default function ResultScreen({navigation, route}) {
   );
   return (
     <>
-      <ResultLayout
-        header={
-          <Header title={file ? 'Ready' : 'Rendering'} actions={doneButton} />
+      {/* The viewer's `aria-modal` hides this view only on iOS. */}
+      <View
+        importantForAccessibility={
+          isViewerOpen ? 'no-hide-descendants' : 'auto'
         }
-        image={
-          <OutputImage
-            request={request}
-            file={file}
-            pixelViewRef={pixelViewRef}
-            isCovered={isViewerOpen}
-            onOpen={() => setIsViewerOpen(true)}
-          />
-        }
-        aspectRatio={request.width / request.height}
-        caption={<OutputCaption request={request} fileSize={job.fileSize} />}>
-        {file ? (
-          <OutputActions
-            commands={commands}
-            destinations={listDestinations(
-              request.outputType,
-              isWallpaperSupported,
-            )}
-          />
-        ) : (
-          <JobProgress
-            job={job}
-            estimatedSec={estimatedSec}
-            onCancel={cancelJob}
-          />
-        )}
-      </ResultLayout>
+        collapsable={false}
+        style={StyleSheet.absoluteFill}>
+        <ResultLayout
+          header={
+            <Header title={file ? 'Ready' : 'Rendering'} actions={doneButton} />
+          }
+          image={
+            <OutputImage
+              request={request}
+              file={file}
+              pixelViewRef={pixelViewRef}
+              isCovered={isViewerOpen}
+              onOpen={() => setIsViewerOpen(true)}
+            />
+          }
+          aspectRatio={request.width / request.height}
+          caption={<OutputCaption request={request} fileSize={job.fileSize} />}>
+          {file ? (
+            <OutputActions
+              commands={commands}
+              destinations={listDestinations(
+                request.outputType,
+                isWallpaperSupported,
+              )}
+            />
+          ) : (
+            <JobProgress
+              job={job}
+              estimatedSec={estimatedSec}
+              onCancel={cancelJob}
+            />
+          )}
+        </ResultLayout>
+      </View>
       {isViewerOpen && (
         <OutputViewer
           file={file}
