@@ -8,8 +8,8 @@ import {
 } from './support/output';
 import {dragPointers, getCenter, getControl, tapControl} from './support/touch';
 
-async function openRenderScreen(page, query) {
-  await openPreset(page, 'Spiral', query);
+async function openRenderScreen(page, {presetName = 'Spiral', query} = {}) {
+  await openPreset(page, presetName, query);
   await tapControl(page, 'Render');
   await tapControl(page, /^Draft/, 'radio');
 }
@@ -29,7 +29,7 @@ test('acceptance 9: the share sheet offers a 1080×1080 PNG', async ({page}) => 
 test('dragging the preview down empties the top of the export', async ({
   page,
 }) => {
-  await openRenderScreen(page);
+  await openRenderScreen(page, {presetName: 'Blank'});
   await chooseSmallSize(page);
   const preview = page.getByTestId('crop-preview');
   const from = await getCenter(preview);
@@ -70,7 +70,7 @@ test('the back button asks before it stops a render', async ({page}) => {
 });
 
 test('a full disk gives "Not enough space"', async ({page}) => {
-  await openRenderScreen(page, '?capacity=1000000');
+  await openRenderScreen(page, {query: '?capacity=1000000'});
 
   await tapControl(page, 'Render image');
 
@@ -78,7 +78,7 @@ test('a full disk gives "Not enough space"', async ({page}) => {
 });
 
 test('a failed worker ends the render with Retry', async ({page}) => {
-  await openRenderScreen(page, '?worker=failing');
+  await openRenderScreen(page, {query: '?worker=failing'});
 
   await tapControl(page, 'Render image');
 
@@ -87,7 +87,7 @@ test('a failed worker ends the render with Retry', async ({page}) => {
 });
 
 test('a denied photo permission offers the share sheet', async ({page}) => {
-  await openRenderScreen(page, '?photos=denied');
+  await openRenderScreen(page, {query: '?photos=denied'});
   await chooseSmallSize(page);
   await tapControl(page, 'Render image');
   await tapControl(page, 'Save to Photos');
@@ -98,7 +98,7 @@ test('a denied photo permission offers the share sheet', async ({page}) => {
 });
 
 test('Wallpaper is hidden where it is unsupported', async ({page}) => {
-  await openRenderScreen(page, '?wallpaper=unsupported');
+  await openRenderScreen(page, {query: '?wallpaper=unsupported'});
 
   await expect(
     getControl(page, 'Make', 'radiogroup').getByRole('radio'),
