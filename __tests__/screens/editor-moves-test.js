@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {createBend} from '../../lib/engine/bends';
 import {createMove} from '../../lib/project/create-project';
@@ -115,11 +115,17 @@ describe('an expanded Move', () => {
   it('repeats a held step', async () => {
     await renderExpandedMove();
     await pressControl('1', 'radio');
+    jest.useFakeTimers();
 
     await fireEvent(getButton('Decrease Left–right'), 'longPress');
+    for (let stepIndex = 0; stepIndex < 4; stepIndex++) {
+      await act(() => jest.advanceTimersByTime(100));
+    }
+    await fireEvent(getButton('Decrease Left–right'), 'pressOut');
+    jest.useRealTimers();
 
     expect(
-      await screen.findByRole('slider', {name: 'Left–right', value: {now: 0}}),
+      screen.getByRole('slider', {name: 'Left–right', value: {now: 0}}),
     ).toBeOnTheScreen();
   });
 
