@@ -202,8 +202,8 @@ describe('a valid file that meets a failed worker', () => {
     expect(await screen.findByText(/stopped while reading/)).toBeOnTheScreen();
   });
 
-  it('opens on "Try again"', async () => {
-    await pressControl('Try again');
+  it('opens on "Retry"', async () => {
+    await pressControl('Retry');
 
     expect(await screen.findByText('Fern')).toBeOnTheScreen();
   });
@@ -214,7 +214,7 @@ it('names a library that did not load as the cause', async () => {
     .spyOn(services.projectStore, 'listProjects')
     .mockRejectedValue(new Error('I/O error'));
   await renderApp({services});
-  await screen.findByRole('button', {name: 'Try again'});
+  await screen.findByRole('button', {name: 'Retry'});
 
   await receiveFile(services, buildLoci(FERN));
 

@@ -64,7 +64,7 @@ describe('the grid', () => {
       await screen.findByText('Your pieces couldn’t be loaded');
       spy.mockRestore();
 
-      await pressControl('Try again');
+      await pressControl('Retry');
 
       expect(await findTileNames()).toEqual(['Fern']);
     },

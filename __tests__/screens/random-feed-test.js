@@ -170,8 +170,8 @@ describe('after a failed render', () => {
     expect(screen.queryByRole('button', {name: 'Keep and edit'})).toBeNull();
   });
 
-  it('shows the project on Try again', async () => {
-    await pressControl('Try again');
+  it('shows the project on Retry', async () => {
+    await pressControl('Retry');
 
     expect(await findProjectImage(0)).toBeOnTheScreen();
   });

@@ -71,7 +71,7 @@ async function runSteps(disk, steps, fault) {
     history.push({time: Date.now(), state: store.getState()});
 
   async function restartApp() {
-    // After a failed launch, the user presses "Try again".
+    // After a failed launch, the user presses "Retry".
     const launchApp = () => launchOnDisk(fileSystem);
     store = await launchApp().catch(launchApp);
     if (!hasCrashed()) {

@@ -198,5 +198,5 @@ test('refused files', async ({page, inspectState}) => {
   }
   await failWorkers(page);
   await importFile(page, buildLoci());
-  await inspectState('import-worker-failure', getControl(page, 'Try again'));
+  await inspectState('import-worker-failure', getControl(page, 'Retry'));
 });

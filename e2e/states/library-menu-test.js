@@ -29,7 +29,7 @@ test('a start-up that fails', async ({page, inspectState}) => {
   await page.goto('/?samples=1');
   await inspectState('menu-loading', page.getByLabel('Loading your pieces'));
   await page.evaluate(() => window.failListings());
-  await inspectState('menu-load-failure', getControl(page, 'Try again'));
+  await inspectState('menu-load-failure', getControl(page, 'Retry'));
 });
 
 test('the empty Menu and the preset picker', async ({page, inspectState}) => {

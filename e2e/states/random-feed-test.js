@@ -67,5 +67,5 @@ test('Surprise me with slow and failing workers', async ({
     getControl(page, 'Making something new', 'heading'),
   );
   await failWorkers(page);
-  await inspectState('feed-failure', getControl(page, 'Try again'));
+  await inspectState('feed-failure', getControl(page, 'Retry'));
 });

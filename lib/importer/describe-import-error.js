@@ -3,7 +3,7 @@ import {ERROR_CODES} from '../errors';
 const DETAILS_BY_CODE = {
   [ERROR_CODES.FILE_TOO_LARGE]: 'It is too large, or holds too many pieces.',
   [ERROR_CODES.LIBRARY_UNAVAILABLE]:
-    'Nothing is wrong with it, but your saved pieces didn’t load. Tap Try again in the Menu, then import it again.',
+    'Nothing is wrong with it, but your saved pieces didn’t load. Tap Retry in the Menu, then import it again.',
   [ERROR_CODES.NO_SPACE]: 'Not enough space. Free some up, then try again.',
   [ERROR_CODES.UNSUPPORTED_VERSION]:
     'It was made by a newer version of Filigree. Update the app, then try again.',

@@ -39,7 +39,7 @@ export default function ErrorScreen({resetErrorBoundary}) {
         <>
           <Button
             variant="primary"
-            label={hasSaveFailed ? 'Try again' : 'Back to my pieces'}
+            label={hasSaveFailed ? 'Retry' : 'Back to my pieces'}
             isBusy={saveStatus === 'pending'}
             onPress={returnToMenu}
           />

@@ -34,7 +34,7 @@ export default function ImportFailure({failure, isPasted = false, onRetry}) {
     : {label: 'Choose another file', onPress: pickFile};
   const mainAction =
     failure.isRetryable && onRetry
-      ? {label: 'Try again', onPress: onRetry}
+      ? {label: 'Retry', onPress: onRetry}
       : otherInputAction;
   return (
     <Screen

@@ -21,7 +21,7 @@ export default function LibraryFailure() {
     <Screen
       isCentered
       footer={
-        <Button variant="primary" label="Try again" onPress={retryStartup} />
+        <Button variant="primary" label="Retry" onPress={retryStartup} />
       }>
       <StatusMessage
         icon={TriangleAlert}

@@ -73,7 +73,7 @@ export default function RandomFeedScreen() {
         {project === null ? (
           <Button
             variant="primary"
-            label="Try again"
+            label="Retry"
             onPress={retryJob}
             style={styles.primaryButton}
           />

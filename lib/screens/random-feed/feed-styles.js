@@ -1,16 +1,11 @@
 import {StyleSheet} from 'react-native';
 
-import {sizes, spacing} from '../../theme';
+import {contentColumn, sizes, spacing} from '../../theme';
 
 /** The buttons and the gap above them. */
 export const BUTTON_ROW_HEIGHT = sizes.button + spacing.lg;
 
 /** Aligns the caption, which moves with its page, with the buttons, which do not. */
 export const feedStyles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.screen,
-  },
+  column: {...contentColumn, paddingHorizontal: spacing.screen},
 });
