@@ -235,13 +235,13 @@ describe('the preview', () => {
     expect(await findPlayer()).toHaveProp('isPaused', false);
   });
 
-  it('recovers from a playback error by Try again', async () => {
+  it('recovers from a playback error by Retry', async () => {
     const services = await openAnimateScreen();
     await pressControl('Play');
     await expectPreviewFile(services, {width: 384});
     await fireEvent(await findPlayer(), 'error');
 
-    await pressControl('Try again');
+    await pressControl('Retry');
 
     expect(await findPlayer()).toBeOnTheScreen();
   });

@@ -86,7 +86,7 @@ test('a clip from a starter to its export', async ({page, inspectState}) => {
   await tapControl(page, /^Story/, 'radio');
   await tapControl(page, 'Clip settings');
   await tapControl(page, 'Play');
-  await inspectState('animate-preview-failed', getControl(page, 'Try again'));
+  await inspectState('animate-preview-failed', getControl(page, 'Retry'));
   await tapControl(page, 'Export clip');
   await inspectState(
     'job-encoder-interrupted',
@@ -150,6 +150,6 @@ test('seven changes and their pickers', async ({page, inspectState}) => {
   await tapDisabledControl(page, 'Add change');
   await inspectState(
     'animate-add-disabled',
-    page.getByText('A clip holds up to'),
+    page.getByText('A clip can have up to'),
   );
 });

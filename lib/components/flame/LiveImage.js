@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {TRANSITION_MS} from '../../theme';
-import Checkerboard from '../output/Checkerboard';
+import Checkerboard from '../Checkerboard';
 import ImageLayer from './ImageLayer';
 
 const styles = StyleSheet.create({

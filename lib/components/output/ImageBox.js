@@ -2,30 +2,29 @@ import {StyleSheet, View} from 'react-native';
 
 import {useLayoutSize} from '../../hooks';
 import {colors, radii} from '../../theme';
-import {cardStyles} from '..';
-import Checkerboard from './Checkerboard';
+import {cardStyles, Checkerboard} from '..';
 import {fitSize} from './fit-size';
 
-/** Of the shorter side, so that the corners of a narrow frame hide little of the image. */
+/** Of the shorter side, so that the corners of a narrow box hide little of the image. */
 const MAX_RADIUS_FRACTION = 1 / 8;
 
 const styles = StyleSheet.create({
   bounds: {flex: 1, alignItems: 'center', justifyContent: 'center'},
-  // Absolute, so that the frame's size cannot feed back into the bounds that it is fitted to.
-  frame: {
+  // Absolute, so that the box's size cannot feed back into the bounds that it is fitted to.
+  box: {
     position: 'absolute',
     boxSizing: 'content-box',
     borderColor: colors.disabled,
   },
 });
 
-function getFrameStyle(size, bounds) {
+function getBoxStyle(size, bounds) {
   const {width, height} = fitSize(size, bounds);
   const maxRadius = MAX_RADIUS_FRACTION * Math.min(width, height);
   return {width, height, borderRadius: Math.min(radii.card, maxRadius)};
 }
 
-/** Centers the largest frame with the aspect ratio of `size` in its bounds, around `children`. */
+/** Centers the largest box with the aspect ratio of `size` in its bounds, around `children`. */
 export default function ImageBox({size, isTransparent, style, children}) {
   const [bounds, handleLayout] = useLayoutSize();
   return (
@@ -33,8 +32,8 @@ export default function ImageBox({size, isTransparent, style, children}) {
       <View
         style={[
           cardStyles.image,
-          styles.frame,
-          bounds && getFrameStyle(size, bounds),
+          styles.box,
+          bounds && getBoxStyle(size, bounds),
         ]}>
         {isTransparent && <Checkerboard />}
         {children}

@@ -10,7 +10,7 @@ import {
 } from '../../project/clip';
 import {spacing} from '../../theme';
 import {
-  describeTarget,
+  describeClipTarget,
   getNoEffectReason,
   getPropertyLabel,
   PARAM_TEXTS,
@@ -36,7 +36,7 @@ export default function ChangeEditor({project, change, onChange, children}) {
     isLogarithmic: isLogarithmic || change.param === 'weight',
   };
   const targetOptions = listClipTargetIds(project).map((id) => ({
-    ...describeTarget(project, id),
+    ...describeClipTarget(project, id),
     value: id,
     isSelected: id === change.targetId,
   }));
@@ -55,7 +55,7 @@ export default function ChangeEditor({project, change, onChange, children}) {
       <Row style={styles.selectors}>
         <SelectButton
           label="Target"
-          selectedLabel={describeTarget(project, change.targetId).label}
+          selectedLabel={describeClipTarget(project, change.targetId).label}
           options={targetOptions}
           onChange={(id) => onChange(retargetChange(project, change, id))}
         />

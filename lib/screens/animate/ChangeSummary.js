@@ -16,7 +16,7 @@ import {
 import {CAMERA_ID, COLORS_ID, LIMITS} from '../../project/limits';
 import {spacing} from '../../theme';
 import {
-  describeTarget,
+  describeClipTarget,
   formatChangeValues,
   getPropertyLabel,
 } from './change-text';
@@ -57,7 +57,7 @@ export default function ChangeSummary({
 }) {
   const {targetId} = change;
   const propertyLabel = getPropertyLabel(change);
-  const targetLabel = describeTarget(project, targetId).label;
+  const targetLabel = describeClipTarget(project, targetId).label;
   const [startText, endText] = formatChangeValues(change);
   return (
     <Touchable

@@ -22,10 +22,10 @@ function PreviewFailure({error, onRetry}) {
     <Row role="alert">
       <Text variant="caption" color="warning" style={styles.failureText}>
         {error.code === ERROR_CODES.NO_SPACE
-          ? 'Not enough space to play the loop. Free up some storage.'
-          : 'The loop couldn’t be played.'}
+          ? 'Not enough space to play the preview. Free some up.'
+          : 'The preview couldn’t be played.'}
       </Text>
-      <Button isCompact label="Try again" onPress={onRetry} />
+      <Button isCompact label="Retry" onPress={onRetry} />
     </Row>
   );
 }

@@ -32,7 +32,7 @@ export default function FitButton({project, clip, size, onFit}) {
     if (boundsList.length > 0) {
       onFit(createFitCamera(project.camera, boundsList, size));
     } else {
-      dispatch(showNotice('Fit found no picture to frame. Try Undo.'));
+      dispatch(showNotice('There is nothing to fit. Try Undo.'));
     }
   });
 
@@ -52,12 +52,12 @@ export default function FitButton({project, clip, size, onFit}) {
   useJob(measureFrames, pendingFrames !== null);
 
   return pendingFrames ? (
-    <Spinner label="Fitting the loop" style={styles.spinner} />
+    <Spinner label="Fitting the clip" style={styles.spinner} />
   ) : (
     <Chip
       isRound
       label="Fit"
-      accessibilityHint="Keeps the whole loop in the frame"
+      accessibilityHint="Keeps the whole clip in view"
       onPress={() =>
         setPendingFrames(
           sampleFrameProjects({...project, clip}, MEASURED_FRAME_COUNT),

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {Row, Slider, Spinner, Text} from '../../components';
-import {PlaybackButton} from '../../components/output';
+import {PlaybackButton, Row, Slider, Spinner, Text} from '../../components';
 import {clampToRange} from '../../math/scalar';
 import {spacing} from '../../theme';
 

@@ -46,7 +46,7 @@ export default function StarterBar({
   const {starters, isLoading} = useStarters(project);
   const limitReason =
     changes.length === LIMITS.changeCount.max &&
-    `A clip holds up to ${LIMITS.changeCount.max} changes.`;
+    `A clip can have up to ${LIMITS.changeCount.max} changes.`;
 
   function addChange() {
     onExpand(changes.length);

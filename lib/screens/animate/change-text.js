@@ -76,7 +76,7 @@ export function getPropertyLabel({param, bendType, bendPhase}) {
  * @param {string} targetId One of `listClipTargetIds`.
  * @returns {{label: string, description: string}} Such as "Move 2" and "Linear, Swirl".
  */
-export function describeTarget(project, targetId) {
+export function describeClipTarget(project, targetId) {
   if (VIEW_TARGET_TEXTS.has(targetId)) {
     return VIEW_TARGET_TEXTS.get(targetId);
   }

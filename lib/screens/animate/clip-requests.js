@@ -2,7 +2,7 @@ import {CLIP_SIZES} from '../../project/limits';
 import {parseSize, scaleSize} from '../../renderer/image-size';
 
 /** Fewer than for an image, because motion hides noise and every frame repeats them. */
-export const CLIP_PASSES = {draft: 2, good: 6, fine: 16, best: 40};
+const CLIP_PASSES = {draft: 2, good: 6, fine: 16, best: 40};
 
 /** A larger GIF takes hundreds of megabytes, and messaging apps refuse it. */
 export const SIZES_BY_FORMAT = {gif: ['480x480', '720x720'], mp4: CLIP_SIZES};

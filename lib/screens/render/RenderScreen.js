@@ -3,7 +3,6 @@ import {useMemo, useState} from 'react';
 
 import {Button, Header, PreviewScreen} from '../../components';
 import {
-  Backdrop,
   ExportFooter,
   useFraming,
   useStillProject,
@@ -11,6 +10,7 @@ import {
 import {useSetting} from '../../hooks';
 import {createFillCamera} from '../../project/framing';
 import {TIME_LAPSE_DURATION_RANGE} from '../../renderer/render-time-lapse';
+import Backdrop from './Backdrop';
 import {
   getOutputSize,
   getPassesByQuality,

@@ -47,9 +47,7 @@ export function resolveSize(sizeId) {
  * @returns {import('../../engine/camera').Size} The size of the file.
  */
 export function getOutputSize(outputType, sizeId) {
-  const size = resolveSize(
-    outputType === 'wallpaper' ? SCREEN_SIZE_ID : sizeId,
-  );
+  const size = resolveSize(sizeId);
   return outputType === 'timeLapse' ? fitVideoSize(size) : size;
 }
 

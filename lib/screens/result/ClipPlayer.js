@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {PlaybackButton} from '../../components/output';
+import {PlaybackButton} from '../../components';
 import {usePlayback, useServices} from '../../hooks';
 import {showNotice} from '../../store/notice-slice';
 import {spacing} from '../../theme';

@@ -10,7 +10,7 @@ const EXPLANATIONS = {
   [RENDER_ERRORS.NO_SPACE]: {
     icon: HardDrive,
     message:
-      'The file doesn’t fit on this device. Free up some storage, then try again.',
+      'The file doesn’t fit on this device. Free up some space, then try again.',
   },
   [RENDER_ERRORS.ENCODER_INTERRUPTED]: {
     icon: VideoOff,

@@ -3,8 +3,8 @@ import {Image, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 
-import {IconButton} from '../../components';
-import {Checkerboard, fitSize} from '../../components/output';
+import {Checkerboard, IconButton} from '../../components';
+import {fitSize} from '../../components/output';
 import {
   useBackButton,
   useIsScreenVisible,

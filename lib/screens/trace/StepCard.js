@@ -1,9 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import {StyleSheet, View} from 'react-native';
 
-import {Button, Card, IconButton, Row, Text} from '../../components';
+import {
+  Button,
+  Card,
+  IconButton,
+  PlaybackButton,
+  Row,
+  Text,
+} from '../../components';
 import {useIsNarrowWindow} from '../../hooks';
 import {radii, spacing} from '../../theme';
 import StepDots from './StepDots';
@@ -52,9 +57,8 @@ export default function StepCard({
           disabledReason={stepIndex === 0 && 'This is the first step.'}
           onPress={() => onStepChange(stepIndex - 1)}
         />
-        <IconButton
-          label={isPlaying ? 'Pause' : 'Play'}
-          icon={isPlaying ? Pause : Play}
+        <PlaybackButton
+          isPaused={!isPlaying}
           onPress={() => onPlayingChange(!isPlaying)}
         />
         {isNarrow ? (

@@ -84,7 +84,7 @@ function createLensStep({lens, camera}) {
   const {summary, sentence} = describeTarget(lens, camera.rotation);
   return {
     title: `The Lens ${summary}`,
-    message: `Every dot passes through the Lens on its way to the canvas. ${sentence}`,
+    message: `Every dot passes through the Lens on its way into the picture. ${sentence}`,
     getSegments: (trace) => trace.lensSegments,
     targetId: LENS_ID,
   };

@@ -1,7 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 
-import {IconButton} from '..';
+import IconButton from './IconButton';
 
 /** Play or Pause. */
 export default function PlaybackButton({isPaused, ...props}) {

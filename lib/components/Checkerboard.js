@@ -2,7 +2,7 @@ import {useId} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Defs, Pattern, Rect} from 'react-native-svg';
 
-import {colors} from '../../theme';
+import {colors} from '../theme';
 
 const CELL_SIZE = 8;
 const CELL_PROPS = {width: CELL_SIZE, height: CELL_SIZE, fill: colors.selected};

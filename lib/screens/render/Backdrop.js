@@ -1,9 +1,9 @@
 import {useCallback, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {Gradient} from '../../components';
 import {useJob, useServices} from '../../hooks';
 import {colors} from '../../theme';
-import {Gradient} from '..';
 import {createBackdropFrame} from './backdrop-frame';
 
 const FRAME_OPTIONS = {width: 32, height: 32, passes: 8};
