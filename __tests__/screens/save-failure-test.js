@@ -20,12 +20,12 @@ const NO_SPACE_ERROR = createCodedError('NO_SPACE', 'The disk is full');
 const failToSaveEdit =
   (error) =>
   (dispatch, _, {projectStore}) => {
-    jest.spyOn(projectStore, 'saveProject').mockRejectedValueOnce(error);
+    jest.spyOn(projectStore, 'saveProject').mockRejectedValue(error);
     dispatch(updateProject({symmetry: 5}));
     dispatch(flushAutosave());
   };
 
-/** Mounts `Subject` with an edit whose first save rejects with `error`. */
+/** Mounts `Subject` with an edit whose saves reject with `error`. */
 function renderWithFailedSave(Subject, error = NO_SPACE_ERROR) {
   function EditedScreen(props) {
     const dispatch = useDispatch();
@@ -61,6 +61,7 @@ it.each([
 ])('ends with a save on %s', async (_, retrySave) => {
   const services = await renderWithFailedSave(PaletteScreen);
   await screen.findByText('Not saved');
+  services.projectStore.saveProject.mockRestore();
 
   await retrySave();
 
