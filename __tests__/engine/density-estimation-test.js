@@ -76,6 +76,12 @@ it('keeps an edge between two densities', () => {
   expect(getMean(getColumn(density, 61))).toBeGreaterThan(95);
 });
 
+it('leaves a small gap in a dense area empty', () => {
+  const density = estimateFromSamples((x) => (x === 60 ? 0 : 500));
+
+  expect(Math.max(...getColumn(density, 60))).toBe(0);
+});
+
 it('keeps an edge between two colors of equal density', () => {
   const {values} = estimateFromSamples(
     () => 100,

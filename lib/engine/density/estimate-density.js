@@ -14,8 +14,9 @@ const DETAIL_RAMP = {uneven: 0.8, even: 10, halfCount: 50};
 /**
  * Whatever its score, a block in a sparse haze takes `gain` times its evenness from the coarser
  * level, and half of that at `halfCount`. Otherwise empty cells beside a bright point would be black.
+ * The fill fades to 0 at `maxCount`, where an empty cell is no longer explained by noise.
  */
-const HAZE_FILL = {gain: 7, halfCount: 2.5};
+const HAZE_FILL = {gain: 7, halfCount: 3.2, maxCount: 200};
 
 /**
  * The fraction of the coarser level that is dropped at an evenness of 0. The tone curve is concave,
@@ -30,12 +31,13 @@ const MIN_COARSE_COUNT = 1e-4;
 function getDetailFraction(score, evenness, meanCount) {
   const {uneven, even, halfCount} = DETAIL_RAMP;
   const ramp = uneven + (even * evenness) / (1 + meanCount / halfCount);
+  const minCount = evenness * meanCount;
   const hazeFraction =
-    (HAZE_FILL.gain * evenness) /
-    (1 + (evenness * meanCount) / HAZE_FILL.halfCount);
+    (HAZE_FILL.gain * evenness * (1 - minCount / HAZE_FILL.maxCount)) /
+    (1 + minCount / HAZE_FILL.halfCount);
   return Math.max(
     0,
-    Math.min((score - MIN_DETAIL_SCORE) / ramp, 1 - hazeFraction),
+    Math.min((score - MIN_DETAIL_SCORE) / ramp, 1 - hazeFraction, 1),
   );
 }
 
