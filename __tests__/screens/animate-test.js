@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {createLens} from '../../lib/project/create-project';
 import {parseProject} from '../../lib/project/parse-project';
@@ -297,6 +297,26 @@ describe('the preview', () => {
         '1.00': {zoom: 0.2},
       }),
     );
+  });
+
+  it('deletes a file that is replaced before it is shown', async () => {
+    const services = await openAnimateScreen();
+    const secondFileWritten = new Promise((resolve) => {
+      jest
+        .spyOn(services.fileSystem, 'getFileSize')
+        .mockResolvedValueOnce(1)
+        .mockImplementationOnce(async () => {
+          setImmediate(resolve);
+          return 1;
+        });
+    });
+    await pressControl('Play');
+
+    // `act` holds every render until both files exist.
+    await act(() => secondFileWritten);
+
+    await expectPreviewFile(services, {width: 384});
+    expect(await countOutputFiles(services)).toBe(1);
   });
 
   it('leaves no file behind', async () => {

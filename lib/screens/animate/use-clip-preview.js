@@ -26,6 +26,8 @@ export const DEBOUNCE_MS = 300;
 export function useClipPreview(requests, isEnabled) {
   const services = useServices();
   const completedRequestsRef = useRef(new WeakSet());
+  // The files that exist, oldest first. React can skip a `preview`, so the state cannot track them.
+  const pathsRef = useRef([]);
   const [preview, setPreview] = useState(null);
   const hasStarted = preview?.requests === requests;
   const {path, playbackError} = hasStarted ? preview : {};
@@ -42,6 +44,11 @@ export function useClipPreview(requests, isEnabled) {
       }
       for (const request of pendingRequests) {
         const {outputPath} = await writeOutput(services, request, {signal});
+        if (signal.aborted) {
+          await deleteOutputFile(services.fileSystem, outputPath);
+          return;
+        }
+        pathsRef.current.push(outputPath);
         completedRequests.add(request);
         setPreview({requests, path: outputPath});
       }
@@ -50,14 +57,17 @@ export function useClipPreview(requests, isEnabled) {
   );
   const {error, retryJob} = useJob(renderRequests, isEnabled);
 
-  useEffect(
-    () => () => {
-      if (path) {
-        deleteOutputFile(services.fileSystem, path);
-      }
-    },
-    [path, services],
+  const deleteOldestFiles = useCallback(
+    (fileCount) =>
+      pathsRef.current
+        .splice(0, fileCount)
+        .forEach((oldPath) => deleteOutputFile(services.fileSystem, oldPath)),
+    [services],
   );
+  useEffect(() => {
+    deleteOldestFiles(path ? pathsRef.current.indexOf(path) : Infinity);
+  }, [deleteOldestFiles, path]);
+  useEffect(() => () => deleteOldestFiles(Infinity), [deleteOldestFiles]);
 
   return {
     hasStarted,
