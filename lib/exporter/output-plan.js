@@ -80,8 +80,9 @@ export function planOutput(request) {
  */
 export function estimateFileSize(request) {
   const {format, frameCount, durationSec, workload} = planOutput(request);
-  return format === FILE_FORMATS.mp4
-    ? (getBitRate({...request, fps: frameCount / durationSec}) * durationSec) /
-        8
-    : workload.pixelCount * BYTES_PER_PIXEL[format.extension];
+  if (format === FILE_FORMATS.mp4) {
+    const bitRate = getBitRate({...request, fps: frameCount / durationSec});
+    return (bitRate * durationSec) / 8;
+  }
+  return workload.pixelCount * BYTES_PER_PIXEL[format.extension];
 }

@@ -2,14 +2,7 @@ import {createAction, createAsyncThunk, createSlice} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 
 import {ERROR_CODES} from '../errors';
-import {compensatePasses} from '../exporter/measure-output';
-import {writeOutput} from '../exporter/write-output';
-import {getFrameProject} from '../project/clip';
-import {scaleSize} from '../renderer/image-size';
-import {renderFrame} from '../renderer/render-frame';
-
-/** Until a clip's first frame is complete, a draft at this fraction of its size is shown. */
-const POSTER_SCALE = 1 / 4;
+import {exportOutput} from '../exporter/export-output';
 
 /** The values of a failed job's `error`. */
 export const RENDER_ERRORS = {
@@ -25,7 +18,7 @@ export const RENDER_ERRORS = {
  * @property {string | null} outputPath
  * @property {number | null} fileSize The size of the output in bytes.
  * @property {string | null} error One of `RENDER_ERRORS`.
- * @property {string | null} requestId Of the call of `runRenderJob` that the job belongs to.
+ * @property {string | null} requestId The id of the call of `runRenderJob` that started the job.
  */
 
 /** @type {RenderJob} */
@@ -63,22 +56,8 @@ const reportProgress =
  */
 export const runRenderJob = createAsyncThunk(
   'renderJob/run',
-  async ({request, onPreview}, {dispatch, extra: services, signal}) => {
-    if (request.outputType === 'clip') {
-      onPreview?.(
-        await renderFrame(
-          services.workerPool,
-          getFrameProject(request.project, 0),
-          {...scaleSize(request, POSTER_SCALE), passes: 2, signal},
-        ),
-      );
-    }
-    const fullRequest = await compensatePasses(
-      services.renderer,
-      request,
-      signal,
-    );
-    return writeOutput(services, fullRequest, {
+  ({request, onPreview}, {dispatch, extra: services, signal}) =>
+    exportOutput(services, request, {
       signal,
       onPreview,
       onProgress(status) {
@@ -86,8 +65,7 @@ export const runRenderJob = createAsyncThunk(
           dispatch(reportProgress(status));
         }
       },
-    });
-  },
+    }),
 );
 
 function getOutcome({payload: output, error, meta}) {
