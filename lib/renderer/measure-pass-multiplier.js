@@ -1,4 +1,5 @@
 import {getPassMultiplier} from '../engine/coverage';
+import {getMean} from '../math/statistics';
 import {sampleFrameProjects} from '../project/clip';
 import {requestMeasureVisibleFraction} from '../workers/requests';
 
@@ -28,10 +29,7 @@ export async function measurePassMultiplier(
       ),
     ),
   );
-  return (
-    replies.reduce(
-      (sum, reply) => sum + getPassMultiplier(reply.visibleFraction),
-      0,
-    ) / replies.length
+  return getMean(
+    replies.map(({visibleFraction}) => getPassMultiplier(visibleFraction)),
   );
 }

@@ -69,8 +69,8 @@ function getDarkBackground({stops}) {
  * @param {import('../types').Project} project Its `brightness` suits a neutral tone.
  * @param {import('./recipes').Recipe} recipe The recipe of `project`.
  * @param {import('../../math/random-source').RandomSource} randomSource
- * @returns {import('../types').Project} With a random palette and tone preset, and a name that
- *   describes the palette and the recipe.
+ * @returns {import('../types').Project} `project` with a random palette and tone preset, and a name
+ *   that describes the palette and the recipe.
  */
 export function applyRandomColorScheme(
   project,

@@ -38,15 +38,15 @@ export function isDegenerateSingleMove(project) {
   if (project.moves.length > 1) {
     return false;
   }
-  const {sums} = sampleImage(project, SAMPLING_OPTIONS);
-  const hitCounts = sums.filter((_, index) => index % 4 === 3);
+  const {hitCounts} = sampleImage(project, SAMPLING_OPTIONS);
   const coveredCells = hitCounts.filter((count) => count >= MIN_HIT_COUNT);
   return coveredCells.length < MIN_COVERAGE * hitCounts.length;
 }
 
 /**
  * @param {import('../types').Project} project It has one Move.
- * @returns {import('../types').Project} With three more Moves, and a fitted camera and brightness.
+ * @returns {import('../types').Project} `project` with three more Moves, and a fitted camera and
+ *   brightness.
  */
 export function extendSingleMove(project) {
   const [move] = project.moves;

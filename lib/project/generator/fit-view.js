@@ -4,12 +4,12 @@ import {clampToRange} from '../../math/scalar';
 import {clampZoom} from '../camera-edits';
 import {LIMITS} from '../limits';
 
-/** Slightly above 1, so that the brightest areas glow. */
+/** Slightly above 1, so that the brightest areas are overexposed. */
 const HIGHLIGHT_ALPHA = 1.05;
 
 /**
  * @param {import('../types').Project} project
- * @returns {import('../types').Project} With its camera fitted, unless nothing is plotted.
+ * @returns {import('../types').Project} `project` with a fitted camera, unless nothing is plotted.
  */
 export function fitProjectCamera(project) {
   const camera = clampZoom(fitCamera(project) ?? project.camera);

@@ -1,5 +1,6 @@
 import {REFERENCE_DENSITY} from '../../engine/exposure';
 import {sampleImage} from '../../engine/frame-render';
+import {getMean, sumValues} from '../../math/statistics';
 
 const SQUARE_GRID_SIZE = {width: 48, height: 48};
 
@@ -32,9 +33,9 @@ const HIGHLIGHT_QUANTILE = 0.85;
  * @property {number} coverage Fraction of its area that is nonzero.
  * @property {number} detail Contrast between adjacent cells, from 0 for a smooth cloud to 1.
  * @property {number} colorSpread Standard deviation of the nonzero cells' palette positions.
- * @property {number} highlightDensity Of the bright areas, relative to the mean density.
- * @property {number} peakDensity Of the exposure's densest cell, relative to the mean density.
- * @property {Uint32Array} hitCounts The hits in each cell of a coarse grid.
+ * @property {number} highlightDensity The density of the bright areas, relative to the mean.
+ * @property {number} peakDensity The density of the exposure's densest cell, relative to the mean.
+ * @property {Float32Array} hitCounts The hits in each cell of a coarse grid.
  */
 
 function measureDetail(hitCounts, columnCount) {
@@ -57,32 +58,26 @@ function measureDetail(hitCounts, columnCount) {
   return contrastSum / Math.max(1, pairCount);
 }
 
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 function computeStandardDeviation(values) {
-  const mean = sumValues(values) / values.length;
-  return Math.sqrt(
-    sumValues(values.map((value) => (value - mean) ** 2)) / values.length,
-  );
+  const mean = getMean(values);
+  return Math.sqrt(getMean(values.map((value) => (value - mean) ** 2)));
 }
 
 /**
  * Measures a short run of `project`.
  * @param {import('../types').Project} project
- * @param {import('../../engine/camera').Size} [gridSize] In cells; it sets the view's aspect ratio.
+ * @param {import('../../engine/camera').Size} [gridSize] The size in cells, which sets the view's
+ *   aspect ratio.
  * @returns {ImageMetrics | null} `null` if no sample is inside the view.
  */
 export function measureImage(project, gridSize = SQUARE_GRID_SIZE) {
-  const {sums, visibleFraction, exposure} = sampleImage(
+  const {sums, hitCounts, visibleFraction, exposure} = sampleImage(
     {...project, ...POSITION_COLOR_FIELDS},
     {...gridSize, ...SAMPLING_OPTIONS},
   );
   if (visibleFraction === 0) {
     return null;
   }
-  const hitCounts = sums.filter((_, index) => index % 4 === 3);
   const nonzeroHitCounts = hitCounts.filter((hitCount) => hitCount > 0).sort();
   const highlightHitCount =
     nonzeroHitCounts[Math.floor(HIGHLIGHT_QUANTILE * nonzeroHitCounts.length)];

@@ -1,6 +1,7 @@
 import {createBend, getBendDefinition} from '../../../engine/bends';
 import {isSummedBend} from '../../../engine/transform';
 import {clampToRange} from '../../../math/scalar';
+import {sumValues} from '../../../math/statistics';
 import {findAnimatedBend} from '../../clip';
 import {LIMITS} from '../../limits';
 import {getDamping} from './damping';
@@ -82,9 +83,9 @@ function mutateParameters(bend, magnitude, randomSource) {
 
 /** Gives a new bend `fraction` of the total amount, so that the Move keeps about its size. */
 function mixInBend(bends, type, fraction) {
-  const totalAmount = bends
-    .filter(isSummedBend)
-    .reduce((sum, bend) => sum + Math.abs(bend.amount), 0);
+  const totalAmount = sumValues(
+    bends.filter(isSummedBend).map(({amount}) => Math.abs(amount)),
+  );
   const amount = clampToRange(fraction * (totalAmount || 1), LIMITS.bendAmount);
   return [
     ...bends.map((bend) =>
