@@ -10,23 +10,25 @@ const RED_UNIT = 2 ** 30;
 const GREEN_UNIT = 2 ** 15;
 const CHANNEL_MASK = GREEN_UNIT - 1;
 
-/** A buffer is flushed at this many hits, before a channel can exceed `CHANNEL_MASK`. */
-const BUFFER_CAPACITY = 128;
+/** A flush carries this amount from each channel that has reached it, and leaves the remainder. */
+const CARRY_UNIT = 2 ** 14;
 
-/** Later flushes would overflow the 32-bit color totals, so they add only to the count. */
-const MAX_COLORED_FLUSH_COUNT = 2 ** 17;
+/** A buffer is flushed at this many hits, before a channel can exceed `CHANNEL_MASK`. */
+const BUFFER_CAPACITY = 64;
+
+/** The largest value of a 16-bit total. */
+const MAX_FLUSH_COUNT = 0xffff;
 
 /**
- * The count and the summed color of each cell of a grid. They are exact integers up to 2²⁴ hits in
- * a cell, so the order of the hits does not matter.
+ * The count and the summed color of each cell of a grid, in 16 bytes for each cell. They are exact
+ * integers, so the order of the hits does not matter.
  * @typedef {object} ColorSums
  * @property {number} width
  * @property {number} height
  * @property {Float64Array} buffers One for each cell.
- * @property {Uint32Array} totalOffsets Each cell's offset in `totals`, or 0 before its first flush.
- * @property {Uint32Array} totals The flushed red, green and blue, and the flush count, of the cells
- *   in the order of their first flush. The part that is never written takes no physical memory.
- * @property {number} nextTotalOffset
+ * @property {Uint16Array} totals Each cell's carries of red, green and blue, and its flush count.
+ * @property {Map<number, number[]>} overflows The earlier `totals` of the few cells that have
+ *   exceeded `MAX_FLUSH_COUNT`, by cell index.
  * @property {Float64Array} increments What one hit adds to a buffer, by palette index.
  * @property {number} hitCount The samples inside the grid.
  * @property {number} sampleCount All samples, inside the grid or not.
@@ -45,13 +47,8 @@ export function createColorSums({width, height}, colorTable, previous) {
     width,
     height,
     buffers: isReused ? previous.buffers.fill(0) : new Float64Array(cellCount),
-    totalOffsets: isReused
-      ? previous.totalOffsets.fill(0)
-      : new Uint32Array(cellCount),
-    totals: isReused
-      ? previous.totals.fill(0, 0, previous.nextTotalOffset)
-      : new Uint32Array(4 * (1 + cellCount)),
-    nextTotalOffset: 4,
+    totals: isReused ? previous.totals.fill(0) : new Uint16Array(4 * cellCount),
+    overflows: new Map(),
     increments: new Float64Array(
       colorTable.map(
         ({r, g, b}) => COUNT_UNIT + r * RED_UNIT + g * GREEN_UNIT + b,
@@ -62,20 +59,33 @@ export function createColorSums({width, height}, colorTable, previous) {
   };
 }
 
+function moveTotalsToOverflow({totals, overflows}, cellIndex) {
+  const cellTotals = totals.subarray(4 * cellIndex, 4 * cellIndex + 4);
+  const overflow = overflows.get(cellIndex) ?? [0, 0, 0, 0];
+  overflows.set(
+    cellIndex,
+    overflow.map((total, channel) => total + cellTotals[channel]),
+  );
+  cellTotals.fill(0);
+}
+
 function flushBuffer(sums, cellIndex) {
-  const {buffers, totalOffsets, totals} = sums;
-  if (totalOffsets[cellIndex] === 0) {
-    totalOffsets[cellIndex] = sums.nextTotalOffset;
-    sums.nextTotalOffset += 4;
+  const {buffers, totals} = sums;
+  const offset = 4 * cellIndex;
+  if (totals[offset + 3] === MAX_FLUSH_COUNT) {
+    moveTotalsToOverflow(sums, cellIndex);
   }
   const buffer = buffers[cellIndex];
-  const offset = totalOffsets[cellIndex];
-  if (totals[offset + 3]++ < MAX_COLORED_FLUSH_COUNT) {
-    totals[offset] += (buffer / RED_UNIT) & CHANNEL_MASK;
-    totals[offset + 1] += (buffer / GREEN_UNIT) & CHANNEL_MASK;
-    totals[offset + 2] += buffer & CHANNEL_MASK;
-  }
-  buffers[cellIndex] = 0;
+  const redCarry = (buffer / (CARRY_UNIT * RED_UNIT)) & 1;
+  const greenCarry = (buffer / (CARRY_UNIT * GREEN_UNIT)) & 1;
+  const blueCarry = (buffer / CARRY_UNIT) & 1;
+  totals[offset] += redCarry;
+  totals[offset + 1] += greenCarry;
+  totals[offset + 2] += blueCarry;
+  totals[offset + 3]++;
+  buffers[cellIndex] -=
+    BUFFER_CAPACITY * COUNT_UNIT +
+    CARRY_UNIT * (redCarry * RED_UNIT + greenCarry * GREEN_UNIT + blueCarry);
 }
 
 /**
@@ -108,7 +118,7 @@ export function addPlot(sums, {records, sampleCount}) {
  * @returns {import('./grid').Grid} The summed color, from 0 to 255 for each hit, and the count.
  */
 export function readColorSums(
-  {width, height, buffers, totalOffsets, totals},
+  {width, height, buffers, totals, overflows},
   startRow = 0,
   endRow = height,
   blockSide = 1,
@@ -125,6 +135,7 @@ export function readColorSums(
     (_, index) => width * Math.floor(index / blockWidth) + (index % blockWidth),
   );
   const cellCount = cellOffsets.length;
+  const hasOverflows = overflows.size > 0;
   for (
     let row = startRow, offset = 0;
     offset < values.length;
@@ -146,14 +157,20 @@ export function readColorSums(
           blue += buffer & CHANNEL_MASK;
           count += (buffer / COUNT_UNIT) | 0;
         }
-        const totalOffset = totalOffsets[cellIndex];
-        if (totalOffset > 0) {
-          const flushCount = totals[totalOffset + 3];
-          const colorScale = Math.max(1, flushCount / MAX_COLORED_FLUSH_COUNT);
-          red += colorScale * totals[totalOffset];
-          green += colorScale * totals[totalOffset + 1];
-          blue += colorScale * totals[totalOffset + 2];
+        const totalOffset = 4 * cellIndex;
+        const flushCount = totals[totalOffset + 3];
+        if (flushCount > 0) {
+          red += CARRY_UNIT * totals[totalOffset];
+          green += CARRY_UNIT * totals[totalOffset + 1];
+          blue += CARRY_UNIT * totals[totalOffset + 2];
           count += BUFFER_CAPACITY * flushCount;
+          const overflow = hasOverflows && overflows.get(cellIndex);
+          if (overflow) {
+            red += CARRY_UNIT * overflow[0];
+            green += CARRY_UNIT * overflow[1];
+            blue += CARRY_UNIT * overflow[2];
+            count += BUFFER_CAPACITY * overflow[3];
+          }
         }
       }
       if (count > 0) {

@@ -1,6 +1,6 @@
 import {pMapIterable} from 'p-map';
 
-import {waitForResult} from '../cancellation';
+import {throwIfCancelled, waitForResult} from '../cancellation';
 import {getToneSettings} from '../engine/tone';
 import {
   requestExtractRows,
@@ -51,7 +51,9 @@ const MAX_PARALLEL_WIDTH = 4096;
  * @returns {HistogramReader} Its options must include `project`, the rows and the image's `width`.
  */
 export function createHistogramReader(workerPool, session, jobOptions) {
-  async function renderRows(rows, width) {
+  const maxConcurrency = jobOptions.isParallel ? workerPool.workerCount + 1 : 2;
+
+  async function renderRows(rows, {width, signal}) {
     // With a reduction, most of the work is the extraction, so another worker would save nothing.
     if (
       !jobOptions.isParallel ||
@@ -61,25 +63,13 @@ export function createHistogramReader(workerPool, session, jobOptions) {
       return requestReadRows(session, {rows});
     }
     const {source} = await requestExtractRows(session, {rows});
+    throwIfCancelled(signal);
     return requestRenderRows(workerPool, {source}, jobOptions.signal);
   }
 
-  async function readRows(options, onRows) {
-    const {project, width, startRow, endRow, reduction = 1, signal} = options;
-    const {
-      isTransparent,
-      isStaleAllowed,
-      mapPixels = (pixels) => pixels,
-    } = options;
-    const toneSettings = getToneSettings(project, isTransparent);
-    const status = await waitForResult(
-      requestStartRead(session, {
-        toneSettings,
-        maxCount: options.maxCount,
-        isStaleAllowed,
-      }),
-      signal,
-    );
+  async function readGroups(options, onRows) {
+    const {width, startRow, endRow, reduction = 1, signal} = options;
+    const {mapPixels = (pixels) => pixels} = options;
     const rowsPerGroup =
       ROW_COUNT_STEP *
       Math.ceil((reduction ** 2 * PIXELS_PER_REQUEST) / width / ROW_COUNT_STEP);
@@ -93,15 +83,36 @@ export function createHistogramReader(workerPool, session, jobOptions) {
         endRow: Math.min(row + rowsPerGroup, endRow),
         reduction,
       };
-      const {pixels} = await waitForResult(renderRows(rows, width), signal);
+      const {pixels} = await waitForResult(renderRows(rows, options), signal);
       return {row, group: await mapPixels(pixels, row)};
     }
-    const concurrency = jobOptions.isParallel ? workerPool.workerCount + 1 : 2;
+    // Reduced rows use one worker, where the queue of a cancelled read would delay the next read.
+    const concurrency = reduction > 1 ? 1 : maxConcurrency;
     for await (const {row, group} of pMapIterable(groupStartRows, readGroup, {
       concurrency,
     })) {
       await onRows(group, row);
     }
+  }
+
+  async function readRows(options, onRows) {
+    const {project, isTransparent, maxCount, isStaleAllowed, signal} = options;
+    const statusPromise = waitForResult(
+      requestStartRead(session, {
+        toneSettings: getToneSettings(project, isTransparent),
+        maxCount,
+        isStaleAllowed,
+      }),
+      signal,
+    );
+    // A stale read requests its rows at once, so that they precede the batches still being sampled.
+    if (!isStaleAllowed) {
+      await statusPromise;
+    }
+    const [status] = await Promise.all([
+      statusPromise,
+      readGroups(options, onRows),
+    ]);
     return status;
   }
 

@@ -1,7 +1,7 @@
 /** Bounds of each side of an exported image, in pixels. */
 export const IMAGE_DIMENSION_RANGE = {min: 16, max: 8192};
 
-/** With its margins, a band has fewer than the 2²⁴ pixels that a record can address, and takes 130 to 290 MB. */
+/** With its margins, a band has fewer than the 2²⁴ pixels that a record can address, and takes up to 170 MB. */
 const MAX_BAND_PIXEL_COUNT = 2 ** 23;
 
 /**
