@@ -6,7 +6,7 @@ import {
   buildPalette,
   buildProject,
 } from '../../test/builders/project';
-import {getPixel} from '../../test/drivers/frame-metrics';
+import {getMeanBrightness, getPixel} from '../../test/drivers/frame-metrics';
 import {renderPasses} from '../../test/drivers/render-passes';
 
 it.each([
@@ -85,4 +85,23 @@ describe('the bloom of a red disc of radius 0.3', () => {
 
     expect(green).toBeLessThan(225);
   });
+});
+
+it('adds about as much light with a reduced bloom as with the full one', () => {
+  const measureBrightness = (bloom, bloomReduction) =>
+    getMeanBrightness(
+      renderPasses(buildProject({bloom}), {
+        width: 96,
+        height: 128,
+        passes: 8,
+        bloomReduction,
+      }),
+    );
+  const baseBrightness = measureBrightness(0, 1);
+
+  const ratio =
+    (measureBrightness(1, 2) - baseBrightness) /
+    (measureBrightness(1, 1) - baseBrightness);
+
+  expect(Math.abs(ratio - 1)).toBeLessThan(0.15);
 });

@@ -14,8 +14,8 @@ const MAX_CELLS_PER_LONG_SIDE = 256;
 /** The cells beyond each edge of the image, from which light still reaches it. */
 const MARGIN = 10;
 
-/** The opacity of each blur at full strength, from the narrowest to the widest. */
-const BLUR_OPACITIES = [0.4, 0.3, 0.22, 0.12];
+/** The opacity of each blur at full strength, from the narrowest to the widest, by reduction. */
+const BLUR_OPACITIES = {1: [0.4, 0.3, 0.22, 0.12], 2: [0.66, 0.19, 0.1]};
 
 /** Multiplies a faint halo. A strong one gains less, so thin lines glow and solid areas do not blur. */
 const HALO_GAIN = 7;
@@ -24,15 +24,22 @@ const HALO_GAIN = 7;
 const HALO_SATURATION = 1.5;
 
 /**
+ * The light that the bright areas spread, in premultiplied colors. `reduction` divides the sides of
+ * the bloom grid.
+ * @typedef {import('./grid').Grid & {reduction: 1 | 2}} Bloom
+ */
+
+/**
  * @param {import('./camera').Size} size
+ * @param {Bloom['reduction']} [reduction]
  * @returns {import('./screen-grid').GridMapping} The map from pixels to the cells of the bloom grid.
  */
-export function getBloomMapping(size) {
+export function getBloomMapping(size, reduction = 1) {
   const scale = Math.min(
     CELLS_PER_SIDE / getCentralSquare(size).side,
     MAX_CELLS_PER_LONG_SIDE / Math.max(size.width, size.height),
   );
-  return {scale, origin: MARGIN};
+  return {scale: scale / reduction, origin: MARGIN / reduction};
 }
 
 /**
@@ -64,8 +71,7 @@ export function createBloomTarget(viewAffine, size) {
 }
 
 /** Returns the viewport of an image of `size` in the cells of its bloom grid. */
-function getBloomViewport(size) {
-  const {scale, origin} = getBloomMapping(size);
+function getBloomViewport(size, {scale, origin}) {
   const {x, y, width, height} = getViewportRectangle(size);
   return {
     x: origin + scale * x,
@@ -114,26 +120,28 @@ function layerBlurs(colors, [opacity, ...widerOpacities]) {
  * @param {import('./histogram').Histogram} histogram
  * @param {import('./tone').Tone} tone
  * @param {number} sampleCount The samples of the image that `tone.countScale` is for.
- * @returns {import('./grid').Grid} The light that the bright areas spread, in premultiplied colors.
+ * @param {Bloom['reduction']} reduction
+ * @returns {Bloom}
  */
-export function computeBloom({band, bloomSums}, tone, sampleCount) {
-  const cellsPerPixel = getBloomMapping(band).scale ** 2;
+export function computeBloom({band, bloomSums}, tone, sampleCount, reduction) {
+  const mapping = getBloomMapping(band, reduction);
+  const cellsPerPixel = mapping.scale ** 2;
   const colors = toneMapGrid(
-    readColorSums(bloomSums),
+    readColorSums(bloomSums, 0, bloomSums.height, reduction),
     {
       ...tone,
       saturation: HALO_SATURATION * tone.saturation,
       countScale:
         (tone.countScale * cellsPerPixel * sampleCount) / bloomSums.sampleCount,
     },
-    getBloomViewport(band),
+    getBloomViewport(band, mapping),
   );
   // The extra factor of alpha makes highlights bloom, while a faint haze stays dark.
   scaleCells(colors, (alpha) => alpha);
-  const bloom = layerBlurs(colors, BLUR_OPACITIES);
+  const bloom = layerBlurs(colors, BLUR_OPACITIES[reduction]);
   scaleCells(
     bloom,
     (alpha) => (tone.bloom * HALO_GAIN) / (1 + HALO_GAIN * alpha),
   );
-  return bloom;
+  return {...bloom, reduction};
 }

@@ -46,14 +46,14 @@ function unpremultiplyColors(colors) {
  * @param {object} options
  * @param {import('./histogram').Band} options.band
  * @param {import('./tone').ToneSettings} options.tone
- * @param {import('./grid').Grid | null} options.bloom The result of `computeBloom`.
+ * @param {import('./bloom').Bloom | null} options.bloom
  * @returns {Uint8ClampedArray} RGBA with straight alpha.
  */
 export function finishPixels(colors, {band, tone, bloom}) {
   const {values} = colors;
   if (bloom) {
     screenGrid(colors, bloom, {
-      mapping: getBloomMapping(band),
+      mapping: getBloomMapping(band, bloom.reduction),
       startRow: band.startRow,
       occlusion: BLOOM_OCCLUSIONS[tone.blendMode],
     });

@@ -98,18 +98,19 @@ export function measureVisibleFraction(project, {width, height}) {
 /**
  * Runs every stage for a small image in one call, on the current thread.
  * @param {import('../project/types').Project} project
- * @param {SamplingOptions & {isTransparent?: boolean}} options
+ * @param {SamplingOptions & {isTransparent?: boolean, bloomReduction?: 1 | 2}} options
  * @returns {{frame: import('../service-types').Frame, coverage: import('./coverage').Coverage,
  *   visibleFraction: number, stream: import('./sampling/stream').Stream}}
  */
 export function renderFrameSync(project, options) {
-  const {width, height, isTransparent} = options;
+  const {width, height, isTransparent, bloomReduction} = options;
   const {histogram, stream} = sampleHistogram(project, options);
   const summary = summarizeHistogram(histogram);
   const extractRows = createRowExtractor(
     histogram,
     summary,
     getToneSettings(project, isTransparent),
+    {bloomReduction},
   );
   const pixels = renderRows(extractRows(histogram.band));
   return {frame: {width, height, pixels}, ...summary.status, stream};

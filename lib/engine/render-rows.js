@@ -43,7 +43,7 @@ export const BAND_MARGIN = 2 * BAND_ALIGNMENT;
  * @property {number} marginRowCount The rows of the output's level before the first selected one.
  * @property {import('./histogram').Band} band The selected rows of the reduced image.
  * @property {import('./tone').Tone} tone
- * @property {import('./grid').Grid | null} bloom
+ * @property {import('./bloom').Bloom | null} bloom
  */
 
 /** A view would take the whole of its buffer along to another worker. */
@@ -82,7 +82,9 @@ export function summarizeHistogram(histogram) {
  * @param {import('./histogram').Histogram} histogram
  * @param {HistogramSummary} summary It can be older than `histogram` for a `reduction` of 4 or more.
  * @param {import('./tone').ToneSettings} toneSettings
- * @param {number} [maxCount] Replaces the measured one.
+ * @param {object} [options]
+ * @param {number} [options.maxCount] Replaces the measured one.
+ * @param {1 | 2} [options.bloomReduction] With 2, the bloom is softer and has a quarter of the cells.
  * @returns {(rows: {startRow: number, endRow: number, reduction?: number}) => RowSource} Takes rows
  *   of the full-size image. `reduction` is a power of two up to 32 that divides `startRow`.
  */
@@ -90,12 +92,14 @@ export function createRowExtractor(
   histogram,
   summary,
   toneSettings,
-  maxCount = summary.exposure.maxCount,
+  {maxCount = summary.exposure.maxCount, bloomReduction = 1} = {},
 ) {
   const {band, imageSums} = histogram;
   const tone = {...toneSettings, ...summary.exposure, maxCount};
   const bloom =
-    tone.bloom > 0 ? computeBloom(histogram, tone, summary.sampleCount) : null;
+    tone.bloom > 0
+      ? computeBloom(histogram, tone, summary.sampleCount, bloomReduction)
+      : null;
 
   return ({startRow, endRow, reduction = 1}) => {
     const level = Math.log2(reduction);

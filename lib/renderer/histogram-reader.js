@@ -24,6 +24,7 @@ const MAX_PARALLEL_WIDTH = 4096;
  * @property {boolean} [isTransparent]
  * @property {number} [maxCount] Replaces the exposure's own, so that a clip's frames can share one.
  * @property {1 | 2 | 4 | 8 | 16} [reduction] Divides the width and the height, rounding up.
+ * @property {1 | 2} [bloomReduction] See `createRowExtractor`.
  * @property {boolean} [isStaleAllowed] For a `reduction` of 4 or more: shows the samples of the last
  *   read again, so that only the tone mapping and the finishing run.
  * @property {number} [startRow] A row of the full-size image, and a multiple of `reduction`.
@@ -101,6 +102,7 @@ export function createHistogramReader(workerPool, session, jobOptions) {
       requestStartRead(session, {
         toneSettings: getToneSettings(project, isTransparent),
         maxCount,
+        bloomReduction: options.bloomReduction,
         isStaleAllowed,
       }),
       signal,

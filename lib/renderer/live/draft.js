@@ -75,6 +75,7 @@ export function createDraftRenderer(workerPool) {
           stream,
           seed: nextSeed++,
           isTransparent,
+          bloomReduction: 2,
         },
       },
     );

@@ -106,6 +106,7 @@ export function createRefinement(
       project: scene.project,
       isTransparent: scene.isTransparent,
       reduction,
+      bloomReduction: 2,
       isStaleAllowed: true,
       signal,
     });

@@ -42,7 +42,13 @@ export default {
   }),
 
   /** Sets the tone of the rows that follow, and replies with the result of `measureCoverage`. */
-  startRead({sessionId, toneSettings, maxCount, isStaleAllowed}) {
+  startRead({
+    sessionId,
+    toneSettings,
+    maxCount,
+    bloomReduction,
+    isStaleAllowed,
+  }) {
     const session = getSession(sessionId);
     const {histogram, summary} = session;
     if (
@@ -56,7 +62,7 @@ export default {
       histogram,
       session.summary,
       toneSettings,
-      maxCount,
+      {maxCount, bloomReduction},
     );
     return session.summary.status;
   },
