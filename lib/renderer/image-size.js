@@ -1,8 +1,10 @@
+import {BAND_MARGIN} from '../engine/render-rows';
+
 /** Bounds of each side of an exported image, in pixels. */
 export const IMAGE_DIMENSION_RANGE = {min: 16, max: 8192};
 
-/** With its margins, a band has fewer than the 2²⁴ pixels that a record can address, and takes up to 170 MB. */
-const MAX_BAND_PIXEL_COUNT = 2 ** 23;
+/** About the pixels of a band with its margins. They take 144 MB, and a record can address 2²⁴. */
+const MAX_BAND_PIXEL_COUNT = 9e6;
 
 /**
  * @param {number} dimension
@@ -55,5 +57,8 @@ export function scaleSize({width, height, viewport}, scale) {
  * @returns {number} The bands that the image needs. Each band repeats every iteration.
  */
 export function getBandCount({width, height}) {
-  return Math.ceil((width * height) / MAX_BAND_PIXEL_COUNT);
+  const maxRowCount = MAX_BAND_PIXEL_COUNT / width;
+  return height <= maxRowCount
+    ? 1
+    : Math.ceil(height / (maxRowCount - 2 * BAND_MARGIN));
 }
