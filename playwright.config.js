@@ -8,8 +8,8 @@ module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*-test.js',
   forbidOnly: true,
-  // The app's own worker pool already uses every core.
-  workers: 1,
+  // Each page's own worker pool uses several cores.
+  workers: '50%',
   timeout: 180000,
   expect: {timeout: 30000},
   reporter: 'list',

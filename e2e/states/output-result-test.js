@@ -102,7 +102,7 @@ test('a full disk, a wallpaper and a time-lapse, with a long name', async ({
   await tapControl(page, 'Render');
   await chooseQuickOptions(page);
   const noSpaceHeading = getControl(page, 'Not enough space', 'heading');
-  await setDiskCapacity(page, 1e7);
+  await setDiskCapacity(page, 1e6);
   await tapControl(page, 'Render image');
   await inspectState('job-no-space-before-start', noSpaceHeading);
 
