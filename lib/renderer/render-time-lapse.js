@@ -57,11 +57,12 @@ function listSampleCounts({width, height, passes, durationSec}) {
 }
 
 /** Exposure does not depend on the sample count, so without this the first samples would flash. */
-function applyFadeIn(project, frameIndex) {
-  const opacity = Math.min(
-    1,
-    frameIndex / (RECOGNITION_TIME_SEC * TIME_LAPSE_FPS),
-  );
+function applyFadeIn(project, frameIndex, durationSec) {
+  // A speed trial is shorter than the fade, and faint frames would make it too fast.
+  const fadeSec =
+    RECOGNITION_TIME_SEC *
+    Math.min(1, durationSec / TIME_LAPSE_DURATION_RANGE.min);
+  const opacity = Math.min(1, frameIndex / (fadeSec * TIME_LAPSE_FPS));
   return {
     ...project,
     brightness: project.brightness * opacity ** project.gamma,
@@ -94,7 +95,7 @@ export async function renderTimeLapse(workerPool, project, options) {
   async function getFrame(frameIndex) {
     await accumulator.sampleUntil(sampleCounts[frameIndex]);
     const {frame} = await accumulator.readFrame({
-      project: applyFadeIn(project, frameIndex),
+      project: applyFadeIn(project, frameIndex, options.durationSec),
     });
     return frame;
   }
