@@ -13,6 +13,20 @@ export function throwIfCancelled(signal) {
   }
 }
 
+const rejectorsBySignal = new WeakMap();
+
+/** A job can wait for dozens of requests at once, so they share one listener on `signal`. */
+function getRejectors(signal) {
+  if (!rejectorsBySignal.has(signal)) {
+    const rejectors = new Set();
+    rejectorsBySignal.set(signal, rejectors);
+    signal.addEventListener('abort', () =>
+      rejectors.forEach((reject) => reject(createCancellationError())),
+    );
+  }
+  return rejectorsBySignal.get(signal);
+}
+
 /**
  * Settles as `promise` does, but rejects with the code `CANCELLED` as soon as `signal` is aborted.
  * @template T
@@ -22,11 +36,9 @@ export function throwIfCancelled(signal) {
  */
 export async function waitForResult(promise, signal) {
   const result = await new Promise((resolve, reject) => {
-    const handleAbort = () => reject(createCancellationError());
-    signal?.addEventListener('abort', handleAbort);
-    promise
-      .then(resolve, reject)
-      .finally(() => signal?.removeEventListener('abort', handleAbort));
+    const rejectors = signal && getRejectors(signal);
+    rejectors?.add(reject);
+    promise.then(resolve, reject).finally(() => rejectors?.delete(reject));
     throwIfCancelled(signal);
   });
   throwIfCancelled(signal);
