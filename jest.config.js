@@ -34,14 +34,30 @@ const getSuitePath = (directory) => `<rootDir>/__tests__/${directory}/`;
 
 const baseProject = {
   testMatch: ['**/*-test.js'],
-  // A global lookup inside Jest's sandbox is slow, and these are read in hot loops.
+  setupFiles: ['<rootDir>/test/seed-random.js'],
+  // A global lookup inside Jest's sandbox is slow, and these are read in hot loops. No module
+  // may declare one of these names at its top level.
   sandboxInjectedGlobals: [
     'Array',
     'ArrayBuffer',
+    'Boolean',
+    'Error',
+    'Float32Array',
     'Float64Array',
+    'Infinity',
+    'Int32Array',
+    'JSON',
+    'Map',
     'Math',
     'Number',
     'Object',
+    'Reflect',
+    'Set',
+    'String',
+    'Uint16Array',
+    'Uint32Array',
+    'Uint8Array',
+    'Uint8ClampedArray',
   ],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
@@ -56,16 +72,7 @@ const nodeProject = {
     getSuitePath,
   ),
   transform: {
-    '\\.js$': [
-      'babel-jest',
-      {
-        configFile: false,
-        plugins: [
-          '@babel/plugin-transform-export-namespace-from',
-          '@babel/plugin-transform-modules-commonjs',
-        ],
-      },
-    ],
+    '\\.js$': ['@swc/jest', {inputSourceMap: false, sourceMaps: true}],
   },
 };
 
@@ -75,10 +82,17 @@ const reactNativeProject = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: REACT_NATIVE_DIRECTORIES.map(getSuitePath),
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    ...baseProject.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/jest-setup.js'],
-  // Jest cannot load the package's .mjs build.
+  transform: {'^.+\\.(js|ts|tsx)$': '<rootDir>/test/transformer.js'},
   moduleNameMapper: {
+    // Metro also reads these sources. The CommonJS builds load every component at once.
+    '^react-native-(paper|screens|svg)$':
+      '<rootDir>/node_modules/react-native-$1/src',
+    // Jest cannot load the package's .mjs build.
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

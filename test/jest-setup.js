@@ -1,3 +1,6 @@
+// The preset's mock function would record each of React's several calls for every component.
+performance.now = Date.now;
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),

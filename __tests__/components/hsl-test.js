@@ -12,7 +12,7 @@ it('converts any color to HSL and back', () => {
       expect(convertToHex(convertToHsl(color))).toBe(color);
     }),
     // The saturation of the example is exactly 1%.
-    {numRuns: 2000, examples: [['#636465']]},
+    {seed: 1, numRuns: 2000, examples: [['#636465']]},
   );
 });
 

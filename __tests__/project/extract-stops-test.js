@@ -56,5 +56,6 @@ it('returns valid stops for any image with two distinct colors', () => {
         expect(paletteSchema.parse({name: '', stops}).stops).toEqual(stops);
       },
     ),
+    {seed: 1},
   );
 });

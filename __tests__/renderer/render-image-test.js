@@ -5,6 +5,12 @@ import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {getMeanBrightness, getPixel} from '../../test/drivers/frame-metrics';
 import {renderPng, renderProject} from '../../test/drivers/render-project';
 
+// `jest.spyOn` needs writable exports.
+jest.mock('../../lib/renderer/image-size', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../lib/renderer/image-size'),
+}));
+
 const SMALL_IMAGE = {width: 96, height: 80, passes: 10};
 
 const mockBandCount = (bandCount) =>

@@ -192,13 +192,17 @@ describe('changes', () => {
 });
 
 describe('the preview', () => {
-  const findPlayer = () => screen.findByTestId('video-player');
-
   const expectPreviewFile = (services, expected) =>
     waitFor(async () => {
       const {path} = screen.getByTestId('video-player').props;
       expect(await readStubFile(services, path)).toMatchObject(expected);
     });
+
+  /** Waits for the last stage of a square preview, so that no stage ends outside of `act`. */
+  async function findPlayer(services) {
+    await expectPreviewFile(services, {width: 384});
+    return screen.getByTestId('video-player');
+  }
 
   it('is a small MP4 with the length and shape of the clip', async () => {
     const services = await openAnimateScreen(
@@ -217,11 +221,11 @@ describe('the preview', () => {
   });
 
   it('waits for Play under Reduce Motion', async () => {
-    await openAnimateScreen();
+    const services = await openAnimateScreen();
 
     await pressControl('Play');
 
-    expect(await findPlayer()).toHaveProp('isPaused', false);
+    expect(await findPlayer(services)).toHaveProp('isPaused', false);
   });
 
   it('keeps playing after an edit under Reduce Motion', async () => {
@@ -232,18 +236,17 @@ describe('the preview', () => {
     await typeNumber('Length', '2');
 
     await expectPreviewFile(services, {frameCount: 30});
-    expect(await findPlayer()).toHaveProp('isPaused', false);
+    expect(await findPlayer(services)).toHaveProp('isPaused', false);
   });
 
   it('recovers from a playback error by Retry', async () => {
     const services = await openAnimateScreen();
     await pressControl('Play');
-    await expectPreviewFile(services, {width: 384});
-    await fireEvent(await findPlayer(), 'error');
+    await fireEvent(await findPlayer(services), 'error');
 
     await pressControl('Retry');
 
-    expect(await findPlayer()).toBeOnTheScreen();
+    expect(await findPlayer(services)).toBeOnTheScreen();
   });
 
   it('names a full disk as the cause of a failure', async () => {
@@ -258,10 +261,12 @@ describe('the preview', () => {
   });
 
   it('shows the time of the player', async () => {
-    await openAnimateScreen(buildClipProject({durationSec: 4}));
+    const services = await openAnimateScreen(
+      buildClipProject({durationSec: 4}),
+    );
     await pressControl('Play');
 
-    await fireEvent(await findPlayer(), 'progress', 1.6);
+    await fireEvent(await findPlayer(services), 'progress', 1.6);
 
     expect(screen.getByText('1.6 / 4 s')).toBeOnTheScreen();
   });
@@ -322,7 +327,7 @@ describe('the preview', () => {
   it('leaves no file behind', async () => {
     const services = await openAnimateScreen();
     await pressControl('Play');
-    await findPlayer();
+    await findPlayer(services);
 
     await pressControl('Back');
 

@@ -21,6 +21,9 @@ async function enterCustomSize(widthText, heightText) {
   await pressControl('Set');
 }
 
+// On the real clock, a debounce can end outside of `act`.
+beforeEach(() => jest.useFakeTimers());
+
 it.each([
   ['Screen', '39 × 84 PNG · 60 passes'],
   ['Square', '1080 × 1080 PNG · 60 passes'],

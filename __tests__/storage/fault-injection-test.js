@@ -2,6 +2,8 @@
  * Runs a seeded sequence of every user action, starting from the files of release 1.0.0, once for
  * each of its file operations, with a fault in that operation.
  */
+import {weakMapMemoize} from '@reduxjs/toolkit';
+
 import {createRandom} from '../../lib/math/random';
 import {
   selectCorruptFiles,
@@ -101,11 +103,14 @@ async function runSteps(disk, steps, fault) {
   return {history, operationCount: fileSystem.getOperationCount()};
 }
 
+/** The states of a history share most of their projects and palettes. */
+const serializeItem = weakMapMemoize((item) => JSON.stringify(item));
+
 /** Returns the JSON of each project by its id, and of each saved palette by its name. */
 const selectWork = (state) =>
   Object.fromEntries(
     [...selectStoredProjects(state), ...selectSavedPalettes(state)].map(
-      (item) => [item.id ?? item.name, JSON.stringify(item)],
+      (item) => [item.id ?? item.name, serializeItem(item)],
     ),
   );
 

@@ -6,7 +6,7 @@
  */
 export function getPixel({width, pixels}, x, y) {
   const offset = 4 * (Math.floor(y) * width + Math.floor(x));
-  return Array.from(pixels.slice(offset, offset + 4));
+  return [0, 1, 2, 3].map((channel) => pixels[offset + channel]);
 }
 
 /**
@@ -39,15 +39,15 @@ export function extractDisc(
   for (let index = 0; index < side * side; index++) {
     const x = ((index % side) + 0.5 - radius) * (isMirrored ? -1 : 1);
     const y = Math.floor(index / side) + 0.5 - radius;
-    if (Math.hypot(x, y) < radius - 1) {
-      pixels.set(
-        getPixel(
-          frame,
-          frame.width / 2 + cos * x - sin * y,
-          centerY + sin * x + cos * y,
-        ),
-        4 * index,
+    if (x * x + y * y < (radius - 1) ** 2) {
+      const pixel = getPixel(
+        frame,
+        frame.width / 2 + cos * x - sin * y,
+        centerY + sin * x + cos * y,
       );
+      for (let channel = 0; channel < 4; channel++) {
+        pixels[4 * index + channel] = pixel[channel];
+      }
     }
   }
   return {width: side, height: side, pixels};

@@ -53,3 +53,8 @@ jest.mock(
   '../../../specs/NativeWallpaper',
   () => jest.requireActual('./android-modules').wallpaperModule,
 );
+// `ActivityIndicator` loads it on Android, where it imports itself, since Jest resolves for iOS.
+jest.mock(
+  'react-native/Libraries/Components/ProgressBarAndroid/ProgressBarAndroid',
+  () => ({default: 'ProgressBarAndroid'}),
+);
