@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {DOUBLE_TAP_INTERVAL_MS} from '../../lib/theme';
-import {buildProject} from '../../test/builders/project';
+import {buildPalette, buildProject} from '../../test/builders/project';
 import {expectSavedProject} from '../../test/drivers/app-state';
 import {listStoredNames} from '../../test/drivers/library';
 import {renderApp} from '../../test/drivers/render-app';
@@ -50,17 +50,72 @@ describe('a double tap', () => {
     await expectSavedProject(services, {moves: [{}, {}]});
   });
 
-  it('opens one share sheet', async () => {
-    const {shareSheet} = await renderApp({
+  it('deletes one Move', async () => {
+    const services = await renderApp({openProject: buildProject()});
+    await pressControl('Moves');
+
+    await tapRapidly('Delete Move', 'Delete Move');
+
+    await expectSavedProject(services, {moves: [{}, {}]});
+  });
+
+  it('deletes one stop', async () => {
+    const palette = buildPalette('#000000', '#ff0000', '#00ff00', '#ffffff');
+    const services = await renderApp({openProject: buildProject({palette})});
+    await pressControl('Color');
+    await pressControl('Edit palette');
+    await pressControl('Add stop');
+    await pressControl('Add stop');
+
+    await tapRapidly('Delete stop', 'Delete stop');
+
+    await expectSavedProject(services, {palette: {stops: Array(5).fill({})}});
+  });
+
+  it('keeps the bend that it adds', async () => {
+    const services = await renderApp({openProject: buildProject()});
+    await pressControl('Bends');
+    await pressControl('Spherical');
+
+    await tapRapidly('Add Spherical', 'Remove Spherical');
+
+    await expectSavedProject(services, {
+      moves: [{bends: [{type: 'spherical'}]}, {}, {}],
+    });
+  });
+
+  it.each([
+    ['Share', 'shareSheet', 'shareFile'],
+    ['Save to Photos', 'photoLibrary', 'saveFile'],
+  ])('on %s sends one file', async (label, serviceName, methodName) => {
+    const services = await renderApp({
       openProject: buildProject(),
       settings: {lastRenderSize: '16x16'},
     });
     await pressControl('Render');
     await pressControl('Render image');
 
-    await tapRapidly('Share', 'Share');
+    await tapRapidly(label, label);
 
-    expect(shareSheet.shareFile).toHaveBeenCalledTimes(1);
+    expect(services[serviceName][methodName]).toHaveBeenCalledTimes(1);
+  });
+
+  it('on Retry does not cancel the render that it starts', async () => {
+    const {fileSystem} = await renderApp({
+      openProject: buildProject(),
+      settings: {lastRenderSize: '16x16'},
+    });
+    await pressControl('Render');
+    fileSystem.setCapacity(1e6);
+    await pressControl('Render image');
+    await screen.findByRole('heading', {name: 'Not enough space'});
+    jest
+      .spyOn(fileSystem, 'getFreeSpace')
+      .mockReturnValue(new Promise(() => {}));
+
+    await tapRapidly('Retry', 'Cancel');
+
+    expect(screen.getByRole('heading', {name: 'Rendering'})).toBeOnTheScreen();
   });
 });
 
