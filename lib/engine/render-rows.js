@@ -16,7 +16,7 @@ const FIRST_SHARED_LEVEL = 2;
 const COARSEST_LEVEL = 6;
 
 /** The rows on each side of a pixel that the finer levels and the anti-aliasing read. */
-const ROW_MARGIN = 12;
+const ROW_MARGIN = 16;
 
 /**
  * The density estimation leaves no seam if each band of an image starts at a multiple of
@@ -53,12 +53,12 @@ function copyRows(grid, startRow, endRow) {
 }
 
 /** Returns the densities of the levels from `level` up. `sums` are at `level`. */
-function estimateLevels(sums, level) {
+function estimateLevels(sums, level, countScale) {
   if (level === COARSEST_LEVEL) {
     return [sums];
   }
-  const coarser = estimateLevels(downsampleGrid(sums), level + 1);
-  return [estimateDensity(sums, coarser[0]), ...coarser];
+  const coarser = estimateLevels(downsampleGrid(sums), level + 1, countScale);
+  return [estimateDensity(sums, coarser[0], {countScale, level}), ...coarser];
 }
 
 /**
@@ -67,12 +67,14 @@ function estimateLevels(sums, level) {
  */
 export function summarizeHistogram(histogram) {
   const {imageSums} = histogram;
+  const exposure = measureExposure(histogram);
   return {
     sampleCount: imageSums.sampleCount,
-    exposure: measureExposure(histogram),
+    exposure,
     densities: estimateLevels(
       readColorSums(imageSums, 0, imageSums.height, 2 ** FIRST_SHARED_LEVEL),
       FIRST_SHARED_LEVEL,
+      exposure.countScale,
     ),
     status: measureCoverage(histogram),
   };
@@ -154,7 +156,11 @@ export function renderRows(source) {
   const startRow = Math.max(0, marginRowCount - 1);
   const endRow = marginRowCount + rowCount + 1;
   const density = sums
-    ? estimateDensity(sums, coarseDensity, startRow, endRow)
+    ? estimateDensity(sums, coarseDensity, {
+        countScale: tone.countScale,
+        startRow,
+        endRow,
+      })
     : coarseDensity;
   const firstRow = marginRowCount - startRow;
   const viewport = getViewportRectangle(band);

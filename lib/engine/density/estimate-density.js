@@ -1,92 +1,95 @@
 import {createGrid, downsampleGrid} from '../grid';
-import {addBlurredBlock, writeCoarseBlock} from './block-filters';
-import {computeStructureScores} from './structure-scores';
+import {MIN_COARSE_COUNT, splitDensity} from './split-density';
 
-/** The mean score below which a block shows none of its own cells. */
-const MIN_DETAIL_SCORE = -0.15;
+/** From this detail fraction on, a cell is an edge or, if it is empty, a gap. */
+const SHARP_FRACTION = 0.8;
 
-/**
- * The further score at which it shows only its own cells. An even area needs more, because noise
- * stands out there, but half as much more once a coarse cell holds `halfCount` samples.
- */
-const DETAIL_RAMP = {uneven: 0.8, even: 10, halfCount: 50};
-
-/**
- * Whatever its score, a block in a sparse haze takes `gain` times its evenness from the coarser
- * level, and half of that at `halfCount`. Otherwise empty cells beside a bright point would be black.
- * The fill fades to 0 at `maxCount`, where an empty cell is no longer explained by noise.
- */
-const HAZE_FILL = {gain: 7, halfCount: 3.2, maxCount: 200};
-
-/**
- * The fraction of the coarser level that is dropped at an evenness of 0. The tone curve is concave,
- * so samples that are spread over unresolved structure would look brighter than the converged image.
- */
-const UNEVEN_ATTENUATION = 0.7;
-
-/** A block stays empty if the coarse cells around it hold less than this mean count. */
-const MIN_COARSE_COUNT = 1e-4;
-
-/** Returns the fraction of a block that comes from its own cells, and not from the coarser level. */
-function getDetailFraction(score, evenness, meanCount) {
-  const {uneven, even, halfCount} = DETAIL_RAMP;
-  const ramp = uneven + (even * evenness) / (1 + meanCount / halfCount);
-  const minCount = evenness * meanCount;
-  const hazeFraction =
-    (HAZE_FILL.gain * evenness * (1 - minCount / HAZE_FILL.maxCount)) /
-    (1 + minCount / HAZE_FILL.halfCount);
-  return Math.max(
-    0,
-    Math.min((score - MIN_DETAIL_SCORE) / ramp, 1 - hazeFraction, 1),
-  );
+/** The haze of its neighbors fades out of a cell on an edge, and never fills a gap. */
+function getHazeWeight(count, detailFraction) {
+  if (detailFraction > SHARP_FRACTION) {
+    return count > 0 ? (1 - detailFraction) / (1 - SHARP_FRACTION) : 0;
+  }
+  return count > 0 ? 1 : 1 - detailFraction / SHARP_FRACTION;
 }
 
-/** Takes smooth areas from `coarse`, which is half the size of `sums`, and detail from `sums`. */
-function refineDensity(sums, coarse, startRow, endRow) {
-  const {width, height} = sums;
-  const scores = computeStructureScores(sums).values;
-  const {values} = coarse;
-  const rowLength = 4 * coarse.width;
+/** Returns the detail of `sums` plus the bilinear interpolation of its haze. */
+function refineDensity(sums, coarse, options) {
+  const {startRow, endRow} = options;
+  const {detailFractions, haze} = splitDensity(sums, coarse, {
+    ...options,
+    startRow: startRow - 1,
+    endRow: endRow + 1,
+  });
+  const {width, height, values} = sums;
+  const {values: coarseValues} = coarse;
+  const {values: hazeValues} = haze;
   const density = createGrid(sums);
   const output = density.values;
+  const hazeRowLength = 4 * haze.width;
   for (
     let row = Math.max(0, startRow & ~1);
     row < Math.min(endRow, height);
     row += 2
   ) {
-    const up = row > 0 ? -rowLength : 0;
-    const down = row + 2 < height ? rowLength : 0;
-    let offset = (rowLength * row) / 2;
-    for (let column = 0; column < width; column += 2, offset += 4) {
-      const center = offset + 3;
-      const left = column > 0 ? center - 4 : center;
-      const right = column + 2 < width ? center + 4 : center;
-      const n0 = values[left + up];
-      const n1 = values[center + up];
-      const n2 = values[right + up];
-      const n3 = values[left];
-      const n4 = values[center];
-      const n5 = values[right];
-      const n6 = values[left + down];
-      const n7 = values[center + down];
-      const n8 = values[right + down];
-      const meanCount = (n0 + n1 + n2 + n3 + n4 + n5 + n6 + n7 + n8) / 9;
-      if (meanCount >= MIN_COARSE_COUNT) {
-        // The evenness is 1 in a uniform area, and 0 beside an empty one.
-        const evenness =
-          Math.min(n0, n1, n2, n3, n4, n5, n6, n7, n8) / meanCount;
-        const scoreSum =
-          scores[offset] +
-          scores[offset + 1] +
-          scores[offset + 2] +
-          scores[offset + 3];
-        const detail = getDetailFraction(scoreSum / 4, evenness, meanCount);
-        const gain = 1 - UNEVEN_ATTENUATION * (1 - evenness) * (1 - evenness);
-        if (detail < 1) {
-          writeCoarseBlock(density, coarse, row, column, gain * (1 - detail));
-        }
-        if (detail > 0) {
-          addBlurredBlock(output, sums, scores, offset, row, column, detail);
+    const up = row > 0 ? -hazeRowLength : 0;
+    const down = row + 2 < height ? hazeRowLength : 0;
+    const nextRow = row + 1 < height ? 4 * width : 0;
+    for (let column = 0; column < width; column += 2) {
+      let center = (hazeRowLength * row) / 2 + 2 * column;
+      if (coarseValues[center + 3] >= MIN_COARSE_COUNT) {
+        const left = column > 0 ? -4 : 0;
+        const right = column + 2 < width ? 4 : 0;
+        // At the edge of an odd-sized grid, some of the four cells coincide, and the last write wins.
+        let offset11 = 4 * (width * row + column);
+        let offset12 = column + 1 < width ? offset11 + 4 : offset11;
+        let offset21 = offset11 + nextRow;
+        let offset22 = offset12 + nextRow;
+        const fraction11 = detailFractions[offset11 >> 2];
+        const fraction12 = detailFractions[offset12 >> 2];
+        const fraction21 = detailFractions[offset21 >> 2];
+        const fraction22 = detailFractions[offset22 >> 2];
+        const hazeWeight11 = getHazeWeight(values[offset11 + 3], fraction11);
+        const hazeWeight12 = getHazeWeight(values[offset12 + 3], fraction12);
+        const hazeWeight21 = getHazeWeight(values[offset21 + 3], fraction21);
+        const hazeWeight22 = getHazeWeight(values[offset22 + 3], fraction22);
+        // A cell that takes less haze keeps more of its own samples.
+        const ownWeight11 = 1 - (1 - fraction11) * hazeWeight11;
+        const ownWeight12 = 1 - (1 - fraction12) * hazeWeight12;
+        const ownWeight21 = 1 - (1 - fraction21) * hazeWeight21;
+        const ownWeight22 = 1 - (1 - fraction22) * hazeWeight22;
+        for (const end = center + 4; center < end; center++) {
+          const above = center + up;
+          const below = center + down;
+          const aboveCenter = 3 * hazeValues[above];
+          const middleCenter = 3 * hazeValues[center];
+          const belowCenter = 3 * hazeValues[below];
+          const middleLeft = 3 * (middleCenter + hazeValues[center + left]);
+          const middleRight = 3 * (middleCenter + hazeValues[center + right]);
+          // The weights (1, 3) on both axes sum to 16, and a coarse cell covers 4 cells.
+          output[offset22] =
+            ownWeight22 * values[offset22] +
+            (hazeWeight22 *
+              (middleRight + belowCenter + hazeValues[below + right])) /
+              64;
+          output[offset21] =
+            ownWeight21 * values[offset21] +
+            (hazeWeight21 *
+              (middleLeft + belowCenter + hazeValues[below + left])) /
+              64;
+          output[offset12] =
+            ownWeight12 * values[offset12] +
+            (hazeWeight12 *
+              (middleRight + aboveCenter + hazeValues[above + right])) /
+              64;
+          output[offset11] =
+            ownWeight11 * values[offset11] +
+            (hazeWeight11 *
+              (middleLeft + aboveCenter + hazeValues[above + left])) /
+              64;
+          offset11++;
+          offset12++;
+          offset21++;
+          offset22++;
         }
       }
     }
@@ -96,31 +99,34 @@ function refineDensity(sums, coarse, startRow, endRow) {
 
 /**
  * The third stage: removes sampling noise and keeps edges. It works down a pyramid of ever finer
- * grids. Each level adds its own cells only where they differ by more than noise explains, so the
- * blur is as wide as an area is smooth, and vanishes as samples accumulate.
+ * grids. Each level keeps the samples that show structure and takes the rest from the coarser
+ * level, so the blur is as wide as an area is smooth, and vanishes as samples accumulate.
  * @param {import('../grid').Grid} sums The summed colors and the counts of independent samples.
  * @param {import('../grid').Grid} coarseDensity The density of the same area, after one or more
  *   calls of `downsampleGrid`.
- * @param {number} [startRow] With `endRow`, limits the rows of the result that are computed.
- * @param {number} [endRow] Exclusive.
+ * @param {Partial<import('./split-density').DensityOptions>} options `countScale` is required.
  * @returns {import('../grid').Grid} The expected value of `sums`.
  */
 export function estimateDensity(
   sums,
   coarseDensity,
-  startRow = 0,
-  endRow = sums.height,
+  {countScale, level = 0, startRow = 0, endRow = sums.height},
 ) {
   const isNextLevel =
     2 * coarseDensity.width >= sums.width &&
     2 * coarseDensity.height >= sums.height;
   const nextDensity = isNextLevel
     ? coarseDensity
-    : estimateDensity(
-        downsampleGrid(sums),
-        coarseDensity,
-        Math.floor(startRow / 2) - 1,
-        Math.ceil(endRow / 2) + 1,
-      );
-  return refineDensity(sums, nextDensity, startRow, endRow);
+    : estimateDensity(downsampleGrid(sums), coarseDensity, {
+        countScale,
+        level: level + 1,
+        startRow: Math.floor(startRow / 2) - 2,
+        endRow: Math.ceil(endRow / 2) + 2,
+      });
+  return refineDensity(sums, nextDensity, {
+    countScale,
+    level,
+    startRow,
+    endRow,
+  });
 }

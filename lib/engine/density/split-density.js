@@ -1,0 +1,150 @@
+import {REFERENCE_DENSITY} from '../exposure';
+import {createGrid} from '../grid';
+import {computeStructureScores} from './structure-scores';
+
+/**
+ * A cell with this count is at least half haze. The count is `relative` times that of an average
+ * pixel while samples are few, and approaches `max`, so that the filter withdraws as they grow.
+ */
+const HAZE_COUNT = {relative: 0.64, max: 15, levelFactor: 2.7};
+
+/** A cell with this score is at least half haze. Noise stands out in an even area, which adds `even`. */
+const HAZE_SCORE = {uneven: 2.6, even: 12, levelFactor: 0.78};
+
+/** At the finest level, each sample of a block adds this to its score, since its noise is fainter. */
+const SCORE_PER_SAMPLE = 1 / 30;
+
+/**
+ * Structure on an empty background hides no haze. Each 1 of its score adds `gain` to the weight of
+ * its counts, and half as much over a background of `halfCount`.
+ */
+const ISOLATION = {gain: 0.04, halfCount: 1};
+
+/**
+ * The haze of a sparse, uneven area is divided by 1 + `gain`, and by less from `halfCount` on. The
+ * tone curve is concave, so samples that are spread over unresolved structure would look too bright.
+ */
+const ATTENUATION = {gain: 0.7, halfCount: 77};
+
+/** A block stays empty if its coarse cell holds less than this count. */
+export const MIN_COARSE_COUNT = 1e-4;
+
+/**
+ * @typedef {object} DensityOptions
+ * @property {number} countScale That of the exposure, for the cells of level 0.
+ * @property {number} level The number of times that the grid was downsampled.
+ * @property {number} startRow With `endRow`, limits the rows that are computed.
+ * @property {number} endRow Exclusive.
+ */
+
+function getHazeCount({countScale, level}) {
+  const {relative, max, levelFactor} = HAZE_COUNT;
+  const meanCount = REFERENCE_DENSITY / countScale;
+  return levelFactor ** level / (1 / max + 1 / (relative * meanCount));
+}
+
+/**
+ * Divides the samples of each cell into detail, which stays in the cell, and haze, which the
+ * coarser level replaces. The detail fraction is 1 / (1 + (hazeScore / score + hazeCount / count)²),
+ * so it needs both a high score and many samples.
+ * @param {import('../grid').Grid} sums
+ * @param {import('../grid').Grid} coarse The density of `sums`, with one cell for each 2 × 2 block.
+ * @param {DensityOptions} options
+ * @returns {{detailFractions: Float32Array, haze: import('../grid').Grid}} The fraction of each cell
+ *   of `sums` that is detail, and the part of `coarse` that is not.
+ */
+export function splitDensity(sums, coarse, options) {
+  const {width, height, values} = sums;
+  const {level, startRow, endRow} = options;
+  const hazeCount = getHazeCount(options);
+  const unevenScore = HAZE_SCORE.uneven * HAZE_SCORE.levelFactor ** level;
+  const evenScore = HAZE_SCORE.even * HAZE_SCORE.levelFactor ** level;
+  const scorePerSample = level === 0 ? SCORE_PER_SAMPLE : 0;
+  const scores = computeStructureScores(sums);
+  const detailFractions = new Float32Array(width * height);
+  const haze = createGrid(coarse);
+  const {values: coarseValues} = coarse;
+  const {values: hazeValues} = haze;
+  const rowLength = 4 * width;
+  const coarseRowLength = 4 * coarse.width;
+
+  for (
+    let row = Math.max(0, startRow & ~1);
+    row < Math.min(endRow, height);
+    row += 2
+  ) {
+    const up = row > 0 ? -coarseRowLength : 0;
+    const down = row + 2 < height ? coarseRowLength : 0;
+    // The block is the rows and columns 1 and 2 of a 4 × 4 window, which is clamped to the grid.
+    const y1 = rowLength * row + 3;
+    const y0 = row > 0 ? y1 - rowLength : y1;
+    const y2 = row + 1 < height ? y1 + rowLength : y1;
+    const y3 = row + 2 < height ? y2 + rowLength : y2;
+    let center = (coarseRowLength * row) / 2 + 3;
+    for (let x1 = 0; x1 < rowLength; x1 += 8, center += 4) {
+      const c4 = coarseValues[center];
+      if (c4 >= MIN_COARSE_COUNT) {
+        const x0 = x1 > 0 ? x1 - 4 : x1;
+        const x2 = x1 + 4 < rowLength ? x1 + 4 : x1;
+        const x3 = x2 + 4 < rowLength ? x2 + 4 : x2;
+        const left = x1 > 0 ? center - 4 : center;
+        const right = x3 > x2 ? center + 4 : center;
+        const c0 = coarseValues[left + up];
+        const c1 = coarseValues[center + up];
+        const c2 = coarseValues[right + up];
+        const c3 = coarseValues[left];
+        const c5 = coarseValues[right];
+        const c6 = coarseValues[left + down];
+        const c7 = coarseValues[center + down];
+        const c8 = coarseValues[right + down];
+        const minCount = Math.min(c0, c1, c2, c3, c4, c5, c6, c7, c8);
+        const meanCount = (c0 + c1 + c2 + c3 + c4 + c5 + c6 + c7 + c8) / 9;
+        // The evenness is 1 in a uniform area, and 0 beside an empty one.
+        const evenness = minCount / meanCount;
+        const score = scores[center >> 2] + c4 * scorePerSample;
+        const scoreTerm =
+          (unevenScore + evenScore * evenness * evenness) / score;
+        const countWeight =
+          1 + (ISOLATION.gain * score) / (1 + minCount / ISOLATION.halfCount);
+        // A cell's count is taken as the mean of its block and its two other neighbors.
+        const countTerm = (6 * hazeCount) / countWeight;
+        const n11 = values[y1 + x1];
+        const n12 = values[y1 + x2];
+        const n21 = values[y2 + x1];
+        const n22 = values[y2 + x2];
+        const count = n11 + n12 + n21 + n22;
+        const ratio11 =
+          scoreTerm + countTerm / (count + values[y0 + x1] + values[y1 + x0]);
+        const ratio12 =
+          scoreTerm + countTerm / (count + values[y0 + x2] + values[y1 + x3]);
+        const ratio21 =
+          scoreTerm + countTerm / (count + values[y3 + x1] + values[y2 + x0]);
+        const ratio22 =
+          scoreTerm + countTerm / (count + values[y3 + x2] + values[y2 + x3]);
+        const fraction11 = 1 / (1 + ratio11 * ratio11);
+        const fraction12 = 1 / (1 + ratio12 * ratio12);
+        const fraction21 = 1 / (1 + ratio21 * ratio21);
+        const fraction22 = 1 / (1 + ratio22 * ratio22);
+        detailFractions[(y1 + x1) >> 2] = fraction11;
+        detailFractions[(y1 + x2) >> 2] = fraction12;
+        detailFractions[(y2 + x1) >> 2] = fraction21;
+        detailFractions[(y2 + x2) >> 2] = fraction22;
+        const detailCount =
+          fraction11 * n11 +
+          fraction12 * n12 +
+          fraction21 * n21 +
+          fraction22 * n22;
+        const attenuation =
+          (ATTENUATION.gain * (1 - evenness) * (1 - evenness)) /
+          (1 + meanCount / ATTENUATION.halfCount);
+        const gain =
+          (count > 0 ? 1 - detailCount / count : 1) / (1 + attenuation);
+        hazeValues[center - 3] = gain * coarseValues[center - 3];
+        hazeValues[center - 2] = gain * coarseValues[center - 2];
+        hazeValues[center - 1] = gain * coarseValues[center - 1];
+        hazeValues[center] = gain * c4;
+      }
+    }
+  }
+  return {detailFractions, haze};
+}
