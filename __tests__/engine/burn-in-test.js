@@ -34,3 +34,14 @@ it('is bounded by the samples that follow if the walkers never converge', () => 
 
   expect(roundCount).toBe(80);
 });
+
+it('ends with the same random numbers however long it lasts', () => {
+  const project = buildProject({moves: [ROTATION]});
+
+  const [short, long] = [1000, 10000].map((sampleCount) =>
+    runBurnIn(project, {sampleCount}),
+  );
+
+  expect(long.roundCount).toBeGreaterThan(short.roundCount);
+  expect(long.state.randomState).toEqual(short.state.randomState);
+});

@@ -2,7 +2,7 @@ import {listStarterCandidates, STARTER_PARAMS} from '../project/clip';
 import {requestMeasureMotion} from '../workers/requests';
 
 /** A smaller `distance` is easy to miss, which a starter must not be. */
-const MIN_STARTER_DISTANCE = 0.15;
+const MIN_STARTER_DISTANCE = 0.12;
 
 /**
  * @param {import('../workers/worker-pool').WorkerPool} workerPool

@@ -5,7 +5,10 @@ import {SKIPPED_ITERATION_COUNT, WALKER_COUNT} from './walkers';
 /** The rounds between two tests for convergence. */
 const TEST_INTERVAL = 8;
 
-const ROUND_COUNT_RANGE = {min: SKIPPED_ITERATION_COUNT, max: 2048};
+const ROUND_COUNT_RANGE = {
+  min: TEST_INTERVAL * Math.ceil(SKIPPED_ITERATION_COUNT / TEST_INTERVAL),
+  max: 2048,
+};
 
 /** The bound of a burn-in's iterations, as a multiple of the samples that follow it. */
 const MAX_RELATIVE_COST = 4;
@@ -62,5 +65,11 @@ export function runBurnIn(project, {seed = 0, sampleCount = Infinity}) {
     samplers.forEach((sampler) => sampler.runRounds(TEST_INTERVAL));
     roundCount += TEST_INTERVAL;
   }
-  return {state: getStates()[0], roundCount};
+  if (roundCount === ROUND_COUNT_RANGE.min) {
+    return {state: getStates()[0], roundCount};
+  }
+  // Every burn-in ends with the same random numbers, so the frames of a clip share their noise.
+  const sampler = createSampler(project, {...getStates()[0], randomState});
+  sampler.runRounds(ROUND_COUNT_RANGE.min);
+  return {state: sampler.getState(), roundCount};
 }

@@ -160,7 +160,7 @@ export default [
     name: 'Kelp Forest',
     moves: [
       {
-        affine: [0.791, 0.418, 0.591, -0.418, 0.791, 0],
+        affine: [0.791, 0.418, 0.56, -0.418, 0.791, 0],
         weight: 8,
         color: [0, 0.1],
         bends: [{type: 'lazysusan', spin: -1.592, twist: -0.495, space: 0}],

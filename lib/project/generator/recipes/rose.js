@@ -9,7 +9,7 @@ export default {
   minMetrics: {coverage: 0.7, detail: 0.07, visibleFraction: 0.55},
   sampleFields({sampleAngle, sampleInteger, sampleNumber}) {
     const twist = buildMove({
-      scale: sampleNumber(0.87, 0.94),
+      scale: sampleNumber(0.86, 0.92),
       angle: sampleNumber(1, 5.3),
       x: sampleNumber(0.2, 0.5),
       weight: 8,
@@ -28,7 +28,7 @@ export default {
       colorSpeed: 0.8,
       bends: [
         buildBend('julian', sampleNumber(1.8, 2), {
-          power: sampleInteger(6, 12),
+          power: sampleInteger(8, 12),
           dist: -1,
         }),
       ],
