@@ -241,10 +241,7 @@ describe('renderTimeLapse', () => {
   });
 
   it('ends on the pixels of the still image', async () => {
-    const image = await renderProject(project, {
-      ...options,
-      isSingleCopy: true,
-    });
+    const image = await renderProject(project, options);
 
     expect(measureDifference(frames.at(-1), image)).toBe(0);
   });

@@ -27,13 +27,12 @@ const PROBE_SAMPLE_COUNT = 2 ** 15;
  * @property {import('./sampling/stream').Stream} [stream] The stream of an earlier result for a
  *   similar project. It saves the burn-in.
  * @property {number} [seed]
- * @property {boolean} [isSingleCopy] Makes each sample one iteration, whatever the symmetry.
  */
 
 /**
  * Runs the first two stages in one call, on the current thread.
  * @param {import('../project/types').Project} project
- * @param {SamplingOptions & {jitterWidth?: number}} options
+ * @param {SamplingOptions & {jitterWidth?: number, isSingleCopy?: boolean}} options
  * @returns {{histogram: import('./histogram').Histogram, stream: import('./sampling/stream').Stream}}
  */
 export function sampleHistogram(project, options) {
@@ -60,7 +59,8 @@ export function sampleHistogram(project, options) {
 }
 
 /**
- * Samples a small image for analysis, without anti-aliasing, on the current thread.
+ * Samples a small image for analysis, on the current thread. It has no anti-aliasing, and each
+ * iteration yields one random symmetric copy, so that its samples are independent.
  * @param {import('../project/types').Project} project
  * @param {SamplingOptions} options
  * @returns {{sums: Float32Array, hitCounts: Float32Array, sampleCount: number,
@@ -68,7 +68,11 @@ export function sampleHistogram(project, options) {
  *   green and blue, and the count, of each pixel. `hitCounts` holds the counts alone.
  */
 export function sampleImage(project, options) {
-  const {histogram} = sampleHistogram(project, {...options, jitterWidth: 0});
+  const {histogram} = sampleHistogram(project, {
+    ...options,
+    jitterWidth: 0,
+    isSingleCopy: true,
+  });
   const sums = readColorSums(histogram.imageSums).values;
   return {
     sums,

@@ -23,8 +23,8 @@ function handleRequestOnRuntime(request) {
 }
 
 /**
- * Starts a worklet runtime on its own thread. Messages are serialized once per object identity:
- * an object that is mutated and sent again arrives with its first contents. An error that
+ * Starts a worklet runtime on its own thread. An object without buffers is serialized only once:
+ * if it is mutated and sent again, it arrives with its first contents. An error that
  * `handleRequest` throws keeps only its `name`, `message` and `stack`.
  * @returns {import('../service-types').WorkerHandle}
  */

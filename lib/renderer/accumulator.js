@@ -35,13 +35,11 @@ const PARALLEL_STREAM_COUNT = 12;
  * @param {boolean} [options.isParallel] Whether every worker samples and filters. Otherwise the one
  *   that holds the histogram does all the work, and no samples pass between workers.
  * @param {number} [options.streamCount] The number of batches in flight. The image depends on it.
- * @param {boolean} [options.isSingleCopy] An iteration yields one sample, instead of one for each
- *   symmetric copy.
  * @param {(sampleCount: number) => void} [options.onBatch] Receives the samples of each batch.
  * @returns {Accumulator}
  */
 export function createAccumulator(workerPool, project, options) {
-  const {signal, onBatch, isParallel = true, isSingleCopy} = options;
+  const {signal, onBatch, isParallel = true} = options;
   const {streamCount = isParallel ? PARALLEL_STREAM_COUNT : 1} = options;
   const hasOtherWorkers = isParallel && workerPool.workerCount > 1;
   const session = workerPool.openSession(signal);
@@ -60,7 +58,7 @@ export function createAccumulator(workerPool, project, options) {
     initialStreams ??= (
       await requestCreateStreams(session, {
         project,
-        options: {streamCount, isSingleCopy},
+        options: {streamCount},
       })
     ).streams;
     band = createBand(size);

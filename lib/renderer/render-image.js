@@ -79,7 +79,6 @@ function createPreviews(options) {
  * @param {number} options.width
  * @param {number} options.height
  * @param {number} options.passes Samples for each pixel.
- * @param {boolean} [options.isSingleCopy] Makes each sample one iteration, whatever the symmetry.
  * @param {(bytes: Uint8Array) => unknown} options.writeBytes Awaited with each part of the file.
  * @param {boolean} [options.isTransparent]
  * @param {number} [options.pixelCost] Replaces `DEFAULT_PIXEL_COST` in the progress.
@@ -110,7 +109,6 @@ export async function renderImage(workerPool, project, options) {
 
   const accumulator = createAccumulator(workerPool, project, {
     signal,
-    isSingleCopy: options.isSingleCopy,
     onBatch: reportWork,
   });
   const format = {width, height, hasAlpha: isTransparent};

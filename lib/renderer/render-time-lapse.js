@@ -11,9 +11,6 @@ export const TIME_LAPSE_DURATION_RANGE = {min: 10, max: 30};
 const RECOGNITION_TIME_SEC = 1.5;
 const RECOGNITION_SAMPLE_COUNT = 20000;
 
-/** The smallest step of an accumulator. A frame with fewer new samples would repeat the last. */
-const MIN_SAMPLES_PER_FRAME = 512;
-
 /** What the H.264 encoders of phones accept. */
 const VIDEO_LIMITS = {minSide: 128, maxShortSide: 1080, maxLongSide: 1920};
 
@@ -40,19 +37,15 @@ export function fitVideoSize({width, height}) {
  */
 function listSampleCounts({width, height, passes, durationSec}) {
   const lastIndex = getFrameCount({durationSec, fps: TIME_LAPSE_FPS}) - 1;
-  const growth = Math.max(
-    0,
-    width * height * passes - MIN_SAMPLES_PER_FRAME * lastIndex,
-  );
+  const sampleCount = width * height * passes;
   const exponent = Math.max(
     1,
-    Math.log(growth / RECOGNITION_SAMPLE_COUNT) /
+    Math.log(sampleCount / RECOGNITION_SAMPLE_COUNT) /
       Math.log(durationSec / RECOGNITION_TIME_SEC),
   );
   return Array.from(
     {length: lastIndex + 1},
-    (_, index) =>
-      MIN_SAMPLES_PER_FRAME * index + growth * (index / lastIndex) ** exponent,
+    (_, index) => sampleCount * (index / lastIndex) ** exponent,
   );
 }
 
@@ -71,7 +64,7 @@ function applyFadeIn(project, frameIndex, durationSec) {
 
 /**
  * Renders an MP4 in which `project` emerges from its background. Every frame is a capture of its
- * own, and the last has the pixels of `renderImage` with `isSingleCopy`.
+ * own, and the last has the pixels of `renderImage`.
  * @param {import('../workers/worker-pool').WorkerPool} workerPool
  * @param {import('../project/types').Project} project
  * @param {import('./render-clip').ClipJobOptions & {durationSec: number, pixelCost?: number}} options
@@ -84,16 +77,22 @@ export async function renderTimeLapse(workerPool, project, options) {
   const {width, height, pixelCost = 1} = options;
   const sampleCounts = listSampleCounts(options);
   const frameCount = sampleCounts.length;
+  let sampleCount = 0;
   const accumulator = createAccumulator(workerPool, project, {
     signal,
-    isSingleCopy: true,
+    onBatch(batchSampleCount) {
+      sampleCount += batchSampleCount;
+    },
   });
 
   const getCost = (frameIndex) =>
     sampleCounts[frameIndex] + frameIndex * width * height * pixelCost;
 
   async function getFrame(frameIndex) {
-    await accumulator.sampleUntil(sampleCounts[frameIndex]);
+    // A frame without new samples would repeat the one before it.
+    await accumulator.sampleUntil(
+      Math.max(sampleCounts[frameIndex], sampleCount + 1),
+    );
     const {frame} = await accumulator.readFrame({
       project: applyFadeIn(project, frameIndex, options.durationSec),
     });

@@ -3,7 +3,7 @@ import {open} from 'node:fs/promises';
 import {renderImage} from '../../lib/renderer/render-image';
 
 /**
- * Renders `project` to the PNG file `options.outputPath`. A pass is one iteration for each pixel.
+ * Renders `project` to the PNG file `options.outputPath`.
  * @param {import('../../lib/workers/worker-pool').WorkerPool} workerPool
  * @param {import('../../lib/project/types').Project} project
  * @param {object} options Those of `renderImage`, with `outputPath` in place of `writeBytes`.
@@ -18,7 +18,6 @@ export async function writeImage(
   try {
     await renderImage(workerPool, project, {
       ...options,
-      isSingleCopy: true,
       writeBytes: (bytes) => file.appendFile(bytes),
     });
   } finally {

@@ -11,7 +11,6 @@ const SAMPLING_OPTIONS = {
   width: 64,
   height: 64,
   sampleCount: 2 ** 17,
-  isSingleCopy: true,
 };
 
 /** An image is degenerate unless this fraction of its cells has at least `MIN_HIT_COUNT` hits. */

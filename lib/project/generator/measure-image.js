@@ -4,8 +4,7 @@ import {getMean, sumValues} from '../../math/statistics';
 
 const SQUARE_GRID_SIZE = {width: 48, height: 48};
 
-/** Independent samples, because `measureDetail` assumes Poisson noise. */
-const SAMPLING_OPTIONS = {sampleCount: 15000, isSingleCopy: true};
+const SAMPLE_COUNT = 15000;
 
 /** With these fields, the red channel of a sample is 255 times its palette position. */
 const POSITION_COLOR_FIELDS = {
@@ -73,7 +72,7 @@ function computeStandardDeviation(values) {
 export function measureImage(project, gridSize = SQUARE_GRID_SIZE) {
   const {sums, hitCounts, visibleFraction, exposure} = sampleImage(
     {...project, ...POSITION_COLOR_FIELDS},
-    {...gridSize, ...SAMPLING_OPTIONS},
+    {...gridSize, sampleCount: SAMPLE_COUNT},
   );
   if (visibleFraction === 0) {
     return null;
