@@ -57,8 +57,13 @@ function replaceUnknownBends(data) {
  * @throws An error with the code `UNSUPPORTED_VERSION` or `MALFORMED_FILE`.
  */
 export function parseProject(input) {
+  const migratedData = migrateProject(input);
+  const {data: project} = projectSchema.safeParse(migratedData);
+  if (project) {
+    return {project, warnings: []};
+  }
   const {data, warnings} = replaceUnknownBends(
-    validateData(looseProjectSchema, migrateProject(input)),
+    validateData(looseProjectSchema, migratedData),
   );
   return {project: validateData(projectSchema, data), warnings};
 }

@@ -1,4 +1,3 @@
-import tinycolor from 'tinycolor2';
 import * as z from 'zod';
 
 import {BEND_DEFINITIONS} from '../engine/bends';
@@ -30,11 +29,16 @@ const clampedNumberSchema = z
     clampToRange(value, {min: -MAX_MAGNITUDE, max: MAX_MAGNITUDE}),
   );
 
+function normalizeHexColor(color) {
+  const digits = color.replace('#', '').toLowerCase();
+  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+}
+
 /** Accepts three or six hex digits in either case, and yields `#rrggbb`. */
 export const colorSchema = z
   .string()
   .regex(/^#?([\da-f]{3}){1,2}$/i)
-  .transform((color) => tinycolor(color).toHexString());
+  .overwrite(normalizeHexColor);
 
 const affineSchema = z.object({
   a: clampedNumberSchema,
@@ -45,10 +49,17 @@ const affineSchema = z.object({
   f: clampedNumberSchema,
 });
 
+// A schema is slow to build and all are built at launch, so the bends share what they can.
+const anyNumberSchema = z.number();
+const emptyParamsSchema = z.object({}).prefault({});
+const amountSchema = createNumberSchema(LIMITS.bendAmount);
+const phaseSchema = z.enum(BEND_PHASES).default('sum');
+const amountScaleSchema = createNumberSchema(LIMITS.bendAmountScale).optional();
+
 function createParameterSchema(parameter) {
   const schema = parameter.isRangeStrict
     ? createNumberSchema(parameter)
-    : z.number();
+    : anyNumberSchema;
   return schema.default(parameter.defaultValue);
 }
 
@@ -61,10 +72,13 @@ function createBendSchema({type, parameters}) {
   );
   return z.object({
     type: z.literal(type),
-    amount: createNumberSchema(LIMITS.bendAmount),
-    params: z.object(paramsShape).prefault({}),
-    phase: z.enum(BEND_PHASES).default('sum'),
-    amountScale: createNumberSchema(LIMITS.bendAmountScale).optional(),
+    amount: amountSchema,
+    params:
+      parameters.length > 0
+        ? z.object(paramsShape).prefault({})
+        : emptyParamsSchema,
+    phase: phaseSchema,
+    amountScale: amountScaleSchema,
   });
 }
 

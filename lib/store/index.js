@@ -2,7 +2,7 @@ import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 
 import {autosaveReducer, startAutosave} from './autosave';
 import {historyReducer, selectionReducer} from './editor';
-import {libraryReducer} from './library';
+import {libraryReducer, setListing, upsertProjects} from './library';
 import {noticeReducer} from './notice-slice';
 import {palettesReducer} from './palettes';
 import {renderJobReducer} from './render-job';
@@ -31,7 +31,11 @@ export function createStore(services) {
         thunk: {extraArgument: services},
         // These development checks would walk the library and 100 snapshots at each touch event.
         immutableCheck: false,
-        serializableCheck: {ignoreState: true},
+        serializableCheck: {
+          ignoreState: true,
+          // These carry any number of projects, each of which the schema has validated.
+          ignoredActions: [setListing.type, upsertProjects.type],
+        },
       }).prepend(listeners.middleware),
   });
 }
