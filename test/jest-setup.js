@@ -1,5 +1,11 @@
+import {cleanup} from '@testing-library/react-native/pure';
+
 // The preset's mock function would record each of React's several calls for every component.
 performance.now = Date.now;
+
+// The library's own hook first yields to the event loop, where a timer or a pending effect would
+// update the tree outside of `act`.
+afterEach(cleanup);
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
