@@ -52,12 +52,17 @@ const baseProject = {
     'Number',
     'Object',
     'Reflect',
+    'RegExp',
     'Set',
     'String',
     'Uint16Array',
     'Uint32Array',
     'Uint8Array',
     'Uint8ClampedArray',
+    'globalThis',
+    'isNaN',
+    'parseFloat',
+    'parseInt',
   ],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
@@ -92,16 +97,17 @@ const reactNativeProject = {
     // Metro also reads these sources. The CommonJS builds load every component at once.
     '^react-native-(paper|screens|svg)$':
       '<rootDir>/node_modules/react-native-$1/src',
-    // Jest cannot load the package's .mjs build.
-    '^lucide-react-native/icons/(.*)$':
-      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    '^lucide-react-native/icons/': '<rootDir>/test/fakes/lucide-icon.js',
   },
 };
 
 module.exports = {
   projects: [nodeProject, reactNativeProject],
-  // With an empty cache, each worker transforms React Native for itself.
+  // Each worker loads Jest and the compilers, and resolves every module, for itself.
   maxWorkers: 2,
+  // Finished suites linger in a worker's heap. Renders allocate buffers, every 64 MB of which start
+  // a full collection, whose cost grows with the heap.
+  workerIdleMemoryLimit: '400MB',
   testTimeout: 120000,
   // A pending autosave or notice keeps a timer for a few seconds after the last test.
   workerGracefulExitTimeout: 5000,

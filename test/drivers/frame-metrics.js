@@ -1,12 +1,15 @@
 /** @typedef {import('../../lib/service-types').Frame} Frame */
 
+const getPixelOffset = ({width}, x, y) =>
+  4 * (Math.floor(y) * width + Math.floor(x));
+
 /**
  * @param {Frame} frame
  * @returns {number[]} Red, green, blue and alpha of the pixel that contains (x, y).
  */
-export function getPixel({width, pixels}, x, y) {
-  const offset = 4 * (Math.floor(y) * width + Math.floor(x));
-  return [0, 1, 2, 3].map((channel) => pixels[offset + channel]);
+export function getPixel(frame, x, y) {
+  const offset = getPixelOffset(frame, x, y);
+  return [0, 1, 2, 3].map((channel) => frame.pixels[offset + channel]);
 }
 
 /**
@@ -40,13 +43,13 @@ export function extractDisc(
     const x = ((index % side) + 0.5 - radius) * (isMirrored ? -1 : 1);
     const y = Math.floor(index / side) + 0.5 - radius;
     if (x * x + y * y < (radius - 1) ** 2) {
-      const pixel = getPixel(
+      const offset = getPixelOffset(
         frame,
         frame.width / 2 + cos * x - sin * y,
         centerY + sin * x + cos * y,
       );
       for (let channel = 0; channel < 4; channel++) {
-        pixels[4 * index + channel] = pixel[channel];
+        pixels[4 * index + channel] = frame.pixels[offset + channel];
       }
     }
   }

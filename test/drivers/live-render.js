@@ -2,7 +2,7 @@ import {createLiveRender} from '../../lib/renderer/live';
 import {handleRequest} from '../../lib/workers/handle-request';
 import {createWorkerPool} from '../../lib/workers/worker-pool';
 import {buildProject} from '../builders/project';
-import {transferMessage} from '../fakes/in-process-worker';
+import {deliverMessage} from '../fakes/in-process-worker';
 
 /** A scene whose draft already has the full resolution. */
 export const SMALL_SCENE = {
@@ -33,7 +33,7 @@ export function startLiveRender(scene, durationMs = 0) {
   const onStatusChange = jest.fn();
   const onRetainedFrame = jest.fn();
   const sendRequest = jest.fn(async (request) =>
-    transferMessage({...handleRequest(transferMessage(request)), durationMs}),
+    deliverMessage({...handleRequest(deliverMessage(request)), durationMs}),
   );
   const workerPool = createWorkerPool(() => ({sendRequest, terminate() {}}), 2);
   const liveRender = createLiveRender(workerPool, {

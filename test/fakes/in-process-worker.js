@@ -33,7 +33,7 @@ function getSnapshot(value) {
 }
 
 /**
- * Copies a message as the phone's transport does: buffers are copied, and an object that was sent
+ * Copies a message as react-native-worklets does: buffers are copied, and an object that was sent
  * before is delivered with the contents it had then.
  * @param {unknown} message
  * @returns {unknown}
@@ -42,13 +42,29 @@ export function transferMessage(message) {
   return cloneValue(getSnapshot(message));
 }
 
+const hasBuffer = (value) =>
+  isObject(value) &&
+  (ArrayBuffer.isView(value) || Object.values(value).some(hasBuffer));
+
+/**
+ * `transferMessage` after `serializeMessage`, which keeps buffers and the objects that hold them out
+ * of the cache.
+ * @param {unknown} message
+ * @returns {unknown}
+ */
+export function deliverMessage(message) {
+  return hasBuffer(message)
+    ? mapChildren(message, deliverMessage)
+    : transferMessage(message);
+}
+
 /** @returns {import('../../lib/service-types').WorkerHandle} A worker on the current thread. */
 export function createInProcessWorker() {
   return {
     async sendRequest(request) {
-      const receivedRequest = transferMessage(request);
+      const receivedRequest = deliverMessage(request);
       await setImmediate();
-      return transferMessage(handleRequest(receivedRequest));
+      return deliverMessage(handleRequest(receivedRequest));
     },
     terminate() {},
   };
