@@ -176,3 +176,14 @@ it('moves the outermost stops of a full palette to the edges', () => {
     1,
   ]);
 });
+
+it.each([
+  ['#1a2b3c', '#1a2b3c'],
+  ['1A2B3C', '#1a2b3c'],
+  ['#F0a', '#ff00aa'],
+  ['f0a', '#ff00aa'],
+])('normalizes the color %s to %s', (background, expectedColor) => {
+  const {project} = parseProject({...PROJECT, background});
+
+  expect(project.background).toBe(expectedColor);
+});
