@@ -1,2 +1,2 @@
-/** Replaces every Lucide icon with one host element. A real icon is a tree of 15 or more. */
+/** Replaces every Lucide icon with one host element. A real icon is a tree of more than ten. */
 export default 'LucideIcon';
