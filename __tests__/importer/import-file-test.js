@@ -214,6 +214,39 @@ describe('a library archive', () => {
     expect(palettes).toEqual([PROJECT.palette]);
   });
 
+  describe('of 2 GB unpacked', () => {
+    const archive = buildZip({
+      '1.project.json': PROJECT_JSON,
+      'palettes.json': '[]',
+    });
+
+    function createServices(capacity) {
+      const services = createArchiveServices({capacity});
+      const {listEntries} = services.archiver;
+      services.archiver.listEntries = async (path) =>
+        (await listEntries(path)).map((entry) => ({...entry, size: 1024 ** 3}));
+      jest.spyOn(services.archiver, 'extractEntries');
+      return services;
+    }
+
+    it('opens', async () => {
+      const services = createServices(3 * 1024 ** 3);
+
+      expect((await importContent(archive, {services})).entries).toHaveLength(
+        1,
+      );
+    });
+
+    it('is not extracted to a smaller disk', async () => {
+      const services = createServices(1024 ** 3);
+
+      await expect(importContent(archive, {services})).rejects.toMatchObject({
+        code: 'NO_SPACE',
+      });
+      expect(services.archiver.extractEntries).not.toHaveBeenCalled();
+    });
+  });
+
   it('opens with upper-case entry names', async () => {
     const archive = buildZip({
       '1.PROJECT.JSON': PROJECT_JSON,

@@ -164,6 +164,12 @@ describe('a provider file on Android', () => {
     );
   });
 
+  it('is copied at any size if it can be a backup', async () => {
+    const metadata = {name: 'Backup.loci', size: 4 * 1024 ** 3};
+
+    expect((await pickProviderFile(metadata)).name).toBe('Backup.loci');
+  });
+
   it('leaves no partial copy on a full disk', async () => {
     device.disk.setCapacity(2);
 

@@ -1,5 +1,6 @@
 import {assertSizeLimit, assertWellFormed} from '../formats/assertions';
 import {sumValues} from '../math/statistics';
+import {assertFreeSpace} from '../storage/free-space';
 import {runInTemporaryDirectory} from '../storage/output-files';
 import {
   extractValidEntries,
@@ -87,9 +88,13 @@ async function importPath(context, file, archiveDepth) {
   if (isLibrary) {
     context.limits = LIBRARY_LIMITS;
   }
+  const unpackedSize = sumValues(entries.map(({size}) => size));
   totals.entryCount += entries.length;
-  totals.unpackedSize += sumValues(entries.map(({size}) => size));
+  totals.unpackedSize += unpackedSize;
   assertTotals(context);
+  if (context.limits === LIBRARY_LIMITS) {
+    await assertFreeSpace(fileSystem, unpackedSize);
+  }
   const entryPaths = selectEntryPaths(entries);
   return runInTemporaryDirectory(fileSystem, async (directory) => {
     const files = await extractValidEntries(context, {

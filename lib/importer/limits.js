@@ -14,11 +14,14 @@ export const IMPORT_LIMITS = {
   archiveDepth: 2,
 };
 
-/** The bounds on an archive from `packLibrary`. They exceed any library that fits in memory. */
+/**
+ * The bounds on an archive from `packLibrary`. Every backup must restore, so only the free space
+ * bounds its totals.
+ */
 export const LIBRARY_LIMITS = {
   ...IMPORT_LIMITS,
   fileSize: 256 * MEGABYTE,
   entryCount: Infinity,
-  unpackedSize: 1024 * MEGABYTE,
+  unpackedSize: Infinity,
   itemCount: Infinity,
 };

@@ -4,7 +4,7 @@ import {Linking, Platform} from 'react-native';
 import NativeContentMetadata from '../../specs/NativeContentMetadata';
 import {assertSizeLimit} from '../formats/assertions';
 import {createIncomingFile} from '../importer/incoming-file';
-import {IMPORT_LIMITS, LIBRARY_LIMITS} from '../importer/limits';
+import {IMPORT_LIMITS} from '../importer/limits';
 import {getBaseName} from '../storage/paths';
 import {fileSystem} from './file-system';
 import {convertUriToPath} from './file-uri';
@@ -22,10 +22,9 @@ async function moveInboxFile(uri, destinationPath) {
 async function copyProviderFile(uri, destinationPath) {
   const {name, size} = await NativeContentMetadata.getMetadata(uri);
   // The importer checks the copy too; this avoids copying a whole video first.
-  const limits = ARCHIVE_NAME_PATTERN.test(name)
-    ? LIBRARY_LIMITS
-    : IMPORT_LIMITS;
-  assertSizeLimit('size', size ?? 0, limits.fileSize);
+  if (!ARCHIVE_NAME_PATTERN.test(name)) {
+    assertSizeLimit('size', size ?? 0, IMPORT_LIMITS.fileSize);
+  }
   // react-native-fs opens a `content:` source through the ContentResolver.
   await fileSystem.copyFile(uri, destinationPath);
   return name ?? '';
