@@ -6,10 +6,10 @@ import {copyPreset, LONG_NAME} from '../support/projects';
 import {test} from '../support/states';
 import {getControl, tapControl} from '../support/touch';
 
-async function chooseQuickOptions(page) {
+async function chooseQuickOptions(page, sideText = '360') {
   await tapControl(page, 'Custom', 'radio');
-  await getControl(page, 'Width', 'textbox').fill('360');
-  await getControl(page, 'Height', 'textbox').fill('360');
+  await getControl(page, 'Width', 'textbox').fill(sideText);
+  await getControl(page, 'Height', 'textbox').fill(sideText);
   await tapControl(page, 'Set');
   await tapControl(page, /^Draft/, 'radio');
 }
@@ -92,6 +92,30 @@ test('an image job and its destinations', async ({page, inspectState}) => {
   await tapControl(page, 'Transparent background', 'switch');
   await tapControl(page, 'Render image');
   await inspectState('result-transparent', getControl(page, 'Share'));
+});
+
+test('an image of 25 megapixels at 100%', async ({page, inspectState}) => {
+  await openProject(page, copyPreset('Hoarfrost'));
+  await tapControl(page, 'Render');
+  await chooseQuickOptions(page, '5000');
+  await tapControl(page, 'Render image');
+  await getControl(page, 'Share').waitFor({timeout: 150000});
+  await tapControl(page, 'View full screen');
+  await inspectState(
+    'result-large-fitted',
+    getControl(page, 'Hoarfrost', 'img').first(),
+  );
+
+  const spinner = getControl(page, 'Sharpening', 'progressbar');
+  const resumeReads = await suspendMethod(page, 'fileSystem', 'readBytes');
+  await tapControl(page, '100%', 'radio');
+  await inspectState('result-large-sharpening', spinner);
+  await resumeReads();
+  await spinner.waitFor({state: 'hidden'});
+  await inspectState(
+    'result-large-actual-size',
+    page.getByTestId('zoom-content').locator('canvas'),
+  );
 });
 
 test('a full disk, a wallpaper and a time-lapse, with a long name', async ({

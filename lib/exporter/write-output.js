@@ -9,16 +9,18 @@ import {estimateFileSize, planOutput} from './output-plan';
  * @param {import('./output-plan').RenderRequest} request
  * @param {Pick<import('../renderer/render-clip').ClipJobOptions,
  *   'signal' | 'onProgress' | 'onPreview'>} options
- * @returns {Promise<{outputPath: string, fileSize: number}>}
+ * @returns {Promise<{outputPath: string, fileSize: number,
+ *   rowGroups?: import('../formats/png').RowGroup[]}>} Only a PNG has `rowGroups`.
  */
 export async function writeOutput(services, request, options) {
   const {clipEncoder, fileSystem, workerPool} = services;
   const {project} = request;
   const {format, renderOutput} = planOutput(request);
+  let result;
   let fileSize;
 
   async function writeFile(outputPath) {
-    await renderOutput(workerPool, project, {
+    result = await renderOutput(workerPool, project, {
       ...request,
       ...options,
       clipEncoder,
@@ -36,5 +38,5 @@ export async function writeOutput(services, request, options) {
     {name: project.name, extension: format.extension},
     writeFile,
   );
-  return {outputPath, fileSize};
+  return {...result, outputPath, fileSize};
 }

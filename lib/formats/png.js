@@ -1,5 +1,5 @@
 import crc32 from 'crc-32';
-import {Deflate, strToU8} from 'fflate';
+import {Deflate, inflateSync, strToU8} from 'fflate';
 
 import {computeAdlerSums, INITIAL_ADLER_SUMS, joinAdlerSums} from './adler32';
 import {concatenateBytes} from './bytes';
@@ -13,12 +13,21 @@ const COLOR_TYPE_RGBA = 6;
 const FILTER_TYPE_NONE = 0;
 const FILTER_TYPE_UP = 2;
 
+/** The bytes of a chunk's length and type, which precede its data, and of the CRC that follows. */
+const CHUNK_HEADER_LENGTH = 8;
+const CHUNK_CRC_LENGTH = 4;
+
 /** Higher levels take half as long again and save under 2%. */
 const DEFLATE_OPTIONS = {level: 1, mem: 4};
 
 /** @typedef {{width: number, height: number, hasAlpha: boolean}} PngFormat */
 
 /** @typedef {{chunk: Uint8Array, rowCount: number, adlerSums: import('./adler32').AdlerSums}} CompressedRows */
+
+/**
+ * Rows that decompress without the rest of the file. `position` and `length` locate their chunk.
+ * @typedef {{startRow: number, rowCount: number, position: number, length: number}} RowGroup
+ */
 
 function encodeUint32(value) {
   return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
@@ -102,23 +111,66 @@ export function compressPngRows(pixels, format) {
 }
 
 /**
+ * Reverses `compressPngRows` for a range of columns.
+ * @param {Pick<CompressedRows, 'chunk' | 'rowCount'>} rows
  * @param {PngFormat} format
- * @returns {{appendRows: (rows: CompressedRows) => Uint8Array}} `appendRows` takes the rows in
- *   order and returns the next bytes of the file, which is complete after the last row.
+ * @param {{x: number, width: number}} columns
+ * @returns {Uint8ClampedArray} RGBA rows of `columns.width` pixels.
+ */
+export function decompressPngRows({chunk, rowCount}, format, {x, width}) {
+  const {hasAlpha} = format;
+  const channelCount = hasAlpha ? 4 : 3;
+  const scanlineLength = 1 + channelCount * format.width;
+  const blocks = chunk.subarray(CHUNK_HEADER_LENGTH, -CHUNK_CRC_LENGTH);
+  const scanlines = inflateSync(concatenateBytes([blocks, EMPTY_FINAL_BLOCK]), {
+    out: new Uint8Array(rowCount * scanlineLength),
+  });
+  const rowLength = 4 * width;
+  const pixels = new Uint8ClampedArray(rowCount * rowLength);
+  // Each row is the sum of the differences down to it, modulo 256.
+  const row = new Uint8Array(rowLength);
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    let inputOffset = rowIndex * scanlineLength + 1 + channelCount * x;
+    for (let offset = 0; offset < rowLength; offset += 4) {
+      row[offset] += scanlines[inputOffset++];
+      row[offset + 1] += scanlines[inputOffset++];
+      row[offset + 2] += scanlines[inputOffset++];
+      row[offset + 3] = hasAlpha
+        ? row[offset + 3] + scanlines[inputOffset++]
+        : 255;
+    }
+    pixels.set(row, rowIndex * rowLength);
+  }
+  return pixels;
+}
+
+/**
+ * @param {PngFormat} format
+ * @returns {{appendRows: (rows: CompressedRows) => Uint8Array, rowGroups: RowGroup[]}} `appendRows`
+ *   takes the rows in order, adds them to `rowGroups`, and returns the next bytes of the file, which
+ *   is complete after the last row.
  */
 export function createPngWriter(format) {
+  const fileHeader = concatenateBytes([
+    SIGNATURE,
+    encodeHeader(format),
+    encodeChunk('IDAT', [ZLIB_HEADER]),
+  ]);
+  const rowGroups = [];
+  let position = fileHeader.length;
   let rowCount = 0;
   let adlerSums = INITIAL_ADLER_SUMS;
   return {
+    rowGroups,
     appendRows(rows) {
-      const chunks = [rows.chunk];
-      if (rowCount === 0) {
-        chunks.unshift(
-          SIGNATURE,
-          encodeHeader(format),
-          encodeChunk('IDAT', [ZLIB_HEADER]),
-        );
-      }
+      const chunks = rowCount === 0 ? [fileHeader, rows.chunk] : [rows.chunk];
+      rowGroups.push({
+        startRow: rowCount,
+        rowCount: rows.rowCount,
+        position,
+        length: rows.chunk.length,
+      });
+      position += rows.chunk.length;
       rowCount += rows.rowCount;
       adlerSums = joinAdlerSums(adlerSums, rows.adlerSums);
       if (rowCount === format.height) {

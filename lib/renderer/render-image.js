@@ -88,7 +88,7 @@ function createPreviews(options) {
  *   `isEncoding` becomes true when the last band has all its samples.
  * @param {(frame: import('../service-types').Frame) => void} [options.onPreview] Receives the
  *   image so far, downscaled.
- * @returns {Promise<void>}
+ * @returns {Promise<{rowGroups: import('../formats/png').RowGroup[]}>}
  */
 export async function renderImage(workerPool, project, options) {
   assertImageSize(options);
@@ -154,6 +154,7 @@ export async function renderImage(workerPool, project, options) {
       await encodeBand(rows);
     }
     fullPreview?.publishFrame();
+    return {rowGroups: pngWriter.rowGroups};
   } finally {
     accumulator.close();
   }

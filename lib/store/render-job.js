@@ -17,6 +17,7 @@ export const RENDER_ERRORS = {
  * @property {number} progress A fraction from 0 to 1, in steps of 0.01.
  * @property {string | null} outputPath
  * @property {number | null} fileSize The size of the output in bytes.
+ * @property {import('../formats/png').RowGroup[]} [rowGroups] The index of a finished PNG.
  * @property {string | null} error One of `RENDER_ERRORS`.
  * @property {string | null} requestId The id of the call of `runRenderJob` that started the job.
  */

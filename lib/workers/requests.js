@@ -24,6 +24,7 @@ export const requestFitSymmetry = defineRequest('fitSymmetry');
 export const requestTraceOrbit = defineRequest('traceOrbit');
 export const requestRenderRows = defineRequest('renderRows');
 export const requestCompressPngRows = defineRequest('compressPngRows');
+export const requestDecompressPngRows = defineRequest('decompressPngRows');
 
 // handlers/histogram-handlers.js
 export const requestCreateHistogram = defineRequest('createHistogram');

@@ -4,7 +4,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 
 import {Checkerboard, IconButton} from '../../components';
-import {fitSize} from '../../components/output';
 import {
   useBackButton,
   useIsScreenVisible,
@@ -13,27 +12,25 @@ import {
 } from '../../hooks';
 import {showNotice} from '../../store/notice-slice';
 import {colors, spacing} from '../../theme';
+import LargeImage from './LargeImage';
 import ZoomArea from './ZoomArea';
 
 /** Android refuses to draw a bitmap above 100 MB. */
 const MAX_DECODED_PIXEL_COUNT = 24e6;
-
-/** A larger image is decoded to fit these bounds. */
-const REDUCED_BOUNDS = {width: 2048, height: 2048};
 
 const styles = StyleSheet.create({
   viewer: {...StyleSheet.absoluteFill, backgroundColor: colors.canvas},
   closeButton: {position: 'absolute'},
 });
 
-/** Covers the screen with `file`, the finished output of `request`. */
-export default function OutputViewer({file, request, onClose}) {
+/** Covers the screen with `file`, the finished output of `request`. A PNG has `rowGroups`. */
+export default function OutputViewer({file, request, rowGroups, onClose}) {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
   const {fileSystem, VideoPlayer} = useServices();
   const [size, handleLayout] = useLayoutSize();
-  const isReduced = request.width * request.height > MAX_DECODED_PIXEL_COUNT;
+  const isLarge = request.width * request.height > MAX_DECODED_PIXEL_COUNT;
   useBackButton(onClose);
 
   function handleError() {
@@ -54,14 +51,17 @@ export default function OutputViewer({file, request, onClose}) {
       onLayout={handleLayout}
       style={styles.viewer}>
       {request.isTransparent && <Checkerboard />}
-      {size && (
-        <ZoomArea
+      {size && isLarge && (
+        <LargeImage
           size={size}
-          pixelSize={isReduced ? fitSize(request, REDUCED_BOUNDS) : request}
-          actualSizeDisabledReason={
-            isReduced &&
-            'Too large to show at 100% here. Save it to Photos to see every pixel.'
-          }>
+          request={request}
+          path={file.path}
+          rowGroups={rowGroups}
+          onError={handleError}
+        />
+      )}
+      {size && !isLarge && (
+        <ZoomArea size={size} pixelSize={request}>
           {file.mimeType === 'video/mp4' ? (
             <VideoPlayer
               path={file.path}
@@ -72,7 +72,7 @@ export default function OutputViewer({file, request, onClose}) {
             <Image
               accessibilityLabel={request.project.name}
               source={{uri: fileSystem.getFileUri(file.path)}}
-              resizeMethod={isReduced ? 'resize' : 'none'}
+              resizeMethod="none"
               {...mediaProps}
             />
           )}

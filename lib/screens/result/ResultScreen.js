@@ -117,6 +117,7 @@ export default function ResultScreen({navigation, route}) {
         <OutputViewer
           file={file}
           request={request}
+          rowGroups={job.rowGroups}
           onClose={() => setIsViewerOpen(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 
 import {Row, TouchArea} from '../../components';
@@ -23,16 +23,30 @@ const styles = StyleSheet.create({
   options: {position: 'absolute', alignSelf: 'center'},
 });
 
+/** Returns the pixels of an image of `pixelSize` that an area of `size` points shows. */
+function getVisibleRegion(size, pixelSize, {translateX, translateY, scale}) {
+  const pixelsPerPoint = PixelRatio.get() / scale;
+  function getVisibleRange(imageSide, areaSide, translation) {
+    const center = imageSide / 2 - translation * pixelsPerPoint;
+    const radius = (areaSide / 2) * pixelsPerPoint;
+    const start = Math.max(Math.floor(center - radius), 0);
+    return [start, Math.min(Math.ceil(center + radius), imageSide) - start];
+  }
+  const [x, width] = getVisibleRange(pixelSize.width, size.width, translateX);
+  const [y, height] = getVisibleRange(
+    pixelSize.height,
+    size.height,
+    translateY,
+  );
+  return {x, y, width, height};
+}
+
 /**
  * Fills an area of `size` points with `children`, an image of `pixelSize`, which a drag, a pinch and a
- * double tap move. At "100%", one of its pixels covers one pixel of the screen.
+ * double tap move. At "100%", one of its pixels covers one pixel of the screen. `onRegionChange`
+ * receives the visible `PixelRegion` at 100% or more, and `null` below that.
  */
-export default function ZoomArea({
-  size,
-  pixelSize,
-  actualSizeDisabledReason,
-  children,
-}) {
+export default function ZoomArea({size, pixelSize, onRegionChange, children}) {
   const bottom = useFooterInset();
   const [camera, setCamera] = useState(FITTED_CAMERA);
   // The content is laid out at its actual size, because `Image` decodes no more than its view holds.
@@ -83,11 +97,22 @@ export default function ZoomArea({
     };
   }
 
-  const transform = [
-    {translateX: -camera.cx * getPointsPerUnit(camera.zoom)},
-    {translateY: -camera.cy * getPointsPerUnit(camera.zoom)},
-    {scale: camera.zoom / actualZoom},
-  ];
+  // At 100%, a translation by a fraction of a pixel would blur the content.
+  const getTranslation = (center) =>
+    PixelRatio.roundToNearestPixel(-center * getPointsPerUnit(camera.zoom));
+  const translateX = getTranslation(camera.cx);
+  const translateY = getTranslation(camera.cy);
+  const scale = camera.zoom / actualZoom;
+  const transform = [{translateX}, {translateY}, {scale}];
+
+  useEffect(() => {
+    onRegionChange?.(
+      scale >= 1
+        ? getVisibleRegion(size, pixelSize, {translateX, translateY, scale})
+        : null,
+    );
+  }, [onRegionChange, pixelSize, scale, size, translateX, translateY]);
+
   const getOptionProps = (zoom) => ({
     role: 'radio',
     isChecked: camera.zoom === zoom,
@@ -110,11 +135,7 @@ export default function ZoomArea({
         aria-label="Zoom"
         style={[styles.options, {bottom}]}>
         <Chip label="Fit" {...getOptionProps(1)} />
-        <Chip
-          label="100%"
-          disabledReason={actualSizeDisabledReason}
-          {...getOptionProps(actualZoom)}
-        />
+        <Chip label="100%" {...getOptionProps(actualZoom)} />
       </Row>
     </>
   );

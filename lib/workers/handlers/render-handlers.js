@@ -7,7 +7,7 @@ import {renderRows} from '../../engine/render-rows';
 import {sampleBatch} from '../../engine/sampling/sample-batch';
 import {createStreams} from '../../engine/sampling/stream';
 import {traceOrbit} from '../../engine/trace-orbit';
-import {compressPngRows} from '../../formats/png';
+import {compressPngRows, decompressPngRows} from '../../formats/png';
 import {fitSymmetry} from '../../project/fit-symmetry';
 import {addDuration} from './add-duration';
 
@@ -38,6 +38,10 @@ export default {
   renderRows: ({source}) => ({pixels: renderRows(source)}),
 
   compressPngRows: ({pixels, format}) => compressPngRows(pixels, format),
+
+  decompressPngRows: ({rows, format, columns}) => ({
+    pixels: decompressPngRows(rows, format, columns),
+  }),
 
   /** Does nothing; receiving it makes the worker load its modules. */
   loadModules() {},
