@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createSimilarity} from '../../lib/math/affine';
 import {getDistance} from '../../lib/math/vector';
@@ -37,6 +37,22 @@ const expectFirstMove = (services, fields) =>
 
 const queryOverlay = (testID) =>
   screen.queryByTestId(testID, {includeHiddenElements: true});
+
+it('keeps the handles above a message of any height', async () => {
+  const settings = {hasSeenEditorHints: false};
+  await renderCanvas({f: 5}, {settings});
+  async function getHandleYAbove(height) {
+    await fireEvent(screen.getByTestId('canvas-message'), 'layout', {
+      nativeEvent: {layout: {width: 366, height}},
+    });
+    return getHandlePosition('handle-y').y;
+  }
+
+  const yAboveShortMessage = await getHandleYAbove(60);
+  const yAboveTallMessage = await getHandleYAbove(160);
+
+  expect(yAboveShortMessage - yAboveTallMessage).toBeCloseTo(100);
+});
 
 describe('Shape mode', () => {
   it('moves an affine by its origin', async () => {

@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
 import {LiveImage, TopScrim} from '../../components';
-import {useFontScale} from '../../hooks';
+import {useFontScale, useLayoutSize} from '../../hooks';
 import {
   selectAreControlsHidden,
   selectOpenSheet,
@@ -25,9 +25,6 @@ import {useTranslationStyle} from './use-translation-style';
 
 /** At the default text size. Over a viewport of less height, a message shows only its title. */
 const MIN_HEIGHT_FOR_FULL_MESSAGE = 240;
-
-/** The height that the handles leave free for a message, at the default text size. */
-const MESSAGE_INSETS = {full: 88, compact: 62};
 
 const styles = StyleSheet.create({
   header: {marginHorizontal: spacing.md, pointerEvents: 'box-none'},
@@ -58,9 +55,9 @@ export default function EditorCanvas({screenSize, sheetLayout, onExit}) {
     useCanvasRender(size);
   const isCompact = viewportHeight < MIN_HEIGHT_FOR_FULL_MESSAGE * fontScale;
   const message = useCanvasMessage(status, !isSheetVisible);
-  const messageInset = message
-    ? MESSAGE_INSETS[isCompact ? 'compact' : 'full'] * fontScale
-    : 0;
+  const [messageSize, handleMessageLayout] = useLayoutSize();
+  const messageInset =
+    message && messageSize ? messageSize.height + spacing.sm : 0;
   const handleInsets = useMemo(
     () => ({
       top: isSheetVisible ? 0 : sizes.touchTarget,
@@ -104,11 +101,13 @@ export default function EditorCanvas({screenSize, sheetLayout, onExit}) {
           </View>
           <Animated.View style={[styles.footer, footerBounds, footerStyle]}>
             {message && (
-              <CanvasBanner
-                message={message}
-                isCompact={isCompact}
-                onRetryRender={retryRender}
-              />
+              <View testID="canvas-message" onLayout={handleMessageLayout}>
+                <CanvasBanner
+                  message={message}
+                  isCompact={isCompact}
+                  onRetryRender={retryRender}
+                />
+              </View>
             )}
             <Toolbar />
           </Animated.View>
