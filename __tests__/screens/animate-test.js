@@ -3,6 +3,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createLens} from '../../lib/project/create-project';
 import {parseProject} from '../../lib/project/parse-project';
 import AnimateScreen from '../../lib/screens/animate/AnimateScreen';
+import {createPreviewRequests} from '../../lib/screens/animate/clip-requests';
 import {buildClipProject, FULL_ROTATION} from '../../test/builders/clip';
 import {buildProject} from '../../test/builders/project';
 import {readSavedProject} from '../../test/drivers/library';
@@ -219,6 +220,19 @@ describe('the preview', () => {
       frameCount: 45,
     });
   });
+
+  it.each([1, 9 / 16])(
+    'starts with at least 140,000 samples a frame at the aspect ratio %d',
+    (aspectRatio) => {
+      const [{width, height, passes}] = createPreviewRequests(
+        buildProject(),
+        {},
+        aspectRatio,
+      );
+
+      expect(width * height * passes).toBeGreaterThanOrEqual(140000);
+    },
+  );
 
   it('waits for Play under Reduce Motion', async () => {
     const services = await openAnimateScreen();

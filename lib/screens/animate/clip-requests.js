@@ -10,9 +10,10 @@ export const SIZES_BY_FORMAT = {gif: ['480x480', '720x720'], mp4: CLIP_SIZES};
 /**
  * A low-resolution loop that is ready quickly, then a sharper one. For both aspect ratios of
  * `CLIP_SIZES`, these pixel counts give sides that are multiples of 16, which any encoder accepts.
+ * The density filter blurs sparse samples, so passes sharpen a loop at less cost than pixels do.
  */
 const PREVIEW_STAGES = [
-  {pixelCount: 192 ** 2, passes: 2},
+  {pixelCount: 192 ** 2, passes: 4},
   {pixelCount: 384 ** 2, passes: 3},
 ];
 const PREVIEW_FPS = 15;
