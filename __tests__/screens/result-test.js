@@ -10,11 +10,11 @@ import {renderScreen} from '../../test/drivers/render-screen';
 import {dragPointers, pressControl} from '../../test/drivers/touch';
 import {createScreenServices} from '../../test/fakes/services';
 
-async function openResultScreen(services = createScreenServices()) {
+async function openResultScreen(services = createScreenServices(), width = 16) {
   const request = {
     outputType: 'image',
     project: buildProject(),
-    width: 16,
+    width,
     height: 16,
     passes: 60,
   };
@@ -176,6 +176,14 @@ describe('the full-screen view', () => {
     // The screen of the tests has 0.1 pixels a point.
     expect(screen.getByTestId('zoom-content')).toHaveStyle({width: 160});
     expect(getTransform().scale).toBe(1);
+  });
+
+  it('offers only 100% for an image as wide as the screen', async () => {
+    await openResultScreen(createScreenServices(), 39);
+
+    await pressControl('View full screen');
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName('100%');
   });
 
   it('keeps a fitted image in place during a drag', async () => {

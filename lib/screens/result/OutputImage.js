@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     margin: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.round,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.raised,
   },
 });
 

@@ -12,6 +12,9 @@ const FITTED_CAMERA = {cx: 0, cy: 0, zoom: 1, rotation: 0};
 /** The largest zoom, relative to the larger of the fitted size and the actual size. */
 const MAX_MAGNIFICATION = 4;
 
+/** The size of the area in points is rounded, so zooms that differ by less count as equal. */
+const ZOOM_TOLERANCE = 1e-3;
+
 const styles = StyleSheet.create({
   area: {
     flex: 1,
@@ -113,9 +116,10 @@ export default function ZoomArea({size, pixelSize, onRegionChange, children}) {
     );
   }, [onRegionChange, pixelSize, scale, size, translateX, translateY]);
 
+  const isFitActualSize = Math.abs(actualZoom - 1) < ZOOM_TOLERANCE;
   const getOptionProps = (zoom) => ({
     role: 'radio',
-    isChecked: camera.zoom === zoom,
+    isChecked: Math.abs(camera.zoom - zoom) < ZOOM_TOLERANCE,
     onPress: () => setCamera(constrainCamera({...camera, zoom})),
   });
   return (
@@ -134,7 +138,7 @@ export default function ZoomArea({size, pixelSize, onRegionChange, children}) {
         role="radiogroup"
         aria-label="Zoom"
         style={[styles.options, {bottom}]}>
-        <Chip label="Fit" {...getOptionProps(1)} />
+        {!isFitActualSize && <Chip label="Fit" {...getOptionProps(1)} />}
         <Chip label="100%" {...getOptionProps(actualZoom)} />
       </Row>
     </>
