@@ -100,6 +100,15 @@ test.describe('on a small phone', () => {
 test.describe('on a tablet', () => {
   test.use({viewport: {width: 820, height: 1180}});
 
+  test('Animate shows every starter without scrolling', async ({page}) => {
+    await openPreset(page, 'Spiral');
+    await tapControl(page, 'Render');
+
+    await tapControl(page, 'Animate', 'radio');
+
+    await expect(page.getByRole('checkbox').last()).toBeInViewport({ratio: 1});
+  });
+
   test('turning to landscape moves the open sheet beside the image', async ({
     page,
   }) => {

@@ -165,6 +165,24 @@ describe('changes', () => {
     expect(getButton(ROTATION_ROW)).toBeOnTheScreen();
   });
 
+  it('return on Redo after Undo', async () => {
+    await openAnimateScreen(buildProject());
+    await pressControl('Dive in', 'checkbox');
+    await pressControl('Undo');
+
+    await pressControl('Redo');
+
+    expect(getButton('Zoom, Camera, 1× to 2×')).toBeOnTheScreen();
+  });
+
+  it('name a position as the Editor does', async () => {
+    const change = {targetId: 'move-1', param: 'positionX', from: 0, to: 1};
+
+    await openAnimateScreen(buildClipProject({changes: [change]}));
+
+    expect(getButton('Left–right, Move 1, 0 to 1')).toBeOnTheScreen();
+  });
+
   it('list each target with its bends', async () => {
     const lens = createLens({bend: {type: 'swirl', amount: 0.8}});
     await openAnimateScreen(buildClipProject({}, {lens}));
@@ -233,6 +251,16 @@ describe('the preview', () => {
       expect(width * height * passes).toBeGreaterThanOrEqual(140000);
     },
   );
+
+  it('starts before the search for starters', async () => {
+    const {renderer} = await openAnimateScreen();
+
+    await screen.findByRole('checkbox', {name: 'Dive in'});
+
+    expect(renderer.startScene.mock.invocationCallOrder[0]).toBeLessThan(
+      renderer.findStarters.mock.invocationCallOrder[0],
+    );
+  });
 
   it('waits for Play under Reduce Motion', async () => {
     const services = await openAnimateScreen();

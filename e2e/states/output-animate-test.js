@@ -1,5 +1,6 @@
 import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {openProject} from '../support/app';
+import {waitForImage} from '../support/canvas';
 import {rejectMethod, suspendMethod} from '../support/faults';
 import {pauseNoticeTimers} from '../support/notices';
 import {test} from '../support/states';
@@ -20,6 +21,8 @@ async function openAnimateScreen(page, presetName, changes) {
   );
   await tapControl(page, 'Render');
   await tapControl(page, 'Animate', 'radio');
+  await getControl(page, 'Dive in', 'checkbox').waitFor();
+  await waitForImage(page);
 }
 
 test('a clip from a starter to its export', async ({page, inspectState}) => {

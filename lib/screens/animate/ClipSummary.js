@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet} from 'react-native';
 
 import {Icon, Text, Touchable} from '../../components';
-import {spacing} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {getSupportedSize} from './clip-requests';
 
 const styles = StyleSheet.create({
@@ -13,6 +13,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
   },
+  divider: {borderTopWidth: 1, borderColor: colors.hairline},
   summary: {flex: 1, textAlign: 'right'},
 });
 
@@ -30,7 +31,7 @@ export default function ClipSummary({clip, isExpanded, onPress}) {
       accessibilityHint={summary}
       aria-expanded={isExpanded}
       onPress={onPress}
-      style={styles.row}>
+      style={[styles.row, !isExpanded && styles.divider]}>
       <Text variant="captionBold">Clip</Text>
       <Text variant="caption" color="secondary" style={styles.summary}>
         {summary}

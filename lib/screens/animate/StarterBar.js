@@ -2,13 +2,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useCallback, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
+import {waitForDuration} from '../../cancellation';
 import {Button, Spinner} from '../../components';
 import {Chip} from '../../components/output';
-import {useJob, useServices} from '../../hooks';
+import {useIsTablet, useJob, useServices} from '../../hooks';
 import {createNextChange, isSameProperty} from '../../project/clip';
 import {LIMITS} from '../../project/limits';
 import {spacing} from '../../theme';
 import {PARAM_TEXTS} from './change-text';
+import {DEBOUNCE_MS} from './use-clip-preview';
 
 const styles = StyleSheet.create({
   bar: {flexGrow: 0, flexShrink: 0},
@@ -18,6 +20,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.xs,
   },
+  wrappedContent: {flexDirection: 'row', flexWrap: 'wrap'},
 });
 
 /** Keeps the previous starters while those of a new framing are measured. */
@@ -26,8 +29,11 @@ function useStarters(project) {
   const [starters, setStarters] = useState([]);
   const {status} = useJob(
     useCallback(
-      async (signal) =>
-        setStarters(await renderer.findStarters(project, signal)),
+      async (signal) => {
+        // The search occupies every worker, so the preview draws first.
+        await waitForDuration(DEBOUNCE_MS, signal);
+        setStarters(await renderer.findStarters(project, signal));
+      },
       [project, renderer],
     ),
   );
@@ -43,6 +49,7 @@ export default function StarterBar({
   onExpand,
 }) {
   const {changes, loopMode} = clip;
+  const isTablet = useIsTablet();
   const {starters, isLoading} = useStarters(project);
   const limitReason =
     changes.length === LIMITS.changeCount.max &&
@@ -84,11 +91,14 @@ export default function StarterBar({
   return (
     !isHidden && (
       <ScrollView
-        horizontal
+        horizontal={!isTablet}
         showsHorizontalScrollIndicator={false}
         tabIndex={0}
         style={styles.bar}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={[
+          styles.content,
+          isTablet && styles.wrappedContent,
+        ]}>
         <Button
           isCompact
           label="Add change"
