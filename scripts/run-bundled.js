@@ -7,7 +7,9 @@
 const {mkdirSync, mkdtempSync, rmSync} = require('node:fs');
 const path = require('node:path');
 const {pathToFileURL} = require('node:url');
-const {buildSync} = require('esbuild');
+const {build} = require('esbuild');
+
+const {devDependencies} = require('../package.json');
 
 const [entryPath] = process.argv.splice(2, 1);
 const buildDirectory = path.join(__dirname, '../build');
@@ -17,9 +19,14 @@ mkdirSync(buildDirectory, {recursive: true});
 const outputDirectory = mkdtempSync(path.join(buildDirectory, 'script-'));
 process.on('exit', () => rmSync(outputDirectory, {recursive: true}));
 
-const options = {bundle: true, platform: 'node', outdir: outputDirectory};
-buildSync({...options, entryPoints: {main: entryPath}, packages: 'external'});
-// The worker's bundle includes its packages, less their unused parts, so that threads start fast.
-buildSync({...options, entryPoints: [path.join(__dirname, 'node/worker.js')]});
-
-import(pathToFileURL(path.join(outputDirectory, 'main.js')));
+// The bundles include the app's packages, less their unused parts, so that threads start fast.
+build({
+  entryPoints: {
+    main: entryPath,
+    worker: path.join(__dirname, 'node/worker.js'),
+  },
+  external: Object.keys(devDependencies),
+  bundle: true,
+  platform: 'node',
+  outdir: outputDirectory,
+}).then(() => import(pathToFileURL(path.join(outputDirectory, 'main.js'))));

@@ -89,21 +89,34 @@ function flushBuffer(sums, cellIndex) {
 }
 
 /**
- * @param {ColorSums} sums
- * @param {import('./sampling/plotter').Plot} plot
+ * Adds the records from `startIndex` on, up to the first that fills its buffer, and returns the
+ * index of that one. The flush is left to the caller, since a call in this loop triples its time on V8.
  */
-export function addPlot(sums, {records, sampleCount}) {
-  const {buffers, increments} = sums;
+function bufferRecords({buffers, increments}, records, startIndex) {
   const recordCount = records.length;
   const fullBuffer = BUFFER_CAPACITY * COUNT_UNIT;
-  for (let index = 0; index < recordCount; index++) {
+  for (let index = startIndex; index < recordCount; index++) {
     const record = records[index];
     const cellIndex = record >>> 8;
     const buffer = buffers[cellIndex] + increments[record & 0xff];
     buffers[cellIndex] = buffer;
     if (buffer >= fullBuffer) {
-      flushBuffer(sums, cellIndex);
+      return index;
     }
+  }
+  return recordCount;
+}
+
+/**
+ * @param {ColorSums} sums
+ * @param {import('./sampling/plotter').Plot} plot
+ */
+export function addPlot(sums, {records, sampleCount}) {
+  const recordCount = records.length;
+  let index = bufferRecords(sums, records, 0);
+  while (index < recordCount) {
+    flushBuffer(sums, records[index] >>> 8);
+    index = bufferRecords(sums, records, index + 1);
   }
   sums.hitCount += recordCount;
   sums.sampleCount += sampleCount;

@@ -111,7 +111,12 @@ export function createWorkerPool(createWorker, workerCount) {
 
   function dispatchTasks() {
     const waitingTasks = [];
-    for (const task of queue.filter(({signal}) => !signal?.aborted)) {
+    const liveTasks = queue.filter(({signal}) => !signal?.aborted);
+    // A session's tasks go first, because the others can run on any worker.
+    for (const task of [
+      ...liveTasks.filter(({session}) => session),
+      ...liveTasks.filter(({session}) => !session),
+    ]) {
       const error = terminationError ?? task.session?.error;
       const slot =
         task.session?.slot ?? findLeastLoadedSlot(({tasks}) => tasks.size);

@@ -3,14 +3,13 @@ import path from 'node:path';
 import {Worker} from 'node:worker_threads';
 
 import {createWorkerPool} from '../../lib/workers/worker-pool';
-import {limitBufferGarbage} from './garbage-collection';
 import {getTransferList} from './transfer-list';
 
 /** One worker accumulates all samples, so more than 6 workers add memory but no throughput. */
 export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 6);
 
-/** A small young generation is collected often, which frees the buffers of past requests. */
-const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 2};
+/** V8's default adds about 10 MB for each thread, and no speed. */
+const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 8};
 
 function createThreadWorker() {
   // run-bundled.js writes the worker's bundle beside the script's.
@@ -19,7 +18,6 @@ function createThreadWorker() {
   });
   const pendingRequests = [];
   thread.on('message', (reply) => pendingRequests.shift().resolve(reply));
-  thread.on('message', limitBufferGarbage);
   thread.on('error', (error) =>
     pendingRequests.forEach(({reject}) => reject(error)),
   );
@@ -45,6 +43,7 @@ export async function runWithWorkerPool(
   workerCount = DEFAULT_WORKER_COUNT,
 ) {
   const workerPool = createWorkerPool(createThreadWorker, workerCount);
+  workerPool.start();
   try {
     return await task(workerPool);
   } finally {
