@@ -7,5 +7,8 @@ import {getTransferList} from './transfer-list';
 parentPort.on('message', (request) => {
   const reply = handleRequest(request);
   parentPort.postMessage(reply, getTransferList(reply));
-  freeRequestBuffers();
+  // The records of a batch were moved, so it leaves no buffer behind.
+  if (!reply?.batch) {
+    freeRequestBuffers();
+  }
 });

@@ -2,7 +2,7 @@ import {createGrid, downsampleGrid} from '../grid';
 import {MIN_COARSE_COUNT, splitDensity} from './split-density';
 
 /** From this detail fraction on, a cell is an edge or, if it is empty, a gap. */
-const SHARP_FRACTION = 0.8;
+const SHARP_FRACTION = 0.72;
 
 /** The haze of its neighbors fades out of a cell on an edge, and never fills a gap. */
 function getHazeWeight(count, detailFraction) {

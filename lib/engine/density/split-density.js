@@ -6,10 +6,10 @@ import {computeStructureScores} from './structure-scores';
  * A cell with this count is at least half haze. The count is `relative` times that of an average
  * pixel while samples are few, and approaches `max`, so that the filter withdraws as they grow.
  */
-const HAZE_COUNT = {relative: 0.64, max: 15, levelFactor: 2.7};
+const HAZE_COUNT = {relative: 0.58, max: 19, levelFactor: 2.8};
 
 /** A cell with this score is at least half haze. Noise stands out in an even area, which adds `even`. */
-const HAZE_SCORE = {uneven: 2.6, even: 12, levelFactor: 0.78};
+const HAZE_SCORE = {uneven: 2.8, even: 12, levelFactor: 0.78};
 
 /** At the finest level, each sample of a block adds this to its score, since its noise is fainter. */
 const SCORE_PER_SAMPLE = 1 / 30;
@@ -18,7 +18,7 @@ const SCORE_PER_SAMPLE = 1 / 30;
  * Structure on an empty background hides no haze. Each 1 of its score adds `gain` to the weight of
  * its counts, and half as much over a background of `halfCount`.
  */
-const ISOLATION = {gain: 0.04, halfCount: 1};
+const ISOLATION = {gain: 0.045, halfCount: 0.6};
 
 /**
  * The haze of a sparse, uneven area is divided by 1 + `gain`, and by less from `halfCount` on. The
