@@ -103,3 +103,25 @@ it('leaves a texture with many samples unchanged', () => {
     getCounts(sums).map((count) => expect.closeTo(count, -1)),
   );
 });
+
+it('leaves no steps in a smooth ridge', () => {
+  const getCount = (x) => 10 + 40 * Math.exp(-(((x - 64) / 20) ** 2));
+  const sums = buildGrid({width: 128, height: 128}, getCount);
+  const coarseSums = Array.from({length: 6}).reduce(downsampleGrid, sums);
+
+  const counts = getCounts(estimateDensity(sums, coarseSums, getOptions(sums)));
+
+  const curvatures = Array.from({length: 126}, (_, x) =>
+    Math.abs(counts[x] - 2 * counts[x + 1] + counts[x + 2]),
+  );
+  // The ridge's own largest second difference is 2 · 40 / 20² = 0.2.
+  expect(Math.max(...curvatures)).toBeLessThan(0.4);
+});
+
+it('leaves the area far from a shape empty', () => {
+  const density = estimateFromSamples((x, y) =>
+    x < 72 || (x < 76 && y < 24) ? 12 : 0,
+  );
+
+  expect(Math.max(...getColumn(density, 120))).toBeLessThan(0.001);
+});

@@ -1,21 +1,31 @@
 import {createGrid, downsampleGrid} from '../grid';
 import {MIN_COARSE_COUNT, splitDensity} from './split-density';
 
-/** From this detail fraction on, a cell is an edge or, if it is empty, a gap. */
-const SHARP_FRACTION = 0.72;
+/**
+ * An empty cell is a gap, and stays empty, if its haze fraction is below a threshold. That is `min`
+ * in a sparse block, and halfway to 1 in a block of `halfCount` samples, where chance leaves few gaps.
+ */
+const GAP_THRESHOLD = {min: 0.28, halfCount: 80};
 
-/** The haze of its neighbors fades out of a cell on an edge, and never fills a gap. */
-function getHazeWeight(count, detailFraction) {
-  if (detailFraction > SHARP_FRACTION) {
-    return count > 0 ? (1 - detailFraction) / (1 - SHARP_FRACTION) : 0;
-  }
-  return count > 0 ? 1 : 1 - detailFraction / SHARP_FRACTION;
+function getEmptyCellWeight(hazeFraction, blockCount) {
+  const {min, halfCount} = GAP_THRESHOLD;
+  const range = (1 - min) / (1 + blockCount / halfCount);
+  return Math.max(0, 1 - (1 - hazeFraction) / range);
 }
 
-/** Returns the detail of `sums` plus the bilinear interpolation of its haze. */
+/** Returns 16 times the bilinear interpolation at one corner of the block at `index`. */
+const sumCorner = (values, index, columnStep, rowStep) =>
+  9 * values[index] +
+  3 * (values[index + columnStep] + values[index + rowStep]) +
+  values[index + columnStep + rowStep];
+
+/**
+ * Returns the detail of `sums` plus its interpolated haze. Each coarse cell is weighted by its haze
+ * fraction, so that the samples of a dense line do not leak into the faint area beside it.
+ */
 function refineDensity(sums, coarse, options) {
   const {startRow, endRow} = options;
-  const {detailFractions, haze} = splitDensity(sums, coarse, {
+  const {cellFractions, blockFractions, haze} = splitDensity(sums, coarse, {
     ...options,
     startRow: startRow - 1,
     endRow: endRow + 1,
@@ -25,67 +35,80 @@ function refineDensity(sums, coarse, options) {
   const {values: hazeValues} = haze;
   const density = createGrid(sums);
   const output = density.values;
-  const hazeRowLength = 4 * haze.width;
   for (
     let row = Math.max(0, startRow & ~1);
     row < Math.min(endRow, height);
     row += 2
   ) {
-    const up = row > 0 ? -hazeRowLength : 0;
-    const down = row + 2 < height ? hazeRowLength : 0;
+    const up = row > 0 ? -haze.width : 0;
+    const down = row + 2 < height ? haze.width : 0;
     const nextRow = row + 1 < height ? 4 * width : 0;
-    for (let column = 0; column < width; column += 2) {
-      let center = (hazeRowLength * row) / 2 + 2 * column;
-      if (coarseValues[center + 3] >= MIN_COARSE_COUNT) {
-        const left = column > 0 ? -4 : 0;
-        const right = column + 2 < width ? 4 : 0;
+    let blockIndex = (haze.width * row) / 2;
+    for (let column = 0; column < width; column += 2, blockIndex++) {
+      const blockCount = coarseValues[4 * blockIndex + 3];
+      if (blockCount >= MIN_COARSE_COUNT) {
+        const left = column > 0 ? -1 : 0;
+        const right = column + 2 < width ? 1 : 0;
         // At the edge of an odd-sized grid, some of the four cells coincide, and the last write wins.
         let offset11 = 4 * (width * row + column);
         let offset12 = column + 1 < width ? offset11 + 4 : offset11;
         let offset21 = offset11 + nextRow;
         let offset22 = offset12 + nextRow;
-        const fraction11 = detailFractions[offset11 >> 2];
-        const fraction12 = detailFractions[offset12 >> 2];
-        const fraction21 = detailFractions[offset21 >> 2];
-        const fraction22 = detailFractions[offset22 >> 2];
-        const hazeWeight11 = getHazeWeight(values[offset11 + 3], fraction11);
-        const hazeWeight12 = getHazeWeight(values[offset12 + 3], fraction12);
-        const hazeWeight21 = getHazeWeight(values[offset21 + 3], fraction21);
-        const hazeWeight22 = getHazeWeight(values[offset22 + 3], fraction22);
-        // A cell that takes less haze keeps more of its own samples.
-        const ownWeight11 = 1 - (1 - fraction11) * hazeWeight11;
-        const ownWeight12 = 1 - (1 - fraction12) * hazeWeight12;
-        const ownWeight21 = 1 - (1 - fraction21) * hazeWeight21;
-        const ownWeight22 = 1 - (1 - fraction22) * hazeWeight22;
+        const fraction11 = cellFractions[offset11 >> 2];
+        const fraction12 = cellFractions[offset12 >> 2];
+        const fraction21 = cellFractions[offset21 >> 2];
+        const fraction22 = cellFractions[offset22 >> 2];
+        // A coarse cell covers 4 cells.
+        const weight11 =
+          (values[offset11 + 3] > 0
+            ? fraction11
+            : getEmptyCellWeight(fraction11, blockCount)) /
+          (4 * sumCorner(blockFractions, blockIndex, left, up));
+        const weight12 =
+          (values[offset12 + 3] > 0
+            ? fraction12
+            : getEmptyCellWeight(fraction12, blockCount)) /
+          (4 * sumCorner(blockFractions, blockIndex, right, up));
+        const weight21 =
+          (values[offset21 + 3] > 0
+            ? fraction21
+            : getEmptyCellWeight(fraction21, blockCount)) /
+          (4 * sumCorner(blockFractions, blockIndex, left, down));
+        const weight22 =
+          (values[offset22 + 3] > 0
+            ? fraction22
+            : getEmptyCellWeight(fraction22, blockCount)) /
+          (4 * sumCorner(blockFractions, blockIndex, right, down));
+
+        // This is `sumCorner` for each channel, with the array reads shared among the corners.
+        const leftStep = 4 * left;
+        const rightStep = 4 * right;
+        let center = 4 * blockIndex;
         for (const end = center + 4; center < end; center++) {
-          const above = center + up;
-          const below = center + down;
+          const above = center + 4 * up;
+          const below = center + 4 * down;
           const aboveCenter = 3 * hazeValues[above];
           const middleCenter = 3 * hazeValues[center];
           const belowCenter = 3 * hazeValues[below];
-          const middleLeft = 3 * (middleCenter + hazeValues[center + left]);
-          const middleRight = 3 * (middleCenter + hazeValues[center + right]);
-          // The weights (1, 3) on both axes sum to 16, and a coarse cell covers 4 cells.
+          const middleLeft = 3 * (middleCenter + hazeValues[center + leftStep]);
+          const middleRight =
+            3 * (middleCenter + hazeValues[center + rightStep]);
           output[offset22] =
-            ownWeight22 * values[offset22] +
-            (hazeWeight22 *
-              (middleRight + belowCenter + hazeValues[below + right])) /
-              64;
+            (1 - fraction22) * values[offset22] +
+            weight22 *
+              (middleRight + belowCenter + hazeValues[below + rightStep]);
           output[offset21] =
-            ownWeight21 * values[offset21] +
-            (hazeWeight21 *
-              (middleLeft + belowCenter + hazeValues[below + left])) /
-              64;
+            (1 - fraction21) * values[offset21] +
+            weight21 *
+              (middleLeft + belowCenter + hazeValues[below + leftStep]);
           output[offset12] =
-            ownWeight12 * values[offset12] +
-            (hazeWeight12 *
-              (middleRight + aboveCenter + hazeValues[above + right])) /
-              64;
+            (1 - fraction12) * values[offset12] +
+            weight12 *
+              (middleRight + aboveCenter + hazeValues[above + rightStep]);
           output[offset11] =
-            ownWeight11 * values[offset11] +
-            (hazeWeight11 *
-              (middleLeft + aboveCenter + hazeValues[above + left])) /
-              64;
+            (1 - fraction11) * values[offset11] +
+            weight11 *
+              (middleLeft + aboveCenter + hazeValues[above + leftStep]);
           offset11++;
           offset12++;
           offset21++;

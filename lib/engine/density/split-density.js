@@ -2,29 +2,31 @@ import {REFERENCE_DENSITY} from '../exposure';
 import {createGrid} from '../grid';
 import {computeStructureScores} from './structure-scores';
 
+// A `levelFactor` multiplies the other counts or scores of its constant at each coarser level.
+
 /**
  * A cell with this count is at least half haze. The count is `relative` times that of an average
  * pixel while samples are few, and approaches `max`, so that the filter withdraws as they grow.
  */
-const HAZE_COUNT = {relative: 0.58, max: 19, levelFactor: 2.8};
+const HAZE_COUNT = {relative: 0.5, max: 16, levelFactor: 2.75};
 
 /** A cell with this score is at least half haze. Noise stands out in an even area, which adds `even`. */
-const HAZE_SCORE = {uneven: 2.8, even: 12, levelFactor: 0.78};
+const HAZE_SCORE = {uneven: 3, even: 8, levelFactor: 0.78};
 
 /** At the finest level, each sample of a block adds this to its score, since its noise is fainter. */
-const SCORE_PER_SAMPLE = 1 / 30;
+const SCORE_PER_SAMPLE = 1 / 42;
 
 /**
  * Structure on an empty background hides no haze. Each 1 of its score adds `gain` to the weight of
  * its counts, and half as much over a background of `halfCount`.
  */
-const ISOLATION = {gain: 0.045, halfCount: 0.6};
+const ISOLATION = {gain: 0.05, halfCount: 0.008, levelFactor: 16};
 
 /**
  * The haze of a sparse, uneven area is divided by 1 + `gain`, and by less from `halfCount` on. The
  * tone curve is concave, so samples that are spread over unresolved structure would look too bright.
  */
-const ATTENUATION = {gain: 0.7, halfCount: 77};
+const ATTENUATION = {gain: 0.72, halfCount: 70};
 
 /** A block stays empty if its coarse cell holds less than this count. */
 export const MIN_COARSE_COUNT = 1e-4;
@@ -45,13 +47,13 @@ function getHazeCount({countScale, level}) {
 
 /**
  * Divides the samples of each cell into detail, which stays in the cell, and haze, which the
- * coarser level replaces. The detail fraction is 1 / (1 + (hazeScore / score + hazeCount / count)²),
- * so it needs both a high score and many samples.
+ * coarser level replaces. The ratio of haze to detail is (hazeScore / score + hazeCount / count)²,
+ * so detail needs both a high score and many samples.
  * @param {import('../grid').Grid} sums
  * @param {import('../grid').Grid} coarse The density of `sums`, with one cell for each 2 × 2 block.
  * @param {DensityOptions} options
- * @returns {{detailFractions: Float32Array, haze: import('../grid').Grid}} The fraction of each cell
- *   of `sums` that is detail, and the part of `coarse` that is not.
+ * @returns {{cellFractions: Float32Array, blockFractions: Float32Array, haze: import('../grid').Grid}}
+ *   The haze fraction of each cell, its mean in each block, and the part of `coarse` that is haze.
  */
 export function splitDensity(sums, coarse, options) {
   const {width, height, values} = sums;
@@ -60,13 +62,18 @@ export function splitDensity(sums, coarse, options) {
   const unevenScore = HAZE_SCORE.uneven * HAZE_SCORE.levelFactor ** level;
   const evenScore = HAZE_SCORE.even * HAZE_SCORE.levelFactor ** level;
   const scorePerSample = level === 0 ? SCORE_PER_SAMPLE : 0;
+  const isolationCount = ISOLATION.halfCount * ISOLATION.levelFactor ** level;
   const scores = computeStructureScores(sums);
-  const detailFractions = new Float32Array(width * height);
+  const cellFractions = new Float32Array(width * height);
+  const blockFractions = new Float32Array(scores.length).fill(1);
   const haze = createGrid(coarse);
   const {values: coarseValues} = coarse;
   const {values: hazeValues} = haze;
   const rowLength = 4 * width;
   const coarseRowLength = 4 * coarse.width;
+  // As in `downsampleGrid`, the last block of an odd side overlaps the one before it.
+  const lastRow = Math.max(0, height - 2);
+  const lastColumn = Math.max(0, width - 2);
 
   for (
     let row = Math.max(0, startRow & ~1);
@@ -76,14 +83,15 @@ export function splitDensity(sums, coarse, options) {
     const up = row > 0 ? -coarseRowLength : 0;
     const down = row + 2 < height ? coarseRowLength : 0;
     // The block is the rows and columns 1 and 2 of a 4 × 4 window, which is clamped to the grid.
-    const y1 = rowLength * row + 3;
-    const y0 = row > 0 ? y1 - rowLength : y1;
-    const y2 = row + 1 < height ? y1 + rowLength : y1;
+    const y1 = rowLength * Math.min(row, lastRow) + 3;
+    const y0 = y1 > rowLength ? y1 - rowLength : y1;
+    const y2 = height > 1 ? y1 + rowLength : y1;
     const y3 = row + 2 < height ? y2 + rowLength : y2;
     let center = (coarseRowLength * row) / 2 + 3;
-    for (let x1 = 0; x1 < rowLength; x1 += 8, center += 4) {
+    for (let column = 0; column < width; column += 2, center += 4) {
       const c4 = coarseValues[center];
       if (c4 >= MIN_COARSE_COUNT) {
+        const x1 = 4 * (column < lastColumn ? column : lastColumn);
         const x0 = x1 > 0 ? x1 - 4 : x1;
         const x2 = x1 + 4 < rowLength ? x1 + 4 : x1;
         const x3 = x2 + 4 < rowLength ? x2 + 4 : x2;
@@ -105,7 +113,7 @@ export function splitDensity(sums, coarse, options) {
         const scoreTerm =
           (unevenScore + evenScore * evenness * evenness) / score;
         const countWeight =
-          1 + (ISOLATION.gain * score) / (1 + minCount / ISOLATION.halfCount);
+          1 + (ISOLATION.gain * score) / (1 + minCount / isolationCount);
         // A cell's count is taken as the mean of its block and its two other neighbors.
         const countTerm = (6 * hazeCount) / countWeight;
         const n11 = values[y1 + x1];
@@ -121,15 +129,17 @@ export function splitDensity(sums, coarse, options) {
           scoreTerm + countTerm / (count + values[y3 + x1] + values[y2 + x0]);
         const ratio22 =
           scoreTerm + countTerm / (count + values[y3 + x2] + values[y2 + x3]);
-        const fraction11 = 1 / (1 + ratio11 * ratio11);
-        const fraction12 = 1 / (1 + ratio12 * ratio12);
-        const fraction21 = 1 / (1 + ratio21 * ratio21);
-        const fraction22 = 1 / (1 + ratio22 * ratio22);
-        detailFractions[(y1 + x1) >> 2] = fraction11;
-        detailFractions[(y1 + x2) >> 2] = fraction12;
-        detailFractions[(y2 + x1) >> 2] = fraction21;
-        detailFractions[(y2 + x2) >> 2] = fraction22;
-        const detailCount =
+        const fraction11 = 1 / (1 + 1 / (ratio11 * ratio11));
+        const fraction12 = 1 / (1 + 1 / (ratio12 * ratio12));
+        const fraction21 = 1 / (1 + 1 / (ratio21 * ratio21));
+        const fraction22 = 1 / (1 + 1 / (ratio22 * ratio22));
+        cellFractions[(y1 + x1) >> 2] = fraction11;
+        cellFractions[(y1 + x2) >> 2] = fraction12;
+        cellFractions[(y2 + x1) >> 2] = fraction21;
+        cellFractions[(y2 + x2) >> 2] = fraction22;
+        blockFractions[center >> 2] =
+          (fraction11 + fraction12 + fraction21 + fraction22) / 4;
+        const blockHazeCount =
           fraction11 * n11 +
           fraction12 * n12 +
           fraction21 * n21 +
@@ -138,7 +148,7 @@ export function splitDensity(sums, coarse, options) {
           (ATTENUATION.gain * (1 - evenness) * (1 - evenness)) /
           (1 + meanCount / ATTENUATION.halfCount);
         const gain =
-          (count > 0 ? 1 - detailCount / count : 1) / (1 + attenuation);
+          (count > 0 ? blockHazeCount / count : 1) / (1 + attenuation);
         hazeValues[center - 3] = gain * coarseValues[center - 3];
         hazeValues[center - 2] = gain * coarseValues[center - 2];
         hazeValues[center - 1] = gain * coarseValues[center - 1];
@@ -146,5 +156,5 @@ export function splitDensity(sums, coarse, options) {
       }
     }
   }
-  return {detailFractions, haze};
+  return {cellFractions, blockFractions, haze};
 }

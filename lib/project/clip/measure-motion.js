@@ -7,10 +7,10 @@ import {DEFAULT_CLIP} from './starters';
 const FRAME_OPTIONS = {width: 24, height: 24, sampleCount: 8192};
 
 /**
- * Frames of the 96 of `DEFAULT_CLIP`: two adjacent pairs, then two others. Their spacing is uneven,
- * so that a symmetric image does not look the same in all of them.
+ * Frames of the 96 of `DEFAULT_CLIP`: three adjacent ones, an adjacent pair, then two others. Their
+ * spacing is uneven, so that a symmetric image does not look the same in all of them.
  */
-const FRAME_INDICES = [0, 1, 43, 44, 19, 71];
+const FRAME_INDICES = [0, 1, 95, 43, 44, 19, 71];
 
 /** A step between adjacent frames flickers if it exceeds both this and half of `distance`. */
 const MAX_STEP_DISTANCE = 0.2;
@@ -51,7 +51,8 @@ export function measureMotion(project, change) {
   );
   const stepDistance = Math.max(
     getDistance(frames[0], frames[1]),
-    getDistance(frames[2], frames[3]),
+    getDistance(frames[0], frames[2]),
+    getDistance(frames[3], frames[4]),
   );
   const minContent = MIN_CONTENT_FRACTION * frames[0].content;
   return {
