@@ -1,5 +1,9 @@
 import {renderFrameSync} from '../../lib/engine/frame-render';
-import {DEFAULT_CLIP, getFrameProject} from '../../lib/project/clip';
+import {
+  DEFAULT_CLIP,
+  getFrameProject,
+  listStarterCandidates,
+} from '../../lib/project/clip';
 import {measureMotion} from '../../lib/project/clip/measure-motion';
 import {parseProject} from '../../lib/project/parse-project';
 import {PRESETS} from '../../lib/project/presets';
@@ -57,6 +61,15 @@ it('offers no palette shift for a palette of one color', async () => {
   const starters = await findStarters(workerPool, project);
 
   expect(starters.map(({param}) => param)).not.toContain('paletteShift');
+});
+
+it('offers no size at which the Moves of Spiral overlap into a fog', async () => {
+  const spiral = PRESETS.find(({name}) => name === 'Spiral');
+  const [widestChange] = listStarterCandidates(spiral, 'size');
+
+  expect(await findStarters(workerPool, spiral)).not.toContainEqual(
+    widestChange,
+  );
 });
 
 describe('measureMotion', () => {

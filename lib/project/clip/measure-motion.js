@@ -18,6 +18,9 @@ const MAX_STEP_DISTANCE = 0.2;
 /** A frame with less of the first frame's content has scattered or collapsed. */
 const MIN_CONTENT_FRACTION = 0.45;
 
+/** A frame with less of the first frame's contrast between adjacent pixels has become a fog. */
+const MIN_CONTRAST_FRACTION = 0.6;
+
 /** Sums the absolute differences of all channels. A shorter `otherPixels` is repeated. */
 function sumDifferences(pixels, otherPixels) {
   let sum = 0;
@@ -33,7 +36,7 @@ function sumDifferences(pixels, otherPixels) {
  * @param {import('../types').Change} change
  * @returns {{distance: number, isSteady: boolean}} `distance` is the largest difference from
  *   the first frame, relative to a frame's content, which is its difference from the background.
- *   `isSteady` is false if the image flickers or fades away.
+ *   `isSteady` is false if the image flickers, fades away or blurs.
  */
 export function measureMotion(project, change) {
   const clip = {...DEFAULT_CLIP, changes: [change], loopMode: 'seamless'};
@@ -41,7 +44,11 @@ export function measureMotion(project, change) {
   const frames = FRAME_INDICES.map((frameIndex) => {
     const still = getFrameProject({...project, clip}, frameIndex);
     const {pixels} = renderFrameSync(still, FRAME_OPTIONS).frame;
-    return {pixels, content: sumDifferences(pixels, [r, g, b, 255])};
+    return {
+      pixels,
+      content: sumDifferences(pixels, [r, g, b, 255]),
+      contrast: sumDifferences(pixels.subarray(4), pixels),
+    };
   });
   const getDistance = (first, second) =>
     sumDifferences(first.pixels, second.pixels) /
@@ -55,10 +62,14 @@ export function measureMotion(project, change) {
     getDistance(frames[3], frames[4]),
   );
   const minContent = MIN_CONTENT_FRACTION * frames[0].content;
+  const minContrast = MIN_CONTRAST_FRACTION * frames[0].contrast;
   return {
     distance,
     isSteady:
       stepDistance <= Math.max(MAX_STEP_DISTANCE, distance / 2) &&
-      frames.every(({content}) => content >= minContent),
+      frames.every(
+        ({content, contrast}) =>
+          content >= minContent && contrast >= minContrast,
+      ),
   };
 }
