@@ -125,3 +125,9 @@ it('leaves the area far from a shape empty', () => {
 
   expect(Math.max(...getColumn(density, 120))).toBeLessThan(0.001);
 });
+
+it('leaves no black speck beside a bright line in a sparse haze', () => {
+  const density = estimateFromSamples((x) => (x === 60 ? 8 : 0.5));
+
+  expect(Math.min(...getColumn(density, 61))).toBeGreaterThan(0);
+});

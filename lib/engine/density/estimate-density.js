@@ -1,18 +1,6 @@
 import {createGrid, downsampleGrid} from '../grid';
 import {MIN_COARSE_COUNT, splitDensity} from './split-density';
 
-/**
- * An empty cell is a gap, and stays empty, if its haze fraction is below a threshold. That is `min`
- * in a sparse block, and halfway to 1 in a block of `halfCount` samples, where chance leaves few gaps.
- */
-const GAP_THRESHOLD = {min: 0.28, halfCount: 80};
-
-function getEmptyCellWeight(hazeFraction, blockCount) {
-  const {min, halfCount} = GAP_THRESHOLD;
-  const range = (1 - min) / (1 + blockCount / halfCount);
-  return Math.max(0, 1 - (1 - hazeFraction) / range);
-}
-
 /** Returns 16 times the bilinear interpolation at one corner of the block at `index`. */
 const sumCorner = (values, index, columnStep, rowStep) =>
   9 * values[index] +
@@ -45,8 +33,7 @@ function refineDensity(sums, coarse, options) {
     const nextRow = row + 1 < height ? 4 * width : 0;
     let blockIndex = (haze.width * row) / 2;
     for (let column = 0; column < width; column += 2, blockIndex++) {
-      const blockCount = coarseValues[4 * blockIndex + 3];
-      if (blockCount >= MIN_COARSE_COUNT) {
+      if (coarseValues[4 * blockIndex + 3] >= MIN_COARSE_COUNT) {
         const left = column > 0 ? -1 : 0;
         const right = column + 2 < width ? 1 : 0;
         // At the edge of an odd-sized grid, some of the four cells coincide, and the last write wins.
@@ -60,25 +47,13 @@ function refineDensity(sums, coarse, options) {
         const fraction22 = cellFractions[offset22 >> 2];
         // A coarse cell covers 4 cells.
         const weight11 =
-          (values[offset11 + 3] > 0
-            ? fraction11
-            : getEmptyCellWeight(fraction11, blockCount)) /
-          (4 * sumCorner(blockFractions, blockIndex, left, up));
+          fraction11 / (4 * sumCorner(blockFractions, blockIndex, left, up));
         const weight12 =
-          (values[offset12 + 3] > 0
-            ? fraction12
-            : getEmptyCellWeight(fraction12, blockCount)) /
-          (4 * sumCorner(blockFractions, blockIndex, right, up));
+          fraction12 / (4 * sumCorner(blockFractions, blockIndex, right, up));
         const weight21 =
-          (values[offset21 + 3] > 0
-            ? fraction21
-            : getEmptyCellWeight(fraction21, blockCount)) /
-          (4 * sumCorner(blockFractions, blockIndex, left, down));
+          fraction21 / (4 * sumCorner(blockFractions, blockIndex, left, down));
         const weight22 =
-          (values[offset22 + 3] > 0
-            ? fraction22
-            : getEmptyCellWeight(fraction22, blockCount)) /
-          (4 * sumCorner(blockFractions, blockIndex, right, down));
+          fraction22 / (4 * sumCorner(blockFractions, blockIndex, right, down));
 
         // This is `sumCorner` for each channel, with the array reads shared among the corners.
         const leftStep = 4 * left;

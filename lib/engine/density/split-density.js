@@ -26,7 +26,19 @@ const ISOLATION = {gain: 0.05, halfCount: 0.008, levelFactor: 16};
  * The haze of a sparse, uneven area is divided by 1 + `gain`, and by less from `halfCount` on. The
  * tone curve is concave, so samples that are spread over unresolved structure would look too bright.
  */
-const ATTENUATION = {gain: 0.72, halfCount: 70};
+const ATTENUATION = {gain: 0.8, halfCount: 70};
+
+/**
+ * An empty cell is a gap, and stays empty, if its haze fraction is below a threshold. That is `min`
+ * in a sparse block, and halfway to 1 in a block of `halfCount` samples, where chance leaves few gaps.
+ */
+const GAP_THRESHOLD = {min: 0.28, halfCount: 80};
+
+/**
+ * On a background with fewer samples than this in a block, a cell can be empty by chance. It
+ * takes the background's fraction of the block, or it would be a black speck beside a bright line.
+ */
+const MAX_BACKGROUND_COUNT = 24;
 
 /** A block stays empty if its coarse cell holds less than this count. */
 export const MIN_COARSE_COUNT = 1e-4;
@@ -43,6 +55,14 @@ function getHazeCount({countScale, level}) {
   const {relative, max, levelFactor} = HAZE_COUNT;
   const meanCount = REFERENCE_DENSITY / countScale;
   return levelFactor ** level / (1 / max + 1 / (relative * meanCount));
+}
+
+function getEmptyCellFraction(hazeFraction, blockCount, backgroundCount) {
+  const {min, halfCount} = GAP_THRESHOLD;
+  const range = (1 - min) / (1 + blockCount / halfCount);
+  const fillCount =
+    backgroundCount * (1 - backgroundCount / MAX_BACKGROUND_COUNT);
+  return Math.max(0, 1 - (1 - hazeFraction) / range, fillCount / blockCount);
 }
 
 /**
@@ -133,10 +153,14 @@ export function splitDensity(sums, coarse, options) {
         const fraction12 = 1 / (1 + 1 / (ratio12 * ratio12));
         const fraction21 = 1 / (1 + 1 / (ratio21 * ratio21));
         const fraction22 = 1 / (1 + 1 / (ratio22 * ratio22));
-        cellFractions[(y1 + x1) >> 2] = fraction11;
-        cellFractions[(y1 + x2) >> 2] = fraction12;
-        cellFractions[(y2 + x1) >> 2] = fraction21;
-        cellFractions[(y2 + x2) >> 2] = fraction22;
+        cellFractions[(y1 + x1) >> 2] =
+          n11 > 0 ? fraction11 : getEmptyCellFraction(fraction11, c4, minCount);
+        cellFractions[(y1 + x2) >> 2] =
+          n12 > 0 ? fraction12 : getEmptyCellFraction(fraction12, c4, minCount);
+        cellFractions[(y2 + x1) >> 2] =
+          n21 > 0 ? fraction21 : getEmptyCellFraction(fraction21, c4, minCount);
+        cellFractions[(y2 + x2) >> 2] =
+          n22 > 0 ? fraction22 : getEmptyCellFraction(fraction22, c4, minCount);
         blockFractions[center >> 2] =
           (fraction11 + fraction12 + fraction21 + fraction22) / 4;
         const blockHazeCount =
