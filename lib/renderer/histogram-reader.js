@@ -12,7 +12,7 @@ import {
 /** Keeps each request short, because a running request cannot be interrupted. */
 const PIXELS_PER_REQUEST = 2 ** 16;
 
-/** A request also reads 24 rows around its own, so it takes a multiple of this many. */
+/** A request also reads 32 rows around its own, so it takes a multiple of this many. */
 const ROW_COUNT_STEP = 32;
 
 /** Wider rows are filtered where the histogram is, because each worker would need about 50 MB. */
