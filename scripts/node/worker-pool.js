@@ -9,7 +9,7 @@ import {getTransferList} from './transfer-list';
 export const DEFAULT_WORKER_COUNT = Math.min(availableParallelism(), 6);
 
 /** V8's default adds about 10 MB for each thread, and no speed. */
-const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 8};
+const RESOURCE_LIMITS = {maxYoungGenerationSizeMb: 4};
 
 function createThreadWorker() {
   // run-bundled.js writes the worker's bundle beside the script's.
