@@ -65,6 +65,17 @@ describe('createWorkerPool', () => {
     expect(countCalls(workers)).toEqual([2]);
   });
 
+  it('sends a waiting request of a session before earlier ones without a session', async () => {
+    const {pool, workers} = createManualPool(1);
+    await sendRequests(pool, 3);
+    await sendRequests(pool.openSession(), 1);
+
+    workers[0].calls[0].resolve({});
+    await setImmediate();
+
+    expect(workers[0].calls[2].request).toHaveProperty('sessionId');
+  });
+
   it('holds the requests of a paused pool', async () => {
     const {pool, workers} = createManualPool(1);
     pool.pause();
