@@ -131,3 +131,12 @@ it('leaves no black speck beside a bright line in a sparse haze', () => {
 
   expect(Math.min(...getColumn(density, 61))).toBeGreaterThan(0);
 });
+
+it('shows no stray sample as a speck in a nearly empty view', () => {
+  const counts = getCounts(estimateFromSamples((x) => 0.002 + x / 10000));
+
+  // The densest column expects 0.015 samples a pixel, and an unfiltered sample is 1.
+  expect(counts.reduce((max, count) => Math.max(max, count))).toBeLessThan(
+    0.06,
+  );
+});

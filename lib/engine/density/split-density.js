@@ -7,8 +7,9 @@ import {computeStructureScores} from './structure-scores';
 /**
  * A cell with this count is at least half haze. The count is `relative` times that of an average
  * pixel while samples are few, and approaches `max`, so that the filter withdraws as they grow.
+ * `min` applies to a nearly empty view, at every level.
  */
-const HAZE_COUNT = {relative: 0.5, max: 16, levelFactor: 2.75};
+const HAZE_COUNT = {relative: 0.5, min: 1.5, max: 16, levelFactor: 2.75};
 
 /** A cell with this score is at least half haze. Noise stands out in an even area, which adds `even`. */
 const HAZE_SCORE = {uneven: 3, even: 8, levelFactor: 0.78};
@@ -40,6 +41,9 @@ const GAP_THRESHOLD = {min: 0.28, halfCount: 80};
  */
 const MAX_BACKGROUND_COUNT = 24;
 
+/** This many samples of a block are no evidence of detail, or each stray one would be a speck. */
+const CHANCE_COUNT = 2;
+
 /** A block stays empty if its coarse cell holds less than this count. */
 export const MIN_COARSE_COUNT = 1e-4;
 
@@ -52,9 +56,12 @@ export const MIN_COARSE_COUNT = 1e-4;
  */
 
 function getHazeCount({countScale, level}) {
-  const {relative, max, levelFactor} = HAZE_COUNT;
+  const {relative, min, max, levelFactor} = HAZE_COUNT;
   const meanCount = REFERENCE_DENSITY / countScale;
-  return levelFactor ** level / (1 / max + 1 / (relative * meanCount));
+  return Math.max(
+    min,
+    levelFactor ** level / (1 / max + 1 / (relative * meanCount)),
+  );
 }
 
 function getEmptyCellFraction(hazeFraction, blockCount, backgroundCount) {
@@ -141,14 +148,19 @@ export function splitDensity(sums, coarse, options) {
         const n21 = values[y2 + x1];
         const n22 = values[y2 + x2];
         const count = n11 + n12 + n21 + n22;
+        const evidenceCount = count > CHANCE_COUNT ? count - CHANCE_COUNT : 0;
         const ratio11 =
-          scoreTerm + countTerm / (count + values[y0 + x1] + values[y1 + x0]);
+          scoreTerm +
+          countTerm / (evidenceCount + values[y0 + x1] + values[y1 + x0]);
         const ratio12 =
-          scoreTerm + countTerm / (count + values[y0 + x2] + values[y1 + x3]);
+          scoreTerm +
+          countTerm / (evidenceCount + values[y0 + x2] + values[y1 + x3]);
         const ratio21 =
-          scoreTerm + countTerm / (count + values[y3 + x1] + values[y2 + x0]);
+          scoreTerm +
+          countTerm / (evidenceCount + values[y3 + x1] + values[y2 + x0]);
         const ratio22 =
-          scoreTerm + countTerm / (count + values[y3 + x2] + values[y2 + x3]);
+          scoreTerm +
+          countTerm / (evidenceCount + values[y3 + x2] + values[y2 + x3]);
         const fraction11 = 1 / (1 + 1 / (ratio11 * ratio11));
         const fraction12 = 1 / (1 + 1 / (ratio12 * ratio12));
         const fraction21 = 1 / (1 + 1 / (ratio21 * ratio21));
