@@ -143,6 +143,7 @@ export function splitDensity(sums, coarse, options) {
           1 + (ISOLATION.gain * score) / (1 + minCount / isolationCount);
         // A cell's count is taken as the mean of its block and its two other neighbors.
         const countTerm = (6 * hazeCount) / countWeight;
+        // The four cells are written out, because they share array reads, which are slow on Hermes.
         const n11 = values[y1 + x1];
         const n12 = values[y1 + x2];
         const n21 = values[y2 + x1];
