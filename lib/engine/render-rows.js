@@ -161,10 +161,10 @@ export function renderRows(source) {
         startRow,
         endRow,
       })
-    : coarseDensity;
+    : getRows(coarseDensity, startRow, endRow);
   const firstRow = marginRowCount - startRow;
   const viewport = getViewportRectangle(band);
-  const colors = toneMapGrid(getRows(density, startRow, endRow), tone, {
+  const colors = toneMapGrid(density, tone, {
     ...viewport,
     y: viewport.y - band.startRow + firstRow,
   });

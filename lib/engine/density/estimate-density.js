@@ -1,98 +1,20 @@
-import {createGrid, downsampleGrid} from '../grid';
-import {MIN_COARSE_COUNT, splitDensity} from './split-density';
+import {downsampleGrid, getRows} from '../grid';
+import {measureEvenness} from './evenness';
+import {extractHaze} from './extract-haze';
+import {computeHazeFractions, getHazeCount} from './haze-fractions';
+import {replaceHaze} from './replace-haze';
+import {computeStructureScores} from './structure-scores';
 
-/** Returns 16 times the bilinear interpolation at one corner of the block at `index`. */
-const sumCorner = (values, index, columnStep, rowStep) =>
-  9 * values[index] +
-  3 * (values[index + columnStep] + values[index + rowStep]) +
-  values[index + columnStep + rowStep];
+/** The rows on each side of a cell that `refineDensity` reads. */
+const ROW_RADIUS = 5;
 
-/**
- * Returns the detail of `sums` plus its interpolated haze. Each coarse cell is weighted by its haze
- * fraction, so that the samples of a dense line do not leak into the faint area beside it.
- */
-function refineDensity(sums, coarse, options) {
-  const {startRow, endRow} = options;
-  const {cellFractions, blockFractions, haze} = splitDensity(sums, coarse, {
-    ...options,
-    startRow: startRow - 1,
-    endRow: endRow + 1,
-  });
-  const {width, height, values} = sums;
-  const {values: coarseValues} = coarse;
-  const {values: hazeValues} = haze;
-  const density = createGrid(sums);
-  const output = density.values;
-  for (
-    let row = Math.max(0, startRow & ~1);
-    row < Math.min(endRow, height);
-    row += 2
-  ) {
-    const up = row > 0 ? -haze.width : 0;
-    const down = row + 2 < height ? haze.width : 0;
-    const nextRow = row + 1 < height ? 4 * width : 0;
-    let blockIndex = (haze.width * row) / 2;
-    for (let column = 0; column < width; column += 2, blockIndex++) {
-      if (coarseValues[4 * blockIndex + 3] >= MIN_COARSE_COUNT) {
-        const left = column > 0 ? -1 : 0;
-        const right = column + 2 < width ? 1 : 0;
-        // At the edge of an odd-sized grid, some of the four cells coincide, and the last write wins.
-        let offset11 = 4 * (width * row + column);
-        let offset12 = column + 1 < width ? offset11 + 4 : offset11;
-        let offset21 = offset11 + nextRow;
-        let offset22 = offset12 + nextRow;
-        const fraction11 = cellFractions[offset11 >> 2];
-        const fraction12 = cellFractions[offset12 >> 2];
-        const fraction21 = cellFractions[offset21 >> 2];
-        const fraction22 = cellFractions[offset22 >> 2];
-        // A coarse cell covers 4 cells.
-        const weight11 =
-          fraction11 / (4 * sumCorner(blockFractions, blockIndex, left, up));
-        const weight12 =
-          fraction12 / (4 * sumCorner(blockFractions, blockIndex, right, up));
-        const weight21 =
-          fraction21 / (4 * sumCorner(blockFractions, blockIndex, left, down));
-        const weight22 =
-          fraction22 / (4 * sumCorner(blockFractions, blockIndex, right, down));
-
-        // This is `sumCorner` for each channel, with the array reads shared among the corners.
-        const leftStep = 4 * left;
-        const rightStep = 4 * right;
-        let center = 4 * blockIndex;
-        for (const end = center + 4; center < end; center++) {
-          const above = center + 4 * up;
-          const below = center + 4 * down;
-          const aboveCenter = 3 * hazeValues[above];
-          const middleCenter = 3 * hazeValues[center];
-          const belowCenter = 3 * hazeValues[below];
-          const middleLeft = 3 * (middleCenter + hazeValues[center + leftStep]);
-          const middleRight =
-            3 * (middleCenter + hazeValues[center + rightStep]);
-          output[offset22] =
-            (1 - fraction22) * values[offset22] +
-            weight22 *
-              (middleRight + belowCenter + hazeValues[below + rightStep]);
-          output[offset21] =
-            (1 - fraction21) * values[offset21] +
-            weight21 *
-              (middleLeft + belowCenter + hazeValues[below + leftStep]);
-          output[offset12] =
-            (1 - fraction12) * values[offset12] +
-            weight12 *
-              (middleRight + aboveCenter + hazeValues[above + rightStep]);
-          output[offset11] =
-            (1 - fraction11) * values[offset11] +
-            weight11 *
-              (middleLeft + aboveCenter + hazeValues[above + leftStep]);
-          offset11++;
-          offset12++;
-          offset21++;
-          offset22++;
-        }
-      }
-    }
-  }
-  return density;
+/** `coarse` is the density of `sums`, with one cell for each 2 × 2 block. */
+function refineDensity(sums, coarse, hazeCount) {
+  const scores = computeStructureScores(sums);
+  const evenness = measureEvenness(coarse);
+  const fractions = computeHazeFractions(sums, {scores, evenness, hazeCount});
+  const haze = extractHaze(sums, coarse, {fractions, evenness});
+  return replaceHaze(sums, fractions, haze);
 }
 
 /**
@@ -102,29 +24,36 @@ function refineDensity(sums, coarse, options) {
  * @param {import('../grid').Grid} sums The summed colors and the counts of independent samples.
  * @param {import('../grid').Grid} coarseDensity The density of the same area, after one or more
  *   calls of `downsampleGrid`.
- * @param {Partial<import('./split-density').DensityOptions>} options `countScale` is required.
- * @returns {import('../grid').Grid} The expected value of `sums`.
+ * @param {object} options
+ * @param {number} options.countScale That of the exposure, for the cells of level 0.
+ * @param {number} [options.level] The number of times that `sums` was downsampled.
+ * @param {number} [options.startRow]
+ * @param {number} [options.endRow] Exclusive. It can exceed the height.
+ * @returns {import('../grid').Grid} The expected value of the selected rows of `sums`.
  */
 export function estimateDensity(
   sums,
   coarseDensity,
   {countScale, level = 0, startRow = 0, endRow = sums.height},
 ) {
+  const coarseStartRow = Math.max(0, Math.floor((startRow - ROW_RADIUS) / 2));
+  const coarseEndRow = Math.ceil((endRow + ROW_RADIUS) / 2);
   const isNextLevel =
     2 * coarseDensity.width >= sums.width &&
     2 * coarseDensity.height >= sums.height;
   const nextDensity = isNextLevel
-    ? coarseDensity
+    ? getRows(coarseDensity, coarseStartRow, coarseEndRow)
     : estimateDensity(downsampleGrid(sums), coarseDensity, {
         countScale,
         level: level + 1,
-        startRow: Math.floor(startRow / 2) - 2,
-        endRow: Math.ceil(endRow / 2) + 2,
+        startRow: coarseStartRow,
+        endRow: coarseEndRow,
       });
-  return refineDensity(sums, nextDensity, {
-    countScale,
-    level,
-    startRow,
-    endRow,
-  });
+  const firstRow = 2 * coarseStartRow;
+  const density = refineDensity(
+    getRows(sums, firstRow, 2 * coarseEndRow),
+    nextDensity,
+    getHazeCount(countScale, level),
+  );
+  return getRows(density, startRow - firstRow, endRow - firstRow);
 }

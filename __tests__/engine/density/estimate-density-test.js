@@ -1,23 +1,13 @@
-import {estimateDensity} from '../../lib/engine/density/estimate-density';
-import {REFERENCE_DENSITY} from '../../lib/engine/exposure';
-import {downsampleGrid} from '../../lib/engine/grid';
-import {createRandom} from '../../lib/math/random';
-import {buildGrid, getCounts} from '../../test/builders/grid';
+import {estimateDensity} from '../../../lib/engine/density/estimate-density';
+import {REFERENCE_DENSITY} from '../../../lib/engine/exposure';
+import {downsampleGrid, getRows} from '../../../lib/engine/grid';
+import {createRandom} from '../../../lib/math/random';
+import {getMean} from '../../../lib/math/statistics';
+import {buildGrid, getCounts} from '../../../test/builders/grid';
+import {samplePoisson} from '../../../test/builders/poisson';
 
 /** Odd, so that the last row and column of blocks are incomplete. */
 const SIDE = 129;
-
-/** Counts the arrivals of a Poisson process of rate `mean` in one unit of time. */
-function samplePoisson(mean, random) {
-  let count = -1;
-  for (let time = 0; time <= mean; time -= Math.log(random())) {
-    count++;
-  }
-  return count;
-}
-
-const getMean = (values) =>
-  values.reduce((sum, value) => sum + value) / values.length;
 
 /** Returns the options for a grid that is the whole exposure view. */
 const getOptions = (sums) => ({
@@ -138,5 +128,29 @@ it('shows no stray sample as a speck in a nearly empty view', () => {
   // The densest column expects 0.015 samples a pixel, and an unfiltered sample is 1.
   expect(counts.reduce((max, count) => Math.max(max, count))).toBeLessThan(
     0.06,
+  );
+});
+
+it.each([
+  [40, 60],
+  [41, 61],
+  [120, 140],
+])('gives the rows %d to %d as the whole grid has them', (startRow, endRow) => {
+  const random = createRandom(1);
+  const sums = buildGrid({width: SIDE, height: SIDE}, (x, y) =>
+    samplePoisson((x + y) % 7, random),
+  );
+  const coarseSums = Array.from({length: 6}).reduce(downsampleGrid, sums);
+  const options = getOptions(sums);
+
+  const rows = estimateDensity(sums, coarseSums, {
+    ...options,
+    startRow,
+    endRow,
+  });
+
+  const density = estimateDensity(sums, coarseSums, options);
+  expect(getCounts(rows)).toEqual(
+    getCounts(getRows(density, startRow, endRow)),
   );
 });

@@ -1,0 +1,70 @@
+import {REFERENCE_DENSITY} from '../exposure';
+
+/** The structure score of half haze. Noise stands out in an even area, which adds `even`. */
+const HAZE_SCORE = {uneven: 1, even: 4.75};
+
+/**
+ * The count of half haze, in a cell and its four neighbors. It is `relative` times the count of an
+ * average pixel while samples are few, and approaches `max`, so that the filter withdraws as they
+ * grow. Each coarser level multiplies it by `levelFactor`. `min` applies to a nearly empty view.
+ */
+const HAZE_COUNT = {relative: 2, max: 85, levelFactor: 2.5, min: 6};
+
+/** A cell with a smaller ratio of haze to detail is left as it is, so that gaps stay empty. */
+const MIN_HAZE_RATIO = 0.01;
+
+/**
+ * @param {number} countScale That of the exposure, for the cells of level 0.
+ * @param {number} level The number of times that the grid was downsampled.
+ * @returns {number} The `hazeCount` of `computeHazeFractions`.
+ */
+export function getHazeCount(countScale, level) {
+  const {relative, max, levelFactor, min} = HAZE_COUNT;
+  const meanCount = REFERENCE_DENSITY / countScale;
+  return Math.max(
+    min,
+    levelFactor ** level / (1 / max + 1 / (relative * meanCount)),
+  );
+}
+
+/**
+ * Divides each cell into detail and haze. The ratio of haze to detail is
+ * (hazeScore / score + hazeCount / count)³, so detail needs both a high score and many samples.
+ * @param {import('../grid').Grid} sums
+ * @param {object} options
+ * @param {Float32Array} options.scores The structure score of each 2 × 2 block.
+ * @param {Float32Array} options.evenness That of each block.
+ * @param {number} options.hazeCount
+ * @returns {Float32Array} The fraction of each cell that is haze.
+ */
+export function computeHazeFractions(sums, {scores, evenness, hazeCount}) {
+  const {width, height, values} = sums;
+  const {uneven, even} = HAZE_SCORE;
+  const maxDetail = 1 + MIN_HAZE_RATIO;
+  const fractions = new Float32Array(width * height).fill(1);
+  const rowLength = 4 * width;
+  for (let row = 0, index = 0; row < height; row++) {
+    const up = row > 0 ? -rowLength : 0;
+    const down = row < height - 1 ? rowLength : 0;
+    const firstBlockIndex = (row >> 1) * Math.ceil(width / 2);
+    // Three counts slide along the row.
+    let center = values[4 * index + 3];
+    let left = center;
+    for (let column = 0; column < width; column++, index++) {
+      const offset = 4 * index + 3;
+      const right = column < width - 1 ? values[offset + 4] : center;
+      const count =
+        left + center + right + values[offset + up] + values[offset + down];
+      if (count > 0) {
+        const blockIndex = firstBlockIndex + (column >> 1);
+        const hazeScore = uneven + even * evenness[blockIndex];
+        const ratio = hazeScore / scores[blockIndex] + hazeCount / count;
+        const detail = maxDetail / (1 + ratio * ratio * ratio);
+        fractions[index] = detail < 1 ? 1 - detail : 0;
+      }
+      left = center;
+      center = right;
+    }
+  }
+  return fractions;
+}
