@@ -1,3 +1,8 @@
+const {
+  NON_NODE_DIRECTORIES,
+  REACT_NATIVE_DIRECTORIES,
+} = require('./test/batches/suites');
+
 /** Packages that are published as ES modules or with JSX. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
@@ -21,20 +26,12 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
-/** The directories of __tests__/ whose suites import React Native. */
-const REACT_NATIVE_DIRECTORIES = [
-  'app',
-  'components',
-  'hooks',
-  'native',
-  'screens',
-];
-
 const getSuitePath = (directory) => `<rootDir>/__tests__/${directory}/`;
 
 const baseProject = {
   testMatch: ['**/*-test.js'],
-  setupFiles: ['<rootDir>/test/seed-random.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/reset-globals.js'],
+  restoreMocks: true,
   // A global lookup inside Jest's sandbox is slow, and these are read in hot loops. No module
   // may declare one of these names at its top level.
   sandboxInjectedGlobals: [
@@ -51,6 +48,7 @@ const baseProject = {
     'Math',
     'Number',
     'Object',
+    'Promise',
     'Reflect',
     'RegExp',
     'Set',
@@ -73,9 +71,7 @@ const nodeProject = {
   ...baseProject,
   displayName: 'node',
   roots: ['<rootDir>/__tests__'],
-  testPathIgnorePatterns: [...REACT_NATIVE_DIRECTORIES, 'reference'].map(
-    getSuitePath,
-  ),
+  testPathIgnorePatterns: NON_NODE_DIRECTORIES.map(getSuitePath),
   transform: {
     '\\.js$': ['@swc/jest', {inputSourceMap: false, sourceMaps: true}],
   },
@@ -85,13 +81,21 @@ const reactNativeProject = {
   ...baseProject,
   displayName: 'react-native',
   preset: '@react-native/jest-preset',
+  // The preset's mocks, such as `AppState.addEventListener`, outlive a test.
+  clearMocks: true,
+  // `StatusBar` clears its last immediate in the next test. Given a fake one, Node's
+  // `clearImmediate` miscounts its queue, and no later immediate runs.
+  fakeTimers: {doNotFake: ['clearImmediate', 'setImmediate']},
   resolver: 'react-native-reanimated/jest/resolver',
   roots: REACT_NATIVE_DIRECTORIES.map(getSuitePath),
   setupFiles: [
-    ...baseProject.setupFiles,
+    '@testing-library/react-native/dont-cleanup-after-each',
     'react-native-gesture-handler/jestSetup',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/jest-setup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/jest-setup.js',
+    ...baseProject.setupFilesAfterEnv,
+  ],
   transform: {'^.+\\.(js|ts|tsx)$': '<rootDir>/test/transformer.js'},
   moduleNameMapper: {
     // Metro also reads these sources. The CommonJS builds load every component at once.

@@ -18,8 +18,6 @@ async function tapRapidly(...names) {
   jest.useRealTimers();
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('a double tap', () => {
   it('does not open the project under a closing dialog', async () => {
     const services = await renderApp({

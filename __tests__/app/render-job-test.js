@@ -25,8 +25,6 @@ async function openResultScreen(services = createScreenServices()) {
   return services;
 }
 
-afterEach(() => setAppState('active'));
-
 describe('a job in progress', () => {
   async function startEndlessJob() {
     const services = createScreenServices();

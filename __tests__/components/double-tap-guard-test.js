@@ -25,8 +25,6 @@ describe('after a tap at (100, 200)', () => {
     onPress.mockClear();
   });
 
-  afterEach(() => jest.useRealTimers());
-
   it('covers that position', () => {
     expect(screen.getByTestId('double-tap-guard')).toHaveStyle({
       left: 56,

@@ -73,7 +73,6 @@ describe('an overlay', () => {
 
 describe('taps on the image', () => {
   beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
 
   it.each([
     ['one is a single tap', 1, {singleTapCount: 1, zooms: []}],

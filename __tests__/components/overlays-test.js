@@ -43,8 +43,6 @@ describe('NoticeHost', () => {
 
   beforeEach(() => jest.useFakeTimers());
 
-  afterEach(() => jest.useRealTimers());
-
   it.each([
     [SHORT_NOTICE, 2900],
     [LONG_NOTICE, 5000],

@@ -16,7 +16,6 @@ function createTracker() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('several moves within one animation frame', () => {
   function dragPointer() {

@@ -5,8 +5,6 @@ import {useKeyboardHeight} from '../../lib/hooks/use-keyboard-height';
 
 const KEYBOARD_METRICS = {height: 300};
 
-afterEach(() => jest.restoreAllMocks());
-
 it('follows a keyboard that opens', async () => {
   const {result} = await renderHook(useKeyboardHeight);
 

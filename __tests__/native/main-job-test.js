@@ -20,12 +20,6 @@ import {
   resetDevice,
 } from '../../test/fakes/native/device';
 
-// `jest.spyOn` needs writable exports.
-jest.mock('react-native/Libraries/ReactNative/AppRegistryImpl', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native/Libraries/ReactNative/AppRegistryImpl'),
-}));
-
 function launchApp(options) {
   return renderApp({
     services: createNativeServices(),

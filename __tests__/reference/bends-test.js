@@ -170,8 +170,6 @@ describe('a wrong formula does not match flam3', () => {
     jest.spyOn(definition, 'applyBend').mockImplementation(formula);
   }
 
-  afterEach(() => jest.restoreAllMocks());
-
   it.each(FLAM3_TYPES)('%s with an amount that is 30%% too large', (type) => {
     replaceFormula(
       type,

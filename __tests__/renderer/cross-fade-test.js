@@ -19,8 +19,6 @@ beforeEach(() => {
   globalThis.requestAnimationFrame = (callback) => setTimeout(callback, 25);
 });
 
-afterEach(() => jest.useRealTimers());
-
 it('shows the first image at once', () => {
   const {showImage, getWeights} = createView();
 

@@ -33,7 +33,6 @@ async function convergeScene(scene = SMALL_SCENE) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it.each(
   [

@@ -12,7 +12,6 @@ import {
 } from '../../test/drivers/live-render';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('first shows a draft at a reduced resolution', async () => {
   const {frames} = startLiveRender(LARGE_SCENE);

@@ -21,8 +21,6 @@ const renderMeanBrightness = async (project, passes) =>
     await renderProject(project, {width: 96, height: 96, passes}),
   );
 
-afterEach(() => jest.restoreAllMocks());
-
 it.each([
   [16, 16],
   [8192, 16],

@@ -31,8 +31,6 @@ function createSimulatedPool() {
   return createWorkerPool(() => ({...worker, sendRequest}), 1);
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 it.each([
   ['an image', 'image', 'mp4'],
   ['a time-lapse', 'timeLapse', 'mp4'],

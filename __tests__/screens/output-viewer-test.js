@@ -26,7 +26,7 @@ const ROW_GROUP = compressPngRows(
 );
 
 // The screen has 195 × 422 pixels.
-beforeAll(() => {
+beforeEach(() => {
   const metrics = {...Dimensions.get('window'), scale: 0.5};
   Dimensions.set({window: metrics, screen: metrics});
 });

@@ -23,8 +23,6 @@ async function openResultScreen(services = createScreenServices(), width = 16) {
   return services;
 }
 
-afterEach(() => setAppState('active'));
-
 describe('the result', () => {
   it('lets the screen sleep again', async () => {
     const {deviceCapabilities} = await openResultScreen();
@@ -208,8 +206,6 @@ describe('the time left', () => {
       initialProps: 0,
     });
   }
-
-  afterEach(() => Date.now.mockRestore());
 
   it('follows the measured rate', async () => {
     const hook = await startTiming();

@@ -39,9 +39,6 @@ const renderer = createFakeRenderer();
 const launchOnDisk = (fileSystem) =>
   launchStore(createTestServices({fileSystem, renderer}));
 
-beforeAll(() => jest.useFakeTimers());
-afterAll(() => jest.useRealTimers());
-
 function shuffleSteps(seed) {
   const random = createRandom(seed);
   return STEP_NAMES.map((name) => ({
@@ -162,8 +159,11 @@ describe.each([
     let runs;
 
     beforeAll(async () => {
+      jest.useFakeTimers();
       runs = await runWithEachFault(scenario, fault);
     });
+
+    beforeEach(() => jest.useFakeTimers({now: runs.at(-1).endTime}));
 
     /** Launches the app on a copy of the run's disk, and resolves with its state. */
     async function restartAfter({disk, operationIndex}, {syncedAt}) {

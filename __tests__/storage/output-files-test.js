@@ -15,8 +15,6 @@ function writePng(fileSystem, name = PNG_FILE.name) {
   );
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('writeOutputFile', () => {
   it.each([
     ['Elliptic Flower (2)', 'Elliptic Flower (2).png'],

@@ -14,8 +14,6 @@ beforeEach(() => {
   projectStore = createProjectStore(fileSystem);
 });
 
-afterEach(() => jest.useRealTimers());
-
 const getPath = (relativePath) =>
   `${fileSystem.documentsDirectory}/${relativePath}`;
 

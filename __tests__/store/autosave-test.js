@@ -26,8 +26,6 @@ beforeEach(async () => {
   await store.dispatch(startEditing(PROJECT));
 });
 
-afterEach(() => jest.useRealTimers());
-
 const setSymmetry = (symmetry) => store.dispatch(updateProject({symmetry}));
 const getSaveStatus = () => selectSaveStatus(store.getState());
 const readProject = async () => (await listStoredProjects(services))[0];

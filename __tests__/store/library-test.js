@@ -55,8 +55,6 @@ it('deletes at launch a received file whose import was interrupted', async () =>
 });
 
 describe('addProjects', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('dates a new project now', async () => {
     const now = '2027-03-01T00:00:00.000Z';
     jest.useFakeTimers({now: new Date(now)});

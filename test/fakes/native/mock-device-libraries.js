@@ -58,3 +58,9 @@ jest.mock(
   'react-native/Libraries/Components/ProgressBarAndroid/ProgressBarAndroid',
   () => ({default: 'ProgressBarAndroid'}),
 );
+
+// `jest.spyOn` needs writable exports.
+jest.mock('react-native/Libraries/ReactNative/AppRegistryImpl', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native/Libraries/ReactNative/AppRegistryImpl'),
+}));
