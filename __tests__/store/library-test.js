@@ -215,7 +215,11 @@ describe('sharing the open project', () => {
     store.dispatch(updateProject({symmetry: 5}));
   });
 
-  afterEach(() => store.dispatch(stopEditing()));
+  // A save that still failed would be retried after the suite has ended.
+  afterEach(async () => {
+    jest.restoreAllMocks();
+    await store.dispatch(stopEditing());
+  });
 
   async function shareAndUnzip() {
     await store.dispatch(shareProjectFile(selectProject(store.getState())));
