@@ -1,59 +1,19 @@
 import {createCodedError} from '../../lib/errors';
-import {createClipEncoder} from '../../lib/exporter/clip-encoder';
 import {createSimilarity} from '../../lib/math/affine';
 import {createMove} from '../../lib/project/create-project';
 import {renderClip} from '../../lib/renderer/render-clip';
-import {
-  fitVideoSize,
-  renderTimeLapse,
-} from '../../lib/renderer/render-time-lapse';
 import {createWorkerPool} from '../../lib/workers/worker-pool';
-import {createMemoryFileSystem} from '../../scripts/services/memory-file-system';
 import {buildClipProject, FULL_ROTATION} from '../../test/builders/clip';
-import {buildProject} from '../../test/builders/project';
-import {renderProject} from '../../test/drivers/render-project';
+import {
+  measureDifference,
+  measureSteps,
+  recordFrames,
+  setUpEncoder,
+} from '../../test/drivers/clip-frames';
 import {
   createInProcessPool,
   createInProcessWorker,
 } from '../../test/fakes/in-process-worker';
-import {createRecordingMp4Encoder} from '../../test/fakes/recording-mp4-encoder';
-
-const SIZE = {width: 48, height: 48};
-
-function setUpEncoder() {
-  const fileSystem = createMemoryFileSystem();
-  const mp4Encoder = createRecordingMp4Encoder(fileSystem);
-  const options = {
-    ...SIZE,
-    passes: 4,
-    clipEncoder: createClipEncoder({fileSystem, mp4Encoder}),
-    outputPath: `${fileSystem.cachesDirectory}/clip`,
-  };
-  return {mp4Encoder, options};
-}
-
-async function recordFrames(
-  renderJob,
-  project,
-  {workerCount, ...overrides} = {},
-) {
-  const {mp4Encoder, options} = setUpEncoder();
-  await renderJob(createInProcessPool(workerCount), project, {
-    ...options,
-    ...overrides,
-  });
-  return mp4Encoder.frames;
-}
-
-const measureDifference = (first, second) =>
-  first.pixels.reduce(
-    (sum, value, index) => sum + Math.abs(value - second.pixels[index]),
-    0,
-  );
-
-/** The first step is the one from the last frame back to the first. */
-const measureSteps = (frames) =>
-  frames.map((frame, index) => measureDifference(frame, frames.at(index - 1)));
 
 describe('renderClip', () => {
   it('loops a full rotation with no jump and no doubled frame', async () => {
@@ -217,88 +177,5 @@ describe('the clip encoder', () => {
     );
 
     expect(Math.max(...bufferedCounts)).toBeLessThanOrEqual(5);
-  });
-});
-
-describe('renderTimeLapse', () => {
-  const project = buildProject({background: '#102030'});
-  const options = {width: 64, height: 64, passes: 60};
-  let frames;
-
-  beforeAll(async () => {
-    frames = await recordFrames(renderTimeLapse, project, {
-      ...options,
-      durationSec: 10,
-    });
-  });
-
-  it('has 30 frames for each second', () => {
-    expect(frames).toHaveLength(300);
-  });
-
-  it('starts with only the background', () => {
-    expect(new Set(frames[0].pixels)).toEqual(new Set([0x10, 0x20, 0x30, 255]));
-  });
-
-  it('ends on the pixels of the still image', async () => {
-    const image = await renderProject(project, options);
-
-    expect(measureDifference(frames.at(-1), image)).toBe(0);
-  });
-
-  it('repeats no frame of a symmetric image at 322×402', async () => {
-    const symmetricFrames = await recordFrames(
-      renderTimeLapse,
-      buildProject({symmetry: 12}),
-      {width: 322, height: 402, passes: 15, durationSec: 10},
-    );
-
-    const repeatedFrames = symmetricFrames.filter((frame, index) =>
-      Buffer.from(frame.pixels.buffer).equals(
-        Buffer.from(symmetricFrames.at(index - 1).pixels.buffer),
-      ),
-    );
-
-    expect(repeatedFrames.length).toBe(0);
-  });
-
-  it('fades in without a flash', () => {
-    const totalDifference = measureDifference(frames[0], frames.at(-1));
-
-    expect(Math.max(...measureSteps(frames).slice(1))).toBeLessThan(
-      totalDifference / 5,
-    );
-  });
-
-  it('is recognizable after 2 s', () => {
-    const totalDifference = measureDifference(frames[0], frames.at(-1));
-
-    expect(measureDifference(frames[60], frames.at(-1))).toBeLessThan(
-      totalDifference,
-    );
-  });
-
-  it('gains detail in every second', () => {
-    const errors = [2, 3, 4, 5, 6, 7, 8, 9].map((timeSec) =>
-      measureDifference(frames[30 * timeSec], frames.at(-1)),
-    );
-
-    expect(errors).toEqual([...errors].sort((first, second) => second - first));
-    expect(errors.at(-1)).toBeGreaterThan(0);
-  });
-});
-
-describe('fitVideoSize', () => {
-  it.each([
-    [1080, 1350, 1080, 1350],
-    [3840, 2160, 1920, 1080],
-    [1170, 2532, 888, 1920],
-    [1001, 777, 1002, 778],
-    [8192, 16, 1920, 128],
-  ])('turns %d×%d into %d×%d', (width, height, videoWidth, videoHeight) => {
-    expect(fitVideoSize({width, height})).toEqual({
-      width: videoWidth,
-      height: videoHeight,
-    });
   });
 });

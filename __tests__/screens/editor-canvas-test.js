@@ -1,8 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createSimilarity} from '../../lib/math/affine';
 import {getDistance} from '../../lib/math/vector';
-import {createLens, createMove} from '../../lib/project/create-project';
+import {createLens} from '../../lib/project/create-project';
 import {buildVersion1Preset} from '../../test/builders/version-1-presets';
 import {expectSavedProject} from '../../test/drivers/app-state';
 import {
@@ -11,29 +10,16 @@ import {
   getHandlePosition,
   renderEditor,
 } from '../../test/drivers/editor';
+import {
+  dragHandle,
+  expectFirstMove,
+  MOVE,
+  OTHER_MOVE,
+  renderCanvas,
+  VIEW_SCALE,
+} from '../../test/drivers/editor-canvas';
 import {matchApproximately} from '../../test/drivers/matchers';
 import {dragPointers, pressControl} from '../../test/drivers/touch';
-
-/** Points for each world unit. */
-const VIEW_SCALE = 195;
-
-const MOVE = createMove({id: 'move-1', ...createSimilarity({scale: 0.4})});
-const OTHER_MOVE = createMove({
-  id: 'move-2',
-  ...createSimilarity({scale: 0.4, x: -0.6, y: -0.8}),
-});
-
-const renderCanvas = (moveFields, options) =>
-  renderEditor({moves: [{...MOVE, ...moveFields}, OTHER_MOVE]}, options);
-
-const dragHandle = (testID, x, y) =>
-  dragOnCanvas(getHandlePosition(testID), {
-    x: x * VIEW_SCALE,
-    y: y * VIEW_SCALE,
-  });
-
-const expectFirstMove = (services, fields) =>
-  expectSavedProject(services, {moves: [matchApproximately(fields), {}]});
 
 const queryOverlay = (testID) =>
   screen.queryByTestId(testID, {includeHiddenElements: true});
@@ -232,82 +218,5 @@ describe('Shape mode', () => {
     await pressControl('Undo');
 
     expect(getHandlePosition('handle-origin')).toEqual(origin);
-  });
-});
-
-describe('snapping', () => {
-  it('snaps an axis to a multiple of 15°', async () => {
-    const services = await renderCanvas();
-
-    await dragHandle('handle-x', 0, 0.39);
-
-    const component = Math.hypot(0.4, 0.39) / Math.SQRT2;
-    await expectFirstMove(services, {a: component, d: component});
-  });
-
-  it('snaps an axis to unit length', async () => {
-    const services = await renderCanvas();
-
-    await dragHandle('handle-x', 0.416, 0.612);
-
-    await expectFirstMove(services, {a: 0.8, d: 0.6});
-  });
-
-  it('gives a haptic tick', async () => {
-    const services = await renderCanvas();
-
-    await dragHandle('handle-x', 0.47, 0.51);
-
-    expect(services.deviceCapabilities.triggerHapticTick).toHaveBeenCalledTimes(
-      1,
-    );
-  });
-
-  it('can be switched off', async () => {
-    const services = await renderCanvas(
-      {},
-      {settings: {isSnappingEnabled: false}},
-    );
-
-    await dragHandle('handle-x', 0.47, 0.51);
-
-    await expectFirstMove(services, {a: 0.87, d: 0.51});
-  });
-});
-
-describe('Fine drag', () => {
-  it('is not offered on the canvas for an ordinary Move', async () => {
-    await renderCanvas();
-
-    expect(screen.queryByRole('switch', {name: 'Fine drag'})).toBeNull();
-  });
-
-  it('applies a tenth of a twist whose angle wraps around', async () => {
-    const services = await renderCanvas({a: 1, e: 1, weight: 10});
-    await pressControl('Fine drag', 'switch');
-    const pivot = {x: 300, y: 600};
-
-    await dragPointers(
-      'canvas',
-      [pivot, {x: 200, y: 700}],
-      [pivot, {x: 200, y: 500}],
-    );
-
-    await expectFirstMove(services, {d: Math.sin(Math.PI / 20)});
-  });
-
-  it('applies a tenth of the motion to a sensitive Move, without snapping', async () => {
-    const services = await renderEditor({
-      moves: [{...MOVE, a: 0.97, e: 0.97, weight: 10}, OTHER_MOVE],
-      camera: {cx: 0, cy: 0, zoom: 0.5},
-    });
-    await pressControl('Fine drag', 'switch');
-
-    // At this zoom the pointer travels 0.2 units.
-    await dragHandle('handle-x', 0.1, 0);
-
-    await expectSavedProject(services, {
-      moves: [{a: expect.closeTo(0.99, 4)}, {}],
-    });
   });
 });

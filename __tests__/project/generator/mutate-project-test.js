@@ -1,49 +1,23 @@
-import fc from 'fast-check';
-
 import {createBend} from '../../../lib/engine/bends';
-import {renderFrameSync} from '../../../lib/engine/frame-render';
 import {createRandomSource} from '../../../lib/math/random-source';
 import {mutateProject} from '../../../lib/project/generator';
-import {getDamping} from '../../../lib/project/generator/mutations/damping';
 import {mutateBends} from '../../../lib/project/generator/mutations/mutate-bends';
-import {mutateColor} from '../../../lib/project/generator/mutations/mutate-color';
-import {mutateShape} from '../../../lib/project/generator/mutations/mutate-shape';
 import {appendLinkedMove} from '../../../lib/project/move-edits';
 import {PRESETS} from '../../../lib/project/presets';
 import {projectSchema} from '../../../lib/project/schema';
 import generatorHandlers from '../../../lib/workers/handlers/generator-handlers';
 import {buildProject} from '../../../test/builders/project';
 import {
+  buildProjectWithMoveFields,
+  CLIP,
+  mutateWithEachSeed,
+} from '../../../test/drivers/mutation';
+import {
   measureVisibleFraction,
   renderVisibilityMask,
 } from '../../../test/drivers/visible-pixels';
 
 const ASPECTS = ['shape', 'bends', 'color'];
-const SEEDS = [1, 2, 3, 4, 5, 6, 7, 8];
-
-const CLIP = {
-  changes: [
-    {
-      targetId: 'move-1',
-      param: 'bendAmount',
-      bendType: 'swirl',
-      from: 0,
-      to: 1,
-    },
-  ],
-  durationSec: 3,
-  fps: 24,
-  format: 'gif',
-};
-
-function buildProjectWithMoveFields(moveFields, fields) {
-  const moves = buildProject().moves.map((move) => ({...move, ...moveFields}));
-  return buildProject({moves, ...fields});
-}
-
-function mutateWithEachSeed(project, options) {
-  return SEEDS.map((seed) => mutateProject(project, {seed, ...options}));
-}
 
 /** Returns, for each seed, how many pixels a mutation of the default project lights or darkens. */
 function countChangedPixels(options) {
@@ -174,58 +148,6 @@ describe.each(ASPECTS)('a mutation of %s of one Move', (aspect) => {
   });
 });
 
-describe('subtle color mutations', () => {
-  const renderPixels = (project) =>
-    renderFrameSync(project, {width: 24, height: 24, sampleCount: 8000}).frame
-      .pixels;
-
-  /** Returns the fraction of the pixels in which a channel differs by at least 32 of 255. */
-  function measureChangedFraction(first, second) {
-    const changes = Array.from({length: first.length / 4}, (_, index) =>
-      [0, 1, 2].some(
-        (channel) =>
-          Math.abs(first[4 * index + channel] - second[4 * index + channel]) >=
-          32,
-      ),
-    );
-    return changes.filter(Boolean).length / changes.length;
-  }
-
-  it.each(['Elliptic Flower', 'Kingfisher', 'Delft', 'Sumi'])(
-    'of %s differ from it and from each other',
-    (presetName) => {
-      const preset = PRESETS.find(({name}) => name === presetName);
-
-      const images = [
-        preset,
-        ...mutateWithEachSeed(preset, {strength: 0, aspect: 'color'}),
-      ].map(renderPixels);
-
-      const changedFractions = images.flatMap((image, index) =>
-        images
-          .slice(0, index)
-          .map((other) => measureChangedFraction(image, other)),
-      );
-      expect(Math.min(...changedFractions)).toBeGreaterThan(0.1);
-    },
-  );
-});
-
-describe('getDamping', () => {
-  it.each([
-    [{}, 2 / 3],
-    [{'move-1': 0}, 1],
-    [{'move-1': 8}, 0.2],
-  ])(
-    'for the first of three Moves with transitionWeights %j is %d',
-    (transitionWeights, expected) => {
-      const {moves} = buildProjectWithMoveFields({transitionWeights});
-
-      expect(getDamping(moves[0], moves)).toBeCloseTo(expected);
-    },
-  );
-});
-
 describe('mutateBends', () => {
   function sampleBendLists(project) {
     const randomSource = createRandomSource(1);
@@ -343,65 +265,5 @@ describe('mutateProject', () => {
     expect(() => mutateProject(buildProject(), options)).toThrow(
       new RangeError(message),
     );
-  });
-});
-
-describe('a long sequence of mutations', () => {
-  const sequenceArbitrary = fc.array(
-    fc.constantFrom(mutateShape, mutateBends, mutateColor),
-    {minLength: 40, maxLength: 80},
-  );
-
-  function applySequence(project, sequence, seed) {
-    const randomSource = createRandomSource(seed);
-    return sequence.reduce(
-      (current, mutateFields, index) => ({
-        ...current,
-        ...mutateFields(current, 1, randomSource, index),
-      }),
-      project,
-    );
-  }
-
-  it('keeps a project valid', () => {
-    fc.assert(
-      fc.property(
-        fc.constantFrom(...PRESETS),
-        sequenceArbitrary,
-        fc.integer(),
-        (preset, sequence, seed) => {
-          const mutated = applySequence(preset, sequence, seed);
-
-          expect(projectSchema.parse(mutated)).toEqual(mutated);
-        },
-      ),
-      {seed: 1, numRuns: 60},
-    );
-  });
-
-  it('never repeats a bend within a Move', () => {
-    const {moves} = applySequence(
-      buildProject(),
-      Array(200).fill(mutateBends),
-      1,
-    );
-
-    expect(
-      moves.map(({bends}) => new Set(bends.map(({type}) => type)).size),
-    ).toEqual([4, 4, 4]);
-  });
-
-  it.each([
-    ['by its type', 'swirl'],
-    ['as the first bend', undefined],
-  ])('keeps a bend that the clip animates %s', (_, bendType) => {
-    const project = buildProjectWithMoveFields(
-      {bends: [{type: 'swirl', amount: 0.01}, createBend('linear')]},
-      {clip: {...CLIP, changes: [{...CLIP.changes[0], bendType}]}},
-    );
-
-    const {moves} = applySequence(project, Array(200).fill(mutateBends), 1);
-
-    expect(moves[0].bends[0].type).toBe('swirl');
   });
 });
