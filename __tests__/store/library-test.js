@@ -55,8 +55,6 @@ it('deletes at launch a received file whose import was interrupted', async () =>
 });
 
 describe('addProjects', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('dates a new project now', async () => {
     const now = '2027-03-01T00:00:00.000Z';
     jest.useFakeTimers({now: new Date(now)});
@@ -217,7 +215,11 @@ describe('sharing the open project', () => {
     store.dispatch(updateProject({symmetry: 5}));
   });
 
-  afterEach(() => store.dispatch(stopEditing()));
+  // A save that still failed would be retried after the suite has ended.
+  afterEach(async () => {
+    jest.restoreAllMocks();
+    await store.dispatch(stopEditing());
+  });
 
   async function shareAndUnzip() {
     await store.dispatch(shareProjectFile(selectProject(store.getState())));
