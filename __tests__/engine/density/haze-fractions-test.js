@@ -26,8 +26,15 @@ describe('computeHazeFractions', () => {
     ).toBeGreaterThan(0.99);
   });
 
-  it('takes a cell as half haze if it and its four neighbors hold hazeCount', () => {
-    expect(computeFraction({count: 4, score: 1e6})).toBeCloseTo(0.5, 1);
+  it('takes a cell as about half haze if it and its four neighbors hold hazeCount', () => {
+    expect(computeFraction({count: 4, score: 100, evenness: 0.5})).toBeCloseTo(
+      0.5,
+      1,
+    );
+  });
+
+  it('keeps a few samples as detail if they show structure on an empty background', () => {
+    expect(computeFraction({count: 4, score: 100, evenness: 0})).toBe(0);
   });
 
   it('finds no haze where the score and the count are high', () => {

@@ -4,7 +4,7 @@ import {createGrid} from '../grid';
  * The haze of an uneven area is divided by up to 1 + this. The tone curve is concave, so samples
  * that are spread over unresolved structure would look too bright.
  */
-const ATTENUATION = 0.5;
+const ATTENUATION = 0.45;
 
 /** A block with a smaller count holds no visible haze. */
 const MIN_BLOCK_COUNT = 1e-4;

@@ -8,7 +8,13 @@ const HAZE_SCORE = {uneven: 1, even: 4.75};
  * average pixel while samples are few, and approaches `max`, so that the filter withdraws as they
  * grow. Each coarser level multiplies it by `levelFactor`. `min` applies to a nearly empty view.
  */
-const HAZE_COUNT = {relative: 2, max: 85, levelFactor: 2.5, min: 6};
+const HAZE_COUNT = {relative: 2.3, max: 85, levelFactor: 2.4, min: 6};
+
+/**
+ * Structure on an empty background hides no haze, so it needs fewer samples. Each 1 of its score adds
+ * `gain` to the weight of its samples, and half as much at an evenness of `halfEvenness`.
+ */
+const ISOLATION = {gain: 0.05, halfEvenness: 0.01};
 
 /** A cell with a smaller ratio of haze to detail is left as it is, so that gaps stay empty. */
 const MIN_HAZE_RATIO = 0.01;
@@ -29,7 +35,7 @@ export function getHazeCount(countScale, level) {
 
 /**
  * Divides each cell into detail and haze. The ratio of haze to detail is
- * (hazeScore / score + hazeCount / count)³, so detail needs both a high score and many samples.
+ * (hazeScore / score + hazeCount / weighted count)³, so detail needs both a high score and many samples.
  * @param {import('../grid').Grid} sums
  * @param {object} options
  * @param {Float32Array} options.scores The structure score of each 2 × 2 block.
@@ -40,6 +46,7 @@ export function getHazeCount(countScale, level) {
 export function computeHazeFractions(sums, {scores, evenness, hazeCount}) {
   const {width, height, values} = sums;
   const {uneven, even} = HAZE_SCORE;
+  const {gain, halfEvenness} = ISOLATION;
   const maxDetail = 1 + MIN_HAZE_RATIO;
   const fractions = new Float32Array(width * height).fill(1);
   const rowLength = 4 * width;
@@ -57,8 +64,11 @@ export function computeHazeFractions(sums, {scores, evenness, hazeCount}) {
         left + center + right + values[offset + up] + values[offset + down];
       if (count > 0) {
         const blockIndex = firstBlockIndex + (column >> 1);
-        const hazeScore = uneven + even * evenness[blockIndex];
-        const ratio = hazeScore / scores[blockIndex] + hazeCount / count;
+        const score = scores[blockIndex];
+        const blockEvenness = evenness[blockIndex];
+        const hazeScore = uneven + even * blockEvenness;
+        const weight = 1 + (gain * score) / (1 + blockEvenness / halfEvenness);
+        const ratio = hazeScore / score + hazeCount / (weight * count);
         const detail = maxDetail / (1 + ratio * ratio * ratio);
         fractions[index] = detail < 1 ? 1 - detail : 0;
       }
