@@ -14,8 +14,8 @@ const SAMPLED_ROUND_COUNT = 8;
  */
 export function collectPoints(sampler, roundCount) {
   const worldPoints = [];
-  function addSamples({points, affine, color, isHidden, start, end}) {
-    for (let index = start; index < end; index++) {
+  function addSamples({points, affine, color, isHidden, start, stride}) {
+    for (let index = start; index < color.length; index += stride) {
       const {x, y} = applyAffine(affine, {
         x: points.x[index],
         y: points.y[index],

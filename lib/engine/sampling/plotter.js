@@ -24,12 +24,13 @@ import {composeAffines} from '../../math/affine';
  * @returns {number} The new number of records.
  */
 export function plotSamples(samples, target, records, recordCount) {
-  const {points, color, isHidden, start, end} = samples;
+  const {points, color, isHidden, start, stride} = samples;
+  const {length} = color;
   const {x: pointsX, y: pointsY} = points;
   const {a, b, c, d, e, f} = composeAffines(target.affine, samples.affine);
   const {width, height} = target;
   let recordIndex = recordCount;
-  for (let index = start; index < end; index++) {
+  for (let index = start; index < length; index += stride) {
     const x = pointsX[index];
     const y = pointsY[index];
     const row = d * x + e * y + f;

@@ -35,7 +35,9 @@ function createRecorder(name, target, capacity) {
 function recordSamples(recorder, samples) {
   const {target, records, recordCount} = recorder;
   recorder.recordCount = plotSamples(samples, target, records, recordCount);
-  recorder.sampleCount += samples.end - samples.start;
+  recorder.sampleCount += Math.ceil(
+    (WALKER_COUNT - samples.start) / samples.stride,
+  );
 }
 
 const getPlot = ({records, recordCount, sampleCount}) => ({

@@ -24,14 +24,14 @@ const IDENTITY_LENS = {...IDENTITY_AFFINE, bend: null, post: null};
  */
 
 /**
- * The samples of one symmetric copy, at the indices from `start` to `end`.
+ * The samples of one symmetric copy, at every `stride`-th walker index from `start` on.
  * @typedef {object} Samples
  * @property {import('../bends').PointBuffer} points
  * @property {import('../../math/affine').Affine} affine Maps `points` to world coordinates.
  * @property {Float64Array} color
  * @property {Uint8Array} isHidden Nonzero for a sample that must not be plotted.
  * @property {number} start
- * @property {number} end Exclusive.
+ * @property {number} stride
  */
 
 /**
@@ -122,7 +122,8 @@ export function createSampler(project, state) {
   let output = createWalkers();
   let isAnySkipped = true;
 
-  function applyMoves({order, boundaries}) {
+  function applyMoves(assignment) {
+    const {boundaries} = assignment;
     // The positions of a bent Move go to `bendInput`, and its colors straight to `output`.
     const bentOutput = {x: bendInput.x, y: bendInput.y, color: output.color};
     moves.forEach(({transform, steps}, moveIndex) => {
@@ -133,7 +134,7 @@ export function createSampler(project, state) {
       for (let index = 0; index < steps.length; index++) {
         const start = end;
         end = boundaries[firstStepIndex + index + 1];
-        stepWalkers(walkers, stepOutput, start, end, steps[index], order);
+        stepWalkers(walkers, stepOutput, start, end, steps[index], assignment);
       }
       if (!transform.isAffine) {
         applyBends(transform, bendInput, output, moveStart, end);
@@ -159,29 +160,37 @@ export function createSampler(project, state) {
     const assignment = assignSteps(walkers);
     applyMoves(assignment);
     output.skipCount.fill(0);
-    isAnySkipped &&= decrementSkipCounts(walkers, output, assignment.order);
+    isAnySkipped &&= decrementSkipCounts(walkers, output, assignment);
     [walkers, output] = [output, walkers];
     isAnySkipped = seedEscapedWalkers(walkers, random) || isAnySkipped;
     hideSamples(assignment);
   }
 
   /** Writes to `output`, which is unused between two rounds. */
-  function applyLens(lensAffine, start, end) {
-    transformWalkers(walkers, bendInput, start, end, lensAffine);
-    applyBends(lensWithoutPost, bendInput, output, start, end);
+  function applyLens(group) {
+    group.forEach(({lensAffine}, start) =>
+      transformWalkers(walkers, bendInput, start, group.length, lensAffine),
+    );
+    applyBends(lensWithoutPost, bendInput, output, 0, WALKER_COUNT);
     return output;
   }
 
+  /** Visits each walker once. The copies of `group` take turns. */
+  function visitGroup(visitor, group) {
+    const points = lens.isAffine ? walkers : applyLens(group);
+    const {color} = walkers;
+    group.forEach(({affine}, start) =>
+      visitor({points, affine, color, isHidden, start, stride: group.length}),
+    );
+  }
+
   function visitSamples(visitor, isSingleCopy = false) {
-    const sliceCount = isSingleCopy ? copies.length : 1;
-    const firstSliceIndex = (random() * sliceCount) | 0;
-    copies.forEach(({lensAffine, affine}, copyIndex) => {
-      const sliceIndex = (firstSliceIndex + copyIndex) % sliceCount;
-      const start = ((sliceIndex * WALKER_COUNT) / sliceCount) | 0;
-      const end = (((sliceIndex + 1) * WALKER_COUNT) / sliceCount) | 0;
-      const points = lensAffine ? applyLens(lensAffine, start, end) : walkers;
-      visitor({points, affine, color: walkers.color, isHidden, start, end});
-    });
+    if (isSingleCopy) {
+      const first = Math.floor(random() * copies.length);
+      visitGroup(visitor, [...copies.slice(first), ...copies.slice(0, first)]);
+    } else {
+      copies.forEach((copy) => visitGroup(visitor, [copy]));
+    }
   }
 
   return {
