@@ -15,6 +15,9 @@ const DEFAULT_MAX_COUNT = 256;
  */
 const MIN_RELATIVE_DENSITY = 0.4;
 
+/** With this factor, `estimatePeakCount` has no bias on the presets from 10,000 samples on. */
+const PEAK_SHARPNESS = 2.5;
+
 /**
  * @typedef {object} ExposureGrid
  * @property {Uint32Array} counts The hits of each cell.
@@ -76,27 +79,34 @@ function countFrequencies(counts) {
   return frequencies;
 }
 
+/** Returns the mean of the counts, each weighted by its power of `exponent`. */
+function getWeightedCount(frequencies, exponent) {
+  const maxCount = frequencies.length - 1;
+  let weightSum = 0;
+  let weightedSum = 0;
+  for (let count = 1; count <= maxCount; count++) {
+    if (frequencies[count] > 0) {
+      const weight = frequencies[count] * (count / maxCount) ** exponent;
+      weightSum += weight;
+      weightedSum += weight * count;
+    }
+  }
+  return weightedSum / weightSum;
+}
+
 /**
  * Estimates the expected hits of the densest cell. While hits are few, noise inflates the largest
- * count, which would darken the image. A ratio of two consecutive factorial moments ignores Poisson
- * noise, but underrates a narrow peak. The result is the geometric mean of these two bounds, which
- * meet as the hits grow.
+ * count, which would darken the image and make it flicker. A weighted mean is steadier, and
+ * approaches the largest count as the hits grow. A cell needs one hit to have any weight, so the
+ * result lies between that mean and 1 less.
  * @param {Uint32Array} counts At least one is nonzero.
  * @returns {number}
  */
 function estimatePeakCount(counts) {
   const frequencies = countFrequencies(counts);
-  const maxCount = frequencies.length - 1;
-  const order = Math.floor(Math.sqrt(maxCount));
-  let weight = 1;
-  let weightSum = 0;
-  let weightedSum = 0;
-  for (let count = maxCount; weight > Number.EPSILON; count--) {
-    weightSum += weight * frequencies[count];
-    weightedSum += weight * frequencies[count] * (count - order);
-    weight *= (count - order) / count;
-  }
-  return Math.sqrt((maxCount * weightedSum) / weightSum);
+  const exponent = PEAK_SHARPNESS * Math.sqrt(getWeightedCount(frequencies, 1));
+  const count = getWeightedCount(frequencies, exponent);
+  return Math.sqrt(count * (count - 1));
 }
 
 /** Returns the fraction of the samples that the exposure view is taken to hold. */
