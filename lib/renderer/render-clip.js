@@ -73,8 +73,8 @@ async function createFrameSource(workerPool, project, options) {
     height,
     fps: project.clip.fps,
     frameCount,
-    // The extra frame uses a worker that is idle between two requests of another frame.
-    concurrency: workerPool.workerCount + 1,
+    // A frame stays on one worker, so one more would delay the others, which wait for it in order.
+    concurrency: workerPool.workerCount,
     getFrame: (frameIndex) =>
       renderFrame(workerPool, getFrameProject(project, frameIndex), {
         width,
