@@ -9,10 +9,10 @@ import {adaptSampleCount} from '../request-size';
 const DRAFT_INTERVAL_MS = 40;
 
 /** Bounds the time by which the image trails the pointer. */
-const MAX_DRAFT_MS = 100;
+const MAX_DRAFT_MS = 120;
 
 /** Samples for each pixel of the largest square that fits in a draft. It sets the resolution. */
-const DRAFT_DENSITY = 7;
+const DRAFT_DENSITY = 8;
 
 /** The samples of a draft before any duration is known. */
 const INITIAL_SAMPLE_COUNT = 90e3;
