@@ -1,20 +1,20 @@
 import {REFERENCE_DENSITY} from '../exposure';
 
 /** The structure score of half haze. Noise stands out in an even area, which adds `even`. */
-const HAZE_SCORE = {uneven: 1, even: 4.75};
+const HAZE_SCORE = {uneven: 1, even: 5};
 
 /**
  * The count of half haze, in a cell and its four neighbors. It is `relative` times the count of an
  * average pixel while samples are few, and approaches `max`, so that the filter withdraws as they
  * grow. Each coarser level multiplies it by `levelFactor`. `min` applies to a nearly empty view.
  */
-const HAZE_COUNT = {relative: 2.3, max: 85, levelFactor: 2.4, min: 6};
+const HAZE_COUNT = {relative: 2.1, max: 150, levelFactor: 2.65, min: 6};
 
 /**
  * Structure on an empty background hides no haze, so it needs fewer samples. Each 1 of its score adds
  * `gain` to the weight of its samples, and half as much at an evenness of `halfEvenness`.
  */
-const ISOLATION = {gain: 0.05, halfEvenness: 0.01};
+const ISOLATION = {gain: 0.055, halfEvenness: 0.01};
 
 /** A cell with a smaller ratio of haze to detail is left as it is, so that gaps stay empty. */
 const MIN_HAZE_RATIO = 0.01;
