@@ -1,4 +1,24 @@
-const {getDefaultConfig} = require('@react-native/metro-config');
+const {readdirSync} = require('node:fs');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {getBundleModeMetroConfig} = require('react-native-worklets/bundleMode');
 
-module.exports = getBundleModeMetroConfig(getDefaultConfig(__dirname));
+const ENGINE_DIRECTORY = path.join(__dirname, 'lib/engine');
+
+/** An inline require is a function call at each use of an import, which would slow the engine's loops. */
+const blockList = Object.fromEntries(
+  readdirSync(ENGINE_DIRECTORY, {recursive: true}).map((name) => [
+    path.join(ENGINE_DIRECTORY, name),
+    true,
+  ]),
+);
+
+module.exports = getBundleModeMetroConfig(
+  mergeConfig(getDefaultConfig(__dirname), {
+    transformer: {
+      getTransformOptions: async () => ({
+        transform: {inlineRequires: {blockList}},
+      }),
+    },
+  }),
+);

@@ -42,6 +42,9 @@ const UNSUPPORTED_GLOBALS = [
 const UNSUPPORTED_CALL =
   /(\.toSorted|Array\.fromAsync|Promise\.try|RegExp\.escape)\(/;
 
+/** Metro's replacement for a use of an import. See metro.config.js. */
+const INLINE_REQUIRE = /\(_dependencyMap\[\d+\]\)\.\w/;
+
 /** References that cannot fail on a phone, by the directory that holds them. */
 const SAFE_REFERENCES = {
   // Each is behind a check or in a try block, with a JavaScript decoder as the alternative.
@@ -120,6 +123,21 @@ for (const platform of ['android', 'ios']) {
     it('calls no built-in method that Hermes lacks', () => {
       const callers = modules.filter(({code}) => UNSUPPORTED_CALL.test(code));
 
+      assert.deepEqual(
+        callers.map(({sourcePath}) => sourcePath),
+        [],
+      );
+    });
+
+    it('has no inline require in the engine', () => {
+      const engineModules = modules.filter(({sourcePath}) =>
+        sourcePath.startsWith('lib/engine/'),
+      );
+      const callers = engineModules.filter(({code}) =>
+        INLINE_REQUIRE.test(code),
+      );
+
+      assert.notEqual(engineModules.length, 0);
       assert.deepEqual(
         callers.map(({sourcePath}) => sourcePath),
         [],
