@@ -33,6 +33,39 @@ export function getHazeCount(countScale, level) {
   );
 }
 
+function writeRowFractions(fractions, {width, height, values}, options, row) {
+  const {scores, evenness, hazeCount} = options;
+  const {uneven, even} = HAZE_SCORE;
+  const {gain, halfEvenness} = ISOLATION;
+  const maxDetail = 1 + MIN_HAZE_RATIO;
+  const rowLength = 4 * width;
+  const up = row > 0 ? -rowLength : 0;
+  const down = row < height - 1 ? rowLength : 0;
+  const firstBlockIndex = (row >> 1) * Math.ceil(width / 2);
+  let index = width * row;
+  // Three counts slide along the row.
+  let center = values[4 * index + 3];
+  let left = center;
+  for (let column = 0; column < width; column++, index++) {
+    const offset = 4 * index + 3;
+    const right = column < width - 1 ? values[offset + 4] : center;
+    const count =
+      left + center + right + values[offset + up] + values[offset + down];
+    if (count > 0) {
+      const blockIndex = firstBlockIndex + (column >> 1);
+      const score = scores[blockIndex];
+      const blockEvenness = evenness[blockIndex];
+      const hazeScore = uneven + even * blockEvenness;
+      const weight = 1 + (gain * score) / (1 + blockEvenness / halfEvenness);
+      const ratio = hazeScore / score + hazeCount / (weight * count);
+      const detail = maxDetail / (1 + ratio * ratio * ratio);
+      fractions[index] = detail < 1 ? 1 - detail : 0;
+    }
+    left = center;
+    center = right;
+  }
+}
+
 /**
  * Divides each cell into detail and haze. The ratio of haze to detail is
  * (hazeScore / score + hazeCount / weighted count)³, so detail needs both a high score and many samples.
@@ -43,38 +76,10 @@ export function getHazeCount(countScale, level) {
  * @param {number} options.hazeCount
  * @returns {Float32Array} The fraction of each cell that is haze.
  */
-export function computeHazeFractions(sums, {scores, evenness, hazeCount}) {
-  const {width, height, values} = sums;
-  const {uneven, even} = HAZE_SCORE;
-  const {gain, halfEvenness} = ISOLATION;
-  const maxDetail = 1 + MIN_HAZE_RATIO;
-  const fractions = new Float32Array(width * height).fill(1);
-  const rowLength = 4 * width;
-  for (let row = 0, index = 0; row < height; row++) {
-    const up = row > 0 ? -rowLength : 0;
-    const down = row < height - 1 ? rowLength : 0;
-    const firstBlockIndex = (row >> 1) * Math.ceil(width / 2);
-    // Three counts slide along the row.
-    let center = values[4 * index + 3];
-    let left = center;
-    for (let column = 0; column < width; column++, index++) {
-      const offset = 4 * index + 3;
-      const right = column < width - 1 ? values[offset + 4] : center;
-      const count =
-        left + center + right + values[offset + up] + values[offset + down];
-      if (count > 0) {
-        const blockIndex = firstBlockIndex + (column >> 1);
-        const score = scores[blockIndex];
-        const blockEvenness = evenness[blockIndex];
-        const hazeScore = uneven + even * blockEvenness;
-        const weight = 1 + (gain * score) / (1 + blockEvenness / halfEvenness);
-        const ratio = hazeScore / score + hazeCount / (weight * count);
-        const detail = maxDetail / (1 + ratio * ratio * ratio);
-        fractions[index] = detail < 1 ? 1 - detail : 0;
-      }
-      left = center;
-      center = right;
-    }
+export function computeHazeFractions(sums, options) {
+  const fractions = new Float32Array(sums.width * sums.height).fill(1);
+  for (let row = 0; row < sums.height; row++) {
+    writeRowFractions(fractions, sums, options, row);
   }
   return fractions;
 }
