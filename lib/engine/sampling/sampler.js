@@ -122,8 +122,7 @@ export function createSampler(project, state) {
   let output = createWalkers();
   let isAnySkipped = true;
 
-  function applyMoves(assignment) {
-    const {boundaries} = assignment;
+  function applyMoves({order, boundaries}) {
     // The positions of a bent Move go to `bendInput`, and its colors straight to `output`.
     const bentOutput = {x: bendInput.x, y: bendInput.y, color: output.color};
     moves.forEach(({transform, steps}, moveIndex) => {
@@ -134,7 +133,7 @@ export function createSampler(project, state) {
       for (let index = 0; index < steps.length; index++) {
         const start = end;
         end = boundaries[firstStepIndex + index + 1];
-        stepWalkers(walkers, stepOutput, start, end, steps[index], assignment);
+        stepWalkers(walkers, stepOutput, start, end, steps[index], order);
       }
       if (!transform.isAffine) {
         applyBends(transform, bendInput, output, moveStart, end);
@@ -160,36 +159,40 @@ export function createSampler(project, state) {
     const assignment = assignSteps(walkers);
     applyMoves(assignment);
     output.skipCount.fill(0);
-    isAnySkipped &&= decrementSkipCounts(walkers, output, assignment);
+    isAnySkipped &&= decrementSkipCounts(walkers, output, assignment.order);
     [walkers, output] = [output, walkers];
     isAnySkipped = seedEscapedWalkers(walkers, random) || isAnySkipped;
     hideSamples(assignment);
   }
 
   /** Writes to `output`, which is unused between two rounds. */
-  function applyLens(group) {
-    group.forEach(({lensAffine}, start) =>
-      transformWalkers(walkers, bendInput, start, group.length, lensAffine),
+  function applyLens(selectedCopies) {
+    const stride = selectedCopies.length;
+    selectedCopies.forEach(({lensAffine}, start) =>
+      transformWalkers(walkers, bendInput, start, stride, lensAffine),
     );
     applyBends(lensWithoutPost, bendInput, output, 0, WALKER_COUNT);
     return output;
   }
 
-  /** Visits each walker once. The copies of `group` take turns. */
-  function visitGroup(visitor, group) {
-    const points = lens.isAffine ? walkers : applyLens(group);
-    const {color} = walkers;
-    group.forEach(({affine}, start) =>
-      visitor({points, affine, color, isHidden, start, stride: group.length}),
+  /** Visits each walker once. `selectedCopies` are interleaved, so each gets walkers of every Move. */
+  function visitCopies(visitor, selectedCopies) {
+    const points = lens.isAffine ? walkers : applyLens(selectedCopies);
+    const stride = selectedCopies.length;
+    selectedCopies.forEach(({affine}, start) =>
+      visitor({points, affine, color: walkers.color, isHidden, start, stride}),
     );
   }
 
   function visitSamples(visitor, isSingleCopy = false) {
     if (isSingleCopy) {
-      const first = Math.floor(random() * copies.length);
-      visitGroup(visitor, [...copies.slice(first), ...copies.slice(0, first)]);
+      const firstIndex = Math.floor(random() * copies.length);
+      visitCopies(visitor, [
+        ...copies.slice(firstIndex),
+        ...copies.slice(0, firstIndex),
+      ]);
     } else {
-      copies.forEach((copy) => visitGroup(visitor, [copy]));
+      copies.forEach((copy) => visitCopies(visitor, [copy]));
     }
   }
 
