@@ -1,3 +1,4 @@
+import {createRandomState} from '../../math/random';
 import {clampToRange} from '../../math/scalar';
 import {createSampler, createSamplerState} from './sampler';
 import {SKIPPED_ITERATION_COUNT, WALKER_COUNT} from './walkers';
@@ -36,6 +37,32 @@ function isConverged({walkers: first}, {walkers: second}) {
 }
 
 /**
+ * Runs at least `roundCount` rounds, in segments whose random numbers depend only on their distance
+ * from the end. Burn-ins of different lengths then end alike, so the frames of a clip share their
+ * noise. The last segment has the random numbers of the shortest burn-in.
+ */
+function runSharedRounds(project, {walkers, randomState}, roundCount) {
+  const segmentLength = ROUND_COUNT_RANGE.min;
+  let state = {walkers};
+  for (
+    let index = Math.ceil(roundCount / segmentLength) - 1;
+    index >= 0;
+    index--
+  ) {
+    const sampler = createSampler(project, {
+      walkers: state.walkers,
+      randomState:
+        index === 0
+          ? randomState
+          : createRandomState(randomState.carry + index),
+    });
+    sampler.runRounds(segmentLength);
+    state = sampler.getState();
+  }
+  return state;
+}
+
+/**
  * Iterates new walkers until they are on the attractor, which takes from 20 rounds to thousands. A
  * perturbed copy of each walker takes the same Moves. Once the two have merged, or have separated
  * under chaotic Moves, the walker's position no longer depends on its starting point.
@@ -65,11 +92,12 @@ export function runBurnIn(project, {seed = 0, sampleCount = Infinity}) {
     samplers.forEach((sampler) => sampler.runRounds(TEST_INTERVAL));
     roundCount += TEST_INTERVAL;
   }
-  if (roundCount === ROUND_COUNT_RANGE.min) {
-    return {state: getStates()[0], roundCount};
-  }
-  // Every burn-in ends with the same random numbers, so the frames of a clip share their noise.
-  const sampler = createSampler(project, {...getStates()[0], randomState});
-  sampler.runRounds(ROUND_COUNT_RANGE.min);
-  return {state: sampler.getState(), roundCount};
+  const [state] = getStates();
+  return {
+    state:
+      roundCount === ROUND_COUNT_RANGE.min
+        ? state
+        : runSharedRounds(project, {...state, randomState}, roundCount),
+    roundCount,
+  };
 }
