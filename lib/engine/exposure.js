@@ -15,7 +15,7 @@ const DEFAULT_MAX_COUNT = 256;
  */
 const MIN_RELATIVE_DENSITY = 0.4;
 
-/** With this factor, `estimatePeakCount` has no bias on the presets from 10,000 samples on. */
+/** With this factor, `estimatePeakCount` is within 5% on average over the presets, from 10,000 samples on. */
 const PEAK_SHARPNESS = 2.5;
 
 /**
@@ -30,7 +30,7 @@ const PEAK_SHARPNESS = 2.5;
  * number of samples.
  * @typedef {object} Exposure
  * @property {number} countScale Converts a pixel's samples to the reference density.
- * @property {number} maxCount The densest cell, at the reference density.
+ * @property {number} maxCount An estimate of the densest cell, at the reference density.
  */
 
 /** @returns {ExposureGrid} */
@@ -96,9 +96,9 @@ function getWeightedCount(frequencies, exponent) {
 
 /**
  * Estimates the expected hits of the densest cell. While hits are few, noise inflates the largest
- * count, which would darken the image and make it flicker. A weighted mean is steadier, and
- * approaches the largest count as the hits grow. A cell needs one hit to have any weight, so the
- * result lies between that mean and 1 less.
+ * count, which would darken the image and make it flicker. A weighted mean varies less, and
+ * approaches the largest count as the hits grow. Only cells with a hit have a weight, so that mean
+ * is up to 1 too high. The result is the geometric mean of its two bounds.
  * @param {Uint32Array} counts At least one is nonzero.
  * @returns {number}
  */

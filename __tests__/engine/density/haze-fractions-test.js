@@ -1,18 +1,19 @@
 import {
   computeHazeFractions,
-  getHazeCount,
+  getLevelSettings,
 } from '../../../lib/engine/density/haze-fractions';
 import {REFERENCE_DENSITY} from '../../../lib/engine/exposure';
 import {buildGrid} from '../../../test/builders/grid';
 
 describe('computeHazeFractions', () => {
   /** Returns the fraction of a cell in a block whose cells each hold `count` samples. */
-  function computeFraction({count, score, evenness = 0}) {
+  function computeFraction({count, score, evenness = 0, scorePerSample = 0}) {
     const sums = buildGrid({width: 2, height: 2}, () => count);
     return computeHazeFractions(sums, {
       scores: Float32Array.of(score),
       evenness: Float32Array.of(evenness),
       hazeCount: 20,
+      scorePerSample,
     })[0];
   }
 
@@ -27,7 +28,7 @@ describe('computeHazeFractions', () => {
   });
 
   it('takes a cell as about half haze if it and its four neighbors hold hazeCount', () => {
-    expect(computeFraction({count: 4, score: 100, evenness: 0.5})).toBeCloseTo(
+    expect(computeFraction({count: 4, score: 100, evenness: 1})).toBeCloseTo(
       0.5,
       1,
     );
@@ -41,6 +42,21 @@ describe('computeHazeFractions', () => {
     expect(computeFraction({count: 100, score: 100})).toBe(0);
   });
 
+  it('takes a dense area as detail if its samples add to the score', () => {
+    expect(
+      computeFraction({
+        count: 1000,
+        score: 1,
+        evenness: 1,
+        scorePerSample: 0.02,
+      }),
+    ).toBe(0);
+  });
+
+  it('leaves no detail of a stray sample', () => {
+    expect(computeFraction({count: 0.2, score: 1})).toBe(1);
+  });
+
   it('finds more haze in an even area than in an uneven one', () => {
     const cell = {count: 100, score: 5};
 
@@ -50,11 +66,11 @@ describe('computeHazeFractions', () => {
   });
 });
 
-describe('getHazeCount', () => {
+describe('the hazeCount of getLevelSettings', () => {
   const getCountFor = (meanCount, level = 0) =>
-    getHazeCount(REFERENCE_DENSITY / meanCount, level);
+    getLevelSettings(REFERENCE_DENSITY / meanCount, level).hazeCount;
 
-  it('stops growing with the samples, so that the filter withdraws', () => {
+  it('stops growing with the samples, so that the image converges', () => {
     expect(getCountFor(1e5) / getCountFor(1e4)).toBeCloseTo(1, 1);
   });
 

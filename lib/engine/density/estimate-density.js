@@ -1,7 +1,7 @@
 import {downsampleGrid, getRows} from '../grid';
 import {measureEvenness} from './evenness';
 import {extractHaze} from './extract-haze';
-import {computeHazeFractions, getHazeCount} from './haze-fractions';
+import {computeHazeFractions, getLevelSettings} from './haze-fractions';
 import {replaceHaze} from './replace-haze';
 import {computeStructureScores} from './structure-scores';
 
@@ -9,10 +9,10 @@ import {computeStructureScores} from './structure-scores';
 const ROW_RADIUS = 5;
 
 /** `coarse` is the density of `sums`, with one cell for each 2 × 2 block. */
-function refineDensity(sums, coarse, hazeCount) {
+function refineDensity(sums, coarse, settings) {
   const scores = computeStructureScores(sums);
   const evenness = measureEvenness(coarse);
-  const fractions = computeHazeFractions(sums, {scores, evenness, hazeCount});
+  const fractions = computeHazeFractions(sums, {...settings, scores, evenness});
   const haze = extractHaze(sums, coarse, {fractions, evenness});
   return replaceHaze(sums, fractions, haze);
 }
@@ -26,7 +26,7 @@ function refineDensity(sums, coarse, hazeCount) {
  *   calls of `downsampleGrid`.
  * @param {object} options
  * @param {number} options.countScale That of the exposure, for the cells of level 0.
- * @param {number} [options.level] The number of times that `sums` was downsampled.
+ * @param {number} [options.level] That of `sums` in the pyramid. The output's resolution is level 0.
  * @param {number} [options.startRow]
  * @param {number} [options.endRow] Exclusive. It can exceed the height.
  * @returns {import('../grid').Grid} The expected value of the selected rows of `sums`.
@@ -53,7 +53,7 @@ export function estimateDensity(
   const density = refineDensity(
     getRows(sums, firstRow, 2 * coarseEndRow),
     nextDensity,
-    getHazeCount(countScale, level),
+    getLevelSettings(countScale, level),
   );
   return getRows(density, startRow - firstRow, endRow - firstRow);
 }

@@ -1,54 +1,54 @@
 import {createGrid} from '../grid';
 
-/** Writes one row of `output`, from left to right between each two columns of blocks. */
-function replaceRowHaze(output, {width, height, values}, fractions, haze, row) {
+/**
+ * Writes one row of `output`. Each column of blocks is interpolated vertically once, and kept for
+ * the next iteration. Reading four blocks for each cell makes the whole filter 18% slower on Hermes.
+ */
+function writeRow(output, {width, height, values}, fractions, haze, row) {
   const {values: hazeValues, areas, width: blockColumnCount} = haze;
   // The row lies in the near blocks, which weigh 3 times as much as the far ones beside them.
   const neighborRow = row % 2 === 0 ? row - 1 : row + 1;
   const nearStart = blockColumnCount * (row >> 1);
   const farStart =
     blockColumnCount * (Math.max(0, Math.min(neighborRow, height - 1)) >> 1);
-  const lastBlockColumn = blockColumnCount - 1;
-  let [red, green, blue, count, area] = [0, 0, 0, 0, 0];
   let [leftRed, leftGreen, leftBlue, leftCount, leftArea] = [0, 0, 0, 0, 0];
-  for (let column = -1; column < width; column++) {
-    // An odd column is the first of two between the centers of the same two blocks.
-    const isOdd = column & 1;
-    if (isOdd) {
-      const nextColumn = (column + 1) >> 1;
-      const blockColumn =
-        nextColumn < lastBlockColumn ? nextColumn : lastBlockColumn;
-      const near = 4 * (nearStart + blockColumn);
-      const far = 4 * (farStart + blockColumn);
-      leftRed = red;
-      leftGreen = green;
-      leftBlue = blue;
-      leftCount = count;
-      leftArea = area;
-      red = 3 * hazeValues[near] + hazeValues[far];
-      green = 3 * hazeValues[near + 1] + hazeValues[far + 1];
-      blue = 3 * hazeValues[near + 2] + hazeValues[far + 2];
-      count = 3 * hazeValues[near + 3] + hazeValues[far + 3];
-      area = 3 * areas[near >> 2] + areas[far >> 2];
-    }
-    const index = width * row + column;
-    if (column >= 0 && (leftCount + count > 0 || fractions[index] < 1)) {
-      const offset = 4 * index;
+  for (let column = 0, blockColumn = 0; column < width; blockColumn++) {
+    const rightColumn =
+      blockColumn < blockColumnCount ? blockColumn : blockColumn - 1;
+    const near = 4 * (nearStart + rightColumn);
+    const far = 4 * (farStart + rightColumn);
+    const red = 3 * hazeValues[near] + hazeValues[far];
+    const green = 3 * hazeValues[near + 1] + hazeValues[far + 1];
+    const blue = 3 * hazeValues[near + 2] + hazeValues[far + 2];
+    const count = 3 * hazeValues[near + 3] + hazeValues[far + 3];
+    const area = 3 * areas[near >> 2] + areas[far >> 2];
+    // These cells lie between the centers of the left and the right block.
+    for (; column <= 2 * blockColumn && column < width; column++) {
+      const index = width * row + column;
       const fraction = fractions[index];
-      const leftRatio = isOdd ? 3 : 1 / 3;
-      const weight =
-        fraction > 0 ? fraction / (leftRatio * leftArea + area) : 0;
-      const leftWeight = leftRatio * weight;
-      const detail = 1 - fraction;
-      output[offset] =
-        detail * values[offset] + leftWeight * leftRed + weight * red;
-      output[offset + 1] =
-        detail * values[offset + 1] + leftWeight * leftGreen + weight * green;
-      output[offset + 2] =
-        detail * values[offset + 2] + leftWeight * leftBlue + weight * blue;
-      output[offset + 3] =
-        detail * values[offset + 3] + leftWeight * leftCount + weight * count;
+      if (fraction < 1 || leftCount + count > 0) {
+        const isInLeftBlock = column < 2 * blockColumn;
+        const leftRatio = isInLeftBlock ? 3 : 1 / 3;
+        const weight =
+          fraction > 0 ? fraction / (leftRatio * leftArea + area) : 0;
+        const leftWeight = leftRatio * weight;
+        const detail = 1 - fraction;
+        const offset = 4 * index;
+        output[offset] =
+          detail * values[offset] + leftWeight * leftRed + weight * red;
+        output[offset + 1] =
+          detail * values[offset + 1] + leftWeight * leftGreen + weight * green;
+        output[offset + 2] =
+          detail * values[offset + 2] + leftWeight * leftBlue + weight * blue;
+        output[offset + 3] =
+          detail * values[offset + 3] + leftWeight * leftCount + weight * count;
+      }
     }
+    leftRed = red;
+    leftGreen = green;
+    leftBlue = blue;
+    leftCount = count;
+    leftArea = area;
   }
 }
 
@@ -63,7 +63,7 @@ function replaceRowHaze(output, {width, height, values}, fractions, haze, row) {
 export function replaceHaze(sums, fractions, haze) {
   const density = createGrid(sums);
   for (let row = 0; row < sums.height; row++) {
-    replaceRowHaze(density.values, sums, fractions, haze, row);
+    writeRow(density.values, sums, fractions, haze, row);
   }
   return density;
 }

@@ -84,6 +84,7 @@ function writeRowScores(scores, {width, height, values}, row) {
         n8 * n8;
       const mean = sum / 9;
       const variance = (squareSum - sum * mean) / 8;
+      // One pair of cells on each diagonal finds a color edge of any direction.
       scores[index] =
         variance / mean +
         scoreColors(values, y0 + x1, y1 + x0) +
