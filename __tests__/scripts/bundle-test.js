@@ -41,3 +41,11 @@ it('builds again after an imported file changes', async () => {
 
   expect(readFileSync(getPath('output/main.js'), 'utf8')).toContain('second');
 });
+
+it('builds again after the bundle is deleted', async () => {
+  rmSync(getPath('output/main.js'));
+
+  await updateMainBundle();
+
+  expect(readFileSync(getPath('output/main.js'), 'utf8')).toContain('first');
+});

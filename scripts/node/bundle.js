@@ -3,11 +3,13 @@ const path = require('node:path');
 
 const {devDependencies} = require('../../package.json');
 
+const CONFIGURATION_PATHS = [__filename, require.resolve('../../package.json')];
+
 /** Unlike the modification time, the change time is new after any checkout or installation. */
 const getChangeTime = (filePath) =>
   fs.statSync(filePath, {throwIfNoEntry: false})?.ctimeMs;
 
-/** The manifest maps the path of each source of a bundle to its change time. */
+/** The manifest maps the path of each source and output to its change time. */
 function isUpToDate(manifestPath) {
   return (
     fs.existsSync(manifestPath) &&
@@ -36,6 +38,7 @@ async function updateBundle(entryPoints, outputDirectory) {
   if (isUpToDate(manifestPath)) {
     return;
   }
+  const startTime = Date.now();
   // eslint-disable-next-line global-require -- Loading esbuild would slow an up-to-date run.
   const {outputFiles, metafile} = await require('esbuild').build({
     entryPoints,
@@ -48,7 +51,12 @@ async function updateBundle(entryPoints, outputDirectory) {
   });
   fs.mkdirSync(outputDirectory, {recursive: true});
   outputFiles.forEach((file) => writeFileAtomically(file.path, file.contents));
-  const changeTimes = [__filename, ...Object.keys(metafile.inputs)].map(
+  const sourcePaths = [...CONFIGURATION_PATHS, ...Object.keys(metafile.inputs)];
+  // A source that was saved during the build may be missing from it.
+  if (sourcePaths.some((filePath) => getChangeTime(filePath) > startTime + 1)) {
+    return;
+  }
+  const changeTimes = [...sourcePaths, ...Object.keys(metafile.outputs)].map(
     (filePath) => [filePath, getChangeTime(filePath)],
   );
   writeFileAtomically(
