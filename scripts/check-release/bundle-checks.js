@@ -42,8 +42,8 @@ const UNSUPPORTED_GLOBALS = [
 const UNSUPPORTED_CALL =
   /(\.toSorted|Array\.fromAsync|Promise\.try|RegExp\.escape)\(/;
 
-/** Metro's replacement for a use of an import. See metro.config.js. */
-const INLINE_REQUIRE = /\(_dependencyMap\[\d+\]\)\.\w/;
+/** Metro's replacement for a use of an import. `default;` is Babel's own import of a helper. */
+const INLINE_REQUIRE = /\(_dependencyMap\[\d+\]\)\.(?!default;)/;
 
 /** References that cannot fail on a phone, by the directory that holds them. */
 const SAFE_REFERENCES = {
