@@ -13,6 +13,7 @@ describe('computeHazeFractions', () => {
       scores: Float32Array.of(score),
       evenness: Float32Array.of(evenness),
       hazeCount: 20,
+      hazeScoreScale: 1,
       scorePerSample,
     })[0];
   }

@@ -2,9 +2,10 @@ import {REFERENCE_DENSITY} from '../exposure';
 
 /**
  * A cell with a lower score than `uneven` + `even` · evenness is mostly haze. The threshold is
- * higher in an even area, where noise is most visible.
+ * higher in an even area, where noise is most visible. Each coarser level multiplies it by
+ * `levelFactor`, or a sparse image would be spread too far and look too bright.
  */
-const HAZE_SCORE = {uneven: 1, even: 5};
+const HAZE_SCORE = {uneven: 1, even: 5, levelFactor: 0.8};
 
 /**
  * A cell is mostly haze if it and its four neighbors hold fewer samples than a threshold. That is
@@ -25,7 +26,7 @@ const SCORE_PER_SAMPLE = 1 / 70;
 /** A fraction this close to 0 or 1 is rounded, so that gaps stay empty and no stray sample shows. */
 const FRACTION_MARGIN = 0.01;
 
-/** @typedef {{hazeCount: number, scorePerSample: number}} LevelSettings */
+/** @typedef {{hazeCount: number, hazeScoreScale: number, scorePerSample: number}} LevelSettings */
 
 /**
  * @param {number} countScale That of the exposure, for the cells of level 0.
@@ -38,12 +39,13 @@ export function getLevelSettings(countScale, level) {
   const finestCount = 1 / (1 / max + 1 / (relative * meanCount));
   return {
     hazeCount: Math.max(min, finestCount * levelFactor ** level),
+    hazeScoreScale: HAZE_SCORE.levelFactor ** level,
     scorePerSample: level === 0 ? SCORE_PER_SAMPLE : 0,
   };
 }
 
 function writeRowFractions(fractions, {width, height, values}, options, row) {
-  const {scores, evenness, hazeCount, scorePerSample} = options;
+  const {scores, evenness, hazeCount, hazeScoreScale, scorePerSample} = options;
   const {uneven, even} = HAZE_SCORE;
   const {gain, halfEvenness} = ISOLATION;
   const margin = FRACTION_MARGIN;
@@ -64,7 +66,7 @@ function writeRowFractions(fractions, {width, height, values}, options, row) {
       const blockIndex = firstBlockIndex + (column >> 1);
       const score = scores[blockIndex] + scorePerSample * count;
       const blockEvenness = evenness[blockIndex];
-      const hazeScore = uneven + even * blockEvenness;
+      const hazeScore = hazeScoreScale * (uneven + even * blockEvenness);
       const weight = 1 + (gain * score) / (1 + blockEvenness / halfEvenness);
       const ratio = hazeScore / score + hazeCount / (weight * count);
       const detail = (1 + 2 * margin) / (1 + ratio * ratio * ratio) - margin;
