@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -14,13 +15,11 @@ export default {
   needsLinearBase: true,
   flame: {isApproximate: ({phase}) => phase === 'pre'},
   applyBend(input, output, start, end, {amount, random}) {
-    const {cos, sin} = Math;
     const {x: outputX, y: outputY} = output;
     for (let index = start; index < end; index++) {
       const angle = TAU * random();
       const radius = amount * random();
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

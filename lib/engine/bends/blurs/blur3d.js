@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -13,7 +14,7 @@ export default {
   isOffset: true,
   flame: {isPlugin: true, createsDepth: true},
   applyBend(input, output, start, end, {amount, random}) {
-    const {PI, cos, sin} = Math;
+    const {PI, sin} = Math;
     const {x: outputX, y: outputY} = output;
     for (let index = start; index < end; index++) {
       const angle = TAU * random();
@@ -22,8 +23,7 @@ export default {
         amount *
         sin(PI * random()) *
         (random() + random() + random() + random() - 2);
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -13,13 +14,12 @@ export default {
   isOffset: true,
   flame: {isPlugin: true, aliases: [{name: 'blur_circle'}]},
   applyBend(input, output, start, end, {amount, random}) {
-    const {cos, sin, sqrt} = Math;
+    const {sqrt} = Math;
     const {x: outputX, y: outputY} = output;
     for (let index = start; index < end; index++) {
       const angle = TAU * random();
       const radius = amount * sqrt(random());
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

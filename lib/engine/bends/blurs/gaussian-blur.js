@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -14,14 +15,12 @@ export default {
   needsLinearBase: true,
   flame: {aliases: [{name: 'pre_blur', phase: 'pre'}]},
   applyBend(input, output, start, end, {amount, random}) {
-    const {cos, sin} = Math;
     const {x: outputX, y: outputY} = output;
     for (let index = start; index < end; index++) {
       const angle = TAU * random();
       // The sum of four uniform values approximates a normal distribution.
       const radius = amount * (random() + random() + random() + random() - 2);
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

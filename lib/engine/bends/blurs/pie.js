@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -31,7 +32,7 @@ export default {
   isStochastic: true,
   isOffset: true,
   applyBend(input, output, start, end, {amount, params, random}) {
-    const {cos, sin, trunc} = Math;
+    const {trunc} = Math;
     const {x: outputX, y: outputY} = output;
     const {slices: sliceCount, thickness, rotation} = params;
     for (let index = start; index < end; index++) {
@@ -39,8 +40,7 @@ export default {
       const angle =
         rotation + (TAU * (sliceIndex + thickness * random())) / sliceCount;
       const radius = amount * random();
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -22,14 +23,13 @@ export default {
   isOffset: true,
   flame: {isPlugin: true},
   applyBend(input, output, start, end, {amount, params, random}) {
-    const {PI, acos, cos, max, sin} = Math;
+    const {PI, acos, max} = Math;
     const {x: outputX, y: outputY} = output;
     const exponent = max(0, params.power);
     for (let index = start; index < end; index++) {
       const angle = TAU * random();
       const radius = (amount * acos(2 * random() ** exponent - 1)) / PI;
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

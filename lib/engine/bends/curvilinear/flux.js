@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'flux',
@@ -11,7 +13,7 @@ export default {
   ],
   isNonlinearInAmount: true,
   applyBend(input, output, start, end, {amount, params}) {
-    const {atan2, cos, sin, sqrt} = Math;
+    const {atan2, sqrt} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const gain = amount * (2 + params.spread);
@@ -23,8 +25,7 @@ export default {
       const radius =
         gain * sqrt(sqrt((leftX * leftX + y * y) / (rightX * rightX + y * y)));
       const angle = (atan2(y, rightX) - atan2(y, leftX)) / 2;
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

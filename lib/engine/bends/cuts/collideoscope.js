@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'collideoscope',
@@ -27,7 +29,7 @@ export default {
   ],
   flame: {isPlugin: true},
   applyBend(input, output, start, end, {amount, params}) {
-    const {PI, abs, atan2, cos, sin, sqrt, trunc} = Math;
+    const {PI, abs, atan2, sqrt, trunc} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const sectorAngle = PI / params.num;
@@ -43,8 +45,7 @@ export default {
         (sectorIndex + fraction) *
         (inputAngle < 0 ? -sectorAngle : sectorAngle);
       const radius = amount * sqrt(x * x + y * y);
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

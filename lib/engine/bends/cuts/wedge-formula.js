@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendParameter[]} */
 export const WEDGE_PARAMETERS = [
@@ -23,7 +24,7 @@ export const WEDGE_PARAMETERS = [
  */
 export function createWedgeFormula({isRadiusInverted}) {
   return (input, output, start, end, {amount, params}) => {
-    const {atan2, cos, round, sin, sqrt} = Math;
+    const {atan2, round, sqrt} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const {angle: gapAngle, hole, count, swirl} = params;
@@ -38,8 +39,7 @@ export function createWedgeFormula({isRadiusInverted}) {
       const sectorIndex = round(inputAngle * sectorsPerRadian);
       const angle = inputAngle * compression + sectorIndex * gapAngle;
       const radius = amount * (inputRadius + hole);
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   };
 }

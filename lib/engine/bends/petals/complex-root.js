@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /**
  * Creates the formula that takes a random complex root of order `params.power`, with the radius
@@ -8,7 +9,7 @@ import {TAU} from '../../../math/scalar';
  */
 export function createRootFormula({isOddRootMirrored}) {
   return (input, output, start, end, {amount, params, random}) => {
-    const {abs, atan2, cos, floor, sin} = Math;
+    const {abs, atan2} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const {power, dist} = params;
@@ -18,12 +19,11 @@ export function createRootFormula({isOddRootMirrored}) {
     for (let index = start; index < end; index++) {
       const x = inputX[index];
       const y = inputY[index];
-      const rootIndex = floor(rootCount * random());
+      const rootIndex = (rootCount * random()) | 0;
       const inputAngle = atan2(rootIndex & mirrorMask ? -y : y, x);
       const angle = (inputAngle + TAU * rootIndex) / power;
       const radius = amount * (x * x + y * y) ** exponent;
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   };
 }

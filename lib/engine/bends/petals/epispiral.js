@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'epispiral',
@@ -29,7 +31,7 @@ export default {
   isStochastic: true,
   flame: {isPlugin: true},
   applyBend(input, output, start, end, {amount, params, random}) {
-    const {atan2, cos, sin} = Math;
+    const {atan2, cos} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const {n: frequency, thickness, holes} = params;
@@ -39,8 +41,7 @@ export default {
       const angle = atan2(y, x);
       const length = thickness === 0 ? 1 : thickness * random();
       const radius = amount * (length / cos(frequency * angle) - holes);
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -50,7 +51,7 @@ export default {
   isStochastic: true,
   flame: {isPlugin: true},
   applyBend(input, output, start, end, {amount, params, random}) {
-    const {abs, atan2, cos, floor, sin} = Math;
+    const {abs, atan2, floor} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const {a, b, c, d, e, f, power, dist} = params;
@@ -64,8 +65,7 @@ export default {
         (atan2(mappedY, mappedX) + TAU * floor(abs(power) * random())) / power;
       const radius =
         amount * (mappedX * mappedX + mappedY * mappedY) ** exponent;
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

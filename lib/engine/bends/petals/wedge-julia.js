@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -32,7 +33,7 @@ export default {
   ],
   isStochastic: true,
   applyBend(input, output, start, end, {amount, params, random}) {
-    const {abs, atan2, cos, floor, round, sin} = Math;
+    const {abs, atan2, floor, round} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const {power, dist, count, angle: gapAngle} = params;
@@ -47,8 +48,7 @@ export default {
       const angle =
         rootAngle + gapAngle * (round(sectorPosition) - sectorPosition);
       const radius = amount * (x * x + y * y) ** exponent;
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

@@ -1,4 +1,5 @@
 import {TAU} from '../../../math/scalar';
+import {addPolarPoint} from '../add-polar-point';
 
 /** @type {import('..').BendDefinition} */
 export default {
@@ -30,7 +31,7 @@ export default {
   ],
   isStochastic: true,
   applyBend(input, output, start, end, {amount, params, random}) {
-    const {atan2, cos, exp, floor, log, sin} = Math;
+    const {atan2, exp, floor, log} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const {power} = params;
@@ -48,8 +49,7 @@ export default {
         rootAngle * floor(power * random());
       const radius =
         amount * exp(exponentReal * logRadius - exponentImaginary * inputAngle);
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

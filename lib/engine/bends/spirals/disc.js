@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'disc',
@@ -8,7 +10,7 @@ export default {
   defaultAmount: 1,
   parameters: [],
   applyBend(input, output, start, end, {amount}) {
-    const {PI, atan2, cos, sin, sqrt} = Math;
+    const {PI, atan2, sqrt} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     const radiusScale = amount / PI;
@@ -17,8 +19,8 @@ export default {
       const y = inputY[index];
       const angle = PI * sqrt(x * x + y * y);
       const radius = radiusScale * atan2(x, y);
-      outputX[index] += radius * sin(angle);
-      outputY[index] += radius * cos(angle);
+      // The angle is measured from the y axis.
+      addPolarPoint(outputY, outputX, index, radius, angle);
     }
   },
 };

@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'escher',
@@ -23,8 +25,7 @@ export default {
       const angle = exponentReal * inputAngle + exponentImaginary * logRadius;
       const radius =
         amount * exp(exponentReal * logRadius - exponentImaginary * inputAngle);
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'exp',
@@ -8,15 +10,14 @@ export default {
   defaultAmount: 0.4,
   parameters: [],
   applyBend(input, output, start, end, {amount}) {
-    const {cos, exp, sin} = Math;
+    const {exp} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     for (let index = start; index < end; index++) {
       const x = inputX[index];
       const y = inputY[index];
       const radius = amount * exp(x);
-      outputX[index] += radius * cos(y);
-      outputY[index] += radius * sin(y);
+      addPolarPoint(outputX, outputY, index, radius, y);
     }
   },
 };

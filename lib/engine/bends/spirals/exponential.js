@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'exponential',
@@ -8,14 +10,13 @@ export default {
   defaultAmount: 1,
   parameters: [],
   applyBend(input, output, start, end, {amount}) {
-    const {PI, cos, exp, sin} = Math;
+    const {PI, exp} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     for (let index = start; index < end; index++) {
       const radius = amount * exp(inputX[index] - 1);
       const angle = PI * inputY[index];
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };

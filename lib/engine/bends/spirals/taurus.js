@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'taurus',
@@ -46,8 +48,7 @@ export default {
       const angle = inputX[index];
       const radius =
         amount * (meanRadius + amplitude * cos(frequency * angle) + sin(y));
-      outputX[index] += radius * cos(angle);
-      outputY[index] += radius * sin(angle);
+      addPolarPoint(outputX, outputY, index, radius, angle);
     }
   },
 };
