@@ -22,7 +22,9 @@ function interpolateRow({width, height, values}, y) {
 /** `start` is the position in `cells` of the first color, and `scale` the step to the next. */
 function screenRow(colors, cells, start, scale, occlusion) {
   const {length} = colors;
-  for (let offset = 0, x = start; offset < length; offset += 4, x += scale) {
+  const offsetScale = scale / 4;
+  for (let offset = 0; offset < length; offset += 4) {
+    const x = start + offsetScale * offset;
     const left = 4 * (x | 0);
     const alpha = colors[offset + 3];
     const weight = 1 - occlusion * alpha;

@@ -11,7 +11,11 @@ function writeRow(output, {width, height, values}, fractions, haze, row) {
   const nearStart = blockColumnCount * (row >> 1);
   const farStart =
     blockColumnCount * (Math.max(0, Math.min(neighborRow, height - 1)) >> 1);
-  let [leftRed, leftGreen, leftBlue, leftCount, leftArea] = [0, 0, 0, 0, 0];
+  let leftRed = 0;
+  let leftGreen = 0;
+  let leftBlue = 0;
+  let leftCount = 0;
+  let leftArea = 0;
   for (let column = 0, blockColumn = 0; column < width; blockColumn++) {
     const rightColumn =
       blockColumn < blockColumnCount ? blockColumn : blockColumn - 1;
