@@ -49,7 +49,7 @@ const affineSchema = z.object({
   f: clampedNumberSchema,
 });
 
-// A schema is slow to build and all are built at launch, so the bends share what they can.
+// A schema is slow to build, so the bends share what they can.
 const anyNumberSchema = z.number();
 const emptyParamsSchema = z.object({}).prefault({});
 const amountSchema = createNumberSchema(LIMITS.bendAmount);
@@ -82,9 +82,9 @@ function createBendSchema({type, parameters}) {
   });
 }
 
-const bendSchema = z.discriminatedUnion(
-  'type',
-  BEND_DEFINITIONS.map(createBendSchema),
+/** It is lazy, because a worker imports this module and rarely validates a project. */
+const bendSchema = z.lazy(() =>
+  z.discriminatedUnion('type', BEND_DEFINITIONS.map(createBendSchema)),
 );
 
 const moveSchema = z.object({
