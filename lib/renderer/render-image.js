@@ -82,6 +82,8 @@ function createPreviews(options) {
  * @param {(bytes: Uint8Array) => unknown} options.writeBytes Awaited with each part of the file.
  * @param {boolean} [options.isTransparent]
  * @param {number} [options.pixelCost] Replaces `DEFAULT_PIXEL_COST` in the progress.
+ * @param {Pick<import('../workers/worker-pool').WorkerPool, 'sendRequest'>} [options.compressor]
+ *   Replaces `workerPool` in compressing the rows.
  * @param {AbortSignal} [options.signal]
  * @param {(status: {progress: number, isEncoding: boolean}) => void} [options.onProgress]
  *   `isEncoding` becomes true when the last band has all its samples.
@@ -93,6 +95,7 @@ export async function renderImage(workerPool, project, options) {
   assertImageSize(options);
   const {width, height, passes, writeBytes, signal, onProgress} = options;
   const {isTransparent = false, pixelCost = DEFAULT_PIXEL_COST} = options;
+  const {compressor = workerPool} = options;
   const sampleCount = width * height * passes;
   const rowRanges = splitRows(height, getBandCount(options));
   const {reducedPreview, fullPreview} = createPreviews(options);
@@ -130,7 +133,7 @@ export async function renderImage(workerPool, project, options) {
 
   function compressRows(pixels, startRow) {
     fullPreview?.pasteRows(pixels, startRow);
-    return requestCompressPngRows(workerPool, {pixels, format}, signal);
+    return requestCompressPngRows(compressor, {pixels, format}, signal);
   }
 
   async function encodeBand(rows) {

@@ -15,12 +15,16 @@ export async function writeImage(
   {outputPath, ...options},
 ) {
   const file = await open(outputPath, 'w');
+  // V8 compiles the compressor anew on each thread, which takes longer than compressing a megapixel.
+  const compressor = workerPool.openSession();
   try {
     await renderImage(workerPool, project, {
       ...options,
+      compressor,
       writeBytes: (bytes) => file.appendFile(bytes),
     });
   } finally {
+    compressor.close();
     await file.close();
   }
 }
