@@ -28,6 +28,28 @@ describe('the exposure of two dots, of which the heavier is in the central squar
   });
 });
 
+describe('the maxCount of a uniform square, whose exact value is 8', () => {
+  const camera = {cx: 0, cy: 0, zoom: 1, rotation: 0};
+  const project = buildProject({
+    moves: [buildDotMove({x: 0, y: 0, bends: [{type: 'square', amount: 2}]})],
+    camera,
+    exposureView: camera,
+  });
+  const measureMaxCount = (seed) =>
+    sampleImage(project, {width: 8, height: 8, sampleCount: 2 ** 14, seed})
+      .exposure.maxCount;
+
+  it('is well below the largest count, which is about 7 times the mean at one hit for each cell', () => {
+    expect(measureMaxCount(0) / 8).toBeLessThan(4);
+  });
+
+  it('varies by under 10% between seeds', () => {
+    const maxCounts = [0, 1, 2, 3, 4, 5, 6, 7].map(measureMaxCount);
+
+    expect(Math.max(...maxCounts) / Math.min(...maxCounts)).toBeLessThan(1.1);
+  });
+});
+
 it('shows an image that lies wholly outside the central square', () => {
   const project = buildProject({
     moves: [buildDotMove({x: 1.55, y: 0.05})],

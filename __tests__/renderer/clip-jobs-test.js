@@ -50,6 +50,27 @@ describe('renderClip', () => {
     );
   });
 
+  it('renders one frame on each worker at a time', async () => {
+    const {options} = setUpEncoder();
+    const worker = createInProcessWorker();
+    const openSessionIds = new Set();
+    let maxSessionCount = 0;
+    function sendRequest(request) {
+      if (request.type === 'createHistogram') {
+        openSessionIds.add(request.sessionId);
+      } else if (request.type === 'closeSession') {
+        openSessionIds.delete(request.sessionId);
+      }
+      maxSessionCount = Math.max(maxSessionCount, openSessionIds.size);
+      return worker.sendRequest(request);
+    }
+    const workerPool = createWorkerPool(() => ({...worker, sendRequest}), 4);
+
+    await renderClip(workerPool, buildClipProject({format: 'mp4'}), options);
+
+    expect(maxSessionCount).toBe(4);
+  });
+
   it('does not flicker when the start equals the end', async () => {
     const project = buildClipProject({
       changes: [{...FULL_ROTATION, from: 30, to: 30}],
