@@ -61,6 +61,17 @@ describe('createWorkerPool', () => {
     expect(countCalls(workers)).toEqual([2]);
   });
 
+  it('sends a request without a session to an idle worker that holds none', async () => {
+    const {pool, workers} = createManualPool(2);
+    await sendRequests(pool.openSession(), 1);
+    workers[0].calls[0].resolve({});
+    await setImmediate();
+
+    await sendRequests(pool, 1);
+
+    expect(countCalls(workers)).toEqual([1, 1]);
+  });
+
   it('sends a waiting request of a session before earlier ones without a session', async () => {
     const {pool, workers} = createManualPool(1);
     await sendRequests(pool, 3);

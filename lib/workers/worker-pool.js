@@ -47,6 +47,10 @@ const MAX_REQUESTS_IN_FLIGHT = 2;
 
 let nextSessionId = 0;
 
+/** Of two equally busy workers, one with a session counts as busier, since no other can serve it. */
+const getTaskLoad = ({tasks, sessions}) =>
+  tasks.size + (sessions.size > 0 ? 0.5 : 0);
+
 /**
  * Creates a pool whose workers start on first use. A worker that fails is replaced.
  * @param {() => import('../service-types').WorkerHandle} createWorker
@@ -119,7 +123,7 @@ export function createWorkerPool(createWorker, workerCount) {
     ]) {
       const error = terminationError ?? task.session?.error;
       const slot =
-        task.session?.slot ?? findLeastLoadedSlot(({tasks}) => tasks.size);
+        task.session?.slot ?? findLeastLoadedSlot(getTaskLoad);
       if (error) {
         task.reject(error);
       } else if (canRunTask(slot, task)) {
