@@ -1,3 +1,5 @@
+import {addPolarPoint} from '../add-polar-point';
+
 /** @type {import('..').BendDefinition} */
 export default {
   type: 'heart',
@@ -8,17 +10,15 @@ export default {
   defaultAmount: 1,
   parameters: [],
   applyBend(input, output, start, end, {amount}) {
-    const {atan2, cos, sin, sqrt} = Math;
+    const {PI, atan2, sqrt} = Math;
     const {x: inputX, y: inputY} = input;
     const {x: outputX, y: outputY} = output;
     for (let index = start; index < end; index++) {
       const x = inputX[index];
       const y = inputY[index];
       const radius = sqrt(x * x + y * y);
-      const angle = radius * atan2(x, y);
-      const scale = amount * radius;
-      outputX[index] += scale * sin(angle);
-      outputY[index] -= scale * cos(angle);
+      const angle = radius * atan2(x, y) - PI / 2;
+      addPolarPoint(outputX, outputY, index, amount * radius, angle);
     }
   },
 };
