@@ -85,19 +85,6 @@ function compileCopy(lens, symmetryAffine, symmetryMode) {
     : {lensAffine: inner, affine: outer};
 }
 
-/** Sets `fraction` of `flags` to 1. Neighboring walkers are alike, so the flags are evenly spaced. */
-function markEvenly(flags, fraction, random) {
-  const {length} = flags;
-  const spacing = 1 / fraction;
-  for (
-    let position = spacing * random();
-    position < length;
-    position += spacing
-  ) {
-    flags[position | 0] = 1;
-  }
-}
-
 /**
  * Creates the chaos game for `project`. Each round sorts the walkers by the Move that they take, so
  * that every formula runs as one tight loop, which is 2 to 3 times as fast on Hermes.
@@ -135,8 +122,7 @@ export function createSampler(project, state) {
   let output = createWalkers();
   let isAnySkipped = true;
 
-  function applyMoves(assignment) {
-    const {boundaries} = assignment;
+  function applyMoves({order, boundaries}) {
     // The positions of a bent Move go to `bendInput`, and its colors straight to `output`.
     const bentOutput = {x: bendInput.x, y: bendInput.y, color: output.color};
     moves.forEach(({transform, steps}, moveIndex) => {
@@ -147,7 +133,7 @@ export function createSampler(project, state) {
       for (let index = 0; index < steps.length; index++) {
         const start = end;
         end = boundaries[firstStepIndex + index + 1];
-        stepWalkers(walkers, stepOutput, start, end, steps[index], assignment);
+        stepWalkers(walkers, stepOutput, start, end, steps[index], order);
       }
       if (!transform.isAffine) {
         applyBends(transform, bendInput, output, moveStart, end);
@@ -156,14 +142,15 @@ export function createSampler(project, state) {
     });
   }
 
-  /** Hides the skipped walkers, and the fraction of each Move's walkers that its opacity omits. */
+  /** Hides the skipped walkers, and the fraction of each step's slice that its opacity omits. */
   function hideSamples({boundaries}) {
     isHidden.set(walkers.skipCount);
-    moves.forEach(({opacity}, moveIndex) => {
-      if (opacity < 1) {
-        const start = boundaries[moveIndex * rotations.length];
-        const end = boundaries[(moveIndex + 1) * rotations.length];
-        markEvenly(isHidden.subarray(start, end), 1 - opacity, random);
+    moves.forEach(({steps, opacity}, moveIndex) => {
+      for (let index = 0; opacity < 1 && index < steps.length; index++) {
+        const start = boundaries[moveIndex * steps.length + index];
+        const end = boundaries[moveIndex * steps.length + index + 1];
+        const plottedCount = Math.floor((end - start) * opacity + random());
+        isHidden.fill(1, start + plottedCount, end);
       }
     });
   }
@@ -172,7 +159,7 @@ export function createSampler(project, state) {
     const assignment = assignSteps(walkers);
     applyMoves(assignment);
     output.skipCount.fill(0);
-    isAnySkipped &&= decrementSkipCounts(walkers, output, assignment);
+    isAnySkipped &&= decrementSkipCounts(walkers, output, assignment.order);
     [walkers, output] = [output, walkers];
     isAnySkipped = seedEscapedWalkers(walkers, random) || isAnySkipped;
     hideSamples(assignment);

@@ -6,35 +6,26 @@ import {WALKER_COUNT} from './walkers';
  * The walkers of one round, sorted by the step that each takes. A step is a Move after one rotation
  * of the iterated symmetry, and has the index `moveIndex · rotationCount + rotationIndex`.
  * @typedef {object} StepAssignment
- * @property {Uint16Array} order The walker indices, before `offset` is added.
- * @property {number} offset Added to each index of `order`, modulo `WALKER_COUNT`.
+ * @property {Uint16Array} order The walker indices.
  * @property {Uint16Array} boundaries Step i takes `order` from `boundaries[i]` to `boundaries[i + 1]`.
  */
 
-/** Returns a fixed random permutation of the walker indices. */
+/** Returns two periods of a fixed random permutation of the walker indices. */
 function createShuffledIndices() {
   const random = createRandom(0);
   const keys = Array.from({length: WALKER_COUNT}, () => random());
-  return Uint16Array.from(keys.keys()).sort(
+  const indices = [...keys.keys()].sort(
     (first, second) => keys[first] - keys[second],
   );
+  return new Uint16Array([...indices, ...indices]);
 }
 
 const SHUFFLED_INDICES = createShuffledIndices();
 
-/**
- * Sorts the indices within each slice. The walkers then stay ordered by their recent Moves, so
- * neighbors are close to each other, and the processor predicts whether the next one is in view.
- * That saves 15% of the sampling time on V8, and makes no difference on Hermes.
- */
-function createSlicedOrder(sliceLengths) {
-  const order = SHUFFLED_INDICES.slice();
-  let start = 0;
-  for (const length of sliceLengths) {
-    order.subarray(start, start + length).sort();
-    start += length;
-  }
-  return order;
+/** The random offset gives each walker a uniformly random position in the result. */
+function pickRandomOrder(random) {
+  const offset = Math.floor(random() * WALKER_COUNT);
+  return SHUFFLED_INDICES.subarray(offset, offset + WALKER_COUNT);
 }
 
 /** Gives each step a slice of the shuffled walkers in proportion to its probability. */
@@ -43,7 +34,6 @@ function createSliceAssigner(moves, rotationCount, random) {
     (probability) =>
       Array(rotationCount).fill((WALKER_COUNT * probability) / rotationCount),
   );
-  const order = createSlicedOrder(sliceLengths);
   const stepCount = sliceLengths.length;
   const boundaries = new Uint16Array(stepCount + 1).fill(WALKER_COUNT);
   return () => {
@@ -53,8 +43,7 @@ function createSliceAssigner(moves, rotationCount, random) {
       boundaries[stepIndex] = boundary;
       boundary += sliceLengths[stepIndex];
     }
-    // The random offset gives each walker a uniformly random position in the fixed order.
-    return {order, offset: Math.floor(random() * WALKER_COUNT), boundaries};
+    return {order: pickRandomOrder(random), boundaries};
   };
 }
 
@@ -97,10 +86,13 @@ function createTransitionAssigner(moves, rotationCount, random) {
     for (let stepIndex = 1; stepIndex <= stepCount; stepIndex++) {
       boundaries[stepIndex] += boundaries[stepIndex - 1];
     }
-    for (let index = 0; index < WALKER_COUNT; index++) {
+    // Opacity hides the end of a slice, so the order within a slice must be random.
+    const randomOrder = pickRandomOrder(random);
+    for (let position = 0; position < WALKER_COUNT; position++) {
+      const index = randomOrder[position];
       order[--boundaries[stepIndices[index]]] = index;
     }
-    return {order, offset: 0, boundaries};
+    return {order, boundaries};
   };
 }
 

@@ -2,7 +2,9 @@ import {REFERENCE_DENSITY} from '../../engine/exposure';
 import {sampleImage} from '../../engine/frame-render';
 import {getMean, sumValues} from '../../math/statistics';
 
-const DEFAULT_SAMPLING = {width: 48, height: 48, sampleCount: 15000};
+const SQUARE_GRID_SIZE = {width: 48, height: 48};
+
+const SAMPLE_COUNT = 15000;
 
 /** With these fields, the red channel of a sample is 255 times its palette position. */
 const POSITION_COLOR_FIELDS = {
@@ -63,15 +65,14 @@ function computeStandardDeviation(values) {
 /**
  * Measures a short run of `project`.
  * @param {import('../types').Project} project
- * @param {Partial<typeof DEFAULT_SAMPLING>} [options] The size is in cells, and sets the view's
+ * @param {import('../../engine/camera').Size} [gridSize] The size in cells, which sets the view's
  *   aspect ratio.
  * @returns {ImageMetrics | null} `null` if no sample is inside the view.
  */
-export function measureImage(project, options = {}) {
-  const sampling = {...DEFAULT_SAMPLING, ...options};
+export function measureImage(project, gridSize = SQUARE_GRID_SIZE) {
   const {sums, hitCounts, visibleFraction, exposure} = sampleImage(
     {...project, ...POSITION_COLOR_FIELDS},
-    sampling,
+    {...gridSize, sampleCount: SAMPLE_COUNT},
   );
   if (visibleFraction === 0) {
     return null;
@@ -86,7 +87,7 @@ export function measureImage(project, options = {}) {
   return {
     visibleFraction,
     coverage: nonzeroHitCounts.length / hitCounts.length,
-    detail: measureDetail(hitCounts, sampling.width),
+    detail: measureDetail(hitCounts, gridSize.width),
     colorSpread: computeStandardDeviation(palettePositions),
     highlightDensity:
       (highlightHitCount * exposure.countScale) / REFERENCE_DENSITY,
