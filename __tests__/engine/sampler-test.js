@@ -43,11 +43,12 @@ const LINKED_MOVES = [
 const POST = createSimilarity({scale: 0.8, angle: 1, y: 0.1});
 const LENS = createLens({c: 0.4, bend: {type: 'sinusoidal', amount: 1}});
 
-function sampleProject(project) {
+function sampleProject(project, options) {
   const {sums} = sampleImage(project, {
     width: SIDE,
     height: SIDE,
     sampleCount: ITERATION_COUNT,
+    ...options,
   });
   const getChannel = (channel) =>
     sums.filter((_, index) => index % 4 === channel);
@@ -155,6 +156,25 @@ describe.each([
     ).toBeLessThan(0.015);
   });
 });
+
+it.each([
+  ['iterated symmetry', {symmetry: 3}],
+  ['a slowly contracting Move', {moves: buildVersion1Preset('Spiral').moves}],
+  ['a translucent Move', {moves: [{...MOVES[0], opacity: 0.3}, MOVES[1]]}],
+])(
+  'has the density of the literal loop in one of several streams, with %s',
+  (_, fields) => {
+    const project = buildScene(fields);
+    const expected = runLiteralLoop(project, {
+      side: SIDE,
+      iterationCount: ITERATION_COUNT,
+    });
+
+    const {counts} = sampleProject(project, {streamCount: 2});
+
+    expect(measureDifference(counts, expected.counts)).toBeLessThan(0.025);
+  },
+);
 
 it('gives a Move its probability even if that is less than one walker', () => {
   const moves = [

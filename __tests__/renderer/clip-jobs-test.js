@@ -81,6 +81,19 @@ describe('renderClip', () => {
     expect(measureSteps(frames)).toEqual(Array(15).fill(0));
   });
 
+  it('keeps the noise of its frames while a weight changes', async () => {
+    const moves = [-0.5, 0.5].flatMap((c) =>
+      [-0.5, 0.5].map((f) => createMove({id: `move ${c} ${f}`, c, f})),
+    );
+    const change = {targetId: moves[0].id, param: 'weight', from: 1, to: 1.1};
+    const project = buildClipProject({changes: [change]}, {moves});
+
+    const frames = await recordFrames(renderClip, project);
+
+    const [wholeChange, ...steps] = measureSteps(frames);
+    expect(Math.max(...steps)).toBeLessThan(wholeChange / 3);
+  });
+
   it('keeps the brightness of a still part while another part condenses to a dot', async () => {
     const buildCloud = (id, x) =>
       createMove({

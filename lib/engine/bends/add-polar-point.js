@@ -16,8 +16,9 @@ const SINES = ANGLES.map(Math.sin);
 
 /**
  * Adds `radius` · (cos `angle`, sin `angle`) to one point, with an error under 10⁻⁹ · `radius`. The
- * whole steps of the angle come from a table, and the remainder from a Taylor series. That takes 5 ns
- * on V8, where `sin` and `cos` take 32 ns, and 20 ns more than they do on Hermes.
+ * whole steps of the angle come from a table, and the remainder from a Taylor series. Compared with
+ * `sin` and `cos`, a call is about 30 ns faster on V8 and 20 ns slower on Hermes. That is up to a
+ * quarter of an iteration's time on V8, and about 4% of it on Hermes.
  * @param {Float64Array} outputX
  * @param {Float64Array} outputY
  * @param {number} index

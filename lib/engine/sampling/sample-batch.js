@@ -97,7 +97,7 @@ export function sampleBatch({
     createBloomTarget(viewAffine, band),
     capacity,
   );
-  const sampler = createSampler(project, stream.state);
+  const sampler = createSampler(project, stream.state, stream);
   sampler.runRounds(stream.pendingRoundCount);
 
   for (let index = 0; index < roundCount; index++) {

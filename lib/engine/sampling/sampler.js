@@ -90,9 +90,10 @@ function compileCopy(lens, symmetryAffine, symmetryMode) {
  * that every formula runs as one tight loop, which is 2 to 3 times as fast on Hermes.
  * @param {import('../../project/types').Project} project
  * @param {SamplerState} state Not modified.
+ * @param {{isSorted?: boolean}} [options] See `createStepAssigner`.
  * @returns {Sampler}
  */
-export function createSampler(project, state) {
+export function createSampler(project, state, {isSorted = false} = {}) {
   const {fraction, carry} = state.randomState;
   const randomState = {fraction, carry};
   const random = bindRandomState(randomState);
@@ -102,11 +103,11 @@ export function createSampler(project, state) {
   const moves = project.moves.map((move) =>
     compileMove(move, rotations, random),
   );
-  const assignSteps = createStepAssigner(
-    project.moves,
-    rotations.length,
+  const assignSteps = createStepAssigner(project.moves, {
+    rotationCount: rotations.length,
     random,
-  );
+    isSorted,
+  });
   const lens = compileTransform(
     project.lens?.enabled ? project.lens : IDENTITY_LENS,
     random,
@@ -122,7 +123,8 @@ export function createSampler(project, state) {
   let output = createWalkers();
   let isAnySkipped = true;
 
-  function applyMoves({order, boundaries}) {
+  function applyMoves(assignment) {
+    const {boundaries} = assignment;
     // The positions of a bent Move go to `bendInput`, and its colors straight to `output`.
     const bentOutput = {x: bendInput.x, y: bendInput.y, color: output.color};
     moves.forEach(({transform, steps}, moveIndex) => {
@@ -133,7 +135,7 @@ export function createSampler(project, state) {
       for (let index = 0; index < steps.length; index++) {
         const start = end;
         end = boundaries[firstStepIndex + index + 1];
-        stepWalkers(walkers, stepOutput, start, end, steps[index], order);
+        stepWalkers(walkers, stepOutput, start, end, steps[index], assignment);
       }
       if (!transform.isAffine) {
         applyBends(transform, bendInput, output, moveStart, end);
@@ -159,7 +161,7 @@ export function createSampler(project, state) {
     const assignment = assignSteps(walkers);
     applyMoves(assignment);
     output.skipCount.fill(0);
-    isAnySkipped &&= decrementSkipCounts(walkers, output, assignment.order);
+    isAnySkipped &&= decrementSkipCounts(walkers, output, assignment);
     [walkers, output] = [output, walkers];
     isAnySkipped = seedEscapedWalkers(walkers, random) || isAnySkipped;
     hideSamples(assignment);

@@ -42,6 +42,7 @@ const BLOOM_HIT_FRACTION = 1 / 3;
  * @property {import('./sampler').SamplerState} state
  * @property {Attractor} attractor
  * @property {boolean} isSingleCopy
+ * @property {boolean} isSorted See `createStepAssigner`.
  * @property {number} pendingRoundCount Rounds that must run before the next sample.
  * @property {Record<'exposure' | 'bloom', number>} hitQuotas The hits that each small grid still needs.
  */
@@ -97,6 +98,8 @@ export function createStreams(project, options = {}) {
     state: {walkers, randomState: createRandomState(randomState.carry + index)},
     attractor,
     isSingleCopy,
+    // A single stream renders each frame of a clip, whose noise must survive a change of a weight.
+    isSorted: streamCount > 1,
     hitQuotas: {exposure: hitQuota, bloom: BLOOM_HIT_FRACTION * hitQuota},
     pendingRoundCount:
       index === 0 ? 0 : Math.ceil(DECORRELATION_FRACTION * roundCount),

@@ -1,8 +1,11 @@
 import {PALETTE_SIZE} from '../palette';
 import {createPointBuffer} from '../transform';
 
-/** The number of walkers that advance together. */
+/** The number of walkers that advance together. It is a power of two. */
 export const WALKER_COUNT = 512;
+
+/** Reduces an integer modulo `WALKER_COUNT`. */
+export const INDEX_MASK = WALKER_COUNT - 1;
 
 /** The number of iterations that a walker makes after each seeding before it is plotted. */
 export const SKIPPED_ITERATION_COUNT = 20;
@@ -26,6 +29,8 @@ const MAX_DISTANCE = 1e10;
  * @property {number} colorScale
  * @property {number} colorOffset
  */
+
+/** @typedef {import('./step-assignment').StepAssignment} StepAssignment */
 
 const convertToWalkerColor = (colorIndex) =>
   colorIndex * (PALETTE_SIZE - 1) + 0.5;
@@ -96,22 +101,24 @@ export function createWalkerStep(affine, {colorIndex, colorSpeed}) {
 }
 
 /**
- * For each index from `start` to `end`, applies `step` to the walker `order[index]` and writes the
- * result to that index of `output`.
+ * For each index from `start` to `end`, applies `step` to the walker that `assignment` has there,
+ * and writes the result to that index of `output`.
  * @param {Walkers} walkers
  * @param {Pick<Walkers, 'x' | 'y' | 'color'>} output
  * @param {number} start
  * @param {number} end Exclusive.
  * @param {WalkerStep} step
- * @param {Uint16Array} order
+ * @param {StepAssignment} assignment
  */
-export function stepWalkers(walkers, output, start, end, step, order) {
+export function stepWalkers(walkers, output, start, end, step, assignment) {
+  const {order, offset} = assignment;
+  const mask = INDEX_MASK;
   const {x: inputX, y: inputY, color: inputColor} = walkers;
   const {x: outputX, y: outputY, color: outputColor} = output;
   const {affine, colorScale, colorOffset} = step;
   const {a, b, c, d, e, f} = affine;
   for (let index = start; index < end; index++) {
-    const inputIndex = order[index];
+    const inputIndex = (order[index] + offset) & mask;
     const x = inputX[inputIndex];
     const y = inputY[inputIndex];
     outputX[index] = a * x + b * y + c;
@@ -121,17 +128,17 @@ export function stepWalkers(walkers, output, start, end, step, order) {
 }
 
 /**
- * Writes the `skipCount` of the walker `order[index]`, less 1, to each index of `output`.
+ * Writes the `skipCount` of each walker, less 1, to its index in `assignment`.
  * @param {Walkers} walkers
  * @param {Walkers} output Its skip counts are 0.
- * @param {Uint16Array} order
+ * @param {StepAssignment} assignment
  * @returns {boolean} Whether any walker is still skipped.
  */
-export function decrementSkipCounts({skipCount}, output, order) {
+export function decrementSkipCounts({skipCount}, output, {order, offset}) {
   const walkerCount = order.length;
   let isAnySkipped = false;
   for (let index = 0; index < walkerCount; index++) {
-    const count = skipCount[order[index]];
+    const count = skipCount[(order[index] + offset) & INDEX_MASK];
     if (count > 1) {
       output.skipCount[index] = count - 1;
       isAnySkipped = true;
@@ -152,8 +159,8 @@ export function transformWalkers(walkers, output, start, stride, affine) {
   const {x: inputX, y: inputY} = walkers;
   const {x: outputX, y: outputY} = output;
   const {a, b, c, d, e, f} = affine;
-  const {length} = inputX;
-  for (let index = start; index < length; index += stride) {
+  const walkerCount = WALKER_COUNT;
+  for (let index = start; index < walkerCount; index += stride) {
     const x = inputX[index];
     const y = inputY[index];
     outputX[index] = a * x + b * y + c;
