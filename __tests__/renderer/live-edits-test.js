@@ -53,6 +53,15 @@ it.each(
   );
 });
 
+it('keeps the sharp frame after an edit that changes no value', async () => {
+  const {liveRender, frames, hasConverged} = await convergeScene();
+
+  liveRender.start(moveCamera({}));
+  await advanceUntil(hasConverged);
+
+  expect(frames).toEqual([]);
+});
+
 describe('a tone edit', () => {
   async function editBackground() {
     const live = await convergeScene();

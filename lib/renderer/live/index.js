@@ -169,7 +169,11 @@ export function createLiveRender(
 
   return {
     start(scene) {
-      if (['view', 'samples'].includes(classifyChange(latestScene, scene))) {
+      const change = classifyChange(latestScene, scene);
+      if (change === 'none' && status.phase !== 'failed') {
+        return;
+      }
+      if (['view', 'samples'].includes(change)) {
         closeRefinement();
       }
       latestScene = {...scene};
