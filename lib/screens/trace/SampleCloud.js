@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {G, Path} from 'react-native-svg';
 
 import {formatDots, Overlay} from '../../components/handles';
@@ -10,6 +10,10 @@ import {ZERO_VECTOR} from '../../math/vector';
 /** Dots appear in this many groups, each drawn as one path for each color. */
 const GROUP_COUNT = 24;
 const COLOR_COUNT = 6;
+
+const styles = StyleSheet.create({
+  layer: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
+});
 
 function createDotGroup(samples, project, viewAffine) {
   return Array.from({length: COLOR_COUNT}, (_, index) => {
@@ -54,11 +58,12 @@ export default function SampleCloud({
     [samples, project, viewAffine],
   );
   const {width, height} = useWindowDimensions();
+  // The View fades, because an opacity inside the Overlay would redraw its bitmap at every frame.
   return (
-    <Overlay points={[ZERO_VECTOR, {x: width, y: height}]}>
-      <G strokeOpacity={opacity}>
+    <View style={[styles.layer, {opacity}]}>
+      <Overlay points={[ZERO_VECTOR, {x: width, y: height}]}>
         {groups.slice(0, Math.ceil(progress * GROUP_COUNT))}
-      </G>
-    </Overlay>
+      </Overlay>
+    </View>
   );
 }
