@@ -4,7 +4,7 @@ import {createPauseController, waitForResult} from '../cancellation';
 const MAX_REQUESTS_IN_FLIGHT = 2;
 
 /**
- * Requests that share state, and therefore go to one worker, in order. If that worker fails, the
+ * Requests that go to one worker, in order, and can share state there. If that worker fails, the
  * state is lost and all further requests reject.
  * @typedef {object} WorkerSession
  * @property {(request: object) => Promise<object>} sendRequest Adds `sessionId` to the request.
@@ -47,7 +47,7 @@ const MAX_REQUESTS_IN_FLIGHT = 2;
 
 let nextSessionId = 0;
 
-/** Of two equally busy workers, one with a session counts as busier, since no other can serve it. */
+/** A worker with a session loses a tie, so that it stays free for that session's requests. */
 const getTaskLoad = ({tasks, sessions}) =>
   tasks.size + (sessions.size > 0 ? 0.5 : 0);
 
@@ -122,8 +122,7 @@ export function createWorkerPool(createWorker, workerCount) {
       ...liveTasks.filter(({session}) => !session),
     ]) {
       const error = terminationError ?? task.session?.error;
-      const slot =
-        task.session?.slot ?? findLeastLoadedSlot(getTaskLoad);
+      const slot = task.session?.slot ?? findLeastLoadedSlot(getTaskLoad);
       if (error) {
         task.reject(error);
       } else if (canRunTask(slot, task)) {

@@ -15,8 +15,9 @@ export async function writeImage(
   {outputPath, ...options},
 ) {
   const file = await open(outputPath, 'w');
-  // V8 compiles the compressor anew on each thread, which takes longer than compressing a megapixel.
-  const compressor = workerPool.openSession();
+  // One worker compresses all rows. V8 would compile the compressor again on each other thread,
+  // which takes longer than compressing a megapixel.
+  const compressor = workerPool.openSession(options.signal);
   try {
     await renderImage(workerPool, project, {
       ...options,
