@@ -5,6 +5,7 @@ import {sampleBatch} from '../../lib/engine/sampling/sample-batch';
 import {createStreams} from '../../lib/engine/sampling/stream';
 import {WALKER_COUNT} from '../../lib/engine/sampling/walkers';
 import {IDENTITY_AFFINE} from '../../lib/math/affine';
+import {createMove} from '../../lib/project/create-project';
 import {
   buildDotMove,
   buildPalette,
@@ -24,6 +25,15 @@ function takeSamples(
     sampleCount,
   });
 }
+
+it('moves the walkers of a distant project onto the attractor before the first sample', () => {
+  const buildDot = (c) => buildProject({moves: [createMove({c})]});
+  const [stream] = createStreams(buildDot(100));
+
+  const [{state}] = createStreams(buildDot(0), {stream});
+
+  expect(Math.max(...state.walkers.x)).toBeLessThan(0.001);
+});
 
 it('yields the same samples however they are divided into batches', () => {
   const first = takeSamples(22 * WALKER_COUNT);

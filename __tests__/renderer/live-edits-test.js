@@ -62,6 +62,17 @@ it('keeps the sharp frame after an edit that changes no value', async () => {
   expect(frames).toEqual([]);
 });
 
+it('continues the stream of the last draft after a pause', async () => {
+  const {liveRender, getRequests, hasConverged} = await convergeScene();
+
+  liveRender.start(editScene(SMALL_SCENE, {symmetry: 3}));
+  await advanceUntil(hasConverged);
+
+  expect(getRequests('renderFrameSync')).toMatchObject([
+    {options: {stream: expect.any(Object), isSmallChange: false}},
+  ]);
+});
+
 describe('a tone edit', () => {
   async function editBackground() {
     const live = await convergeScene();

@@ -24,8 +24,9 @@ const PROBE_SAMPLE_COUNT = 2 ** 15;
  * @property {number} height
  * @property {import('./camera').Viewport} [viewport]
  * @property {number} sampleCount
- * @property {import('./sampling/stream').Stream} [stream] The stream of an earlier result for a
- *   similar project. It saves the burn-in.
+ * @property {import('./sampling/stream').Stream} [stream] The stream of an earlier result. It
+ *   saves the burn-in.
+ * @property {boolean} [isSmallChange] See `createStreams`.
  * @property {number} [seed]
  */
 

@@ -6,8 +6,8 @@ import {runBurnIn} from './burn-in';
 import {createSampler} from './sampler';
 import {WALKER_COUNT} from './walkers';
 
-/** The rounds that move the walkers of a slightly different project onto the new attractor. */
-const CONTINUATION_ROUND_COUNT = 4;
+/** The rounds that move the walkers of an earlier project onto the new attractor, by the change. */
+const CONTINUATION_ROUND_COUNTS = {small: 4, large: 24};
 
 /** Streams that share a burn-in become independent within this fraction of its rounds. */
 const DECORRELATION_FRACTION = 1 / 3;
@@ -57,15 +57,22 @@ function measureAttractor(project, sampler) {
   };
 }
 
-function prepareSampler(project, {stream, ...options}) {
+function prepareSampler(project, {stream, isSmallChange, ...options}) {
   const isContinuable = stream?.state.walkers.moveIndex.every(
     (moveIndex) => moveIndex < project.moves.length,
   );
   const {state, roundCount} = isContinuable
-    ? {state: stream.state, roundCount: 0}
+    ? {
+        state: {
+          ...stream.state,
+          randomState: createRandomState(options.seed ?? 0),
+        },
+        roundCount: 0,
+      }
     : runBurnIn(project, options);
   const sampler = createSampler(project, state);
-  sampler.runRounds(CONTINUATION_ROUND_COUNT);
+  const {small, large} = CONTINUATION_ROUND_COUNTS;
+  sampler.runRounds(isContinuable && !isSmallChange ? large : small);
   return {sampler, roundCount};
 }
 
@@ -75,7 +82,8 @@ function prepareSampler(project, {stream, ...options}) {
  * @param {number} [options.streamCount]
  * @param {boolean} [options.isSingleCopy] An iteration yields one sample for a random symmetric
  *   copy, instead of one sample for each copy.
- * @param {Stream} [options.stream] A stream of a similar project, which replaces the burn-in.
+ * @param {Stream} [options.stream] A stream of an earlier project, which replaces the burn-in.
+ * @param {boolean} [options.isSmallChange] Whether that project is nearly the same.
  * @param {number} [options.seed]
  * @param {number} [options.sampleCount] The samples that will be taken, if they are few.
  * @returns {Stream[]}

@@ -18,7 +18,7 @@ const DRAFT_DENSITY = 8;
 const INITIAL_SAMPLE_COUNT = 90e3;
 
 /** After a longer pause, the next project need not resemble the last one. */
-const MAX_STREAM_AGE_MS = 500;
+const MAX_DRAG_PAUSE_MS = 500;
 
 /** Returns the largest size, up to `viewSize`, that `sampleCount` fills. */
 function getDraftSize(viewSize, sampleCount) {
@@ -42,8 +42,8 @@ export function createDraftRenderer(workerPool) {
   let nextSampleCount = INITIAL_SAMPLE_COUNT;
   let nextSeed = 0;
   const lastDraft = {startTime: -Infinity, endTime: -Infinity, durationMs: 0};
-  // The drafts of one drag continue each other's streams, which saves them the burn-in.
-  let idleStreams = [];
+  // Each draft continues the stream of the last one, because a burn-in can take five drafts' time.
+  let lastStream;
 
   /** Spreads the starts evenly, so that the drafts do not arrive in bursts. */
   async function waitForTurn(signal) {
@@ -60,26 +60,24 @@ export function createDraftRenderer(workerPool) {
   async function renderDraft({project, size, isTransparent}, signal) {
     await waitForTurn(signal);
     lastDraft.startTime = performance.now();
-    if (lastDraft.startTime - lastDraft.endTime > MAX_STREAM_AGE_MS) {
-      idleStreams = [];
-    }
     const sampleCount = nextSampleCount;
-    const stream = idleStreams.pop();
-    const {frame, durationMs, ...reply} = await requestRenderFrameSync(
+    const {frame, durationMs, stream} = await requestRenderFrameSync(
       workerPool,
       {
         project,
         options: {
           ...getDraftSize(size, sampleCount),
           sampleCount,
-          stream,
+          stream: lastStream,
+          isSmallChange:
+            lastDraft.startTime - lastDraft.endTime < MAX_DRAG_PAUSE_MS,
           seed: nextSeed++,
           isTransparent,
           bloomReduction: 2,
         },
       },
     );
-    idleStreams.push(reply.stream);
+    lastStream = stream;
     lastDraft.endTime = performance.now();
     lastDraft.durationMs = durationMs;
     nextSampleCount = adaptSampleCount(sampleCount, durationMs, targetMs);
