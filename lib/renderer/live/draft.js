@@ -11,8 +11,11 @@ const DRAFT_INTERVAL_MS = 40;
 /** Bounds the time by which the image trails the pointer. */
 const MAX_DRAFT_MS = 120;
 
-/** Samples for each pixel of the largest square that fits in a draft. It sets the resolution. */
-const DRAFT_DENSITY = 8;
+/**
+ * Samples for each pixel of the largest square that fits in a draft. It sets the resolution. In
+ * equal time on Hermes, densities from 12 to 16 come closest to the converged image.
+ */
+const DRAFT_DENSITY = 12;
 
 /** The samples of a draft before any duration is known. */
 const INITIAL_SAMPLE_COUNT = 90e3;
